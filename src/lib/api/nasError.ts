@@ -1,0 +1,71 @@
+export type NasErrorKind =
+  // The request got no reply from DSM.
+  | 'unreachable'
+  | 'notDsm'
+  | 'redirected'
+  | 'certificateInvalid'
+  | 'certificateChanged'
+  | 'localNetworkDenied'
+  // A write went out and no reply came back, so it may or may not have happened.
+  | 'answerLost'
+  // There is no session.
+  | 'passwordNeeded'
+  | 'loginRefused'
+  | 'codeNeeded'
+  | 'signInFailed'
+  // DSM said no.
+  | 'noPermission'
+  | 'notFound'
+  | 'alreadyExists'
+  | 'unavailable'
+  | 'refused'
+  // The app stopped it.
+  | 'invalidInput'
+  | 'cancelled'
+
+interface Details {
+  /** DSM's error code. Where one code wraps another, this is the inner one. */
+  code?: number
+  httpStatus?: number
+}
+
+/** Its message is fit to show. It is built from codes, never from a request, so it has no secret. */
+export class NasError extends Error {
+  readonly kind: NasErrorKind
+  readonly code?: number
+  readonly httpStatus?: number
+
+  constructor(kind: NasErrorKind, message: string, details: Details = {}) {
+    super(message)
+    this.name = 'NasError'
+    this.kind = kind
+    this.code = details.code
+    this.httpStatus = details.httpStatus
+  }
+}
+
+export function hasKind(error: unknown, ...kinds: NasErrorKind[]): boolean {
+  return error instanceof NasError && kinds.includes(error.kind)
+}
+
+export function hasCode(error: unknown, ...codes: number[]): boolean {
+  return error instanceof NasError && error.code !== undefined && codes.includes(error.code)
+}
+
+/** The NAS could not be reached, as opposed to having refused something. */
+export function isConnectionError(error: unknown): boolean {
+  return hasKind(
+    error,
+    'unreachable',
+    'notDsm',
+    'redirected',
+    'certificateInvalid',
+    'certificateChanged',
+    'localNetworkDenied',
+  )
+}
+
+/** Words for the user. Other errors' own text is withheld, since a native one can quote a URL. */
+export function describeError(error: unknown): string {
+  return error instanceof NasError ? error.message : 'Something went wrong. Try again.'
+}

@@ -1,0 +1,52 @@
+import type { Http, HttpRequest, HttpResponse } from '@/types/http'
+
+import { NasError } from './nasError'
+
+const DEFAULT_TIMEOUT_MS = 20_000
+
+export interface OutgoingRequest extends Omit<HttpRequest, 'signal'> {
+  /** Covers reading the body too. */
+  timeoutMs?: number
+  signal?: AbortSignal
+}
+
+/** Every request of the app passes through here. It rejects only with a `NasError`. */
+export async function sendRequest(http: Http, outgoing: OutgoingRequest): Promise<HttpResponse> {
+  const response = await sendWithDeadline(http, outgoing)
+  if (response.status >= 300 && response.status < 400) {
+    throw redirectError(response)
+  }
+  return response
+}
+
+async function sendWithDeadline(http: Http, outgoing: OutgoingRequest): Promise<HttpResponse> {
+  const { timeoutMs = DEFAULT_TIMEOUT_MS, signal, ...request } = outgoing
+  if (signal?.aborted) throw cancelledError()
+
+  const controller = new AbortController()
+  const abort = () => controller.abort()
+  const timer = setTimeout(abort, timeoutMs)
+  signal?.addEventListener('abort', abort)
+  try {
+    const headers = { 'Cache-Control': 'no-store', ...request.headers }
+    return await http({ ...request, headers, signal: controller.signal })
+  } catch {
+    // The transport's own error has no usable code, and its text can quote the URL.
+    if (signal?.aborted) throw cancelledError()
+    throw new NasError('unreachable', 'The server did not answer. Check your connection.')
+  } finally {
+    clearTimeout(timer)
+    signal?.removeEventListener('abort', abort)
+  }
+}
+
+export function cancelledError(): NasError {
+  return new NasError('cancelled', 'Cancelled')
+}
+
+function redirectError(response: HttpResponse): NasError {
+  // A redirect can echo the request's query, so only the part before it is shown.
+  const target = response.headers.location?.split('?')[0] ?? 'another address'
+  const message = `The server redirects to ${target}. Edit the server to use that address.`
+  return new NasError('redirected', message, { httpStatus: response.status })
+}

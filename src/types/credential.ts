@@ -1,0 +1,34 @@
+import type { Pins } from './certificates'
+
+export interface Session {
+  id: string
+  /** DSM's token against request forgery, when it issued one. */
+  token: string | null
+  /** A few servers refuse the cookie and need the id as a parameter. */
+  carrier: 'cookie' | 'parameter'
+}
+
+/** What the client needs in order to sign in, and what it learns by doing so. */
+export interface Account {
+  username: string
+  password: string
+  /** Set when DSM turns the login down. No login is sent again until the user acts. */
+  refused: boolean
+  /** Stands in for the one-time code at later logins. */
+  deviceToken: string | null
+  /** An account that is barred from the DSM desktop has to name File Station at login. */
+  namesApplication: boolean
+  session: Session | null
+}
+
+/** Where one client keeps its account. */
+export interface AccountVault {
+  read: () => Promise<Account | null>
+  write: (account: Account) => Promise<void>
+}
+
+/** A server's secrets. They live in the keychain and nowhere else. */
+export interface Credential {
+  account: Account
+  pins: Pins
+}

@@ -1,0 +1,36 @@
+export interface FileEntry {
+  /** Exactly as the NAS gave it. Trimming or normalising it would name another file. */
+  path: string
+  name: string
+  isDir: boolean
+  /** Bytes. 0 for a folder. */
+  size: number
+  mtime: number
+  /** In lower case and without the dot. Empty for a folder. */
+  ext: string
+}
+
+export type FileKind =
+  'folder' | 'image' | 'video' | 'audio' | 'archive' | 'text' | 'document' | 'other'
+
+export type SortKey = 'name' | 'date' | 'size'
+
+export interface SortOrder {
+  key: SortKey
+  direction: 'asc' | 'desc'
+}
+
+/** Where the next page of a listing starts. Only the client looks inside. */
+export interface PageCursor {
+  part: 'all' | 'dir' | 'file'
+  offset: number
+  /** What the page before saw, to notice a folder that changed in between. */
+  previous: { lastPath: string; total: number } | null
+}
+
+export interface FolderPage {
+  entries: FileEntry[]
+  next: PageCursor | null
+  /** The folder changed after the page before, so the pages so far may miss or repeat entries. */
+  shifted: boolean
+}
