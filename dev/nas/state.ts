@@ -1,0 +1,82 @@
+import { createAccounts, type Account } from './accounts'
+import { createClock, type Clock } from './clock'
+import { FileTree } from './files/fileTree'
+import type { NasRequest } from './http/request'
+import { createSecrets, type Secrets, type Session } from './sessions'
+import type { NasOptions, PackageId, PackageState, Profile } from './types'
+
+const TEBIBYTE = 2 ** 40
+
+/** Lasting ways in which one NAS differs from another. For a passing failure, inject a fault. */
+interface Switches {
+  /** Failed logins within five minutes that turn Auto Block on. */
+  autoBlockAfter: number
+  /** Replaces each API's own answer to a dead session. */
+  deadSessionCode?: number
+  refusesCookies?: boolean
+  issuesNoToken?: boolean
+  hidesStoppedApis?: boolean
+  ignoresRange?: boolean
+}
+
+export interface NasState {
+  profile: Profile
+  hostname: string
+  clock: Clock
+  files: FileTree
+  /** Writes through the API use up the free bytes and the quota. */
+  space: { totalBytes: number; freeBytes: number; quotaLeftBytes: number }
+  /** By username. */
+  accounts: Map<string, Account>
+  /** By session id. */
+  sessions: Map<string, Session>
+  /** By token. */
+  trustedDevices: Map<string, { username: string; deviceName: string }>
+  secrets: Secrets
+  packages: Record<PackageId, PackageState>
+  switches: Switches
+  requests: NasRequest[]
+  violations: string[]
+  /** Records something that no client should do, though a real NAS might let it pass. */
+  flag: (message: string) => void
+}
+
+export function createState(options: NasOptions): NasState {
+  const clock = createClock(options.now)
+  const violations: string[] = []
+  return {
+    profile: options.profile ?? '7.2',
+    hostname: options.hostname ?? 'DiskStation',
+    clock,
+    files: createSharedFolders(clock),
+    space: { totalBytes: 7.25 * TEBIBYTE, freeBytes: 2.75 * TEBIBYTE, quotaLeftBytes: Infinity },
+    accounts: createAccounts(),
+    sessions: new Map(),
+    trustedDevices: new Map(),
+    secrets: createSecrets(options.sessionIds),
+    packages: {
+      DownloadStation: 'running',
+      SynologyDrive: 'absent',
+      CloudStation: 'absent',
+      CloudSync: 'absent',
+      ...options.packages,
+    },
+    switches: { autoBlockAfter: 10 },
+    requests: [],
+    violations,
+    flag(message) {
+      violations.push(message)
+      options.onViolation?.(message)
+    },
+  }
+}
+
+function createSharedFolders(clock: Clock): FileTree {
+  const files = new FileTree(clock.now)
+  for (const share of ['/archive', '/docs', '/downloads', '/home', '/photo', '/video']) {
+    files.makeFolder(share)
+  }
+  files.enableRecycleBin('/home')
+  files.setAccess('/archive', 'read')
+  return files
+}
