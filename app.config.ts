@@ -1,0 +1,86 @@
+import type { ExpoConfig } from 'expo/config'
+import { version } from './package.json'
+
+const APP_ID = 'app.farbay'
+
+const config: ExpoConfig = {
+  name: 'Farbay',
+  slug: 'farbay',
+  version,
+  // The iOS share extension opens the app through the first scheme.
+  scheme: ['farbay', 'magnet'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        'Farbay connects directly to your NAS when it is on the same network.',
+      // A server may be plain HTTP under any name. A second key in here would cancel this one.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
+    },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: true,
+    adaptiveIcon: {
+      backgroundColor: '#0a6cb9',
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon-monochrome.png',
+    },
+    // The template and the libraries ask for these. The system's pickers need none of them.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    './plugins/withAndroidBackup.ts',
+    [
+      'expo-build-properties',
+      {
+        // The template allows plain HTTP, and so the loopback tunnel, in debug builds only.
+        android: { usesCleartextTraffic: true },
+        // An app built with the iOS 27 SDK stops at launch without scenes.
+        ios: { enableSceneSupport: true },
+      },
+    ],
+    ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Farbay uploads the photos and videos that you choose to your NAS.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-share-intent',
+      {
+        iosActivationRules: {
+          NSExtensionActivationSupportsWebURLWithMaxCount: 1,
+          NSExtensionActivationSupportsText: true,
+        },
+        androidIntentFilters: ['text/*'],
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 200,
+        backgroundColor: '#ffffff',
+        dark: { image: './assets/splash-dark.png', backgroundColor: '#121212' },
+      },
+    ],
+    ['expo-video', { supportsPictureInPicture: true }],
+    ['react-native-cloud-storage', { enableKeyValueStorage: true }],
+  ],
+}
+
+export default config
