@@ -78,8 +78,8 @@ export interface RouteTimings {
   headStartMs: number
   /** Before a relay tunnel is asked for, and between pings while it opens. */
   relayWaitMs: number
-  /** A whole search ends by then. */
-  deadlineMs: number
+  /** For a whole directory lookup, referrals included. */
+  lookupMs: number
 }
 
 export interface RouterOptions {

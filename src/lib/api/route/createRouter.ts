@@ -1,30 +1,14 @@
-import type { Endpoint, Route, RouterOptions, ServerRouter } from '@/types/route'
+import type { RouterOptions, ServerRouter } from '@/types/route'
 
-import { serverOrigin } from './serverOrigin'
+import { createRouteContext } from './routeContext'
+import { createSearchingRouter } from './searchingRouter'
+import { createSingleAddressRouter } from './singleAddressRouter'
+import { typedCandidates } from './typedCandidates'
 
-export function createRouter({ access }: RouterOptions): ServerRouter {
-  const endpoint: Endpoint = {
-    host: access.host ?? '',
-    port: access.port,
-    https: access.https,
-    tier: 'wan',
-    portal: false,
-    ezid: null,
-    pin: null,
-  }
-  const route = async (): Promise<Route> => ({
-    baseUrl: serverOrigin(endpoint),
-    headers: {},
-    cookies: [],
-    tunnelled: false,
-    endpoint,
-  })
-  return {
-    route,
-    provenRoute: route,
-    recover: (_failed, error) => Promise.reject(error),
-    forget: () => {},
-    doubt: () => {},
-    close: async () => {},
-  }
+export function createRouter(options: RouterOptions): ServerRouter {
+  const context = createRouteContext(options)
+  const candidates = typedCandidates(options.access)
+  return candidates.length === 1
+    ? createSingleAddressRouter(context, candidates[0])
+    : createSearchingRouter(context)
 }

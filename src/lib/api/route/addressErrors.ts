@@ -1,0 +1,65 @@
+import { describeFingerprint } from '@/lib/servers/fingerprint'
+import type { ProbeResult } from '@/types/certificates'
+import type { Candidate } from '@/types/route'
+
+import { NasError } from '../nasError'
+import { hostAndPort } from './serverOrigin'
+
+type ConnectionFailure = Exclude<ProbeResult['outcome'], 'trusted' | 'untrusted'>
+
+interface Mismatch {
+  shown: string
+  pin: string | null
+  allowSelfSigned: boolean
+}
+
+const SHORT_FINGERPRINT_DIGITS = 12
+
+export function connectionError(candidate: Candidate, failure: ConnectionFailure): NasError {
+  const address = hostAndPort(candidate)
+  switch (failure) {
+    case 'localNetworkDenied':
+      return new NasError(
+        'localNetworkDenied',
+        'Farbay may not use the local network. Allow Local Network for Farbay in Settings.',
+      )
+    case 'notTls':
+      return new NasError(
+        'notDsm',
+        `${address} does not use HTTPS. Check the port and the HTTPS switch: DSM normally has HTTPS on 5001 and plain HTTP on 5000.`,
+      )
+    case 'dns':
+      return new NasError(
+        'unreachable',
+        `Could not find ${candidate.host}. Check the name and your connection.`,
+      )
+    case 'refused':
+      return new NasError(
+        'unreachable',
+        `Could not connect to ${address}. Check the port and your connection.`,
+      )
+    case 'timeout':
+      return new NasError('unreachable', `${address} did not answer. Check your connection.`)
+  }
+}
+
+export function certificateError(candidate: Candidate, mismatch: Mismatch): NasError {
+  const { shown, pin, allowSelfSigned } = mismatch
+  if (pin !== null) {
+    return new NasError(
+      'certificateChanged',
+      `The certificate of ${candidate.host} (${shorten(shown)}) differs from the one you trusted (${shorten(pin)}), so nothing was sent. If you replaced it, edit the server and use Test & Save.`,
+    )
+  }
+
+  const refusal = `The certificate of ${candidate.host} is not trusted, so nothing was sent.`
+  if (candidate.portal) return new NasError('certificateInvalid', refusal)
+  const advice = allowSelfSigned
+    ? 'Edit the server and use Test & Save to review it.'
+    : 'If it is your NAS’s own, turn on “Allow self-signed certificate” for this server.'
+  return new NasError('certificateInvalid', `${refusal} ${advice}`)
+}
+
+function shorten(sha256: string): string {
+  return `${describeFingerprint(sha256.slice(0, SHORT_FINGERPRINT_DIGITS))}…`
+}

@@ -1,0 +1,25 @@
+import type { RouterOptions, RouteTimings } from '@/types/route'
+
+import { openMemory, type OpenMemory } from './routeMemory'
+
+/** With these, a search that finds nothing ends within 20 seconds. */
+const DEFAULT_TIMINGS: RouteTimings = {
+  staggerMs: 50,
+  answerMs: 5_000,
+  headStartMs: 1_000,
+  relayWaitMs: 300,
+  lookupMs: 13_000,
+}
+
+export interface RouteContext extends Omit<RouterOptions, 'memory' | 'timings'> {
+  memory: OpenMemory
+  timings: RouteTimings
+}
+
+export function createRouteContext(options: RouterOptions): RouteContext {
+  return {
+    ...options,
+    memory: openMemory(options),
+    timings: { ...DEFAULT_TIMINGS, ...options.timings },
+  }
+}

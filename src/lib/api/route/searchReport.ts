@@ -1,0 +1,75 @@
+import { groupBy, uniq } from 'es-toolkit'
+
+import type { Candidate, Tier } from '@/types/route'
+
+import { describeError, hasKind, NasError, type NasErrorKind } from '../nasError'
+import { hostAndPort } from './serverOrigin'
+
+/** Asks for a new relay tunnel. Resolves to its addresses, or to none if it is refused. */
+export type OpenRelay = (signal: AbortSignal) => Promise<Candidate[]>
+
+export interface SearchPlan {
+  candidates: Candidate[]
+  openRelay?: OpenRelay
+  /** Why the directory gave no addresses. */
+  lookupError?: NasError
+}
+
+export interface Attempt {
+  candidate: Candidate
+  /** Null if the address had not failed when its time was up. */
+  error: unknown
+}
+
+export interface SearchReport {
+  attempts: Attempt[]
+  wasRelayRefused: boolean
+  lookupError?: NasError
+}
+
+/** Failures that the user can do something about, the gravest first. */
+const TELLING_KINDS: NasErrorKind[] = [
+  'certificateChanged',
+  'localNetworkDenied',
+  'certificateInvalid',
+]
+
+const TIER_NAMES: Record<Tier, string> = {
+  lan: 'the home network',
+  wan: 'the internet',
+  relay: 'the relay',
+}
+
+/** The error for a search that found nothing. It says what was tried. */
+export function explainFailure(report: SearchReport): NasError {
+  const tried = describeAttempts(report.attempts)
+  for (const kind of TELLING_KINDS) {
+    const telling = report.attempts.find(({ error }) => hasKind(error, kind))
+    if (telling) return new NasError(kind, describeError(telling.error) + tried)
+  }
+  if (report.lookupError) return report.lookupError
+
+  const relayNote = report.wasRelayRefused ? ' The relay may be turned off on this NAS.' : ''
+  return new NasError('unreachable', `Could not reach the NAS.${tried}${relayNote}`)
+}
+
+function describeAttempts(attempts: Attempt[]): string {
+  if (attempts.length === 0) return ''
+  const places = Object.entries(groupBy(attempts, placeOf)).map(
+    ([place, atPlace]) => `${place} (${uniq(atPlace.map(outcomeOf)).join(', ')})`,
+  )
+  return ` Tried ${places.join(', ')}.`
+}
+
+/** The directory's addresses are many and unreadable, so they go by their tier. */
+function placeOf({ candidate }: Attempt): string {
+  return candidate.ezid === null ? hostAndPort(candidate) : TIER_NAMES[candidate.tier]
+}
+
+function outcomeOf({ error }: Attempt): string {
+  if (hasKind(error, 'certificateChanged')) return 'another certificate'
+  if (hasKind(error, 'certificateInvalid')) return 'untrusted certificate'
+  if (hasKind(error, 'localNetworkDenied')) return 'not allowed'
+  if (hasKind(error, 'notDsm', 'redirected')) return 'not this NAS'
+  return 'no answer'
+}

@@ -1,0 +1,72 @@
+import { delay } from 'es-toolkit'
+
+import type { Candidate, Tier } from '@/types/route'
+
+import { hasKind } from '../nasError'
+import { cancelledError } from '../sendRequest'
+import { planRelaySearch } from './quickConnect/planRelaySearch'
+import { raceTiers } from './raceTiers'
+import type { RouteContext } from './routeContext'
+import type { Attempt, OpenRelay, SearchPlan, SearchReport } from './searchReport'
+import { hostAndPort } from './serverOrigin'
+import { typedCandidates } from './typedCandidates'
+
+interface Search<Found> {
+  /** Rejects if the address does not work. */
+  check: (candidate: Candidate, signal: AbortSignal) => Promise<Found>
+  onFound: (found: Found) => void
+  signal: AbortSignal
+}
+
+/** Tries every address of a server, whether the user typed it or the directory gave it. */
+export async function searchServer<Found>(
+  context: RouteContext,
+  search: Search<Found>,
+): Promise<SearchReport> {
+  const { access, timings } = context
+  const plan: SearchPlan =
+    access.connType === 'relay'
+      ? await planRelaySearch(context, search.signal)
+      : { candidates: typedCandidates(access) }
+  const attempts = new Map<string, Attempt>()
+  let wasRelayRefused = false
+
+  async function attempt(candidate: Candidate, signal: AbortSignal): Promise<Found> {
+    const address = hostAndPort(candidate)
+    if (!attempts.has(address)) attempts.set(address, { candidate, error: null })
+    try {
+      return await search.check(candidate, signal)
+    } catch (error) {
+      if (!hasKind(error, 'cancelled')) attempts.set(address, { candidate, error })
+      throw error
+    }
+  }
+
+  /** A new tunnel takes a while to answer. The tier's deadline ends the repeats. */
+  function keepTrying(candidate: Candidate, signal: AbortSignal): Promise<Found> {
+    return attempt(candidate, signal).catch(async () => {
+      await delay(timings.relayWaitMs, { signal })
+      return keepTrying(candidate, signal)
+    })
+  }
+
+  async function throughNewRelay(openRelay: OpenRelay, signal: AbortSignal): Promise<Found> {
+    await delay(timings.relayWaitMs, { signal })
+    const candidates = await openRelay(signal)
+    wasRelayRefused = candidates.length === 0
+    return Promise.any(candidates.map((candidate) => keepTrying(candidate, signal)))
+  }
+
+  function searchTier(tier: Tier, signal: AbortSignal): Promise<Found> {
+    const ways = plan.candidates
+      .filter((candidate) => candidate.tier === tier)
+      .map((candidate) => attempt(candidate, signal))
+    if (tier === 'relay' && plan.openRelay) ways.push(throughNewRelay(plan.openRelay, signal))
+    return Promise.any(ways)
+  }
+
+  const { onFound, signal } = search
+  await raceTiers({ searchTier, onFound, timings, signal })
+  if (signal.aborted) throw cancelledError()
+  return { attempts: [...attempts.values()], wasRelayRefused, lookupError: plan.lookupError }
+}

@@ -1,0 +1,52 @@
+import { noop } from 'es-toolkit'
+
+import type { Candidate, Endpoint, Route, ServerRouter } from '@/types/route'
+
+import { hasKind } from '../nasError'
+import { cancelledError } from '../sendRequest'
+import { openRoute } from './openRoute'
+import type { RouteContext } from './routeContext'
+import { inspect, readPin } from './trust'
+
+/**
+ * With one address there is nothing to choose, and every connection checks the certificate by
+ * itself. So this sends nothing ahead of a request, and looks at the address only after a failure.
+ */
+export function createSingleAddressRouter(
+  context: RouteContext,
+  candidate: Candidate,
+): ServerRouter {
+  let hasValidCertificate = false
+  let inspection: Promise<Endpoint | null> | null = null
+  let isClosed = false
+
+  async function route(): Promise<Route> {
+    const pin = hasValidCertificate ? null : await readPin(context, candidate)
+    if (isClosed) throw cancelledError()
+    return openRoute(context, { ...candidate, pin })
+  }
+
+  async function recover(failed: Route, error: Error): Promise<void> {
+    inspection ??= inspect(context, candidate).finally(() => {
+      inspection = null
+    })
+    const endpoint = await inspection
+    if (endpoint === null) throw error
+
+    hasValidCertificate = endpoint.pin === null
+    const isAnotherRoute = endpoint.pin !== failed.endpoint.pin
+    if (!isAnotherRoute && !hasKind(error, 'unreachable')) throw error
+  }
+
+  return {
+    route,
+    provenRoute: route,
+    recover,
+    forget: noop,
+    doubt: noop,
+    async close() {
+      isClosed = true
+      await context.tunnel?.close(context.serverId)
+    },
+  }
+}

@@ -1,0 +1,51 @@
+import type { ProbeResult } from '@/types/certificates'
+import type { Candidate, Endpoint } from '@/types/route'
+import type { Address, ServerAccess } from '@/types/server'
+
+import { certificateError, connectionError } from './addressErrors'
+import type { RouteContext } from './routeContext'
+import { hostAndPort } from './serverOrigin'
+
+/** A relay ID has one pin, because its addresses come and go. */
+export function pinKey(access: ServerAccess, address: Address): string {
+  return access.connType === 'relay' ? `relay/${access.relayId}` : hostAndPort(address)
+}
+
+/** The vendor's relay has to show a valid certificate, whatever the toggle says. */
+export function canBePinned({ access, tunnel }: RouteContext, candidate: Candidate): boolean {
+  return access.allowSelfSigned && tunnel !== null && candidate.https && !candidate.portal
+}
+
+export async function readPin(context: RouteContext, candidate: Candidate): Promise<string | null> {
+  if (!canBePinned(context, candidate)) return null
+  const pins = await context.readPins()
+  return pins[pinKey(context.access, candidate)] ?? null
+}
+
+/** Null when the native module is absent or fails, which must not stop the direct path. */
+export async function probe(
+  { tunnel, timings }: RouteContext,
+  { host, port, https }: Candidate,
+): Promise<ProbeResult | null> {
+  if (tunnel === null) return null
+  return tunnel.probe({ host, port, tls: https, timeoutMs: timings.answerMs }).catch(() => null)
+}
+
+/**
+ * Looks at the certificate that an address shows now, and sends it no request. Rejects with the
+ * reason if the address cannot be used, and resolves to null if there is no way to look.
+ */
+export async function inspect(
+  context: RouteContext,
+  candidate: Candidate,
+): Promise<Endpoint | null> {
+  const shown = await probe(context, candidate)
+  if (shown === null) return null
+  if (shown.outcome === 'trusted') return { ...candidate, pin: null }
+  if (shown.outcome !== 'untrusted') throw connectionError(candidate, shown.outcome)
+
+  const pin = await readPin(context, candidate)
+  if (shown.sha256 === pin) return { ...candidate, pin }
+  const { allowSelfSigned } = context.access
+  throw certificateError(candidate, { shown: shown.sha256, pin, allowSelfSigned })
+}
