@@ -1,3 +1,5 @@
+import type { HttpTarget } from './http'
+
 export interface FileEntry {
   /** Exactly as the NAS gave it. Trimming or normalising it would name another file. */
   path: string
@@ -33,4 +35,33 @@ export interface FolderPage {
   next: PageCursor | null
   /** The folder changed after the page before, so the pages so far may miss or repeat entries. */
   shifted: boolean
+}
+
+export interface PageOptions {
+  /** By name, ascending, unless given. Folders always come first. */
+  order?: SortOrder
+  /** The `next` of the page before. */
+  cursor?: PageCursor | null
+  foldersOnly?: boolean
+  size?: number
+  signal?: AbortSignal
+}
+
+export interface ListOptions {
+  /** Refuse a larger folder after its first page, rather than read it all. */
+  atMost?: number
+  signal?: AbortSignal
+}
+
+export interface BrowseCalls {
+  /** Every entry of a folder. The path '/' lists the shared folders. */
+  list: (path: string, options?: ListOptions) => Promise<FileEntry[]>
+  listPage: (path: string, options?: PageOptions) => Promise<FolderPage>
+  /** One answer for each path, in order: its entry, or null where nothing exists. */
+  lookUp: (paths: string[]) => Promise<(FileEntry | null)[]>
+  /** Hands the thumbnail's address to `save`, so that its bytes stay out of JavaScript. */
+  fetchThumbnail: <Result>(
+    path: string,
+    save: (target: HttpTarget) => Promise<Result>,
+  ) => Promise<Result>
 }

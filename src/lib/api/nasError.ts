@@ -1,3 +1,5 @@
+import { WordedError } from '@/lib/errors'
+
 export type NasErrorKind =
   // The request got no reply from DSM.
   | 'unreachable'
@@ -29,8 +31,8 @@ interface Details {
   httpStatus?: number
 }
 
-/** Its message is fit to show. It is built from codes, never from a request, so it has no secret. */
-export class NasError extends Error {
+/** Its message is built from codes, never from a request, so it holds no secret. */
+export class NasError extends WordedError {
   readonly kind: NasErrorKind
   readonly code?: number
   readonly httpStatus?: number
@@ -63,9 +65,4 @@ export function isConnectionError(error: unknown): boolean {
     'certificateChanged',
     'localNetworkDenied',
   )
-}
-
-/** Words for the user. Other errors' own text is withheld, since a native one can quote a URL. */
-export function describeError(error: unknown): string {
-  return error instanceof NasError ? error.message : 'Something went wrong. Try again.'
 }

@@ -2,7 +2,7 @@ import type { Http, HttpRequest, HttpResponse } from '@/types/http'
 
 import { NasError } from './nasError'
 
-const DEFAULT_TIMEOUT_MS = 20_000
+const DEFAULT_TIMEOUT_MS = 15_000
 
 export interface OutgoingRequest extends Omit<HttpRequest, 'signal'> {
   /** Covers reading the body too. */

@@ -1,0 +1,64 @@
+import * as v from 'valibot'
+
+import { NasError } from '@/lib/api/nasError'
+import { sendRequest } from '@/lib/api/sendRequest'
+import { shareWhileRunning } from '@/lib/shareWhileRunning'
+import type { Http } from '@/types/http'
+import type { Memory } from '@/types/memory'
+
+import { API_VERSIONS, type ApiName } from './apis'
+import { queryTarget } from './encode'
+import { readReply } from './reply'
+import type { Transport } from './transport'
+
+export const apiListSchema = v.record(
+  v.string(),
+  v.object({ path: v.string(), maxVersion: v.number(), requestFormat: v.optional(v.string()) }),
+)
+
+/** The APIs that a NAS advertises, by name. */
+export type ApiList = v.InferOutput<typeof apiListSchema>
+
+/** How one API is spoken to on one NAS. */
+export interface ApiEndpoint {
+  api: string
+  path: string
+  /** The highest that both sides understand. */
+  version: number
+  format: 'json' | 'bare'
+}
+
+export interface Catalog {
+  /** Asks the NAS afresh. */
+  discover: () => Promise<ApiList>
+  /** Rejects as `unavailable` only when a fresh list lacks the API too. */
+  endpoint: (api: ApiName) => Promise<ApiEndpoint>
+}
+
+const INFO: ApiEndpoint = { api: 'SYNO.API.Info', path: 'query.cgi', version: 1, format: 'bare' }
+
+export function createCatalog(http: Http, transport: Transport, memory: Memory<ApiList>): Catalog {
+  const discover = shareWhileRunning(async () => {
+    const params = { query: Object.keys(API_VERSIONS) }
+    const apis = await transport.read(async (route) => {
+      const target = queryTarget({ route, session: null, endpoint: INFO, method: 'query', params })
+      const response = await sendRequest(http, { method: 'GET', ...target })
+      return readReply(INFO.api, response, apiListSchema)
+    })
+    memory.write(apis)
+    return apis
+  })
+
+  async function endpoint(api: ApiName): Promise<ApiEndpoint> {
+    const advertised = memory.read()?.[api] ?? (await discover())[api]
+    if (!advertised) throw new NasError('unavailable', 'This server does not offer that.')
+    return {
+      api,
+      path: advertised.path,
+      version: Math.min(API_VERSIONS[api], advertised.maxVersion),
+      format: advertised.requestFormat === 'JSON' ? 'json' : 'bare',
+    }
+  }
+
+  return { discover, endpoint }
+}

@@ -1,0 +1,69 @@
+import { hasKind, NasError } from '@/lib/api/nasError'
+import { newAccount } from '@/lib/servers/account'
+import { shareWhileRunning } from '@/lib/shareWhileRunning'
+import type { Account, AccountVault, Session } from '@/types/credential'
+
+import type { SignIn } from './signIn'
+
+export interface Sessions {
+  /** A login that the user asked for. A failure leaves the stored account as it was. */
+  login: (username: string, password: string, code?: string) => Promise<Session>
+  /** Rejects as `passwordNeeded` when there is no password that may be sent. */
+  stored: () => Promise<Session | null>
+  /** Resolves to a session other than `dead`. All callers share one login. */
+  replace: (dead: Session | null) => Promise<Session>
+  /** Notes that this server wants its session id as a parameter. */
+  preferParameter: () => Promise<void>
+}
+
+export function createSessions(vault: AccountVault, signIn: SignIn): Sessions {
+  async function usableAccount(): Promise<Account> {
+    const account = await vault.read()
+    if (!account || account.refused) throw new NasError('passwordNeeded', 'Password needed')
+    return account
+  }
+
+  async function signInAndStore(account: Account, code?: string): Promise<Session> {
+    const signedIn = await signIn(account, code)
+    await vault.write(signedIn)
+    return signedIn.session
+  }
+
+  const signInUnprompted = shareWhileRunning(async (account: Account) => {
+    try {
+      return await signInAndStore(account)
+    } catch (error) {
+      // DSM bans an address after a few failed logins, so the first refusal is the last.
+      if (hasKind(error, 'loginRefused', 'codeNeeded')) {
+        await vault.write({ ...account, refused: true, session: null })
+      }
+      throw error
+    }
+  })
+
+  return {
+    async login(username, password, code) {
+      const known = await vault.read()
+      const deviceToken = known?.username === username ? known.deviceToken : null
+      return signInAndStore({ ...newAccount(username, password), deviceToken }, code)
+    },
+
+    async stored() {
+      const account = await usableAccount()
+      return account.session
+    },
+
+    async replace(dead) {
+      const account = await usableAccount()
+      // A late reply can report a session that another call has already replaced.
+      if (account.session && account.session.id !== dead?.id) return account.session
+      return signInUnprompted(account)
+    },
+
+    async preferParameter() {
+      const account = await vault.read()
+      if (!account?.session) return
+      await vault.write({ ...account, session: { ...account.session, carrier: 'parameter' } })
+    },
+  }
+}

@@ -1,0 +1,37 @@
+import type { AccountVault } from '@/types/credential'
+import type { Http } from '@/types/http'
+import type { Memory } from '@/types/memory'
+import type { NasClient } from '@/types/nasClient'
+import type { Router } from '@/types/route'
+
+import { type ApiList, createCatalog } from './core/catalog'
+import { createDsm } from './core/dsm'
+import { createSessions } from './core/sessions'
+import { type AskForCode, createSignIn } from './core/signIn'
+import { type ConnectionListener, createTransport } from './core/transport'
+import { browseCalls } from './fileStation/browseCalls'
+
+interface Options {
+  http: Http
+  router: Router
+  vault: AccountVault
+  apiMemory: Memory<ApiList>
+  askForCode: AskForCode
+  onConnection?: ConnectionListener
+}
+
+export function createNasClient(options: Options): NasClient {
+  const { http, router, vault, apiMemory, askForCode, onConnection } = options
+  const transport = createTransport(router, onConnection)
+  const catalog = createCatalog(http, transport, apiMemory)
+  const sessions = createSessions(vault, createSignIn({ http, transport, catalog, askForCode }))
+  const dsm = createDsm({ http, transport, catalog, sessions })
+
+  return {
+    async login(username, password, code) {
+      const session = await sessions.login(username, password, code)
+      return session.id
+    },
+    ...browseCalls(dsm),
+  }
+}

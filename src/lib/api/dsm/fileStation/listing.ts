@@ -1,0 +1,141 @@
+import { uniqBy } from 'es-toolkit'
+import * as v from 'valibot'
+
+import type { Dsm } from '@/lib/api/dsm/core/dsm'
+import { NasError } from '@/lib/api/nasError'
+import { assertSoundPath, ROOT } from '@/lib/files/paths'
+import { describeNumber } from '@/lib/wording'
+import type {
+  FileEntry,
+  FolderPage,
+  ListOptions,
+  PageCursor,
+  PageOptions,
+  SortKey,
+  SortOrder,
+} from '@/types/files'
+
+import { ENTRY_FIELDS, entrySchema, toFileEntry } from './entry'
+
+// A small first page puts rows on the screen soonest. Larger ones then save round trips.
+const FIRST_PAGE_SIZE = 100
+const PAGE_SIZE = 500
+const WHOLE_FOLDER_PAGE_SIZE = 5000
+const WHOLE_FOLDER_TRIES = 3
+
+const BY_NAME: SortOrder = { key: 'name', direction: 'asc' }
+const SORT_FIELDS: Record<SortKey, string> = { name: 'name', date: 'mtime', size: 'size' }
+
+const sharesSchema = v.object({ shares: v.array(entrySchema) })
+const filesSchema = v.object({ total: v.number(), files: v.array(entrySchema) })
+
+export async function listPage(
+  dsm: Dsm,
+  path: string,
+  options: PageOptions = {},
+): Promise<FolderPage> {
+  if (path === ROOT) return listShares(dsm, options)
+  assertSoundPath(path)
+
+  if (options.cursor) return readPage(dsm, path, options.cursor, options)
+  if (options.foldersOnly) return readPage(dsm, path, startOf('dir'), options)
+  if (options.order?.direction !== 'desc') return readPage(dsm, path, startOf('all'), options)
+
+  // Descending, DSM puts files before folders, so the two are paged one after the other.
+  const [folders, files] = await Promise.all([
+    readPage(dsm, path, startOf('dir'), options),
+    readPage(dsm, path, startOf('file'), options),
+  ])
+  const hasMoreFolders = folders.next?.part === 'dir'
+  return hasMoreFolders ? folders : { ...files, entries: [...folders.entries, ...files.entries] }
+}
+
+export async function listFolder(
+  dsm: Dsm,
+  path: string,
+  options: ListOptions = {},
+): Promise<FileEntry[]> {
+  for (let tries = 0; tries < WHOLE_FOLDER_TRIES; tries += 1) {
+    const entries = await readEveryPage(dsm, path, options)
+    if (entries) return entries
+  }
+  throw new NasError('refused', 'The folder keeps changing. Try again in a moment.')
+}
+
+/** Resolves to null if the folder changed between two pages. */
+async function readEveryPage(
+  dsm: Dsm,
+  path: string,
+  { atMost = Infinity, signal }: ListOptions,
+): Promise<FileEntry[] | null> {
+  const entries: FileEntry[] = []
+  let cursor: PageCursor | null = null
+  do {
+    const page = await listPage(dsm, path, { cursor, signal, size: WHOLE_FOLDER_PAGE_SIZE })
+    if (page.shifted) return null
+    entries.push(...page.entries)
+    cursor = page.next
+
+    const total = cursor?.previous?.total ?? entries.length
+    if (total > atMost) {
+      const message = `This folder holds more than the limit of ${describeNumber(atMost)} items.`
+      throw new NasError('invalidInput', message)
+    }
+  } while (cursor)
+  return uniqBy(entries, (entry) => entry.path)
+}
+
+async function listShares(dsm: Dsm, { order = BY_NAME, signal }: PageOptions): Promise<FolderPage> {
+  // Shared folders have no size to sort by.
+  const { key, direction } = order.key === 'size' ? BY_NAME : order
+  const { shares } = await dsm.read({
+    api: 'SYNO.FileStation.List',
+    method: 'list_share',
+    params: { sort_by: SORT_FIELDS[key], sort_direction: direction, additional: ['time'] },
+    schema: sharesSchema,
+    signal,
+  })
+  return { entries: shares.map(toFileEntry), next: null, shifted: false }
+}
+
+async function readPage(
+  dsm: Dsm,
+  path: string,
+  { part, offset, previous }: PageCursor,
+  { order = BY_NAME, foldersOnly, size, signal }: PageOptions,
+): Promise<FolderPage> {
+  // Paging by offset skips or repeats entries when the folder changes. Reading the last entry of
+  // the page before once more shows whether it has.
+  const overlap = previous ? 1 : 0
+  const pageSize = size ?? (previous ? PAGE_SIZE : FIRST_PAGE_SIZE)
+  const { files, total } = await dsm.read({
+    api: 'SYNO.FileStation.List',
+    method: 'list',
+    params: {
+      folder_path: path,
+      filetype: part,
+      offset: offset - overlap,
+      limit: pageSize + overlap,
+      sort_by: SORT_FIELDS[order.key],
+      sort_direction: order.direction,
+      additional: ENTRY_FIELDS,
+    },
+    schema: filesSchema,
+    signal,
+  })
+
+  const entries = files.slice(overlap).map(toFileEntry)
+  const shifted = !!previous && (previous.total !== total || previous.lastPath !== files[0]?.path)
+  const last = entries.at(-1)
+  const nextOffset = offset + entries.length
+  if (last && nextOffset < total) {
+    const next = { part, offset: nextOffset, previous: { lastPath: last.path, total } }
+    return { entries, shifted, next }
+  }
+  const filesFollow = part === 'dir' && !foldersOnly
+  return { entries, shifted, next: filesFollow ? startOf('file') : null }
+}
+
+function startOf(part: PageCursor['part']): PageCursor {
+  return { part, offset: 0, previous: null }
+}
