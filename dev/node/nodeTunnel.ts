@@ -1,8 +1,8 @@
+import { noop, omit } from 'es-toolkit'
 import { randomBytes } from 'node:crypto'
 import http, { type IncomingMessage, type ServerResponse } from 'node:http'
 import { pipeline } from 'node:stream'
 
-import { noop, omit } from 'es-toolkit'
 
 import { hostAndPort } from '@/lib/api/route/serverOrigin'
 import type { PinnedTunnel, TunnelTarget } from '@/types/certificates'

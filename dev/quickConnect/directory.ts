@@ -1,6 +1,5 @@
 import type { IncomingMessage, RequestListener } from 'node:http'
 import { text } from 'node:stream/consumers'
-
 import * as v from 'valibot'
 
 import { RELAY_ID } from './addresses'

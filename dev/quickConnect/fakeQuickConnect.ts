@@ -1,8 +1,6 @@
 import type { Address } from '@/types/server'
 
 import type { FakeNas } from '../fakeNas'
-import { createCertificate, type Identity } from '../tls/certificates'
-import type { FakeInternet } from '../tls/fakeInternet'
 import { addressesUnder, type Addresses, type Domain } from './addresses'
 import { nasListener, portalListener, relayListener } from './devices'
 import {
@@ -13,6 +11,8 @@ import {
   type Question,
 } from './directory'
 import type { Registration } from './registration'
+import { createCertificate, type Identity } from '../tls/certificates'
+import type { FakeInternet } from '../tls/fakeInternet'
 
 /** Away, the LAN addresses hang. With only the relay, the WAN addresses hang too. */
 export type Whereabouts = 'home' | 'away' | 'relayOnly'

@@ -5,9 +5,9 @@ import net, { type Server } from 'node:net'
 import { hostAndPort } from '@/lib/api/route/serverOrigin'
 import type { Address } from '@/types/server'
 
+import { createAuthority, createCertificate, type Identity } from './certificates'
 import { listen, LOOPBACK, type Listening } from '../node/listen'
 import type { NodeHttpOptions } from '../node/nodeHttp'
-import { createAuthority, createCertificate, type Identity } from './certificates'
 
 /** Real-looking addresses that all lead to loopback. Each call replaces what was at its address. */
 export interface FakeInternet {
