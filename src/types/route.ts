@@ -1,5 +1,6 @@
 import type { PinnedTunnel, Pins } from './certificates'
 import type { Http } from './http'
+import type { Memory } from './memory'
 import type { Address, ServerAccess } from './server'
 
 /** From best to worst: the home network, the internet, the vendor's relay. */
@@ -89,7 +90,7 @@ export interface RouterOptions {
   /** Null in a build without the native module. */
   tunnel: PinnedTunnel | null
   readPins: () => Promise<Pins>
-  memory: { read: () => RouteMemory | null; write: (memory: RouteMemory) => void }
+  memory: Memory<RouteMemory>
   now: () => number
   timings?: Partial<RouteTimings>
 }

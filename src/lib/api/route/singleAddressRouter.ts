@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit'
 
-import type { Candidate, Endpoint, Route, ServerRouter } from '@/types/route'
+import { shareWhileRunning } from '@/lib/shareWhileRunning'
+import type { Candidate, Route, ServerRouter } from '@/types/route'
 
 import { hasKind } from '../nasError'
 import { cancelledError } from '../sendRequest'
@@ -16,8 +17,8 @@ export function createSingleAddressRouter(
   context: RouteContext,
   candidate: Candidate,
 ): ServerRouter {
+  const inspectOnce = shareWhileRunning(() => inspect(context, candidate))
   let hasValidCertificate = false
-  let inspection: Promise<Endpoint | null> | null = null
   let isClosed = false
 
   async function route(): Promise<Route> {
@@ -27,10 +28,7 @@ export function createSingleAddressRouter(
   }
 
   async function recover(failed: Route, error: Error): Promise<void> {
-    inspection ??= inspect(context, candidate).finally(() => {
-      inspection = null
-    })
-    const endpoint = await inspection
+    const endpoint = await inspectOnce()
     if (endpoint === null) throw error
 
     hasValidCertificate = endpoint.pin === null
