@@ -1,8 +1,9 @@
 import { groupBy, uniq } from 'es-toolkit'
 
+import { describeError } from '@/lib/errors'
 import type { Candidate, Tier } from '@/types/route'
 
-import { describeError, hasKind, NasError, type NasErrorKind } from '../nasError'
+import { hasKind, NasError, type NasErrorKind } from '../nasError'
 import { hostAndPort } from './serverOrigin'
 
 /** Asks for a new relay tunnel. Resolves to its addresses, or to none if it is refused. */
