@@ -1,0 +1,64 @@
+import * as v from 'valibot'
+
+import { hostAndPort, serverOrigin } from '@/lib/api/route/serverOrigin'
+import type { ConnectionType, ServerSettings } from '@/types/server'
+
+import { readAddress } from './address'
+import { connectionSchema, DSM_HTTP_PORT, DSM_HTTPS_PORT } from './form'
+
+/** The server form's fields, as they are typed. */
+export interface ServerFormValues {
+  name: string
+  connType: ConnectionType
+  relayId: string
+  host: string
+  port: string
+  https: boolean
+  allowSelfSigned: boolean
+  furtherAddresses: { text: string }[]
+  username: string
+  password: string
+  saveAnyway: boolean
+}
+
+export function initialValues(server: ServerSettings | null): ServerFormValues {
+  return {
+    name: server?.name ?? '',
+    connType: server?.connType ?? 'address',
+    relayId: server?.relayId ?? '',
+    host: server?.host ?? '',
+    port: String(server?.port ?? DSM_HTTPS_PORT),
+    https: server?.https ?? true,
+    allowSelfSigned: server?.allowSelfSigned ?? false,
+    furtherAddresses: server?.furtherAddresses.map((each) => ({ text: hostAndPort(each) })) ?? [],
+    username: server?.username ?? '',
+    password: '',
+    saveAnyway: false,
+  }
+}
+
+/** Spreads a pasted URL or relay link over the fields that it speaks of. */
+export function fieldsFromAddress(text: string): Partial<ServerFormValues> {
+  const address = readAddress(text)
+  if (address.kind === 'invalid') return {}
+  if (address.kind === 'relay') return { connType: 'relay', relayId: address.relayId, host: '' }
+  return {
+    host: address.host,
+    ...(address.port !== null && { port: String(address.port) }),
+    ...(address.https !== null && { https: address.https }),
+  }
+}
+
+/** DSM's standard port follows the HTTPS switch. Any other port is the user's choice, and stays. */
+export function portForScheme(port: string, https: boolean): string {
+  const isStandard = [DSM_HTTP_PORT, DSM_HTTPS_PORT].includes(Number(port))
+  return isStandard ? String(https ? DSM_HTTPS_PORT : DSM_HTTP_PORT) : port
+}
+
+/** The address that the form would use, or null while it has none. */
+export function previewAddress(values: Partial<ServerFormValues>): string | null {
+  const connection = v.safeParse(connectionSchema, { ...values, furtherAddresses: [] })
+  if (!connection.success) return null
+  const { relayId, host, port, https } = connection.output
+  return host === null ? `QuickConnect ID ${relayId}` : serverOrigin({ host, port, https })
+}

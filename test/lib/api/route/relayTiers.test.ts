@@ -1,0 +1,121 @@
+import { findCertificates } from '@/lib/api/route/findCertificates'
+
+import { startRelayServer } from './relayServer'
+import { createCertificate } from '../../../../dev/tls/certificates'
+import { placeStranger, relayAccess } from '../../../support/internet'
+
+const PING = '/webman/pingpong.cgi'
+const LAN_FIRST = { timings: { staggerMs: 15_000 } }
+const SELF_SIGNED = { access: relayAccess({ allowSelfSigned: true }) }
+const { signal } = new AbortController()
+
+describe('the addresses of a relay ID', () => {
+  it('need no relay tunnel when the LAN answers', async () => {
+    const { connect, registration } = await startRelayServer()
+    await connect(LAN_FIRST).client.list('/docs')
+    expect(registration.tunnel).toBe('closed')
+  })
+
+  it('include an external port that comes as text', async () => {
+    const { connect, registration } = await startRelayServer({ whereabouts: 'away', tunnel: 'off' })
+    registration.externalPort = '15001'
+    const { endpoint } = await connect().router.route()
+    expect(endpoint).toMatchObject({ tier: 'wan', port: 15001 })
+  })
+
+  it('leave out placeholders, port 0 and addresses that mean the phone itself', async () => {
+    const { connect, registration, internet } = await startRelayServer({ whereabouts: 'relayOnly' })
+    registration.externalPort = 0
+    await connect(SELF_SIGNED).router.route()
+    expect([...internet.dialled].join(' ')).not.toMatch(/null|\[::\]|fe80|127-0-0-1|:0\b/i)
+  })
+
+  it('leave out bare IP addresses unless self-signed certificates are allowed', async () => {
+    const { connect, internet } = await startRelayServer({ whereabouts: 'relayOnly' })
+    await connect().router.route()
+    expect([...internet.dialled].join(' ')).not.toMatch(/192\.168|203\.0/)
+  })
+
+  it.each(['portal', 'relayName'] as const)(
+    'reach the NAS by the other form of relay when the %s is down',
+    async (form) => {
+      const { connect, internet, addresses } = await startRelayServer({ whereabouts: 'relayOnly' })
+      await internet.hang(addresses[form])
+      await expect(connect().client.list('/docs')).resolves.toEqual([])
+    },
+  )
+
+  it('open the relay tunnel again after it has closed', async () => {
+    const { connect, registration } = await startRelayServer({ whereabouts: 'relayOnly' })
+    const { client } = connect()
+    await client.list('/docs')
+    registration.tunnel = 'closed'
+    await expect(client.list('/docs')).resolves.toEqual([])
+  })
+
+  it('are named in the error when none works', async () => {
+    const { connect, internet, addresses } = await startRelayServer({ tunnel: 'off' })
+    await placeStranger(internet, addresses.lanName)
+    await internet.remove(addresses.wanName)
+    await expect(connect().router.route()).rejects.toThrow(
+      'Could not reach the NAS. Tried the home network (not this NAS), the internet (no answer). The relay may be turned off on this NAS.',
+    )
+  })
+})
+
+describe('another NAS that takes over the cached LAN address', () => {
+  async function takeOver() {
+    const { connect, internet, addresses, nas } = await startRelayServer({ tunnel: 'off' })
+    await internet.remove(addresses.wanName)
+    const connection = connect()
+    await connection.client.list('/docs')
+    const asked = await placeStranger(internet, addresses.lanName)
+    return { ...connection, connect, nas, asked }
+  }
+
+  it.each([
+    ['a network change', 'forget'],
+    ['a return to the foreground', 'doubt'],
+  ] as const)('sees only pings after %s', async (_, notify) => {
+    const { router, client, asked } = await takeOver()
+    router[notify]()
+    await Promise.allSettled([client.list('/docs')])
+    expect([...asked]).toEqual([PING])
+  })
+
+  it('sees only pings after a restart', async () => {
+    const { connect, options, asked } = await takeOver()
+    await Promise.allSettled([connect({ memory: options.memory }).client.list('/docs')])
+    expect([...asked]).toEqual([PING])
+  })
+
+  it('is given no login', async () => {
+    const { router } = await takeOver()
+    await expect(router.provenRoute()).rejects.toThrow('not this NAS')
+  })
+})
+
+describe('the certificate to pin for a relay ID', () => {
+  it('is the one that the NAS shows on its LAN address', async () => {
+    const { connect, ownCertificate } = await startRelayServer({ profile: '6.2' })
+    const found = await findCertificates(connect(SELF_SIGNED).options, signal)
+    expect(found).toMatchObject([{ sha256: ownCertificate.sha256, address: '192.168.0.5:5001' }])
+  })
+
+  it('then opens the LAN address', async () => {
+    const { connect } = await startRelayServer({ profile: '6.2' })
+    const [{ pinKey, sha256 }] = await findCertificates(connect(SELF_SIGNED).options, signal)
+    const readPins = async () => ({ [pinKey]: sha256 })
+    const route = await connect({ ...SELF_SIGNED, ...LAN_FIRST, readPins }).router.route()
+    expect(route).toMatchObject({ tunnelled: true, endpoint: { tier: 'lan' } })
+  })
+
+  it('is never that of another device on the LAN address', async () => {
+    const { connect, internet, addresses, ownCertificate } = await startRelayServer({
+      profile: '6.2',
+    })
+    await placeStranger(internet, addresses.lanIp, await createCertificate(['synology']))
+    const found = await findCertificates(connect(SELF_SIGNED).options, signal)
+    expect(found).toMatchObject([{ sha256: ownCertificate.sha256 }])
+  })
+})

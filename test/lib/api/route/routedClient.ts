@@ -1,0 +1,43 @@
+import { createNasClient } from '@/lib/api/dsm/createNasClient'
+import { createRouter } from '@/lib/api/route/createRouter'
+import { createMemory } from '@/lib/memory'
+import { createScratchVault, newAccount } from '@/lib/servers/account'
+import type { RouteMemory, RouterOptions } from '@/types/route'
+import type { ServerAccess } from '@/types/server'
+
+import { ACCOUNTS } from '../../../../dev/fakeNas'
+import { createNodeHttp } from '../../../../dev/node/nodeHttp'
+import { createNodeTunnel } from '../../../../dev/node/nodeTunnel'
+import type { FakeInternet } from '../../../../dev/tls/fakeInternet'
+import { afterTest } from '../../../support/cleanup'
+import { PATIENT_TIMINGS } from '../../../support/internet'
+
+/** The app's client on the app's router, with the owner's password and no session yet. */
+export function routedClient(
+  internet: FakeInternet,
+  access: ServerAccess,
+  overrides: Partial<RouterOptions> = {},
+) {
+  const options: RouterOptions = {
+    serverId: 'server',
+    access,
+    http: createNodeHttp(internet.transport),
+    tunnel: createNodeTunnel(internet.transport),
+    readPins: async () => ({}),
+    memory: createMemory<RouteMemory>(),
+    now: Date.now,
+    ...overrides,
+    timings: { ...PATIENT_TIMINGS, ...overrides.timings },
+  }
+  const router = createRouter(options)
+  afterTest(router.close)
+
+  const client = createNasClient({
+    http: options.http,
+    router,
+    vault: createScratchVault(newAccount(ACCOUNTS.owner.username, ACCOUNTS.owner.password)),
+    apiMemory: createMemory(),
+    askForCode: async () => null,
+  })
+  return { router, client, options }
+}
