@@ -1,4 +1,5 @@
 import { requireOptionalNativeModule } from 'expo'
+
 import type { PinnedTunnel } from '@/types/certificates'
 
 /** Null in a build without `modules/pinned-tunnel`, which only self-signed servers need. */
