@@ -65,3 +65,6 @@ export interface BrowseCalls {
     save: (target: HttpTarget) => Promise<Result>,
   ) => Promise<Result>
 }
+
+/** A path on one server. Every action carries its server, so a switch cannot redirect it. */
+export type Place = { serverId: string; path: string }

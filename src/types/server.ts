@@ -42,3 +42,9 @@ export interface QuickShareSettings {
   /** 0 until the user first changes a setting. */
   updatedAt: number
 }
+
+export interface ServerList {
+  /** Tombstones included. */
+  records: Server[]
+  quickShare: QuickShareSettings
+}

@@ -13,9 +13,11 @@ export interface OutgoingRequest extends Omit<HttpRequest, 'signal'> {
 /** Every request of the app passes through here. It rejects only with a `NasError`. */
 export async function sendRequest(http: Http, outgoing: OutgoingRequest): Promise<HttpResponse> {
   const response = await sendWithDeadline(http, outgoing)
-  if (response.status >= 300 && response.status < 400) {
-    throw redirectError(response)
-  }
+  // The pinned tunnel reports its own failures in a header, since DSM answers 502 as well.
+  const tunnelError = response.headers['x-tunnel-error']
+  const isRedirect = response.status >= 300 && response.status < 400
+  if (isRedirect || tunnelError === 'redirect') throw redirectError(response)
+  if (tunnelError) throw unreachableError()
   return response
 }
 
@@ -32,8 +34,7 @@ async function sendWithDeadline(http: Http, outgoing: OutgoingRequest): Promise<
     return await http({ ...request, headers, signal: controller.signal })
   } catch {
     // The transport's own error has no usable code, and its text can quote the URL.
-    if (signal?.aborted) throw cancelledError()
-    throw new NasError('unreachable', 'The server did not answer. Check your connection.')
+    throw signal?.aborted ? cancelledError() : unreachableError()
   } finally {
     clearTimeout(timer)
     signal?.removeEventListener('abort', abort)
@@ -42,6 +43,10 @@ async function sendWithDeadline(http: Http, outgoing: OutgoingRequest): Promise<
 
 export function cancelledError(): NasError {
   return new NasError('cancelled', 'Cancelled')
+}
+
+function unreachableError(): NasError {
+  return new NasError('unreachable', 'The server did not answer. Check your connection.')
 }
 
 function redirectError(response: HttpResponse): NasError {

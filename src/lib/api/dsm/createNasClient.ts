@@ -1,8 +1,8 @@
 import type { AccountVault } from '@/types/credential'
-import type { Http } from '@/types/http'
 import type { Memory } from '@/types/memory'
 import type { NasClient } from '@/types/nasClient'
 import type { Router } from '@/types/route'
+import type { Services } from '@/types/services'
 
 import { type ApiList, createCatalog } from './core/catalog'
 import { createDsm } from './core/dsm'
@@ -12,7 +12,7 @@ import { type ConnectionListener, createTransport } from './core/transport'
 import { browseCalls } from './fileStation/browseCalls'
 
 interface Options {
-  http: Http
+  services: Pick<Services, 'http'>
   router: Router
   vault: AccountVault
   apiMemory: Memory<ApiList>
@@ -21,7 +21,8 @@ interface Options {
 }
 
 export function createNasClient(options: Options): NasClient {
-  const { http, router, vault, apiMemory, askForCode, onConnection } = options
+  const { services, router, vault, apiMemory, askForCode, onConnection } = options
+  const { http } = services
   const transport = createTransport(router, onConnection)
   const catalog = createCatalog(http, transport, apiMemory)
   const sessions = createSessions(vault, createSignIn({ http, transport, catalog, askForCode }))

@@ -83,5 +83,5 @@ export function createTransport(router: Router, onConnection?: ConnectionListene
 }
 
 function gotNoReply(error: unknown): error is NasError {
-  return hasKind(error, 'unreachable', 'notDsm')
+  return hasKind(error, 'unreachable', 'notDsm', 'redirected')
 }

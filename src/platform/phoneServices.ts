@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { randomUUID } from 'expo-crypto'
+import { selectionAsync } from 'expo-haptics'
+
+import { systemClock } from '@/lib/clock'
+import type { Services } from '@/types/services'
+
+import { phoneActivity } from './phoneActivity'
+import { phoneHttp } from './phoneHttp'
+import { phoneKeychain } from './phoneKeychain'
+import { phoneNetwork } from './phoneNetwork'
+import { phonePasteboard } from './phonePasteboard'
+import { phoneThumbnailFolder } from './phoneThumbnailFolder'
+import { pinnedTunnel } from './pinnedTunnel'
+
+export function createPhoneServices(): Services {
+  return {
+    http: phoneHttp,
+    tunnel: pinnedTunnel,
+    keychain: phoneKeychain,
+    storage: AsyncStorage,
+    network: phoneNetwork,
+    activity: phoneActivity,
+    clock: systemClock,
+    createId: randomUUID,
+    thumbnailFolder: phoneThumbnailFolder,
+    haptics: { tick: () => void selectionAsync() },
+    pasteboard: phonePasteboard,
+  }
+}

@@ -1,0 +1,23 @@
+import type { Services } from '@/types/services'
+
+import { type Base, createBase } from './createBase'
+import { startHousekeeping } from './housekeeping'
+
+/** The whole app without its screens. It runs on plain Node too. */
+export interface Core extends Base {
+  activateServer: (serverId: string) => void
+}
+
+/** Nothing is read or sent until `launch.start()`. */
+export function createCore(services: Services): Core {
+  const base = createBase(services)
+  startHousekeeping(base)
+
+  return {
+    ...base,
+    activateServer(serverId) {
+      base.prefs.set({ activeServerId: serverId })
+      base.servers.markUsed(serverId).catch(base.toasts.showError)
+    },
+  }
+}

@@ -1,0 +1,51 @@
+import * as v from 'valibot'
+import { createStore, type StoreApi } from 'zustand/vanilla'
+
+import type { Shelf } from '@/lib/storage/shelf'
+import type { AppPrefs } from '@/types/prefs'
+
+import type { Toasts } from './toastStore'
+
+export interface Prefs {
+  store: StoreApi<AppPrefs>
+  set: (changes: Partial<AppPrefs>) => void
+}
+
+const DEFAULTS: AppPrefs = {
+  activeServerId: null,
+  cloudSyncEnabled: true,
+  sortOrder: { key: 'name', direction: 'asc' },
+  viewMode: 'list',
+  appearance: 'system',
+}
+
+const prefsSchema = v.object({
+  activeServerId: v.nullable(v.string()),
+  cloudSyncEnabled: v.boolean(),
+  sortOrder: v.object({
+    key: v.picklist(['name', 'date', 'size']),
+    direction: v.picklist(['asc', 'desc']),
+  }),
+  viewMode: v.picklist(['list', 'grid']),
+  appearance: v.picklist(['system', 'light', 'dark']),
+})
+
+export function createPrefs(shelf: Shelf, toasts: Toasts): Prefs {
+  const store = createStore<AppPrefs>()(() => DEFAULTS)
+  const stored = shelf.add({
+    key: 'prefs',
+    label: 'settings',
+    version: 1,
+    schema: prefsSchema,
+    keepsCopy: true,
+    onLoad: (prefs) => store.setState(prefs),
+  })
+
+  return {
+    store,
+    set(changes) {
+      store.setState(changes)
+      stored.save(store.getState()).catch(toasts.showError)
+    },
+  }
+}

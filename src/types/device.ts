@@ -1,0 +1,35 @@
+export type Unsubscribe = () => void
+
+export interface KeyValueStore {
+  /** Null means that nothing is stored. A store that cannot be read rejects instead. */
+  getItem: (key: string) => Promise<string | null>
+  setItem: (key: string, value: string) => Promise<void>
+  removeItem: (key: string) => Promise<void>
+}
+
+export interface Network {
+  /** Only a hint: a NAS can be within reach while the phone believes itself offline. */
+  onChange: (listener: (isConnected: boolean) => void) => Unsubscribe
+}
+
+/** Whether the app is in the foreground. */
+export interface Activity {
+  isActive: () => boolean
+  onChange: (listener: (isActive: boolean) => void) => Unsubscribe
+}
+
+export interface Clock {
+  now: () => number
+  /** Resolves after that long, or as soon as the signal aborts. */
+  wait: (durationMs: number, signal: AbortSignal) => Promise<void>
+}
+
+export interface Haptics {
+  tick: () => void
+}
+
+/** The system's clipboard of text. The app's own clipboard holds paths on a NAS. */
+export interface Pasteboard {
+  read: () => Promise<string>
+  write: (text: string) => Promise<void>
+}

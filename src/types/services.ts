@@ -1,0 +1,22 @@
+import type { PinnedTunnel } from './certificates'
+import type { Activity, Clock, Haptics, KeyValueStore, Network, Pasteboard } from './device'
+import type { Http } from './http'
+import type { RouteTimings } from './route'
+import type { ThumbnailFolder } from './thumbnails'
+
+/** All that the app needs from the phone. An entry point builds it and hands it to `App`. */
+export interface Services {
+  http: Http
+  /** Null in a build without the native module. */
+  tunnel: PinnedTunnel | null
+  routeTimings?: Partial<RouteTimings>
+  keychain: KeyValueStore
+  storage: KeyValueStore
+  network: Network
+  activity: Activity
+  clock: Clock
+  createId: () => string
+  thumbnailFolder: ThumbnailFolder
+  haptics: Haptics
+  pasteboard: Pasteboard
+}

@@ -1,0 +1,19 @@
+import type { HttpTarget } from './http'
+
+export interface ThumbnailFile {
+  name: string
+  size: number
+  savedAt: number
+}
+
+/** The folder on the phone that holds fetched thumbnails. */
+export interface ThumbnailFolder {
+  /** The local URI of that file, if it is there. */
+  find: (name: string) => string | null
+  /** Resolves to the local URI. A failure leaves no file under that name. */
+  download: (name: string, source: HttpTarget, signal: AbortSignal) => Promise<string>
+  remove: (name: string) => void
+  list: () => ThumbnailFile[]
+  totalBytes: () => number
+  clear: () => void
+}
