@@ -1,0 +1,31 @@
+import { useStore } from 'zustand'
+
+import type { NasError } from '@/lib/api/nasError'
+import { needsPassword } from '@/stores/credentialsStore'
+import type { Server } from '@/types/server'
+
+import { useCore } from './useCore'
+import { usePrefs } from './usePrefs'
+
+export function useServers(): Server[] {
+  return useStore(useCore().servers.store, (state) => state.servers)
+}
+
+export function useServer(serverId: string | null | undefined): Server | undefined {
+  return useStore(useCore().servers.store, (state) =>
+    state.servers.find(({ id }) => id === serverId),
+  )
+}
+
+export function useActiveServer(): Server | undefined {
+  return useServer(usePrefs((prefs) => prefs.activeServerId))
+}
+
+export function useNeedsPassword(server: Server | undefined): boolean {
+  return useStore(useCore().credentials.store, (state) => !!server && needsPassword(state, server))
+}
+
+/** Why the server's last request got no reply, if it got none. */
+export function useConnectionProblem(serverId: string): NasError | null {
+  return useStore(useCore().connections.problems, (problems) => problems[serverId] ?? null)
+}

@@ -1,0 +1,19 @@
+import { createContext, type ReactNode, useContext } from 'react'
+
+export interface Sheets {
+  /**
+   * Shows a sheet above all else, other sheets included. Resolves to what the sheet passes to
+   * `close`, which is undefined when the user dismisses it.
+   */
+  open: <Answer = never>(
+    render: (close: (answer?: Answer) => void) => ReactNode,
+  ) => Promise<Answer | undefined>
+}
+
+export const SheetsContext = createContext<Sheets | null>(null)
+
+export function useSheets(): Sheets {
+  const sheets = useContext(SheetsContext)
+  if (!sheets) throw new Error('useSheets was called outside SheetHost')
+  return sheets
+}
