@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-import { apiListSchema } from '@/lib/api/dsm/core/catalog'
+import { type ApiList, apiListSchema } from '@/lib/api/dsm/core/catalog'
 import { createNasClient } from '@/lib/api/dsm/createNasClient'
 import { NasError } from '@/lib/api/nasError'
 import { createRouter } from '@/lib/api/route/createRouter'
@@ -26,6 +26,7 @@ type Problems = Record<string, NasError | null | undefined>
 export interface Connections {
   problems: StoreApi<Problems>
   routes: ServerCache<RouteMemory>
+  apis: ServerCache<ApiList>
   /** Ask again for each action, since an edit replaces the client. Throws for a deleted server. */
   clientFor: (serverId: string) => NasClient
   /** Forgets the server's route and tells all that waits on it to try again. */
@@ -114,5 +115,5 @@ export function createConnections(parts: Parts): Connections {
   launch.whenStopped(services.activity.onChange((isActive) => isActive && doubtAll()))
   launch.whenStopped(() => [...open.keys()].forEach(disconnect))
 
-  return { problems, routes, clientFor, retry, onRetry: retries.subscribe }
+  return { problems, routes, apis, clientFor, retry, onRetry: retries.subscribe }
 }

@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo'
+import { createElement } from 'react'
+
+import App from '@/App'
+import { createPhoneServices } from '@/platform/phoneServices'
+
+const services = createPhoneServices()
+
+registerRootComponent(() => createElement(App, { services }))

@@ -1,0 +1,44 @@
+import { useEffect, useState } from 'react'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { KeyboardProvider } from 'react-native-keyboard-controller'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+
+import LaunchGate from '@/components/shell/LaunchGate'
+import { CoreContext } from '@/context/useCore'
+import AppNavigation from '@/navigation/AppNavigation'
+import QueryProvider from '@/queries/QueryProvider'
+import { createCore } from '@/stores/createCore'
+import PaletteProvider from '@/theme/PaletteProvider'
+import type { Services } from '@/types/services'
+
+interface Props {
+  services: Services
+}
+
+export default function App({ services }: Props) {
+  // A stopped core cannot start again, so Fast Refresh has to make a new one: @refresh reset
+  const [core] = useState(() => createCore(services))
+
+  useEffect(() => {
+    void core.launch.start()
+    return core.launch.stop
+  }, [core])
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <CoreContext value={core}>
+            <QueryProvider>
+              <PaletteProvider>
+                <LaunchGate>
+                  <AppNavigation />
+                </LaunchGate>
+              </PaletteProvider>
+            </QueryProvider>
+          </CoreContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  )
+}

@@ -1,0 +1,30 @@
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+
+import { fileKindOf } from '@/lib/files/fileKinds'
+import type { FileEntry } from '@/types/files'
+
+import FileGlyph from './FileGlyph'
+import Thumbnail from './Thumbnail'
+
+interface Props {
+  serverId: string
+  entry: FileEntry
+  glyphSize: number
+  style: StyleProp<ViewStyle>
+}
+
+/** An entry's thumbnail where the NAS has one, and otherwise the icon of its kind. */
+export default function FilePicture({ serverId, entry, glyphSize, style }: Props) {
+  const kind = fileKindOf(entry)
+  const glyph = <FileGlyph kind={kind} size={glyphSize} />
+  const mayHaveThumbnail = kind === 'image' || kind === 'video'
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      {mayHaveThumbnail ? <Thumbnail serverId={serverId} entry={entry} fallback={glyph} /> : glyph}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+})

@@ -1,0 +1,69 @@
+import { useIsFocused } from '@react-navigation/native'
+import { StyleSheet } from 'react-native'
+
+import Banner from '@/components/common/Banner'
+import EmptyState from '@/components/common/EmptyState'
+import LoadingState from '@/components/common/LoadingState'
+import { usePullToRefresh } from '@/components/common/usePullToRefresh'
+import RequestFailed from '@/components/shell/RequestFailed'
+import { usePrefs } from '@/context/usePrefs'
+import { isConnectionError } from '@/lib/api/nasError'
+import { describeError } from '@/lib/errors'
+import { ROOT } from '@/lib/files/paths'
+import { useFolder } from '@/queries/useFolder'
+import { GUTTER } from '@/theme/metrics'
+import type { FileEntry, Place } from '@/types/files'
+
+import EntryList from './EntryList'
+
+interface Props {
+  folder: Place
+  onOpen: (entry: FileEntry) => void
+}
+
+const NO_SHARES = {
+  title: 'No shared folders',
+  hint: 'An administrator can give this account access to some in DSM.',
+}
+const NO_ENTRIES = {
+  title: 'This folder is empty',
+  hint: 'Tap + to upload files or to make a folder.',
+}
+
+/** A folder's rows, or its loading, empty or error state. */
+export default function FolderContent({ folder, onOpen }: Props) {
+  const order = usePrefs((prefs) => prefs.sortOrder)
+  const isVisible = useIsFocused()
+  const { entries, error, hasMore, loadMore, refresh } = useFolder(folder, { order, isVisible })
+  const refreshControl = usePullToRefresh(refresh)
+
+  if (error && !entries?.length) {
+    return (
+      <RequestFailed serverId={folder.serverId} title="Could not open this folder" error={error} />
+    )
+  }
+  if (!entries) return <LoadingState />
+  if (entries.length === 0) {
+    const words = folder.path === ROOT ? NO_SHARES : NO_ENTRIES
+    return <EmptyState glyph="folderOpen" {...words} refreshControl={refreshControl} />
+  }
+  return (
+    <>
+      {error && !isConnectionError(error) && (
+        <Banner tone="error" message={describeError(error)} style={styles.refusal} />
+      )}
+      <EntryList
+        serverId={folder.serverId}
+        entries={entries}
+        isLoadingMore={hasMore && !error}
+        refreshControl={refreshControl}
+        onEndReached={loadMore}
+        onOpen={onOpen}
+      />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  refusal: { marginHorizontal: GUTTER, marginVertical: 8 },
+})

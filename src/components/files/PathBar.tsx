@@ -1,0 +1,41 @@
+import { Fragment, useRef } from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
+
+import AppText from '@/components/common/AppText'
+import Glyph from '@/components/common/Glyph'
+import Touchable from '@/components/common/Touchable'
+import { nameOf, ROOT, trailTo } from '@/lib/files/paths'
+
+interface Props {
+  path: string
+  onChoose: (path: string) => void
+}
+
+export default function PathBar({ path, onChoose }: Props) {
+  const scroller = useRef<ScrollView>(null)
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+      contentContainerStyle={styles.trail}
+    >
+      {trailTo(path).map((step) => (
+        <Fragment key={step}>
+          {step !== ROOT && <Glyph name="chevronRight" size={14} tone="inkFaint" />}
+          <Touchable role="link" onPress={() => onChoose(step)} style={styles.step}>
+            <AppText variant="label" tone={step === path ? 'ink' : 'accent'} numberOfLines={1}>
+              {step === ROOT ? 'Shared folders' : nameOf(step)}
+            </AppText>
+          </Touchable>
+        </Fragment>
+      ))}
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  trail: { alignItems: 'center', paddingHorizontal: 10 },
+  step: { alignItems: 'center', justifyContent: 'center', maxWidth: 220, paddingHorizontal: 6 },
+})

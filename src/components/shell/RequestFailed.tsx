@@ -1,0 +1,29 @@
+import Button from '@/components/common/Button'
+import EmptyState from '@/components/common/EmptyState'
+import { useAnnouncement } from '@/components/common/useAnnouncement'
+import { useCore } from '@/context/useCore'
+import { hasKind, isConnectionError } from '@/lib/api/nasError'
+import { describeError } from '@/lib/errors'
+
+interface Props {
+  serverId: string
+  /** What could not be done, such as 'Could not open this folder'. */
+  title: string
+  error: unknown
+}
+
+/** Stands in for content that could not be read at all. */
+export default function RequestFailed({ serverId, title, error }: Props) {
+  const { connections } = useCore()
+  const reason = describeError(error)
+  useAnnouncement(isConnectionError(error) ? title : `${title}. ${reason}`)
+  return (
+    <EmptyState
+      glyph={hasKind(error, 'noPermission') ? 'lock' : 'alert'}
+      title={title}
+      hint={reason}
+    >
+      <Button look="tinted" label="Try again" onPress={() => connections.retry(serverId)} />
+    </EmptyState>
+  )
+}

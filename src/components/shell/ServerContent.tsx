@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react'
+
+import Button from '@/components/common/Button'
+import EmptyState from '@/components/common/EmptyState'
+import PasswordNeeded from '@/components/servers/PasswordNeeded'
+import { useRootNavigation } from '@/context/useRootNavigation'
+import { useNeedsPassword, useServer } from '@/context/useServers'
+
+import ConnectionBanner from './ConnectionBanner'
+
+interface Props {
+  serverId: string | undefined
+  children?: ReactNode
+}
+
+/** Shows its children under the offline banner, or else what the server needs first. */
+export default function ServerContent({ serverId, children }: Props) {
+  const navigation = useRootNavigation()
+  const server = useServer(serverId)
+  const needsPassword = useNeedsPassword(server)
+
+  if (!server) {
+    return (
+      <EmptyState glyph="server" title="No server chosen" hint="Choose a server, or add one.">
+        <Button
+          label="Servers"
+          onPress={() => navigation.navigate('Servers', undefined, { pop: true })}
+        />
+      </EmptyState>
+    )
+  }
+  if (needsPassword) return <PasswordNeeded server={server} />
+  return (
+    <>
+      <ConnectionBanner serverId={server.id} />
+      {children}
+    </>
+  )
+}

@@ -1,0 +1,55 @@
+import { StyleSheet } from 'react-native'
+
+import type { Action } from '@/components/common/ActionSheet'
+import AppText from '@/components/common/AppText'
+import Glyph from '@/components/common/Glyph'
+import Touchable from '@/components/common/Touchable'
+import { useQuestions } from '@/components/common/useQuestions'
+import { useCore } from '@/context/useCore'
+import { useRootNavigation } from '@/context/useRootNavigation'
+import { useActiveServer, useServers } from '@/context/useServers'
+import { joinDetails } from '@/lib/wording'
+
+export default function ServerSwitcher() {
+  const core = useCore()
+  const navigation = useRootNavigation()
+  const { offer } = useQuestions()
+  const servers = useServers()
+  const active = useActiveServer()
+  const name = active?.name ?? 'No server'
+
+  function offerServers(): void {
+    const choices = servers.map((server): Action => ({
+      glyph: 'server',
+      label: server.name,
+      hint: joinDetails(server.username, server.relayId ?? server.host),
+      isChosen: server === active,
+      onPress: () => core.activateServer(server.id),
+    }))
+    const manage: Action = {
+      glyph: 'settings',
+      label: 'Manage servers',
+      onPress: () => navigation.navigate('Servers', undefined, { pop: true }),
+    }
+    offer({ title: 'Switch server', actions: [...choices, manage] })
+  }
+
+  return (
+    <Touchable
+      aria-label={`Switch server, now ${name}`}
+      onPress={offerServers}
+      style={styles.switcher}
+    >
+      <Glyph name="server" size={20} tone="accent" />
+      <AppText variant="header" numberOfLines={1} style={styles.name}>
+        {name}
+      </AppText>
+      <Glyph name="chevronDown" size={18} tone="inkSoft" />
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  switcher: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  name: { flexShrink: 1 },
+})

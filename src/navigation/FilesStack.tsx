@@ -1,0 +1,38 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+
+import Screen from '@/components/common/Screen'
+import ServerBar from '@/components/shell/ServerBar'
+import ServerContent from '@/components/shell/ServerContent'
+import { useActiveServer } from '@/context/useServers'
+import { ROOT } from '@/lib/files/paths'
+import FolderScreen from '@/screens/FolderScreen'
+import type { FilesRoutes } from '@/types/routes'
+
+import { guardScreen } from './guardScreen'
+
+const Stack = createNativeStackNavigator<FilesRoutes>()
+
+export default function FilesStack() {
+  const serverId = useActiveServer()?.id
+  if (!serverId) {
+    return (
+      <Screen>
+        <ServerBar />
+        <ServerContent serverId={serverId} />
+      </Screen>
+    )
+  }
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
+      <Stack.Screen
+        name="Folder"
+        component={FolderScreen}
+        getId={({ params }) => params.path}
+        // A new key empties the stack, so no folder of one server stays open under another's name.
+        navigationKey={serverId}
+        initialParams={{ serverId, path: ROOT }}
+      />
+    </Stack.Navigator>
+  )
+}

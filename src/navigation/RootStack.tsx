@@ -1,0 +1,42 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+
+import { useCodePrompts } from '@/components/shell/useCodePrompts'
+import AboutScreen from '@/screens/AboutScreen'
+import PlayerScreen from '@/screens/PlayerScreen'
+import PreviewScreen from '@/screens/PreviewScreen'
+import SearchScreen from '@/screens/SearchScreen'
+import ServerFormScreen from '@/screens/ServerFormScreen'
+import ServerListScreen from '@/screens/ServerListScreen'
+import SharedLinksScreen from '@/screens/SharedLinksScreen'
+import TransfersScreen from '@/screens/TransfersScreen'
+import type { RootRoutes } from '@/types/routes'
+
+import { guardScreen } from './guardScreen'
+import MainTabs from './MainTabs'
+
+const Stack = createNativeStackNavigator<RootRoutes>()
+
+/** No route is a native modal, which would cover the sheets and the toast. */
+export default function RootStack() {
+  useCodePrompts()
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
+      <Stack.Screen name="Servers" component={ServerListScreen} />
+      <Stack.Screen name="ServerForm" component={ServerFormScreen} />
+      {/* The back swipe belongs to the folders inside. */}
+      <Stack.Screen name="Main" component={MainTabs} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="Transfers" component={TransfersScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="SharedLinks" component={SharedLinksScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
+        <Stack.Screen name="Preview" component={PreviewScreen} />
+        <Stack.Screen
+          name="Player"
+          component={PlayerScreen}
+          options={{ autoHideHomeIndicator: true, navigationBarHidden: true }}
+        />
+      </Stack.Group>
+    </Stack.Navigator>
+  )
+}

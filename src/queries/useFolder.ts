@@ -1,0 +1,70 @@
+import { type QueryKey, useInfiniteQuery } from '@tanstack/react-query'
+import { uniqBy } from 'es-toolkit'
+import { useEffect, useMemo, useState } from 'react'
+
+import { useCore } from '@/context/useCore'
+import type { FileEntry, PageCursor, Place, SortOrder } from '@/types/files'
+
+interface Options {
+  order?: SortOrder
+  foldersOnly?: boolean
+  /** A folder that is out of sight keeps its rows and asks for nothing. */
+  isVisible?: boolean
+}
+
+export interface FolderListing {
+  /** The rows loaded so far. Undefined until the first page has come. */
+  entries: FileEntry[] | undefined
+  error: Error | null
+  hasMore: boolean
+  loadMore: () => void
+  refresh: () => Promise<unknown>
+}
+
+// Stepping into a folder and straight back out does not read every loaded page again.
+const FRESH_FOR_MS = 15_000
+
+export function folderKey({ serverId, path }: Place): QueryKey {
+  return [serverId, 'folder', path]
+}
+
+export function useFolder(folder: Place, options: Options = {}): FolderListing {
+  const { order, foldersOnly, isVisible = true } = options
+  const { connections } = useCore()
+  const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
+    queryKey: [...folderKey(folder), { order, foldersOnly }],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      connections
+        .clientFor(folder.serverId)
+        .listPage(folder.path, { order, foldersOnly, cursor, signal }),
+    initialPageParam: null as PageCursor | null,
+    getNextPageParam: (page) => page.next,
+    staleTime: FRESH_FOR_MS,
+    enabled: isVisible,
+  })
+
+  const entries = useMemo(() => {
+    const loaded = data?.pages.flatMap((page) => page.entries)
+    return loaded && uniqBy(loaded, (entry) => entry.path)
+  }, [data])
+
+  useEffect(() => {
+    if (data?.pages.some((page) => page.shifted)) void refetch()
+  }, [data, refetch])
+
+  // The list says once that its end is near. A refresh that is under way must not swallow that.
+  const loadedPages = data?.pages.length ?? 0
+  const [wantedPages, setWantedPages] = useState(0)
+  const shouldLoadMore = wantedPages > loadedPages && hasNextPage && !isFetching && !error
+  useEffect(() => {
+    if (shouldLoadMore) void fetchNextPage({ cancelRefetch: false })
+  }, [shouldLoadMore, loadedPages, fetchNextPage])
+
+  return {
+    entries,
+    error,
+    hasMore: hasNextPage,
+    loadMore: () => setWantedPages(loadedPages + 1),
+    refresh: refetch,
+  }
+}
