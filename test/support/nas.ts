@@ -1,6 +1,6 @@
+import { afterTest } from './cleanup'
 import { startFakeNas, type FakeNas } from '../../dev/fakeNas'
 import type { NasOptions, Profile } from '../../dev/nas/types'
-import { afterTest } from './cleanup'
 
 export const PROFILES: Profile[] = ['6.2', '7.2']
 

@@ -1,0 +1,30 @@
+import { render, screen } from '@testing-library/react-native'
+
+import App from '@/App'
+import { segmentsOf } from '@/lib/files/paths'
+
+import { afterTest } from './cleanup'
+import { tap } from './gestures'
+import { saveServer, type ServerChoices } from './saveServer'
+import { createTestPhone, type TestPhone } from './testPhone'
+
+/** Launches the whole app. For a restart, call `screen.unmount()` and launch it again. */
+export function renderApp(phone = createTestPhone()) {
+  const { unmount } = render(<App services={phone.services} />)
+  afterTest(unmount)
+  return phone
+}
+
+/** Saves the server, launches the app, and taps its way into the folder. */
+export async function openFolder(
+  nas: { url: string },
+  path = '/',
+  { phone = createTestPhone(), ...choices }: ServerChoices & { phone?: TestPhone } = {},
+) {
+  const serverId = await saveServer(phone, nas, choices)
+  renderApp(phone)
+  await tap(choices.name ?? 'Home')
+  await screen.findByRole('tab', { name: 'Files' })
+  for (const name of segmentsOf(path)) await tap(name)
+  return { phone, serverId }
+}

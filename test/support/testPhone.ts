@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto'
+
+import { systemClock } from '@/lib/clock'
+import { createEmitter } from '@/lib/emitter'
+import type { Clock } from '@/types/device'
+import type { Http } from '@/types/http'
+import type { Services } from '@/types/services'
+
+import { createMemoryStore } from './memoryStore'
+import { createMemoryThumbnailFolder } from './memoryThumbnailFolder'
+import { createNodeHttp, type NodeHttpOptions } from '../../dev/node/nodeHttp'
+
+export type TestPhone = ReturnType<typeof createTestPhone>
+
+interface Options extends Partial<Services> {
+  /** Which certificates the phone trusts, and which local listener stands for each name. */
+  transport?: NodeHttpOptions
+}
+
+const KEYCHAIN_KEYS = /^[\w.-]+$/
+
+/** A wait of a second takes 20 ms. */
+const hurriedClock: Clock = {
+  now: systemClock.now,
+  wait: (durationMs, signal) => systemClock.wait(durationMs / 50, signal),
+}
+
+/** A phone on plain Node. What it stores outlives an app that runs on it, as on a restart. */
+export function createTestPhone({ transport, ...overrides }: Options = {}) {
+  const state = { isOnline: true, isActive: true, pasteboard: '', hapticTicks: 0 }
+  const networkChanges = createEmitter<boolean>()
+  const activityChanges = createEmitter<boolean>()
+  const nodeHttp = createNodeHttp(transport)
+  const http: Http = (request) =>
+    state.isOnline ? nodeHttp(request) : Promise.reject(new Error('Airplane mode'))
+
+  const storage = createMemoryStore()
+  const keychain = createMemoryStore(KEYCHAIN_KEYS)
+  const thumbnailFolder = createMemoryThumbnailFolder(http)
+
+  const services: Services = {
+    http,
+    tunnel: null,
+    storage,
+    keychain,
+    thumbnailFolder,
+    network: { onChange: networkChanges.subscribe },
+    activity: { isActive: () => state.isActive, onChange: activityChanges.subscribe },
+    clock: hurriedClock,
+    createId: () => randomUUID(),
+    haptics: { tick: () => (state.hapticTicks += 1) },
+    pasteboard: {
+      read: async () => state.pasteboard,
+      write: async (text) => void (state.pasteboard = text),
+    },
+    ...overrides,
+  }
+
+  return {
+    services,
+    state,
+    storage,
+    keychain,
+    thumbnailFolder,
+    /** Also call it with true for a move from one network to another. */
+    setOnline(isOnline: boolean) {
+      state.isOnline = isOnline
+      networkChanges.emit(isOnline)
+    },
+    setActive(isActive: boolean) {
+      state.isActive = isActive
+      activityChanges.emit(isActive)
+    },
+  }
+}
