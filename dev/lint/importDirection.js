@@ -40,23 +40,21 @@ const zonesAroundApp = [
   },
 ]
 
+function plainNodeRule(files, { allowTypeImports }) {
+  const message = 'This folder has to run on plain Node.'
+  const patterns = [{ regex: '^@?(react|expo)', allowTypeImports, message }]
+  return {
+    files: [files],
+    rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
+  }
+}
+
 module.exports = [
   {
     rules: {
       'import/no-restricted-paths': ['error', { zones: [...zonesInsideApp, ...zonesAroundApp] }],
     },
   },
-  {
-    files: ['src/{lib,stores,types}/**/*.ts'],
-    rules: {
-      '@typescript-eslint/no-restricted-imports': [
-        'error',
-        {
-          patterns: [
-            { regex: '^@?(react|expo)', message: 'This folder has to run on plain Node.' },
-          ],
-        },
-      ],
-    },
-  },
+  plainNodeRule('src/{lib,stores}/**/*.ts', { allowTypeImports: false }),
+  plainNodeRule('src/types/**/*.ts', { allowTypeImports: true }),
 ]
