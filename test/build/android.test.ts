@@ -1,0 +1,125 @@
+import { existsSync, readFileSync } from 'node:fs'
+import { join } from 'node:path'
+
+import { difference, partition, uniq } from 'es-toolkit'
+import { AndroidConfig, XML } from 'expo/config-plugins'
+
+import { autolinking, prebuiltProject, ROOT } from './support/expo'
+
+const { getMainActivityOrThrow, getMainApplicationOrThrow, readAndroidManifestAsync } =
+  AndroidConfig.Manifest
+
+const MANIFEST = 'src/main/AndroidManifest.xml'
+
+const project = prebuiltProject('android')
+let manifest: AndroidConfig.Manifest.AndroidManifest
+
+beforeAll(async () => {
+  manifest = await readAndroidManifestAsync(join(project, 'app', MANIFEST))
+})
+
+async function libraryManifests() {
+  const { modules } = await autolinking('resolve', 'android')
+  const { dependencies } = await autolinking('react-native-config', 'android')
+  const libraries = [
+    ...modules.flatMap(({ projects }) => projects ?? []),
+    ...Object.values(dependencies).flatMap(({ platforms }) => platforms.android ?? []),
+  ]
+  const paths = libraries.map(({ sourceDir }) => join(sourceDir, MANIFEST))
+  return Promise.all(paths.filter(existsSync).map(readAndroidManifestAsync))
+}
+
+/** What is left once Android's build has merged the libraries' manifests into the app's. */
+async function mergedPermissions() {
+  const manifests = [manifest, ...(await libraryManifests())]
+  const entries = manifests.flatMap((each) => each.manifest['uses-permission'] ?? [])
+  const [blocked, wanted] = partition(entries, (entry) => entry.$['tools:node'] === 'remove')
+  const nameOf = (entry) => entry.$['android:name']
+  return uniq(difference(wanted.map(nameOf), blocked.map(nameOf))).sort()
+}
+
+/** React Native sets it, unless the project's Gradle properties do. */
+function targetSdk() {
+  const settings = [
+    join(project, 'gradle.properties'),
+    join(ROOT, 'node_modules/react-native/gradle/libs.versions.toml'),
+  ].map((path) => readFileSync(path, 'utf8'))
+  return Number(/targetSdk\w* ?= ?"?(\d+)/.exec(settings.join('\n'))?.[1])
+}
+
+describe('the app', () => {
+  it('holds only the permissions that it uses', async () => {
+    expect(await mergedPermissions()).toEqual([
+      'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.INTERNET',
+      'android.permission.VIBRATE',
+    ])
+  })
+
+  // From 37 on, ACCESS_LOCAL_NETWORK must be requested, or every LAN address times out.
+  it('targets an Android version that needs no permission for the local network', () => {
+    expect(targetSdk()).toBeLessThanOrEqual(36)
+  })
+
+  it('has its own package name', () => {
+    const gradle = readFileSync(join(project, 'app/build.gradle'), 'utf8')
+    expect(gradle).toContain("applicationId 'app.farbay'")
+  })
+
+  it('may use plain HTTP in a release build', () => {
+    expect(getMainApplicationOrThrow(manifest).$['android:usesCleartextTraffic']).toBe('true')
+  })
+
+  it.each([
+    ['rotates', 'android:screenOrientation', 'unspecified'],
+    ['plays picture-in-picture', 'android:supportsPictureInPicture', 'true'],
+  ])('%s', (_purpose, attribute, value) => {
+    expect(getMainActivityOrThrow(manifest).$[attribute]).toBe(value)
+  })
+
+  it.each(['farbay', 'magnet'])('opens %s links', (scheme) => {
+    expect(AndroidConfig.Scheme.getSchemesFromManifest(manifest)).toContain(scheme)
+  })
+
+  it('is offered for shared text', () => {
+    expect(getMainActivityOrThrow(manifest)['intent-filter']).toContainEqual({
+      action: [{ $: { 'android:name': 'android.intent.action.SEND' } }],
+      category: [{ $: { 'android:name': 'android.intent.category.DEFAULT' } }],
+      data: [{ $: { 'android:mimeType': 'text/*' } }],
+    })
+  })
+
+  it('links the pinned tunnel', async () => {
+    const { modules } = await autolinking('resolve', 'android')
+    expect(modules.find(({ packageName }) => packageName === 'pinned-tunnel')).toMatchObject({
+      projects: [{ modules: [{ classifier: 'app.farbay.pinnedtunnel.PinnedTunnelModule' }] }],
+    })
+  })
+})
+
+describe('the backup', () => {
+  const onlySnapshot = { include: [{ $: { domain: 'file', path: 'cloud-backup.json' } }] }
+  const readRules = (name: string) =>
+    XML.readXMLAsync({ path: join(project, `app/src/main/res/xml/${name}.xml`) })
+
+  it("is on, under the app's own rules", () => {
+    expect(getMainApplicationOrThrow(manifest).$).toMatchObject({
+      'android:allowBackup': 'true',
+      'android:fullBackupContent': '@xml/backup_rules',
+      'android:dataExtractionRules': '@xml/data_extraction_rules',
+    })
+  })
+
+  it('holds only the snapshot up to Android 11', async () => {
+    expect(await readRules('backup_rules')).toEqual({ 'full-backup-content': onlySnapshot })
+  })
+
+  it('holds only the snapshot from Android 12, also when it goes from phone to phone', async () => {
+    expect(await readRules('data_extraction_rules')).toEqual({
+      'data-extraction-rules': {
+        'cloud-backup': [onlySnapshot],
+        'device-transfer': [onlySnapshot],
+      },
+    })
+  })
+})

@@ -1,0 +1,92 @@
+import { readFileSync } from 'node:fs'
+import { join } from 'node:path'
+
+import plist from '@expo/plist'
+
+import { version } from '../../package.json'
+import { autolinking, prebuiltProject } from './support/expo'
+
+const project = prebuiltProject('ios')
+
+const read = (path: string) => readFileSync(join(project, path), 'utf8')
+const readPlist = (path: string) => plist.parse(read(path))
+
+function appBuildSettings() {
+  const settings = read('Farbay.xcodeproj/project.pbxproj').split('buildSettings = {')
+  return settings.find((block) => /PRODUCT_BUNDLE_IDENTIFIER = "?app\.farbay"?;/.test(block))
+}
+
+describe('Info.plist', () => {
+  const info = () => readPlist('Farbay/Info.plist')
+
+  it.each([
+    ['names the app', 'CFBundleDisplayName', 'Farbay'],
+    ['takes the version from package.json', 'CFBundleShortVersionString', version],
+    ['follows dark mode', 'UIUserInterfaceStyle', 'Automatic'],
+    ['allows plain HTTP to any name', 'NSAppTransportSecurity', { NSAllowsArbitraryLoads: true }],
+    ['shares the downloads', 'UIFileSharingEnabled', true],
+    ['lets the Files app open the downloads', 'LSSupportsOpeningDocumentsInPlace', true],
+    ['runs in the background only for picture-in-picture', 'UIBackgroundModes', ['audio']],
+  ])('%s', (_purpose, key, value) => {
+    expect(info()[key]).toEqual(value)
+  })
+
+  it('asks only for the local network and photos, in its own words', () => {
+    const texts = Object.entries(info()).filter(([key]) => key.endsWith('UsageDescription'))
+    expect(Object.fromEntries(texts)).toEqual({
+      NSLocalNetworkUsageDescription: expect.stringContaining('your NAS'),
+      NSPhotoLibraryUsageDescription: expect.stringContaining('your NAS'),
+    })
+  })
+
+  it.each(['farbay', 'magnet'])('opens %s links', (scheme) => {
+    expect(info().CFBundleURLTypes[0].CFBundleURLSchemes).toContain(scheme)
+  })
+
+  it('allows landscape', () => {
+    expect(info().UISupportedInterfaceOrientations).toContain('UIInterfaceOrientationLandscapeLeft')
+  })
+
+  it('declares a scene', () => {
+    expect(info()).toHaveProperty('UIApplicationSceneManifest.UISceneConfigurations')
+  })
+})
+
+describe('the app', () => {
+  it('is built for iPhone and iPad', () => {
+    expect(appBuildSettings()).toContain('TARGETED_DEVICE_FAMILY = "1,2";')
+  })
+
+  it("may use iCloud's key-value store", () => {
+    expect(readPlist('Farbay/Farbay.entitlements')).toHaveProperty([
+      'com.apple.developer.ubiquity-kvstore-identifier',
+    ])
+  })
+
+  it('links the pinned tunnel', async () => {
+    const { modules } = await autolinking('resolve', 'apple')
+    expect(modules.find(({ packageName }) => packageName === 'pinned-tunnel')).toMatchObject({
+      pods: [{ podName: 'PinnedTunnel' }],
+      modules: [{ class: 'PinnedTunnelModule' }],
+    })
+  })
+})
+
+describe('the share extension', () => {
+  it('is offered for text and for one link', () => {
+    const { NSExtension } = readPlist('ShareExtension/ShareExtension-Info.plist')
+    expect(NSExtension.NSExtensionAttributes.NSExtensionActivationRule).toEqual({
+      NSExtensionActivationSupportsText: true,
+      NSExtensionActivationSupportsWebURLWithMaxCount: 1,
+    })
+  })
+
+  it("opens the app through the app's own scheme", () => {
+    expect(read('ShareExtension/ShareViewController.swift')).toMatch(/shareProtocol.* = "farbay"/)
+  })
+
+  it.each(['Farbay', 'ShareExtension'])('hands over through a group that %s is in', (target) => {
+    const entitlements = readPlist(`${target}/${target}.entitlements`)
+    expect(entitlements['com.apple.security.application-groups']).toEqual(['group.app.farbay'])
+  })
+})
