@@ -1,6 +1,6 @@
+import { once } from 'es-toolkit'
 import { createServer } from 'node:http'
 
-import { once } from 'es-toolkit'
 
 import { addSampleFiles } from './demo/sampleFiles'
 import { createApiInfo } from './nas/apis/apiInfo'
@@ -8,7 +8,7 @@ import { createAuth, type Logins } from './nas/apis/auth'
 import { createControls, type Controls } from './nas/controls'
 import { createDownloadStation } from './nas/downloadStation'
 import { createFaults } from './nas/faults'
-import { createFileStation } from './nas/fileStation'
+import { FILE_STATION_APIS } from './nas/fileStation'
 import { createFinding } from './nas/finding'
 import { createGate, type Gate } from './nas/http/gate'
 import { createState, type NasState } from './nas/state'
@@ -24,7 +24,6 @@ export interface FakeNas extends NasState, Controls, Gate {
   url: string
   port: number
   logins: Logins
-  jobs: ReturnType<typeof createFileStation>['controls']
   downloadStation: ReturnType<typeof createDownloadStation>['controls']
   system: ReturnType<typeof createSystem>['controls']
   finding: ReturnType<typeof createFinding>['controls']
@@ -41,13 +40,12 @@ export async function startFakeNas(options: NasOptions = {}): Promise<FakeNas> {
   if (options.samples) await addSampleFiles(nas, options.samples)
 
   const auth = createAuth()
-  const fileStation = createFileStation(nas)
   const downloadStation = createDownloadStation(nas, options)
   const system = createSystem(nas, options)
   const finding = createFinding(nas, options)
-  const features = [auth, fileStation, downloadStation, system, finding]
-  const featureApis = features.flatMap((feature) => feature.apis)
-  const apis = [createApiInfo(featureApis), ...featureApis]
+  const features = [auth, downloadStation, system, finding]
+  const otherApis = [...FILE_STATION_APIS, ...features.flatMap((feature) => feature.apis)]
+  const apis = [createApiInfo(otherApis), ...otherApis]
 
   const faults = createFaults()
   const gate = createGate(nas, apis, faults, options.logsRequests ?? true)
@@ -62,7 +60,6 @@ export async function startFakeNas(options: NasOptions = {}): Promise<FakeNas> {
     url: `http://${LOOPBACK}:${port}`,
     port,
     logins: auth.controls,
-    jobs: fileStation.controls,
     downloadStation: downloadStation.controls,
     system: system.controls,
     finding: finding.controls,

@@ -1,6 +1,6 @@
 import { startFakeNas, type FakeNas } from '../fakeNas'
-import type { NasOptions } from '../nas/types'
 import { DEMO_SERVERS, type DemoServer } from './demoServers'
+import type { NasOptions } from '../nas/types'
 
 const SETUPS: Record<DemoServer['name'], NasOptions> = {
   Home: {

@@ -2,6 +2,7 @@ import { createAccounts, type Account } from './accounts'
 import { createClock, type Clock } from './clock'
 import { FileTree } from './files/fileTree'
 import type { NasRequest } from './http/request'
+import { Jobs } from './jobs'
 import { createSecrets, type Secrets, type Session } from './sessions'
 import type { NasOptions, PackageId, PackageState, Profile } from './types'
 
@@ -17,6 +18,10 @@ interface Switches {
   issuesNoToken?: boolean
   hidesStoppedApis?: boolean
   ignoresRange?: boolean
+  /** A finished job answers 599 without ever giving its final status. */
+  losesFinalStatus?: boolean
+  /** Extract gives 1403 from `start` rather than in the final status. */
+  checksArchivePasswordFirst?: boolean
 }
 
 export interface NasState {
@@ -33,6 +38,7 @@ export interface NasState {
   /** By token. */
   trustedDevices: Map<string, { username: string; deviceName: string }>
   secrets: Secrets
+  jobs: Jobs
   packages: Record<PackageId, PackageState>
   switches: Switches
   requests: NasRequest[]
@@ -54,6 +60,7 @@ export function createState(options: NasOptions): NasState {
     sessions: new Map(),
     trustedDevices: new Map(),
     secrets: createSecrets(options.sessionIds),
+    jobs: new Jobs(clock),
     packages: {
       DownloadStation: 'running',
       SynologyDrive: 'absent',

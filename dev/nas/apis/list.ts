@@ -4,7 +4,7 @@ import { fileStationApi } from '../endpoints'
 import { describeEntry } from '../files/describeEntry'
 import type { Entry, FolderEntry } from '../files/fileTree'
 import { nameMatcher, pageOf, sortEntries } from '../files/listing'
-import { resolvePath } from '../files/paths'
+import { resolvePath, resolvePaths } from '../files/paths'
 import type { Params } from '../http/params'
 import { DsmError, htmlReply } from '../http/replies'
 import type { Answer, Call } from '../types'
@@ -41,9 +41,8 @@ function list(call: Call): Answer {
 }
 
 function getInfo(call: Call): Answer {
-  const { nas, params } = call
-  const files = params.list('path').map((sent) => {
-    const path = resolvePath(nas, sent)
+  const { nas } = call
+  const files = resolvePaths(call, 'path').map((path) => {
     const parent = posix.dirname(path)
     if (nas.files.accessTo(parent) === 'none') return { code: 407, path }
     const entry = nas.files.find(path)

@@ -1,10 +1,9 @@
+import { partition, sumBy } from 'es-toolkit'
 import { posix } from 'node:path'
-
-import { partition } from 'es-toolkit'
 import picomatch from 'picomatch'
 
+import type { Entry, Located } from './fileTree'
 import type { Params } from '../http/params'
-import type { Entry } from './fileTree'
 
 const byName = (entry: Entry) => entry.name.toLowerCase()
 const byDate = (entry: Entry) => entry.modifiedMs
@@ -25,6 +24,10 @@ const SORT_KEYS: Record<string, (entry: Entry) => string | number> = {
 /** A folder's size is that of its own record, not of what it holds. */
 export function sizeOf(entry: Entry): number {
   return entry.kind === 'file' ? entry.content.size : 4096
+}
+
+export function totalFileBytes(tree: Located[]): number {
+  return sumBy(tree, ({ entry }) => (entry.kind === 'file' ? entry.content.size : 0))
 }
 
 export function typeOf(entry: Entry): string {

@@ -2,8 +2,8 @@ import type { ServerResponse } from 'node:http'
 import { setTimeout as sleep } from 'node:timers/promises'
 
 import type { Fault, Hit } from '../faults'
-import type { Content } from '../files/content'
 import { errorReply, htmlReply, RawReply, successReply } from './replies'
+import type { Content } from '../files/content'
 
 const CHUNK_BYTES = 256 * 1024
 
