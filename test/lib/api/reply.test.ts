@@ -1,0 +1,58 @@
+import * as v from 'valibot'
+
+import { readReply } from '@/lib/api/dsm/core/reply'
+
+const FILES = 'SYNO.FileStation.List'
+
+const read = (api, body, schema = v.unknown()) => readReply(api, { status: 200, body }, schema)
+const failure = (error) => JSON.stringify({ success: false, error })
+
+test.each([
+  ['SYNO.API.Auth', 407, 'Auto Block'],
+  [FILES, 407, 'does not have permission'],
+  ['SYNO.API.Auth', 403, 'one-time code'],
+  ['SYNO.DownloadStation2.Task', 403, 'destination folder does not exist'],
+])('%s words error %i as "%s"', (api, code, words) => {
+  expect(() => read(api, failure({ code }))).toThrow(words)
+})
+
+test('an unknown code is shown by its number', () => {
+  expect(() => read(FILES, failure({ code: 4242 }))).toThrow('error 4242')
+})
+
+test('a wrapped code gives way to its cause', () => {
+  const body = failure({ code: 1200, errors: [{ code: 414, path: '/docs/a' }] })
+
+  expect(() => read(FILES, body)).toThrow('Already exists')
+})
+
+test('an `errors` that is no list is ignored', () => {
+  const body = failure({ code: 403, errors: { types: [{ type: 'otp' }] } })
+
+  expect(() => read('SYNO.API.Auth', body)).toThrow('one-time code')
+})
+
+test.each(['<html></html>', '{"success":true,"da', '', '{"ok":true}'])(
+  '%j is no DSM reply',
+  (body) => {
+    expect(() => read(FILES, body)).toThrow('did not come from DSM')
+  },
+)
+
+test('data of the wrong shape is no DSM reply', () => {
+  const schema = v.object({ total: v.number() })
+
+  expect(() => read(FILES, '{"success":true,"data":{}}', schema)).toThrow('did not come from DSM')
+})
+
+describe('the limit of 16 MiB', () => {
+  const atLimit = '{"success":true,"data":1}'.padEnd(16 * 1024 * 1024)
+
+  test('a reply at the limit is read', () => {
+    expect(read(FILES, atLimit)).toBe(1)
+  })
+
+  test('a longer one is refused', () => {
+    expect(() => read(FILES, `${atLimit} `)).toThrow('16 MiB')
+  })
+})
