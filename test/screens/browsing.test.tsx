@@ -1,0 +1,136 @@
+import { FlashList } from '@shopify/flash-list'
+import { act, screen, waitFor } from '@testing-library/react-native'
+import { Platform } from 'react-native'
+
+import { pressAndroidBack, pullToRefresh, shownNames, switchServer, tap } from '../support/gestures'
+import { startNas } from '../support/nas'
+import { openFolder } from '../support/renderApp'
+import { saveServer } from '../support/saveServer'
+import { createTestPhone } from '../support/testPhone'
+
+const LIST = { api: 'FileStation.List', method: 'list' }
+
+const topList = () => screen.UNSAFE_getAllByType(FlashList).at(-1)
+const scrollToEnd = () => act(() => topList().props.onEndReached())
+const loadedNames = () => topList().props.data.map((entry) => entry.name)
+
+let nas
+beforeEach(async () => {
+  nas = await startNas()
+  nas.files.write('/docs/big.txt', 'x'.repeat(1536), {
+    modifiedMs: new Date(2026, 4, 17, 9, 30).getTime(),
+  })
+  nas.files.write('/docs/small.txt', 'x')
+  nas.files.write('/docs/Taxes/2025.pdf', 'x')
+})
+
+test('a row shows its size and its date', async () => {
+  await openFolder(nas, '/docs')
+
+  expect(await screen.findByText('1.5 KiB · 17 May 2026, 09:30')).toBeOnTheScreen()
+})
+
+test('sorting by size keeps the folder first', async () => {
+  await openFolder(nas, '/docs')
+
+  await tap('Sort')
+  await tap('Size', 'radio')
+  await tap('Done')
+
+  await waitFor(() => expect(shownNames()).toEqual(['Taxes', 'small.txt', 'big.txt']))
+})
+
+test('the grid shows the same entries', async () => {
+  await openFolder(nas, '/docs')
+
+  await tap('Show as grid')
+
+  await waitFor(() => expect(shownNames()).toEqual(['Taxes', 'big.txt', 'small.txt']))
+})
+
+test('a breadcrumb goes back up, and its rows need no reply', async () => {
+  await openFolder(nas, '/docs/Taxes')
+  nas.setReachability('hanging')
+
+  await tap('Shared folders', 'link')
+
+  expect(shownNames()).toContain('photo')
+})
+
+if (Platform.OS === 'android') {
+  test('Back goes up one folder', async () => {
+    await openFolder(nas, '/docs/Taxes')
+
+    pressAndroidBack()
+
+    expect(shownNames()).toContain('big.txt')
+  })
+}
+
+test('a pull shows a file that was added meanwhile', async () => {
+  await openFolder(nas, '/docs')
+  await screen.findByText('big.txt')
+  nas.files.write('/docs/new.txt', '')
+
+  pullToRefresh()
+
+  expect(await screen.findByText('new.txt')).toBeOnTheScreen()
+})
+
+test('an empty folder says so', async () => {
+  await openFolder(nas, '/video')
+
+  expect(await screen.findByText('This folder is empty')).toBeOnTheScreen()
+})
+
+test('a refusal is shown in words', async () => {
+  nas.inject(LIST, { kind: 'error', code: 407 })
+
+  await openFolder(nas, '/docs')
+
+  expect(await screen.findByText('This account does not have permission here.')).toBeOnTheScreen()
+})
+
+test('switching server shows the shared folders of the other', async () => {
+  const office = await startNas()
+  office.files.makeFolder('/projects')
+  const phone = createTestPhone()
+  await saveServer(phone, office, { name: 'Office' })
+  await openFolder(nas, '/docs/Taxes', { phone })
+
+  await switchServer('Office')
+
+  expect(await screen.findByText('projects')).toBeOnTheScreen()
+})
+
+describe('a large folder', () => {
+  beforeEach(async () => {
+    nas.files.fill('/photo', 400, (index) => `${1000 + index}.jpg`)
+    await openFolder(nas, '/photo')
+    await screen.findByText('1000.jpg')
+  })
+
+  test('loads its next page when its end comes near', async () => {
+    scrollToEnd()
+
+    await waitFor(() => expect(loadedNames()).toHaveLength(400))
+  })
+
+  test('ends up equal to the folder when that changes between pages', async () => {
+    nas.files.remove('/photo/1001.jpg')
+    nas.files.remove('/photo/1002.jpg')
+    nas.files.write('/photo/0999.jpg', '')
+
+    scrollToEnd()
+
+    await waitFor(() => expect(loadedNames()).toEqual(nas.files.names('/photo')))
+  })
+
+  test('fetches thumbnails only for the rows that are drawn', async () => {
+    const fetched = () => nas.callsTo('FileStation.Thumb', 'get').map(({ params }) => params.path)
+
+    await waitFor(() =>
+      expect(fetched().sort()).toEqual(shownNames().map((name) => `/photo/${name}`)),
+    )
+  })
+})
