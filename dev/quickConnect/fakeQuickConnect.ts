@@ -38,7 +38,7 @@ export interface FakeQuickConnect {
 
 /** Lists a fake NAS in a stand-in for the QuickConnect directory, and gives it a relay. */
 export async function startFakeQuickConnect(
-  internet: FakeInternet,
+  internet: Pick<FakeInternet, 'serve' | 'hang'>,
   nas: FakeNas,
   { whereabouts = 'home', domain = 'quickconnect.to', tunnel = 'closed' }: QuickConnectOptions = {},
 ): Promise<FakeQuickConnect> {

@@ -1,6 +1,4 @@
-import { compact } from 'es-toolkit'
-
-import type { Certificate } from '@/types/certificates'
+import type { Certificate, ProbeResult } from '@/types/certificates'
 import type { Candidate, RouterOptions } from '@/types/route'
 
 import { ping } from './checkAddress'
@@ -18,46 +16,62 @@ export interface UntrustedCertificate extends Certificate {
   pinKey: string
 }
 
+interface CertificateSurvey {
+  untrusted: UntrustedCertificate[]
+  /** The pins that could not be checked from this network, and so are worth keeping. */
+  unseenPinKeys: string[]
+}
+
+interface Sighting {
+  candidate: Candidate
+  shown: ProbeResult | null
+}
+
 /** The certificates that a server needs pinned, for Test & Save to show. Nothing secret is sent. */
 export async function findCertificates(
   options: RouterOptions,
   signal: AbortSignal,
-): Promise<UntrustedCertificate[]> {
-  const { access, tunnel } = options
-  if (!access.allowSelfSigned || tunnel === null) return []
+): Promise<CertificateSurvey> {
+  const { access } = options
+  if (!access.allowSelfSigned) return { untrusted: [], unseenPinKeys: [] }
 
   const context = createRouteContext(options)
-  if (access.connType === 'relay') return findOnBestRoute(context, signal)
-  const shown = typedCandidates(access).map((candidate) => untrustedAt(context, candidate))
-  return compact(await Promise.all(shown))
+  const isRelay = access.connType === 'relay'
+  const sightings = isRelay
+    ? [await lookAtBestRoute(context, signal)]
+    : await Promise.all(typedCandidates(access).map((candidate) => lookAt(context, candidate)))
+
+  const survey: CertificateSurvey = { untrusted: [], unseenPinKeys: [] }
+  for (const { candidate, shown } of sightings) {
+    const key = pinKey(access, candidate)
+    if (shown?.outcome === 'untrusted') {
+      survey.untrusted.push({ ...shown, address: hostAndPort(candidate), pinKey: key })
+    } else if (isRelay || shown?.outcome !== 'trusted') {
+      survey.unseenPinKeys.push(key)
+    }
+  }
+  return survey
 }
 
 /** Only an address that answers as this NAS counts, so that a stranger's device is not offered. */
-async function findOnBestRoute(
-  context: RouteContext,
-  signal: AbortSignal,
-): Promise<UntrustedCertificate[]> {
-  const found: (UntrustedCertificate | null)[] = []
+async function lookAtBestRoute(context: RouteContext, signal: AbortSignal): Promise<Sighting> {
+  const found: Sighting[] = []
   const report = await searchServer(context, {
     async check(candidate, open) {
-      const certificate = await untrustedAt(context, candidate)
-      await ping(context, { ...candidate, pin: certificate?.sha256 ?? null }, open)
-      return certificate
+      const { shown } = await lookAt(context, candidate)
+      const pin = shown?.outcome === 'untrusted' ? shown.sha256 : null
+      await ping(context, { ...candidate, pin }, open)
+      return { candidate, shown }
     },
-    onFound: (certificate) => found.push(certificate),
+    onFound: (sighting) => found.push(sighting),
     signal,
   })
-  if (found.length === 0) throw explainFailure(report)
-  return compact([found.at(-1)])
+  const best = found.at(-1)
+  if (!best) throw explainFailure(report)
+  return best
 }
 
-async function untrustedAt(
-  context: RouteContext,
-  candidate: Candidate,
-): Promise<UntrustedCertificate | null> {
+async function lookAt(context: RouteContext, candidate: Candidate): Promise<Sighting> {
   const shown = canBePinned(context, candidate) ? await probe(context, candidate) : null
-  if (shown?.outcome !== 'untrusted') return null
-  const { sha256, subject, notAfter } = shown
-  const address = hostAndPort(candidate)
-  return { sha256, subject, notAfter, address, pinKey: pinKey(context.access, candidate) }
+  return { candidate, shown }
 }

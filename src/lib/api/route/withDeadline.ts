@@ -16,13 +16,19 @@ export async function withDeadline<Result>(
   const timer = setTimeout(abort, limitMs)
   parent.addEventListener('abort', abort)
   try {
-    return await new Promise<Result>((resolve, reject) => {
-      controller.signal.addEventListener('abort', () => reject(cancelledError()))
-      work(controller.signal).then(resolve, reject)
-    })
+    return await unlessAborted(controller.signal, work(controller.signal))
   } finally {
     clearTimeout(timer)
     parent.removeEventListener('abort', abort)
     abort()
   }
+}
+
+/** For work that cannot be stopped, such as a native probe: it is left to end unheard. */
+export function unlessAborted<Result>(signal: AbortSignal, work: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    if (signal.aborted) reject(cancelledError())
+    signal.addEventListener('abort', () => reject(cancelledError()))
+    work.then(resolve, reject)
+  })
 }

@@ -138,8 +138,8 @@ describe('a server with further addresses', () => {
   it('offers only the untrusted certificates for pinning', async () => {
     const { internet, own } = await startServer()
     const { options } = routedClient(internet, ROAMING)
-    const found = await findCertificates(options, new AbortController().signal)
-    expect(found).toMatchObject([{ sha256: own.sha256, pinKey: '192.168.0.5:5001' }])
+    const { untrusted } = await findCertificates(options, new AbortController().signal)
+    expect(untrusted).toMatchObject([{ sha256: own.sha256, pinKey: '192.168.0.5:5001' }])
   })
 
   it('prefers the home address, whichever was typed first', async () => {

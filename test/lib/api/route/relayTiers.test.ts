@@ -98,13 +98,14 @@ describe('another NAS that takes over the cached LAN address', () => {
 describe('the certificate to pin for a relay ID', () => {
   it('is the one that the NAS shows on its LAN address', async () => {
     const { connect, ownCertificate } = await startRelayServer({ profile: '6.2' })
-    const found = await findCertificates(connect(SELF_SIGNED).options, signal)
-    expect(found).toMatchObject([{ sha256: ownCertificate.sha256, address: '192.168.0.5:5001' }])
+    const { untrusted } = await findCertificates(connect(SELF_SIGNED).options, signal)
+    expect(untrusted).toMatchObject([{ sha256: ownCertificate.sha256, address: '192.168.0.5:5001' }])
   })
 
   it('then opens the LAN address', async () => {
     const { connect } = await startRelayServer({ profile: '6.2' })
-    const [{ pinKey, sha256 }] = await findCertificates(connect(SELF_SIGNED).options, signal)
+    const { untrusted } = await findCertificates(connect(SELF_SIGNED).options, signal)
+    const [{ pinKey, sha256 }] = untrusted
     const readPins = async () => ({ [pinKey]: sha256 })
     const route = await connect({ ...SELF_SIGNED, ...LAN_FIRST, readPins }).router.route()
     expect(route).toMatchObject({ tunnelled: true, endpoint: { tier: 'lan' } })
@@ -115,7 +116,7 @@ describe('the certificate to pin for a relay ID', () => {
       profile: '6.2',
     })
     await placeStranger(internet, addresses.lanIp, await createCertificate(['synology']))
-    const found = await findCertificates(connect(SELF_SIGNED).options, signal)
-    expect(found).toMatchObject([{ sha256: ownCertificate.sha256 }])
+    const { untrusted } = await findCertificates(connect(SELF_SIGNED).options, signal)
+    expect(untrusted).toMatchObject([{ sha256: ownCertificate.sha256 }])
   })
 })
