@@ -1,16 +1,11 @@
-import type { PinnedTunnel } from '@/types/certificates'
-
-import { createNodeTunnel } from '../node/nodeTunnel'
+import { SELF_SIGNED_ADDRESS } from './selfSignedAddress'
+import type { RunningDemoServer } from './startDemoServers'
 import { startFakeQuickConnect } from '../quickConnect/fakeQuickConnect'
 import { createCertificate } from '../tls/certificates'
 import { type FakeInternet, startFakeInternet } from '../tls/fakeInternet'
-import { SELF_SIGNED_ADDRESS } from './selfSignedAddress'
-import type { RunningDemoServer } from './startDemoServers'
 
 /** Gives the Home server a relay ID, and the Office server a self-signed HTTPS address. */
-export async function startDemoInternet(
-  servers: RunningDemoServer[],
-): Promise<FakeInternet & { tunnel: PinnedTunnel }> {
+export async function startDemoInternet(servers: RunningDemoServer[]): Promise<FakeInternet> {
   const internet = await startFakeInternet()
   for (const { name, nas } of servers) {
     if (name === 'Home') {
@@ -19,5 +14,5 @@ export async function startDemoInternet(
       await internet.serve(SELF_SIGNED_ADDRESS, nas.listener, await createCertificate(['synology']))
     }
   }
-  return { ...internet, tunnel: createNodeTunnel(internet.transport) }
+  return internet
 }

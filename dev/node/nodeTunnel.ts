@@ -1,8 +1,8 @@
-import { noop, omit } from 'es-toolkit'
 import { randomBytes } from 'node:crypto'
 import http, { type IncomingMessage, type ServerResponse } from 'node:http'
 import { pipeline } from 'node:stream'
 
+import { noop, omit } from 'es-toolkit'
 
 import { hostAndPort } from '@/lib/api/route/serverOrigin'
 import type { PinnedTunnel, TunnelTarget } from '@/types/certificates'
@@ -10,6 +10,8 @@ import type { PinnedTunnel, TunnelTarget } from '@/types/certificates'
 import { listen, LOOPBACK, type Listening } from './listen'
 import type { NodeHttpOptions } from './nodeHttp'
 import { connect, fingerprintOf, probe, startTls } from './nodeProbe'
+
+const NOT_MODIFIED = 304
 
 /** The native tunnel module on plain Node. */
 export function createNodeTunnel(options: NodeHttpOptions = {}): PinnedTunnel {
@@ -65,7 +67,7 @@ async function forward(
   upstream.on('error', () => fail('upstream'))
   upstream.on('response', (reply) => {
     const status = reply.statusCode ?? 502
-    if (status >= 300 && status < 400) return fail('redirect')
+    if (status >= 300 && status < 400 && status !== NOT_MODIFIED) return fail('redirect')
     response.writeHead(status, { ...omit(reply.headers, ['set-cookie']), connection: 'close' })
     // When either side breaks off, `pipeline` closes the other, and that is the whole report.
     pipeline(reply, response, noop)

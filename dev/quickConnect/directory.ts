@@ -1,5 +1,6 @@
 import type { IncomingMessage, RequestListener } from 'node:http'
 import { text } from 'node:stream/consumers'
+
 import * as v from 'valibot'
 
 import { RELAY_ID } from './addresses'

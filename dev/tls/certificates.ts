@@ -1,5 +1,6 @@
 import { createHash, X509Certificate } from 'node:crypto'
 import { isIP } from 'node:net'
+
 import { generate } from 'selfsigned'
 
 /** A certificate and its key, in PEM, as `https.createServer` takes them. */

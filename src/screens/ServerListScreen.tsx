@@ -1,24 +1,80 @@
+import { useIsFocused } from '@react-navigation/native'
+import { ScrollView, StyleSheet } from 'react-native'
+
+import AddButton from '@/components/common/AddButton'
+import AppText from '@/components/common/AppText'
+import Button from '@/components/common/Button'
+import EmptyState from '@/components/common/EmptyState'
+import GlyphButton from '@/components/common/GlyphButton'
 import Screen from '@/components/common/Screen'
-import SettingRow from '@/components/common/SettingRow'
 import TopBar from '@/components/common/TopBar'
+import ServerCard from '@/components/servers/ServerCard'
+import SwipeActions from '@/components/servers/SwipeActions'
+import { useServerActions } from '@/components/servers/useServerActions'
+import { useRootNavigation } from '@/context/useRootNavigation'
 import { useServers } from '@/context/useServers'
-import { useShowFolder } from '@/context/useShowFolder'
-import { ROOT } from '@/lib/files/paths'
+import { MAX_SERVERS } from '@/lib/servers/serverRecord'
+import { ADD_BUTTON_CLEARANCE, GUTTER, READABLE_COLUMN } from '@/theme/metrics'
 
 export default function ServerListScreen() {
+  const navigation = useRootNavigation()
   const servers = useServers()
-  const showFolder = useShowFolder()
+  const { open, edit, remove, offerMore } = useServerActions()
+  // The screen stays mounted under the others. This redraws its times when it comes back.
+  useIsFocused()
+
+  const isFull = servers.length >= MAX_SERVERS
+  const add = () => navigation.navigate('ServerForm', {})
+  const showSettings = () => navigation.navigate('Main', { screen: 'Settings' })
+
   return (
     <Screen>
-      <TopBar title="Servers" />
-      {servers.map(({ id, name }) => (
-        <SettingRow
-          key={id}
+      <TopBar title="Servers">
+        <GlyphButton glyph="settings" label="Open Settings" onPress={showSettings} />
+      </TopBar>
+      {servers.length === 0 ? (
+        <EmptyState
           glyph="server"
-          label={name}
-          onPress={() => showFolder({ serverId: id, path: ROOT })}
-        />
-      ))}
+          title="No servers yet"
+          hint="Add your Synology NAS by its QuickConnect ID or its address."
+        >
+          <Button glyph="add" label="Add server" onPress={add} />
+        </EmptyState>
+      ) : (
+        <>
+          <ScrollView contentContainerStyle={styles.list}>
+            {servers.map((server) => (
+              <SwipeActions
+                key={server.id}
+                onEdit={() => edit(server)}
+                onDelete={() => remove(server)}
+              >
+                <ServerCard
+                  server={server}
+                  onOpen={() => open(server)}
+                  onMore={() => offerMore(server)}
+                />
+              </SwipeActions>
+            ))}
+            {isFull && (
+              <AppText variant="hint" tone="inkSoft">
+                Farbay holds up to {MAX_SERVERS} servers. Delete one to add another.
+              </AppText>
+            )}
+          </ScrollView>
+          {!isFull && <AddButton label="Add server" onPress={add} />}
+        </>
+      )}
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  list: {
+    ...READABLE_COLUMN,
+    gap: 8,
+    padding: GUTTER,
+    paddingTop: 4,
+    paddingBottom: ADD_BUTTON_CLEARANCE,
+  },
+})

@@ -63,7 +63,7 @@ export interface Listing {
 /** What a router keeps between launches. It holds no secret and never syncs. */
 export interface RouteMemory {
   /** The settings under which this was learnt. After an edit, the memory no longer counts. */
-  settingsKey: string
+  accessKey: string
   endpoint: (Candidate & { resolvedAt: number }) | null
   listing: Listing | null
   /** The last home-network address that worked, for when the directory is out of reach. */

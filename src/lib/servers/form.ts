@@ -13,7 +13,7 @@ export const MAX_FURTHER_ADDRESSES = 4
 const MAX_NAME_LENGTH = 40
 const MAX_LOGIN_BYTES = 256
 
-type Connection = Omit<ServerSettings, 'name' | 'allowSelfSigned' | 'username'>
+export type Connection = Omit<ServerSettings, 'name' | 'allowSelfSigned' | 'username'>
 
 export interface ServerSubmission {
   settings: ServerSettings

@@ -1,10 +1,10 @@
 import * as v from 'valibot'
 
-import { hostAndPort, serverOrigin } from '@/lib/api/route/serverOrigin'
+import { hostAndPort } from '@/lib/api/route/serverOrigin'
 import type { ConnectionType, ServerSettings } from '@/types/server'
 
 import { readAddress } from './address'
-import { connectionSchema, DSM_HTTP_PORT, DSM_HTTPS_PORT } from './form'
+import { type Connection, connectionSchema, DSM_HTTP_PORT, DSM_HTTPS_PORT } from './form'
 
 /** The server form's fields, as they are typed. */
 export interface ServerFormValues {
@@ -55,10 +55,8 @@ export function portForScheme(port: string, https: boolean): string {
   return isStandard ? String(https ? DSM_HTTPS_PORT : DSM_HTTP_PORT) : port
 }
 
-/** The address that the form would use, or null while it has none. */
-export function previewAddress(values: Partial<ServerFormValues>): string | null {
+/** Where the form would connect as it stands, or null while it has no valid address. */
+export function previewConnection(values: object): Connection | null {
   const connection = v.safeParse(connectionSchema, { ...values, furtherAddresses: [] })
-  if (!connection.success) return null
-  const { relayId, host, port, https } = connection.output
-  return host === null ? `QuickConnect ID ${relayId}` : serverOrigin({ host, port, https })
+  return connection.success ? connection.output : null
 }

@@ -4,7 +4,6 @@ import type { Candidate, Endpoint } from '@/types/route'
 
 import { hasKind, NasError } from '../nasError'
 import { cancelledError, sendRequest } from '../sendRequest'
-import { connectionError } from './addressErrors'
 import { openRoute } from './openRoute'
 import type { RouteContext } from './routeContext'
 import { hostAndPort } from './serverOrigin'
@@ -53,7 +52,6 @@ export async function ping(
     headers: cookies.length > 0 ? { ...headers, Cookie: cookies.join('; ') } : headers,
     signal,
   })
-  if (response.headers['x-tunnel-error']) throw connectionError(endpoint, 'refused')
 
   const answer = v.safeParse(answerSchema, response.body)
   const isDsm = response.status === 200 && answer.success

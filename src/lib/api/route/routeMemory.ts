@@ -1,8 +1,8 @@
 import * as v from 'valibot'
 
+import { accessKey } from '@/lib/servers/serverRecord'
 import type { Candidate, RouteMemory, RouterOptions } from '@/types/route'
-
-import { hostAndPort } from './serverOrigin'
+import type { ServerAccess } from '@/types/server'
 
 const ENDPOINT_LIFETIME_MS = 10 * 60_000
 
@@ -16,7 +16,7 @@ const candidateSchema = v.object({
 })
 
 export const routeMemorySchema: v.GenericSchema<RouteMemory> = v.object({
-  settingsKey: v.string(),
+  accessKey: v.string(),
   endpoint: v.nullable(v.object({ ...candidateSchema.entries, resolvedAt: v.number() })),
   listing: v.nullable(v.object({ host: v.string(), service: v.string() })),
   home: v.nullable(candidateSchema),
@@ -25,36 +25,38 @@ export const routeMemorySchema: v.GenericSchema<RouteMemory> = v.object({
 export interface OpenMemory {
   read: () => RouteMemory
   update: (change: Partial<RouteMemory>) => void
-  /** The address that the last search chose, for ten minutes. */
   cached: () => Candidate | null
   cache: (candidate: Candidate) => void
 }
 
 export function openMemory({ access, memory, now }: RouterOptions): OpenMemory {
-  const { connType, relayId, host, port, https, allowSelfSigned, furtherAddresses } = access
-  const further = furtherAddresses.map(hostAndPort)
-  const settingsKey = [connType, relayId, host, port, https, allowSelfSigned, ...further].join(' ')
-
   const stored = memory.read()
-  const blank = { settingsKey, endpoint: null, listing: null, home: null }
-  let known: RouteMemory = stored?.settingsKey === settingsKey ? stored : blank
+  const blank = { accessKey: accessKey(access), endpoint: null, listing: null, home: null }
+  let known: RouteMemory = stored?.accessKey === blank.accessKey ? stored : blank
 
   function update(change: Partial<RouteMemory>): void {
     known = { ...known, ...change }
     memory.write(known)
   }
 
-  function cached(): Candidate | null {
-    if (!known.endpoint) return null
-    const { resolvedAt, ...candidate } = known.endpoint
-    const age = now() - resolvedAt
-    return age >= 0 && age < ENDPOINT_LIFETIME_MS ? candidate : null
+  return {
+    read: () => known,
+    update,
+    cached: () => cachedCandidate(access, known, now()),
+    cache(candidate) {
+      const home = candidate.tier === 'lan' ? candidate : known.home
+      update({ endpoint: { ...candidate, resolvedAt: now() }, home })
+    },
   }
+}
 
-  function cache(candidate: Candidate): void {
-    const home = candidate.tier === 'lan' ? candidate : known.home
-    update({ endpoint: { ...candidate, resolvedAt: now() }, home })
-  }
-
-  return { read: () => known, update, cached, cache }
+/** The address that the last search chose, for ten minutes. */
+export function cachedCandidate(
+  access: ServerAccess,
+  memory: RouteMemory | undefined,
+  now: number,
+): Candidate | null {
+  if (!memory?.endpoint || memory.accessKey !== accessKey(access)) return null
+  const { resolvedAt, ...candidate } = memory.endpoint
+  return now >= resolvedAt && now < resolvedAt + ENDPOINT_LIFETIME_MS ? candidate : null
 }

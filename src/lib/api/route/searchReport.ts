@@ -1,10 +1,10 @@
 import { groupBy, uniq } from 'es-toolkit'
 
 import { describeError } from '@/lib/errors'
-import type { Candidate, Tier } from '@/types/route'
+import { describeRoute } from '@/lib/servers/describeServer'
+import type { Candidate } from '@/types/route'
 
 import { hasKind, NasError, type NasErrorKind } from '../nasError'
-import { hostAndPort } from './serverOrigin'
 
 /** Asks for a new relay tunnel. Resolves to its addresses, or to none if it is refused. */
 export type OpenRelay = (signal: AbortSignal) => Promise<Candidate[]>
@@ -35,12 +35,6 @@ const TELLING_KINDS: NasErrorKind[] = [
   'certificateInvalid',
 ]
 
-const TIER_NAMES: Record<Tier, string> = {
-  lan: 'the home network',
-  wan: 'the internet',
-  relay: 'the relay',
-}
-
 /** The error for a search that found nothing. It says what was tried. */
 export function explainFailure(report: SearchReport): NasError {
   const tried = describeAttempts(report.attempts)
@@ -56,15 +50,11 @@ export function explainFailure(report: SearchReport): NasError {
 
 function describeAttempts(attempts: Attempt[]): string {
   if (attempts.length === 0) return ''
-  const places = Object.entries(groupBy(attempts, placeOf)).map(
+  const byPlace = groupBy(attempts, ({ candidate }) => describeRoute(candidate))
+  const places = Object.entries(byPlace).map(
     ([place, atPlace]) => `${place} (${uniq(atPlace.map(outcomeOf)).join(', ')})`,
   )
   return ` Tried ${places.join(', ')}.`
-}
-
-/** The directory's addresses are many and unreadable, so they go by their tier. */
-function placeOf({ candidate }: Attempt): string {
-  return candidate.ezid === null ? hostAndPort(candidate) : TIER_NAMES[candidate.tier]
 }
 
 function outcomeOf({ error }: Attempt): string {

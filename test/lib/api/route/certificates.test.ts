@@ -5,13 +5,8 @@ import type { PinnedTunnel } from '@/types/certificates'
 import { routedClient } from './routedClient'
 import { createNodeTunnel } from '../../../../dev/node/nodeTunnel'
 import { createCertificate } from '../../../../dev/tls/certificates'
-import {
-  accessAt,
-  HOME_ADDRESS,
-  placeStranger,
-  PUBLIC_ADDRESS,
-  startInternet,
-} from '../../../support/internet'
+import { accessAt, HOME_ADDRESS, PUBLIC_ADDRESS } from '../../../support/access'
+import { placeStranger, startInternet } from '../../../support/internet'
 import { startNas } from '../../../support/nas'
 
 const ALLOWING = accessAt(HOME_ADDRESS, { allowSelfSigned: true })

@@ -3,7 +3,8 @@ import type { RequestListener } from 'node:http'
 import { startRelayServer } from './relayServer'
 import { webPageListener } from '../../../../dev/quickConnect/devices'
 import { createCertificate } from '../../../../dev/tls/certificates'
-import { placeStranger, relayAccess } from '../../../support/internet'
+import { relayAccess } from '../../../support/access'
+import { placeStranger } from '../../../support/internet'
 
 const GLOBAL = { host: 'global.quickconnect.to', port: 443 }
 const ON_THE_LAN = { endpoint: { tier: 'lan' } }

@@ -6,7 +6,8 @@ import {
   type QuickConnectOptions,
   startFakeQuickConnect,
 } from '../../../../dev/quickConnect/fakeQuickConnect'
-import { relayAccess, startInternet } from '../../../support/internet'
+import { relayAccess } from '../../../support/access'
+import { startInternet } from '../../../support/internet'
 import { startNas } from '../../../support/nas'
 
 /** A NAS with a relay ID, and a way to make clients for it. */

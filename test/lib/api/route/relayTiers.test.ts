@@ -2,7 +2,8 @@ import { findCertificates } from '@/lib/api/route/findCertificates'
 
 import { startRelayServer } from './relayServer'
 import { createCertificate } from '../../../../dev/tls/certificates'
-import { placeStranger, relayAccess } from '../../../support/internet'
+import { relayAccess } from '../../../support/access'
+import { placeStranger } from '../../../support/internet'
 
 const PING = '/webman/pingpong.cgi'
 const LAN_FIRST = { timings: { staggerMs: 15_000 } }
@@ -99,7 +100,9 @@ describe('the certificate to pin for a relay ID', () => {
   it('is the one that the NAS shows on its LAN address', async () => {
     const { connect, ownCertificate } = await startRelayServer({ profile: '6.2' })
     const { untrusted } = await findCertificates(connect(SELF_SIGNED).options, signal)
-    expect(untrusted).toMatchObject([{ sha256: ownCertificate.sha256, address: '192.168.0.5:5001' }])
+    expect(untrusted).toMatchObject([
+      { sha256: ownCertificate.sha256, address: '192.168.0.5:5001' },
+    ])
   })
 
   it('then opens the LAN address', async () => {

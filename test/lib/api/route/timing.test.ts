@@ -11,7 +11,7 @@ import type { RouteMemory, Tier } from '@/types/route'
 
 import { type Addresses, addressesUnder } from '../../../../dev/quickConnect/addresses'
 import { describeServer, SERVER_ID } from '../../../../dev/quickConnect/registration'
-import { relayAccess } from '../../../support/internet'
+import { relayAccess } from '../../../support/access'
 
 /** How long each address takes to answer. One that is left out never does. */
 type Latencies = Partial<Record<keyof Addresses, number>>

@@ -1,0 +1,48 @@
+import * as v from 'valibot'
+
+import PromptSheet from '@/components/common/PromptSheet'
+import { useServer } from '@/context/useServers'
+import { hostAndPort } from '@/lib/api/route/serverOrigin'
+import { WordedError } from '@/lib/errors'
+import { describeAddress, PLAIN_HTTP_WARNING } from '@/lib/servers/describeServer'
+import { passwordSchema } from '@/lib/servers/form'
+import type { Server } from '@/types/server'
+
+import { useTestAndSave } from './useTestAndSave'
+
+interface Props {
+  server: Server
+  onClose: (signedIn?: true) => void
+}
+
+export default function PasswordSheet({ server, onClose }: Props) {
+  const { testAndSave } = useTestAndSave(server.id)
+  const isOutdated = useServer(server.id)?.updatedAt !== server.updatedAt
+
+  async function signIn(password: string): Promise<void> {
+    const { issues } = v.safeParse(passwordSchema, password)
+    if (issues) throw new WordedError(issues[0].message)
+    if (isOutdated)
+      throw new WordedError('Another device has just changed this server. Open it again.')
+    await testAndSave({ settings: server, password, saveAnyway: false })
+    onClose(true)
+  }
+
+  return (
+    <PromptSheet
+      title={`Sign in to ${server.name}`}
+      message={describeDestination(server)}
+      field={{ label: 'Password', isSecret: true, autoComplete: 'current-password' }}
+      submitLabel="Sign in"
+      onSubmit={signIn}
+      onDismiss={onClose}
+    />
+  )
+}
+
+/** The settings may have come from another device, so the user sees every place the password can go. */
+function describeDestination(server: Server): string {
+  const places = [describeAddress(server), ...server.furtherAddresses.map(hostAndPort)]
+  const request = `Enter the password of ${server.username} at ${places.join(' or ')}.`
+  return server.https ? request : `${request} ${PLAIN_HTTP_WARNING}`
+}

@@ -1,0 +1,59 @@
+import { valibotResolver } from '@hookform/resolvers/valibot'
+import { useState } from 'react'
+import { useForm, type UseFormReturn } from 'react-hook-form'
+import { Keyboard } from 'react-native'
+import type { GenericSchema } from 'valibot'
+
+import { useNeedsPassword, useServer } from '@/context/useServers'
+import { hasKind } from '@/lib/api/nasError'
+import { describeError } from '@/lib/errors'
+import { serverFormSchema, type ServerSubmission } from '@/lib/servers/form'
+import { initialValues, type ServerFormValues } from '@/lib/servers/formValues'
+import type { SetupOutcome } from '@/stores/serverSetup/testAndSave'
+
+import { useTestAndSave } from '../useTestAndSave'
+
+interface ServerForm {
+  form: UseFormReturn<ServerFormValues, unknown, ServerSubmission>
+  hasStoredPassword: boolean
+  /** Why the last test failed. */
+  failure: unknown
+  /** Null until the server has been saved. */
+  outcome: SetupOutcome | null
+  submit: () => void
+  cancel: () => void
+}
+
+/** Edits the server with that id, or adds one if there is none. */
+export function useServerForm(serverId: string): ServerForm {
+  const server = useServer(serverId)
+  const hasStoredPassword = !useNeedsPassword(server) && server !== undefined
+  const { testAndSave, cancel } = useTestAndSave(serverId)
+  const [failure, setFailure] = useState<unknown>(null)
+  const [outcome, setOutcome] = useState<SetupOutcome | null>(null)
+  // The form holds the fields of both connection types, and the schema reads those of one.
+  const schema = serverFormSchema(hasStoredPassword) as GenericSchema<
+    ServerFormValues,
+    ServerSubmission
+  >
+  const form = useForm<ServerFormValues, unknown, ServerSubmission>({
+    defaultValues: initialValues(server ?? null),
+    resolver: valibotResolver(schema),
+  })
+
+  const submit = form.handleSubmit(async (submission) => {
+    Keyboard.dismiss()
+    setFailure(null)
+    try {
+      setOutcome(await testAndSave(submission))
+    } catch (error) {
+      if (hasKind(error, 'passwordNeeded')) {
+        form.setError('password', { message: describeError(error) }, { shouldFocus: true })
+      } else if (!hasKind(error, 'cancelled')) {
+        setFailure(error)
+      }
+    }
+  })
+
+  return { form, hasStoredPassword, failure, outcome, submit: () => submit(), cancel }
+}

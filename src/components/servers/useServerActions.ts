@@ -1,0 +1,52 @@
+import { useQuestions } from '@/components/common/useQuestions'
+import { useCore } from '@/context/useCore'
+import { useRootNavigation } from '@/context/useRootNavigation'
+import { useShowFolder } from '@/context/useShowFolder'
+import { ROOT } from '@/lib/files/paths'
+import { needsPassword } from '@/stores/credentialsStore'
+import type { Server } from '@/types/server'
+
+import { useAskForPassword } from './useAskForPassword'
+
+type ServerActions = Record<'open' | 'edit' | 'remove' | 'offerMore', (server: Server) => void>
+
+export function useServerActions(): ServerActions {
+  const { servers, credentials, toasts } = useCore()
+  const navigation = useRootNavigation()
+  const { confirm, offer } = useQuestions()
+  const askForPassword = useAskForPassword()
+  const showFolder = useShowFolder()
+
+  async function open(server: Server): Promise<void> {
+    const mustAsk = needsPassword(credentials.store.getState(), server)
+    if (mustAsk && !(await askForPassword(server))) return
+    showFolder({ serverId: server.id, path: ROOT })
+  }
+
+  function edit(server: Server): void {
+    navigation.navigate('ServerForm', { serverId: server.id })
+  }
+
+  async function remove(server: Server): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Delete ${server.name}?`,
+      message:
+        'Farbay forgets this server and its password, here and on every device that syncs with this one. Nothing on the NAS is deleted.',
+      confirmLabel: 'Delete server',
+      isDestructive: true,
+    })
+    if (isConfirmed) await servers.remove(server.id).catch(toasts.showError)
+  }
+
+  function offerMore(server: Server): void {
+    offer({
+      title: server.name,
+      actions: [
+        { glyph: 'edit', label: 'Edit', onPress: () => edit(server) },
+        { glyph: 'delete', label: 'Delete', isDestructive: true, onPress: () => remove(server) },
+      ],
+    })
+  }
+
+  return { open, edit, remove, offerMore }
+}

@@ -1,0 +1,183 @@
+import { createTestAndSave, type TestAndSave } from '@/stores/serverSetup/testAndSave'
+
+import { ACCOUNTS } from '../../dev/fakeNas'
+import { createCertificate } from '../../dev/tls/certificates'
+import { accessAt, HOME_ADDRESS, PUBLIC_ADDRESS } from '../support/access'
+import { createPhoneOn, placeStranger, startInternet } from '../support/internet'
+import { startNas } from '../support/nas'
+import { startCore } from '../support/startCore'
+
+type Change = Partial<Parameters<TestAndSave>[0]>
+
+const ID = 'home'
+const SETTINGS = { ...accessAt(HOME_ADDRESS, { allowSelfSigned: true }), name: 'Home' }
+const ROAMING = { ...SETTINGS, furtherAddresses: [PUBLIC_ADDRESS] }
+
+/** A self-signed NAS, and a user who types the right password and trusts what is shown. */
+async function start() {
+  const nas = await startNas()
+  const internet = await startInternet()
+  const certificate = await createCertificate(['synology'])
+  await internet.serve(HOME_ADDRESS, nas.listener, certificate)
+  const phone = createPhoneOn(internet)
+  const core = await startCore(phone)
+
+  const shown: string[] = []
+  const testAndSave = createTestAndSave(core, ID)
+  /** Resolves to the outcome, or to the kind of the error. */
+  const submit = (change: Change = {}) =>
+    testAndSave({
+      settings: SETTINGS,
+      password: ACCOUNTS.owner.password,
+      saveAnyway: false,
+      signal: new AbortController().signal,
+      async askToTrust({ sha256 }) {
+        shown.push(sha256)
+        return true
+      },
+      ...change,
+    }).catch((error) => error.kind)
+  const browse = () => core.connections.clientFor(ID).list('/docs')
+  return { nas, internet, certificate, phone, core, shown, submit, browse }
+}
+
+describe('a failed test', () => {
+  it('of an edit leaves the old login working', async () => {
+    const { nas, submit, browse } = await start()
+    await submit()
+    await submit({ password: 'wrong' })
+    nas.expireSessions()
+    await expect(browse()).resolves.toEqual([])
+  })
+
+  it('of a new server leaves nothing in the keychain', async () => {
+    const { phone, submit } = await start()
+    await submit({ password: 'wrong' })
+    expect([...phone.keychain.items]).toEqual([])
+  })
+
+  it('of the stored password stops the app from sending it again', async () => {
+    const { nas, submit, browse } = await start()
+    await submit()
+    nas.setPassword('owner', 'changed')
+    nas.expireSessions()
+    await submit({ password: '' })
+    await Promise.allSettled([browse()])
+    expect(nas.logins.failedAt).toHaveLength(1)
+  })
+})
+
+describe('saving anyway', () => {
+  it('keeps a password that could not be tried, for when the NAS is back', async () => {
+    const { nas, submit, browse } = await start()
+    nas.setReachability('dropping')
+    await submit({ saveAnyway: true })
+    nas.setReachability('up')
+    await expect(browse()).resolves.toEqual([])
+  })
+
+  it('never leads to a second login with a refused password', async () => {
+    const { nas, submit, browse } = await start()
+    await submit({ password: 'wrong' })
+    await submit({ password: 'wrong', saveAnyway: true })
+    await Promise.allSettled([browse()])
+    expect(nas.logins.failedAt).toHaveLength(1)
+  })
+
+  it('leaves a server whose password was refused as "Password needed"', async () => {
+    const { submit, browse } = await start()
+    await submit({ password: 'wrong', saveAnyway: true })
+    await expect(browse()).rejects.toMatchObject({ kind: 'passwordNeeded' })
+  })
+
+  it('saves nothing when the test is cancelled', async () => {
+    const { nas, core, submit } = await start()
+    const controller = new AbortController()
+    const login = nas.inject({ method: 'login' }, { kind: 'holdRequest' })
+    void login.reached.then(() => controller.abort())
+    await submit({ saveAnyway: true, signal: controller.signal })
+    expect(core.servers.find(ID)).toBeUndefined()
+  })
+})
+
+describe('the stored password', () => {
+  it('is enough for a new name', async () => {
+    const { submit } = await start()
+    await submit()
+    expect(await submit({ settings: { ...SETTINGS, name: 'Attic' }, password: '' })).toBe(
+      'signedIn',
+    )
+  })
+
+  it.each([
+    ['host', PUBLIC_ADDRESS],
+    ['port', { port: 5000 }],
+    ['scheme', { https: false }],
+    ['username', { username: 'family' }],
+    ['further address', ROAMING],
+  ])('is not used with another %s, even to save anyway', async (_, edit) => {
+    const { submit } = await start()
+    await submit()
+    const settings = { ...SETTINGS, ...edit }
+    expect(await submit({ settings, password: '', saveAnyway: true })).toBe('passwordNeeded')
+  })
+
+  it('does not go to a new certificate', async () => {
+    const { internet, submit } = await start()
+    await submit()
+    const asked = await placeStranger(internet, HOME_ADDRESS, await createCertificate(['synology']))
+    await submit({ password: '' })
+    expect([...asked]).toEqual([])
+  })
+
+  it('can be replaced without that counting as an edit of the server', async () => {
+    const { nas, core, submit } = await start()
+    await submit()
+    const before = core.servers.find(ID)
+    nas.setPassword('owner', 'changed')
+    await submit({ password: 'changed' })
+    expect(core.servers.find(ID)).toEqual(before)
+  })
+})
+
+describe('a certificate', () => {
+  it('gets no request when the user turns it down', async () => {
+    const { nas, submit } = await start()
+    await submit({ askToTrust: async () => false })
+    expect(nas.requests).toEqual([])
+  })
+
+  it('is shown once, however many addresses and tries there are', async () => {
+    const { nas, internet, certificate, shown, submit } = await start()
+    await internet.serve(PUBLIC_ADDRESS, nas.listener, certificate)
+    await submit({ settings: ROAMING, password: 'wrong' })
+    await submit({ settings: ROAMING })
+    expect(shown).toEqual([certificate.sha256])
+  })
+
+  it('stays pinned through an edit that is made away from its address', async () => {
+    const { nas, internet, certificate, core, submit } = await start()
+    await submit()
+    await internet.remove(HOME_ADDRESS)
+    await internet.serve(PUBLIC_ADDRESS, nas.listener)
+    await submit({ settings: ROAMING })
+    const credential = await core.credentials.read({ ...ROAMING, id: ID })
+    expect(credential?.pins).toEqual({ '192.168.0.5:5001': certificate.sha256 })
+  })
+
+  it('loses its pin once a valid one has taken its place', async () => {
+    const { nas, internet, core, submit } = await start()
+    await submit()
+    await internet.serve(HOME_ADDRESS, nas.listener)
+    await submit()
+    const credential = await core.credentials.read({ ...SETTINGS, id: ID })
+    expect(credential?.pins).toEqual({})
+  })
+
+  it('is pinned in the keychain alone', async () => {
+    const { phone, certificate, submit, browse } = await start()
+    await submit({ settings: ROAMING })
+    await browse()
+    expect(JSON.stringify([...phone.storage.items])).not.toContain(certificate.sha256)
+  })
+})
