@@ -1,11 +1,40 @@
 import type { NasState } from '../state'
 import type { Feature, NasOptions } from '../types'
+import { createInfoApi } from './infoApi'
+import { createNewerApis, type Drafts } from './newerApis'
+import { catchUp, leaveFiles } from './progress'
+import { addSampleTasks } from './sampleTasks'
+import { createStation, type Station, type Task } from './station'
+import { createTaskApi } from './taskApi'
 
-export type DownloadStationControls = object
+interface Controls extends Pick<Station, 'add' | 'defaultFolders' | 'switches'> {
+  /** Oldest first. A test may change them. */
+  tasks: () => Task[]
+  /** Adds a finished task, and writes its files. */
+  addFinished: Station['add']
+  torrentDrafts: Drafts
+}
 
-export function createDownloadStation(
-  _nas: NasState,
-  _options: NasOptions,
-): Feature<DownloadStationControls> {
-  return { apis: [], controls: {} }
+export function createDownloadStation(nas: NasState, options: NasOptions): Feature<Controls> {
+  const station = createStation(nas)
+  const newer = createNewerApis(station)
+  if (options.samples) addSampleTasks(station, options.samples)
+  nas.clock.onTick(() => station.tasks.forEach((task) => catchUp(station, task)))
+
+  return {
+    apis: [createInfoApi(station), createTaskApi(station), ...newer.apis],
+    controls: {
+      add: station.add,
+      defaultFolders: station.defaultFolders,
+      switches: station.switches,
+      torrentDrafts: newer.controls,
+      tasks: () => [...station.tasks.values()],
+      addFinished(details) {
+        const task = station.add({ status: 'finished', ...details })
+        task.downloaded = task.size
+        leaveFiles(nas, task)
+        return task
+      },
+    },
+  }
 }

@@ -1,0 +1,92 @@
+import { DsmError } from '../http/replies'
+import type { Api, Call } from '../types'
+import { sourceAt, startTask } from './creating'
+import { describeTask } from './describeTask'
+import { olderApi } from './families'
+import { isVisibleTo, type Station, type Task } from './station'
+
+const DONE = 0
+const WRONG_STATE = 405
+const NO_SUCH_TASK = 544
+
+const EARLY_PAUSE_MS = 3000
+const RELAPSE_AFTER_MS = 1000
+
+export function createTaskApi(station: Station): Api {
+  return olderApi(station, 'Task', 3, { list, create, pause, resume, delete: remove })
+}
+
+function list(station: Station, { params, account }: Call): object {
+  if (station.switches.isDaemonDown) throw new DsmError(100)
+  const offset = params.number('offset', 0)
+  const limit = params.number('limit', -1)
+  const groups = params.text('additional', '').split(',').filter(Boolean)
+
+  const visible = [...station.tasks.values()].filter((task) => isVisibleTo(account, task))
+  const page = visible.slice(offset, limit < 0 ? undefined : offset + limit)
+  for (const { relapse } of page) {
+    if (relapse) relapse.listingsLeft -= 1
+  }
+  // Against Synology's guide, the total counts only this page.
+  return {
+    offset,
+    tasks: page.map((task) => describeTask(station, task, groups)),
+    total: page.length,
+  }
+}
+
+function create(station: Station, { params, account, request, version }: Call): void {
+  if (version < 3 || request.parts.length > 0) throw new DsmError(101)
+  const links = params.text('uri').split(/(?<!\\),/)
+  const sources = links.map((link) => sourceAt(link.replaceAll('\\,', ',')))
+  for (const source of sources) startTask(station, account, source, params.text('destination', ''))
+}
+
+function pause(station: Station, call: Call): object {
+  const nowMs = call.nas.clock.now()
+  const answers = answerEach(station, call, 404, (task) => {
+    if (['paused', 'finished', 'error'].includes(task.status)) return WRONG_STATE
+    if (!task.wasPaused && nowMs - task.createdMs < EARLY_PAUSE_MS) {
+      task.relapse = { atMs: nowMs + RELAPSE_AFTER_MS, listingsLeft: 1 }
+    }
+    Object.assign(task, { status: 'paused', wasPaused: true })
+    return DONE
+  })
+  if (answers.every(({ error }) => error !== DONE)) throw new DsmError(101)
+  return answers
+}
+
+function resume(station: Station, call: Call): object {
+  return answerEach(station, call, NO_SUCH_TASK, (task) => {
+    if (!['paused', 'error'].includes(task.status)) return WRONG_STATE
+    const isWholeTorrent = task.type === 'bt' && task.downloaded >= task.size
+    task.status = isWholeTorrent ? 'seeding' : 'waiting'
+    task.reachedMs = call.nas.clock.now()
+    task.errorDetail = undefined
+    task.relapse = undefined
+    return DONE
+  })
+}
+
+function remove(station: Station, call: Call): object {
+  if (call.params.boolean('force_complete', false)) {
+    call.nas.flag('Task delete: force_complete leaves partial files in the destination')
+  }
+  return answerEach(station, call, NO_SUCH_TASK, (task) => {
+    station.tasks.delete(task.id)
+    return DONE
+  })
+}
+
+function answerEach(
+  { tasks }: Station,
+  { params, account }: Call,
+  unknownIdCode: number,
+  act: (task: Task) => number,
+): { id: string; error: number }[] {
+  const ids = params.text('id').split(',')
+  return ids.map((id) => {
+    const task = tasks.get(id)
+    return { error: task && isVisibleTo(account, task) ? act(task) : unknownIdCode, id }
+  })
+}
