@@ -1,0 +1,143 @@
+import { fetchFile } from '@/lib/api/carryFile'
+import type { Dsm } from '@/lib/api/dsm/core/dsm'
+import { type Invocation, queryTarget } from '@/lib/api/dsm/core/encode'
+import { NasError } from '@/lib/api/nasError'
+import { cancelledError, sendRequest } from '@/lib/api/sendRequest'
+import { parentOf, segmentsOf } from '@/lib/files/paths'
+import {
+  hasZipEnd,
+  OPENING_BYTES,
+  opensLikeErrorPage,
+  readsLikeErrorPage,
+} from '@/lib/transfers/fileChecks'
+import { assertFreeSpace } from '@/lib/transfers/freeSpace'
+import type { FileEntry } from '@/types/files'
+import type { HttpTarget } from '@/types/http'
+import type { FileServices, LocalPath } from '@/types/localFiles'
+import type { TransferOptions } from '@/types/transfers'
+
+import { checkFirstByte, findEntry, openingRequest } from './firstByte'
+
+const MAX_TRIES = 3
+const MAX_ERROR_PAGE_BYTES = 1024 * 1024
+
+type Phone = Pick<FileServices, 'localFiles' | 'courier'>
+
+/** One try at one version of a file. */
+interface Attempt extends Phone, TransferOptions {
+  dsm: Dsm
+  entry: FileEntry
+  part: LocalPath
+}
+
+export async function download(
+  dsm: Dsm,
+  { localFiles, courier }: Phone,
+  path: string,
+  destination: LocalPath,
+  options: TransferOptions = {},
+): Promise<void> {
+  assertDownloadable(path)
+  const partsFolder = `${destination}.parts`
+  let entry = await findEntry(dsm, path)
+
+  for (let tries = 0; tries < MAX_TRIES; tries += 1) {
+    // Named after the version that it holds, so that two versions can never be joined.
+    const part = `${partsFolder}/${versionOf(entry)}`
+    const attempt = { ...options, dsm, localFiles, courier, entry, part }
+    await fetchPart(attempt)
+
+    const isWhole = await holdsTheFile(attempt)
+    if (!isWhole) localFiles.remove(part)
+    entry = await findEntry(dsm, path)
+    if (options.signal?.aborted) throw cancelledError()
+    if (isWhole && versionOf(entry) === versionOf(attempt.entry)) {
+      await localFiles.move(part, destination)
+      return localFiles.remove(partsFolder)
+    }
+  }
+  localFiles.remove(partsFolder)
+  throw new NasError(
+    'refused',
+    'The file keeps changing, or does not arrive whole. Try again later.',
+  )
+}
+
+export function assertDownloadable(path: string): void {
+  if (segmentsOf(path).length < 2) {
+    const message = 'A shared folder cannot be downloaded whole. Open it and select what you need.'
+    throw new NasError('invalidInput', message)
+  }
+}
+
+function fetchPart(attempt: Attempt): Promise<void> {
+  const { dsm, localFiles, courier, entry, part, signal, onProgress } = attempt
+  return dsm.invoke('read', callFor(entry), async (invocation) => {
+    const target = targetOf(invocation)
+    const answer = await checkFirstByte(dsm, entry.path, target, signal)
+    if (answer === 'errorPage') {
+      const message = 'The server sent an error page. This account may not be allowed to read it.'
+      throw new NasError('refused', message)
+    }
+
+    if (!(await canGoOn(attempt))) localFiles.remove(parentOf(part))
+    const bytesKept = localFiles.sizeOf(part)
+    if (bytesKept === entry.size) return
+    assertFreeSpace(localFiles, entry.size - (bytesKept ?? 0))
+
+    try {
+      await fetchFile(courier, {
+        target,
+        tunnelled: invocation.route.tunnelled,
+        path: part,
+        signal,
+        onProgress: (bytesDone) => onProgress?.(bytesDone, entry.size),
+      })
+    } catch (error) {
+      // The phone reports a disk that has filled up just as it does a broken connection.
+      assertFreeSpace(localFiles, 0)
+      throw error
+    }
+  })
+}
+
+/** A folder's zip is made afresh for each request, so it cannot be continued. */
+async function canGoOn({ localFiles, entry, part }: Attempt): Promise<boolean> {
+  const size = localFiles.sizeOf(part)
+  if (entry.isDir || size === null || size > entry.size) return false
+  return !(await opensLikeErrorPage(localFiles, part))
+}
+
+async function holdsTheFile(attempt: Attempt): Promise<boolean> {
+  const { localFiles, entry, part } = attempt
+  if (entry.isDir) return hasZipEnd(localFiles, part)
+  if (localFiles.sizeOf(part) !== entry.size) return false
+  // An error that came after the first byte was checked can happen to be as long as the file.
+  const isSuspect =
+    entry.size <= MAX_ERROR_PAGE_BYTES && (await opensLikeErrorPage(localFiles, part))
+  return !isSuspect || reallyOpensLikeErrorPage(attempt)
+}
+
+/** Here the type is visible, and only a real file comes as plain bytes. */
+function reallyOpensLikeErrorPage({ dsm, entry, signal }: Attempt): Promise<boolean> {
+  return dsm.invoke('read', callFor(entry), async (invocation) => {
+    const request = openingRequest(targetOf(invocation), OPENING_BYTES)
+    const { headers, body } = await sendRequest(dsm.http, { ...request, signal })
+    return /octet-stream/.test(headers['content-type'] ?? '') && readsLikeErrorPage(body)
+  })
+}
+
+function versionOf({ isDir, size, mtime }: FileEntry): string {
+  return isDir ? 'folder' : `${size}-${mtime}`
+}
+
+function callFor({ path }: FileEntry) {
+  const params = { path: [path], mode: 'download' }
+  return { api: 'SYNO.FileStation.Download', method: 'download', params } as const
+}
+
+/** A compressed reply would make sizes and offsets mean something else. */
+function targetOf(invocation: Invocation): HttpTarget {
+  const { url, headers } = queryTarget(invocation)
+  return { url, headers: { ...headers, 'Accept-Encoding': 'identity' } }
+}

@@ -1,0 +1,18 @@
+import type { LocalPath, LocalUri } from '@/types/localFiles'
+
+/** For a file that is needed only for a moment. It is emptied at each launch. */
+export const SCRATCH_FOLDER = 'cache/scratch'
+
+/** Holds one working folder for each transfer that has not finished. */
+export const WORKING_FOLDERS = 'cache/transfers'
+
+/** The iOS Files app shows this folder. */
+export const DOWNLOADS_FOLDER = 'documents/Downloads'
+
+export function workingFolderOf(transferId: string): LocalPath {
+  return `${WORKING_FOLDERS}/${transferId}`
+}
+
+export function isLocalPath(uri: LocalUri): boolean {
+  return uri.startsWith('cache/') || uri.startsWith('documents/')
+}

@@ -1,0 +1,40 @@
+import { mapKeys, noop } from 'es-toolkit'
+import { UploadType } from 'expo-file-system'
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
+import { Platform } from 'react-native'
+
+import type { HttpResponse } from '@/types/http'
+import type { Courier, UploadErrand } from '@/types/localFiles'
+
+import { downloadOnAndroid } from './androidDownload'
+import { downloadOnIos } from './iosDownload'
+import { fileToRead } from './locate'
+import { supervise } from './supervise'
+
+const KEEP_AWAKE_TAG = 'transfers'
+const isIos = Platform.OS === 'ios'
+
+export const phoneCourier: Courier = {
+  upload,
+  download: isIos ? downloadOnIos : downloadOnAndroid,
+  keepAwake(isOn) {
+    const change = isOn ? activateKeepAwakeAsync : deactivateKeepAwake
+    // Android refuses while the app has no window, and then there is no screen to keep awake.
+    change(KEEP_AWAKE_TAG).catch(noop)
+  },
+  copiesUploads: isIos,
+  runsInBackground: isIos,
+}
+
+async function upload(errand: UploadErrand): Promise<HttpResponse> {
+  const response = await supervise(errand, ({ report, ...controls }) =>
+    fileToRead(errand.uri).upload(errand.target.url, {
+      ...controls,
+      uploadType: UploadType.MULTIPART,
+      fieldName: errand.fieldName,
+      parameters: errand.fields,
+      onProgress: ({ bytesSent }) => report(bytesSent),
+    }),
+  )
+  return { ...response, headers: mapKeys(response.headers, (_value, name) => name.toLowerCase()) }
+}

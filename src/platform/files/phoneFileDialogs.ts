@@ -1,0 +1,59 @@
+import { randomUUID } from 'expo-crypto'
+import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker'
+import { File } from 'expo-file-system'
+import {
+  type ImagePickerAsset,
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker'
+import { shareAsync } from 'expo-sharing'
+import { Platform } from 'react-native'
+
+import { SCRATCH_FOLDER } from '@/lib/transfers/localPaths'
+import type { FileDialogs, PickedFile } from '@/types/localFiles'
+
+import { fileToRead, fileToWrite, uriOf } from './locate'
+import { saveToFolder } from './saveToFolder'
+
+export const phoneFileDialogs: FileDialogs = {
+  async pickDocuments({ multiple }) {
+    // The picker's own copying would block Android's main thread.
+    const { assets } = await getDocumentAsync({ multiple, copyToCacheDirectory: false })
+    return Promise.all((assets ?? []).map(fromDocument))
+  },
+
+  async pickPhotos() {
+    // The system's picker needs no permission. With these options it converts nothing.
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: ['images', 'videos'],
+      allowsMultipleSelection: true,
+      quality: 1,
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+      shouldDownloadFromNetwork: true,
+    })
+    return Promise.all((assets ?? []).map(fromPhoto))
+  },
+
+  share: (path) => shareAsync(uriOf(path)),
+  saveToFolder: Platform.OS === 'android' ? saveToFolder : null,
+}
+
+async function fromDocument(document: DocumentPickerAsset): Promise<PickedFile> {
+  const { uri, name, size, lastModified: mtime } = document
+  // iOS hands over a copy, which it soon removes. Android lends the document itself.
+  if (!uri.startsWith('content:')) return { name, mtime, ...(await keep(uri, 'move')) }
+  // DSM needs the length first, and some of Android's providers do not know it.
+  if (!size) return { name, mtime, ...(await keep(uri, 'copy')) }
+  return { name, mtime, uri, size }
+}
+
+async function fromPhoto({ uri, fileName }: ImagePickerAsset): Promise<PickedFile> {
+  const { name, lastModified } = new File(uri)
+  return { name: fileName ?? name, mtime: lastModified ?? Date.now(), ...(await keep(uri, 'move')) }
+}
+
+async function keep(uri: string, how: 'move' | 'copy'): Promise<Pick<PickedFile, 'uri' | 'size'>> {
+  const path = `${SCRATCH_FOLDER}/${randomUUID()}`
+  await new File(uri)[how](fileToWrite(path))
+  return { uri: path, size: fileToRead(path).size }
+}

@@ -1,0 +1,44 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system'
+
+import type { LocalFiles, LocalPath } from '@/types/localFiles'
+
+import { fileToRead, fileToWrite, uriOf } from './locate'
+
+export const phoneLocalFiles: LocalFiles = {
+  exists: (path) => itemAt(path) !== undefined,
+
+  sizeOf(uri) {
+    const file = fileToRead(uri)
+    return file.exists ? file.size : null
+  },
+
+  namesIn(path) {
+    const folder = new Directory(uriOf(path))
+    return folder.exists ? folder.list().map((item) => item.name) : []
+  },
+
+  freeBytes: () => Paths.availableDiskSpace,
+
+  readText: (uri) => fileToRead(uri).text(),
+
+  async readBytes(path, offset, length) {
+    // `slice` would read the whole file first.
+    const handle = fileToRead(path).open(FileMode.ReadOnly)
+    try {
+      handle.offset = offset
+      return handle.readBytes(length)
+    } finally {
+      handle.close()
+    }
+  },
+
+  writeText: (path, text) => fileToWrite(path).write(text),
+  copy: (from, to) => fileToRead(from).copy(fileToWrite(to)),
+  move: (from, to) => new File(uriOf(from)).move(fileToWrite(to)),
+  remove: (path) => itemAt(path)?.delete(),
+}
+
+function itemAt(path: LocalPath): File | Directory | undefined {
+  const uri = uriOf(path)
+  return [new File(uri), new Directory(uri)].find((item) => item.exists)
+}

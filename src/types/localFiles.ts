@@ -1,0 +1,84 @@
+import type { HttpResponse, HttpTarget } from './http'
+
+/**
+ * One of the app's own files or folders, as 'cache/…' or 'documents/…' with nothing escaped. It is
+ * relative because iOS moves the app's container on an update.
+ */
+export type LocalPath = string
+
+/** A `LocalPath`, or the URI of another app's document, which may only be read. */
+export type LocalUri = string
+
+export interface PickedFile {
+  uri: LocalUri
+  name: string
+  size: number
+  mtime: number
+}
+
+/** The phone's disk. Writing makes the folders on the way. `copy` and `move` never replace. */
+export interface LocalFiles {
+  exists: (path: LocalPath) => boolean
+  /** Null where there is no file. */
+  sizeOf: (uri: LocalUri) => number | null
+  namesIn: (folder: LocalPath) => string[]
+  freeBytes: () => number
+  readText: (uri: LocalUri) => Promise<string>
+  readBytes: (path: LocalPath, offset: number, length: number) => Promise<Uint8Array>
+  writeText: (path: LocalPath, text: string) => void
+  copy: (from: LocalUri, to: LocalPath) => Promise<void>
+  move: (from: LocalPath, to: LocalPath) => Promise<void>
+  /** Removes a file or a whole folder, if it is there. */
+  remove: (path: LocalPath) => void
+}
+
+export interface Errand {
+  target: HttpTarget
+  /** The request goes through the pinned tunnel, which ends when the app is suspended. */
+  tunnelled: boolean
+  /** The errand rejects as soon as this aborts. */
+  signal: AbortSignal
+  onProgress?: (bytesDone: number) => void
+}
+
+export interface UploadErrand extends Errand {
+  /** It is sent as the last part of a multipart form, under the name that it has on disk. */
+  uri: LocalUri
+  fieldName: string
+  fields: Record<string, string>
+}
+
+export interface DownloadErrand extends Errand {
+  path: LocalPath
+}
+
+/** The phone's own transfer code, which keeps a file's bytes out of JavaScript. */
+export interface Courier {
+  /** Resolves for any HTTP status. */
+  upload: (errand: UploadErrand) => Promise<HttpResponse>
+  /** Saves any 2xx reply. Where the phone can, it goes on from an earlier try at the same path. */
+  download: (errand: DownloadErrand) => Promise<void>
+  keepAwake: (isOn: boolean) => void
+  /** iOS writes a second copy of a file before it sends it. */
+  copiesUploads: boolean
+  /** iOS finishes a running transfer while the app is suspended, unless it is tunnelled. */
+  runsInBackground: boolean
+}
+
+/** The system's own sheets. A picker that is cancelled resolves to no files. */
+export interface FileDialogs {
+  pickDocuments: (options: { multiple: boolean }) => Promise<PickedFile[]>
+  pickPhotos: () => Promise<PickedFile[]>
+  share: (path: LocalPath) => Promise<void>
+  /**
+   * Asks for a folder and copies the files there. Resolves to false if the user cancels. It is null
+   * on iOS, where the Files app shows the app's documents.
+   */
+  saveToFolder: ((paths: LocalPath[]) => Promise<boolean>) | null
+}
+
+export interface FileServices {
+  localFiles: LocalFiles
+  courier: Courier
+  fileDialogs: FileDialogs
+}

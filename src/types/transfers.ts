@@ -1,0 +1,55 @@
+import type { LocalPath, LocalUri } from './localFiles'
+
+export interface TransferOptions {
+  signal?: AbortSignal
+  /** The total is 0 for a folder, whose zip has no known size. */
+  onProgress?: (bytesDone: number, bytesTotal: number) => void
+}
+
+export interface UploadOptions extends TransferOptions {
+  /** The modified time that the file gets on the NAS. */
+  mtime?: number
+}
+
+export interface TransferCalls {
+  /** Stores the file under the name that it has on the phone. It never replaces another. */
+  upload: (source: LocalUri, folder: string, options?: UploadOptions) => Promise<void>
+  /**
+   * Fetches a file, or a folder as a zip. Nothing is at `destination` until it has been checked.
+   * Another call for the same destination goes on from where this one broke off.
+   */
+  download: (path: string, destination: LocalPath, options?: TransferOptions) => Promise<void>
+}
+
+export type TransferState = 'queued' | 'running' | 'done' | 'failed' | 'cancelled'
+
+/** How far an upload that replaces a file has come. */
+export interface Replacement {
+  /** The folder beside the old file that the new one goes to first. */
+  folderName: string
+  /** The NAS may have been asked to move the new file over the old one. */
+  isSwapping: boolean
+}
+
+export interface Transfer {
+  id: string
+  serverId: string
+  direction: 'up' | 'down'
+  remotePath: string
+  /**
+   * For an upload, another app's document that is sent from where it is. For a download, the
+   * finished file. It is null while the file is in the transfer's own working folder.
+   */
+  localUri: LocalUri | null
+  isFolder: boolean
+  bytesDone: number
+  bytesTotal: number
+  bytesPerSecond: number
+  /** With the size, this tells an uploaded file from another of the same name. */
+  mtime: number
+  state: TransferState
+  error: string | null
+  /** An earlier try may have done some or all of the work. */
+  wasStarted: boolean
+  replacement: Replacement | null
+}

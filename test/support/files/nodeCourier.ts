@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto'
+import fs from 'node:fs'
+import { basename } from 'node:path'
+import { text } from 'node:stream/consumers'
+import { pipeline } from 'node:stream/promises'
+
+import { mapValues } from 'es-toolkit'
+
+import type { HttpResponse } from '@/types/http'
+import type { Errand, UploadErrand } from '@/types/localFiles'
+
+import type { OpenRequest } from '../../../dev/node/nodeHttp'
+
+type Request = Omit<Errand, 'tunnelled'>
+type Form = Pick<UploadErrand, 'fields' | 'fieldName'>
+
+/** Streams a file of this computer as the last part of a form, as both phones do. */
+export async function streamUp(
+  openRequest: OpenRequest,
+  file: string,
+  { target, signal, onProgress, fields, fieldName }: Request & Form,
+): Promise<HttpResponse> {
+  const boundary = randomUUID()
+  const startPart = (name: string) =>
+    `--${boundary}\r\nContent-Disposition: form-data; name="${name}"`
+  const opening = [
+    ...Object.entries(fields).map(([name, value]) => `${startPart(name)}\r\n\r\n${value}\r\n`),
+    `${startPart(fieldName)}; filename="${basename(file)}"\r\n`,
+    'Content-Type: application/octet-stream\r\n\r\n',
+  ].join('')
+  const closing = `\r\n--${boundary}--\r\n`
+
+  async function* body() {
+    let bytesSent = 0
+    yield opening
+    for await (const chunk of fs.createReadStream(file)) {
+      yield chunk
+      bytesSent += chunk.length
+      onProgress?.(bytesSent)
+    }
+    yield closing
+  }
+
+  const headers = {
+    ...target.headers,
+    'Content-Type': `multipart/form-data; boundary=${boundary}`,
+    'Content-Length': String(Buffer.byteLength(opening + closing) + fs.statSync(file).size),
+  }
+  const { request, response } = openRequest({ url: target.url, method: 'POST', headers, signal })
+  const [message] = await Promise.all([response, pipeline(body, request)])
+  return {
+    status: message.statusCode ?? 0,
+    headers: mapValues(message.headers, String),
+    body: await text(message),
+  }
+}
+
+/** Streams a reply into a file from `offset` on. A reply that ignores the range starts it again. */
+export async function streamDown(
+  openRequest: OpenRequest,
+  file: string,
+  offset: number,
+  { target, signal, onProgress }: Request,
+): Promise<void> {
+  const headers = offset > 0 ? { ...target.headers, Range: `bytes=${offset}-` } : target.headers
+  const { request, response } = openRequest({ url: target.url, method: 'GET', headers, signal })
+  request.end()
+  const message = await response
+  const status = message.statusCode ?? 0
+  if (status >= 300) {
+    message.destroy()
+    throw new Error(`HTTP ${status}`)
+  }
+
+  let bytesWritten = status === 206 ? offset : 0
+  const descriptor = fs.openSync(file, 'a')
+  try {
+    fs.ftruncateSync(descriptor, bytesWritten)
+    for await (const chunk of message) {
+      bytesWritten += fs.writeSync(descriptor, chunk)
+      onProgress?.(bytesWritten)
+    }
+  } finally {
+    fs.closeSync(descriptor)
+  }
+}
