@@ -1,0 +1,94 @@
+import { sortBy, uniqBy } from 'es-toolkit'
+import * as v from 'valibot'
+
+import type { Dsm } from '@/lib/api/dsm/core/dsm'
+import { hasKind } from '@/lib/api/nasError'
+import { segmentsOf } from '@/lib/files/paths'
+import type { StorageHealth, Volume } from '@/types/status'
+
+const bytesSchema = v.fallback(v.pipe(v.unknown(), v.transform(Number), v.finite()), 0)
+
+const volumeSchema = v.object({
+  id: v.string(),
+  status: v.string(),
+  size: v.fallback(v.object({ total: bytesSchema, used: bytesSchema }), { total: 0, used: 0 }),
+})
+
+const diskSchema = v.object({
+  name: v.string(),
+  status: v.string(),
+  overview_status: v.optional(v.string()),
+})
+
+const storageSchema = v.object({
+  volumes: v.nullish(v.array(volumeSchema), []),
+  disks: v.nullish(v.array(diskSchema), []),
+})
+
+const shareDetailsSchema = v.object({
+  real_path: v.string(),
+  volume_status: v.object({ freespace: v.number(), totalspace: v.number() }),
+})
+
+const sharesSchema = v.object({
+  shares: v.array(v.object({ additional: v.fallback(v.nullable(shareDetailsSchema), null) })),
+})
+
+export async function readStorageHealth(dsm: Dsm): Promise<StorageHealth> {
+  try {
+    return await readStorageManager(dsm)
+  } catch (error) {
+    if (!hasKind(error, 'noPermission', 'unavailable')) throw error
+    return { volumes: await readVolumesOfShares(dsm), disks: null }
+  }
+}
+
+async function readStorageManager(dsm: Dsm): Promise<StorageHealth> {
+  const { volumes, disks } = await dsm.read({
+    api: 'SYNO.Storage.CGI.Storage',
+    method: 'load_info',
+    schema: storageSchema,
+    refusalExpected: true,
+  })
+  return {
+    volumes: volumes.map(({ id, status, size }) => ({
+      name: nameVolume(id),
+      usedBytes: size.used,
+      totalBytes: size.total,
+      warning: toWarning(status),
+    })),
+    disks: disks.map(({ name, status, overview_status: overview }) => ({
+      name,
+      warning: toWarning(overview ?? status),
+    })),
+  }
+}
+
+/** File Station tells any account how full the volume under each of its shared folders is. */
+async function readVolumesOfShares(dsm: Dsm): Promise<Volume[]> {
+  const { shares } = await dsm.read({
+    api: 'SYNO.FileStation.List',
+    method: 'list_share',
+    params: { additional: ['real_path', 'volume_status'] },
+    schema: sharesSchema,
+  })
+  const volumes = shares
+    .flatMap(({ additional }) => additional ?? [])
+    .map(({ real_path: path, volume_status: { freespace, totalspace } }) => ({
+      name: nameVolume(segmentsOf(path)[0] ?? 'volume'),
+      usedBytes: totalspace - freespace,
+      totalBytes: totalspace,
+      warning: null,
+    }))
+  const distinct = uniqBy(volumes, ({ name }) => name)
+  return sortBy(distinct, ['name'])
+}
+
+/** `volume_1` and `volume1` are both 'Volume 1'. */
+function nameVolume(id: string): string {
+  return id.replace(/^volume_?/, 'Volume ').trim()
+}
+
+function toWarning(status: string): string | null {
+  return status === 'normal' ? null : status.replaceAll('_', ' ')
+}
