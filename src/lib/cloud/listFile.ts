@@ -1,0 +1,94 @@
+import * as v from 'valibot'
+
+import { WordedError } from '@/lib/errors'
+import { byteLength } from '@/lib/files/paths'
+import type { SharedList } from '@/types/cloud'
+import type { ServerList } from '@/types/server'
+
+import {
+  MAX_RECORDS,
+  sharedQuickShareSchema,
+  sharedServerSchema,
+  toSharedQuickShare,
+  toSharedRecord,
+} from './sharedRecords'
+
+export const LIST_FILE_NAME = 'farbay-servers.json'
+export const MAX_LIST_FILE_BYTES = 1024 * 1024
+
+const FORMAT = 'farbay-servers'
+const VERSION = 1
+
+const headSchema = v.pipe(
+  v.string(),
+  // This also drops the byte order mark that Windows editors add.
+  v.trim(),
+  v.parseJson(),
+  v.looseObject({ format: v.literal(FORMAT), version: v.number() }),
+)
+
+const bodySchema = v.object({
+  version: v.literal(VERSION),
+  servers: v.array(v.unknown()),
+  quickShare: v.optional(v.unknown()),
+})
+
+interface ListFile extends SharedList {
+  problems: string[]
+}
+
+/** Tombstones are left out, so that importing a file can never delete a server. */
+export function writeListFile({ records, quickShare }: ServerList): string {
+  const servers = records.filter(({ deleted }) => !deleted).map(toSharedRecord)
+  const file = {
+    format: FORMAT,
+    version: VERSION,
+    servers,
+    quickShare: toSharedQuickShare(quickShare),
+  }
+  return `${JSON.stringify(file, null, 2)}\n`
+}
+
+/** Throws for a bad file. A bad entry in a good file is left out, and named in `problems`. */
+export function readListFile(text: string): ListFile {
+  const body = readBody(text)
+  const file: ListFile = { records: [], quickShare: null, problems: [] }
+
+  body.servers.forEach((entry, index) => {
+    const server = v.safeParse(sharedServerSchema, entry)
+    if (server.success) file.records.push(server.output)
+    else file.problems.push(`Server ${index + 1}: ${describeIssue(server.issues[0])}`)
+  })
+
+  const quickShare = v.safeParse(v.nullish(sharedQuickShareSchema, null), body.quickShare)
+  if (quickShare.success) file.quickShare = quickShare.output
+  else file.problems.push('The quick-share settings are not valid')
+  return file
+}
+
+function readBody(text: string): v.InferOutput<typeof bodySchema> {
+  if (byteLength(text) > MAX_LIST_FILE_BYTES) throw listFileTooLarge()
+  const head = v.safeParse(headSchema, text)
+  if (head.success && head.output.version > VERSION) {
+    throw new WordedError('This file is from a newer version of Farbay. Update the app first.')
+  }
+  const body = v.safeParse(bodySchema, head.output)
+  if (!head.success || !body.success) {
+    throw new WordedError('This file is damaged, or is not a server list exported by Farbay.')
+  }
+  if (body.output.servers.length > MAX_RECORDS) {
+    throw new WordedError(`This file is over the limit of ${MAX_RECORDS} records.`)
+  }
+  return body.output
+}
+
+export function listFileTooLarge(): WordedError {
+  return new WordedError('This file is over 1 MiB, which is too large for a server list.')
+}
+
+/** A broken rule has a message of its own. A value of the wrong type has only the library's. */
+function describeIssue(issue: v.BaseIssue<unknown>): string {
+  if (issue.kind !== 'schema') return issue.message
+  const field = v.getDotPath(issue)
+  return field ? `“${field}” is missing or not valid` : 'This is not a server record'
+}

@@ -1,0 +1,14 @@
+import { mergeLists } from '@/lib/cloud/merge'
+import type { Servers } from '@/stores/serversStore'
+import type { MergeReport, SharedList } from '@/types/cloud'
+
+/** Merges a list from the cloud or a file into the device's own, and resolves once it is stored. */
+export async function mergeIn(servers: Servers, incoming: SharedList): Promise<MergeReport> {
+  let report: MergeReport = { servers: [], tookQuickShare: false }
+  await servers.update((local) => {
+    const merged = mergeLists(local, incoming)
+    report = merged.report
+    return merged.list
+  })
+  return report
+}

@@ -1,0 +1,50 @@
+import { createEmitter, type Emitter } from '@/lib/emitter'
+import type { CloudEvent, CloudItems, SyncStore } from '@/types/cloud'
+
+export interface MemorySyncStore extends SyncStore {
+  isReachable: boolean
+  /** As iCloud on a new device: it reads as empty, and what is written meanwhile is thrown away. */
+  awaitsFirstDownload: boolean
+  announce: (event: CloudEvent) => void
+}
+
+/** One cloud account. Each device gets its own `SyncStore` from `connect`. */
+export function createMemoryCloud(initialItems: CloudItems = {}) {
+  const items = new Map(Object.entries(initialItems))
+  /** Every value ever written, oldest first. */
+  const writes: { key: string; value: string }[] = []
+  const devices: Emitter<CloudEvent>[] = []
+
+  function connect(): MemorySyncStore {
+    const events = createEmitter<CloudEvent>()
+    devices.push(events)
+
+    function assertReachable() {
+      if (!store.isReachable) throw new Error('The cloud is out of reach')
+    }
+
+    const store: MemorySyncStore = {
+      kind: 'iCloud',
+      isReachable: true,
+      awaitsFirstDownload: false,
+      announce: events.emit,
+      onChange: events.subscribe,
+      async readAll() {
+        assertReachable()
+        return store.awaitsFirstDownload ? {} : Object.fromEntries(items)
+      },
+      async write(changed) {
+        assertReachable()
+        if (store.awaitsFirstDownload) return
+        for (const [key, value] of Object.entries(changed)) {
+          items.set(key, value)
+          writes.push({ key, value })
+        }
+        devices.filter((other) => other !== events).forEach((other) => other.emit('itemsChanged'))
+      },
+    }
+    return store
+  }
+
+  return { items, writes, connect }
+}
