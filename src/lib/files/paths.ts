@@ -1,9 +1,16 @@
+import { memoize, uniq } from 'es-toolkit'
+
 import { NasError } from '@/lib/api/nasError'
 
 /** The list of shared folders. It is not a folder itself: nothing can be put there. */
 export const ROOT = '/'
 
 const MAX_PATH_BYTES = 4095
+
+/** With the u flag a whole surrogate pair is one character, so only a lone half matches. */
+export const HALF_CHARACTER = /[\ud800-\udfff]/u
+
+const utf8 = new TextEncoder()
 
 export function segmentsOf(path: string): string[] {
   return path === ROOT ? [] : path.split('/').slice(1)
@@ -26,19 +33,33 @@ export function trailTo(path: string): string[] {
   return path === ROOT ? [ROOT] : [...trailTo(parentOf(path)), path]
 }
 
+/** The paths themselves, and every folder that holds one of them. */
+export function pathsLeadingTo(paths: string[]): Set<string> {
+  const parents = uniq(paths.map(parentOf))
+  return new Set([...paths, ...parents.flatMap(trailTo)])
+}
+
+/** Leaves out what lies inside another of the paths, since it goes wherever its folder goes. */
+export function outermost(paths: string[]): string[] {
+  const all = new Set(paths)
+  const isCovered = memoize((folder: string) => trailTo(folder).some((step) => all.has(step)))
+  return [...all].filter((path) => !isCovered(parentOf(path)))
+}
+
 /** True for the folder itself and for all below it. '/a/bc' is not within '/a/b'. */
 export function isWithin(path: string, folder: string): boolean {
   return folder === ROOT || path === folder || path.startsWith(`${folder}/`)
 }
 
 export function byteLength(text: string): number {
-  return new TextEncoder().encode(text).length
+  return utf8.encode(text).length
 }
 
 /** Refuses a path that DSM would read as another: it cuts one at a NUL, for instance. */
 export function assertSoundPath(path: string): void {
   const hasOddSegment = segmentsOf(path).some((segment) => ['', '.', '..'].includes(segment))
-  if (!path.startsWith('/') || path.includes('\0') || hasOddSegment) {
+  const hasOddCharacter = path.includes('\0') || HALF_CHARACTER.test(path)
+  if (!path.startsWith('/') || hasOddCharacter || hasOddSegment) {
     throw new NasError('invalidInput', 'That is not a valid path.')
   }
   if (byteLength(path) > MAX_PATH_BYTES) {

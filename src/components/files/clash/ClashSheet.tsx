@@ -1,0 +1,76 @@
+import { useState } from 'react'
+
+import AppText from '@/components/common/AppText'
+import BottomSheet from '@/components/common/BottomSheet'
+import Button from '@/components/common/Button'
+import SettingSwitch from '@/components/common/SettingSwitch'
+import FactList from '@/components/files/details/FactList'
+import { describeEntry, quoteName } from '@/lib/files/describeEntry'
+import { parentOf } from '@/lib/files/paths'
+import { describeCount } from '@/lib/wording'
+import type { ClashAnswer, ClashQuestion, NameClashChoice } from '@/types/clashes'
+
+interface Props {
+  question: ClashQuestion
+  onClose: (answer?: ClashAnswer) => void
+}
+
+const LABELS: Record<NameClashChoice, string> = {
+  keepBoth: 'Keep both',
+  newFolder: 'Into a new folder',
+  skip: 'Skip',
+  replace: 'Replace',
+}
+
+export default function ClashSheet({ question, onClose }: Props) {
+  const { existing, incoming, choices, othersLeft, isOneDecision } = question
+  const [appliesToAll, setAppliesToAll] = useState(false)
+
+  const buttons = (
+    <>
+      {choices.map((choice, index) => (
+        <Button
+          key={choice}
+          label={LABELS[choice]}
+          look={index === 0 ? 'filled' : 'tinted'}
+          onPress={() => onClose({ choice, appliesToAll })}
+        />
+      ))}
+      <Button label="Cancel" look="plain" onPress={onClose} />
+    </>
+  )
+  return (
+    <BottomSheet title="Name already in use" onDismiss={onClose} footer={buttons}>
+      <AppText variant="row">{describeClash(question)}</AppText>
+      {incoming && (
+        <FactList
+          facts={[
+            { label: 'Existing', value: describeEntry(existing) },
+            { label: 'New', value: describeEntry(incoming) },
+          ]}
+        />
+      )}
+      {choices.includes('replace') && (
+        <AppText variant="hint" tone="inkSoft">
+          {existing.isDir
+            ? 'Replace merges the folders and overwrites files of the same name for good.'
+            : 'Replace overwrites the existing file for good.'}
+        </AppText>
+      )}
+      {othersLeft > 0 && !isOneDecision && (
+        <SettingSwitch
+          label="Apply to all"
+          hint={`Do the same for ${describeCount(othersLeft, 'more item')}`}
+          value={appliesToAll}
+          onChange={setAppliesToAll}
+        />
+      )}
+    </BottomSheet>
+  )
+}
+
+function describeClash({ existing, othersLeft, isOneDecision }: ClashQuestion): string {
+  const clash = `${quoteName(parentOf(existing.path))} already holds ${quoteName(existing.path)}`
+  const namesOthers = isOneDecision && othersLeft > 0
+  return namesOthers ? `${clash} and ${describeCount(othersLeft, 'more such item')}.` : `${clash}.`
+}

@@ -1,0 +1,65 @@
+import { FlashList } from '@shopify/flash-list'
+import { StyleSheet } from 'react-native'
+
+import AppText from '@/components/common/AppText'
+import EmptyState from '@/components/common/EmptyState'
+import Glyph from '@/components/common/Glyph'
+import LoadingState from '@/components/common/LoadingState'
+import Touchable from '@/components/common/Touchable'
+import FileGlyph from '@/components/files/FileGlyph'
+import RequestFailed from '@/components/shell/RequestFailed'
+import { isRecycleBin } from '@/lib/files/recycleBin'
+import type { FolderListing } from '@/queries/useFolder'
+import { GUTTER } from '@/theme/metrics'
+import type { Place } from '@/types/files'
+
+interface Props {
+  folder: Place
+  listing: FolderListing
+  onOpen: (path: string) => void
+}
+
+export default function SubfolderList({ folder, listing, onOpen }: Props) {
+  const { entries, error, hasMore, loadMore } = listing
+  const subfolders = entries?.filter(({ path }) => !isRecycleBin(path))
+
+  if (error) {
+    return (
+      <RequestFailed serverId={folder.serverId} title="Could not open this folder" error={error} />
+    )
+  }
+  if (!subfolders) return <LoadingState />
+  if (subfolders.length === 0) {
+    const hint = 'Choose this folder, or make a new one in it.'
+    return <EmptyState glyph="folderOpen" title="No folders in here" hint={hint} />
+  }
+  return (
+    <FlashList
+      data={subfolders}
+      keyExtractor={({ path }) => path}
+      renderItem={({ item }) => (
+        <Touchable onPress={() => onOpen(item.path)} style={styles.row}>
+          <FileGlyph kind="folder" size={26} />
+          <AppText variant="row" numberOfLines={2} style={styles.name}>
+            {item.name}
+          </AppText>
+          <Glyph name="chevronRight" size={18} tone="inkFaint" />
+        </Touchable>
+      )}
+      onEndReached={loadMore}
+      ListFooterComponent={hasMore ? LoadingState : null}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    minHeight: 56,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+  },
+  name: { flex: 1 },
+})

@@ -1,0 +1,22 @@
+import type { ApiName } from '@/lib/api/dsm/core/apis'
+import { refuse } from '@/lib/files/guards'
+import type { JobKind } from '@/types/jobs'
+
+export const JOB_APIS: Record<JobKind, ApiName> = {
+  copy: 'SYNO.FileStation.CopyMove',
+  move: 'SYNO.FileStation.CopyMove',
+  delete: 'SYNO.FileStation.Delete',
+  compress: 'SYNO.FileStation.Compress',
+  extract: 'SYNO.FileStation.Extract',
+}
+
+/** DSM's task id does not tell which API to ask about it, so a job's id carries its kind too. */
+export function toJobId(kind: JobKind, taskId: string): string {
+  return `${kind}:${taskId}`
+}
+
+export function parseJobId(id: string): { kind: JobKind; taskId: string } {
+  const [kind] = id.split(':')
+  if (!Object.hasOwn(JOB_APIS, kind)) refuse('That is not the id of a job.')
+  return { kind: kind as JobKind, taskId: id.slice(kind.length + 1) }
+}

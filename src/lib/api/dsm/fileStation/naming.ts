@@ -1,0 +1,68 @@
+import * as v from 'valibot'
+
+import type { Dsm } from '@/lib/api/dsm/core/dsm'
+import { hasKind } from '@/lib/api/nasError'
+import { assertDestination, assertRemovable } from '@/lib/files/guards'
+import { assertSoundName } from '@/lib/files/names'
+import { assertSoundPath, childPath, nameOf, parentOf } from '@/lib/files/paths'
+
+import { lookUp } from './lookUp'
+
+export async function rename(dsm: Dsm, path: string, newName: string): Promise<string> {
+  assertRemovable([path])
+  assertSoundName(newName)
+  const newPath = childPath(parentOf(path), newName)
+  assertSoundPath(newPath)
+
+  const write = dsm.write({
+    api: 'SYNO.FileStation.Rename',
+    method: 'rename',
+    params: { path: [path], name: [newName] },
+    schema: v.unknown(),
+  })
+  await confirmIfLost(write, async () => {
+    const [before, after] = await lookUp(dsm, [path, newPath])
+    return !before && !!after
+  })
+  return newPath
+}
+
+export async function createFolder(dsm: Dsm, parent: string, name: string): Promise<string> {
+  assertSoundName(name)
+  return makeFolder(dsm, childPath(parent, name), { withParents: false })
+}
+
+/** With its parents, a folder that is already there passes for a new one. */
+export async function makeFolder(
+  dsm: Dsm,
+  path: string,
+  { withParents }: { withParents: boolean },
+): Promise<string> {
+  assertSoundPath(path)
+  assertDestination(parentOf(path))
+
+  const write = dsm.write({
+    api: 'SYNO.FileStation.CreateFolder',
+    method: 'create',
+    params: { folder_path: [parentOf(path)], name: [nameOf(path)], force_parent: withParents },
+    schema: v.unknown(),
+  })
+  await confirmIfLost(write, async () => {
+    const [folder] = await lookUp(dsm, [path])
+    return !!folder?.isDir
+  })
+  return path
+}
+
+/** A write without an answer is never sent again. Unless its effect shows, it stays unknown. */
+async function confirmIfLost(
+  write: Promise<unknown>,
+  hasHappened: () => Promise<boolean>,
+): Promise<void> {
+  try {
+    await write
+  } catch (error) {
+    const isConfirmed = hasKind(error, 'answerLost') && (await hasHappened().catch(() => false))
+    if (!isConfirmed) throw error
+  }
+}

@@ -1,0 +1,58 @@
+import { compact } from 'es-toolkit'
+
+import type { FileEntry } from '@/types/files'
+import type { NasClient } from '@/types/nasClient'
+
+import { notFoundError } from './fileErrors'
+import { findFreePath, splitName } from './freeName'
+import { childPath, nameOf, parentOf } from './paths'
+
+type Client = Pick<NasClient, 'lookUp' | 'listArchive' | 'createFolder'>
+
+export interface ArchivePreview {
+  /** What extracting would put at the top of the folder. Null if the archive cannot be listed. */
+  targets: string[] | null
+  /** Those of them that are there already. */
+  clashes: FileEntry[]
+}
+
+/** A free path beside the item, for a zip that is named after it. */
+export async function findZipPath(client: Client, path: string): Promise<string> {
+  const [item] = await client.lookUp([path])
+  if (!item) throw notFoundError()
+  const [stem] = splitName(item.name, item)
+  return findFreePath(client, parentOf(path), `${stem}.zip`)
+}
+
+export async function previewArchive(
+  client: Client,
+  archive: string,
+  folder: string,
+  password?: string,
+): Promise<ArchivePreview> {
+  const names = await client.listArchive(archive, password)
+  const targets = names?.map((name) => childPath(folder, name)) ?? null
+  return { targets, clashes: compact(await client.lookUp(targets ?? [])) }
+}
+
+/** Makes a new, empty folder that is named after the archive, and resolves to its path. */
+export async function createFolderFor(
+  client: Client,
+  archive: string,
+  parent: string,
+): Promise<string> {
+  const [stem] = splitName(nameOf(archive))
+  const path = await findFreePath(client, parent, stem, { isDir: true })
+  return client.createFolder(parent, nameOf(path))
+}
+
+/** Where an archive goes when nobody can be asked. Nothing there is replaced or skipped. */
+export async function findRoomFor(
+  client: Client,
+  archive: string,
+  password?: string,
+): Promise<string> {
+  const folder = parentOf(archive)
+  const { clashes } = await previewArchive(client, archive, folder, password)
+  return clashes.length === 0 ? folder : createFolderFor(client, archive, folder)
+}

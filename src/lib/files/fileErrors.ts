@@ -1,0 +1,18 @@
+import { dsmError } from '@/lib/api/dsm/core/dsmError'
+import type { NasError } from '@/lib/api/nasError'
+
+export const NO_SUCH_PATH = 408
+/** DSM gives the same code when no password was sent. */
+export const WRONG_ARCHIVE_PASSWORD = 1403
+
+const ALREADY_EXISTS = 414
+
+// What the app finds out by looking reads the same as DSM's own refusal would.
+
+export function alreadyExistsError(): NasError {
+  return dsmError('SYNO.FileStation', ALREADY_EXISTS)
+}
+
+export function notFoundError(): NasError {
+  return dsmError('SYNO.FileStation', NO_SUCH_PATH)
+}

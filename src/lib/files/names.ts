@@ -1,0 +1,44 @@
+import { uniq } from 'es-toolkit'
+
+import { NasError } from '@/lib/api/nasError'
+
+import { byteLength, HALF_CHARACTER } from './paths'
+
+export const MAX_NAME_BYTES = 255
+
+const CONTROL_CHARACTER = /\p{Cc}/u
+
+export function isSoundName(name: string): boolean {
+  return problemWith(name) === null
+}
+
+/** Refuses, with the reason, a name that no file or folder can be given. */
+export function assertSoundName(name: string): void {
+  const problem = problemWith(name)
+  if (problem) throw new NasError('invalidInput', problem)
+}
+
+/** A keyboard adds stray spaces, and can spell an accent in two ways. Throws for a bad name. */
+export function parseTypedName(text: string): string {
+  const name = text.trim().normalize('NFC')
+  assertSoundName(name)
+  return name
+}
+
+/** The name itself, then those that look the same and that the NAS takes for other names. */
+export function spellingsOf(name: string): string[] {
+  return uniq([name, name.normalize('NFC'), name.normalize('NFD')])
+}
+
+function problemWith(name: string): string | null {
+  if (name.trim() === '') return 'Enter a name.'
+  if (name === '.' || name === '..') return `A name cannot be “${name}”.`
+  if (name.includes('/')) return 'A name cannot contain “/”.'
+  if (CONTROL_CHARACTER.test(name))
+    return 'A name cannot contain a line break or control character.'
+  if (HALF_CHARACTER.test(name)) return 'The name contains half an emoji. Type it again.'
+
+  const bytes = byteLength(name)
+  if (bytes <= MAX_NAME_BYTES) return null
+  return `The name is too long: it takes ${bytes} bytes, and the limit is ${MAX_NAME_BYTES}.`
+}

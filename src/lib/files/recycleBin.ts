@@ -1,0 +1,19 @@
+import { nameOf } from './paths'
+
+const BIN_NAME = '#recycle'
+
+// A bin lies at the top of a shared folder, or of one user's folder in `homes`.
+const ITEM_IN_BIN = /^(\/homes\/[^/]+|\/[^/]+)\/#recycle(\/.+)$/s
+
+export function isRecycleBin(path: string): boolean {
+  return nameOf(path) === BIN_NAME
+}
+
+export function isInRecycleBin(path: string): boolean {
+  return ITEM_IN_BIN.test(path)
+}
+
+/** Where an item was before it was deleted. A bin mirrors the folders around it. */
+export function originalPathOf(path: string): string {
+  return path.replace(ITEM_IN_BIN, '$1$2')
+}
