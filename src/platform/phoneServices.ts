@@ -5,6 +5,7 @@ import { selectionAsync } from 'expo-haptics'
 import { systemClock } from '@/lib/clock'
 import type { Services } from '@/types/services'
 
+import { phoneFileServices } from './files/phoneFileServices'
 import { phoneActivity } from './phoneActivity'
 import { phoneHttp } from './phoneHttp'
 import { phoneKeychain } from './phoneKeychain'
@@ -15,6 +16,7 @@ import { pinnedTunnel } from './pinnedTunnel'
 
 export function createPhoneServices(): Services {
   return {
+    ...phoneFileServices,
     http: phoneHttp,
     tunnel: pinnedTunnel,
     keychain: phoneKeychain,

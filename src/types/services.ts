@@ -1,11 +1,12 @@
 import type { PinnedTunnel } from './certificates'
 import type { Activity, Clock, Haptics, KeyValueStore, Network, Pasteboard } from './device'
 import type { Http } from './http'
+import type { FileServices } from './localFiles'
 import type { RouteTimings } from './route'
 import type { ThumbnailFolder } from './thumbnails'
 
 /** All that the app needs from the phone. An entry point builds it and hands it to `App`. */
-export interface Services {
+export interface Services extends FileServices {
   http: Http
   /** Null in a build without the native module. */
   tunnel: PinnedTunnel | null

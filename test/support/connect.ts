@@ -5,6 +5,7 @@ import { createScratchVault } from '@/lib/servers/account'
 import type { NasClient } from '@/types/nasClient'
 import type { ServerAccess } from '@/types/server'
 
+import { createNodeFiles } from './files/nodeFiles'
 import { createNodeHttp } from '../../dev/node/nodeHttp'
 
 type ClientOptions = Partial<Parameters<typeof createNasClient>[0]>
@@ -23,7 +24,7 @@ export async function connect(
 
 /** The same client before any login. */
 export function createClient(url: string, options?: ClientOptions): NasClient {
-  const services = options?.services ?? { http: createNodeHttp() }
+  const services = options?.services ?? { ...createNodeFiles().services, http: createNodeHttp() }
   const router = createRouter({
     serverId: 'test',
     access: accessTo(url, ''),

@@ -10,6 +10,7 @@ import { createTestPhone, type TestPhone } from './testPhone'
 
 /** Launches the whole app. For a restart, call `screen.unmount()` and launch it again. */
 export function renderApp(phone = createTestPhone()) {
+  afterTest(phone.files.dispose)
   const { unmount } = render(<App services={phone.services} />)
   afterTest(unmount)
   return phone

@@ -6,6 +6,7 @@ import { createTestPhone } from './testPhone'
 
 /** The app without its screens. For a restart, stop it and start another on the same phone. */
 export async function startCore(phone = createTestPhone()) {
+  afterTest(phone.files.dispose)
   const core = createCore(phone.services)
   afterTest(core.launch.stop)
   await core.launch.start()

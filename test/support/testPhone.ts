@@ -6,6 +6,7 @@ import type { Clock } from '@/types/device'
 import type { Http } from '@/types/http'
 import type { Services } from '@/types/services'
 
+import { createNodeFiles } from './files/nodeFiles'
 import { createMemoryStore } from './memoryStore'
 import { createMemoryThumbnailFolder } from './memoryThumbnailFolder'
 import { createNodeHttp, type NodeHttpOptions } from '../../dev/node/nodeHttp'
@@ -34,11 +35,13 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
   const http: Http = (request) =>
     state.isOnline ? nodeHttp(request) : Promise.reject(new Error('Airplane mode'))
 
+  const files = createNodeFiles(transport)
   const storage = createMemoryStore()
   const keychain = createMemoryStore(KEYCHAIN_KEYS)
   const thumbnailFolder = createMemoryThumbnailFolder(http)
 
   const services: Services = {
+    ...files.services,
     http,
     tunnel: null,
     storage,
@@ -59,12 +62,14 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
   return {
     services,
     state,
+    files,
     storage,
     keychain,
     thumbnailFolder,
     /** Also call it with true for a move from one network to another. */
     setOnline(isOnline: boolean) {
       state.isOnline = isOnline
+      files.setOnline(isOnline)
       networkChanges.emit(isOnline)
     },
     setActive(isActive: boolean) {

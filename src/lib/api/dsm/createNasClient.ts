@@ -10,9 +10,10 @@ import { createSessions } from './core/sessions'
 import { type AskForCode, createSignIn } from './core/signIn'
 import { type ConnectionListener, createTransport } from './core/transport'
 import { browseCalls } from './fileStation/browseCalls'
+import { transferCalls } from './fileStation/transferCalls'
 
 interface Options {
-  services: Pick<Services, 'http'>
+  services: Pick<Services, 'http' | 'localFiles' | 'courier'>
   router: Router
   vault: AccountVault
   apiMemory: Memory<ApiList>
@@ -34,5 +35,6 @@ export function createNasClient(options: Options): NasClient {
       return session.id
     },
     ...browseCalls(dsm),
+    ...transferCalls(dsm, services),
   }
 }
