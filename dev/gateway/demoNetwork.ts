@@ -1,0 +1,40 @@
+import type { PinnedTunnel } from '@/types/certificates'
+import type { Address } from '@/types/server'
+
+import { LOOPBACK } from '../node/listen'
+import { createRequestOpener, type OpenRequest } from '../node/nodeHttp'
+import { createNodeTunnel } from '../node/nodeTunnel'
+import type { FakeInternet } from '../tls/fakeInternet'
+
+/** A way to the demo servers and to nothing else, not even to this computer's other ports. */
+export interface DemoNetwork {
+  includes: (address: Address) => boolean
+  openRequest: OpenRequest
+  tunnel: PinnedTunnel
+}
+
+export function createDemoNetwork(internet: FakeInternet, nasPorts: number[]): DemoNetwork {
+  const localPorts = new Set(nasPorts)
+
+  function loopbackPortOf(host: string, port: number): number | undefined {
+    const isLocal = host === LOOPBACK || host === 'localhost'
+    if (!isLocal) return internet.transport.loopbackPortOf(host, port)
+    return localPorts.has(port) ? port : undefined
+  }
+
+  const transport = { ...internet.transport, loopbackPortOf }
+  const tunnel = createNodeTunnel(transport)
+
+  return {
+    includes: ({ host, port }) => loopbackPortOf(host, port) !== undefined,
+    openRequest: createRequestOpener(transport),
+    tunnel: {
+      ...tunnel,
+      async ensure(target) {
+        const baseUrl = await tunnel.ensure(target)
+        localPorts.add(Number(new URL(baseUrl).port))
+        return baseUrl
+      },
+    },
+  }
+}

@@ -1,0 +1,33 @@
+import type { Services } from '@/types/services'
+
+import { panelStore } from './panelStore'
+
+export function toggleAirplaneMode(): void {
+  panelStore.setState(({ isAirplaneMode }) => ({ isAirplaneMode: !isAirplaneMode }))
+}
+
+export function failInAirplaneMode(): void {
+  if (panelStore.getState().isAirplaneMode) throw new Error('Airplane mode is on')
+}
+
+export function withAirplaneMode(services: Services): Services {
+  return {
+    ...services,
+    async http(request) {
+      failInAirplaneMode()
+      return services.http(request)
+    },
+    network: {
+      onChange(listener) {
+        const stopReal = services.network.onChange(listener)
+        const stopSimulated = panelStore.subscribe(({ isAirplaneMode }, before) => {
+          if (isAirplaneMode !== before.isAirplaneMode) listener(!isAirplaneMode)
+        })
+        return () => {
+          stopReal()
+          stopSimulated()
+        }
+      },
+    },
+  }
+}

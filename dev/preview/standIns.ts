@@ -1,0 +1,21 @@
+import { noop } from 'es-toolkit'
+
+import type { Services } from '@/types/services'
+
+import { browserHttp } from './browserHttp'
+import { browserKeychain } from './browserKeychain'
+import { createBrowserThumbnailFolder } from './browserThumbnailFolder'
+import { browserTunnel } from './browserTunnel'
+
+/** What a browser lacks. The phone's other services work there as they are. */
+export function createBrowserStandIns(): Partial<Services> {
+  return {
+    http: browserHttp,
+    tunnel: browserTunnel,
+    keychain: browserKeychain,
+    thumbnailFolder: createBrowserThumbnailFolder(),
+    // The demo servers are on this computer, so its own connection does not matter.
+    network: { onChange: () => noop },
+    haptics: { tick: noop },
+  }
+}
