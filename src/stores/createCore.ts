@@ -1,10 +1,12 @@
 import type { Services } from '@/types/services'
 
 import { type Base, createBase } from './createBase'
+import { createFiles, type Files } from './files/createFiles'
 import { startHousekeeping } from './housekeeping'
 
 /** The whole app without its screens. It runs on plain Node too. */
 export interface Core extends Base {
+  files: Files
   activateServer: (serverId: string) => void
 }
 
@@ -15,6 +17,7 @@ export function createCore(services: Services): Core {
 
   return {
     ...base,
+    files: createFiles(base),
     activateServer(serverId) {
       base.prefs.set({ activeServerId: serverId })
       base.servers.markUsed(serverId).catch(base.toasts.showError)

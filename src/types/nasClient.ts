@@ -1,8 +1,9 @@
 import type { BrowseCalls } from './files'
+import type { OperationCalls } from './jobs'
 import type { TransferCalls } from './transfers'
 
 /** All that the app asks of one NAS. Every method rejects with a `NasError`. */
-export interface NasClient extends BrowseCalls, TransferCalls {
+export interface NasClient extends BrowseCalls, OperationCalls, TransferCalls {
   /** Resolves to the session id. Later calls reuse it, and sign in again when it has ended. */
   login: (username: string, password: string, code?: string) => Promise<string>
 }

@@ -10,6 +10,7 @@ import { createSessions } from './core/sessions'
 import { type AskForCode, createSignIn } from './core/signIn'
 import { type ConnectionListener, createTransport } from './core/transport'
 import { browseCalls } from './fileStation/browseCalls'
+import { operationCalls } from './fileStation/operationCalls'
 import { transferCalls } from './fileStation/transferCalls'
 
 interface Options {
@@ -35,6 +36,7 @@ export function createNasClient(options: Options): NasClient {
       return session.id
     },
     ...browseCalls(dsm),
+    ...operationCalls(dsm),
     ...transferCalls(dsm, services),
   }
 }

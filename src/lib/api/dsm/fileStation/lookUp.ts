@@ -4,6 +4,7 @@ import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { dsmError } from '@/lib/api/dsm/core/dsmError'
+import { NO_SUCH_PATH } from '@/lib/files/fileErrors'
 import { assertSoundPath } from '@/lib/files/paths'
 import type { FileEntry } from '@/types/files'
 
@@ -11,7 +12,6 @@ import { ENTRY_FIELDS, entrySchema, toFileEntry } from './entry'
 
 export const PATHS_PER_REQUEST = 500
 const REQUESTS_AT_ONCE = 4
-const NO_SUCH_PATH = 408
 
 // The call succeeds even for a path that it cannot find, and puts a code in that entry's place.
 const answerSchema = v.union([v.object({ code: v.number() }), entrySchema])
