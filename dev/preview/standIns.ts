@@ -6,10 +6,12 @@ import { browserHttp } from './browserHttp'
 import { browserKeychain } from './browserKeychain'
 import { createBrowserThumbnailFolder } from './browserThumbnailFolder'
 import { browserTunnel } from './browserTunnel'
+import { browserFileServices } from './files/browserFileServices'
 
 /** What a browser lacks. The phone's other services work there as they are. */
 export function createBrowserStandIns(): Partial<Services> {
   return {
+    ...browserFileServices,
     http: browserHttp,
     tunnel: browserTunnel,
     keychain: browserKeychain,
