@@ -1,0 +1,42 @@
+import { forAdministrators, offLimits } from './access'
+import type { SystemFigures } from './figures'
+import { onEveryProfile } from '../endpoints'
+import type { Params } from '../http/params'
+import type { Api } from '../types'
+
+export function createCloudSyncApi(figures: SystemFigures): Api {
+  return {
+    name: 'SYNO.CloudSync',
+    endpoints: onEveryProfile('entry.cgi', 1, 1),
+    format: 'json',
+    package: 'CloudSync',
+    methods: {
+      list_conn: forAdministrators(() => listConnections(figures)),
+      get_log: forAdministrators(({ params }) => listErrors(figures, params)),
+      ...offLimits('pause', 'resume', 'unlink', 'get_conn_auth_info'),
+    },
+  }
+}
+
+function listConnections({ cloudLinks }: SystemFigures): object {
+  const conn = cloudLinks.map(({ name, status, unfinishedFiles = 0 }, index) => ({
+    id: index + 1,
+    status,
+    task_display_name: name,
+    unfinished_files: unfinishedFiles,
+  }))
+  return { conn, is_admin_mode: true, is_pause: false, total: conn.length }
+}
+
+function listErrors({ cloudLinks }: SystemFigures, params: Params): object {
+  const errors = cloudLinks[params.number('connection_id') - 1]?.errors ?? []
+  const offset = params.number('offset')
+  const items = errors.slice(offset, offset + params.number('limit')).map(({ time, fileName }) => ({
+    error_code: -36,
+    file_name: fileName,
+    log_level: 2,
+    path: `/docs/${fileName}`,
+    time,
+  }))
+  return { items, total: errors.length }
+}

@@ -1,0 +1,60 @@
+import { forAdministrators } from './access'
+import type { SystemFigures } from './figures'
+import { onEveryProfile } from '../endpoints'
+import type { NasState } from '../state'
+import type { Api } from '../types'
+
+const UPTIME_SECONDS = 3_571_200
+const RELEASES = { '6.2': 'DSM 6.2.4-25556', '7.2': 'DSM 7.2.2-72806' }
+
+export function createHealthApis(figures: SystemFigures): Api[] {
+  return [
+    {
+      name: 'SYNO.DSM.Info',
+      endpoints: onEveryProfile('entry.cgi', 2, 2),
+      format: 'json',
+      methods: { getinfo: ({ nas }) => describeSystem(nas, figures) },
+    },
+    {
+      name: 'SYNO.Core.System.Utilization',
+      endpoints: onEveryProfile('entry.cgi', 1, 1),
+      format: 'json',
+      methods: { get: forAdministrators(() => describeLoad(figures)) },
+    },
+    {
+      name: 'SYNO.Storage.CGI.Storage',
+      endpoints: onEveryProfile('entry.cgi', 1, 1),
+      format: 'json',
+      methods: { load_info: forAdministrators(({ nas }) => describeStorage(nas, figures)) },
+    },
+  ]
+}
+
+function describeSystem({ profile }: NasState, { model, celsius }: SystemFigures): object {
+  return {
+    model,
+    ram: 4096,
+    serial: 'FAKE000000001',
+    uptime: UPTIME_SECONDS,
+    version_string: RELEASES[profile],
+    ...(celsius !== undefined && { temperature: celsius, temperature_warn: false }),
+  }
+}
+
+function describeLoad({ cpuPercent, memoryPercent }: SystemFigures): object {
+  const total = cpuPercent()
+  const quarter = Math.floor(total / 4)
+  return {
+    cpu: { other_load: quarter, system_load: quarter, user_load: total - 2 * quarter },
+    memory: { real_usage: memoryPercent },
+  }
+}
+
+function describeStorage({ space }: NasState, { disks, volumeStatus }: SystemFigures): object {
+  // Sizes come as text.
+  const size = { total: String(space.totalBytes), used: String(space.totalBytes - space.freeBytes) }
+  return {
+    disks: disks.map(({ name, status }) => ({ name, overview_status: status, status: 'normal' })),
+    volumes: [{ id: 'volume_1', size, status: volumeStatus, vol_path: '/volume1' }],
+  }
+}
