@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 
+import { useCloudAccountQuestion } from '@/components/settings/useCloudAccountQuestion'
 import { useCodePrompts } from '@/components/shell/useCodePrompts'
 import AboutScreen from '@/screens/AboutScreen'
 import PlayerScreen from '@/screens/PlayerScreen'
@@ -19,6 +20,7 @@ const Stack = createNativeStackNavigator<RootRoutes>()
 /** No route is a native modal, which would cover the sheets and the toast. */
 export default function RootStack() {
   useCodePrompts()
+  useCloudAccountQuestion()
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
       <Stack.Screen name="Servers" component={ServerListScreen} />

@@ -1,11 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { randomUUID } from 'expo-crypto'
 import { selectionAsync } from 'expo-haptics'
+import { Platform } from 'react-native'
 
 import { systemClock } from '@/lib/clock'
 import type { Services } from '@/types/services'
 
+import { androidBackupStore } from './androidBackupStore'
 import { phoneFileServices } from './files/phoneFileServices'
+import { iCloudStore } from './iCloudStore'
 import { phoneActivity } from './phoneActivity'
 import { phoneHttp } from './phoneHttp'
 import { phoneKeychain } from './phoneKeychain'
@@ -21,6 +24,7 @@ export function createPhoneServices(): Services {
     tunnel: pinnedTunnel,
     keychain: phoneKeychain,
     storage: AsyncStorage,
+    syncStore: Platform.OS === 'ios' ? iCloudStore : androidBackupStore,
     network: phoneNetwork,
     activity: phoneActivity,
     clock: systemClock,

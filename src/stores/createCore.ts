@@ -1,5 +1,6 @@
 import type { Services } from '@/types/services'
 
+import { createCloudSync, type CloudSync } from './cloud/cloudSync'
 import { type Base, createBase } from './createBase'
 import { createFiles, type Files } from './files/createFiles'
 import { startHousekeeping } from './housekeeping'
@@ -7,6 +8,7 @@ import { startHousekeeping } from './housekeeping'
 /** The whole app without its screens. It runs on plain Node too. */
 export interface Core extends Base {
   files: Files
+  cloudSync: CloudSync
   activateServer: (serverId: string) => void
 }
 
@@ -18,6 +20,7 @@ export function createCore(services: Services): Core {
   return {
     ...base,
     files: createFiles(base),
+    cloudSync: createCloudSync(base),
     activateServer(serverId) {
       base.prefs.set({ activeServerId: serverId })
       base.servers.markUsed(serverId).catch(base.toasts.showError)

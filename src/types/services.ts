@@ -1,4 +1,5 @@
 import type { PinnedTunnel } from './certificates'
+import type { SyncStore } from './cloud'
 import type { Activity, Clock, Haptics, KeyValueStore, Network, Pasteboard } from './device'
 import type { Http } from './http'
 import type { FileServices } from './localFiles'
@@ -13,6 +14,7 @@ export interface Services extends FileServices {
   routeTimings?: Partial<RouteTimings>
   keychain: KeyValueStore
   storage: KeyValueStore
+  syncStore: SyncStore
   network: Network
   activity: Activity
   clock: Clock

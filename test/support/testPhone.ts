@@ -7,6 +7,7 @@ import type { Http } from '@/types/http'
 import type { Services } from '@/types/services'
 
 import { createNodeFiles } from './files/nodeFiles'
+import { createMemoryCloud } from './memoryCloud'
 import { createMemoryStore } from './memoryStore'
 import { createMemoryThumbnailFolder } from './memoryThumbnailFolder'
 import { createNodeHttp, type NodeHttpOptions } from '../../dev/node/nodeHttp'
@@ -47,6 +48,7 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
     storage,
     keychain,
     thumbnailFolder,
+    syncStore: createMemoryCloud().connect(),
     network: { onChange: networkChanges.subscribe },
     activity: { isActive: () => state.isActive, onChange: activityChanges.subscribe },
     clock: hurriedClock,

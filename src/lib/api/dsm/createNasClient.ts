@@ -12,6 +12,7 @@ import { type ConnectionListener, createTransport } from './core/transport'
 import { browseCalls } from './fileStation/browseCalls'
 import { operationCalls } from './fileStation/operationCalls'
 import { transferCalls } from './fileStation/transferCalls'
+import { statusCalls } from './system/statusCalls'
 
 interface Options {
   services: Pick<Services, 'http' | 'localFiles' | 'courier'>
@@ -37,6 +38,7 @@ export function createNasClient(options: Options): NasClient {
     },
     ...browseCalls(dsm),
     ...operationCalls(dsm),
+    ...statusCalls(dsm),
     ...transferCalls(dsm, services),
   }
 }
