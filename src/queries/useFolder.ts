@@ -1,8 +1,9 @@
-import { type QueryKey, useInfiniteQuery } from '@tanstack/react-query'
+import { type QueryFilters, type QueryKey, useInfiniteQuery } from '@tanstack/react-query'
 import { uniqBy } from 'es-toolkit'
 import { useEffect, useMemo, useState } from 'react'
 
 import { useCore } from '@/context/useCore'
+import { isWithin } from '@/lib/files/paths'
 import type { FileEntry, PageCursor, Place, SortOrder } from '@/types/files'
 
 interface Options {
@@ -26,6 +27,14 @@ const FRESH_FOR_MS = 15_000
 
 export function folderKey({ serverId, path }: Place): QueryKey {
   return [serverId, 'folder', path]
+}
+
+/** A folder's listings and those below it, since a change can move or merge whole subfolders. */
+export function listingsWithin({ serverId, path }: Place): QueryFilters {
+  return {
+    queryKey: [serverId, 'folder'],
+    predicate: ({ queryKey: [, , listed] }) => isWithin(String(listed), path),
+  }
 }
 
 export function useFolder(folder: Place, options: Options = {}): FolderListing {

@@ -1,8 +1,13 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+import { StyleSheet, View } from 'react-native'
 
 import Screen from '@/components/common/Screen'
+import AddMenuButton from '@/components/files/actions/AddMenuButton'
+import { useOpenFile } from '@/components/files/actions/useOpenFile'
+import FolderBars from '@/components/files/FolderBars'
 import FolderContent from '@/components/files/FolderContent'
 import FolderToolbar from '@/components/files/FolderToolbar'
+import { useSelection } from '@/components/files/selection/useSelection'
 import ServerBar from '@/components/shell/ServerBar'
 import ServerContent from '@/components/shell/ServerContent'
 import { ROOT, segmentsOf } from '@/lib/files/paths'
@@ -14,9 +19,12 @@ type Props = NativeStackScreenProps<FilesRoutes, 'Folder'>
 /** One folder. Its parents lie under it in the stack, each at its own scroll position. */
 export default function FolderScreen({ route, navigation }: Props) {
   const folder = route.params
+  const selection = useSelection()
+  const openFile = useOpenFile(folder.serverId)
 
   function open(entry: FileEntry): void {
     if (entry.isDir) navigation.navigate('Folder', { ...folder, path: entry.path })
+    else openFile(entry)
   }
 
   function goUpTo(ancestor: string): void {
@@ -29,8 +37,16 @@ export default function FolderScreen({ route, navigation }: Props) {
       <ServerBar onBack={folder.path === ROOT ? undefined : navigation.goBack} />
       <ServerContent serverId={folder.serverId}>
         <FolderToolbar path={folder.path} onChoose={goUpTo} />
-        <FolderContent folder={folder} onOpen={open} />
+        <View style={styles.rows}>
+          <FolderContent folder={folder} selection={selection} onOpen={open} />
+          <AddMenuButton folder={folder} selection={selection} />
+        </View>
+        <FolderBars folder={folder} selection={selection} />
       </ServerContent>
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  rows: { flex: 1 },
+})

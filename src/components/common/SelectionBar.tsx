@@ -54,7 +54,12 @@ export default function SelectionBar({
       </View>
       <View role="toolbar" style={styles.row}>
         {shownActions.map(({ glyph, label, isDestructive, onPress }) => (
-          <Touchable key={label} onPress={() => onPress()} style={styles.action}>
+          <Touchable
+            key={label}
+            disabled={isSelectingAll}
+            onPress={() => onPress()}
+            style={styles.action}
+          >
             <Glyph name={glyph} size={22} tone={isDestructive ? 'error' : 'accent'} />
             <AppText variant="detail" tone={isDestructive ? 'error' : 'ink'} numberOfLines={1}>
               {label}

@@ -11,6 +11,7 @@ import { isConnectionError } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
 import { ROOT } from '@/lib/files/paths'
 import { useFolder } from '@/queries/useFolder'
+import type { Selection } from '@/stores/files/selectionStore'
 import { GUTTER } from '@/theme/metrics'
 import type { FileEntry, Place } from '@/types/files'
 
@@ -18,6 +19,7 @@ import EntryList from './EntryList'
 
 interface Props {
   folder: Place
+  selection: Selection
   onOpen: (entry: FileEntry) => void
 }
 
@@ -31,7 +33,7 @@ const NO_ENTRIES = {
 }
 
 /** A folder's rows, or its loading, empty or error state. */
-export default function FolderContent({ folder, onOpen }: Props) {
+export default function FolderContent({ folder, selection, onOpen }: Props) {
   const order = usePrefs((prefs) => prefs.sortOrder)
   const isVisible = useIsFocused()
   const { entries, error, hasMore, loadMore, refresh } = useFolder(folder, { order, isVisible })
@@ -55,6 +57,7 @@ export default function FolderContent({ folder, onOpen }: Props) {
       <EntryList
         serverId={folder.serverId}
         entries={entries}
+        selection={selection}
         isLoadingMore={hasMore && !error}
         refreshControl={refreshControl}
         onEndReached={loadMore}

@@ -35,14 +35,18 @@ export async function previewArchive(
   return { targets, clashes: compact(await client.lookUp(targets ?? [])) }
 }
 
-/** Makes a new, empty folder that is named after the archive, and resolves to its path. */
-export async function createFolderFor(
-  client: Client,
-  archive: string,
-  parent: string,
-): Promise<string> {
+export function stemOf(archive: string): string {
   const [stem] = splitName(nameOf(archive))
-  const path = await findFreePath(client, parent, stem, { isDir: true })
+  return stem
+}
+
+/** Makes a new, empty folder, numbered if the name is taken, and resolves to its path. */
+export async function createFreeFolder(
+  client: Client,
+  parent: string,
+  name: string,
+): Promise<string> {
+  const path = await findFreePath(client, parent, name, { isDir: true })
   return client.createFolder(parent, nameOf(path))
 }
 
@@ -54,5 +58,5 @@ export async function findRoomFor(
 ): Promise<string> {
   const folder = parentOf(archive)
   const { clashes } = await previewArchive(client, archive, folder, password)
-  return clashes.length === 0 ? folder : createFolderFor(client, archive, folder)
+  return clashes.length === 0 ? folder : createFreeFolder(client, folder, stemOf(archive))
 }

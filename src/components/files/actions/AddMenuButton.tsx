@@ -1,0 +1,34 @@
+import AddButton from '@/components/common/AddButton'
+import { useQuestions } from '@/components/common/useQuestions'
+import { useIsSelecting } from '@/components/files/selection/useSelection'
+import { useSheets } from '@/context/useSheets'
+import { quoteName } from '@/lib/files/describeEntry'
+import { ROOT } from '@/lib/files/paths'
+import type { Selection } from '@/stores/files/selectionStore'
+import type { Place } from '@/types/files'
+
+import NewFolderSheet from './NewFolderSheet'
+
+interface Props {
+  folder: Place
+  selection: Selection
+}
+
+export default function AddMenuButton({ folder, selection }: Props) {
+  const sheets = useSheets()
+  const { offer } = useQuestions()
+  const isSelecting = useIsSelecting(selection)
+  if (folder.path === ROOT || isSelecting) return null
+
+  const addFolder = () =>
+    sheets.open<string>((close) => <NewFolderSheet parent={folder} onClose={close} />)
+
+  function showMenu(): void {
+    offer({
+      title: `Add to ${quoteName(folder.path)}`,
+      actions: [{ glyph: 'newFolder', label: 'New folder', onPress: addFolder }],
+    })
+  }
+
+  return <AddButton label="Add" onPress={showMenu} />
+}

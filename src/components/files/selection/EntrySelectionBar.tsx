@@ -1,0 +1,50 @@
+import { useIsFocused } from '@react-navigation/native'
+import { useState } from 'react'
+import { useStore } from 'zustand'
+
+import SelectionBar from '@/components/common/SelectionBar'
+import { useAndroidBack } from '@/components/common/useAndroidBack'
+import { useEntryActions } from '@/components/files/actions/useEntryActions'
+import { useCore } from '@/context/useCore'
+import type { Selection } from '@/stores/files/selectionStore'
+import type { FileEntry } from '@/types/files'
+
+interface Props {
+  serverId: string
+  selection: Selection
+  /** Every entry of the list, including those that have not been loaded yet. */
+  loadAll: () => Promise<FileEntry[]>
+}
+
+/** Draws nothing while nothing is selected. */
+export default function EntrySelectionBar({ serverId, selection, loadAll }: Props) {
+  const { toasts } = useCore()
+  const actionsFor = useEntryActions(serverId)
+  const entries = useStore(selection.store, (state) => state.entries)
+  const [isSelectingAll, setSelectingAll] = useState(false)
+  const isFocused = useIsFocused()
+  useAndroidBack(selection.clear, isFocused && entries.size > 0)
+
+  async function selectAll(): Promise<void> {
+    setSelectingAll(true)
+    try {
+      const all = await loadAll()
+      // A slow answer must not swell a selection that the user has changed since.
+      if (selection.store.getState().entries === entries) selection.selectAll(all)
+    } catch (error) {
+      toasts.showError(error)
+    }
+    setSelectingAll(false)
+  }
+
+  if (entries.size === 0) return null
+  return (
+    <SelectionBar
+      count={entries.size}
+      actions={actionsFor([...entries.values()], selection.clear)}
+      isSelectingAll={isSelectingAll}
+      onSelectAll={selectAll}
+      onClose={selection.clear}
+    />
+  )
+}

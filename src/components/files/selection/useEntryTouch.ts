@@ -1,0 +1,49 @@
+import type { PressableProps } from 'react-native'
+import type { SharedValue } from 'react-native-reanimated'
+import { useStore } from 'zustand'
+
+import { useCore } from '@/context/useCore'
+import type { Selection } from '@/stores/files/selectionStore'
+import type { FileEntry } from '@/types/files'
+
+/** What a row and a tile are both given. */
+export interface EntryProps {
+  serverId: string
+  entry: FileEntry
+  /** The line under the name. */
+  detail: string
+  selection: Selection
+  checkboxReveal: SharedValue<number>
+  onOpen: (entry: FileEntry) => void
+  onMore: (entry: FileEntry) => void
+}
+
+interface EntryTouch {
+  isSelected: boolean
+  touchProps: Omit<PressableProps, 'style'>
+}
+
+// A screen reader offers this in place of the long press.
+const SELECT_ACTION = [{ name: 'select', label: 'Select' }]
+
+/** A long press starts selecting. From then on a tap selects too, rather than opening. */
+export function useEntryTouch({ entry, selection, onOpen }: EntryProps): EntryTouch {
+  const { haptics } = useCore().services
+  const isSelected = useStore(selection.store, ({ entries }) => entries.has(entry.path))
+
+  function toggle(): void {
+    haptics.tick()
+    selection.toggle(entry)
+  }
+
+  return {
+    isSelected,
+    touchProps: {
+      'aria-selected': isSelected,
+      accessibilityActions: SELECT_ACTION,
+      onAccessibilityAction: toggle,
+      onLongPress: toggle,
+      onPress: () => (selection.isActive() ? toggle() : onOpen(entry)),
+    },
+  }
+}

@@ -1,0 +1,27 @@
+import { useEffect, useState } from 'react'
+import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated'
+import { useStore } from 'zustand'
+
+import { createSelection, type Selection } from '@/stores/files/selectionStore'
+
+const MOTION = { duration: 160 }
+
+/** A selection that lives as long as its screen. Its changes do not render that screen again. */
+export function useSelection(): Selection {
+  const [selection] = useState(createSelection)
+  return selection
+}
+
+export function useIsSelecting(selection: Selection): boolean {
+  return useStore(selection.store, selection.isActive)
+}
+
+/** Runs from 0 to 1 as selecting begins, so that every row shows its checkbox without a render. */
+export function useCheckboxReveal({ store, isActive }: Selection): SharedValue<number> {
+  const reveal = useSharedValue(Number(isActive()))
+  useEffect(
+    () => store.subscribe(() => reveal.set(withTiming(Number(isActive()), MOTION))),
+    [store, isActive, reveal],
+  )
+  return reveal
+}

@@ -1,0 +1,16 @@
+import { useStore } from 'zustand'
+
+import { isRunning, problemsOf } from '@/lib/files/jobs/work'
+import type { Job } from '@/types/operations'
+
+import { useCore } from './useCore'
+
+/** The jobs of all servers that are running or that ended badly, oldest first. */
+export function useJobs(): Job[] {
+  const jobs = useStore(useCore().files.jobs, (state) => state.jobs)
+  return jobs.filter((job) => isRunning(job) || problemsOf(job).length > 0)
+}
+
+export function useRunningJobCount(): number {
+  return useStore(useCore().files.jobs, ({ jobs }) => jobs.filter(isRunning).length)
+}

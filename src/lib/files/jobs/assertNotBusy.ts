@@ -1,0 +1,39 @@
+import { quoteName } from '@/lib/files/describeEntry'
+import { refuse } from '@/lib/files/guards'
+import { pathsLeadingTo } from '@/lib/files/paths'
+import type { Plan } from '@/types/operations'
+
+import { jobKindFor } from './work'
+
+export interface Reach {
+  reads: string[]
+  changes: string[]
+}
+
+export function reachOf({ action, batches }: Plan): Reach {
+  const sources = batches.flatMap(({ paths }) => paths)
+  const targets = batches.flatMap((batch) => batch.targets)
+  const removesSources = ['move', 'delete'].includes(jobKindFor(action))
+  return removesSources
+    ? { reads: [], changes: [...sources, ...targets] }
+    : { reads: sources, changes: targets }
+}
+
+/** DSM would delete a folder while it is still being copied, and both would end up incomplete. */
+export function assertNotBusy(wanted: Reach, running: Plan[]): void {
+  for (const taken of running.map(reachOf)) {
+    const busy =
+      findOverlap(wanted.changes, [...taken.reads, ...taken.changes]) ??
+      findOverlap(wanted.reads, taken.changes)
+    if (busy) refuse(`A job is still working on ${quoteName(busy)}. Wait for it, or cancel it.`)
+  }
+}
+
+/** A path of either list that is, or holds, a path of the other. */
+function findOverlap(some: string[], others: string[]): string | undefined {
+  const towardsSome = pathsLeadingTo(some)
+  const towardsOthers = pathsLeadingTo(others)
+  return (
+    others.find((path) => towardsSome.has(path)) ?? some.find((path) => towardsOthers.has(path))
+  )
+}

@@ -1,0 +1,88 @@
+import { partition } from 'es-toolkit'
+
+import { decideClashes } from '@/lib/files/decideClashes'
+import { notFoundError } from '@/lib/files/fileErrors'
+import { findNamesakes } from '@/lib/files/findNamesakes'
+import { pathsLeadingTo } from '@/lib/files/paths'
+import type { AskAboutClash, NameClash, NameClashChoice } from '@/types/clashes'
+import type { NasClient } from '@/types/nasClient'
+import type { Work } from '@/types/operations'
+
+import { type Finding, findingFrom, type Placement, placementBatches, toResults } from './work'
+
+type Clash = Placement & NameClash
+
+interface Survey {
+  free: Placement[]
+  clashes: Clash[]
+  ruledOut: [path: string, finding: Finding][]
+}
+
+export const NAME_TAKEN: Finding = { verdict: 'skipped', reason: 'Its name is already in use.' }
+
+const ALREADY_HERE: Finding = { verdict: 'skipped', reason: 'It is already in this folder.' }
+const TWIN: Finding = { verdict: 'skipped', reason: 'Another of the items has the same name.' }
+const IN_ITS_OWN_WAY: Finding = {
+  verdict: 'failed',
+  reason: 'It would replace one of the items, or a folder that holds one.',
+}
+
+/** Checks a copy or a move and asks about each clash. Resolves to null if the user cancels. */
+export async function planPlacements(
+  client: NasClient,
+  placements: Placement[],
+  ask: AskAboutClash,
+): Promise<Work | null> {
+  const { free, clashes, ruledOut } = await survey(client, placements)
+  // The NAS would not replace a name that only looks the same. It would keep both.
+  const [same, alike] = partition(clashes, ({ existing, target }) =>
+    isSameName(existing.name, target),
+  )
+  const forSame = await decideClashes(same, ['skip', 'replace'], ask)
+  const forAlike = forSame && (await decideClashes(alike, ['skip', 'keepBoth'], ask))
+  if (!forSame || !forAlike) return null
+
+  const choices = [...forSame, ...forAlike]
+  const chosenFor = (choice: NameClashChoice) =>
+    [...same, ...alike].filter((_, index) => choices[index] === choice)
+  for (const { source } of chosenFor('skip')) ruledOut.push([source, NAME_TAKEN])
+  return {
+    batches: [
+      // Only what the user chose is sent with leave to overwrite, since a clash can still appear.
+      ...placementBatches([...free, ...chosenFor('keepBoth')], { overwrite: false }),
+      ...placementBatches(chosenFor('replace'), { overwrite: true }),
+    ],
+    results: toResults(ruledOut),
+  }
+}
+
+async function survey(client: NasClient, placements: Placement[]): Promise<Survey> {
+  const sources = placements.map(({ source }) => source)
+  const targets = placements.map(({ target }) => target)
+  const [arrivals, namesakes] = await Promise.all([
+    client.lookUp(sources),
+    findNamesakes(client, targets),
+  ])
+  const needed = pathsLeadingTo(sources)
+  const claimed = new Set<string>()
+  const missing = findingFrom(notFoundError())
+
+  const { free, clashes, ruledOut }: Survey = { free: [], clashes: [], ruledOut: [] }
+  placements.forEach(({ source, target }, index) => {
+    const incoming = arrivals[index]
+    const existing = namesakes[index]
+    if (!incoming) ruledOut.push([source, missing])
+    else if (source === target) ruledOut.push([source, ALREADY_HERE])
+    else if (claimed.has(target)) ruledOut.push([source, TWIN])
+    else if (needed.has(target)) ruledOut.push([source, IN_ITS_OWN_WAY])
+    else if (existing) clashes.push({ source, target, existing, incoming })
+    else free.push({ source, target })
+    claimed.add(target)
+  })
+  return { free, clashes, ruledOut }
+}
+
+/** On a USB drive, a name in another letter case is the same name. */
+function isSameName(name: string, path: string): boolean {
+  return path.toLowerCase().endsWith(`/${name.toLowerCase()}`)
+}

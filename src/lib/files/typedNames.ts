@@ -1,0 +1,36 @@
+import type { NasClient } from '@/types/nasClient'
+
+import { alreadyExistsError, notFoundError } from './fileErrors'
+import { findNamesakes } from './findNamesakes'
+import { parseTypedName } from './names'
+import { childPath, nameOf, parentOf } from './paths'
+
+// Both look before they write. If the answer is then lost, a second look proves what happened.
+
+export async function renameAsTyped(
+  client: NasClient,
+  path: string,
+  text: string,
+): Promise<string> {
+  if (text === nameOf(path)) return path
+  const newPath = childPath(parentOf(path), parseTypedName(text))
+  if (newPath === path) return path
+
+  const [item, namesake] = await findNamesakes(client, [path, newPath])
+  if (!item) throw notFoundError()
+  // A drive that ignores letter case finds the item itself under its new name, so DSM decides.
+  const changesOnlyCase = newPath.toLowerCase() === path.toLowerCase()
+  if (namesake && namesake.path !== path && !changesOnlyCase) throw alreadyExistsError()
+  return client.rename(path, nameOf(newPath))
+}
+
+export async function createFolderAsTyped(
+  client: NasClient,
+  parent: string,
+  text: string,
+): Promise<string> {
+  const name = parseTypedName(text)
+  const [namesake] = await findNamesakes(client, [childPath(parent, name)])
+  if (namesake) throw alreadyExistsError()
+  return client.createFolder(parent, name)
+}
