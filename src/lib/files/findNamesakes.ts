@@ -1,8 +1,6 @@
-import { uniq } from 'es-toolkit'
-
 import type { BrowseCalls, FileEntry } from '@/types/files'
 
-import { isSoundName } from './names'
+import { spellingsOf } from './names'
 import { childPath, nameOf, parentOf } from './paths'
 
 /**
@@ -13,17 +11,13 @@ export async function findNamesakes(
   client: Pick<BrowseCalls, 'lookUp'>,
   paths: string[],
 ): Promise<(FileEntry | null)[]> {
-  const spellings = paths.map(spellingsOf)
+  const spellings = paths.map(pathsLike)
   const asked = spellings.flat()
   const answers = await client.lookUp(asked)
   const found = new Map(asked.map((path, index) => [path, answers[index]]))
   return spellings.map((alike) => alike.map((path) => found.get(path)).find(Boolean) ?? null)
 }
 
-function spellingsOf(path: string): string[] {
-  const name = nameOf(path)
-  const others = uniq([name.normalize('NFC'), name.normalize('NFD')])
-    .filter((other) => other !== name && isSoundName(other))
-    .map((other) => childPath(parentOf(path), other))
-  return [path, ...others]
+function pathsLike(path: string): string[] {
+  return spellingsOf(nameOf(path)).map((name) => childPath(parentOf(path), name))
 }

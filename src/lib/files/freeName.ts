@@ -45,7 +45,7 @@ export async function findFreePath(
 }
 
 /** The stem gives up whole characters until the name fits. */
-function numberedName(name: string, number: number, kind?: Kind): string {
+export function numberedName(name: string, number: number, kind?: Kind): string {
   const [stem, extension] = splitName(name, kind)
   const ending = number === 1 ? extension : ` (${number})${extension}`
   const characters = [...stem]

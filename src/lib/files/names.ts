@@ -27,7 +27,8 @@ export function parseTypedName(text: string): string {
 
 /** The name itself, then those that look the same and that the NAS takes for other names. */
 export function spellingsOf(name: string): string[] {
-  return uniq([name, name.normalize('NFC'), name.normalize('NFD')])
+  const others = [name.normalize('NFC'), name.normalize('NFD')]
+  return uniq([name, ...others.filter((other) => other !== name && isSoundName(other))])
 }
 
 function problemWith(name: string): string | null {
