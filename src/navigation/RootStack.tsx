@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 
+import { useOutcomeToasts } from '@/components/files/jobs/useOutcomeToasts'
 import { useCloudAccountQuestion } from '@/components/settings/useCloudAccountQuestion'
 import { useCodePrompts } from '@/components/shell/useCodePrompts'
 import AboutScreen from '@/screens/AboutScreen'
@@ -20,6 +21,7 @@ const Stack = createNativeStackNavigator<RootRoutes>()
 /** No route is a native modal, which would cover the sheets and the toast. */
 export default function RootStack() {
   useCodePrompts()
+  useOutcomeToasts()
   useCloudAccountQuestion()
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>

@@ -4,7 +4,7 @@ import { type ReactNode, useEffect, useState } from 'react'
 import { useCore } from '@/context/useCore'
 
 import { createQueryClient } from './createQueryClient'
-import { folderKey } from './useFolder'
+import { listingsWithin } from './useFolder'
 
 interface Props {
   children: ReactNode
@@ -19,9 +19,7 @@ export default function QueryProvider({ children }: Props) {
     const subscriptions = [
       services.activity.onChange((isActive) => focusManager.setFocused(isActive)),
       connections.onRetry((serverId) => client.invalidateQueries({ queryKey: [serverId] })),
-      folderChanges.subscribe((folder) =>
-        client.invalidateQueries({ queryKey: folderKey(folder) }),
-      ),
+      folderChanges.subscribe((folder) => client.invalidateQueries(listingsWithin(folder))),
       servers.onRemoved((serverId) => client.removeQueries({ queryKey: [serverId] })),
     ]
     return () => subscriptions.forEach((unsubscribe) => unsubscribe())
