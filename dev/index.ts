@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo'
 
 import DevApp from './DevApp'
+import './preview/hiddenScreens.css'
 
 registerRootComponent(DevApp)

@@ -1,0 +1,8 @@
+/*
+ * On a phone, a screen under another keeps its layout. In a browser the navigator takes that away.
+ * A list on it then measures every row as 0 high, mounts them all and loses its scroll position.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
