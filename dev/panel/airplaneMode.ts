@@ -13,9 +13,11 @@ export function failInAirplaneMode(): void {
 export function withAirplaneMode(services: Services): Services {
   return {
     ...services,
-    async http(request) {
-      failInAirplaneMode()
-      return services.http(request)
+    http: unlessInAirplaneMode(services.http),
+    courier: {
+      ...services.courier,
+      upload: unlessInAirplaneMode(services.courier.upload),
+      download: unlessInAirplaneMode(services.courier.download),
     },
     network: {
       onChange(listener) {
@@ -29,5 +31,12 @@ export function withAirplaneMode(services: Services): Services {
         }
       },
     },
+  }
+}
+
+function unlessInAirplaneMode<Input, Result>(send: (input: Input) => Promise<Result>): typeof send {
+  return async (input) => {
+    failInAirplaneMode()
+    return send(input)
   }
 }
