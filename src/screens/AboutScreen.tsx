@@ -1,10 +1,52 @@
-import EmptyState from '@/components/common/EmptyState'
-import Screen from '@/components/common/Screen'
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+import Constants from 'expo-constants'
+import { Image } from 'expo-image'
+import { StyleSheet, View } from 'react-native'
 
-export default function AboutScreen() {
+import AppText from '@/components/common/AppText'
+import CardPage from '@/components/common/CardPage'
+import Glyph from '@/components/common/Glyph'
+import GroupCard from '@/components/common/GroupCard'
+import LabelWithHint from '@/components/common/LabelWithHint'
+import Screen from '@/components/common/Screen'
+import TopBar from '@/components/common/TopBar'
+import LicenceList from '@/components/settings/LicenceList'
+import type { RootRoutes } from '@/types/routes'
+
+type Props = NativeStackScreenProps<RootRoutes, 'About'>
+
+export default function AboutScreen({ navigation }: Props) {
   return (
     <Screen>
-      <EmptyState glyph="info" title="Nothing here yet" />
+      <TopBar title="About" onBack={navigation.goBack} />
+      <CardPage>
+        <View style={styles.identity}>
+          <Image source={require('../../assets/icon.png')} style={styles.icon} />
+          <AppText variant="pageTitle">Farbay</AppText>
+          <AppText selectable tone="inkSoft">
+            Version {Constants.expoConfig?.version}
+          </AppText>
+        </View>
+        <GroupCard style={styles.privacy}>
+          <Glyph name="shield" tone="ok" />
+          <LabelWithHint
+            variant="action"
+            label="Farbay collects no data"
+            hint="It has no account, no analytics and no server of its own. It talks only to your NAS, to QuickConnect if you use it, and to your own cloud account. Passwords stay in this device’s keychain."
+          />
+        </GroupCard>
+        <AppText variant="hint" tone="inkSoft">
+          Farbay is not affiliated with Synology. Synology, DSM and QuickConnect are trademarks of
+          Synology Inc.
+        </AppText>
+        <LicenceList />
+      </CardPage>
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  identity: { alignItems: 'center', gap: 2 },
+  icon: { width: 80, height: 80, marginVertical: 8, borderRadius: 18 },
+  privacy: { flexDirection: 'row' },
+})

@@ -1,10 +1,37 @@
-import EmptyState from '@/components/common/EmptyState'
+import CardPage from '@/components/common/CardPage'
+import GroupCard from '@/components/common/GroupCard'
 import Screen from '@/components/common/Screen'
+import SettingRow from '@/components/common/SettingRow'
+import TopBar from '@/components/common/TopBar'
+import AppearanceSetting from '@/components/settings/AppearanceSetting'
+import CloudSyncCard from '@/components/settings/CloudSyncCard'
+import ServerListCard from '@/components/settings/ServerListCard'
+import ThumbnailCacheRow from '@/components/settings/ThumbnailCacheRow'
+import TransfersButton from '@/components/transfers/TransfersButton'
+import { useRootNavigation } from '@/context/useRootNavigation'
 
+/** The Settings tab. It needs neither a server nor a network. */
 export default function PreferencesScreen() {
+  const navigation = useRootNavigation()
   return (
     <Screen>
-      <EmptyState glyph="settings" title="Nothing here yet" />
+      <TopBar title="Settings">
+        <TransfersButton />
+      </TopBar>
+      <CardPage>
+        <CloudSyncCard />
+        <ServerListCard />
+        <AppearanceSetting />
+        <GroupCard title="App">
+          <ThumbnailCacheRow />
+          <SettingRow
+            glyph="info"
+            label="About"
+            hint="Version, privacy and licences"
+            onPress={() => navigation.navigate('About')}
+          />
+        </GroupCard>
+      </CardPage>
     </Screen>
   )
 }

@@ -1,10 +1,17 @@
-import EmptyState from '@/components/common/EmptyState'
 import Screen from '@/components/common/Screen'
+import ServerBar from '@/components/shell/ServerBar'
+import ServerContent from '@/components/shell/ServerContent'
+import StatusCards from '@/components/sync/StatusCards'
+import { useActiveServer } from '@/context/useServers'
 
 export default function SyncStatusScreen() {
+  const server = useActiveServer()
   return (
     <Screen>
-      <EmptyState glyph="sync" title="Nothing here yet" />
+      <ServerBar />
+      <ServerContent serverId={server?.id}>
+        {server && <StatusCards key={server.id} serverId={server.id} />}
+      </ServerContent>
     </Screen>
   )
 }

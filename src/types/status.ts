@@ -75,6 +75,6 @@ export interface StatusCalls {
   /** Null if this account may not see it. */
   systemLoad: () => Promise<SystemLoad | null>
   storageHealth: () => Promise<StorageHealth>
-  /** For a server that the user has not opened. It rejects as `codeNeeded` rather than ask. */
+  /** Enough for one line about a server that is not the active one. */
   glance: () => Promise<Glance>
 }

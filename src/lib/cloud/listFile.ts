@@ -1,7 +1,6 @@
 import * as v from 'valibot'
 
 import { WordedError } from '@/lib/errors'
-import { byteLength } from '@/lib/files/paths'
 import type { SharedList } from '@/types/cloud'
 import type { ServerList } from '@/types/server'
 
@@ -67,23 +66,20 @@ export function readListFile(text: string): ListFile {
 }
 
 function readBody(text: string): v.InferOutput<typeof bodySchema> {
-  if (byteLength(text) > MAX_LIST_FILE_BYTES) throw listFileTooLarge()
   const head = v.safeParse(headSchema, text)
   if (head.success && head.output.version > VERSION) {
     throw new WordedError('This file is from a newer version of Farbay. Update the app first.')
   }
   const body = v.safeParse(bodySchema, head.output)
-  if (!head.success || !body.success) {
-    throw new WordedError('This file is damaged, or is not a server list exported by Farbay.')
-  }
+  if (!head.success || !body.success) throw badListFile()
   if (body.output.servers.length > MAX_RECORDS) {
     throw new WordedError(`This file is over the limit of ${MAX_RECORDS} records.`)
   }
   return body.output
 }
 
-export function listFileTooLarge(): WordedError {
-  return new WordedError('This file is over 1 MiB, which is too large for a server list.')
+export function badListFile(): WordedError {
+  return new WordedError('This file is damaged, or is not a server list exported by Farbay.')
 }
 
 /** A broken rule has a message of its own. A value of the wrong type has only the library's. */

@@ -12,8 +12,7 @@ import { readSystemInfo, readSystemLoad } from './system'
 
 const EVERY_SERVICE: SyncService[] = ['drive', 'cloudStation', 'cloudSync']
 
-/** `quietDsm` is the same NAS, with logins that never ask the user for a code. */
-export function statusCalls(dsm: Dsm, quietDsm: Dsm): StatusCalls {
+export function statusCalls(dsm: Dsm): StatusCalls {
   const serviceStatus = createServiceReader(dsm)
   return {
     serviceStatus,
@@ -21,7 +20,7 @@ export function statusCalls(dsm: Dsm, quietDsm: Dsm): StatusCalls {
     systemInfo: () => readSystemInfo(dsm),
     systemLoad: () => readSystemLoad(dsm),
     storageHealth: () => readStorageHealth(dsm),
-    glance: () => glance(quietDsm),
+    glance: () => glance(dsm),
   }
 }
 

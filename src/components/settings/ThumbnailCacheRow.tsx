@@ -1,0 +1,33 @@
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useState } from 'react'
+
+import SettingRow from '@/components/common/SettingRow'
+import { useCore } from '@/context/useCore'
+import { describeSize } from '@/lib/wording'
+
+export default function ThumbnailCacheRow() {
+  const { services, toasts } = useCore()
+  const { thumbnailFolder } = services
+  const [bytes, setBytes] = useState(0)
+  const measure = useCallback(() => setBytes(thumbnailFolder.totalBytes()), [thumbnailFolder])
+  useFocusEffect(measure)
+
+  function clear(): void {
+    try {
+      thumbnailFolder.clear()
+      toasts.show('Thumbnail cache cleared')
+    } catch (error) {
+      toasts.showError(error)
+    }
+    measure()
+  }
+
+  return (
+    <SettingRow
+      glyph="photos"
+      label="Clear thumbnail cache"
+      hint={bytes > 0 ? `${describeSize(bytes)} in use` : 'Empty'}
+      onPress={clear}
+    />
+  )
+}
