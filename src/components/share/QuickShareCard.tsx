@@ -1,0 +1,59 @@
+import { useStore } from 'zustand'
+
+import type { Action } from '@/components/common/ActionSheet'
+import AppText from '@/components/common/AppText'
+import GroupCard from '@/components/common/GroupCard'
+import SettingRow from '@/components/common/SettingRow'
+import { useQuestions } from '@/components/common/useQuestions'
+import TaskFolderRow from '@/components/downloads/TaskFolderRow'
+import { useServerChoices } from '@/components/shell/useServerChoices'
+import { useCore } from '@/context/useCore'
+import { usePrefs } from '@/context/usePrefs'
+import { useServer } from '@/context/useServers'
+import { defaultSharePlace } from '@/lib/downloads/quickShare'
+import { ROOT } from '@/lib/files/paths'
+
+const NO_DEFAULT = 'Whichever server is active'
+
+export default function QuickShareCard() {
+  const { servers, toasts } = useCore()
+  const { offer } = useQuestions()
+  const list = useStore(servers.store)
+  const activeServerId = usePrefs((prefs) => prefs.activeServerId)
+  const defaultServer = useServer(list.quickShare.defaultServerId)
+  const place = defaultSharePlace(list, activeServerId)
+
+  // A folder belongs to its server, so the two are always saved together.
+  function save(defaultServerId: string | null, defaultFolder = ROOT): void {
+    servers.setQuickShare({ defaultServerId, defaultFolder }).catch(toasts.showError)
+  }
+
+  const serverChoices = useServerChoices(defaultServer?.id, save)
+  const noDefault: Action = {
+    glyph: 'transfers',
+    label: NO_DEFAULT,
+    isChosen: !defaultServer,
+    onPress: () => save(null),
+  }
+
+  return (
+    <GroupCard title="Quick share">
+      <AppText variant="hint" tone="inkSoft">
+        Where a link goes when you share it to Farbay from another app.
+      </AppText>
+      <SettingRow
+        glyph="server"
+        label="Default server"
+        hint={defaultServer?.name ?? NO_DEFAULT}
+        onPress={() => offer({ title: 'Default server', actions: [...serverChoices, noDefault] })}
+      />
+      {place && (
+        <TaskFolderRow
+          label="Default folder"
+          place={place}
+          onChange={({ serverId, path }) => save(serverId, path)}
+        />
+      )}
+    </GroupCard>
+  )
+}

@@ -1,0 +1,55 @@
+import { trimEnd, uniq } from 'es-toolkit'
+
+import { WordedError } from '@/lib/errors'
+import { byteLength } from '@/lib/files/paths'
+
+import { LINK_START, linkProblem, MAX_LINKS, withoutInvisibleMarks, withPlainScheme } from './links'
+
+const MAX_TEXT_BYTES = 256 * 1024
+
+// iOS joins several shared texts with commas.
+const JOINING_COMMA = new RegExp(`,(?=${LINK_START})`, 'gi')
+const WORD_BREAK = /[\s<>"`“”„«»。，、；！？「」（）【】]/
+const SENTENCE_MARKS = [...".,;:!?'’*…"]
+
+/** The links in text that another app shared, each once. Throws if there are none, or too many. */
+export function findLinks(shared: string): string[] {
+  if (byteLength(shared) > MAX_TEXT_BYTES) {
+    throw new WordedError('The shared text is longer than 256 KiB.')
+  }
+  const text = withoutInvisibleMarks(shared).replace(JOINING_COMMA, ' ').trim()
+  // With no sentence around it, a last full stop or bracket is the link's own.
+  const found = linkProblem(text) === null ? [text] : linksInProse(text)
+
+  const links = uniq(found.map(withPlainScheme))
+  if (links.length === 0) {
+    throw new WordedError('There is no http, https, ftp or magnet link in what was shared.')
+  }
+  if (links.length > MAX_LINKS) {
+    throw new WordedError(`Share at most ${MAX_LINKS} links at once. There are ${links.length}.`)
+  }
+  return links
+}
+
+function linksInProse(text: string): string[] {
+  const starts = new RegExp(String.raw`\b${LINK_START}(?=[^\s.,)])`, 'gi')
+  const links: string[] = []
+  for (let match = starts.exec(text); match; match = starts.exec(text)) {
+    const end = endOfLink(text, match.index)
+    links.push(trimEnd(text.slice(match.index, end), SENTENCE_MARKS))
+    starts.lastIndex = end
+  }
+  return links
+}
+
+/** A closing bracket belongs to a link only if the link opened it, as in `Sintel_(film)`. */
+function endOfLink(text: string, start: number): number {
+  let openBrackets = 0
+  for (let index = start; index < text.length; index += 1) {
+    const character = text[index]
+    if ('([{'.includes(character)) openBrackets += 1
+    if (')]}'.includes(character)) openBrackets -= 1
+    if (openBrackets < 0 || WORD_BREAK.test(character)) return index
+  }
+  return text.length
+}

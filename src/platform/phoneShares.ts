@@ -1,0 +1,42 @@
+import {
+  getScheme,
+  getShareExtensionKey,
+  parseShareIntent,
+  ShareIntentModule,
+} from 'expo-share-intent'
+import { AppState, Linking, Platform } from 'react-native'
+
+import type { IncomingShares } from '@/types/shares'
+
+export const phoneShares: IncomingShares = {
+  onShare(listener) {
+    function handleShare({ value }: { value: string }): void {
+      // iOS keeps the item, and would deliver it again.
+      void ShareIntentModule?.clearShareIntent(getShareExtensionKey())
+      // A shared file has no text. The sheet then says that it found no link.
+      listener(parseShareIntent(value, {}).text ?? '')
+    }
+
+    function handleUrl(url: string | null): void {
+      // The iOS share extension stores its item and opens the app with this URL.
+      if (url?.startsWith(`${getScheme()}://dataUrl=`)) ShareIntentModule?.getShareIntent(url)
+      // A tapped link bypasses expo-share-intent, which ignores an intent with no type.
+      else if (url?.toLowerCase().startsWith('magnet:')) listener(url)
+    }
+
+    const subscriptions = [
+      ShareIntentModule?.addListener('onChange', handleShare),
+      Linking.addEventListener('url', ({ url }) => handleUrl(url)),
+      AppState.addEventListener('change', (state) => state === 'active' && fetchAndroidShare()),
+    ]
+    void Linking.getInitialURL().then(handleUrl)
+    fetchAndroidShare()
+
+    return () => subscriptions.forEach((subscription) => subscription?.remove())
+  },
+}
+
+/** Android holds the share that created the activity until it is asked for, and gives it once. */
+function fetchAndroidShare(): void {
+  if (Platform.OS === 'android') ShareIntentModule?.getShareIntent('')
+}
