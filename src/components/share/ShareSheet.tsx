@@ -1,0 +1,46 @@
+import { useState } from 'react'
+import { useStore } from 'zustand'
+
+import BottomSheet from '@/components/common/BottomSheet'
+import Button from '@/components/common/Button'
+import EmptyState from '@/components/common/EmptyState'
+import { useCore } from '@/context/useCore'
+import { useRootNavigation } from '@/context/useRootNavigation'
+
+import ShareForm from './ShareForm'
+
+interface Props {
+  shareId: string
+  onDismiss: () => void
+}
+
+const TITLE = 'Download on your NAS'
+
+export default function ShareSheet({ shareId, onDismiss }: Props) {
+  const { shares } = useCore().downloads
+  const navigation = useRootNavigation()
+  const share = useStore(shares.store, ({ waiting }) => waiting.find(({ id }) => id === shareId))
+  const [place] = useState(shares.defaultPlace)
+  if (!share) return null
+  if (place)
+    return <ShareForm title={TITLE} share={share} initialPlace={place} onDismiss={onDismiss} />
+
+  function addServer(): void {
+    onDismiss()
+    navigation.navigate('ServerForm', {})
+  }
+
+  return (
+    <BottomSheet
+      title={TITLE}
+      onDismiss={onDismiss}
+      footer={<Button label="Add a server" onPress={addServer} />}
+    >
+      <EmptyState
+        glyph="server"
+        title="Add a server in the app first"
+        hint="Then share the link again."
+      />
+    </BottomSheet>
+  )
+}

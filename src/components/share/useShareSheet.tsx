@@ -1,0 +1,24 @@
+import { useEffect } from 'react'
+import { useStore } from 'zustand'
+
+import { useCore } from '@/context/useCore'
+import { useSheets } from '@/context/useSheets'
+
+import ShareSheet from './ShareSheet'
+
+/** Keeps a sheet open for the oldest share, until that is sent or dismissed. */
+export function useShareSheet(): void {
+  const sheets = useSheets()
+  const { shares } = useCore().downloads
+  const shareId = useStore(shares.store, (state) => state.waiting.at(0)?.id)
+
+  useEffect(() => {
+    if (!shareId) return
+    let closeSheet: () => void
+    void sheets.open((close) => {
+      closeSheet = close
+      return <ShareSheet shareId={shareId} onDismiss={() => shares.dismiss(shareId)} />
+    })
+    return () => closeSheet()
+  }, [shareId, sheets, shares])
+}
