@@ -4,6 +4,7 @@ import type { Services } from '@/types/services'
 
 import { browserHttp } from './browserHttp'
 import { browserKeychain } from './browserKeychain'
+import { browserSyncStore } from './browserSyncStore'
 import { createBrowserThumbnailFolder } from './browserThumbnailFolder'
 import { browserTunnel } from './browserTunnel'
 import { browserFileServices } from './files/browserFileServices'
@@ -15,6 +16,7 @@ export function createBrowserStandIns(): Partial<Services> {
     http: browserHttp,
     tunnel: browserTunnel,
     keychain: browserKeychain,
+    syncStore: browserSyncStore,
     thumbnailFolder: createBrowserThumbnailFolder(),
     // The demo servers are on this computer, so its own connection does not matter.
     network: { onChange: () => noop },
