@@ -65,6 +65,8 @@ export interface RouteMemory {
   /** The settings under which this was learnt. After an edit, the memory no longer counts. */
   accessKey: string
   endpoint: (Candidate & { resolvedAt: number }) | null
+  /** Every better tier had its chance before `endpoint` was chosen. */
+  isSettled: boolean
   listing: Listing | null
   /** The last home-network address that worked, for when the directory is out of reach. */
   home: Candidate | null

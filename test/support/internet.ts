@@ -1,3 +1,4 @@
+import type { PinnedTunnel } from '@/types/certificates'
 import type { RouteTimings } from '@/types/route'
 import type { Address } from '@/types/server'
 import type { Services } from '@/types/services'
@@ -23,6 +24,10 @@ export async function startInternet(): Promise<FakeInternet> {
 export function createPhoneOn({ transport }: FakeInternet, overrides: Partial<Services> = {}) {
   const tunnel = createNodeTunnel(transport)
   return createTestPhone({ transport, tunnel, routeTimings: PATIENT_TIMINGS, ...overrides })
+}
+
+export function denyingLocalNetwork(): PinnedTunnel {
+  return { ...createNodeTunnel(), probe: async () => ({ outcome: 'localNetworkDenied' }) }
 }
 
 /** Puts somebody else's NAS at an address. Resolves to the paths that it gets asked for. */

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { ACCOUNTS, ONE_TIME_CODES } from '../../../dev/fakeNas'
 import { tap, type } from '../../support/gestures'
+import { denyingLocalNetwork } from '../../support/internet'
 import { startNas } from '../../support/nas'
 import { renderApp } from '../../support/renderApp'
 import { saveServer } from '../../support/saveServer'
@@ -114,4 +115,17 @@ test('an edited address asks for the password again', async () => {
   await tap('Test & Save')
 
   expect(await screen.findByRole('alert', { name: /^Type the password again/ })).toBeOnTheScreen()
+})
+
+test('the test runs again once the user has allowed the local network', async () => {
+  const nas = await startNas()
+  const phone = renderApp(createTestPhone({ tunnel: denyingLocalNetwork() }))
+  phone.setOnline(false)
+  await addServer(nas.url)
+  await screen.findByRole('alert', { name: /local network/ })
+
+  phone.setOnline(true)
+  act(() => phone.setActive(true))
+
+  expect(await screen.findByText('docs')).toBeOnTheScreen()
 })

@@ -1,9 +1,11 @@
 import { valibotResolver } from '@hookform/resolvers/valibot'
-import { useState } from 'react'
+import { cloneDeep, isEqual } from 'es-toolkit'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { useForm, type UseFormReturn } from 'react-hook-form'
 import { Keyboard } from 'react-native'
 import type { GenericSchema } from 'valibot'
 
+import { useCore } from '@/context/useCore'
 import { useNeedsPassword, useServer } from '@/context/useServers'
 import { hasKind } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
@@ -26,6 +28,7 @@ interface ServerForm {
 
 /** Edits the server with that id, or adds one if there is none. */
 export function useServerForm(serverId: string): ServerForm {
+  const { activity } = useCore().services
   const server = useServer(serverId)
   const hasStoredPassword = !useNeedsPassword(server) && server !== undefined
   const { testAndSave, cancel } = useTestAndSave(serverId)
@@ -54,6 +57,16 @@ export function useServerForm(serverId: string): ServerForm {
       }
     }
   })
+
+  // On iOS the first test of a home address fails while the phone asks about the local network.
+  const testAgain = useEffectEvent(() => submit())
+  useEffect(() => {
+    if (!hasKind(failure, 'localNetworkDenied')) return undefined
+    const tested = cloneDeep(form.getValues())
+    return activity.onChange((isActive) => {
+      if (isActive && isEqual(form.getValues(), tested)) void testAgain()
+    })
+  }, [activity, failure, form])
 
   return { form, hasStoredPassword, failure, outcome, submit: () => submit(), cancel }
 }

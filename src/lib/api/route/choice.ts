@@ -15,7 +15,6 @@ export class Choice {
   endpoint: Endpoint | null = null
   /** Addresses are still being tried. */
   isOpen = true
-  wasLanDenied = false
   /** Resolves when there is an endpoint or the choice is cancelled, and rejects if none works. */
   readonly firstAnswer: Promise<void>
 
@@ -47,7 +46,7 @@ export class Choice {
   private async proveCached(): Promise<Endpoint | null> {
     const { memory, timings } = this.context
     const cached = memory.cached()
-    if (!cached) return null
+    if (!cached || !memory.read().isSettled) return null
     return withDeadline(timings.headStartMs, this.controller.signal, (signal) =>
       checkAddress(this.context, cached, signal),
     ).catch(() => null)
@@ -55,7 +54,7 @@ export class Choice {
 
   private async search(onAnswer: () => void): Promise<void> {
     const { memory } = this.context
-    memory.update({ endpoint: null })
+    memory.dropCached()
     const report = await searchServer(this.context, {
       check: (candidate, signal) => checkAddress(this.context, candidate, signal),
       onFound: (endpoint) => {
@@ -65,7 +64,10 @@ export class Choice {
       },
       signal: this.controller.signal,
     })
-    this.wasLanDenied = report.attempts.some(({ error }) => hasKind(error, 'localNetworkDenied'))
     if (!this.endpoint) throw explainFailure(report)
+
+    // iOS also denies the local network while it is still asking the user about it.
+    const wasLanDenied = report.attempts.some(({ error }) => hasKind(error, 'localNetworkDenied'))
+    if (!wasLanDenied) memory.update({ isSettled: true })
   }
 }

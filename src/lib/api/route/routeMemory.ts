@@ -18,6 +18,7 @@ const candidateSchema = v.object({
 export const routeMemorySchema: v.GenericSchema<RouteMemory> = v.object({
   accessKey: v.string(),
   endpoint: v.nullable(v.object({ ...candidateSchema.entries, resolvedAt: v.number() })),
+  isSettled: v.boolean(),
   listing: v.nullable(v.object({ host: v.string(), service: v.string() })),
   home: v.nullable(candidateSchema),
 })
@@ -27,11 +28,18 @@ export interface OpenMemory {
   update: (change: Partial<RouteMemory>) => void
   cached: () => Candidate | null
   cache: (candidate: Candidate) => void
+  dropCached: () => void
 }
 
 export function openMemory({ access, memory, now }: RouterOptions): OpenMemory {
   const stored = memory.read()
-  const blank = { accessKey: accessKey(access), endpoint: null, listing: null, home: null }
+  const blank = {
+    accessKey: accessKey(access),
+    endpoint: null,
+    isSettled: false,
+    listing: null,
+    home: null,
+  }
   let known: RouteMemory = stored?.accessKey === blank.accessKey ? stored : blank
 
   function update(change: Partial<RouteMemory>): void {
@@ -45,7 +53,10 @@ export function openMemory({ access, memory, now }: RouterOptions): OpenMemory {
     cached: () => cachedCandidate(access, known, now()),
     cache(candidate) {
       const home = candidate.tier === 'lan' ? candidate : known.home
-      update({ endpoint: { ...candidate, resolvedAt: now() }, home })
+      update({ endpoint: { ...candidate, resolvedAt: now() }, isSettled: false, home })
+    },
+    dropCached() {
+      if (known.endpoint) update({ endpoint: null })
     },
   }
 }

@@ -18,7 +18,7 @@ export function createSearchingRouter(context: RouteContext): ServerRouter {
 
   function forget(): void {
     dropChoice()
-    memory.update({ endpoint: null })
+    memory.dropCached()
   }
 
   async function route(): Promise<Route> {
@@ -44,11 +44,7 @@ export function createSearchingRouter(context: RouteContext): ServerRouter {
       if (failed.endpoint === choice?.endpoint) forget()
       await route()
     },
-    doubt() {
-      // The user may have been away answering the phone's question about the local network.
-      if (choice?.isOpen || choice?.wasLanDenied) forget()
-      else dropChoice()
-    },
+    doubt: dropChoice,
     async close() {
       isClosed = true
       dropChoice()

@@ -1,12 +1,10 @@
 import { findCertificates } from '@/lib/api/route/findCertificates'
 import { hostAndPort } from '@/lib/api/route/serverOrigin'
-import type { PinnedTunnel } from '@/types/certificates'
 
 import { routedClient } from './routedClient'
-import { createNodeTunnel } from '../../../../dev/node/nodeTunnel'
 import { createCertificate } from '../../../../dev/tls/certificates'
 import { accessAt, HOME_ADDRESS, PUBLIC_ADDRESS } from '../../../support/access'
-import { placeStranger, startInternet } from '../../../support/internet'
+import { denyingLocalNetwork, placeStranger, startInternet } from '../../../support/internet'
 import { startNas } from '../../../support/nas'
 
 const ALLOWING = accessAt(HOME_ADDRESS, { allowSelfSigned: true })
@@ -96,10 +94,7 @@ describe('a server with one address', () => {
 
   it('says so when the phone denies the local network', async () => {
     const internet = await startInternet()
-    const tunnel: PinnedTunnel = {
-      ...createNodeTunnel(internet.transport),
-      probe: async () => ({ outcome: 'localNetworkDenied' }),
-    }
+    const tunnel = denyingLocalNetwork()
     const { client } = routedClient(internet, accessAt(HOME_ADDRESS), { tunnel })
     await expect(client.list('/')).rejects.toMatchObject({ kind: 'localNetworkDenied' })
   })

@@ -1,9 +1,11 @@
 import { findCertificates } from '@/lib/api/route/findCertificates'
 
 import { startRelayServer } from './relayServer'
+import { nasListener, webPageListener } from '../../../../dev/quickConnect/devices'
 import { createCertificate } from '../../../../dev/tls/certificates'
 import { relayAccess } from '../../../support/access'
-import { placeStranger } from '../../../support/internet'
+import { eventually } from '../../../support/eventually'
+import { denyingLocalNetwork, placeStranger } from '../../../support/internet'
 
 const PING = '/webman/pingpong.cgi'
 const LAN_FIRST = { timings: { staggerMs: 15_000 } }
@@ -52,6 +54,31 @@ describe('the addresses of a relay ID', () => {
     await client.list('/docs')
     registration.tunnel = 'closed'
     await expect(client.list('/docs')).resolves.toEqual([])
+  })
+
+  it('are searched again once the user has allowed the local network', async () => {
+    const { connect, internet, addresses, nas } = await startRelayServer()
+    await internet.remove(addresses.lanName)
+    const { client, router } = connect({ tunnel: denyingLocalNetwork() })
+    await client.list('/docs')
+
+    await internet.serve(addresses.lanName, nasListener(nas))
+    router.doubt()
+    await eventually(() =>
+      expect(router.route()).resolves.toMatchObject({ endpoint: { tier: 'lan' } }),
+    )
+  })
+
+  it('are pinged again while a new relay tunnel is still opening', async () => {
+    const { connect, internet, addresses, nas } = await startRelayServer({
+      whereabouts: 'relayOnly',
+    })
+    const answers = [webPageListener, webPageListener, nasListener(nas)]
+    await internet.remove(addresses.relayName)
+    await internet.serve(addresses.portal, (request, response) =>
+      answers.shift()?.(request, response),
+    )
+    await expect(connect().router.route()).resolves.toMatchObject({ endpoint: { portal: true } })
   })
 
   it('are named in the error when none works', async () => {
@@ -112,6 +139,17 @@ describe('the certificate to pin for a relay ID', () => {
     const readPins = async () => ({ [pinKey]: sha256 })
     const route = await connect({ ...SELF_SIGNED, ...LAN_FIRST, readPins }).router.route()
     expect(route).toMatchObject({ tunnelled: true, endpoint: { tier: 'lan' } })
+  })
+
+  it('is never that of the relay on port 443', async () => {
+    const { connect, internet, addresses, nas, ownCertificate } = await startRelayServer({
+      whereabouts: 'relayOnly',
+      tunnel: 'open',
+    })
+    await internet.remove(addresses.relayName)
+    await internet.serve(addresses.portal, nasListener(nas), ownCertificate)
+    const { options } = connect({ ...SELF_SIGNED, timings: { answerMs: 1_000 } })
+    await expect(findCertificates(options, signal)).rejects.toMatchObject({ kind: 'unreachable' })
   })
 
   it('is never that of another device on the LAN address', async () => {
