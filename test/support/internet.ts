@@ -12,7 +12,7 @@ import type { Identity } from '../../dev/tls/certificates'
 import { type FakeInternet, startFakeInternet } from '../../dev/tls/fakeInternet'
 
 /** Generous, so that a busy machine never makes a live address look dead. */
-export const PATIENT_TIMINGS: Partial<RouteTimings> = { answerMs: 15_000, headStartMs: 15_000 }
+const PATIENT_TIMINGS: Partial<RouteTimings> = { answerMs: 15_000, headStartMs: 15_000 }
 
 export async function startInternet(): Promise<FakeInternet> {
   const internet = await startFakeInternet()

@@ -6,11 +6,9 @@ import type { RouteMemory, RouterOptions } from '@/types/route'
 import type { ServerAccess } from '@/types/server'
 
 import { ACCOUNTS } from '../../../../dev/fakeNas'
-import { createNodeHttp } from '../../../../dev/node/nodeHttp'
-import { createNodeTunnel } from '../../../../dev/node/nodeTunnel'
 import type { FakeInternet } from '../../../../dev/tls/fakeInternet'
 import { afterTest } from '../../../support/cleanup'
-import { PATIENT_TIMINGS } from '../../../support/internet'
+import { createPhoneOn } from '../../../support/internet'
 
 /** The app's client on the app's router, with the owner's password and no session yet. */
 export function routedClient(
@@ -18,26 +16,28 @@ export function routedClient(
   access: ServerAccess,
   overrides: Partial<RouterOptions> = {},
 ) {
+  const phone = createPhoneOn(internet)
+  const { services } = phone
   const options: RouterOptions = {
     serverId: 'server',
     access,
-    http: createNodeHttp(internet.transport),
-    tunnel: createNodeTunnel(internet.transport),
+    http: services.http,
+    tunnel: services.tunnel,
     readPins: async () => ({}),
     memory: createMemory<RouteMemory>(),
     now: Date.now,
     ...overrides,
-    timings: { ...PATIENT_TIMINGS, ...overrides.timings },
+    timings: { ...services.routeTimings, ...overrides.timings },
   }
   const router = createRouter(options)
   afterTest(router.close)
 
   const client = createNasClient({
-    http: options.http,
+    services,
     router,
     vault: createScratchVault(newAccount(ACCOUNTS.owner.username, ACCOUNTS.owner.password)),
     apiMemory: createMemory(),
     askForCode: async () => null,
   })
-  return { router, client, options }
+  return { router, client, options, phone }
 }
