@@ -1,0 +1,58 @@
+import { describeOutcome } from '@/lib/files/jobs/describeJob'
+import { createCore } from '@/stores/createCore'
+import type { NameClashChoice } from '@/types/clashes'
+import type { Outcome } from '@/types/operations'
+
+import type { NasOptions } from '../../../dev/nas/types'
+import { afterTest } from '../../support/cleanup'
+import { startNas } from '../../support/nas'
+import { type Texts, writeTexts } from '../../support/nasFiles'
+import { startCoreWith } from '../../support/startCore'
+
+export const answer = (choice: NameClashChoice) => async () => ({ choice, appliesToAll: true })
+export const cancel = async () => undefined
+
+/** The app without its screens, on a NAS that holds these files. */
+export async function startFileManager(texts: Texts = {}, options?: NasOptions) {
+  const nas = await startNas(options)
+  writeTexts(nas, texts)
+  const { core, phone, serverId } = await startCoreWith(nas)
+  const { files } = core
+  const at = (path: string) => ({ serverId, path })
+
+  const pasteAs =
+    (mode: 'cut' | 'copy') =>
+    (paths: string[], folder: string, ask = cancel) => {
+      files.clipboard.hold({ serverId, paths, mode })
+      return files.paste(at(folder), ask)
+    }
+
+  /** Kills the app and launches it again. Resolves to what it then says of the job it was running. */
+  async function restart() {
+    core.launch.stop()
+    const next = createCore(phone.services)
+    afterTest(next.launch.stop)
+    const outcome = new Promise<Outcome>((resolve) => next.files.onOutcome(resolve))
+    await next.launch.start()
+    return describeOutcome(await outcome)
+  }
+
+  /** Fills a folder, and gives the paths of its files. */
+  function fill(folder: string, count: number, nameAt?: (index: number) => string) {
+    nas.files.fill(folder, count, nameAt)
+    return nas.files.names(folder).map((name) => `${folder}/${name}`)
+  }
+
+  return {
+    nas,
+    core,
+    phone,
+    serverId,
+    files,
+    at,
+    move: pasteAs('cut'),
+    copy: pasteAs('copy'),
+    restart,
+    fill,
+  }
+}
