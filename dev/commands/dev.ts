@@ -62,7 +62,8 @@ async function runExpo(isOnLan: boolean): Promise<number> {
   return exitCode ?? 0
 }
 
-main().then(process.exit, (error: Error) => {
+main().then(process.exit, (error: NodeJS.ErrnoException) => {
   console.error(error.message)
+  if (error.code === 'EADDRINUSE') console.error('Is npm run dev or npm run nas already running?')
   process.exit(1)
 })
