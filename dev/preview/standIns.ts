@@ -21,5 +21,6 @@ export function createBrowserStandIns(): Partial<Services> {
     // The demo servers are on this computer, so its own connection does not matter.
     network: { onChange: () => noop },
     haptics: { tick: noop },
+    incomingShares: { onShare: () => noop },
   }
 }

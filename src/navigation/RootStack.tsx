@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 
 import { useOutcomeToasts } from '@/components/files/jobs/useOutcomeToasts'
 import { useCloudAccountQuestion } from '@/components/settings/useCloudAccountQuestion'
+import { useShareSheet } from '@/components/share/useShareSheet'
 import { useCodePrompts } from '@/components/shell/useCodePrompts'
 import AboutScreen from '@/screens/AboutScreen'
 import PlayerScreen from '@/screens/PlayerScreen'
@@ -21,6 +22,7 @@ const Stack = createNativeStackNavigator<RootRoutes>()
 /** No route is a native modal, which would cover the sheets and the toast. */
 export default function RootStack() {
   useCodePrompts()
+  useShareSheet()
   useOutcomeToasts()
   useCloudAccountQuestion()
   return (

@@ -14,6 +14,7 @@ import { phoneHttp } from './phoneHttp'
 import { phoneKeychain } from './phoneKeychain'
 import { phoneNetwork } from './phoneNetwork'
 import { phonePasteboard } from './phonePasteboard'
+import { phoneShares } from './phoneShares'
 import { phoneThumbnailFolder } from './phoneThumbnailFolder'
 import { pinnedTunnel } from './pinnedTunnel'
 
@@ -32,5 +33,6 @@ export function createPhoneServices(): Services {
     thumbnailFolder: phoneThumbnailFolder,
     haptics: { tick: () => void selectionAsync() },
     pasteboard: phonePasteboard,
+    incomingShares: phoneShares,
   }
 }

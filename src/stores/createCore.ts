@@ -2,12 +2,14 @@ import type { Services } from '@/types/services'
 
 import { createCloudSync, type CloudSync } from './cloud/cloudSync'
 import { type Base, createBase } from './createBase'
+import { createDownloads, type Downloads } from './downloads/createDownloads'
 import { createFiles, type Files } from './files/createFiles'
 import { startHousekeeping } from './housekeeping'
 
 /** The whole app without its screens. It runs on plain Node too. */
 export interface Core extends Base {
   files: Files
+  downloads: Downloads
   cloudSync: CloudSync
   activateServer: (serverId: string) => void
 }
@@ -21,6 +23,7 @@ export function createCore(services: Services): Core {
     ...base,
     files: createFiles(base),
     cloudSync: createCloudSync(base),
+    downloads: createDownloads(base),
     activateServer(serverId) {
       base.prefs.set({ activeServerId: serverId })
       base.servers.markUsed(serverId).catch(base.toasts.showError)

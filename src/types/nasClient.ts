@@ -1,10 +1,12 @@
+import type { DownloadCalls } from './downloads'
 import type { BrowseCalls } from './files'
 import type { OperationCalls } from './jobs'
 import type { StatusCalls } from './status'
 import type { TransferCalls } from './transfers'
 
 /** All that the app asks of one NAS. Every method rejects with a `NasError`. */
-export interface NasClient extends BrowseCalls, OperationCalls, StatusCalls, TransferCalls {
+export interface NasClient
+  extends BrowseCalls, DownloadCalls, OperationCalls, StatusCalls, TransferCalls {
   /** Resolves to the session id. Later calls reuse it, and sign in again when it has ended. */
   login: (username: string, password: string, code?: string) => Promise<string>
 }

@@ -4,6 +4,7 @@ import type { Activity, Clock, Haptics, KeyValueStore, Network, Pasteboard } fro
 import type { Http } from './http'
 import type { FileServices } from './localFiles'
 import type { RouteTimings } from './route'
+import type { IncomingShares } from './shares'
 import type { ThumbnailFolder } from './thumbnails'
 
 /** All that the app needs from the phone. An entry point builds it and hands it to `App`. */
@@ -22,4 +23,5 @@ export interface Services extends FileServices {
   thumbnailFolder: ThumbnailFolder
   haptics: Haptics
   pasteboard: Pasteboard
+  incomingShares: IncomingShares
 }

@@ -1,5 +1,6 @@
 import { createNasClient } from '@/lib/api/dsm/createNasClient'
 import { createRouter } from '@/lib/api/route/createRouter'
+import { systemClock } from '@/lib/clock'
 import { createMemory } from '@/lib/memory'
 import { createScratchVault } from '@/lib/servers/account'
 import type { NasClient } from '@/types/nasClient'
@@ -24,7 +25,11 @@ export async function connect(
 
 /** The same client before any login. */
 export function createClient(url: string, options?: ClientOptions): NasClient {
-  const services = options?.services ?? { ...createNodeFiles().services, http: createNodeHttp() }
+  const services = options?.services ?? {
+    ...createNodeFiles().services,
+    http: createNodeHttp(),
+    clock: systemClock,
+  }
   const router = createRouter({
     serverId: 'test',
     access: accessTo(url, ''),

@@ -11,6 +11,7 @@ import { createMemoryCloud } from './memoryCloud'
 import { createMemoryStore } from './memoryStore'
 import { createMemoryThumbnailFolder } from './memoryThumbnailFolder'
 import { createNodeHttp, type NodeHttpOptions } from '../../dev/node/nodeHttp'
+import { createSimulatedShares } from '../../dev/simulatedShares'
 
 export type TestPhone = ReturnType<typeof createTestPhone>
 
@@ -37,6 +38,7 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
     state.isOnline ? nodeHttp(request) : Promise.reject(new Error('Airplane mode'))
 
   const files = createNodeFiles(transport)
+  const incomingShares = createSimulatedShares()
   const storage = createMemoryStore()
   const keychain = createMemoryStore(KEYCHAIN_KEYS)
   const thumbnailFolder = createMemoryThumbnailFolder(http)
@@ -58,6 +60,7 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
       read: async () => state.pasteboard,
       write: async (text) => void (state.pasteboard = text),
     },
+    incomingShares,
     ...overrides,
   }
 
@@ -68,6 +71,7 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
     storage,
     keychain,
     thumbnailFolder,
+    share: incomingShares.share,
     /** Also call it with true for a move from one network to another. */
     setOnline(isOnline: boolean) {
       state.isOnline = isOnline

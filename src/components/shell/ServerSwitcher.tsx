@@ -7,25 +7,19 @@ import Touchable from '@/components/common/Touchable'
 import { useQuestions } from '@/components/common/useQuestions'
 import { useCore } from '@/context/useCore'
 import { useRootNavigation } from '@/context/useRootNavigation'
-import { useActiveServer, useServers } from '@/context/useServers'
-import { joinDetails } from '@/lib/wording'
+import { useActiveServer } from '@/context/useServers'
+
+import { useServerChoices } from './useServerChoices'
 
 export default function ServerSwitcher() {
   const core = useCore()
   const navigation = useRootNavigation()
   const { offer } = useQuestions()
-  const servers = useServers()
   const active = useActiveServer()
+  const choices = useServerChoices(active?.id, core.activateServer)
   const name = active?.name ?? 'No server'
 
   function offerServers(): void {
-    const choices = servers.map((server): Action => ({
-      glyph: 'server',
-      label: server.name,
-      hint: joinDetails(server.username, server.relayId ?? server.host),
-      isChosen: server === active,
-      onPress: () => core.activateServer(server.id),
-    }))
     const manage: Action = {
       glyph: 'settings',
       label: 'Manage servers',

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
 import { browsingTests } from './browsing'
+import { operationTests } from './operations'
 import type { Scratch } from './scratch'
 import { ACCOUNTS } from '../../../dev/fakeNas'
 import { connect } from '../../support/connect'
@@ -17,4 +18,5 @@ describe.each(PROFILES)('the fake DSM %s', (profile) => {
   })
 
   describe('browsing', () => browsingTests(scratch))
+  describe('file operations', () => operationTests(scratch))
 })

@@ -9,13 +9,14 @@ import { createDsm } from './core/dsm'
 import { createSessions } from './core/sessions'
 import { type AskForCode, createSignIn } from './core/signIn'
 import { type ConnectionListener, createTransport } from './core/transport'
+import { downloadCalls } from './downloadStation/downloadCalls'
 import { browseCalls } from './fileStation/browseCalls'
 import { operationCalls } from './fileStation/operationCalls'
 import { transferCalls } from './fileStation/transferCalls'
 import { statusCalls } from './system/statusCalls'
 
 interface Options {
-  services: Pick<Services, 'http' | 'localFiles' | 'courier'>
+  services: Pick<Services, 'http' | 'clock' | 'localFiles' | 'courier'>
   router: Router
   vault: AccountVault
   apiMemory: Memory<ApiList>
@@ -40,5 +41,6 @@ export function createNasClient(options: Options): NasClient {
     ...operationCalls(dsm),
     ...statusCalls(dsm),
     ...transferCalls(dsm, services),
+    ...downloadCalls(dsm, services),
   }
 }
