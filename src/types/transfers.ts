@@ -25,6 +25,8 @@ export type TransferState = 'queued' | 'running' | 'done' | 'failed' | 'cancelle
 
 /** How far an upload that replaces a file has come. */
 export interface Replacement {
+  /** The size and time of the file that the user agreed to replace. */
+  oldVersion: string
   /** The folder beside the old file that the new one goes to first. */
   folderName: string
   /** The NAS may have been asked to move the new file over the old one. */

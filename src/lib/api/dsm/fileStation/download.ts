@@ -9,6 +9,7 @@ import {
   OPENING_BYTES,
   opensLikeErrorPage,
   readsLikeErrorPage,
+  versionOf,
 } from '@/lib/transfers/fileChecks'
 import { assertFreeSpace } from '@/lib/transfers/freeSpace'
 import type { FileEntry } from '@/types/files'
@@ -125,10 +126,6 @@ function reallyOpensLikeErrorPage({ dsm, entry, signal }: Attempt): Promise<bool
     const { headers, body } = await sendRequest(dsm.http, { ...request, signal })
     return /octet-stream/.test(headers['content-type'] ?? '') && readsLikeErrorPage(body)
   })
-}
-
-function versionOf({ isDir, size, mtime }: FileEntry): string {
-  return isDir ? 'folder' : `${size}-${mtime}`
 }
 
 function callFor({ path }: FileEntry) {

@@ -4,13 +4,13 @@ import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { dsmError } from '@/lib/api/dsm/core/dsmError'
 import { readReply } from '@/lib/api/dsm/core/reply'
 import { type OutgoingRequest, sendRequest } from '@/lib/api/sendRequest'
+import { NO_SUCH_PATH } from '@/lib/files/fileErrors'
 import type { FileEntry } from '@/types/files'
 import type { HttpTarget } from '@/types/http'
 
 import { lookUp } from './lookUp'
 
 const API = 'SYNO.FileStation.Download'
-const NO_SUCH_PATH = 408
 
 /**
  * What an address answers with: the file in any part that is asked for, the file only as a whole,

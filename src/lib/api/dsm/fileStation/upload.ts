@@ -5,7 +5,8 @@ import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { queryTarget } from '@/lib/api/dsm/core/encode'
 import { readReply } from '@/lib/api/dsm/core/reply'
 import { NasError } from '@/lib/api/nasError'
-import { assertSoundPath, ROOT } from '@/lib/files/paths'
+import { alreadyExistsError } from '@/lib/files/fileErrors'
+import { assertDestination } from '@/lib/files/guards'
 import { assertFreeSpace } from '@/lib/transfers/freeSpace'
 import type { FileServices, LocalUri } from '@/types/localFiles'
 import type { UploadOptions } from '@/types/transfers'
@@ -22,8 +23,7 @@ export async function upload(
   folder: string,
   { mtime, signal, onProgress }: UploadOptions = {},
 ): Promise<void> {
-  assertSoundPath(folder)
-  if (folder === ROOT) throw new NasError('invalidInput', 'Open a shared folder first.')
+  assertDestination(folder)
   const size = localFiles.sizeOf(source)
   if (size === null) {
     throw new NasError('invalidInput', 'Farbay can no longer read this file. Pick it again.')
@@ -44,7 +44,7 @@ export async function upload(
     if (response.status === TOO_LARGE) throw tooLargeError()
     return readReply(CALL.api, response, replySchema)
   })
-  if (reply?.blSkip) throw new NasError('alreadyExists', 'Already exists')
+  if (reply?.blSkip) throw alreadyExistsError()
 }
 
 /** `overwrite` is left out, so that DSM refuses a taken name rather than replace or skip. */

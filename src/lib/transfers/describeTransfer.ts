@@ -1,0 +1,57 @@
+import { partition } from 'es-toolkit'
+
+import { describeItems } from '@/lib/files/describeEntry'
+import { describeSize, describeSpeed, describeTimeLeft, joinDetails } from '@/lib/wording'
+import type { Transfer } from '@/types/transfers'
+
+import { nameOfTransfer } from './transfer'
+
+const DONE_WORDS = { up: 'Uploaded', down: 'Downloaded' }
+
+/** The line under a transfer's progress bar. */
+export function describeStatus(transfer: Transfer): string {
+  const { state, direction, isFolder, bytesTotal, error } = transfer
+  const size = (!isFolder || state === 'done') && describeSize(bytesTotal)
+  switch (state) {
+    case 'queued':
+      return joinDetails('Waiting', size)
+    case 'running':
+      return transfer.bytesDone > 0 ? describeProgress(transfer) : joinDetails('Preparing', size)
+    case 'done':
+      return joinDetails(DONE_WORDS[direction], size)
+    case 'failed':
+      return error ?? 'Failed'
+    case 'cancelled':
+      return 'Cancelled'
+  }
+}
+
+export function fractionDone({ state, bytesDone, bytesTotal }: Transfer): number {
+  if (state === 'done') return 1
+  return bytesTotal > 0 ? bytesDone / bytesTotal : 0
+}
+
+/** One by its name, and several by their number. */
+export function describeTransfers(transfers: Transfer[]): string {
+  return describeItems(transfers.slice(0, 1).map(nameOfTransfer), transfers.length)
+}
+
+/** 'Uploaded 3 items · “a.txt” failed'. */
+export function describeOutcomes(transfers: Transfer[]): string {
+  const [done, failed] = partition(transfers, ({ state }) => state === 'done')
+  const [uploaded, downloaded] = partition(done, ({ direction }) => direction === 'up')
+  return joinDetails(
+    uploaded.length > 0 && `${DONE_WORDS.up} ${describeTransfers(uploaded)}`,
+    downloaded.length > 0 && `${DONE_WORDS.down} ${describeTransfers(downloaded)}`,
+    failed.length > 0 && `${describeTransfers(failed)} failed. See Transfers.`,
+  )
+}
+
+function describeProgress({ bytesDone, bytesTotal, bytesPerSecond }: Transfer): string {
+  const done = describeSize(bytesDone)
+  return joinDetails(
+    bytesTotal > 0 ? `${done} of ${describeSize(bytesTotal)}` : done,
+    bytesPerSecond > 0 && describeSpeed(bytesPerSecond),
+    describeTimeLeft(bytesTotal - bytesDone, bytesPerSecond),
+  )
+}

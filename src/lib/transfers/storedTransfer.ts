@@ -1,0 +1,82 @@
+import * as v from 'valibot'
+
+import { byteLength, nameOf } from '@/lib/files/paths'
+import type { Transfer } from '@/types/transfers'
+
+import { newTransfer } from './transfer'
+
+// The ids, the numbers and an error message.
+const FIXED_BYTES = 240
+const REPLACEMENT_BYTES = 120
+
+/** A row is stored without field names, which would take as much room as its values. */
+export const storedTransferSchema = v.tuple([
+  v.string(),
+  v.string(),
+  v.picklist(['up', 'down']),
+  v.string(),
+  v.nullable(v.string()),
+  v.boolean(),
+  v.number(),
+  v.number(),
+  v.picklist(['queued', 'running', 'done', 'failed', 'cancelled']),
+  v.nullable(v.string()),
+  v.boolean(),
+  v.nullable(v.object({ oldVersion: v.string(), folderName: v.string(), isSwapping: v.boolean() })),
+])
+
+export type StoredTransfer = v.InferOutput<typeof storedTransferSchema>
+
+export function toStored(transfer: Transfer): StoredTransfer {
+  return [
+    transfer.id,
+    transfer.serverId,
+    transfer.direction,
+    transfer.remotePath,
+    transfer.localUri,
+    transfer.isFolder,
+    transfer.bytesTotal,
+    transfer.mtime,
+    transfer.state,
+    transfer.error,
+    transfer.wasStarted,
+    transfer.replacement,
+  ]
+}
+
+/** What was running when the app ended goes back into the queue. */
+export function fromStored([
+  id,
+  serverId,
+  direction,
+  remotePath,
+  localUri,
+  isFolder,
+  bytesTotal,
+  mtime,
+  state,
+  error,
+  wasStarted,
+  replacement,
+]: StoredTransfer): Transfer {
+  return newTransfer({
+    id,
+    serverId,
+    direction,
+    remotePath,
+    localUri,
+    isFolder,
+    bytesTotal,
+    mtime,
+    state: state === 'running' ? 'queued' : state,
+    error,
+    wasStarted,
+    replacement,
+  })
+}
+
+/** About the most room that a row comes to take in storage. */
+export function storedBytesOf({ direction, remotePath, localUri, replacement }: Transfer): number {
+  const localText = localUri ?? (direction === 'down' ? nameOf(remotePath) : '')
+  return FIXED_BYTES + (replacement ? REPLACEMENT_BYTES : 0) + byteLength(remotePath + localText)
+}

@@ -1,0 +1,11 @@
+import { numberedName } from '@/lib/files/freeName'
+import { isSoundName } from '@/lib/files/names'
+
+// The name goes into a quoted header, where iOS escapes nothing and Android writes %22 and the like.
+const UNSENDABLE = /["\\/\p{Cc}\p{Cs}]/gu
+
+/** The picked file's own name, as far as it can be sent. */
+export function uploadName(pickedName: string): string {
+  const name = numberedName(pickedName.replace(UNSENDABLE, '_'), 1)
+  return isSoundName(name) ? name : 'Untitled'
+}

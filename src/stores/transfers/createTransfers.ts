@@ -1,0 +1,124 @@
+import { assertDownloadable } from '@/lib/api/dsm/fileStation/download'
+import { nameOf, parentOf } from '@/lib/files/paths'
+import { assertCountAllowed } from '@/lib/transfers/limits'
+import {
+  downloadedFileOf,
+  canCancel,
+  canRetry,
+  isPending,
+  newReplacement,
+  newTransfer,
+  sourceOf,
+} from '@/lib/transfers/transfer'
+import type { Base } from '@/stores/createBase'
+import type { AskAboutClash } from '@/types/clashes'
+import type { FileEntry } from '@/types/files'
+import type { Transfer } from '@/types/transfers'
+
+import { type AddUploads, createAddUploads } from './addUploads'
+import { startAnnouncements } from './announcements'
+import { createHolds, type Holds } from './holds'
+import { createQueue } from './queue'
+import type { Run } from './run'
+import { createDownloadRunner } from './runDownload'
+import { runReplacement } from './runReplacement'
+import { runUpload } from './runUpload'
+import { createTemporaryFolders } from './temporaryFolders'
+import { createTransferList, type TransferList } from './transferList'
+import { startUpkeep } from './upkeep'
+
+/** The one queue of uploads and downloads, for all servers. An action passes over rows it does not fit. */
+export interface Transfers extends Pick<TransferList, 'store' | 'find' | 'all' | 'restored'> {
+  holds: Holds['reasons']
+  upload: AddUploads
+  download: (serverId: string, entries: FileEntry[]) => Promise<Transfer[]>
+  cancel: (ids: string[]) => Promise<void>
+  retry: (ids: string[]) => Promise<void>
+  /** For an upload that failed on a taken name: asks what to do, and queues it as a new row. */
+  decideAgain: (id: string, ask: AskAboutClash) => Promise<void>
+  /** Takes rows that have ended off the list. Downloaded files stay unless they are asked for too. */
+  remove: (ids: string[], options?: { withFiles: boolean }) => Promise<void>
+}
+
+export function createTransfers(base: Base): Transfers {
+  const { localFiles, createId } = base.services
+  const list = createTransferList(base)
+  const rowsOf = (ids: string[]) => ids.flatMap((id) => list.find(id) ?? [])
+  const holds = createHolds(base, (serverId) =>
+    list.all().some((row) => row.serverId === serverId && isPending(row)),
+  )
+  const queue = createQueue(base, list, holds, perform)
+  const temporaryFolders = createTemporaryFolders(
+    base,
+    (id) => queue.isRunning(id) || rowsOf([id]).some(isPending),
+  )
+  const { tidyUpAfter } = startUpkeep(base, { list, queue, holds, temporaryFolders })
+  const upload = createAddUploads(base, list)
+  const runDownload = createDownloadRunner()
+  startAnnouncements(base, list)
+
+  function perform(run: Run): Promise<void> {
+    const { direction, replacement, remotePath } = run.transfer
+    if (direction === 'down') return runDownload(run)
+    if (replacement) return runReplacement(run, replacement, temporaryFolders)
+    return runUpload(run, remotePath)
+  }
+
+  /** The temporary folder of the last try is being deleted, so the next try gets its own. */
+  function requeued(row: Transfer): Transfer {
+    const replacement = row.replacement && newReplacement(row.replacement.oldVersion, createId())
+    return { ...row, state: 'queued', error: null, bytesDone: 0, replacement }
+  }
+
+  const remove: Transfers['remove'] = async (ids, options) => {
+    const rows = rowsOf(ids).filter((row) => !isPending(row))
+    const files = options?.withFiles ? rows.flatMap((row) => downloadedFileOf(row) ?? []) : []
+    files.forEach((path) => localFiles.remove(path))
+    await list.remove(rows).finally(() => tidyUpAfter(rows))
+  }
+
+  return {
+    store: list.store,
+    find: list.find,
+    all: list.all,
+    restored: list.restored,
+    holds: holds.reasons,
+    upload,
+    remove,
+
+    async download(serverId, entries) {
+      await list.restored
+      assertCountAllowed(list.all().length + entries.length)
+      entries.forEach(({ path }) => assertDownloadable(path))
+      const rows = entries.map(({ path: remotePath, isDir: isFolder, size: bytesTotal }) =>
+        newTransfer({
+          id: createId(),
+          serverId,
+          direction: 'down',
+          remotePath,
+          isFolder,
+          bytesTotal,
+        }),
+      )
+      await list.add(rows)
+      return rows
+    },
+
+    async cancel(ids) {
+      const rows = rowsOf(ids).filter(canCancel)
+      const cancelled = rows.map((row): Transfer => ({ ...row, state: 'cancelled', error: null }))
+      await list.update(cancelled).finally(() => tidyUpAfter(rows))
+    },
+
+    retry: (ids) => list.update(rowsOf(ids).filter(canRetry).map(requeued)),
+
+    async decideAgain(id, ask) {
+      const row = list.find(id)
+      if (row?.direction !== 'up' || !canRetry(row)) return
+      const { serverId, remotePath, bytesTotal: size, mtime } = row
+      const file = { uri: sourceOf(row), name: nameOf(remotePath), size, mtime }
+      const queued = await upload({ serverId, path: parentOf(remotePath) }, [file], ask)
+      if (queued) await remove([id])
+    },
+  }
+}

@@ -1,0 +1,40 @@
+import { hasKind, NasError } from '@/lib/api/nasError'
+import { parentOf } from '@/lib/files/paths'
+import { versionOf } from '@/lib/transfers/fileChecks'
+import { isLarge, NAME_TAKEN, sourceOf } from '@/lib/transfers/transfer'
+import type { FileEntry } from '@/types/files'
+import type { Transfer } from '@/types/transfers'
+
+import type { Run } from './run'
+
+/** Sees to it that the file is at `path`, and sends it only if it is not there already. */
+export async function runUpload(run: Run, path: string): Promise<void> {
+  const { transfer, nas, signal, onProgress } = run
+  // Asking first also keeps a large file from being sent on a session that has ended.
+  const shouldAskFirst = transfer.wasStarted || isLarge(transfer)
+  if (shouldAskFirst && (await hasArrived(run, path))) return
+
+  try {
+    const options = { mtime: transfer.mtime, signal, onProgress }
+    await nas().upload(sourceOf(transfer), parentOf(path), options)
+  } catch (error) {
+    // The phone can send a request twice by itself, and a cancel can come after the last byte.
+    const mayHaveArrived = hasKind(error, 'alreadyExists', 'cancelled')
+    if (!mayHaveArrived || !(await hasArrived(run, path))) throw error
+  }
+}
+
+export function isSameFile(entry: FileEntry | null, { bytesTotal, mtime }: Transfer): boolean {
+  return entry !== null && versionOf(entry) === versionOf({ size: bytesTotal, mtime })
+}
+
+export function nameTakenError(): NasError {
+  return new NasError('alreadyExists', NAME_TAKEN)
+}
+
+/** Rejects if another file is there. */
+async function hasArrived({ transfer, nas }: Run, path: string): Promise<boolean> {
+  const [entry] = await nas().lookUp([path])
+  if (entry && !isSameFile(entry, transfer)) throw nameTakenError()
+  return entry !== null
+}

@@ -1,0 +1,93 @@
+import * as v from 'valibot'
+
+import { describeError } from '@/lib/errors'
+import { parentOf } from '@/lib/files/paths'
+import { isSetback, needsUser } from '@/lib/transfers/setbacks'
+import type { Base } from '@/stores/createBase'
+
+import { awaitJob, clientOf } from './run'
+
+const WAITS_MS = [0, 2000, 10_000, 30_000, 60_000]
+
+const folderSchema = v.object({ transferId: v.string(), serverId: v.string(), path: v.string() })
+
+type TemporaryFolder = v.InferOutput<typeof folderSchema>
+
+/** Remembers the folders that Replace makes on a NAS until they are gone, even past their rows. */
+export interface TemporaryFolders {
+  /** Call it before the folder is made. */
+  note: (folder: TemporaryFolder) => Promise<void>
+  /** Starts to delete those that no transfer needs any longer. */
+  sweep: () => void
+}
+
+export function createTemporaryFolders(
+  base: Base,
+  isNeededBy: (transferId: string) => boolean,
+): TemporaryFolders {
+  const { services, shelf, launch, toasts, servers, folderChanges } = base
+  const folders = new Map<string, TemporaryFolder>()
+  const beingDeleted = new Set<string>()
+  const stored = shelf.add({
+    key: 'transfers.temporaryFolders',
+    label: 'list of transfers',
+    version: 1,
+    schema: v.array(folderSchema),
+    isCache: true,
+    onLoad: (list) => list.forEach((folder) => folders.set(folder.path, folder)),
+  })
+  const save = () => stored.save([...folders.values()])
+
+  async function exists({ serverId, path }: TemporaryFolder): Promise<boolean> {
+    if (!servers.find(serverId)) return false
+    const [entry] = await clientOf(base, serverId).lookUp([path])
+    return entry !== null
+  }
+
+  /** Resolves to whether the folder is gone. */
+  async function tryToDelete(folder: TemporaryFolder): Promise<boolean> {
+    const { serverId, path } = folder
+    if (!(await exists(folder))) return true
+    const [earlierJob] = await clientOf(base, serverId).findJobs('delete', [path])
+    const jobId = earlierJob ?? (await clientOf(base, serverId).startJob('delete', [path]))
+    await awaitJob(base, serverId, jobId)
+    return !(await exists(folder))
+  }
+
+  /** What outlasts these tries is tried again when the server is next reached. */
+  async function deleteFolder(folder: TemporaryFolder): Promise<void> {
+    for (const waitMs of WAITS_MS) {
+      await services.clock.wait(waitMs, launch.signal)
+      const isGone = await tryToDelete(folder).catch((error) => {
+        if (isSetback(error) && !needsUser(error)) return false
+        throw error
+      })
+      if (launch.signal.aborted) return
+      if (isGone) return forget(folder)
+    }
+  }
+
+  function forget({ serverId, path }: TemporaryFolder): Promise<void> {
+    folders.delete(path)
+    folderChanges.emit({ serverId, path: parentOf(path) })
+    return save()
+  }
+
+  function sweep(): void {
+    for (const folder of folders.values()) {
+      if (beingDeleted.has(folder.path) || isNeededBy(folder.transferId)) continue
+      beingDeleted.add(folder.path)
+      deleteFolder(folder)
+        .catch((error) => toasts.show(`${folder.path} was left behind. ${describeError(error)}`))
+        .finally(() => beingDeleted.delete(folder.path))
+    }
+  }
+
+  return {
+    sweep,
+    note(folder) {
+      folders.set(folder.path, folder)
+      return save()
+    },
+  }
+}

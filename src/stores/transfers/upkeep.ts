@@ -1,0 +1,86 @@
+import { uniq } from 'es-toolkit'
+
+import { SCRATCH_FOLDER, WORKING_FOLDERS, workingFolderOf } from '@/lib/transfers/localPaths'
+import { isPending } from '@/lib/transfers/transfer'
+import type { Base } from '@/stores/createBase'
+import type { Transfer } from '@/types/transfers'
+
+import type { Holds } from './holds'
+import type { Queue } from './queue'
+import type { TemporaryFolders } from './temporaryFolders'
+import type { TransferList } from './transferList'
+
+// iOS writes an upload's whole body here, and leaves it if the app ends meanwhile.
+const IOS_UPLOAD_BODIES = 'cache/uploads'
+
+interface Parts {
+  list: TransferList
+  queue: Queue
+  holds: Holds
+  temporaryFolders: TemporaryFolders
+}
+
+export interface Upkeep {
+  /** Removes from the phone and the NAS what these transfers no longer need. */
+  tidyUpAfter: (transfers: { id: string }[]) => void
+}
+
+/** Picks up where the last launch left off, and leaves nothing lying about. */
+export function startUpkeep(base: Base, { list, queue, holds, temporaryFolders }: Parts): Upkeep {
+  const { services, launch, toasts, servers, connections } = base
+  const { localFiles } = services
+
+  /** An upload that failed or was cancelled keeps its copy, for Retry. */
+  function needsWorkingFolder(id: string): boolean {
+    const transfer = list.find(id)
+    if (queue.isRunning(id)) return true
+    if (!transfer) return false
+    return transfer.direction === 'up' ? transfer.state !== 'done' : isPending(transfer)
+  }
+
+  function tidyUpAfter(transfers: { id: string }[]): void {
+    if (launch.signal.aborted) return
+    const ended = transfers.filter(({ id }) => !needsWorkingFolder(id))
+    ended.forEach(({ id }) => localFiles.remove(workingFolderOf(id)))
+    temporaryFolders.sweep()
+  }
+
+  async function purgeDeletedServers(): Promise<void> {
+    const orphans = list.all().filter(({ serverId }) => !servers.find(serverId))
+    await list.remove(orphans)
+    tidyUpAfter(orphans)
+  }
+
+  /** The app can end after a download has got its name and before that is stored. */
+  function withTrueState(transfer: Transfer): Transfer {
+    const { direction, localUri } = transfer
+    if (direction === 'up' || !localUri) return transfer
+    return localFiles.exists(localUri)
+      ? { ...transfer, state: 'done' }
+      : { ...transfer, localUri: null }
+  }
+
+  async function resume(): Promise<void> {
+    if (launch.signal.aborted) return
+    const pending = list.all().filter(isPending)
+    // Each server answers once before its rows start, so that a dead one takes no slot.
+    uniq(pending.map(({ serverId }) => serverId)).forEach((serverId) => holds.place(serverId, null))
+    const updated = list.update(pending.map(withTrueState))
+
+    tidyUpAfter(localFiles.namesIn(WORKING_FOLDERS).map((id) => ({ id })))
+    queue.onTryEnded((transfer) => tidyUpAfter([transfer]))
+    connections.onRetry(temporaryFolders.sweep)
+    servers.onRemoved(() => purgeDeletedServers().catch(toasts.showError))
+    await Promise.all([updated, purgeDeletedServers()])
+  }
+
+  async function emptyScratch(): Promise<void> {
+    localFiles.remove(SCRATCH_FOLDER)
+    localFiles.remove(IOS_UPLOAD_BODIES)
+  }
+
+  launch.whenReady(() => emptyScratch().catch(toasts.showError))
+  list.restored.then(resume).catch(toasts.showError)
+
+  return { tidyUpAfter }
+}
