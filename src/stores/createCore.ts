@@ -5,12 +5,14 @@ import { type Base, createBase } from './createBase'
 import { createDownloads, type Downloads } from './downloads/createDownloads'
 import { createFiles, type Files } from './files/createFiles'
 import { startHousekeeping } from './housekeeping'
+import { createTransfers, type Transfers } from './transfers/createTransfers'
 
 /** The whole app without its screens. It runs on plain Node too. */
 export interface Core extends Base {
   files: Files
   downloads: Downloads
   cloudSync: CloudSync
+  transfers: Transfers
   activateServer: (serverId: string) => void
 }
 
@@ -24,6 +26,7 @@ export function createCore(services: Services): Core {
     files: createFiles(base),
     cloudSync: createCloudSync(base),
     downloads: createDownloads(base),
+    transfers: createTransfers(base),
     activateServer(serverId) {
       base.prefs.set({ activeServerId: serverId })
       base.servers.markUsed(serverId).catch(base.toasts.showError)
