@@ -1,0 +1,12 @@
+import { browsingTests } from './browsing'
+import { operationTests } from './operations'
+import type { Scratch } from './scratch'
+
+/**
+ * These also run against someone's real NAS. So they stay inside the scratch folder, touch only
+ * their own tasks, and never try a wrong password, change a setting or make a public link.
+ */
+export function harmlessTests(scratch: Scratch) {
+  describe('browsing', () => browsingTests(scratch))
+  describe('file operations', () => operationTests(scratch))
+}
