@@ -1,11 +1,15 @@
 import { joinDetails } from '@/lib/wording'
-import type { LinkResult, SendOutcome } from '@/types/shares'
+import type { LinkResult, OutboxEntry, SendOutcome } from '@/types/shares'
 
 export const OUTCOME_LABELS: Record<LinkResult['outcome'], string> = {
   added: 'Added',
   queued: 'Queued',
   unknown: 'Not confirmed',
   failed: 'Failed',
+}
+
+export function outcomeOf(state: OutboxEntry['state'] | 'added'): LinkResult['outcome'] {
+  return state === 'sent' ? 'unknown' : state
 }
 
 export function failedLinks({ results }: SendOutcome): string[] {

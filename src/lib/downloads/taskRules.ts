@@ -1,6 +1,8 @@
+import { groupBy } from 'es-toolkit'
+
 import type { DownloadTask, ServerTask } from '@/types/downloads'
 
-export type TaskRef = Pick<ServerTask, 'serverId' | 'id'>
+type TaskRef = Pick<ServerTask, 'serverId' | 'id'>
 
 /** Task ids repeat from one server to the next. */
 export function keyOf({ serverId, id }: TaskRef): string {
@@ -20,4 +22,10 @@ export function canPause({ status }: DownloadTask): boolean {
 /** Resuming a task that failed tries it again. */
 export function canResume({ status }: DownloadTask): boolean {
   return status === 'paused' || status === 'error'
+}
+
+/** The ids of the tasks, for each server that has any of them. */
+export function idsByServer(tasks: TaskRef[]): [serverId: string, ids: string[]][] {
+  const groups = Object.entries(groupBy(tasks, ({ serverId }) => serverId))
+  return groups.map(([serverId, group]) => [serverId, group.map(({ id }) => id)])
 }

@@ -2,6 +2,7 @@ import { noDefaultFolderError } from '@/lib/api/dsm/downloadStation/defaultFolde
 import { hasKind } from '@/lib/api/nasError'
 import { cancelledError } from '@/lib/api/sendRequest'
 import { hasArrived, planAttempt } from '@/lib/downloads/sendAttempt'
+import { outcomeOf } from '@/lib/downloads/sendOutcome'
 import { describeError } from '@/lib/errors'
 import { ROOT } from '@/lib/files/paths'
 import type { Base } from '@/stores/createBase'
@@ -17,14 +18,6 @@ const SETTLING_MS = 1000
 const NOT_CONFIRMED = 'The server did not answer. Farbay will check whether the link arrived.'
 const NOT_FOUND = 'The server did not answer, and lists no task for this link.'
 
-const OUTCOMES = {
-  added: 'added',
-  queued: 'queued',
-  sent: 'unknown',
-  unknown: 'unknown',
-  failed: 'failed',
-} as const
-
 /** `mayWait` tells the errors after which a link stays queued from those that fail it. */
 export type Deliver = (
   serverId: string,
@@ -37,7 +30,7 @@ interface Survey {
   defaultFolder: string | null
 }
 
-type Standing = Pick<OutboxEntry, 'reason' | 'attempt'> & { state: keyof typeof OUTCOMES }
+type Standing = Pick<OutboxEntry, 'reason' | 'attempt'> & { state: OutboxEntry['state'] | 'added' }
 
 const ADDED: Standing = { state: 'added', reason: null, attempt: null }
 
@@ -91,7 +84,7 @@ export function createDelivery(base: Base, outbox: OutboxEntries, lists: TaskLis
       state === 'added' ? outbox.drop(id) : outbox.amend(id, { state, reason, attempt })
     // What the NAS did stands, whether or not the phone can note it.
     await change.catch(toasts.showError)
-    return { link, outcome: OUTCOMES[state], reason }
+    return { link, outcome: outcomeOf(state), reason }
   }
 
   return async (serverId, entries, mayWait) => {

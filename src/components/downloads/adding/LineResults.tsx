@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native'
 import AppText from '@/components/common/AppText'
 import Badge from '@/components/common/Badge'
 import GroupCard from '@/components/common/GroupCard'
+import { OUTCOME_TONES } from '@/components/downloads/tones'
 import type { SkippedLine } from '@/lib/downloads/links'
 import { OUTCOME_LABELS } from '@/lib/downloads/sendOutcome'
 import type { LinkResult } from '@/types/shares'
 
-import { OUTCOME_TONES } from './tones'
 
 interface Props {
   results: LinkResult[]

@@ -1,0 +1,96 @@
+import type { Action } from '@/components/common/ActionSheet'
+import GlyphButton from '@/components/common/GlyphButton'
+import TopBar from '@/components/common/TopBar'
+import { useQuestions } from '@/components/common/useQuestions'
+import ServerBar from '@/components/shell/ServerBar'
+import { useServers } from '@/context/useServers'
+import type { TaskOrder, TaskView } from '@/lib/downloads/taskView'
+import { describeCount } from '@/lib/wording'
+import type { ServerTask } from '@/types/downloads'
+
+import TaskSearchField from './TaskSearchField'
+import { useTaskCommands } from './useTaskCommands'
+
+interface Props {
+  tasks: ServerTask[]
+  view: TaskView
+  onChangeView: (change: Partial<TaskView>) => void
+}
+
+const ORDERS: (Pick<Action, 'glyph' | 'label'> & { order: TaskOrder })[] = [
+  { order: 'newest', glyph: 'clock', label: 'Newest first' },
+  { order: 'oldest', glyph: 'restore', label: 'Oldest first' },
+  { order: 'name', glyph: 'list', label: 'Name' },
+  { order: 'size', glyph: 'disk', label: 'Largest first' },
+  { order: 'speed', glyph: 'download', label: 'Fastest first' },
+]
+
+export default function DownloadsBar({ tasks, view, onChangeView }: Props) {
+  const { offer } = useQuestions()
+  const { clearFinished } = useTaskCommands()
+  const servers = useServers()
+
+  function offerOrders(): void {
+    const actions = ORDERS.map(({ order, ...looks }) => ({
+      ...looks,
+      isChosen: order === view.order,
+      onPress: () => onChangeView({ order }),
+    }))
+    offer({ title: 'Sort by', actions })
+  }
+
+  function offerOptions(): void {
+    const finished = tasks.filter(({ status }) => status === 'finished')
+    const orderLabel = ORDERS.find(({ order }) => order === view.order)?.label
+    const actions: Action[] = [
+      { glyph: 'sort', label: 'Sort by', hint: orderLabel, onPress: offerOrders },
+    ]
+    if (servers.length > 1) {
+      actions.unshift({
+        glyph: 'server',
+        label: 'All servers',
+        hint: 'The tasks of every server in one list',
+        isChosen: view.spansServers,
+        onPress: () => onChangeView({ spansServers: !view.spansServers }),
+      })
+    }
+    if (finished.length > 0) {
+      actions.push({
+        glyph: 'done',
+        label: 'Clear finished',
+        hint: describeCount(finished.length, 'task'),
+        onPress: () => clearFinished(finished),
+      })
+    }
+    offer({ title: 'Downloads', actions })
+  }
+
+  const options = <GlyphButton glyph="more" label="Download options" onPress={offerOptions} />
+  if (view.search !== null) {
+    const field = (
+      <TaskSearchField text={view.search} onChange={(search) => onChangeView({ search })} />
+    )
+    return (
+      <TopBar title={field} onBack={() => onChangeView({ search: null })}>
+        {options}
+      </TopBar>
+    )
+  }
+
+  const buttons = (
+    <>
+      <GlyphButton
+        glyph="search"
+        label="Search tasks"
+        onPress={() => onChangeView({ search: '' })}
+      />
+      {options}
+    </>
+  )
+  if (!view.spansServers) return <ServerBar>{buttons}</ServerBar>
+  return (
+    <TopBar title="All servers" onBack={() => onChangeView({ spansServers: false })}>
+      {buttons}
+    </TopBar>
+  )
+}

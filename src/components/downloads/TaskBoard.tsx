@@ -1,0 +1,80 @@
+import { useMemo } from 'react'
+
+import AddButton from '@/components/common/AddButton'
+import SelectionBar from '@/components/common/SelectionBar'
+import { useCore } from '@/context/useCore'
+import { useSheets } from '@/context/useSheets'
+import { defaultPlaceOn } from '@/lib/downloads/quickShare'
+import { arrangeTasks, countByFilter, searchTasks, type TaskView } from '@/lib/downloads/taskView'
+import type { TaskListing } from '@/queries/useTaskLists'
+import type { ServerTask } from '@/types/downloads'
+
+import AddTaskSheet from './adding/AddTaskSheet'
+import FilterTabs from './FilterTabs'
+import NoTaskList from './NoTaskList'
+import ServerNotices from './ServerNotices'
+import TaskList from './TaskList'
+import TotalSpeeds from './TotalSpeeds'
+import { useTaskCommands } from './useTaskCommands'
+import { useTaskSelection } from './useTaskSelection'
+
+interface Props {
+  listings: TaskListing[]
+  tasks: ServerTask[]
+  view: TaskView
+  onChangeView: (change: Partial<TaskView>) => void
+  onRefresh: () => Promise<unknown>
+}
+
+/** The tasks of one server or of all, with their filters and what can be done with them. */
+export default function TaskBoard({ listings, tasks, view, onChangeView, onRefresh }: Props) {
+  const { filter, search, order } = view
+  const { servers, downloads } = useCore()
+  const sheets = useSheets()
+  const { actionsFor } = useTaskCommands()
+  const found = useMemo(() => searchTasks(tasks, search), [tasks, search])
+  const counts = useMemo(() => countByFilter(found), [found])
+  const shown = useMemo(() => arrangeTasks(found, filter, order), [found, filter, order])
+  const selection = useTaskSelection(shown)
+
+  const only = listings.length === 1 ? listings[0] : null
+  if (only && !only.tasks) return <NoTaskList listing={only} />
+
+  function addTask(): void {
+    const { quickShare } = servers.store.getState()
+    const place = only ? defaultPlaceOn(only.serverId, quickShare) : downloads.shares.defaultPlace()
+    if (place) void sheets.open((close) => <AddTaskSheet initialPlace={place} onClose={close} />)
+  }
+
+  return (
+    <>
+      <TotalSpeeds listings={listings} />
+      <FilterTabs
+        filter={filter}
+        counts={counts}
+        onChange={(chosen) => {
+          selection.clear()
+          onChangeView({ filter: chosen })
+        }}
+      />
+      <TaskList
+        key={`${filter} ${order}`}
+        tasks={shown}
+        view={view}
+        selection={selection}
+        header={<ServerNotices listings={listings} />}
+        onRefresh={onRefresh}
+      />
+      {selection.tasks.length > 0 ? (
+        <SelectionBar
+          count={selection.tasks.length}
+          actions={actionsFor(selection.tasks, selection.clear)}
+          onSelectAll={selection.selectAll}
+          onClose={selection.clear}
+        />
+      ) : (
+        <AddButton label="Add task" onPress={addTask} />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,109 @@
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import BottomSheet from '@/components/common/BottomSheet'
+import Button from '@/components/common/Button'
+import ErrorText from '@/components/common/ErrorText'
+import TextField from '@/components/common/TextField'
+import { useCore } from '@/context/useCore'
+import { MAX_LINKS, readLines, type SkippedLine } from '@/lib/downloads/links'
+import { failedLinks } from '@/lib/downloads/sendOutcome'
+import type { Place } from '@/types/files'
+import type { LinkResult } from '@/types/shares'
+
+import LineResults from './LineResults'
+import PlaceCard from './PlaceCard'
+import { useSending } from './useSending'
+import { useTorrentPicker } from './useTorrentPicker'
+
+interface Props {
+  initialPlace: Place
+  onClose: () => void
+}
+
+export default function AddTaskSheet({ initialPlace, onClose }: Props) {
+  const { services, toasts, downloads } = useCore()
+  const sending = useSending(initialPlace)
+  const torrent = useTorrentPicker()
+  const [text, setText] = useState('')
+  const [report, setReport] = useState<{ results: LinkResult[]; skipped: SkippedLine[] }>()
+
+  async function paste(): Promise<void> {
+    const pasted = await services.pasteboard.read()
+    if (pasted) setText((typed) => `${typed.trim()}\n${pasted}`.trim())
+    else toasts.show('There is no text to paste')
+  }
+
+  async function add(): Promise<void> {
+    const outcome = await sending.submit((place) =>
+      downloads.outbox.send(place, readLines(text).links),
+    )
+    if (!outcome) return
+
+    const { links, skipped } = readLines(text)
+    const failed = failedLinks(outcome)
+    if (failed.length === 0 && skipped.length === 0) return onClose()
+    setReport({ results: outcome.results, skipped })
+    // Only failed links stay, so that trying again repeats nothing that went through.
+    if (links.length > 0) setText(failed.join('\n'))
+  }
+
+  async function addTorrent(): Promise<void> {
+    const wasSent = await torrent.pick(sending.place)
+    if (wasSent && !text.trim()) onClose()
+  }
+
+  const isSettled = report !== undefined && text === ''
+  const button = isSettled ? (
+    <Button label="Done" onPress={onClose} />
+  ) : (
+    <Button label="Add" isBusy={sending.isBusy} onPress={add} />
+  )
+  return (
+    <BottomSheet
+      title="Add task"
+      holdsTypedText={text.trim() !== ''}
+      onDismiss={onClose}
+      footer={button}
+    >
+      {report && <LineResults {...report} />}
+      <TextField
+        multiline
+        label="Links"
+        hint={`One web, FTP or magnet link on each line, up to ${MAX_LINKS}.`}
+        placeholder="https://…"
+        editable={!sending.isBusy}
+        error={sending.error}
+        value={text}
+        onChangeText={setText}
+        style={styles.lines}
+      />
+      <View style={styles.sources}>
+        <Button
+          look="tinted"
+          glyph="paste"
+          label="Paste"
+          disabled={sending.isBusy}
+          onPress={() => paste().catch(toasts.showError)}
+          style={styles.source}
+        />
+        <Button
+          look="tinted"
+          glyph="file"
+          label=".torrent file"
+          isBusy={torrent.isUploading}
+          onPress={addTorrent}
+          style={styles.source}
+        />
+      </View>
+      <ErrorText message={torrent.error} />
+      <PlaceCard place={sending.place} disabled={sending.isBusy} onChange={sending.setPlace} />
+    </BottomSheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  lines: { minHeight: 104, maxHeight: 200, textAlignVertical: 'top' },
+  sources: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  source: { flexGrow: 1 },
+})

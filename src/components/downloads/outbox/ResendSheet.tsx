@@ -1,0 +1,39 @@
+import Banner from '@/components/common/Banner'
+import BottomSheet from '@/components/common/BottomSheet'
+import Button from '@/components/common/Button'
+import ErrorText from '@/components/common/ErrorText'
+import LinkLine from '@/components/downloads/adding/LinkLine'
+import PlaceCard from '@/components/downloads/adding/PlaceCard'
+import { useSending } from '@/components/downloads/adding/useSending'
+import { useCore } from '@/context/useCore'
+import type { OutboxEntry } from '@/types/shares'
+
+interface Props {
+  entry: OutboxEntry
+  onClose: () => void
+}
+
+export default function ResendSheet({ entry, onClose }: Props) {
+  const { outbox } = useCore().downloads
+  const sending = useSending({ serverId: entry.serverId, path: entry.folder })
+
+  async function send(): Promise<void> {
+    const outcome = await sending.submit((place) => outbox.resend(entry.id, place))
+    if (outcome) onClose()
+  }
+
+  return (
+    <BottomSheet
+      title="Link in the outbox"
+      onDismiss={onClose}
+      footer={<Button label="Send now" isBusy={sending.isBusy} onPress={send} />}
+    >
+      <LinkLine link={entry.link} />
+      {entry.attempt && (
+        <Banner message="This link was sent once and got no answer. It could end up being downloaded twice." />
+      )}
+      <ErrorText message={sending.error} />
+      <PlaceCard place={sending.place} disabled={sending.isBusy} onChange={sending.setPlace} />
+    </BottomSheet>
+  )
+}

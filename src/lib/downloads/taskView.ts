@@ -1,0 +1,73 @@
+import { countBy } from 'es-toolkit'
+
+import type { DownloadTask, ServerTask, TaskStatus, Wishes } from '@/types/downloads'
+
+import { keyOf } from './taskRules'
+
+export const TASK_FILTERS = ['All', 'Active', 'Paused', 'Finished', 'Error'] as const
+
+export type TaskFilter = (typeof TASK_FILTERS)[number]
+
+export type TaskOrder = 'newest' | 'oldest' | 'name' | 'size' | 'speed'
+
+export interface TaskView {
+  spansServers: boolean
+  filter: TaskFilter
+  /** Null while the search field is closed. */
+  search: string | null
+  order: TaskOrder
+}
+
+const FILTER_OF: Record<TaskStatus, TaskFilter> = {
+  waiting: 'Active',
+  downloading: 'Active',
+  finishing: 'Active',
+  paused: 'Paused',
+  finished: 'Finished',
+  seeding: 'Finished',
+  error: 'Error',
+}
+
+// A list is sorted at every poll, and a phone's collator is too slow for that.
+const SORT_KEYS: Record<TaskOrder, (task: DownloadTask) => number | string> = {
+  newest: (task) => -task.createdAt,
+  oldest: (task) => task.createdAt,
+  name: (task) => task.title.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(12, '0')),
+  size: (task) => -task.size,
+  speed: (task) => -task.speed,
+}
+
+/** The tasks as they will be once the NAS has done what the user asked. */
+export function withWishes(tasks: ServerTask[], wishes: Wishes): ServerTask[] {
+  if (wishes.size === 0) return tasks
+  return tasks.flatMap((task): ServerTask[] => {
+    const action = wishes.get(keyOf(task))?.action
+    if (action === undefined) return [task]
+    if (action === 'delete') return []
+    const status = action === 'pause' ? 'paused' : 'waiting'
+    return [{ ...task, status, statusNote: null, speed: 0, uploadSpeed: 0 }]
+  })
+}
+
+/** Keeps the tasks whose titles hold every word. */
+export function searchTasks(tasks: ServerTask[], search: string | null): ServerTask[] {
+  if (!search) return tasks
+  const words = search.toLowerCase().split(/\s+/)
+  return tasks.filter(({ title }) => words.every((word) => title.toLowerCase().includes(word)))
+}
+
+export function countByFilter(tasks: ServerTask[]): Partial<Record<TaskFilter, number>> {
+  return { ...countBy(tasks, ({ status }) => FILTER_OF[status]), All: tasks.length }
+}
+
+export function arrangeTasks(
+  tasks: ServerTask[],
+  filter: TaskFilter,
+  order: TaskOrder,
+): ServerTask[] {
+  return tasks
+    .filter(({ status }) => filter === 'All' || FILTER_OF[status] === filter)
+    .map((task) => ({ task, key: SORT_KEYS[order](task) }))
+    .sort((one, next) => Number(one.key > next.key) - Number(one.key < next.key))
+    .map(({ task }) => task)
+}
