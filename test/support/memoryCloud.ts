@@ -3,8 +3,8 @@ import type { CloudEvent, CloudItems, SyncStore } from '@/types/cloud'
 
 export interface MemorySyncStore extends SyncStore {
   isReachable: boolean
-  /** As iCloud on a new device: it reads as empty, and what is written meanwhile is thrown away. */
-  awaitsFirstDownload: boolean
+  /** As iCloud does until its first download has reached a device. */
+  answersEmpty: boolean
   announce: (event: CloudEvent) => void
 }
 
@@ -26,16 +26,15 @@ export function createMemoryCloud(initialItems: CloudItems = {}) {
     const store: MemorySyncStore = {
       kind: 'iCloud',
       isReachable: true,
-      awaitsFirstDownload: false,
+      answersEmpty: false,
       announce: events.emit,
       onChange: events.subscribe,
       async readAll() {
         assertReachable()
-        return store.awaitsFirstDownload ? {} : Object.fromEntries(items)
+        return store.answersEmpty ? {} : Object.fromEntries(items)
       },
       async write(changed) {
         assertReachable()
-        if (store.awaitsFirstDownload) return
         for (const [key, value] of Object.entries(changed)) {
           items.set(key, value)
           writes.push({ key, value })

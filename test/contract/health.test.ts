@@ -1,0 +1,61 @@
+import { ACCOUNTS } from '../../dev/fakeNas'
+import { connect } from '../support/connect'
+import { PROFILES, startNas } from '../support/nas'
+
+const VOLUME = { name: 'Volume 1', usedBytes: 2 ** 43 - 1, totalBytes: 2 ** 43, warning: null }
+
+describe.each(PROFILES)('DSM %s', (profile) => {
+  let nas, owner, family
+  beforeEach(async () => {
+    nas = await startNas({ profile })
+    Object.assign(nas.space, { totalBytes: VOLUME.totalBytes, freeBytes: 1 })
+    owner = await connect(nas.url, ACCOUNTS.owner.username, ACCOUNTS.owner.password)
+    family = await connect(nas.url, ACCOUNTS.family.username, ACCOUNTS.family.password)
+  })
+
+  test('any account reads the model and the temperature, and the serial is dropped', async () => {
+    expect(await family.systemInfo()).toEqual({
+      model: nas.system.model,
+      dsmVersion: expect.stringContaining(`DSM ${profile}`),
+      uptimeMs: 3_571_200_000,
+      celsius: 41,
+      isTooHot: false,
+    })
+  })
+
+  test('a NAS without a thermometer has no temperature', async () => {
+    nas.system.celsius = undefined
+
+    expect(await owner.systemInfo()).toMatchObject({ celsius: null })
+  })
+
+  test('the CPU load is the sum of its three parts', async () => {
+    expect(await owner.systemLoad()).toEqual({ cpu: 0.12, memory: 0.37 })
+  })
+
+  test('an ordinary account gets no load reading, and no error', async () => {
+    expect(await family.systemLoad()).toBeNull()
+  })
+
+  test('sizes that come as text are read exactly', async () => {
+    expect(await owner.storageHealth()).toMatchObject({ volumes: [VOLUME] })
+  })
+
+  test('an ordinary account sees each volume once, and no disks', async () => {
+    expect(await family.storageHealth()).toEqual({ volumes: [VOLUME], disks: null })
+  })
+
+  test('a volume in any state but normal carries a warning', async () => {
+    nas.system.volumeStatus = 'attention'
+
+    expect(await owner.storageHealth()).toMatchObject({ volumes: [{ warning: 'attention' }] })
+  })
+
+  test('a disk in any state but normal carries a warning', async () => {
+    nas.system.disks[1].status = 'failing'
+
+    const { disks } = await owner.storageHealth()
+
+    expect(disks.map(({ warning }) => warning)).toEqual([null, 'failing', null, null])
+  })
+})
