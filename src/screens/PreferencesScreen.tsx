@@ -7,6 +7,7 @@ import AppearanceSetting from '@/components/settings/AppearanceSetting'
 import CloudSyncCard from '@/components/settings/CloudSyncCard'
 import ServerListCard from '@/components/settings/ServerListCard'
 import ThumbnailCacheRow from '@/components/settings/ThumbnailCacheRow'
+import QuickShareCard from '@/components/share/QuickShareCard'
 import TransfersButton from '@/components/transfers/TransfersButton'
 import { useRootNavigation } from '@/context/useRootNavigation'
 
@@ -19,6 +20,7 @@ export default function PreferencesScreen() {
         <TransfersButton />
       </TopBar>
       <CardPage>
+        <QuickShareCard />
         <CloudSyncCard />
         <ServerListCard />
         <AppearanceSetting />
