@@ -4,6 +4,7 @@ import { createPhoneServices } from '@/platform/phoneServices'
 import type { Services } from '@/types/services'
 
 import { withAirplaneMode } from './panel/airplaneMode'
+import { withPanelShares } from './panel/shareLink'
 import { withholdDemoId } from './preview/demoRelayId'
 import { createBrowserStandIns } from './preview/standIns'
 
@@ -11,5 +12,5 @@ export function createDevServices(): Services {
   const phone = createPhoneServices()
   const replaced =
     Platform.OS === 'web' ? createBrowserStandIns() : { http: withholdDemoId(phone.http) }
-  return withAirplaneMode({ ...phone, ...replaced })
+  return withPanelShares(withAirplaneMode({ ...phone, ...replaced }))
 }

@@ -6,6 +6,7 @@ import { useStore } from 'zustand'
 import { toggleAirplaneMode } from './airplaneMode'
 import PanelButton from './PanelButton'
 import { panelStore, showNotice } from './panelStore'
+import { shareLink } from './shareLink'
 
 interface Props {
   onAddDemoServers: () => void
@@ -22,6 +23,7 @@ export default function DevPanel({ onAddDemoServers }: Props) {
       <View style={styles.buttons}>
         <PanelButton label="Add demo servers" onPress={onAddDemoServers} />
         <PanelButton label="Airplane mode" isOn={isAirplaneMode} onPress={toggleAirplaneMode} />
+        <PanelButton label="Share a link" onPress={shareLink} />
         <PanelButton label="Hide" onPress={() => setIsHidden(true)} />
       </View>
       {notice && <PanelButton label={notice} onPress={() => showNotice(null)} />}

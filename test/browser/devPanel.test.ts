@@ -31,6 +31,12 @@ test('the panel names the flag for phones when the demo does not answer', async 
   await expect(shown(page, /--lan/)).toBeVisible()
 })
 
+test('a simulated share reaches the app', async ({ page }) => {
+  await tap(page, 'Share a link')
+
+  await expect(shown(page, 'Add a server in the app first')).toBeVisible()
+})
+
 test.describe('airplane mode', () => {
   test.beforeEach(async ({ page, preview }) => {
     preview.home.files.makeFolder('/docs/2026')
