@@ -1,0 +1,20 @@
+import { WordedError } from '@/lib/errors'
+import { fileKindOf } from '@/lib/files/fileKinds'
+import { describeSize } from '@/lib/wording'
+import type { FileEntry } from '@/types/files'
+
+export const MAX_TEXT_BYTES = 1024 * 1024
+export const MAX_PHOTO_BYTES = 64 * 1024 * 1024
+
+/** The file itself is the trouble, so another try would not help. */
+export class UnfitForPreview extends WordedError {}
+
+export function hasPreview(entry: FileEntry): boolean {
+  return ['image', 'text'].includes(fileKindOf(entry))
+}
+
+export function assertSmallEnough(size: number, maxBytes: number): void {
+  if (size > maxBytes) {
+    throw new UnfitForPreview(`This file is over the preview limit of ${describeSize(maxBytes)}`)
+  }
+}

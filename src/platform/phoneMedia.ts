@@ -1,0 +1,12 @@
+import { Platform } from 'react-native'
+
+import { UNPLAYABLE_FORMATS } from '@/lib/playback/formats'
+import type { Media } from '@/types/media'
+
+import { uriOf } from './files/locate'
+
+export const phoneMedia: Media = {
+  unplayableFormats: UNPLAYABLE_FORMATS[Platform.OS === 'ios' ? 'ios' : 'android'],
+  videoSource: ({ url, headers }) => ({ uri: url, headers }),
+  pictureUri: uriOf,
+}

@@ -1,0 +1,133 @@
+import { createStore, type StoreApi } from 'zustand/vanilla'
+
+import { createAlarm } from '@/lib/playback/alarm'
+import { CANNOT_DECODE, failureOf, TOO_SLOW } from '@/lib/playback/failures'
+import { createReloadAllowance } from '@/lib/playback/reloads'
+import type { Base } from '@/stores/createBase'
+import type { Place } from '@/types/files'
+import type { PlaybackFailure, PlaybackState, Player } from '@/types/media'
+
+import type { Bookmark } from './bookmarks'
+import { createViewing } from './viewing'
+
+const SLOW_AFTER_MS = 2000
+const STALLED_AFTER_MS = 20_000
+
+/** One video on the screen. It keeps the player fed through new sessions and new routes. */
+export interface Playback {
+  store: StoreApi<PlaybackState>
+  /** Answers the offer to go on from where the video was left. */
+  playFrom: (position: number) => void
+  close: () => void
+}
+
+interface Options extends Place {
+  player: Player
+  bookmark: Bookmark
+}
+
+export function startPlayback(base: Base, options: Options): Playback {
+  const { connections } = base
+  const { activity, clock, media } = base.services
+  const { serverId, path, player, bookmark } = options
+  const store = createStore<PlaybackState>()(() => ({
+    phase: 'loading',
+    isPlaying: false,
+    offeredPosition: bookmark.read(),
+    failure: null,
+  }))
+  const lifetime = new AbortController()
+  const { signal } = lifetime
+  const viewing = createViewing({ player, media, bookmark, signal })
+  const slow = createAlarm(clock, SLOW_AFTER_MS, () => store.setState({ phase: 'slow' }))
+  const stalled = createAlarm(clock, STALLED_AFTER_MS, () => void connect(TOO_SLOW))
+  let mayReload = createReloadAllowance()
+  let loadedUrl: string | null = null
+  let isConnecting = false
+
+  /**
+   * Asking for the stream renews the session, finds the route, or fails with the true reason. The
+   * suspicion is shown only if the NAS serves the file and reloading has not helped.
+   */
+  async function connect(suspicion?: PlaybackFailure): Promise<void> {
+    if (isConnecting) return
+    isConnecting = true
+    beginWaiting()
+    try {
+      const opening = connections.clientFor(serverId).openStream(path, signal)
+      const stream = await opening.finally(() => (isConnecting = false))
+      if (signal.aborted) return
+      const position = viewing.markPlace()
+      if (suspicion && !mayReload(position, stream.url !== loadedUrl)) return giveUp(suspicion)
+
+      loadedUrl = stream.url
+      stalled.set()
+      await viewing.load(stream)
+    } catch (error) {
+      endWaiting({ failure: failureOf(error) })
+    }
+  }
+
+  function beginWaiting(): void {
+    store.setState({ phase: 'loading', failure: null })
+    slow.set()
+  }
+
+  function endWaiting(outcome: Partial<PlaybackState> = {}): void {
+    slow.clear()
+    stalled.clear()
+    store.setState(outcome)
+  }
+
+  function giveUp(failure: PlaybackFailure): void {
+    endWaiting({ failure })
+    // Its sound alone may be playable.
+    if (failure.cause === 'format') viewing.stayPaused()
+  }
+
+  function followStatus(status: Player['status']): void {
+    const { failure } = store.getState()
+    if (failure?.cause === 'format') return
+    // A player that has got through by itself outranks a failed check.
+    if (status === 'readyToPlay') return endWaiting({ phase: 'ready', failure: null })
+    if (failure) return
+    if (status === 'error') void connect(CANNOT_DECODE)
+    if (status === 'loading') {
+      beginWaiting()
+      stalled.set()
+    }
+  }
+
+  function retry(retriedServerId: string): void {
+    const { failure } = store.getState()
+    if (retriedServerId !== serverId || !failure || failure.cause === 'format') return
+    // A network that returns must not start a video in somebody's pocket.
+    if (!activity.isActive()) viewing.stayPaused()
+    mayReload = createReloadAllowance()
+    void connect()
+  }
+
+  const stopRetrying = connections.onRetry(retry)
+  const subscriptions = [
+    player.addListener('statusChange', ({ status }) => followStatus(status)),
+    player.addListener('playingChange', ({ isPlaying }) => store.setState({ isPlaying })),
+    player.addListener('sourceLoad', ({ availableVideoTracks: tracks }) => {
+      if (tracks.length > 0 && !tracks.some((track) => track.isSupported)) giveUp(CANNOT_DECODE)
+    }),
+  ]
+  void connect()
+
+  return {
+    store,
+    playFrom(position) {
+      store.setState({ offeredPosition: null })
+      viewing.playFrom(position)
+    },
+    close() {
+      lifetime.abort()
+      endWaiting()
+      stopRetrying()
+      subscriptions.forEach((subscription) => subscription.remove())
+    },
+  }
+}

@@ -1,0 +1,109 @@
+import { isEmptyObject } from 'es-toolkit'
+
+import { isSameTrack } from '@/lib/playback/tracks'
+import type { Media, Player, Stream, Track } from '@/types/media'
+
+import type { Bookmark } from './bookmarks'
+
+const REPORT_EVERY_SECONDS = 1
+const SAVE_EVERY_SECONDS = 15
+
+/** Carries the position, the pause and the chosen tracks from one stream of a video to the next. */
+export interface Viewing {
+  load: (stream: Stream) => Promise<void>
+  /** Call it when a stream breaks. Returns the position from which the next one will go on. */
+  markPlace: () => number
+  playFrom: (position: number) => void
+  /** The next stream waits for the user. */
+  stayPaused: () => void
+}
+
+interface Options {
+  player: Player
+  media: Media
+  bookmark: Bookmark
+  /** Aborts when the screen closes. The player is released by then, and must not be touched. */
+  signal: AbortSignal
+}
+
+export function createViewing({ player, media, bookmark, signal }: Options): Viewing {
+  let position = bookmark.read() ?? 0
+  let savedPosition = position
+  let duration = 0
+  let shouldPlay = position === 0
+  let tracks: { audio: Track | null; subtitles: Track | null } = { audio: null, subtitles: null }
+  // Until a new stream is ready, the player reports its start and not the user's place.
+  let isSettled = false
+
+  function save(): void {
+    if (position === savedPosition) return
+    savedPosition = position
+    bookmark.write(position, duration)
+  }
+
+  function settle(): void {
+    isSettled = true
+    duration = player.duration
+    if (shouldPlay) player.play()
+    else player.pause()
+  }
+
+  const subscriptions = [
+    player.addListener('statusChange', ({ status }) => {
+      if (status === 'readyToPlay' && !isSettled) settle()
+    }),
+    player.addListener('sourceLoad', ({ availableAudioTracks, availableSubtitleTracks }) => {
+      const audio = availableAudioTracks.find((each) => isSameTrack(each, tracks.audio))
+      const subtitles = availableSubtitleTracks.find((each) => isSameTrack(each, tracks.subtitles))
+      if (audio) player.audioTrack = audio
+      if (subtitles) player.subtitleTrack = subtitles
+    }),
+    player.addListener('playingChange', ({ isPlaying }) => {
+      // Playing also stops for buffering and for an error, and neither is the user's pause.
+      if (isSettled && player.status === 'readyToPlay') shouldPlay = isPlaying
+      save()
+    }),
+    player.addListener('timeUpdate', ({ currentTime }) => {
+      if (isSettled && player.status !== 'error') position = currentTime
+      if (Math.abs(position - savedPosition) >= SAVE_EVERY_SECONDS) save()
+    }),
+  ]
+  player.timeUpdateEventInterval = REPORT_EVERY_SECONDS
+  player.keepScreenOnWhilePlaying = true
+  signal.addEventListener('abort', () => {
+    subscriptions.forEach((subscription) => subscription.remove())
+    save()
+  })
+
+  return {
+    async load(stream) {
+      isSettled = false
+      // A television can neither reach the phone's tunnel nor send the relay's headers.
+      player.allowsExternalPlayback = !stream.tunnelled && isEmptyObject(stream.headers)
+      const source = media.videoSource(stream)
+      await player.replaceAsync({ ...source, contentType: 'progressive', useCaching: false })
+      if (!signal.aborted) player.currentTime = position
+    },
+
+    markPlace() {
+      if (isSettled) {
+        // A seek is often what meets a dead session, and no time update has told of it yet.
+        position = player.currentTime || position
+        tracks = { audio: player.audioTrack, subtitles: player.subtitleTrack }
+      }
+      return position
+    },
+
+    playFrom(start) {
+      position = start
+      shouldPlay = true
+      player.currentTime = start
+      if (isSettled) player.play()
+    },
+
+    stayPaused() {
+      shouldPlay = false
+      player.pause()
+    },
+  }
+}

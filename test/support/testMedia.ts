@@ -1,0 +1,8 @@
+import { UNPLAYABLE_FORMATS } from '@/lib/playback/formats'
+import type { Media } from '@/types/media'
+
+export const testMedia: Media = {
+  unplayableFormats: UNPLAYABLE_FORMATS.ios,
+  videoSource: ({ url, headers }) => ({ uri: url, headers }),
+  pictureUri: (path) => path,
+}
