@@ -9,7 +9,13 @@ const SETTLE_MS = 500
 export const phoneNetwork: Network = {
   onChange(listener) {
     const tell = debounce(listener, SETTLE_MS)
-    const subscription = addNetworkStateListener(({ isConnected }) => tell(isConnected === true))
+    let lastState: string | null = null
+    const subscription = addNetworkStateListener(({ type, isConnected = false }) => {
+      // Android also sends an event whenever the signal strength changes.
+      const state = `${type} ${isConnected}`
+      if (state !== lastState) tell(isConnected)
+      lastState = state
+    })
     return () => {
       subscription.remove()
       tell.cancel()
