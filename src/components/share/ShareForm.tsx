@@ -1,5 +1,5 @@
 import { attempt } from 'es-toolkit'
-import { useMemo, useState } from 'react'
+import { useMemo } from 'react'
 
 import AppText from '@/components/common/AppText'
 import BottomSheet from '@/components/common/BottomSheet'
@@ -14,7 +14,6 @@ import { findLinks } from '@/lib/downloads/findLinks'
 import { describeError } from '@/lib/errors'
 import type { Share } from '@/stores/downloads/sharesStore'
 import type { Place } from '@/types/files'
-import type { LinkResult } from '@/types/shares'
 
 interface Props {
   title: string
@@ -29,14 +28,9 @@ const SHOWN_CHARACTERS = 500
 export default function ShareForm({ title, share, initialPlace, onDismiss }: Props) {
   const { shares } = useCore().downloads
   const sending = useSending(initialPlace)
-  const [results, setResults] = useState<LinkResult[]>([])
   const [problem, links] = useMemo(() => attempt(() => findLinks(share.text)), [share.text])
   const hasMoreThanLinks = share.text.trim() !== links?.join('\n')
-
-  async function send(): Promise<void> {
-    const outcome = await sending.submit((place) => shares.send(share.id, place))
-    setResults(outcome?.results ?? [])
-  }
+  const send = () => sending.submit((place) => shares.send(share.id, place))
 
   return (
     <BottomSheet
@@ -49,8 +43,8 @@ export default function ShareForm({ title, share, initialPlace, onDismiss }: Pro
           {share.text.slice(0, SHOWN_CHARACTERS)}
         </AppText>
       )}
-      {results.length === 0 && links?.map((link) => <LinkLine key={link} link={link} />)}
-      <LineResults results={results} />
+      {sending.results.length === 0 && links?.map((link) => <LinkLine key={link} link={link} />)}
+      <LineResults results={sending.results} />
       <ErrorText message={links ? sending.error : describeError(problem)} />
       {links && (
         <PlaceCard place={sending.place} disabled={sending.isBusy} onChange={sending.setPlace} />

@@ -101,6 +101,7 @@ export function createDelivery(base: Base, outbox: OutboxEntries, lists: TaskLis
       } catch (error) {
         standing = heldBack(entry, mayWait(error) ? 'queued' : 'failed', error)
       }
+      if (launch.signal.aborted) throw cancelledError()
       // The server seems to be gone. A new survey spares the other links the same doubt.
       if (standing.state === 'sent' && entry.state === 'queued') surveying = null
       outcome.results.push(await record(entry, standing))

@@ -1,7 +1,9 @@
-import { difference, partition, uniq } from 'es-toolkit'
+import { difference, uniq } from 'es-toolkit'
 import type { StoreApi } from 'zustand/vanilla'
 
 import { hasKind, isConnectionError } from '@/lib/api/nasError'
+import { withQueued } from '@/lib/downloads/queueLinks'
+import { failedLinks } from '@/lib/downloads/sendOutcome'
 import { WordedError } from '@/lib/errors'
 import type { Base } from '@/stores/createBase'
 import type { Place } from '@/types/files'
@@ -12,15 +14,12 @@ import { startOutboxRetries } from './outboxRetries'
 import { createOutboxEntries, type OutboxState } from './outboxStore'
 import type { TaskLists } from './taskLists'
 
-// At 8 KiB a link, this stays well within the 2 MB that Android can read back.
-const MAX_ENTRIES = 100
-
 /** Every link passes through here, so that none is lost and none becomes two tasks. */
 export interface Outbox {
   store: StoreApi<OutboxState>
-  /** Rejects only if nothing was sent or kept. Links that fail are the caller's to show. */
+  /** A link that fails leaves the outbox as it was, and is the caller's to show. */
   send: (place: Place, links: string[]) => Promise<SendOutcome>
-  /** Sends an entry again, to the same place or another. It stays in the outbox if that fails. */
+  /** The same for an entry's link, which can go to another place this time. */
   resend: (id: string, place: Place) => Promise<SendOutcome>
   remove: (id: string) => Promise<'withdrawn' | 'mayHaveArrived'>
   /** Tries a server's waiting links now, rather than at the next occasion. */
@@ -28,6 +27,7 @@ export interface Outbox {
 }
 
 export function createOutbox(base: Base, lists: TaskLists): Outbox {
+  const { services, toasts } = base
   const outbox = createOutboxEntries(base)
   const { store } = outbox
   const deliver = createDelivery(base, outbox, lists)
@@ -41,38 +41,35 @@ export function createOutbox(base: Base, lists: TaskLists): Outbox {
     return outcome
   }
 
-  async function attending(ids: string[], work: () => Promise<SendOutcome>): Promise<SendOutcome> {
+  async function post(place: Place, links: string[], replacedId?: string): Promise<SendOutcome> {
+    const { serverId, path: folder } = place
+    const requests = links.map((link) => ({ id: services.createId(), serverId, folder, link }))
+    const ids = requests.map(({ id }) => id)
+
     store.setState(({ attendedIds }) => ({ attendedIds: [...attendedIds, ...ids] }))
     try {
-      return await work()
+      const { added, removed } = await outbox.update((entries) =>
+        withQueued(entries, requests, replacedId),
+      )
+      const outcome = await deliver(serverId, added, mayWait)
+      await takeBack(failedLinks(outcome), ids, removed).catch(toasts.showError)
+      return outcome
     } finally {
       store.setState(({ attendedIds }) => ({ attendedIds: difference(attendedIds, ids) }))
     }
   }
 
-  function post(
-    { serverId, path }: Place,
+  /** Drops the new entries for these links, and restores those that they displaced. */
+  async function takeBack(
     links: string[],
-    replacedId?: string,
-  ): Promise<SendOutcome> {
-    const fresh = links.map((link) => ({
-      id: base.services.createId(),
-      serverId,
-      folder: path,
-      link,
-    }))
-    const ids = fresh.map(({ id }) => id)
-
-    return attending(ids, async () => {
-      await outbox.update((entries) => withQueued(entries, fresh, replacedId))
-      const stored = store.getState().entries.filter(({ id }) => ids.includes(id))
-      const outcome = await deliver(serverId, stored, mayWait)
-
-      const failed = stored.filter((_, index) => outcome.results[index].outcome === 'failed')
-      if (!replacedId)
-        await Promise.all(failed.map(({ id }) => outbox.drop(id))).catch(base.toasts.showError)
-      return outcome
-    })
+    newIds: string[],
+    displaced: OutboxEntry[],
+  ): Promise<void> {
+    if (links.length === 0) return
+    await outbox.update((entries) => [
+      ...entries.filter(({ id, link }) => !(newIds.includes(id) && links.includes(link))),
+      ...displaced.filter(({ link }) => links.includes(link)),
+    ])
   }
 
   return {
@@ -88,50 +85,13 @@ export function createOutbox(base: Base, lists: TaskLists): Outbox {
       }),
 
     async remove(id) {
-      let hadNeverLeft = false
-      await outbox.update((entries) => {
-        const [[removed], others] = partition(entries, (entry) => entry.id === id)
-        hadNeverLeft = removed?.attempt === null
-        return others
-      })
-      return hadNeverLeft ? 'withdrawn' : 'mayHaveArrived'
+      const { removed } = await outbox.drop(id)
+      return removed.at(0)?.attempt === null ? 'withdrawn' : 'mayHaveArrived'
     },
   }
 }
 
-type Request = Pick<OutboxEntry, 'id' | 'serverId' | 'folder' | 'link'>
-
-/** A link that is already waiting for the same place is taken over, with what is known of it. */
-function withQueued(
-  entries: OutboxEntry[],
-  requests: Request[],
-  replacedId?: string,
-): OutboxEntry[] {
-  const queued = requests.map((request): OutboxEntry => {
-    const earlier = entries.find((entry) => isSameRequest(entry, request))
-    return { ...request, state: 'queued', reason: null, attempt: earlier?.attempt ?? null }
-  })
-  const others = entries.filter(
-    (entry) =>
-      entry.id !== replacedId && !requests.some((request) => isSameRequest(entry, request)),
-  )
-  if (others.length + queued.length > MAX_ENTRIES) {
-    throw new WordedError(`The outbox holds up to ${MAX_ENTRIES} links. Remove some in Downloads.`)
-  }
-  return [...others, ...queued]
-}
-
-function isSameRequest(one: Request, other: Request): boolean {
-  return one.serverId === other.serverId && one.folder === other.folder && one.link === other.link
-}
-
 function mayWait(error: unknown): boolean {
-  const lacksSession = hasKind(
-    error,
-    'passwordNeeded',
-    'loginRefused',
-    'codeNeeded',
-    'signInFailed',
-  )
-  return lacksSession || isConnectionError(error)
+  if (isConnectionError(error)) return true
+  return hasKind(error, 'passwordNeeded', 'loginRefused', 'codeNeeded', 'signInFailed')
 }

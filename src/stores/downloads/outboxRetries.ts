@@ -57,7 +57,9 @@ export function startOutboxRetries(
     connections.onRetry(flushSoon)
     connections.problems.subscribe((problems, before) => {
       const isBack = (serverId: string) => before[serverId] && !problems[serverId]
-      Object.keys(before).filter(isBack).forEach(flushSoon)
+      // A try that is answered only in part would otherwise set off the next one, without end.
+      const isIdle = (serverId: string) => inTurnOn(serverId).activeCount === 0
+      Object.keys(before).filter(isBack).filter(isIdle).forEach(flushSoon)
     })
     launch.whenStopped(services.activity.onChange((isActive) => isActive && flushAll()))
     flushAll()

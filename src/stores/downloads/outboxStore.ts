@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit'
 import pLimit from 'p-limit'
 import * as v from 'valibot'
 import { createStore, type StoreApi } from 'zustand/vanilla'
@@ -12,13 +13,18 @@ export interface OutboxState {
   attendedIds: string[]
 }
 
+interface Difference {
+  added: OutboxEntry[]
+  removed: OutboxEntry[]
+}
+
 /** A change shows only once it is stored, and rejects if it could not be. */
 export interface OutboxEntries {
   store: StoreApi<OutboxState>
   find: (id: string) => OutboxEntry | undefined
-  update: (change: (entries: OutboxEntry[]) => OutboxEntry[]) => Promise<void>
-  amend: (id: string, changes: Partial<OutboxEntry>) => Promise<void>
-  drop: (id: string) => Promise<void>
+  update: (change: (entries: OutboxEntry[]) => OutboxEntry[]) => Promise<Difference>
+  amend: (id: string, changes: Partial<OutboxEntry>) => Promise<Difference>
+  drop: (id: string) => Promise<Difference>
 }
 
 const entrySchema = v.object({
@@ -49,9 +55,11 @@ export function createOutboxEntries({ shelf, launch }: Base): OutboxEntries {
   const update: OutboxEntries['update'] = (change) =>
     oneAtATime(async () => {
       if (launch.signal.aborted) throw cancelledError()
-      const entries = change(store.getState().entries)
+      const before = store.getState().entries
+      const entries = change(before)
       await stored.save(entries)
       store.setState({ entries })
+      return { added: difference(entries, before), removed: difference(before, entries) }
     })
 
   return {

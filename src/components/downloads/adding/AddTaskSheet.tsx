@@ -9,7 +9,6 @@ import { useCore } from '@/context/useCore'
 import { MAX_LINKS, readLines, type SkippedLine } from '@/lib/downloads/links'
 import { failedLinks } from '@/lib/downloads/sendOutcome'
 import type { Place } from '@/types/files'
-import type { LinkResult } from '@/types/shares'
 
 import LineResults from './LineResults'
 import PlaceCard from './PlaceCard'
@@ -26,7 +25,7 @@ export default function AddTaskSheet({ initialPlace, onClose }: Props) {
   const sending = useSending(initialPlace)
   const torrent = useTorrentPicker()
   const [text, setText] = useState('')
-  const [report, setReport] = useState<{ results: LinkResult[]; skipped: SkippedLine[] }>()
+  const [skippedLines, setSkippedLines] = useState<SkippedLine[]>([])
 
   async function paste(): Promise<void> {
     const pasted = await services.pasteboard.read()
@@ -43,7 +42,7 @@ export default function AddTaskSheet({ initialPlace, onClose }: Props) {
     const { links, skipped } = readLines(text)
     const failed = failedLinks(outcome)
     if (failed.length === 0 && skipped.length === 0) return onClose()
-    setReport({ results: outcome.results, skipped })
+    setSkippedLines(skipped)
     // Only failed links stay, so that trying again repeats nothing that went through.
     if (links.length > 0) setText(failed.join('\n'))
   }
@@ -53,7 +52,7 @@ export default function AddTaskSheet({ initialPlace, onClose }: Props) {
     if (wasSent && !text.trim()) onClose()
   }
 
-  const isSettled = report !== undefined && text === ''
+  const isSettled = sending.results.length > 0 && text === ''
   const button = isSettled ? (
     <Button label="Done" onPress={onClose} />
   ) : (
@@ -66,7 +65,7 @@ export default function AddTaskSheet({ initialPlace, onClose }: Props) {
       onDismiss={onClose}
       footer={button}
     >
-      {report && <LineResults {...report} />}
+      <LineResults results={sending.results} skipped={skippedLines} />
       <TextField
         multiline
         label="Links"

@@ -11,6 +11,7 @@ import ErrorText from '@/components/common/ErrorText'
 import LabelWithHint from '@/components/common/LabelWithHint'
 import Touchable from '@/components/common/Touchable'
 import { useCore } from '@/context/useCore'
+import { failedLinks } from '@/lib/downloads/sendOutcome'
 import { toggled } from '@/lib/toggled'
 import { describeCount, describeNumber, describeSize, joinDetails } from '@/lib/wording'
 import { GUTTER } from '@/theme/metrics'
@@ -32,7 +33,6 @@ export default function TorrentSheet({ draft, initialPlace, onClose }: Props) {
   const sending = useSending(initialPlace)
   const everyIndex = () => new Set(draft.files.map(({ index }) => index))
   const [chosen, setChosen] = useState(everyIndex)
-  const [refusal, setRefusal] = useState<string | null>(null)
 
   const hasAll = chosen.size === draft.files.length
   const summary = joinDetails(
@@ -42,15 +42,13 @@ export default function TorrentSheet({ draft, initialPlace, onClose }: Props) {
 
   async function start(): Promise<void> {
     const outcome = await sending.submit((place) => torrents.start(place, draft, [...chosen]))
-    const result = outcome?.results[0]
-    if (result?.outcome === 'failed') setRefusal(result.reason)
-    else onClose(true)
+    if (outcome && failedLinks(outcome).length === 0) onClose(true)
   }
 
   const footer = (
     <>
       <TaskFolderRow place={sending.place} disabled={sending.isBusy} onChange={sending.setPlace} />
-      <ErrorText message={refusal} />
+      <ErrorText message={sending.results.at(0)?.reason} />
       <Button
         label="Start download"
         disabled={chosen.size === 0}

@@ -7,7 +7,7 @@ import { describeSending } from '@/lib/downloads/sendOutcome'
 import { describeError } from '@/lib/errors'
 import { ROOT } from '@/lib/files/paths'
 import type { Place } from '@/types/files'
-import type { SendOutcome } from '@/types/shares'
+import type { LinkResult, SendOutcome } from '@/types/shares'
 
 type Send = (place: Place) => Promise<SendOutcome>
 
@@ -16,6 +16,8 @@ interface Sending {
   setPlace: (place: Place) => void
   isBusy: boolean
   error: string | null
+  /** Those of the last try. */
+  results: LinkResult[]
   /** Tells the outcome in a toast. Resolves to null, with `error` set, if `send` rejects. */
   submit: (send: Send) => Promise<SendOutcome | null>
 }
@@ -28,6 +30,7 @@ export function useSending(initialPlace: Place): Sending {
   const [place, setPlace] = useState(initialPlace)
   const [isBusy, setBusy] = useState(false)
   const [error, setError] = useState<string | null>(null)
+  const [results, setResults] = useState<LinkResult[]>([])
 
   async function sendTo(target: Place, send: Send): Promise<SendOutcome> {
     const outcome = await send(target)
@@ -53,6 +56,7 @@ export function useSending(initialPlace: Place): Sending {
     setError(null)
     try {
       const outcome = await sendTo(place, send)
+      setResults(outcome.results)
       if (outcome.results.length > 0) toasts.show(describeSending(outcome))
       return outcome
     } catch (failure) {
@@ -63,7 +67,7 @@ export function useSending(initialPlace: Place): Sending {
     }
   }
 
-  return { place, setPlace, isBusy, error, submit }
+  return { place, setPlace, isBusy, error, results, submit }
 }
 
 function useDefaultFolderOffer(): (place: Place) => Promise<void> {

@@ -6,6 +6,7 @@ import LinkLine from '@/components/downloads/adding/LinkLine'
 import PlaceCard from '@/components/downloads/adding/PlaceCard'
 import { useSending } from '@/components/downloads/adding/useSending'
 import { useCore } from '@/context/useCore'
+import { failedLinks } from '@/lib/downloads/sendOutcome'
 import type { OutboxEntry } from '@/types/shares'
 
 interface Props {
@@ -19,7 +20,7 @@ export default function ResendSheet({ entry, onClose }: Props) {
 
   async function send(): Promise<void> {
     const outcome = await sending.submit((place) => outbox.resend(entry.id, place))
-    if (outcome) onClose()
+    if (outcome && failedLinks(outcome).length === 0) onClose()
   }
 
   return (
@@ -32,7 +33,7 @@ export default function ResendSheet({ entry, onClose }: Props) {
       {entry.attempt && (
         <Banner message="This link was sent once and got no answer. It could end up being downloaded twice." />
       )}
-      <ErrorText message={sending.error} />
+      <ErrorText message={sending.error ?? sending.results.at(0)?.reason} />
       <PlaceCard place={sending.place} disabled={sending.isBusy} onChange={sending.setPlace} />
     </BottomSheet>
   )
