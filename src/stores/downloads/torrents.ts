@@ -8,7 +8,7 @@ import { SCRATCH_FOLDER } from '@/lib/transfers/localPaths'
 import type { Base } from '@/stores/createBase'
 import type { DownloadTask, TorrentDraft } from '@/types/downloads'
 import type { Place } from '@/types/files'
-import type { PickedFile } from '@/types/localFiles'
+import type { LocalPath, PickedFile } from '@/types/localFiles'
 import type { SendOutcome } from '@/types/shares'
 
 import type { TaskLists } from './taskLists'
@@ -30,6 +30,11 @@ export interface Torrents {
 export function createTorrents({ services, connections }: Base, lists: TaskLists): Torrents {
   const { localFiles } = services
 
+  async function opensAsTorrent(path: LocalPath): Promise<boolean> {
+    const opening = await localFiles.readBytes(path, 0, OPENING_BYTES)
+    return TORRENT_OPENING.test(new TextDecoder().decode(opening))
+  }
+
   async function inspect(serverId: string, file: PickedFile): Promise<TorrentDraft> {
     if (file.size > MAX_TORRENT_BYTES) {
       throw new WordedError(`“${file.name}” is too big. A .torrent file can have up to 10 MiB.`)
@@ -38,11 +43,13 @@ export function createTorrents({ services, connections }: Base, lists: TaskLists
     const path = `${folder}/upload.torrent`
     try {
       await localFiles.copy(file.uri, path)
-      const opening = await localFiles.readBytes(path, 0, Math.min(OPENING_BYTES, file.size))
-      if (!TORRENT_OPENING.test(new TextDecoder().decode(opening))) {
+      if (file.size < OPENING_BYTES || !(await opensAsTorrent(path))) {
         throw new WordedError(`“${file.name}” is not a .torrent file.`)
       }
-      return await connections.clientFor(serverId).uploadTorrent(path)
+      const client = connections.clientFor(serverId)
+      // A read says why a server cannot be used, where an upload would only lose its answer.
+      await client.defaultTaskFolder()
+      return await client.uploadTorrent(path)
     } finally {
       localFiles.remove(folder)
     }
