@@ -35,7 +35,8 @@ interface Options {
 export function createLaunch({ shelf, clock, onFreshInstall, onError }: Options): Launch {
   const store = createStore<LaunchState>()(() => ({ phase: 'loading', unreadable: [] }))
   const lifetime = new AbortController()
-  const waiting: (() => void)[] = []
+  const beginnings: (() => void)[] = []
+  const endings: (() => void)[] = []
   const installMarker = shelf.add({
     key: 'installedAt',
     label: 'install date',
@@ -52,7 +53,7 @@ export function createLaunch({ shelf, clock, onFreshInstall, onError }: Options)
   function becomeReady(): void {
     if (lifetime.signal.aborted) return
     store.setState({ phase: 'ready', unreadable: [] })
-    waiting.splice(0).forEach((begin) => begin())
+    beginnings.splice(0).forEach((begin) => begin())
   }
 
   return {
@@ -76,8 +77,12 @@ export function createLaunch({ shelf, clock, onFreshInstall, onError }: Options)
       becomeReady()
     },
 
-    whenReady: (begin) => void waiting.push(begin),
-    stop: () => lifetime.abort(),
-    whenStopped: (end) => lifetime.signal.addEventListener('abort', end),
+    whenReady: (begin) => void beginnings.push(begin),
+    whenStopped: (end) => void endings.push(end),
+
+    stop() {
+      lifetime.abort()
+      endings.splice(0).forEach((end) => end())
+    },
   }
 }

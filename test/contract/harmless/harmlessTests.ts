@@ -1,6 +1,7 @@
 import { browsingTests } from './browsing'
 import { operationTests } from './operations'
 import type { Scratch } from './scratch'
+import { taskTests } from './tasks'
 
 /**
  * These also run against someone's real NAS. So they stay inside the scratch folder, touch only
@@ -9,4 +10,5 @@ import type { Scratch } from './scratch'
 export function harmlessTests(scratch: Scratch) {
   describe('browsing', () => browsingTests(scratch))
   describe('file operations', () => operationTests(scratch))
+  describe('download tasks', () => taskTests(scratch))
 }
