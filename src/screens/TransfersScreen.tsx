@@ -1,10 +1,51 @@
 import EmptyState from '@/components/common/EmptyState'
+import GlyphButton from '@/components/common/GlyphButton'
 import Screen from '@/components/common/Screen'
+import TopBar from '@/components/common/TopBar'
+import { useQuestions } from '@/components/common/useQuestions'
+import BackgroundNote from '@/components/transfers/BackgroundNote'
+import HoldBanner from '@/components/transfers/HoldBanner'
+import TransferSections from '@/components/transfers/TransferSections'
+import { useListActions } from '@/components/transfers/useListActions'
+import { useCore } from '@/context/useCore'
+import { useRootNavigation } from '@/context/useRootNavigation'
+import { useServers } from '@/context/useServers'
+import { useTransferCounts } from '@/context/useTransfers'
 
 export default function TransfersScreen() {
+  const navigation = useRootNavigation()
+  const { offer } = useQuestions()
+  const listActions = useListActions()
+  const servers = useServers()
+  const { queued, running } = useTransferCounts()
+  const transfers = useCore().transfers.all()
+
+  const header = (
+    <>
+      {queued > 0 && servers.map((server) => <HoldBanner key={server.id} server={server} />)}
+      {running > 0 && <BackgroundNote />}
+    </>
+  )
   return (
     <Screen>
-      <EmptyState glyph="transfers" title="Nothing here yet" />
+      <TopBar title="Transfers" onBack={navigation.goBack}>
+        {transfers.length > 0 && (
+          <GlyphButton
+            glyph="more"
+            label="More for all transfers"
+            onPress={() => offer({ title: 'All transfers', actions: listActions() })}
+          />
+        )}
+      </TopBar>
+      {transfers.length > 0 ? (
+        <TransferSections transfers={transfers} header={header} />
+      ) : (
+        <EmptyState
+          glyph="transfers"
+          title="No transfers"
+          hint="Upload with the + button in a folder, or tap a file to download it. The server's own jobs show here too."
+        />
+      )}
     </Screen>
   )
 }

@@ -1,0 +1,36 @@
+import { useCore } from '@/context/useCore'
+import { describeItems } from '@/lib/files/describeEntry'
+import type { LocalPath } from '@/types/localFiles'
+
+interface DownloadedFiles {
+  /** No other app can see them, so the list of transfers is the only way to them. */
+  areOnlyInApp: boolean
+  whereabouts: string
+  openIn: (file: LocalPath) => void
+  saveToFolder: (files: LocalPath[]) => void
+}
+
+export function useDownloadedFiles(): DownloadedFiles {
+  const { services, toasts } = useCore()
+  const { localFiles, fileDialogs } = services
+  const areOnlyInApp = fileDialogs.saveToFolder !== null
+
+  async function save(files: LocalPath[]): Promise<void> {
+    const wereSaved = await fileDialogs.saveToFolder?.(files)
+    if (wereSaved) toasts.show(`Saved ${describeItems(files)}`)
+  }
+
+  return {
+    areOnlyInApp,
+    whereabouts: areOnlyInApp
+      ? 'Downloads stay inside Farbay until you save them to a folder.'
+      : "Downloads are in the Files app, in Farbay's own folder.",
+
+    openIn(file) {
+      if (localFiles.exists(file)) fileDialogs.share(file).catch(toasts.showError)
+      else toasts.show('That file has been moved or deleted. Download it again.')
+    },
+
+    saveToFolder: (files) => save(files).catch(toasts.showError),
+  }
+}

@@ -1,0 +1,69 @@
+import { compact } from 'es-toolkit'
+
+import type { Action } from '@/components/common/ActionSheet'
+import { useQuestions } from '@/components/common/useQuestions'
+import { useCore } from '@/context/useCore'
+import { downloadedFileOf, isFinished, isPending } from '@/lib/transfers/transfer'
+import { describeCount } from '@/lib/wording'
+import type { Transfer } from '@/types/transfers'
+
+import { useDownloadedFiles } from './useDownloadedFiles'
+
+const idsOf = (rows: Transfer[]) => rows.map(({ id }) => id)
+
+/** Gives what can be done to the whole list as it is at that moment. */
+export function useListActions(): () => Action[] {
+  const { transfers, toasts } = useCore()
+  const { confirm } = useQuestions()
+  const { areOnlyInApp, saveToFolder } = useDownloadedFiles()
+
+  async function clear(finished: Transfer[], fileCount: number): Promise<void> {
+    const withFiles = areOnlyInApp && fileCount > 0
+    const question = {
+      title: 'Clear finished transfers?',
+      message: `This also deletes ${describeCount(fileCount, 'downloaded file')} from Farbay. Copies that you have saved to a folder stay.`,
+      confirmLabel: 'Clear and delete',
+      isDestructive: true,
+    }
+    if (withFiles && !(await confirm(question))) return
+    await transfers.remove(idsOf(finished), { withFiles })
+  }
+
+  return () => {
+    const all = transfers.all()
+    const pending = all.filter(isPending)
+    const failed = all.filter(({ state }) => state === 'failed')
+    const finished = all.filter(isFinished)
+    const files = compact(finished.map(downloadedFileOf))
+
+    return compact<Action | false>([
+      finished.length > 0 && {
+        glyph: 'done',
+        label: 'Clear finished',
+        onPress: () => clear(finished, files.length).catch(toasts.showError),
+      },
+      areOnlyInApp &&
+        files.length > 0 && {
+          glyph: 'saveToFolder',
+          label: 'Save all downloads to folder…',
+          onPress: () => saveToFolder(files),
+        },
+      failed.length > 0 && {
+        glyph: 'retry',
+        label: 'Retry failed',
+        onPress: () => transfers.retry(idsOf(failed)).catch(toasts.showError),
+      },
+      failed.length > 0 && {
+        glyph: 'alert',
+        label: 'Clear failed',
+        onPress: () => transfers.remove(idsOf(failed)).catch(toasts.showError),
+      },
+      pending.length > 0 && {
+        glyph: 'close',
+        label: 'Cancel all',
+        isDestructive: true,
+        onPress: () => transfers.cancel(idsOf(pending)).catch(toasts.showError),
+      },
+    ])
+  }
+}

@@ -1,0 +1,37 @@
+import type { Action } from '@/components/common/ActionSheet'
+import { useClashPrompt } from '@/components/files/clash/useClashPrompt'
+import { useCore } from '@/context/useCore'
+import type { Place } from '@/types/files'
+import type { PickedFile } from '@/types/localFiles'
+
+import { useQueuedToast } from './useQueuedToast'
+
+/** The ways to upload into a folder, for its "+" menu. */
+export function useUploadActions(folder: Place): Action[] {
+  const { services, transfers, toasts } = useCore()
+  const askAboutClash = useClashPrompt()
+  const showQueued = useQueuedToast()
+
+  async function upload(files: PickedFile[]): Promise<void> {
+    if (files.length === 0) return
+    const queued = await transfers.upload(folder, files, askAboutClash)
+    if (queued?.length) showQueued('Uploading', queued)
+  }
+
+  function uploadDocuments(): void {
+    services.fileDialogs.pickDocuments({ multiple: true }).then(upload).catch(toasts.showError)
+  }
+
+  function offerDocuments(): void {
+    toasts.show('Photos could not be opened.', { label: 'Pick files', onPress: uploadDocuments })
+  }
+
+  function uploadPhotos(): void {
+    services.fileDialogs.pickPhotos().then(upload, offerDocuments).catch(toasts.showError)
+  }
+
+  return [
+    { glyph: 'upload', label: 'Upload files', onPress: uploadDocuments },
+    { glyph: 'photos', label: 'Upload photos and videos', onPress: uploadPhotos },
+  ]
+}
