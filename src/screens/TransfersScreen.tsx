@@ -3,11 +3,13 @@ import GlyphButton from '@/components/common/GlyphButton'
 import Screen from '@/components/common/Screen'
 import TopBar from '@/components/common/TopBar'
 import { useQuestions } from '@/components/common/useQuestions'
+import JobList from '@/components/files/jobs/JobList'
 import BackgroundNote from '@/components/transfers/BackgroundNote'
 import HoldBanner from '@/components/transfers/HoldBanner'
 import TransferSections from '@/components/transfers/TransferSections'
 import { useListActions } from '@/components/transfers/useListActions'
 import { useCore } from '@/context/useCore'
+import { useJobs } from '@/context/useJobs'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import { useServers } from '@/context/useServers'
 import { useTransferCounts } from '@/context/useTransfers'
@@ -17,12 +19,14 @@ export default function TransfersScreen() {
   const { offer } = useQuestions()
   const listActions = useListActions()
   const servers = useServers()
+  const hasJobs = useJobs().length > 0
   const { queued, running } = useTransferCounts()
   const transfers = useCore().transfers.all()
 
   const header = (
     <>
       {queued > 0 && servers.map((server) => <HoldBanner key={server.id} server={server} />)}
+      <JobList />
       {running > 0 && <BackgroundNote />}
     </>
   )
@@ -37,7 +41,7 @@ export default function TransfersScreen() {
           />
         )}
       </TopBar>
-      {transfers.length > 0 ? (
+      {transfers.length > 0 || hasJobs ? (
         <TransferSections transfers={transfers} header={header} />
       ) : (
         <EmptyState

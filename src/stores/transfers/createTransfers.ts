@@ -100,6 +100,8 @@ export function createTransfers(base: Base): Transfers {
           bytesTotal,
         }),
       )
+      // The listing may be an old one, so the server has to answer before its rows take slots.
+      holds.place(serverId, null)
       await list.add(rows)
       return rows
     },

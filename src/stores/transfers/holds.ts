@@ -6,6 +6,8 @@ import { ROOT } from '@/lib/files/paths'
 import { isSetback, needsUser } from '@/lib/transfers/setbacks'
 import type { Base } from '@/stores/createBase'
 
+import { clientOf } from './run'
+
 const FIRST_WAIT_MS = 2000
 const LONGEST_WAIT_MS = 60_000
 
@@ -32,13 +34,13 @@ export function createHolds(base: Base, hasWork: (serverId: string) => boolean):
   function setAlarm(serverId: string): AbortSignal {
     const alarm = new AbortController()
     alarms.set(serverId, alarm)
+    if (launch.signal.aborted) alarm.abort()
     return alarm.signal
   }
 
   async function tryServer(serverId: string): Promise<NasError | null> {
-    if (launch.signal.aborted || !hasWork(serverId)) return null
     try {
-      await connections.clientFor(serverId).listPage(ROOT)
+      await clientOf(base, serverId).listPage(ROOT)
       return null
     } catch (error) {
       // Any other refusal is for each transfer to meet and to show.
@@ -60,7 +62,7 @@ export function createHolds(base: Base, hasWork: (serverId: string) => boolean):
       reasons.setState({ [serverId]: reason })
       await rest(reason, waitMs, alarm)
       alarm = setAlarm(serverId)
-      reason = await tryServer(serverId)
+      reason = hasWork(serverId) && !launch.signal.aborted ? await tryServer(serverId) : null
     }
     alarms.delete(serverId)
     reasons.setState({ [serverId]: null })

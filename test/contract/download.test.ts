@@ -1,0 +1,108 @@
+import { noop } from 'es-toolkit'
+
+import type { Fault } from '../../dev/nas/faults'
+import { htmlReply } from '../../dev/nas/http/replies'
+import { PROFILES, startNas } from '../support/nas'
+import { startCoreWith } from '../support/startCore'
+import { DEAD_SESSION_REPLY, DOWNLOAD } from '../support/transferFaults'
+
+const PATH = '/docs/a.txt'
+const DESTINATION = 'cache/a.txt'
+const CONTENT = '0123456789'.repeat(100)
+
+describe.each(PROFILES)('a download from DSM %s', (profile) => {
+  async function start(content = CONTENT) {
+    const nas = await startNas({ profile })
+    nas.files.write(PATH, content, { modifiedMs: Date.UTC(2020, 0, 1) })
+    const { client, phone } = await startCoreWith(nas)
+    async function download(path = PATH) {
+      await client.download(path, DESTINATION)
+      return phone.files.read(DESTINATION).toString()
+    }
+    const rangesAsked = () =>
+      nas
+        .callsTo(DOWNLOAD.api)
+        .filter(DOWNLOAD.when)
+        .map(({ headers }) => headers.range)
+    return { nas, phone, download, rangesAsked }
+  }
+
+  it('signs in again when the first byte shows that the session has ended', async () => {
+    const { nas, download, rangesAsked } = await start()
+    nas.inject({ api: DOWNLOAD.api }, { kind: 'error', code: 119 })
+    await download()
+    expect(rangesAsked()).toHaveLength(1)
+  })
+
+  it.each<[string, Fault, number]>([
+    ["DSM's error", { kind: 'error', code: 119 }, DEAD_SESSION_REPLY.length],
+    ['a web page', { kind: 'html', status: 200 }, htmlReply(200).body.size],
+  ])('does not keep %s that is exactly as long as the file', async (_what, fault, length) => {
+    const { nas, download } = await start('x'.repeat(length))
+    nas.inject(DOWNLOAD, fault)
+    expect(await download()).toBe('x'.repeat(length))
+  })
+
+  it.each([200, 404, 502])(
+    'leaves no file when every answer is a page with HTTP %i',
+    async (status) => {
+      const { nas, phone, download } = await start()
+      nas.inject(DOWNLOAD, { kind: 'html', status }, Infinity)
+      await download().catch(noop)
+      expect(phone.services.localFiles.exists(DESTINATION)).toBe(false)
+    },
+  )
+
+  it('tells a file that has just been deleted from a fault of the server', async () => {
+    const { nas, download } = await start()
+    const held = nas.inject({ api: DOWNLOAD.api }, { kind: 'holdRequest' })
+    const downloading = download()
+    await held.reached
+    nas.files.remove(PATH)
+    held.release()
+    await expect(downloading).rejects.toMatchObject({ kind: 'notFound' })
+  })
+
+  it('names an error page that comes for a file that exists', async () => {
+    const { nas, download } = await start()
+    nas.inject({ api: DOWNLOAD.api }, { kind: 'html', status: 502 })
+    await expect(download()).rejects.toThrow('error page')
+  })
+
+  it('goes on from the byte at which it was cut', async () => {
+    const { nas, download, rangesAsked } = await start()
+    nas.inject(DOWNLOAD, { kind: 'cutBody' })
+    await download()
+    expect(rangesAsked()).toEqual([undefined, 'bytes=500-'])
+  })
+
+  it.each([false, true])('arrives whole after a cut (ranges ignored: %s)', async (ignoresRange) => {
+    const { nas, download } = await start()
+    nas.switches.ignoresRange = ignoresRange
+    nas.inject(DOWNLOAD, { kind: 'cutBody', afterBytes: 333 })
+    expect(await download()).toBe(CONTENT)
+  })
+
+  it('starts again when the file is replaced half way by one of the same size', async () => {
+    const { nas, download } = await start()
+    nas.inject(DOWNLOAD, { kind: 'cutBody' })
+    const secondHalf = nas.inject(DOWNLOAD, { kind: 'holdRequest' })
+    const downloading = download()
+    await secondHalf.reached
+    nas.files.write(PATH, 'n'.repeat(CONTENT.length))
+    secondHalf.release()
+    expect(await downloading).toBe('n'.repeat(CONTENT.length))
+  })
+
+  it("refuses a folder's zip that has no end record", async () => {
+    const { nas, download } = await start()
+    nas.files.write('/docs/box/a.txt', 'text')
+    nas.inject(DOWNLOAD, { kind: 'html', status: 200 }, Infinity)
+    await expect(download('/docs/box')).rejects.toThrow('does not arrive whole')
+  })
+
+  it('refuses a whole shared folder, which DSM cannot send', async () => {
+    const { download } = await start()
+    await expect(download('/docs')).rejects.toMatchObject({ kind: 'invalidInput' })
+  })
+})
