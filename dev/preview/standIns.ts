@@ -4,6 +4,7 @@ import type { Services } from '@/types/services'
 
 import { browserHttp } from './browserHttp'
 import { browserKeychain } from './browserKeychain'
+import { browserMedia } from './browserMedia'
 import { browserSyncStore } from './browserSyncStore'
 import { createBrowserThumbnailFolder } from './browserThumbnailFolder'
 import { browserTunnel } from './browserTunnel'
@@ -18,6 +19,7 @@ export function createBrowserStandIns(): Partial<Services> {
     keychain: browserKeychain,
     syncStore: browserSyncStore,
     thumbnailFolder: createBrowserThumbnailFolder(),
+    media: browserMedia,
     // The demo servers are on this computer, so its own connection does not matter.
     network: { onChange: () => noop },
     haptics: { tick: noop },

@@ -3,6 +3,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down'
+import Captions from 'lucide-react-native/icons/captions'
 import Check from 'lucide-react-native/icons/check'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
@@ -42,6 +43,7 @@ import Package from 'lucide-react-native/icons/package'
 import PackageOpen from 'lucide-react-native/icons/package-open'
 import Pause from 'lucide-react-native/icons/pause'
 import Pencil from 'lucide-react-native/icons/pencil'
+import PictureInPicture2 from 'lucide-react-native/icons/picture-in-picture-2'
 import Play from 'lucide-react-native/icons/play'
 import Plus from 'lucide-react-native/icons/plus'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
@@ -104,6 +106,7 @@ export const GLYPHS = {
   paste: ClipboardPaste,
   pause: Pause,
   photos: Images,
+  pictureInPicture: PictureInPicture2,
   play: Play,
   restore: Undo2,
   retry: RotateCw,
@@ -120,6 +123,7 @@ export const GLYPHS = {
   starOff: StarOff,
   sync: RefreshCw,
   text: FileText,
+  tracks: Captions,
   transfers: ArrowLeftRight,
   upload: Upload,
   video: FilePlay,

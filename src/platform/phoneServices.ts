@@ -12,6 +12,7 @@ import { iCloudStore } from './iCloudStore'
 import { phoneActivity } from './phoneActivity'
 import { phoneHttp } from './phoneHttp'
 import { phoneKeychain } from './phoneKeychain'
+import { phoneMedia } from './phoneMedia'
 import { phoneNetwork } from './phoneNetwork'
 import { phonePasteboard } from './phonePasteboard'
 import { phoneShares } from './phoneShares'
@@ -31,6 +32,7 @@ export function createPhoneServices(): Services {
     clock: systemClock,
     createId: randomUUID,
     thumbnailFolder: phoneThumbnailFolder,
+    media: phoneMedia,
     haptics: { tick: () => void selectionAsync() },
     pasteboard: phonePasteboard,
     incomingShares: phoneShares,

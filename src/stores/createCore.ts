@@ -5,6 +5,8 @@ import { type Base, createBase } from './createBase'
 import { createDownloads, type Downloads } from './downloads/createDownloads'
 import { createFiles, type Files } from './files/createFiles'
 import { startHousekeeping } from './housekeeping'
+import { createVideos, type Videos } from './playback/createVideos'
+import { createPreviews, type Previews } from './previews'
 import { createTransfers, type Transfers } from './transfers/createTransfers'
 
 /** The whole app without its screens. It runs on plain Node too. */
@@ -13,6 +15,8 @@ export interface Core extends Base {
   downloads: Downloads
   cloudSync: CloudSync
   transfers: Transfers
+  videos: Videos
+  previews: Previews
   activateServer: (serverId: string) => void
 }
 
@@ -27,6 +31,8 @@ export function createCore(services: Services): Core {
     cloudSync: createCloudSync(base),
     downloads: createDownloads(base),
     transfers: createTransfers(base),
+    videos: createVideos(base),
+    previews: createPreviews(base),
     activateServer(serverId) {
       base.prefs.set({ activeServerId: serverId })
       base.servers.markUsed(serverId).catch(base.toasts.showError)

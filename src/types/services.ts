@@ -3,6 +3,7 @@ import type { SyncStore } from './cloud'
 import type { Activity, Clock, Haptics, KeyValueStore, Network, Pasteboard } from './device'
 import type { Http } from './http'
 import type { FileServices } from './localFiles'
+import type { Media } from './media'
 import type { RouteTimings } from './route'
 import type { IncomingShares } from './shares'
 import type { ThumbnailFolder } from './thumbnails'
@@ -21,6 +22,7 @@ export interface Services extends FileServices {
   clock: Clock
   createId: () => string
   thumbnailFolder: ThumbnailFolder
+  media: Media
   haptics: Haptics
   pasteboard: Pasteboard
   incomingShares: IncomingShares

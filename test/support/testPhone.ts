@@ -10,6 +10,7 @@ import { createNodeFiles } from './files/nodeFiles'
 import { createMemoryCloud } from './memoryCloud'
 import { createMemoryStore } from './memoryStore'
 import { createMemoryThumbnailFolder } from './memoryThumbnailFolder'
+import { testMedia } from './testMedia'
 import { createNodeHttp, type NodeHttpOptions } from '../../dev/node/nodeHttp'
 import { createSimulatedShares } from '../../dev/simulatedShares'
 
@@ -50,6 +51,7 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
     storage,
     keychain,
     thumbnailFolder,
+    media: testMedia,
     syncStore: createMemoryCloud().connect(),
     network: { onChange: networkChanges.subscribe },
     activity: { isActive: () => state.isActive, onChange: activityChanges.subscribe },

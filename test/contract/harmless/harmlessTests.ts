@@ -1,6 +1,7 @@
 import { browsingTests } from './browsing'
 import { operationTests } from './operations'
 import type { Scratch } from './scratch'
+import { statusTests } from './status'
 import { taskTests } from './tasks'
 
 /**
@@ -11,4 +12,5 @@ export function harmlessTests(scratch: Scratch) {
   describe('browsing', () => browsingTests(scratch))
   describe('file operations', () => operationTests(scratch))
   describe('download tasks', () => taskTests(scratch))
+  describe('sync status', () => statusTests(scratch))
 }

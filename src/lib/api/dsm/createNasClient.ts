@@ -12,6 +12,7 @@ import { type ConnectionListener, createTransport } from './core/transport'
 import { downloadCalls } from './downloadStation/downloadCalls'
 import { browseCalls } from './fileStation/browseCalls'
 import { operationCalls } from './fileStation/operationCalls'
+import { streamCalls } from './fileStation/streamCalls'
 import { transferCalls } from './fileStation/transferCalls'
 import { statusCalls } from './system/statusCalls'
 
@@ -40,6 +41,7 @@ export function createNasClient(options: Options): NasClient {
     ...browseCalls(dsm),
     ...operationCalls(dsm),
     ...statusCalls(dsm),
+    ...streamCalls(dsm),
     ...transferCalls(dsm, services),
     ...downloadCalls(dsm, services),
   }
