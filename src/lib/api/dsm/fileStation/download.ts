@@ -17,7 +17,7 @@ import type { HttpTarget } from '@/types/http'
 import type { FileServices, LocalPath } from '@/types/localFiles'
 import type { TransferOptions } from '@/types/transfers'
 
-import { checkFirstByte, findEntry, openingRequest } from './firstByte'
+import { checkFirstByte, findEntry, openingRequest, unreadableFileError } from './firstByte'
 
 const MAX_TRIES = 3
 const MAX_ERROR_PAGE_BYTES = 1024 * 1024
@@ -76,10 +76,7 @@ function fetchPart(attempt: Attempt): Promise<void> {
   return dsm.invoke('read', callFor(entry), async (invocation) => {
     const target = targetOf(invocation)
     const answer = await checkFirstByte(dsm, entry.path, target, signal)
-    if (answer === 'errorPage') {
-      const message = 'The server sent an error page. This account may not be allowed to read it.'
-      throw new NasError('refused', message)
-    }
+    if (answer === 'errorPage') throw unreadableFileError()
 
     if (!(await canGoOn(attempt))) localFiles.remove(parentOf(part))
     const bytesKept = localFiles.sizeOf(part)
