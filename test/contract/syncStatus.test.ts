@@ -127,7 +127,8 @@ describe.each(PROFILES)('DSM %s', (profile) => {
       expect(await client.syncStatus()).toMatchObject([{ state: 'running' }, { state: 'unknown' }])
     })
 
-    test('the first three requests go out side by side, once for both services', async () => {
+    test('every request goes out before any is answered, and none twice', async () => {
+      await client.syncStatus()
       nas.requests.length = 0
       const held = nas.inject({}, { kind: 'holdReply' }, Infinity)
 
@@ -138,6 +139,8 @@ describe.each(PROFILES)('DSM %s', (profile) => {
           'SYNO.API.Info',
           'SYNO.Core.Package',
           'SYNO.FileStation.Info',
+          'SYNO.SynologyDrive',
+          'SYNO.SynologyDrive.Connection',
         ]),
       )
       held.release()
@@ -195,7 +198,7 @@ describe.each(PROFILES)('DSM %s', (profile) => {
 
       const { detail } = await client.serviceStatus('cloudSync')
 
-      expect(detail).toMatch(/^Last error, .*: new\.txt \(code -36\)$/)
+      expect(detail).toMatch(/^Last error \(code -36\) on .*: new\.txt$/)
     })
   })
 })

@@ -31,12 +31,13 @@ export default function ServiceCard({ service, reading }: Props) {
   const status = reading.error ? unknownAfter(reading.error) : reading.data
   const checkedAt = Math.max(reading.dataUpdatedAt, reading.errorUpdatedAt)
   const isChecking = reading.isFetching || !status
-  const tone = status ? TONES[status.state] : 'inkSoft'
+  const stateTone = status ? TONES[status.state] : 'inkSoft'
+  const tone = status?.needsAttention ? 'caution' : stateTone
 
   return (
     <GroupCard>
       <View accessible testID={`${service}-state`} style={styles.heading}>
-        <StatusDot tone={status?.needsAttention ? 'caution' : tone} />
+        <StatusDot tone={tone} />
         <LabelWithHint
           variant="action"
           label={SERVICE_NAMES[service]}

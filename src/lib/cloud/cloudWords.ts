@@ -12,7 +12,7 @@ export const CLOUD_WORDS = {
   iCloud: {
     title: 'iCloud',
     switchLabel: 'Cloud sync',
-    hint: 'Keeps the server list and quick share the same on your Apple devices. Passwords stay on this one.',
+    hint: 'Keeps your servers and quick share the same on your Apple devices. Passwords never go to iCloud.',
     on: 'On',
     off: 'Off. What is already in iCloud stays there.',
     failed: 'iCloud could not be reached. Farbay will try again.',

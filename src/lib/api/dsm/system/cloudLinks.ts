@@ -71,7 +71,7 @@ async function readNewestErrors(dsm: Dsm, connectionId: number): Promise<LogEntr
 }
 
 function describeLogEntry({ time, file_name: fileName, error_code: code }: LogEntry): string {
-  return `Last error, ${describeDate(time * 1000)}: ${fileName} (code ${code})`
+  return `Last error (code ${code}) on ${describeDate(time * 1000)}: ${fileName}`
 }
 
 /** Only two of the status words are known, so any other is shown as it is and as a warning. */

@@ -12,6 +12,8 @@ type Finding = Partial<ServiceReport> & { state: ServiceState }
 /** A stopped package keeps its APIs listed, and answers each call with this code. */
 const PACKAGE_STOPPED = 102
 
+const STOPPED: Finding = { state: 'stopped', detail: 'Start it in DSM’s Package Center.' }
+
 const SERVICES = {
   drive: { packageId: 'SynologyDrive', api: 'SYNO.SynologyDrive' },
   cloudStation: { packageId: 'CloudStation', api: 'SYNO.CloudStation.Server' },
@@ -21,9 +23,9 @@ const SERVICES = {
 export async function readServiceStatus(
   dsm: Dsm,
   service: SyncService,
-  survey: Survey,
+  surveying: Promise<Survey>,
 ): Promise<SyncServiceStatus> {
-  const finding = await findState(dsm, service, survey)
+  const finding = await findState(dsm, service, surveying)
   return {
     service,
     installed: finding.state !== 'notInstalled',
@@ -35,17 +37,26 @@ export async function readServiceStatus(
   }
 }
 
-async function findState(dsm: Dsm, service: SyncService, survey: Survey): Promise<Finding> {
+async function findState(
+  dsm: Dsm,
+  service: SyncService,
+  surveying: Promise<Survey>,
+): Promise<Finding> {
+  // Asking alongside the survey saves a round trip. Nothing is sent to an API that the NAS lacks.
+  const reporting = readReport(dsm, service)
+  const survey = await surveying
+
   const { packageId, api } = SERVICES[service]
   const packages = survey.packages instanceof NasError ? [] : survey.packages
   const listed = packages.find(({ id }) => id === packageId)
   const status = listed?.additional?.status
 
-  if (status === 'running') return describeRunning(dsm, service)
-  if (status === 'stop') return { state: 'stopped' }
+  if (status === 'running') return describeRunning(await reporting)
+  if (status === 'stop') return STOPPED
   if (status === 'starting') return { state: 'starting' }
   if (status) return { state: 'unknown', detail: `Installed. DSM reports “${status}”.` }
-  return listed || api in survey.apis ? probe(dsm, service) : describeAbsence(survey)
+  if (listed || api in survey.apis) return judgeByReport(dsm, service, await reporting)
+  return describeAbsence(survey)
 }
 
 function readReport(dsm: Dsm, service: SyncService): Promise<ServiceReport | NasError> {
@@ -53,8 +64,7 @@ function readReport(dsm: Dsm, service: SyncService): Promise<ServiceReport | Nas
   return outcomeOf(api === 'SYNO.CloudSync' ? readCloudLinks(dsm) : readServerReport(dsm, api))
 }
 
-async function describeRunning(dsm: Dsm, service: SyncService): Promise<Finding> {
-  const report = await readReport(dsm, service)
+function describeRunning(report: ServiceReport | NasError): Finding {
   return report instanceof NasError ? runningUnreported(report) : { state: 'running', ...report }
 }
 
@@ -66,11 +76,14 @@ function runningUnreported(error: NasError): Finding {
   return { state: 'running', detail }
 }
 
-/** Asks the service itself, when the package list does not give its state. */
-async function probe(dsm: Dsm, service: SyncService): Promise<Finding> {
-  const report = await readReport(dsm, service)
+/** Goes by the service's own answer, when the package list does not give its state. */
+async function judgeByReport(
+  dsm: Dsm,
+  service: SyncService,
+  report: ServiceReport | NasError,
+): Promise<Finding> {
   if (!(report instanceof NasError)) return { state: 'running', ...report }
-  if (hasCode(report, PACKAGE_STOPPED)) return { state: 'stopped' }
+  if (hasCode(report, PACKAGE_STOPPED)) return STOPPED
   if (report.kind !== 'noPermission') {
     return { state: 'unknown', detail: `Installed. Its state could not be read. ${report.message}` }
   }

@@ -26,7 +26,7 @@ export function statusCalls(dsm: Dsm): StatusCalls {
 
 function createServiceReader(dsm: Dsm): StatusCalls['serviceStatus'] {
   const survey = shareWhileRunning(() => surveyPackages(dsm))
-  return async (service) => readServiceStatus(dsm, service, await survey())
+  return (service) => readServiceStatus(dsm, service, survey())
 }
 
 async function glance(dsm: Dsm): Promise<Glance> {
