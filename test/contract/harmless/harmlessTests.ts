@@ -3,6 +3,7 @@ import { operationTests } from './operations'
 import type { Scratch } from './scratch'
 import { statusTests } from './status'
 import { taskTests } from './tasks'
+import { transferTests } from './transfers'
 
 /**
  * These also run against someone's real NAS. So they stay inside the scratch folder, touch only
@@ -13,4 +14,5 @@ export function harmlessTests(scratch: Scratch) {
   describe('file operations', () => operationTests(scratch))
   describe('download tasks', () => taskTests(scratch))
   describe('sync status', () => statusTests(scratch))
+  describe('transfers', () => transferTests(scratch))
 }
