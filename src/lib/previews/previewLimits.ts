@@ -6,6 +6,8 @@ import type { FileEntry } from '@/types/files'
 export const MAX_TEXT_BYTES = 1024 * 1024
 export const MAX_PHOTO_BYTES = 64 * 1024 * 1024
 
+export const USE_ANOTHER_APP = 'Download it to open it in another app.'
+
 /** The file itself is the trouble, so another try would not help. */
 export class UnfitForPreview extends WordedError {}
 

@@ -4,7 +4,7 @@ import { createAlarm } from '@/lib/playback/alarm'
 import { CANNOT_DECODE, failureOf, TOO_SLOW } from '@/lib/playback/failures'
 import { createReloadAllowance } from '@/lib/playback/reloads'
 import type { Base } from '@/stores/createBase'
-import type { Place } from '@/types/files'
+import type { FileEntry } from '@/types/files'
 import type { PlaybackFailure, PlaybackState, Player } from '@/types/media'
 
 import type { Bookmark } from './bookmarks'
@@ -15,27 +15,32 @@ const STALLED_AFTER_MS = 20_000
 
 /** One video on the screen. It keeps the player fed through new sessions and new routes. */
 export interface Playback {
-  store: StoreApi<PlaybackState>
   /** Answers the offer to go on from where the video was left. */
   playFrom: (position: number) => void
+  pause: () => void
   close: () => void
 }
 
-interface Options extends Place {
+export interface PlaybackOptions {
+  serverId: string
+  entry: FileEntry
   player: Player
-  bookmark: Bookmark
+  store: StoreApi<PlaybackState>
 }
 
-export function startPlayback(base: Base, options: Options): Playback {
-  const { connections } = base
-  const { activity, clock, media } = base.services
-  const { serverId, path, player, bookmark } = options
-  const store = createStore<PlaybackState>()(() => ({
+export function createPlaybackStore(): StoreApi<PlaybackState> {
+  return createStore<PlaybackState>()(() => ({
     phase: 'loading',
     isPlaying: false,
-    offeredPosition: bookmark.read(),
+    offeredPosition: null,
     failure: null,
   }))
+}
+
+export function startPlayback(base: Base, bookmark: Bookmark, options: PlaybackOptions): Playback {
+  const { connections } = base
+  const { activity, clock, media } = base.services
+  const { serverId, entry, player, store } = options
   const lifetime = new AbortController()
   const { signal } = lifetime
   const viewing = createViewing({ player, media, bookmark, signal })
@@ -54,7 +59,7 @@ export function startPlayback(base: Base, options: Options): Playback {
     isConnecting = true
     beginWaiting()
     try {
-      const opening = connections.clientFor(serverId).openStream(path, signal)
+      const opening = connections.clientFor(serverId).openStream(entry.path, signal)
       const stream = await opening.finally(() => (isConnecting = false))
       if (signal.aborted) return
       const position = viewing.markPlace()
@@ -115,10 +120,11 @@ export function startPlayback(base: Base, options: Options): Playback {
       if (tracks.length > 0 && !tracks.some((track) => track.isSupported)) giveUp(CANNOT_DECODE)
     }),
   ]
+  store.setState({ offeredPosition: bookmark.read() })
   void connect()
 
   return {
-    store,
+    pause: viewing.stayPaused,
     playFrom(position) {
       store.setState({ offeredPosition: null })
       viewing.playFrom(position)

@@ -1,11 +1,23 @@
-import { useState } from 'react'
-import { View } from 'react-native'
+import { useEffect, useImperativeHandle, useState } from 'react'
+import { Text, View } from 'react-native'
 
-export function useVideoPlayer(source) {
-  const [player] = useState({ source, play: jest.fn(), pause: jest.fn() })
+import { createVideoPlayer } from './videoPlayer'
+
+export const isPictureInPictureSupported = () => true
+
+export function useVideoPlayer() {
+  const [player] = useState(() => createVideoPlayer())
+  useEffect(() => player.release, [player])
   return player
 }
 
-export function VideoView({ player, ...props }) {
-  return <View testID="video" {...props} />
+/** A test finds the player among its props. */
+export function VideoView({ ref, ...props }) {
+  const [isFloating, setIsFloating] = useState(false)
+  useImperativeHandle(ref, () => ({ startPictureInPicture: async () => setIsFloating(true) }))
+  return (
+    <View testID="video" {...props}>
+      {isFloating && <Text>Playing in picture in picture</Text>}
+    </View>
+  )
 }

@@ -1,0 +1,19 @@
+import Button from '@/components/common/Button'
+import { useFileDownloads } from '@/components/transfers/useFileDownloads'
+import type { FileEntry } from '@/types/files'
+
+interface Props {
+  serverId: string
+  entry: FileEntry
+}
+
+/** The ways to a file that the app cannot show by itself. */
+export default function DownloadOffer({ serverId, entry }: Props) {
+  const { download, openIn } = useFileDownloads(serverId)
+  return (
+    <>
+      <Button glyph="download" label="Download" onPress={() => download([entry])} />
+      <Button look="plain" label="Open in…" onPress={() => openIn(entry)} />
+    </>
+  )
+}

@@ -1,0 +1,49 @@
+import Button from '@/components/common/Button'
+import EmptyState from '@/components/common/EmptyState'
+import Screen from '@/components/common/Screen'
+import { useAnnouncement } from '@/components/common/useAnnouncement'
+import { useFileDownloads } from '@/components/transfers/useFileDownloads'
+import { useCore } from '@/context/useCore'
+import type { GlyphName } from '@/icons/glyphs'
+import type { FileEntry } from '@/types/files'
+import type { PlaybackFailure } from '@/types/media'
+
+import DownloadOffer from './DownloadOffer'
+import ViewerBar from './ViewerBar'
+
+const GLYPHS: Record<PlaybackFailure['cause'], GlyphName> = {
+  network: 'offline',
+  certificate: 'warning',
+  format: 'video',
+  empty: 'file',
+  noPermission: 'lock',
+  other: 'alert',
+}
+
+interface Props {
+  serverId: string
+  entry: FileEntry
+  failure: PlaybackFailure
+}
+
+export default function PlaybackFailed({ serverId, entry, failure }: Props) {
+  const { connections } = useCore()
+  const { download } = useFileDownloads(serverId)
+  const { cause, title, hint } = failure
+  const isWorthRetrying = cause !== 'format' && cause !== 'empty'
+  useAnnouncement(`${title}. ${hint}`)
+  return (
+    <Screen>
+      <ViewerBar serverId={serverId} entry={entry} />
+      <EmptyState glyph={GLYPHS[cause]} title={title} hint={hint}>
+        {cause === 'format' && <DownloadOffer serverId={serverId} entry={entry} />}
+        {isWorthRetrying && (
+          <>
+            <Button label="Try again" onPress={() => connections.retry(serverId)} />
+            <Button look="plain" label="Download" onPress={() => download([entry])} />
+          </>
+        )}
+      </EmptyState>
+    </Screen>
+  )
+}

@@ -1,0 +1,30 @@
+import { useEvent } from 'expo'
+
+import type { Action } from '@/components/common/ActionSheet'
+import GlyphButton from '@/components/common/GlyphButton'
+import { useQuestions } from '@/components/common/useQuestions'
+import { type TrackChoice, trackChoicesOf } from '@/lib/playback/tracks'
+import type { Player } from '@/types/media'
+
+const TITLE = 'Audio and subtitles'
+
+interface Props {
+  player: Player
+}
+
+/** Shows only for a video that has something to choose. */
+export default function TracksButton({ player }: Props) {
+  const { offer } = useQuestions()
+  const source = useEvent(player, 'sourceLoad')
+  if (!source) return null
+  if (source.availableAudioTracks.length < 2 && source.availableSubtitleTracks.length === 0) {
+    return null
+  }
+
+  const showChoices = () => offer({ title: TITLE, actions: trackChoicesOf(player).map(toAction) })
+  return <GlyphButton glyph="tracks" label={TITLE} tone="ink" onPress={showChoices} />
+}
+
+function toAction({ kind, label, isChosen, choose }: TrackChoice): Action {
+  return { glyph: kind === 'audio' ? 'audio' : 'tracks', label, isChosen, onPress: choose }
+}

@@ -1,0 +1,80 @@
+import { isPictureInPictureSupported, VideoView } from 'expo-video'
+import { useRef } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import GlyphButton from '@/components/common/GlyphButton'
+import { useCore } from '@/context/useCore'
+import type { FileEntry } from '@/types/files'
+
+import BlackStage from './BlackStage'
+import LoadingNote from './LoadingNote'
+import PlaybackFailed from './PlaybackFailed'
+import PlayerFrame from './PlayerFrame'
+import ResumeOffer from './ResumeOffer'
+import TracksButton from './TracksButton'
+import { usePlayback } from './usePlayback'
+import ViewerBar from './ViewerBar'
+
+// On Android the library's own full screen pauses JavaScript, which has to renew the session.
+const NO_NATIVE_FULL_SCREEN = { enable: false }
+
+interface Props {
+  serverId: string
+  entry: FileEntry
+}
+
+/** The phone's own player and controls, with the app's bar and notes around them. */
+export default function VideoStage({ serverId, entry }: Props) {
+  const { toasts } = useCore()
+  const { player, phase, isPlaying, offeredPosition, failure, playFrom } = usePlayback(
+    serverId,
+    entry,
+  )
+  const { width, height } = useWindowDimensions()
+  const view = useRef<VideoView>(null)
+  const isLandscape = width > height
+  const isOffering = offeredPosition !== null
+
+  const bar = (
+    <ViewerBar serverId={serverId} entry={entry}>
+      <TracksButton player={player} />
+      {isPictureInPictureSupported() && (
+        <GlyphButton
+          glyph="pictureInPicture"
+          label="Picture in picture"
+          tone="ink"
+          disabled={isOffering || phase !== 'ready'}
+          onPress={() => view.current?.startPictureInPicture().catch(toasts.showError)}
+        />
+      )}
+    </ViewerBar>
+  )
+
+  return (
+    <BlackStage hidesStatusBar={isLandscape}>
+      {failure && <PlaybackFailed serverId={serverId} entry={entry} failure={failure} />}
+      <View style={failure ? styles.hidden : styles.fill}>
+        <PlayerFrame bar={bar} isLandscape={isLandscape} isPlaying={isPlaying}>
+          <VideoView
+            ref={view}
+            player={player}
+            nativeControls={!isOffering}
+            contentFit="contain"
+            fullscreenOptions={NO_NATIVE_FULL_SCREEN}
+            allowsPictureInPicture
+            startsPictureInPictureAutomatically={isPlaying}
+            style={styles.video}
+          />
+          {isOffering && <ResumeOffer position={offeredPosition} onChoose={playFrom} />}
+          {!isOffering && phase !== 'ready' && <LoadingNote isSlow={phase === 'slow'} />}
+        </PlayerFrame>
+      </View>
+    </BlackStage>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
+  video: { width: '100%', height: '100%' },
+})

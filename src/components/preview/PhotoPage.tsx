@@ -1,0 +1,82 @@
+import { Image, type ImageLoadEventData } from 'expo-image'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaFrame } from 'react-native-safe-area-context'
+import { fitContainer } from 'react-native-zoom-toolkit'
+
+import LoadingNote from '@/components/player/LoadingNote'
+import { UnfitForPreview } from '@/lib/previews/previewLimits'
+import { usePhoto } from '@/queries/usePreviews'
+import { useThumbnail } from '@/queries/useThumbnail'
+import type { FileEntry } from '@/types/files'
+
+import PhotoFailed from './PhotoFailed'
+
+const CANNOT_DECODE = new UnfitForPreview('This device cannot show this picture')
+
+interface Props {
+  serverId: string
+  entry: FileEntry
+  /** Until then only the thumbnail is fetched. */
+  isWanted: boolean
+}
+
+/** Takes the picture's own shape, so that a zoomed photo cannot be dragged off the screen. */
+export default function PhotoPage({ serverId, entry, isWanted }: Props) {
+  const { width, height } = useSafeAreaFrame()
+  const { data: uri, error } = usePhoto(serverId, entry, isWanted)
+  const thumbnail = useThumbnail(serverId, entry)
+  const [aspectRatio, setAspectRatio] = useState<number | null>(null)
+  const [isUndecodable, setIsUndecodable] = useState(false)
+  const measure = ({ source }: ImageLoadEventData) => setAspectRatio(source.width / source.height)
+
+  if (error || isUndecodable) {
+    return (
+      <View style={{ width, height }}>
+        <PhotoFailed error={error ?? CANNOT_DECODE} isEmpty={entry.size === 0} />
+      </View>
+    )
+  }
+
+  const isLoading = aspectRatio === null
+  return (
+    <View style={fitContainer(aspectRatio ?? width / height, { width, height })}>
+      {isLoading && (
+        <Image
+          testID="photo-thumbnail"
+          source={thumbnail.uri}
+          contentFit="contain"
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {!!uri && (
+        <Image
+          testID="photo"
+          accessible
+          accessibilityLabel={entry.name}
+          source={uri}
+          contentFit="contain"
+          cachePolicy="none"
+          onLoad={measure}
+          onError={() => setIsUndecodable(true)}
+          style={styles.picture}
+        />
+      )}
+      {isLoading && <LoadingNote />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  // A picture is decoded at the size of its view. A view of twice the size, drawn at half, stays
+  // sharp under zoom without the memory that a whole 48-megapixel photo would take.
+  picture: {
+    position: 'absolute',
+    top: '-50%',
+    left: '-50%',
+    width: '200%',
+    height: '200%',
+    transform: [{ scale: 0.5 }],
+  },
+})

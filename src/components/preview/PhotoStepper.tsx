@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native'
+
+import AppText from '@/components/common/AppText'
+import GlyphButton from '@/components/common/GlyphButton'
+import { describeNumber } from '@/lib/wording'
+
+interface Props {
+  index: number
+  count: number
+  /** The folder has further pages, which may hold more photos. */
+  hasMore: boolean
+  onStep: (index: number) => void
+}
+
+/** Says which photo shows, and moves on for those who cannot swipe. */
+export default function PhotoStepper({ index, count, hasMore, onStep }: Props) {
+  return (
+    <View style={styles.stepper}>
+      <GlyphButton
+        glyph="back"
+        label="Previous photo"
+        tone="ink"
+        disabled={index === 0}
+        onPress={() => onStep(index - 1)}
+      />
+      <AppText variant="label" style={styles.place}>
+        {`${describeNumber(index + 1)} of ${describeNumber(count)}${hasMore ? '+' : ''}`}
+      </AppText>
+      <GlyphButton
+        glyph="chevronRight"
+        label="Next photo"
+        tone="ink"
+        disabled={index === count - 1}
+        onPress={() => onStep(index + 1)}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  place: { minWidth: 120, textAlign: 'center', fontVariant: ['tabular-nums'] },
+})

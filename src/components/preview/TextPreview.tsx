@@ -1,0 +1,52 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list'
+import { Platform, StyleSheet } from 'react-native'
+
+import AppText from '@/components/common/AppText'
+import EmptyState from '@/components/common/EmptyState'
+import LoadingState from '@/components/common/LoadingState'
+import DownloadOffer from '@/components/player/DownloadOffer'
+import RequestFailed from '@/components/shell/RequestFailed'
+import { UnfitForPreview, USE_ANOTHER_APP } from '@/lib/previews/previewLimits'
+import { useTextBlocks } from '@/queries/usePreviews'
+import { GUTTER, TYPE_SCALE } from '@/theme/metrics'
+import type { FileEntry } from '@/types/files'
+
+interface Props {
+  serverId: string
+  entry: FileEntry
+}
+
+const renderBlock: ListRenderItem<string> = ({ item }) => (
+  <AppText selectable testID="text-block" variant="hint" style={styles.block}>
+    {item}
+  </AppText>
+)
+
+export default function TextPreview({ serverId, entry }: Props) {
+  const { data: blocks, error } = useTextBlocks(serverId, entry)
+
+  if (error instanceof UnfitForPreview) {
+    return (
+      <EmptyState glyph="file" title={error.message} hint={USE_ANOTHER_APP}>
+        <DownloadOffer serverId={serverId} entry={entry} />
+      </EmptyState>
+    )
+  }
+  if (error) {
+    return <RequestFailed serverId={serverId} title="Could not open this file" error={error} />
+  }
+  if (!blocks) return <LoadingState />
+  if (blocks.length === 0) {
+    return <EmptyState glyph="text" title="This file is empty" hint="There is nothing to read." />
+  }
+  return <FlashList data={blocks} renderItem={renderBlock} contentContainerStyle={styles.page} />
+}
+
+const styles = StyleSheet.create({
+  page: { padding: GUTTER },
+  block: {
+    // A block can be one blank line.
+    minHeight: TYPE_SCALE.hint.lineHeight,
+    fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace',
+  },
+})

@@ -1,0 +1,102 @@
+import { EventEmitter } from 'node:events'
+
+import { createNodeHttp } from '../../../dev/node/nodeHttp'
+
+export const VIDEO_SECONDS = 600
+
+const track = (label: string) => ({ label, language: label.slice(0, 2).toLowerCase() })
+
+/** The content of a file that the player below can play. */
+export function videoFile({ audio = ['English'], subtitles = [], isSupported = true } = {}) {
+  return `video:${JSON.stringify({ audio, subtitles, isSupported })}`
+}
+
+/**
+ * Stands in for expo-video's player. It really requests its source, when it loads and when the user
+ * seeks, and any failure is an error with no cause. A new source forgets the position and tracks.
+ */
+export function createVideoPlayer(http = createNodeHttp()) {
+  const events = new EventEmitter()
+  const lifetime = new AbortController()
+  let wantsToPlay = false
+
+  function setStatus(status: string) {
+    if (lifetime.signal.aborted) return
+    const hasChanged = status !== player.status
+    const wasPlaying = player.playing
+    player.status = status
+    player.playing = wantsToPlay && status === 'readyToPlay'
+    if (hasChanged) events.emit('statusChange', { status })
+    if (player.playing !== wasPlaying) events.emit('playingChange', { isPlaying: player.playing })
+  }
+
+  function setWantsToPlay(wants: boolean) {
+    if (lifetime.signal.aborted) throw new Error('The player has been released')
+    wantsToPlay = wants
+    setStatus(player.status)
+  }
+
+  async function request() {
+    setStatus('loading')
+    const { uri, headers } = player.sources.at(-1)
+    const response = await http({
+      method: 'GET',
+      url: uri,
+      headers: { ...headers, Range: 'bytes=0-' },
+      signal: lifetime.signal,
+    }).catch(() => null)
+    const [, description] = /^video:(.*)/.exec(response?.body ?? '') ?? []
+    return description && JSON.parse(description)
+  }
+
+  async function load() {
+    const video = await request()
+    if (!video) return setStatus('error')
+    const tracks = {
+      availableVideoTracks: [{ isSupported: video.isSupported }],
+      availableAudioTracks: video.audio.map(track),
+      availableSubtitleTracks: video.subtitles.map(track),
+    }
+    Object.assign(player, tracks, { duration: VIDEO_SECONDS, audioTrack: track(video.audio[0]) })
+    events.emit('sourceLoad', tracks)
+    setStatus('readyToPlay')
+  }
+
+  const player = {
+    status: 'idle',
+    playing: false,
+    currentTime: 0,
+    duration: 0,
+    audioTrack: null,
+    subtitleTrack: null,
+    availableAudioTracks: [],
+    availableSubtitleTracks: [],
+    allowsExternalPlayback: true,
+    keepScreenOnWhilePlaying: false,
+    timeUpdateEventInterval: 0,
+    play: () => setWantsToPlay(true),
+    pause: () => setWantsToPlay(false),
+    release: () => lifetime.abort(),
+    addListener(name, listener) {
+      events.on(name, listener)
+      return { remove: () => events.off(name, listener) }
+    },
+    async replaceAsync(source) {
+      player.sources.push(source)
+      Object.assign(player, { currentTime: 0, audioTrack: null, subtitleTrack: null })
+      void load()
+    },
+
+    // The rest is for tests.
+    sources: [],
+    watchUntil(position: number) {
+      player.currentTime = position
+      if (player.timeUpdateEventInterval > 0) events.emit('timeUpdate', { currentTime: position })
+    },
+    async seekTo(position: number) {
+      player.currentTime = position
+      setStatus((await request()) ? 'readyToPlay' : 'error')
+    },
+  }
+  return player
+}
