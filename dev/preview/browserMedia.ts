@@ -7,6 +7,7 @@ import { gatewayUrl } from './gateway'
 /** The preview plays only what an iPhone would, so that the offer to download can be seen. */
 export const browserMedia: Media = {
   unplayableFormats: UNPLAYABLE_FORMATS.ios,
+  hasPictureInPicture: () => document.pictureInPictureEnabled,
   videoSource: (target) => ({ uri: gatewayUrl(target) }),
   pictureUri: (path) => URL.createObjectURL(blobAt(path)),
 }

@@ -21,6 +21,7 @@ export interface StreamCalls {
 export interface Media {
   /** The extensions of the containers that its player cannot open. */
   unplayableFormats: string[]
+  hasPictureInPicture: () => boolean
   videoSource: (target: HttpTarget) => Pick<VideoSourceObject, 'uri' | 'headers'>
   pictureUri: (path: LocalPath) => string
 }

@@ -3,6 +3,7 @@ import type { Media } from '@/types/media'
 
 export const testMedia: Media = {
   unplayableFormats: UNPLAYABLE_FORMATS.ios,
+  hasPictureInPicture: () => true,
   videoSource: ({ url, headers }) => ({ uri: url, headers }),
   pictureUri: (path) => path,
 }

@@ -25,6 +25,7 @@ export default function TracksButton({ player }: Props) {
   return <GlyphButton glyph="tracks" label={TITLE} tone="ink" onPress={showChoices} />
 }
 
-function toAction({ kind, label, isChosen, choose }: TrackChoice): Action {
-  return { glyph: kind === 'audio' ? 'audio' : 'tracks', label, isChosen, onPress: choose }
+function toAction({ kind, label, name, isChosen, choose }: TrackChoice): Action {
+  const glyph = kind === 'audio' ? 'audio' : 'tracks'
+  return { glyph, label, hint: name, isChosen, onPress: choose }
 }

@@ -1,4 +1,4 @@
-import { isPictureInPictureSupported, VideoView } from 'expo-video'
+import { VideoView } from 'expo-video'
 import { useRef } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
@@ -23,9 +23,9 @@ interface Props {
   entry: FileEntry
 }
 
-/** The phone's own player and controls, with the app's bar and notes around them. */
+/** The phone's own player, which has the controls and keeps the screen awake, in the app's frame. */
 export default function VideoStage({ serverId, entry }: Props) {
-  const { toasts } = useCore()
+  const { services, toasts } = useCore()
   const { player, phase, isPlaying, offeredPosition, failure, playFrom } = usePlayback(
     serverId,
     entry,
@@ -38,7 +38,7 @@ export default function VideoStage({ serverId, entry }: Props) {
   const bar = (
     <ViewerBar serverId={serverId} entry={entry}>
       <TracksButton player={player} />
-      {isPictureInPictureSupported() && (
+      {services.media.hasPictureInPicture() && (
         <GlyphButton
           glyph="pictureInPicture"
           label="Picture in picture"

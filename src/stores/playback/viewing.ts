@@ -69,7 +69,6 @@ export function createViewing({ player, media, bookmark, signal }: Options): Vie
     }),
   ]
   player.timeUpdateEventInterval = REPORT_EVERY_SECONDS
-  player.keepScreenOnWhilePlaying = true
   signal.addEventListener('abort', () => {
     subscriptions.forEach((subscription) => subscription.remove())
     save()

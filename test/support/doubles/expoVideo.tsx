@@ -3,8 +3,6 @@ import { Text, View } from 'react-native'
 
 import { createVideoPlayer } from './videoPlayer'
 
-export const isPictureInPictureSupported = () => true
-
 export function useVideoPlayer() {
   const [player] = useState(() => createVideoPlayer())
   useEffect(() => player.release, [player])

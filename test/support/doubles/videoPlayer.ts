@@ -72,7 +72,6 @@ export function createVideoPlayer(http = createNodeHttp()) {
     availableAudioTracks: [],
     availableSubtitleTracks: [],
     allowsExternalPlayback: true,
-    keepScreenOnWhilePlaying: false,
     timeUpdateEventInterval: 0,
     play: () => setWantsToPlay(true),
     pause: () => setWantsToPlay(false),

@@ -1,0 +1,121 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { range } from 'es-toolkit'
+
+import { SCRATCH_FOLDER } from '@/lib/transfers/localPaths'
+
+import { tap } from '../support/gestures'
+import { startNas } from '../support/nas'
+import { openFolder } from '../support/renderApp'
+
+const nameAt = (index: number) => `${String(index + 1).padStart(4, '0')}.jpg`
+
+async function startWithPhotos(count: number) {
+  const nas = await startNas()
+  range(count).forEach((index) => nas.files.write(`/photo/${nameAt(index)}`, 'pixels'))
+  return nas
+}
+
+async function preview(name: string) {
+  await tap(name)
+  await tap('Preview')
+}
+
+const mountedPhotos = () =>
+  screen.queryAllByTestId('photo').map(({ props }) => props.accessibilityLabel)
+
+describe('the photo viewer', () => {
+  it('moves to the next photo, past files of other kinds', async () => {
+    const nas = await startWithPhotos(2)
+    nas.files.write('/photo/0001.txt', 'A caption')
+    await openFolder(nas, '/photo')
+    await preview('0001.jpg')
+
+    await tap('Next photo')
+
+    expect(await screen.findByRole('heading', { name: '0002.jpg' })).toBeOnTheScreen()
+  })
+
+  it('has fetched and mounted the two neighbours, and no more, in a folder of 5,000', async () => {
+    await openFolder(await startWithPhotos(5000), '/photo')
+    await preview('0004.jpg')
+
+    await tap('Next photo')
+
+    await waitFor(() => expect(mountedPhotos()).toEqual(['0004.jpg', '0005.jpg', '0006.jpg']))
+  })
+
+  it('pages on until it has found the next photo', async () => {
+    const nas = await startWithPhotos(1)
+    nas.files.fill('/photo', 700)
+    nas.files.write('/photo/last.jpg', 'pixels')
+    await openFolder(nas, '/photo')
+    await preview('0001.jpg')
+
+    await tap('Next photo')
+
+    expect(await screen.findByText('2 of 2')).toBeOnTheScreen()
+  })
+
+  it('lists no further page while many photos lie ahead', async () => {
+    await openFolder(await startWithPhotos(700), '/photo')
+
+    await preview('0001.jpg')
+    await waitFor(() => expect(mountedPhotos()).toHaveLength(2))
+
+    expect(screen.getByText('1 of 100+')).toBeOnTheScreen()
+  })
+
+  it('shows the thumbnail while the picture loads', async () => {
+    const nas = await startWithPhotos(1)
+    nas.inject({ api: 'FileStation.Download' }, { kind: 'holdReply' })
+    await openFolder(nas, '/photo')
+
+    await preview('0001.jpg')
+
+    await waitFor(() => expect(screen.getByTestId('photo-thumbnail').props.source).toHaveLength(1))
+  })
+
+  it('leaves no photo on the phone once it is closed', async () => {
+    const { phone } = await openFolder(await startWithPhotos(2), '/photo')
+    await preview('0001.jpg')
+    await waitFor(() => expect(mountedPhotos()).toHaveLength(2))
+
+    await tap('Close')
+
+    await waitFor(() => expect(phone.services.localFiles.namesIn(SCRATCH_FOLDER)).toEqual([]))
+  })
+
+  it('says so when the phone cannot decode the picture', async () => {
+    await openFolder(await startWithPhotos(1), '/photo')
+    await preview('0001.jpg')
+
+    fireEvent(await screen.findByTestId('photo'), 'error', { nativeEvent: { error: 'Bad data' } })
+
+    expect(await screen.findByText('This device cannot show this picture')).toBeOnTheScreen()
+  })
+
+  it('says when the account may not read the photo', async () => {
+    const nas = await startWithPhotos(1)
+    await openFolder(nas, '/photo')
+    await tap('0001.jpg')
+    nas.files.setAccess('/photo/0001.jpg', 'none')
+
+    await tap('Preview')
+
+    expect(await screen.findByText(/permission|not be allowed/)).toBeOnTheScreen()
+  })
+
+  it('loads the photo after Try again when the NAS is back', async () => {
+    const nas = await startWithPhotos(1)
+    await openFolder(nas, '/photo')
+    await tap('0001.jpg')
+    nas.setReachability('dropping')
+    await tap('Preview')
+    await screen.findByText('Could not load this photo')
+    nas.setReachability('up')
+
+    await tap('Try again')
+
+    await waitFor(() => expect(mountedPhotos()).toEqual(['0001.jpg']))
+  })
+})

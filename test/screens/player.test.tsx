@@ -1,0 +1,170 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { Dimensions } from 'react-native'
+
+import { videoFile } from '../support/doubles/videoPlayer'
+import { tap } from '../support/gestures'
+import { findPlayingVideo, tapVideo } from '../support/playerScreen'
+import { FILM, startNasWithFilm } from '../support/videos'
+
+async function playFilm(content?: string) {
+  const nas = await startNasWithFilm(content)
+  const phone = await tapVideo(nas)
+  return { nas, phone, player: await findPlayingVideo() }
+}
+
+function turnPhoneOnItsSide() {
+  const window = { ...Dimensions.get('window'), width: 844, height: 390 }
+  act(() => Dimensions.set({ window }))
+}
+
+describe('the player', () => {
+  it('closes to the folder', async () => {
+    await playFilm()
+
+    await tap('Close')
+
+    expect(await screen.findByRole('tab', { name: 'Files' })).toBeOnTheScreen()
+  })
+
+  it('downloads the video that is playing', async () => {
+    const { phone } = await playFilm()
+
+    await tap('Download Film.mp4')
+
+    await waitFor(() => expect(phone.files.downloadedNames()).toEqual(['Film.mp4']))
+  })
+
+  it('pauses when another screen covers it', async () => {
+    const { player } = await playFilm()
+
+    await tap('Download Film.mp4')
+    await tap('View')
+
+    await waitFor(() => expect(player.playing).toBe(false))
+  })
+
+  it('goes into picture in picture', async () => {
+    await playFilm()
+
+    await tap('Picture in picture')
+
+    expect(await screen.findByText('Playing in picture in picture')).toBeOnTheScreen()
+  })
+
+  it.each([
+    ['French audio', { audioTrack: { label: 'French' } }],
+    ['German subtitles', { subtitleTrack: { label: 'German' } }],
+  ])('switches to %s', async (choice, expected) => {
+    const { player } = await playFilm(
+      videoFile({ audio: ['English', 'French'], subtitles: ['German'] }),
+    )
+
+    await tap('Audio and subtitles')
+    await tap(choice)
+
+    expect(player).toMatchObject(expected)
+  })
+
+  it.each([
+    ['Resume from 1:30', 90],
+    ['Start over', 0],
+  ])('obeys "%s" for a video that was left', async (answer, position) => {
+    const { player } = await playFilm()
+    player.watchUntil(90)
+    await tap('Close')
+
+    await tap('Film.mp4')
+    await tap(answer)
+
+    expect((await findPlayingVideo()).currentTime).toBe(position)
+  })
+
+  it('keeps the same stream when the phone is turned', async () => {
+    const { player } = await playFilm()
+    player.watchUntil(90)
+
+    turnPhoneOnItsSide()
+
+    expect(await findPlayingVideo()).toMatchObject({
+      currentTime: 90,
+      sources: [expect.anything()],
+    })
+  })
+
+  it('fades its bar on its side, until the screen is touched', async () => {
+    await playFilm()
+    const close = screen.getByRole('button', { name: 'Close' })
+    turnPhoneOnItsSide()
+    await waitFor(() => expect(close).not.toBeVisible())
+
+    fireEvent(screen.getByTestId('video'), 'touchStart')
+
+    expect(close).toBeVisible()
+  })
+
+  it('says so when loading is slow', async () => {
+    const nas = await startNasWithFilm()
+    nas.inject({ api: 'FileStation.Download' }, { kind: 'holdReply' })
+
+    await tapVideo(nas)
+
+    expect(await screen.findByText(/Still loading/)).toBeOnTheScreen()
+  })
+})
+
+describe('a video that does not play', () => {
+  async function tapMkv() {
+    const nas = await startNasWithFilm()
+    nas.files.write('/video/Show.mkv', videoFile())
+    return { nas, phone: await tapVideo(nas, 'Show.mkv') }
+  }
+
+  it('names a format that the phone lacks, without asking the NAS', async () => {
+    const { nas } = await tapMkv()
+
+    await screen.findByText('This device cannot play MKV files')
+
+    expect(nas.callsTo('FileStation.Download', 'download')).toEqual([])
+  })
+
+  it('can be downloaded instead', async () => {
+    const { phone } = await tapMkv()
+
+    await tap('Download')
+
+    await waitFor(() => expect(phone.files.downloadedNames()).toEqual(['Show.mkv']))
+  })
+
+  it.each([
+    ['its codec', (nas) => nas.files.write(FILM, 'noise'), /codec is not supported/],
+    ['an empty file', (nas) => nas.files.write(FILM, ''), 'This file is empty'],
+  ])('blames %s', async (_cause, spoil, words) => {
+    const nas = await startNasWithFilm()
+    spoil(nas)
+
+    await tapVideo(nas)
+
+    expect(await screen.findByText(words)).toBeOnTheScreen()
+  })
+
+  it('says when the account may not read it', async () => {
+    const { nas, player } = await playFilm()
+    nas.files.setAccess(FILM, 'none')
+
+    await player.seekTo(240)
+
+    expect(await screen.findByText(/permission|not be allowed/)).toBeOnTheScreen()
+  })
+
+  it('goes on from its place after Try again', async () => {
+    const { nas, player } = await playFilm()
+    nas.setReachability('dropping')
+    await player.seekTo(240)
+    await screen.findByText('The server cannot be reached')
+    nas.setReachability('up')
+
+    await tap('Try again')
+
+    expect((await findPlayingVideo()).currentTime).toBe(240)
+  })
+})

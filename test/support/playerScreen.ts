@@ -1,0 +1,19 @@
+import { screen, waitFor } from '@testing-library/react-native'
+
+import { tap } from './gestures'
+import { openFolder } from './renderApp'
+import { createTestPhone } from './testPhone'
+import { UNHURRIED } from './videos'
+
+export async function tapVideo(nas: { url: string }, name = 'Film.mp4') {
+  const { phone } = await openFolder(nas, '/video', { phone: createTestPhone(UNHURRIED) })
+  await tap(name)
+  return phone
+}
+
+/** Resolves to the player on the screen, once it plays. */
+export async function findPlayingVideo() {
+  const { player } = (await screen.findByTestId('video')).props
+  await waitFor(() => expect(player.playing).toBe(true))
+  return player
+}
