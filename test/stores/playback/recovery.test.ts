@@ -39,6 +39,8 @@ describe('a video whose session expires', () => {
       await film.playsAt(position)
       nas.expireSessions()
     }
+
+    expect(film.player.sources).toHaveLength(5)
   })
 
   it('stays paused if the user had paused it', async () => {

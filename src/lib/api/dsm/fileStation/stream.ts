@@ -2,12 +2,12 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { encodeParams, headersFor, type Invocation, queryTarget } from '@/lib/api/dsm/core/encode'
-import { hasKind, NasError } from '@/lib/api/nasError'
+import { hasKind } from '@/lib/api/nasError'
 import { assertSoundPath, nameOf } from '@/lib/files/paths'
 import type { Session } from '@/types/credential'
 import type { Stream } from '@/types/media'
 
-import { checkFirstByte } from './firstByte'
+import { checkFirstByte, unreadableFileError } from './firstByte'
 
 type SignedIn = Invocation & { session: Session }
 
@@ -32,7 +32,7 @@ export async function openStream(dsm: Dsm, path: string, signal?: AbortSignal): 
 
     const documented = documentedStream(invocation)
     if ((await checkFirstByte(dsm, path, documented, signal)) !== 'errorPage') return documented
-    throw new NasError('noPermission', 'This account may not be allowed to read this file.')
+    throw unreadableFileError()
   })
 }
 
