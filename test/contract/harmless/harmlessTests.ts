@@ -2,6 +2,7 @@ import { browsingTests } from './browsing'
 import { operationTests } from './operations'
 import type { Scratch } from './scratch'
 import { statusTests } from './status'
+import { streamTests } from './streams'
 import { taskTests } from './tasks'
 import { transferTests } from './transfers'
 
@@ -15,4 +16,5 @@ export function harmlessTests(scratch: Scratch) {
   describe('download tasks', () => taskTests(scratch))
   describe('sync status', () => statusTests(scratch))
   describe('transfers', () => transferTests(scratch))
+  describe('streams', () => streamTests(scratch))
 }
