@@ -79,7 +79,9 @@ function readBody(text: string): v.InferOutput<typeof bodySchema> {
 }
 
 export function badListFile(): WordedError {
-  return new WordedError('This file is damaged, or is not a server list exported by Farbay.')
+  return new WordedError(
+    'This file is damaged, or is not a server list exported by Farbay. Nothing was changed.',
+  )
 }
 
 /** A broken rule has a message of its own. A value of the wrong type has only the library's. */
