@@ -23,13 +23,22 @@ export const androidBackupStore: SyncStore = {
     // Written aside first, so that a backup never takes half a file.
     const draft = new File(Paths.document, `${SNAPSHOT_NAME}.part`)
     draft.write(JSON.stringify(snapshot))
-    await draft.move(new File(Paths.document, SNAPSHOT_NAME), { overwrite: true })
+    await draft.move(snapshotFile(), { overwrite: true })
+  },
+
+  withdraw() {
+    const file = snapshotFile()
+    if (file.exists) file.delete()
   },
 
   onChange: () => noop,
 }
 
+function snapshotFile(): File {
+  return new File(Paths.document, SNAPSHOT_NAME)
+}
+
 async function readAll(): Promise<CloudItems> {
-  const file = new File(Paths.document, SNAPSHOT_NAME)
+  const file = snapshotFile()
   return file.exists ? v.parse(snapshotSchema, await file.text()) : {}
 }

@@ -13,6 +13,8 @@ export interface SyncStore {
   readAll: () => Promise<CloudItems>
   /** Leaves all other keys as they are. */
   write: (items: CloudItems) => Promise<void>
+  /** For a store that the system would go on uploading after the user has turned sync off. */
+  withdraw?: () => void
   /** Tells of changes that were not made on this device. */
   onChange: (listener: (event: CloudEvent) => void) => Unsubscribe
 }

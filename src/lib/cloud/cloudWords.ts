@@ -22,7 +22,7 @@ export const CLOUD_WORDS = {
     switchLabel: 'Cloud backup',
     hint: 'Android backs up the server list and quick share about once a day, and restores them when Farbay is installed. Passwords stay on this device.',
     on: 'Ready for backup',
-    off: 'Off. Changes are left out of the backup.',
+    off: 'Off. Android gets nothing more to back up.',
     failed: 'The backup file could not be written. Farbay will try again.',
   },
 } satisfies Record<SyncStore['kind'], object>

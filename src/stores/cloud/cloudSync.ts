@@ -20,7 +20,8 @@ export interface CloudSync {
   turnOff: () => void
 }
 
-export function createCloudSync({ services, shelf, launch, prefs, servers }: Base): CloudSync {
+export function createCloudSync(base: Base): CloudSync {
+  const { services, shelf, launch, toasts, prefs, servers } = base
   const { syncStore, clock, activity, network } = services
   const store = createStore<{ status: CloudStatus }>()(() => ({ status: { phase: 'checking' } }))
   const account = createCloudAccount(shelf)
@@ -104,6 +105,9 @@ export function createCloudSync({ services, shelf, launch, prefs, servers }: Bas
       prefs.set({ cloudSyncEnabled: true })
       requestSync()
     },
-    turnOff: () => prefs.set({ cloudSyncEnabled: false }),
+    turnOff() {
+      prefs.set({ cloudSyncEnabled: false })
+      oneAtATime(() => syncStore.withdraw?.()).catch(toasts.showError)
+    },
   }
 }
