@@ -1,11 +1,11 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
+import { type Query, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
 
 import { useCore } from '@/context/useCore'
-import { hasKind } from '@/lib/api/nasError'
+import { hasKind, isConnectionError } from '@/lib/api/nasError'
 import type { NasClient } from '@/types/nasClient'
 import type { StorageHealth, SyncServiceStatus, SystemInfo, SystemLoad } from '@/types/status'
 
-const LOAD_POLL_MS = 5000
+const POLL_MS = 5000
 
 /** Each reading arrives, and fails, by itself. */
 export interface StatusReadings {
@@ -26,6 +26,8 @@ export function useStatus(serverId: string, isVisible: boolean): StatusReadings 
     queryKey: [serverId, 'status', name],
     queryFn: () => read(connections.clientFor(serverId)),
     enabled: isVisible,
+    // A card that got no answer fills by itself when the server is back.
+    refetchInterval: ({ state }: Query<Data>) => isConnectionError(state.error) && POLL_MS,
   })
 
   return {
@@ -38,7 +40,7 @@ export function useStatus(serverId: string, isVisible: boolean): StatusReadings 
       ...reading('load', (client) => client.systemLoad()),
       refetchInterval({ state: { data, error } }) {
         const isRefused = data === null || hasKind(error, 'signInFailed', 'unavailable')
-        return isRefused ? false : LOAD_POLL_MS
+        return isRefused ? false : POLL_MS
       },
     }),
     refresh: () => queryClient.invalidateQueries({ queryKey: [serverId, 'status'] }),

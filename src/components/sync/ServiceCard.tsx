@@ -6,6 +6,7 @@ import Badge from '@/components/common/Badge'
 import GroupCard from '@/components/common/GroupCard'
 import LabelWithHint from '@/components/common/LabelWithHint'
 import StatusDot from '@/components/common/StatusDot'
+import { isConnectionError } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
 import { describeCheckTime, SERVICE_NAMES, STATE_NAMES } from '@/lib/status/statusWords'
 import type { StatusTone } from '@/theme/palettes'
@@ -62,7 +63,9 @@ export default function ServiceCard({ service, reading }: Props) {
 }
 
 function unknownAfter(error: Error): ServiceReport & { state: ServiceState } {
-  return { state: 'unknown', detail: describeError(error), needsAttention: false, links: [] }
+  // The banner above the cards already explains a server that cannot be reached.
+  const detail = isConnectionError(error) ? null : describeError(error)
+  return { state: 'unknown', detail, needsAttention: false, links: [] }
 }
 
 const styles = StyleSheet.create({
