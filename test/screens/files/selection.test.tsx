@@ -1,0 +1,81 @@
+import { screen, waitFor } from '@testing-library/react-native'
+import { Platform } from 'react-native'
+
+import { confirmDelete, openFiles, select } from '../../support/fileGestures'
+import { pressAndroidBack, pullToRefresh, tap } from '../../support/gestures'
+import { startNas } from '../../support/nas'
+import { openFolder } from '../../support/renderApp'
+
+async function selectAllOf(count) {
+  const nas = await startNas()
+  nas.files.fill('/docs', count)
+  await openFolder(nas, '/docs')
+  await select('file-000000.txt')
+  await tap('Select all')
+  return nas
+}
+
+test('a long press selects with a haptic tick', async () => {
+  const { phone } = await openFiles({ '/docs/a.txt': 'A' })
+
+  await select('a.txt')
+
+  expect(phone.state.hapticTicks).toBe(1)
+})
+
+test('a selection stays on its file when a refresh shifts the rows', async () => {
+  const { nas } = await openFiles({ '/docs/b.txt': 'B' })
+  await select('b.txt')
+
+  nas.files.write('/docs/a.txt', 'A')
+  pullToRefresh()
+  await screen.findByText('a.txt')
+
+  expect(screen.getByRole('button', { selected: true })).toHaveTextContent(/^b\.txt/)
+})
+
+test('Select all takes the rows that are not loaded, and none that arrive later', async () => {
+  const nas = await selectAllOf(1050)
+  await screen.findByText('1,050 selected')
+  nas.files.write('/docs/late.txt', 'late')
+
+  await tap('Delete')
+  await confirmDelete()
+  await screen.findByText('Deleted 1,050 items')
+
+  expect(nas.files.names('/docs')).toEqual(['late.txt'])
+})
+
+test.each([
+  [50_000, '50,000 selected'],
+  [50_001, 'This folder holds more than the limit of 50,000 items.'],
+])('Select all in a folder of %i says "%s"', async (count, words) => {
+  await selectAllOf(count)
+
+  expect(await screen.findByText(words)).toBeOnTheScreen()
+})
+
+test('a shared folder is offered no Cut, Rename or Delete', async () => {
+  await openFiles({}, '/')
+
+  await select('docs')
+
+  expect(screen.queryAllByRole('button', { name: /^(Cut|Rename|Delete)$/ })).toEqual([])
+})
+
+if (Platform.OS === 'android') {
+  test('Back closes a sheet, then the selection, and then goes up', async () => {
+    await openFiles({ '/docs/a.txt': 'A' })
+    await select('a.txt')
+    await tap('Delete')
+    await screen.findByRole('heading', { name: /^Delete/ })
+
+    pressAndroidBack()
+    await screen.findByText('1 selected')
+    pressAndroidBack()
+    await screen.findByRole('button', { name: 'Add' })
+    pressAndroidBack()
+
+    expect(await screen.findByText('video')).toBeOnTheScreen()
+  })
+}

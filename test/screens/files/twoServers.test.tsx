@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native'
+
+import { chooseFromMenu, confirmDelete } from '../../support/fileGestures'
+import { switchServer, tap } from '../../support/gestures'
+import { startNas } from '../../support/nas'
+import { openFolder } from '../../support/renderApp'
+import { saveServer } from '../../support/saveServer'
+import { createTestPhone } from '../../support/testPhone'
+
+/** Both servers hold /docs/a.txt, and the app shows Home's. */
+async function openHomeBesideOffice() {
+  const [home, office] = [await startNas(), await startNas()]
+  home.files.write('/docs/a.txt', 'home')
+  office.files.write('/docs/a.txt', 'office')
+  const phone = createTestPhone()
+  await saveServer(phone, office, { name: 'Office' })
+  await openFolder(home, '/docs', { phone })
+  await screen.findByText('a.txt')
+  return { home, office, phone }
+}
+
+async function openOfficeDocs() {
+  await switchServer('Office')
+  await tap('docs')
+  await screen.findByText('a.txt')
+}
+
+test("Paste is not offered on another server than the clipboard's", async () => {
+  await openHomeBesideOffice()
+  await chooseFromMenu('a.txt', 'Cut')
+  await screen.findByRole('button', { name: 'Paste' })
+
+  await openOfficeDocs()
+
+  expect(screen.queryByRole('button', { name: 'Paste' })).toBeNull()
+})
+
+test('a delete that failed offline runs on neither server once the network is back', async () => {
+  const { home, office, phone } = await openHomeBesideOffice()
+  phone.setOnline(false)
+  await chooseFromMenu('a.txt', 'Delete')
+  await confirmDelete()
+  await screen.findByRole('status')
+
+  await switchServer('Office')
+  phone.setOnline(true)
+  await screen.findByText('video')
+
+  expect([...home.callsTo('Delete'), ...office.callsTo('Delete')]).toEqual([])
+})
+
+test("a job outlives a switch of server, and ends under its own server's name", async () => {
+  const { home } = await openHomeBesideOffice()
+  home.jobs.isPaused = true
+  await chooseFromMenu('a.txt', 'Delete')
+  await confirmDelete()
+  await openOfficeDocs()
+
+  home.jobs.isPaused = false
+
+  expect(await screen.findByText('Home: Deleted “a.txt”')).toBeOnTheScreen()
+})
