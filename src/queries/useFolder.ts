@@ -1,4 +1,4 @@
-import { type QueryFilters, type QueryKey, useInfiniteQuery } from '@tanstack/react-query'
+import { type QueryFilters, useInfiniteQuery } from '@tanstack/react-query'
 import { uniqBy } from 'es-toolkit'
 import { useEffect, useMemo, useState } from 'react'
 
@@ -25,10 +25,6 @@ export interface FolderListing {
 // Stepping into a folder and straight back out does not read every loaded page again.
 const FRESH_FOR_MS = 15_000
 
-export function folderKey({ serverId, path }: Place): QueryKey {
-  return [serverId, 'folder', path]
-}
-
 /** A folder's listings and those below it, since a change can move or merge whole subfolders. */
 export function listingsWithin({ serverId, path }: Place): QueryFilters {
   return {
@@ -41,7 +37,7 @@ export function useFolder(folder: Place, options: Options = {}): FolderListing {
   const { order, foldersOnly, isVisible = true } = options
   const { connections } = useCore()
   const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: [...folderKey(folder), { order, foldersOnly }],
+    queryKey: [folder.serverId, 'folder', folder.path, { order, foldersOnly }],
     queryFn: ({ pageParam: cursor, signal }) =>
       connections
         .clientFor(folder.serverId)

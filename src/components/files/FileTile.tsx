@@ -35,6 +35,7 @@ export default function FileTile(props: EntryProps) {
         </Animated.View>
       </Touchable>
       <View style={styles.more}>
+        <View style={[styles.disc, colors]} />
         <GlyphButton glyph="more" label={`More for ${entry.name}`} onPress={() => onMore(entry)} />
       </View>
     </View>
@@ -51,7 +52,9 @@ const styles = StyleSheet.create({
   },
   entry: { flexGrow: 1 },
   picture: { aspectRatio: 3 / 2 },
-  text: { gap: 2, padding: 10, paddingRight: 36 },
-  checkbox: { position: 'absolute', top: 10, left: 10 },
-  more: { position: 'absolute', right: 0, bottom: 4 },
+  text: { gap: 2, padding: 10 },
+  checkbox: { position: 'absolute', top: 13, left: 10 },
+  more: { position: 'absolute', top: 0, right: 0 },
+  // Keeps the dots readable over a thumbnail.
+  disc: { position: 'absolute', inset: 9, borderRadius: 15 },
 })

@@ -24,15 +24,28 @@ export default function PathBar({ path, onChoose }: Props) {
       {trailTo(path).map((step) => (
         <Fragment key={step}>
           {step !== ROOT && <Glyph name="chevronRight" size={14} tone="inkFaint" />}
-          <Touchable role="link" onPress={() => onChoose(step)} style={styles.step}>
-            <AppText variant="label" tone={step === path ? 'ink' : 'accent'} numberOfLines={1}>
-              {step === ROOT ? 'Shared folders' : nameOf(step)}
-            </AppText>
+          <Touchable
+            role="link"
+            aria-label={labelOf(step)}
+            onPress={() => onChoose(step)}
+            style={styles.step}
+          >
+            {step === ROOT && path !== ROOT ? (
+              <Glyph name="disk" size={20} tone="accent" />
+            ) : (
+              <AppText variant="label" tone={step === path ? 'ink' : 'accent'} numberOfLines={1}>
+                {labelOf(step)}
+              </AppText>
+            )}
           </Touchable>
         </Fragment>
       ))}
     </ScrollView>
   )
+}
+
+function labelOf(step: string): string {
+  return step === ROOT ? 'Shared folders' : nameOf(step)
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 
 import { confirmDelete, openFiles, select } from '../../support/fileGestures'

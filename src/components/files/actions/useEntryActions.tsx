@@ -2,13 +2,16 @@ import { compact, noop } from 'es-toolkit'
 
 import type { Action } from '@/components/common/ActionSheet'
 import DetailsSheet from '@/components/files/details/DetailsSheet'
+import { useViewerAction } from '@/components/preview/useViewerAction'
 import { useSheets } from '@/context/useSheets'
 import { fileKindOf } from '@/lib/files/fileKinds'
 import { isProtected } from '@/lib/files/guards'
+import { parentOf, ROOT } from '@/lib/files/paths'
 import { isInRecycleBin } from '@/lib/files/recycleBin'
 import type { FileEntry } from '@/types/files'
 
-import { useFileCommands } from './useFileCommands'
+import { useDownloadActions } from './useDownloadActions'
+import { useOperationActions } from './useOperationActions'
 
 /** The entries may lie in different folders. `onBegin` runs when an action goes ahead. */
 type ActionsFor = (entries: FileEntry[], onBegin?: () => void) => Action[]
@@ -16,35 +19,35 @@ type ActionsFor = (entries: FileEntry[], onBegin?: () => void) => Action[]
 /** All that can be done with some entries, for a row's menu and for the selection bar alike. */
 export function useEntryActions(serverId: string): ActionsFor {
   const sheets = useSheets()
-  const commandsFor = useFileCommands(serverId)
+  const operationsFor = useOperationActions(serverId)
+  const downloadsFor = useDownloadActions(serverId)
+  const viewerActionFor = useViewerAction(serverId)
+
+  const detailsActionFor = (entry: FileEntry): Action => ({
+    glyph: 'info',
+    label: 'Details',
+    onPress: () =>
+      sheets.open((close) => <DetailsSheet serverId={serverId} entry={entry} onClose={close} />),
+  })
 
   return (entries, onBegin = noop) => {
     const paths = entries.map(({ path }) => path)
-    const commands = commandsFor(paths, onBegin)
+    const actions = { ...operationsFor(paths, onBegin), ...downloadsFor(entries, onBegin) }
     const only = entries.length === 1 ? entries[0] : undefined
-    const isChangeable = !paths.some(isProtected)
-    const areArchives = entries.every((entry) => fileKindOf(entry) === 'archive')
-    const showDetails = (entry: FileEntry) =>
-      sheets.open((close) => <DetailsSheet serverId={serverId} entry={entry} onClose={close} />)
+    const areChangeable = !paths.some(isProtected)
 
-    return compact<Action | false | undefined>([
-      paths.every(isInRecycleBin) && {
-        glyph: 'restore',
-        label: 'Restore',
-        onPress: commands.restore,
-      },
-      isChangeable && { glyph: 'cut', label: 'Cut', onPress: commands.cut },
-      { glyph: 'copy', label: 'Copy', onPress: commands.copy },
-      isChangeable && only && { glyph: 'edit', label: 'Rename', onPress: commands.rename },
-      isChangeable && {
-        glyph: 'delete',
-        label: 'Delete',
-        isDestructive: true,
-        onPress: commands.delete,
-      },
-      areArchives && { glyph: 'extract', label: 'Extract', onPress: commands.extract },
-      isChangeable && { glyph: 'compress', label: 'Compress', onPress: commands.compress },
-      only && { glyph: 'info', label: 'Details', onPress: () => showDetails(only) },
+    return compact([
+      paths.every(isInRecycleBin) && actions.restore,
+      areChangeable && actions.cut,
+      actions.copy,
+      areChangeable && only && actions.rename,
+      areChangeable && actions.delete,
+      paths.every((path) => parentOf(path) !== ROOT) && actions.download,
+      entries.every((entry) => fileKindOf(entry) === 'archive') && actions.extract,
+      areChangeable && actions.compress,
+      only && viewerActionFor(only),
+      only && !only.isDir && actions.openIn,
+      only && detailsActionFor(only),
     ])
   }
 }

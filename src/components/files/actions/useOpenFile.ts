@@ -1,13 +1,30 @@
+import { compact } from 'es-toolkit'
+
 import { useQuestions } from '@/components/common/useQuestions'
+import { useViewerAction } from '@/components/preview/useViewerAction'
 import { describeEntry } from '@/lib/files/describeEntry'
+import { fileKindOf } from '@/lib/files/fileKinds'
 import type { FileEntry } from '@/types/files'
 
-import { useEntryActions } from './useEntryActions'
+import { useDownloadActions } from './useDownloadActions'
+import { useOperationActions } from './useOperationActions'
 
-/** What a tap on a file does. */
+/** What a tap on a file does: a video plays, and any other file offers the ways to open it. */
 export function useOpenFile(serverId: string): (file: FileEntry) => void {
   const { offer } = useQuestions()
-  const actionsFor = useEntryActions(serverId)
-  return (file) =>
-    offer({ title: file.name, message: describeEntry(file), actions: actionsFor([file]) })
+  const viewerActionFor = useViewerAction(serverId)
+  const downloadsFor = useDownloadActions(serverId)
+  const operationsFor = useOperationActions(serverId)
+
+  function offerWaysToOpen(file: FileEntry): void {
+    const { download, openIn } = downloadsFor([file])
+    const extract = fileKindOf(file) === 'archive' && operationsFor([file.path]).extract
+    const actions = compact([viewerActionFor(file), download, openIn, extract])
+    offer({ title: file.name, message: describeEntry(file), actions })
+  }
+
+  return (file) => {
+    if (fileKindOf(file) === 'video') viewerActionFor(file)?.onPress()
+    else offerWaysToOpen(file)
+  }
 }

@@ -1,9 +1,8 @@
 import { FlashList } from '@shopify/flash-list'
 import { StyleSheet, View } from 'react-native'
 
+import AppText from '@/components/common/AppText'
 import BottomSheet from '@/components/common/BottomSheet'
-import Glyph from '@/components/common/Glyph'
-import LabelWithHint from '@/components/common/LabelWithHint'
 import { summarise } from '@/lib/files/jobs/describeJob'
 import { problemsOf, resultsWith } from '@/lib/files/jobs/work'
 import { nameOf } from '@/lib/files/paths'
@@ -11,30 +10,40 @@ import { describeCount } from '@/lib/wording'
 import { GUTTER } from '@/theme/metrics'
 import type { Outcome, Result } from '@/types/operations'
 
+import OutcomeRow from './OutcomeRow'
+
 interface Props {
   outcome: Outcome
   onClose: () => void
 }
 
+const SHORT_LIST_ROWS = 10
+
 /** Lists every item that a job did not do, each with its reason. */
 export default function OutcomeSheet({ outcome, onClose }: Props) {
   const notDone = [...problemsOf(outcome), ...resultsWith(outcome, 'skipped', 'cancelled')]
   const rows = notDone.flatMap((result) => labelsFor(result).map((label) => ({ label, result })))
+  const isLong = rows.length > SHORT_LIST_ROWS
   return (
-    <BottomSheet isTall title={summarise(outcome)} onDismiss={onClose}>
-      <FlashList
-        data={rows}
-        renderItem={({ item: { label, result } }) => (
-          <View accessible style={styles.row}>
-            <Glyph
-              name="alert"
-              size={20}
-              tone={result.verdict === 'failed' ? 'error' : 'caution'}
-            />
-            <LabelWithHint label={label} hint={result.reason} />
-          </View>
-        )}
-      />
+    <BottomSheet
+      isTall={isLong}
+      title={summarise(outcome)}
+      onDismiss={onClose}
+      footer={outcome.note && <AppText tone="inkSoft">{outcome.note}</AppText>}
+    >
+      {isLong ? (
+        <FlashList
+          data={rows}
+          renderItem={({ item }) => <OutcomeRow {...item} />}
+          contentContainerStyle={styles.list}
+        />
+      ) : (
+        <View>
+          {rows.map((row, index) => (
+            <OutcomeRow key={index} {...row} />
+          ))}
+        </View>
+      )}
     </BottomSheet>
   )
 }
@@ -44,5 +53,5 @@ function labelsFor({ paths, count }: Result): string[] {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12, paddingHorizontal: GUTTER, paddingVertical: 10 },
+  list: { paddingHorizontal: GUTTER },
 })
