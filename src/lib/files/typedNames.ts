@@ -5,15 +5,18 @@ import { findNamesakes } from './findNamesakes'
 import { parseTypedName } from './names'
 import { childPath, nameOf, parentOf } from './paths'
 
-// Both look before they write. If the answer is then lost, a second look proves what happened.
+/** A name that was left as it is stays exactly so, even if typing it would have tidied it. */
+export function pathAfterRename(path: string, text: string): string {
+  return text === nameOf(path) ? path : childPath(parentOf(path), parseTypedName(text))
+}
 
-export async function renameAsTyped(
+// These two look before they write. If the answer is then lost, a second look proves what happened.
+
+export async function renameUnlessTaken(
   client: NasClient,
   path: string,
-  text: string,
+  newPath: string,
 ): Promise<string> {
-  if (text === nameOf(path)) return path
-  const newPath = childPath(parentOf(path), parseTypedName(text))
   if (newPath === path) return path
 
   const [item, namesake] = await findNamesakes(client, [path, newPath])

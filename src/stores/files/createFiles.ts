@@ -5,7 +5,7 @@ import { extractArchive } from '@/lib/files/jobs/extractArchive'
 import { type Draft, planCompress, planDelete, planRestore } from '@/lib/files/jobs/plans'
 import { isRunning, problemsOf, type Workplace } from '@/lib/files/jobs/work'
 import { parentOf } from '@/lib/files/paths'
-import { createFolderAsTyped, renameAsTyped } from '@/lib/files/typedNames'
+import { createFolderAsTyped, pathAfterRename, renameUnlessTaken } from '@/lib/files/typedNames'
 import type { Base } from '@/stores/createBase'
 import type { AskAboutClash } from '@/types/clashes'
 import type { Place } from '@/types/files'
@@ -87,9 +87,10 @@ export function createFiles(base: Base): Files {
     dismissJob: jobs.remove,
 
     async rename({ serverId, path }, typedName) {
-      runner.assertFree(serverId, { reads: [], changes: [path] })
+      const newPath = pathAfterRename(path, typedName)
+      runner.assertFree(serverId, { reads: [], changes: [path, newPath] })
       const folder = { serverId, path: parentOf(path) }
-      return changeFolder(folder, (client) => renameAsTyped(client, path, typedName))
+      return changeFolder(folder, (client) => renameUnlessTaken(client, path, newPath))
     },
     createFolder: (parent, typedName) =>
       changeFolder(parent, (client) => createFolderAsTyped(client, parent.path, typedName)),

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native'
-import { Platform } from 'react-native'
+import { Dimensions, Platform } from 'react-native'
 
 import { confirmDelete, openFiles, select } from '../../support/fileGestures'
 import { pressAndroidBack, pullToRefresh, tap } from '../../support/gestures'
@@ -61,6 +61,19 @@ test('a shared folder is offered no Cut, Rename or Delete', async () => {
   await select('docs')
 
   expect(screen.queryAllByRole('button', { name: /^(Cut|Rename|Delete)$/ })).toEqual([])
+})
+
+test('every action for an archive is within reach on a phone that is 360 wide', async () => {
+  const actions = /^(Cut|Copy|Rename|Delete|Download|Compress|Extract)$/
+  Dimensions.set({ window: { width: 360, height: 640, scale: 3, fontScale: 1 } })
+  await openFiles({ '/docs/a.zip': 'A' })
+  await select('a.zip')
+  const inBar = screen.getAllByRole('button', { name: actions })
+
+  await tap('More')
+  await screen.findByText('Details')
+
+  expect([...inBar, ...screen.getAllByRole('button', { name: actions })]).toHaveLength(7)
 })
 
 if (Platform.OS === 'android') {

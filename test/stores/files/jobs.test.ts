@@ -180,6 +180,13 @@ test('a folder cannot be renamed while it is being copied', async () => {
   await expect(files.rename(at('/docs/box'), 'crate')).rejects.toThrow('A job is still working')
 })
 
+test('nothing can be renamed to a name that a job is about to take', async () => {
+  const { nas, files, at } = await startLongCopy()
+  nas.files.write('/video/other', 'text')
+
+  await expect(files.rename(at('/video/other'), 'box')).rejects.toThrow('A job is still working')
+})
+
 test('a folder can be copied to two places at once', async () => {
   const { nas, copy } = await startLongCopy()
 

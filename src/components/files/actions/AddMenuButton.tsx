@@ -1,6 +1,7 @@
 import AddButton from '@/components/common/AddButton'
 import { useQuestions } from '@/components/common/useQuestions'
 import { useIsSelecting } from '@/components/files/selection/useSelection'
+import { useUploadActions } from '@/components/transfers/useUploadActions'
 import { useSheets } from '@/context/useSheets'
 import { quoteName } from '@/lib/files/describeEntry'
 import { ROOT } from '@/lib/files/paths'
@@ -18,6 +19,7 @@ export default function AddMenuButton({ folder, selection }: Props) {
   const sheets = useSheets()
   const { offer } = useQuestions()
   const isSelecting = useIsSelecting(selection)
+  const uploadActions = useUploadActions(folder)
   if (folder.path === ROOT || isSelecting) return null
 
   const addFolder = () =>
@@ -26,7 +28,7 @@ export default function AddMenuButton({ folder, selection }: Props) {
   function showMenu(): void {
     offer({
       title: `Add to ${quoteName(folder.path)}`,
-      actions: [{ glyph: 'newFolder', label: 'New folder', onPress: addFolder }],
+      actions: [{ glyph: 'newFolder', label: 'New folder', onPress: addFolder }, ...uploadActions],
     })
   }
 
