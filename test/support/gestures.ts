@@ -28,7 +28,7 @@ export function pressAndroidBack() {
   act(() => DeviceEventEmitter.emit('hardwareBackPress'))
 }
 
-/** The names in the file list, from the top. */
+/** The names in the file list. They are in order only until the list has recycled a row. */
 export function shownNames(): string[] {
   return screen.queryAllByTestId('entry-name').map((name) => name.props.children)
 }

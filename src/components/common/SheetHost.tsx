@@ -6,6 +6,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated'
 import { type Sheets, SheetsContext } from '@/context/useSheets'
 
 interface Props {
+  onOpen: () => void
   children: ReactNode
 }
 
@@ -21,9 +22,9 @@ const FADE_MS = 150
  * Draws every sheet over the app. They are views and not native modals, because iOS shows only
  * one modal at a time, while a question such as the one-time code can come over any sheet.
  */
-export default function SheetHost({ children }: Props) {
+export default function SheetHost({ onOpen, children }: Props) {
   const [stack, setStack] = useState<OpenSheet[]>([])
-  const [sheets] = useState(() => createSheets(setStack))
+  const [sheets] = useState(() => createSheets(setStack, onOpen))
   const top = stack.at(-1)
 
   return (
@@ -48,13 +49,17 @@ export default function SheetHost({ children }: Props) {
   )
 }
 
-function createSheets(setStack: (change: (stack: OpenSheet[]) => OpenSheet[]) => void): Sheets {
+function createSheets(
+  setStack: (change: (stack: OpenSheet[]) => OpenSheet[]) => void,
+  onOpen: () => void,
+): Sheets {
   let lastId = 0
   return {
     open(render) {
       lastId += 1
       const id = lastId
       Keyboard.dismiss()
+      onOpen()
       return new Promise((resolve) => {
         const close: Parameters<typeof render>[0] = (answer) => {
           setStack((stack) => stack.filter((sheet) => sheet.id !== id))
