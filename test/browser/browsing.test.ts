@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs'
 
 import { expect, type Page } from '@playwright/test'
 
-import { addDemoServers, shown, tap } from './support/actions'
+import { addDemoServers, longPress, shown, tap } from './support/actions'
 import { test } from './support/test'
 
 const PICTURE = readFileSync(require.resolve('../../assets/icon.png'))
@@ -65,4 +65,13 @@ test('going back finds a folder scrolled as it was left', async ({ page, preview
   await tap(page, 'Back')
 
   await expect(shown(page, 'Year 1970')).toBeInViewport()
+})
+
+test('holding a row brings the actions into view', async ({ page, preview }) => {
+  preview.home.files.write('/docs/2026/Budget.txt', 'figures')
+  await tap(page, 'Home', 'docs', '2026')
+
+  await longPress(page, 'Budget.txt')
+
+  await expect(shown(page, 'Cut')).toBeInViewport()
 })
