@@ -18,7 +18,7 @@ import type {
 import { ENTRY_FIELDS, entrySchema, toFileEntry } from './entry'
 
 // A small first page puts rows on the screen soonest. Larger ones then save round trips.
-const FIRST_PAGE_SIZE = 100
+const FIRST_PAGE_SIZE = 50
 const PAGE_SIZE = 500
 const WHOLE_FOLDER_PAGE_SIZE = 5000
 const WHOLE_FOLDER_TRIES = 3
