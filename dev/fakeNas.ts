@@ -1,6 +1,6 @@
-import { once } from 'es-toolkit'
 import { createServer } from 'node:http'
 
+import { once } from 'es-toolkit'
 
 import { addSampleFiles } from './demo/sampleFiles'
 import { createApiInfo } from './nas/apis/apiInfo'

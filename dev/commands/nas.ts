@@ -1,6 +1,6 @@
-import { pick } from 'es-toolkit'
 import { parseArgs } from 'node:util'
 
+import { pick } from 'es-toolkit'
 
 import { startDemoServers, type RunningDemoServer } from '../demo/startDemoServers'
 import { ACCOUNTS, ONE_TIME_CODES } from '../fakeNas'

@@ -1,10 +1,10 @@
-import { mapValues } from 'es-toolkit'
 import http, { type ClientRequest, type IncomingMessage } from 'node:http'
 import https from 'node:https'
 import { isIP } from 'node:net'
 import { checkServerIdentity } from 'node:tls'
 import { URL } from 'node:url'
 
+import { mapValues } from 'es-toolkit'
 
 import type { Http, HttpTarget } from '@/types/http'
 

@@ -1,6 +1,6 @@
-import { uniqBy } from 'es-toolkit'
 import { posix } from 'node:path'
 
+import { uniqBy } from 'es-toolkit'
 
 import { fileStationApi } from '../endpoints'
 import { findReadable, PathError, resolvePath, resolvePaths } from '../files/paths'

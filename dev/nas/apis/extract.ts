@@ -1,7 +1,7 @@
+import { posix } from 'node:path'
 
 import { format } from 'date-fns/format'
 import { uniqBy } from 'es-toolkit'
-import { posix } from 'node:path'
 
 import { fileStationApi } from '../endpoints'
 import { pageOf } from '../files/listing'

@@ -1,5 +1,6 @@
-import { partition, sumBy } from 'es-toolkit'
 import { posix } from 'node:path'
+
+import { partition, sumBy } from 'es-toolkit'
 import picomatch from 'picomatch'
 
 import type { Entry, Located } from './fileTree'

@@ -1,5 +1,6 @@
-
 // This build needs no WebAssembly, which Node lacks under `--jitless`.
+import { posix } from 'node:path'
+
 import {
   ERR_ENCRYPTED,
   ERR_INVALID_PASSWORD,
@@ -10,7 +11,6 @@ import {
   type Entry,
 } from '@zip.js/zip.js/index-native.js'
 import { sumBy } from 'es-toolkit'
-import { posix } from 'node:path'
 
 import { readAll, toContent, type Content } from './content'
 import type { FileTree } from './fileTree'

@@ -1,7 +1,7 @@
-import { mapValues, omit, takeWhile } from 'es-toolkit'
 import type { IncomingHttpHeaders, IncomingMessage } from 'node:http'
 import { unescape } from 'node:querystring'
 
+import { mapValues, omit, takeWhile } from 'es-toolkit'
 
 import type { Api } from '../types'
 import { parseMultipart, type Part } from './multipart'

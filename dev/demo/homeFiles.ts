@@ -1,0 +1,61 @@
+import { readMedia, readPhotos } from './sampleMedia'
+import { virtualContent } from '../nas/files/content'
+import type { FileTree } from '../nas/files/fileTree'
+
+const MIB = 1024 ** 2
+
+const ALBUMS = ['Lakes and mountains', 'Summer at the coast', 'Wallpapers']
+
+const DOCUMENTS = [
+  '/docs/House/Floor plan.pdf',
+  '/docs/House/Home insurance.pdf',
+  '/docs/Manuals/Dishwasher.pdf',
+  '/docs/Manuals/Heat pump, installation and maintenance guide (second edition).pdf',
+  '/docs/Taxes/Tax return 2024.pdf',
+  '/docs/Taxes/Tax return 2025.pdf',
+  '/docs/Train tickets.pdf',
+  '/archive/2019/Rental contract.pdf',
+  '/home/#recycle/Drafts/Old letter.pdf',
+]
+
+const TEXTS = {
+  '/docs/Budget.csv': 'Month,Rent,Food,Travel\nJanuary,950,420,80\nFebruary,950,390,210\n',
+  '/docs/Packing list.md': '# Packing list\n\n- Tent\n- Stove and gas\n- Map\n- Rain jacket\n',
+  '/home/Notes/Bread.txt': '500 g flour\n350 g water\n100 g starter\n10 g salt\n',
+  '/home/#recycle/Notes/Shopping.txt': 'Coffee\nApples\nBatteries\n',
+}
+
+const SIZES_IN_MIB = {
+  '/music/Field recordings/01 Rain on the roof.flac': 31,
+  '/music/Field recordings/02 Harbour at dawn.flac': 44,
+  '/music/Field recordings/03 Night train.flac': 27,
+  '/archive/Backups/Laptop.img': 5200,
+}
+
+export function addHomeFiles(files: FileTree): void {
+  addPhotos(files)
+  addVideos(files)
+  DOCUMENTS.forEach((path) => files.write(path, readMedia('document.pdf')))
+  Object.entries(TEXTS).forEach(([path, text]) => files.write(path, text))
+  for (const [path, size] of Object.entries(SIZES_IN_MIB)) {
+    files.write(path, virtualContent(size * MIB))
+  }
+}
+
+function addPhotos(files: FileTree): void {
+  const photos = readPhotos()
+  ALBUMS.forEach((album, albumIndex) => {
+    photos.slice(albumIndex * 4).forEach(({ content, thumbnail }, index) => {
+      const name = `IMG_${2040 + albumIndex * 100 + index}.jpg`
+      files.write(`/photo/${album}/${name}`, content, { thumbnail })
+    })
+  })
+}
+
+function addVideos(files: FileTree): void {
+  const video = readMedia('alpine-lake.mp4')
+  const thumbnail = readMedia('thumbnails/alpine-lake.jpg')
+  files.write('/photo/Lakes and mountains/MOV_2056.mp4', video, { thumbnail })
+  files.write('/video/Alpine lake.mp4', video)
+  files.write('/video/Northern lights.mkv', readMedia('northern-lights.mkv'))
+}
