@@ -1,0 +1,101 @@
+import { sortBy } from 'es-toolkit'
+
+import { fileStationApi } from '../endpoints'
+import { describeEntry } from '../files/describeEntry'
+import { type Located, RECYCLE_BIN, segmentsOf } from '../files/fileTree'
+import { nameMatcher, pageOf } from '../files/listing'
+import { resolvePaths } from '../files/paths'
+import { DsmError } from '../http/replies'
+import type { NasState } from '../state'
+import type { Answer, Call, Feature } from '../types'
+
+interface Task {
+  /** Null for a search that starts well and then fails on each `list`. */
+  hits: Located[] | null
+  polls: number
+  isStopped: boolean
+}
+
+export interface SearchControls {
+  /** By id, until they are cleaned. */
+  tasks: Map<string, Task>
+  /** Holds every search at the hits that it has. */
+  isPaused: boolean
+  /** Keeps the hits in order of name, so that a new one can land before those already read. */
+  sortsHits: boolean
+}
+
+/** Each poll finds an equal part of the hits. */
+const POLLS_TO_FINISH = 3
+
+export function createSearch(nas: NasState): Feature<SearchControls> {
+  const controls: SearchControls = { tasks: new Map(), isPaused: false, sortsHits: false }
+  const { tasks } = controls
+  let startedCount = 0
+
+  function start(call: Call): Answer {
+    startedCount += 1
+    const taskid = `${startedCount}5EA2C4`
+    tasks.set(taskid, { hits: findHits(call), polls: 0, isStopped: false })
+    return { taskid }
+  }
+
+  function list(call: Call): Answer {
+    const task = tasks.get(taskIdOf(call))
+    if (!task) return { finished: true }
+    if (!task.hits) throw new DsmError(600)
+
+    if (!controls.isPaused && !isFinished(task)) task.polls += 1
+    const found = task.hits.slice(0, Math.ceil((task.hits.length * task.polls) / POLLS_TO_FINISH))
+    const ordered = controls.sortsHits ? sortBy(found, [({ entry }) => entry.name]) : found
+    const { offset, total, page } = pageOf(ordered, call.params)
+    const rows = call.params.number('limit', 0) === 0 ? [] : page
+    const files = rows.map((hit) => describeEntry(call, hit))
+    return { files, finished: isFinished(task), offset, total }
+  }
+
+  function stop(call: Call): void {
+    const task = tasks.get(taskIdOf(call))
+    if (task) task.isStopped = true
+  }
+
+  function clean(call: Call): void {
+    const id = taskIdOf(call)
+    if (tasks.get(id)?.isStopped === false) nas.flag(`Search ${id} was cleaned but never stopped`)
+    tasks.delete(id)
+  }
+
+  return {
+    apis: [fileStationApi('Search', 2, { start, list, stop, clean })],
+    controls,
+    checkAtClose: () => tasks.forEach((_, id) => nas.flag(`Search ${id} was never cleaned`)),
+  }
+}
+
+function isFinished(task: Task): boolean {
+  return task.isStopped || task.polls === POLLS_TO_FINISH
+}
+
+/** An id begins with digits, so DSM misreads one that is not quoted. */
+function taskIdOf({ request, params }: Call): string {
+  return request.raw.taskid?.startsWith('"') ? params.text('taskid') : ''
+}
+
+function findHits(call: Call): Located[] | null {
+  const { nas, params } = call
+  const folders = resolvePaths(call, 'folder_path')
+  const pattern = params.text('pattern', '')
+  if (/[, ]/.test(pattern)) nas.flag(`A comma or a space may split the pattern "${pattern}"`)
+
+  const isReadable = (path: string) => nas.files.accessTo(path) !== 'none'
+  const canOpen = (path: string) => path !== '/' && nas.files.isFolder(path) && isReadable(path)
+  if (!pattern || !folders.every(canOpen)) return null
+
+  const isMatch = nameMatcher(pattern)
+  const fileType = params.oneOf('filetype', ['file', 'dir', 'all'])
+  const leftOut = { file: 'folder', dir: 'file', all: undefined }[fileType]
+  return folders
+    .flatMap((folder) => [...nas.files.walk(folder)].filter(({ path }) => path !== folder))
+    .filter(({ entry }) => entry.kind !== leftOut && isMatch(entry.name))
+    .filter(({ path }) => isReadable(path) && !segmentsOf(path).includes(RECYCLE_BIN))
+}
