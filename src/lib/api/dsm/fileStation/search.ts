@@ -1,0 +1,71 @@
+import * as v from 'valibot'
+
+import type { Dsm } from '@/lib/api/dsm/core/dsm'
+import { hasKind, NasError } from '@/lib/api/nasError'
+import { refuse } from '@/lib/files/guards'
+import { assertSoundPath, ROOT } from '@/lib/files/paths'
+import { toPattern } from '@/lib/search/searchText'
+import type { SearchPage, SearchRange } from '@/types/finding'
+
+import { ENTRY_FIELDS, entrySchema, toFileEntry } from './entry'
+import { listFolder } from './listing'
+
+const api = 'SYNO.FileStation.Search'
+
+const pageSchema = v.object({
+  finished: v.boolean(),
+  total: v.optional(v.number()),
+  files: v.optional(v.array(entrySchema), []),
+})
+
+/** A write, because a second try would leave a search on the NAS whose id nobody knows. */
+export async function startSearch(dsm: Dsm, folder: string, text: string): Promise<string> {
+  assertSoundPath(folder)
+  const pattern = toPattern(text)
+  const folders = folder === ROOT ? await listShares(dsm) : [folder]
+  const { taskid } = await dsm.write({
+    api,
+    method: 'start',
+    // Without a file type DSM leaves folders out.
+    params: { folder_path: folders, recursive: true, pattern, filetype: 'all' },
+    schema: v.object({ taskid: v.string() }),
+  })
+  return taskid
+}
+
+export async function readSearch(dsm: Dsm, id: string, range: SearchRange): Promise<SearchPage> {
+  const { offset, limit, signal } = range
+  const { finished, total, files } = await dsm.read({
+    api,
+    method: 'list',
+    params: { taskid: id, offset, limit, additional: ENTRY_FIELDS },
+    schema: pageSchema,
+    signal,
+  })
+  // An unknown search reads as finished. Only the missing total tells it from one with no hits.
+  if (total === undefined) {
+    throw new NasError('notFound', 'The server has dropped this search. Search again.')
+  }
+  return { entries: files.map(toFileEntry), total, isFinished: finished }
+}
+
+export async function stopSearch(dsm: Dsm, id: string): Promise<void> {
+  await dsm.read({ api, method: 'stop', params: { taskid: id }, schema: v.unknown() })
+}
+
+export async function cleanSearch(dsm: Dsm, id: string): Promise<void> {
+  try {
+    await stopSearch(dsm, id)
+  } catch (error) {
+    // A search that DSM declines to stop still has hits to drop.
+    if (!hasKind(error, 'refused')) throw error
+  }
+  await dsm.read({ api, method: 'clean', params: { taskid: id }, schema: v.unknown() })
+}
+
+/** DSM cannot search the root itself. */
+async function listShares(dsm: Dsm): Promise<string[]> {
+  const shares = await listFolder(dsm, ROOT)
+  if (shares.length === 0) refuse('This account has no shared folders to search.')
+  return shares.map(({ path }) => path)
+}

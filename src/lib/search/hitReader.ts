@@ -1,0 +1,60 @@
+import { MAX_SELECTED_ITEMS, refuse } from '@/lib/files/guards'
+import { describeNumber } from '@/lib/wording'
+import type { FileEntry } from '@/types/files'
+import type { FindingCalls } from '@/types/finding'
+
+/** Keeps the place in one search's hits, which grow while the NAS is searching. */
+export interface HitReader {
+  isRunning: () => boolean
+  hasUnread: () => boolean
+  /** Resolves to hits that it has not given before. */
+  read: (limit: number) => Promise<FileEntry[]>
+  stop: () => Promise<void>
+}
+
+const MAX_HITS = MAX_SELECTED_ITEMS
+
+export function createHitReader(
+  client: Pick<FindingCalls, 'readSearch' | 'stopSearch'>,
+  id: string,
+  signal?: AbortSignal,
+): HitReader {
+  const seenPaths = new Set<string>()
+  let offset = 0
+  let isRunning = true
+  let hasUnread = false
+  let hasStartedOver = false
+
+  async function read(limit: number): Promise<FileEntry[]> {
+    const page = await client.readSearch(id, { offset, limit, signal })
+    const fresh = page.entries.filter(({ path }) => !seenPaths.has(path))
+    fresh.forEach(({ path }) => seenPaths.add(path))
+    if (seenPaths.size > MAX_HITS) {
+      refuse(
+        `More than ${describeNumber(MAX_HITS)} names match. Type more, or search a smaller folder.`,
+      )
+    }
+
+    offset += page.entries.length
+    if (page.isFinished) isRunning = false
+    hasUnread = page.entries.length > 0 && offset < page.total
+
+    // A NAS that sorts its hits as they come can put new ones before the place reached.
+    const hasMissedSome = !isRunning && !hasUnread && seenPaths.size < page.total
+    if (hasMissedSome && !hasStartedOver) {
+      hasStartedOver = true
+      hasUnread = true
+      offset = 0
+    }
+    return fresh
+  }
+
+  async function stop(): Promise<void> {
+    await client.stopSearch(id)
+    isRunning = false
+    // The NAS may have found more since the last poll.
+    hasUnread = true
+  }
+
+  return { isRunning: () => isRunning, hasUnread: () => hasUnread, read, stop }
+}
