@@ -1,0 +1,84 @@
+import fs from 'node:fs'
+
+import { Platform } from 'react-native'
+
+import { shareText } from '@/lib/transfers/shareText'
+
+import { adapters, libraries, pickDocument, startOnAdapters } from './startOnAdapters'
+import { answering } from '../../stores/transfers/startTransfers'
+import {
+  nativeFileSystem,
+  placeFile,
+  readFile,
+} from '../../support/doubles/fileSystem/nativeFileSystem'
+import { codedError, realPathOf } from '../../support/doubles/fileSystem/nativePaths'
+
+const { localFiles, fileDialogs } = adapters
+
+test.each([
+  ['IMG_1.HEIC', 'IMG_1.HEIC'],
+  [null, '0F3A.heic'],
+])('a photo that the picker calls %s is uploaded as %s', async (fileName, name) => {
+  const app = await startOnAdapters()
+  const uri = placeFile('file:///app/cache/ImagePicker/0F3A.heic', 'photo')
+  libraries.launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ uri, fileName }] })
+  await app.transfers.upload(app.docs, await fileDialogs.pickPhotos(), answering())
+  await app.settled()
+  expect(app.onNas()).toEqual({ [name]: 'photo' })
+})
+
+test('a cancelled picker gives no files', async () => {
+  libraries.getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null })
+  expect(await fileDialogs.pickDocuments({ multiple: false })).toEqual([])
+})
+
+test('a picked document can be read as text', async () => {
+  const { picked } = await pickDocument('servers.json', '{}')
+  expect(await localFiles.readText(picked.uri)).toBe('{}')
+})
+
+test('a document whose size the picker does not know is measured', async () => {
+  const { picked } = await pickDocument('a.txt', 'text', { size: null })
+  expect(picked.size).toBe(4)
+})
+
+test('a text is shared as a local file with its name', async () => {
+  await shareText(adapters, 'my servers [1].json', '{}')
+  const [uri] = libraries.shareAsync.mock.lastCall
+  expect([uri, readFile(uri).toString()]).toEqual([
+    'file:///app/cache/scratch/my%20servers%20%5B1%5D.json',
+    '{}',
+  ])
+})
+
+test.each(['cache/../documents', 'cache/', 'content://provider/document/a.txt'])(
+  '%s cannot be removed',
+  (path) => {
+    expect(() => localFiles.remove(path)).toThrow("not one of the app's own")
+  },
+)
+
+if (Platform.OS === 'android') {
+  describe('on Android', () => {
+    const FOLDER = 'content://provider/tree/Films'
+
+    it.each([4, null])('a picked document of size %s stays where it is', async (size) => {
+      const { originalUri } = await pickDocument('a.txt', 'text', { size })
+      expect(readFile(originalUri).toString()).toBe('text')
+    })
+
+    it('saving to a folder replaces nothing there', async () => {
+      placeFile(`${FOLDER}/a.txt`, 'first')
+      placeFile(`${FOLDER}/a%20(2).txt`, 'second')
+      localFiles.writeText('documents/a.txt', 'third')
+      nativeFileSystem.pickDirectoryAsync.mockResolvedValueOnce({ uri: FOLDER })
+      await fileDialogs.saveToFolder!(['documents/a.txt'])
+      expect(fs.readdirSync(realPathOf(FOLDER)).sort()).toEqual(['a (2).txt', 'a (3).txt', 'a.txt'])
+    })
+
+    it('cancelling the choice of a folder is no error', async () => {
+      nativeFileSystem.pickDirectoryAsync.mockRejectedValueOnce(codedError('ERR_PICKER_CANCELLED'))
+      expect(await fileDialogs.saveToFolder!(['documents/a.txt'])).toBe(false)
+    })
+  })
+}

@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto'
+import fs from 'node:fs'
+import { tmpdir } from 'node:os'
+import { basename, join } from 'node:path'
+
+import { Platform } from 'react-native'
+
+/** What `java.net.URI` refuses in a path. */
+const ILLEGAL_ON_ANDROID = /[[\]|^`{}"<> ]/
+
+/** The phone's whole disk. A content URI stands for a file in it too. */
+export const DISK = join(tmpdir(), `farbay-disk-${randomUUID()}`)
+
+export function realPathOf(uri: string): string {
+  if (Platform.OS === 'android' && ILLEGAL_ON_ANDROID.test(uri)) {
+    throw new Error(`Illegal character in path: ${uri}`)
+  }
+  return join(DISK, decodeURIComponent(uri.replace(/^\w+:\/\//, '').split(/[?#]/)[0]))
+}
+
+export function codedError(code: string): Error {
+  return Object.assign(new Error(code), { code })
+}
+
+const statsOf = (uri: string) => fs.statSync(realPathOf(uri), { throwIfNoEntry: false })
+
+class NativePath {
+  uri: string
+
+  constructor(uri: string) {
+    this.uri = uri
+  }
+
+  validatePath() {
+    if (Platform.OS === 'ios' && !this.uri.startsWith('file:')) throw new Error('Not a file URL')
+  }
+
+  delete() {
+    fs.rmSync(realPathOf(this.uri), { recursive: true })
+  }
+}
+
+export class NativeDirectory extends NativePath {
+  constructor(uri: string) {
+    super(uri.endsWith('/') ? uri : `${uri}/`)
+  }
+
+  get exists() {
+    return statsOf(this.uri)?.isDirectory() ?? false
+  }
+
+  create({ intermediates = false, idempotent = false } = {}) {
+    if (this.exists && idempotent) return
+    if (this.exists) throw codedError('ERR_UNABLE_TO_CREATE')
+    fs.mkdirSync(realPathOf(this.uri), { recursive: intermediates })
+  }
+
+  listAsRecords() {
+    return fs.readdirSync(realPathOf(this.uri), { withFileTypes: true }).map((item) => ({
+      isDirectory: item.isDirectory(),
+      uri: this.uri + encodeURIComponent(item.name),
+    }))
+  }
+}
+
+export class NativeFile extends NativePath {
+  get exists() {
+    return statsOf(this.uri)?.isFile() ?? false
+  }
+
+  get size() {
+    return statsOf(this.uri)?.size ?? null
+  }
+
+  get lastModified() {
+    return statsOf(this.uri)?.mtime.getTime() ?? null
+  }
+
+  async text() {
+    return fs.readFileSync(realPathOf(this.uri), 'utf8')
+  }
+
+  write(text: string) {
+    fs.writeFileSync(realPathOf(this.uri), text)
+  }
+
+  open() {
+    const bytes = fs.readFileSync(realPathOf(this.uri))
+    const handle = {
+      offset: 0,
+      readBytes: (length: number) => new Uint8Array(bytes).slice(handle.offset).slice(0, length),
+      close() {},
+    }
+    return handle
+  }
+
+  async copy(destination: NativePath) {
+    fs.copyFileSync(realPathOf(this.uri), realPathOf(this.freeUriAt(destination)))
+  }
+
+  async move(destination: NativePath) {
+    const uri = this.freeUriAt(destination)
+    fs.renameSync(realPathOf(this.uri), realPathOf(uri))
+    this.uri = uri
+  }
+
+  private freeUriAt({ uri }: NativePath) {
+    const target = uri.endsWith('/') ? uri + basename(this.uri) : uri
+    if (statsOf(target)) throw codedError('ERR_DESTINATION_ALREADY_EXISTS')
+    return target
+  }
+}
