@@ -1,0 +1,164 @@
+import { act, screen, waitFor } from '@testing-library/react-native'
+import { noop } from 'es-toolkit'
+
+import * as wording from '@/lib/transfers/describeTransfer'
+import type { DownloadErrand } from '@/types/localFiles'
+
+import { ACCOUNTS } from '../../../dev/fakeNas'
+import { startTransfers } from '../../stores/transfers/startTransfers'
+import { fileEntries } from '../../support/fileEntries'
+import { tap, type } from '../../support/gestures'
+import { renderApp } from '../../support/renderApp'
+import { DOWNLOAD, UPLOAD } from '../../support/transferFaults'
+
+type App = Awaited<ReturnType<typeof startTransfers>>
+
+/** Opens the screen in a new launch, on what an earlier one has left. */
+async function openTransfersAfter({ core, phone }: App) {
+  core.launch.stop()
+  renderApp(phone)
+  await tap(/^Home/)
+  await tap(/^Transfers/)
+}
+
+async function startWithFile() {
+  const app = await startTransfers()
+  app.nas.files.write('/docs/a.txt', 'text')
+  return app
+}
+
+async function openWithDownloadedFile({ hasFilesApp = false } = {}) {
+  const app = await startWithFile()
+  if (hasFilesApp) app.phone.services.fileDialogs.saveToFolder = null
+  await app.download('/docs/a.txt')
+  await app.settled()
+  await openTransfersAfter(app)
+  return app
+}
+
+test('a running transfer shows how far it is, and can be cancelled', async () => {
+  const app = await startWithFile()
+  app.nas.inject(DOWNLOAD, { kind: 'holdReply', afterBytes: 1 })
+  await app.download('/docs/a.txt')
+  await openTransfersAfter(app)
+  await screen.findByRole('progressbar', { name: 'a.txt', value: { now: 25 } })
+  await tap('Cancel a.txt')
+
+  expect(await screen.findByRole('heading', { name: 'Cancelled' })).toBeVisible()
+})
+
+test('a failed transfer shows its cause, and can be retried', async () => {
+  const app = await startTransfers()
+  app.nas.inject(UPLOAD, { kind: 'error', code: 415 })
+  await app.upload({ 'a.txt': 'text' })
+  await app.settled()
+  await openTransfersAfter(app)
+  await screen.findByText(/quota is used up/)
+  await tap('Retry a.txt')
+
+  expect(await screen.findByText('Uploaded · 4 B')).toBeVisible()
+})
+
+test('Retry asks what to do about a name that was taken meanwhile', async () => {
+  const app = await startWithFile()
+  app.phone.setOnline(false)
+  await app.upload({ 'a.txt': 'new' })
+  app.phone.setOnline(true)
+  await openTransfersAfter(app)
+  await tap('Retry a.txt')
+  await tap(/^Replace/)
+
+  await waitFor(() => expect(app.onNas()).toEqual({ 'a.txt': 'new' }))
+})
+
+test('transfers that wait for a password go on once it is entered', async () => {
+  const app = await startTransfers()
+  app.nas.setPassword(ACCOUNTS.owner.username, 'changed')
+  await app.upload({ 'a.txt': 'text' })
+  app.core.launch.stop()
+  renderApp(app.phone)
+  await tap(/^Home/)
+  await type('Password', 'changed')
+  await tap('Sign in')
+
+  await waitFor(() => expect(app.onNas()).toEqual({ 'a.txt': 'text' }))
+})
+
+test('offline, the screen says what the queue is waiting for', async () => {
+  const app = await startTransfers()
+  app.phone.setOnline(false)
+  await app.upload({ 'a.txt': 'text' })
+  await openTransfersAfter(app)
+
+  expect(await screen.findByText(/^Waiting for Home. The server did not answer/)).toBeVisible()
+})
+
+test("the server's own jobs show too", async () => {
+  const app = await startWithFile()
+  app.nas.jobs.isPaused = true
+  app.core.files.delete(app.serverId, ['/docs/a.txt']).catch(noop)
+  await waitFor(() => expect(app.nas.callsTo('FileStation.Delete', 'status')).not.toEqual([]))
+  await openTransfersAfter(app)
+
+  expect(await screen.findByRole('heading', { name: 'Jobs on Home' })).toBeVisible()
+})
+
+test('a finished download can be saved to a folder', async () => {
+  const { phone } = await openWithDownloadedFile()
+  await tap('More for a.txt')
+  await tap('Save to folder…')
+
+  await waitFor(() =>
+    expect(phone.files.savedToFolder).toEqual([{ name: 'a.txt', content: 'text' }]),
+  )
+})
+
+test('Clear finished keeps the files that the Files app shows', async () => {
+  const { phone } = await openWithDownloadedFile({ hasFilesApp: true })
+  await tap('More for all transfers')
+  await tap('Clear finished')
+  await screen.findByText('No transfers')
+
+  expect(phone.files.downloadedNames()).toEqual(['a.txt'])
+})
+
+test('Clear finished asks before it deletes files that only the list leads to', async () => {
+  const { phone } = await openWithDownloadedFile()
+  await tap('More for all transfers')
+  await tap('Clear finished')
+  await tap('Clear and delete')
+
+  await waitFor(() => expect(phone.files.downloadedNames()).toEqual([]))
+})
+
+describe('with 1,000 transfers queued, a progress event', () => {
+  async function openLongQueue() {
+    const app = await startTransfers()
+    const entries = fileEntries(1000)
+    entries.forEach(({ path }) => app.nas.files.write(path, 'text'))
+    const errands: DownloadErrand[] = []
+    app.phone.services.courier.download = (errand) => new Promise(() => errands.push(errand))
+    await app.transfers.download(app.serverId, entries)
+    await openTransfersAfter(app)
+    await screen.findByRole('heading', { name: 'In progress' })
+    await waitFor(() => expect(errands).toHaveLength(4))
+    return { phone: app.phone, reportProgress: () => act(async () => errands[0].onProgress?.(2)) }
+  }
+
+  it('draws one row again', async () => {
+    const { reportProgress } = await openLongQueue()
+    // Every row words its status once each time that it is drawn.
+    const drawings = jest.spyOn(wording, 'describeStatus')
+    await reportProgress()
+
+    expect(drawings).toHaveBeenCalledTimes(1)
+  })
+
+  it('writes nothing to storage', async () => {
+    const { phone, reportProgress } = await openLongQueue()
+    phone.storage.writes.length = 0
+    await reportProgress()
+
+    expect(phone.storage.writes).toEqual([])
+  })
+})
