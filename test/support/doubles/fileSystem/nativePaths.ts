@@ -98,7 +98,8 @@ export class NativeFile extends NativePath {
     fs.copyFileSync(realPathOf(this.uri), realPathOf(this.freeUriAt(destination)))
   }
 
-  async move(destination: NativePath) {
+  async move(destination: NativePath, { overwrite = false } = {}) {
+    if (overwrite) fs.rmSync(realPathOf(destination.uri), { force: true })
     const uri = this.freeUriAt(destination)
     fs.renameSync(realPathOf(this.uri), realPathOf(uri))
     this.uri = uri
