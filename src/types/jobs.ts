@@ -56,7 +56,7 @@ export interface OperationCalls {
   jobStatus: (id: string) => Promise<BackgroundJob>
   /** Nothing is rolled back. */
   stopJob: (id: string) => Promise<void>
-  /** The ids of this account's jobs that such a start would have made, for when its answer is lost. */
+  /** The ids of the jobs that such a start would have made, for when its answer is lost. */
   findJobs: (kind: JobKind, paths: string[], options?: JobOptions) => Promise<string[]>
   /** The names at the top of an archive, or null if the NAS cannot list this one. */
   listArchive: (path: string, password?: string) => Promise<string[] | null>

@@ -6,8 +6,9 @@ import type { Batch } from '@/types/operations'
 import type { Jobs } from './jobsStore'
 
 /**
- * Starts all of a job's batches at once, so that the NAS carries on without the phone. It gives up
- * when the NAS stops answering. What is left is never sent later, when its checks would be stale.
+ * Starts all of a job's batches before any is polled, so that the NAS carries on without the phone.
+ * It gives up when the NAS stops answering. What is left is never sent later, when the checks that
+ * it passed would be stale.
  */
 export async function sendBatches(
   connections: Connections,

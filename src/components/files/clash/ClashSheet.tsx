@@ -7,7 +7,7 @@ import SettingSwitch from '@/components/common/SettingSwitch'
 import FactList from '@/components/files/details/FactList'
 import { describeEntry, quoteName } from '@/lib/files/describeEntry'
 import { parentOf } from '@/lib/files/paths'
-import { describeCount } from '@/lib/wording'
+import { describeCount, describeNumber } from '@/lib/wording'
 import type { ClashAnswer, ClashQuestion, NameClashChoice } from '@/types/clashes'
 
 interface Props {
@@ -52,8 +52,8 @@ export default function ClashSheet({ question, onClose }: Props) {
       )}
       {choices.includes('replace') && (
         <AppText variant="hint" tone="inkSoft">
-          {existing.isDir
-            ? 'Replace merges the folders and overwrites files of the same name for good.'
+          {existing.isDir || isOneDecision
+            ? 'Replace merges folders and overwrites files of the same name for good.'
             : 'Replace overwrites the existing file for good.'}
         </AppText>
       )}
@@ -72,5 +72,7 @@ export default function ClashSheet({ question, onClose }: Props) {
 function describeClash({ existing, othersLeft, isOneDecision }: ClashQuestion): string {
   const clash = `${quoteName(parentOf(existing.path))} already holds ${quoteName(existing.path)}`
   const namesOthers = isOneDecision && othersLeft > 0
-  return namesOthers ? `${clash} and ${describeCount(othersLeft, 'more such item')}.` : `${clash}.`
+  return namesOthers
+    ? `${clash} and ${describeNumber(othersLeft)} more of these items.`
+    : `${clash}.`
 }

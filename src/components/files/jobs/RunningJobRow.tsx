@@ -1,8 +1,8 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
-import GlyphButton from '@/components/common/GlyphButton'
 import ProgressTrack from '@/components/common/ProgressTrack'
+import Touchable from '@/components/common/Touchable'
 import { useCore } from '@/context/useCore'
 import { describeJob } from '@/lib/files/jobs/describeJob'
 import { progressOf } from '@/lib/files/jobs/work'
@@ -35,12 +35,16 @@ export default function RunningJobRow({ job }: Props) {
         </View>
         {hasFigure && <ProgressTrack label={title} fraction={progress} />}
       </View>
-      <GlyphButton
-        glyph="close"
-        label={`Cancel: ${title}`}
+      <Touchable
+        aria-label={`Cancel: ${title}`}
         disabled={job.isCancelled}
         onPress={() => files.cancelJob(job.id).catch(toasts.showError)}
-      />
+        style={styles.cancel}
+      >
+        <AppText variant="label" tone="accent">
+          Cancel
+        </AppText>
+      </Touchable>
     </View>
   )
 }
@@ -56,4 +60,5 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: 6, paddingLeft: GUTTER, paddingVertical: 8 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flex: 1 },
+  cancel: { justifyContent: 'center', paddingHorizontal: 12 },
 })

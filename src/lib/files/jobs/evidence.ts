@@ -49,7 +49,7 @@ function signOfCopy(source: Found, target: Found, batch: Batch, endedCleanly: bo
   if (!source) return 'unclear'
   if (source.isDir !== target.isDir || source.size !== target.size) return 'nameTaken'
   if (endedCleanly) return 'done'
-  // A folder can be there with half its content, and a file that was to be replaced was there anyway.
+  // A folder can be half there, and a file that was to be replaced was there anyway.
   const isProof = !source.isDir && !batch.overwrite && source.mtime === target.mtime
   return isProof ? 'done' : 'unclear'
 }
