@@ -5,6 +5,7 @@ import type { Services } from '@/types/services'
 import { browserHttp } from './browserHttp'
 import { browserKeychain } from './browserKeychain'
 import { browserMedia } from './browserMedia'
+import { browserShareText } from './browserShareText'
 import { browserSyncStore } from './browserSyncStore'
 import { createBrowserThumbnailFolder } from './browserThumbnailFolder'
 import { browserTunnel } from './browserTunnel'
@@ -17,6 +18,7 @@ export function createBrowserStandIns(): Partial<Services> {
     http: browserHttp,
     tunnel: browserTunnel,
     keychain: browserKeychain,
+    shareText: browserShareText,
     syncStore: browserSyncStore,
     thumbnailFolder: createBrowserThumbnailFolder(),
     media: browserMedia,

@@ -16,6 +16,7 @@ import { phoneMedia } from './phoneMedia'
 import { phoneNetwork } from './phoneNetwork'
 import { phonePasteboard } from './phonePasteboard'
 import { phoneShares } from './phoneShares'
+import { phoneShareText } from './phoneShareText'
 import { phoneThumbnailFolder } from './phoneThumbnailFolder'
 import { pinnedTunnel } from './pinnedTunnel'
 
@@ -35,6 +36,7 @@ export function createPhoneServices(): Services {
     media: phoneMedia,
     haptics: { tick: () => void selectionAsync() },
     pasteboard: phonePasteboard,
+    shareText: phoneShareText,
     incomingShares: phoneShares,
   }
 }

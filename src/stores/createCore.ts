@@ -3,10 +3,12 @@ import type { Services } from '@/types/services'
 import { createCloudSync, type CloudSync } from './cloud/cloudSync'
 import { type Base, createBase } from './createBase'
 import { createDownloads, type Downloads } from './downloads/createDownloads'
+import { createFavourites, type Favourites } from './favourites'
 import { createFiles, type Files } from './files/createFiles'
 import { startHousekeeping } from './housekeeping'
 import { createVideos, type Videos } from './playback/createVideos'
 import { createPreviews, type Previews } from './previews'
+import { createSearches, type Searches } from './search/createSearches'
 import { createTransfers, type Transfers } from './transfers/createTransfers'
 
 /** The whole app without its screens. It runs on plain Node too. */
@@ -17,6 +19,8 @@ export interface Core extends Base {
   transfers: Transfers
   videos: Videos
   previews: Previews
+  searches: Searches
+  favourites: Favourites
   activateServer: (serverId: string) => void
 }
 
@@ -33,6 +37,8 @@ export function createCore(services: Services): Core {
     transfers: createTransfers(base),
     videos: createVideos(base),
     previews: createPreviews(base),
+    searches: createSearches(base),
+    favourites: createFavourites(base),
     activateServer(serverId) {
       base.prefs.set({ activeServerId: serverId })
       base.servers.markUsed(serverId).catch(base.toasts.showError)

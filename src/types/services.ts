@@ -25,5 +25,7 @@ export interface Services extends FileServices {
   media: Media
   haptics: Haptics
   pasteboard: Pasteboard
+  /** Opens the system's share sheet. */
+  shareText: (text: string) => Promise<void>
   incomingShares: IncomingShares
 }

@@ -31,7 +31,7 @@ const hurriedClock: Clock = {
 
 /** A phone on plain Node. What it stores outlives an app that runs on it, as on a restart. */
 export function createTestPhone({ transport, ...overrides }: Options = {}) {
-  const state = { isOnline: true, isActive: true, pasteboard: '', hapticTicks: 0 }
+  const state = { isOnline: true, isActive: true, pasteboard: '', sharedText: '', hapticTicks: 0 }
   const networkChanges = createEmitter<boolean>()
   const activityChanges = createEmitter<boolean>()
   const nodeHttp = createNodeHttp(transport)
@@ -62,6 +62,7 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
       read: async () => state.pasteboard,
       write: async (text) => void (state.pasteboard = text),
     },
+    shareText: async (text) => void (state.sharedText = text),
     incomingShares,
     ...overrides,
   }

@@ -1,6 +1,7 @@
 import { browsingTests } from './browsing'
 import { operationTests } from './operations'
 import type { Scratch } from './scratch'
+import { searchTests } from './search'
 import { statusTests } from './status'
 import { streamTests } from './streams'
 import { taskTests } from './tasks'
@@ -13,6 +14,7 @@ import { transferTests } from './transfers'
 export function harmlessTests(scratch: Scratch) {
   describe('browsing', () => browsingTests(scratch))
   describe('file operations', () => operationTests(scratch))
+  describe('search', () => searchTests(scratch))
   describe('download tasks', () => taskTests(scratch))
   describe('sync status', () => statusTests(scratch))
   describe('transfers', () => transferTests(scratch))

@@ -11,6 +11,7 @@ import { type AskForCode, createSignIn } from './core/signIn'
 import { type ConnectionListener, createTransport } from './core/transport'
 import { downloadCalls } from './downloadStation/downloadCalls'
 import { browseCalls } from './fileStation/browseCalls'
+import { findingCalls } from './fileStation/findingCalls'
 import { operationCalls } from './fileStation/operationCalls'
 import { streamCalls } from './fileStation/streamCalls'
 import { transferCalls } from './fileStation/transferCalls'
@@ -39,6 +40,7 @@ export function createNasClient(options: Options): NasClient {
       return session.id
     },
     ...browseCalls(dsm),
+    ...findingCalls(dsm),
     ...operationCalls(dsm),
     ...statusCalls(dsm),
     ...streamCalls(dsm),
