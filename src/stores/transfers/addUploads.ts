@@ -17,6 +17,7 @@ import type { FileEntry, Place } from '@/types/files'
 import type { PickedFile } from '@/types/localFiles'
 import type { Transfer } from '@/types/transfers'
 
+import type { Holds } from './holds'
 import { clientOf } from './run'
 import type { TransferList } from './transferList'
 
@@ -27,17 +28,26 @@ export type AddUploads = (
   ask: AskAboutClash,
 ) => Promise<Transfer[] | null>
 
-export function createAddUploads(base: Base, list: TransferList): AddUploads {
+export function createAddUploads(base: Base, list: TransferList, holds: Holds): AddUploads {
   const { localFiles, createId } = base.services
   // Names are given out for one batch at a time, so that two cannot pick the same one.
   const inTurnOn = memoize((_serverId: string) => pLimit(1))
 
   /** Offline, nothing is found. DSM refuses a taken name, so the question then comes later. */
+  async function lookUp(serverId: string, paths: string[]): Promise<(FileEntry | null)[]> {
+    try {
+      return await clientOf(base, serverId).lookUp(paths)
+    } catch (error) {
+      if (!isSetback(error)) throw error
+      holds.place(serverId, error)
+      return []
+    }
+  }
+
   async function find({ serverId, path }: Place, names: string[]): Promise<Map<string, FileEntry>> {
     const asked = names.flatMap((name) => spellingsOf(name).map((spelling) => ({ name, spelling })))
-    const entries = await clientOf(base, serverId)
-      .lookUp(asked.map(({ spelling }) => childPath(path, spelling)))
-      .catch((error) => (isSetback(error) ? [] : Promise.reject(error)))
+    const paths = asked.map(({ spelling }) => childPath(path, spelling))
+    const entries = await lookUp(serverId, paths)
 
     const found = new Map<string, FileEntry>()
     for (const [index, entry] of entries.entries()) {

@@ -53,7 +53,7 @@ export function createTransfers(base: Base): Transfers {
     (id) => queue.isRunning(id) || rowsOf([id]).some(isPending),
   )
   const { tidyUpAfter } = startUpkeep(base, { list, queue, holds, temporaryFolders })
-  const upload = createAddUploads(base, list)
+  const upload = createAddUploads(base, list, holds)
   const runDownload = createDownloadRunner()
   startAnnouncements(base, list)
 

@@ -25,9 +25,10 @@ export function createTemporaryFolders(
   base: Base,
   isNeededBy: (transferId: string) => boolean,
 ): TemporaryFolders {
-  const { services, shelf, launch, toasts, servers, folderChanges } = base
+  const { services, shelf, launch, toasts, servers, connections, folderChanges } = base
   const folders = new Map<string, TemporaryFolder>()
   const beingDeleted = new Set<string>()
+  const givenUp = new Set<string>()
   const stored = shelf.add({
     key: 'transfers.temporaryFolders',
     label: 'list of transfers',
@@ -54,7 +55,6 @@ export function createTemporaryFolders(
     return !(await exists(folder))
   }
 
-  /** What outlasts these tries is tried again when the server is next reached. */
   async function deleteFolder(folder: TemporaryFolder): Promise<void> {
     for (const waitMs of WAITS_MS) {
       await services.clock.wait(waitMs, launch.signal)
@@ -73,15 +73,28 @@ export function createTemporaryFolders(
     return save()
   }
 
+  async function takeCareOf(folder: TemporaryFolder): Promise<void> {
+    const { path } = folder
+    beingDeleted.add(path)
+    try {
+      await deleteFolder(folder)
+    } catch (error) {
+      toasts.show(`${path} was left behind. ${describeError(error)}`)
+    }
+    beingDeleted.delete(path)
+    if (folders.has(path)) givenUp.add(path)
+  }
+
   function sweep(): void {
     for (const folder of folders.values()) {
-      if (beingDeleted.has(folder.path) || isNeededBy(folder.transferId)) continue
-      beingDeleted.add(folder.path)
-      deleteFolder(folder)
-        .catch((error) => toasts.show(`${folder.path} was left behind. ${describeError(error)}`))
-        .finally(() => beingDeleted.delete(folder.path))
+      const { path, transferId } = folder
+      const isDue = !beingDeleted.has(path) && !givenUp.has(path) && !isNeededBy(transferId)
+      if (isDue) void takeCareOf(folder)
     }
   }
+
+  // What was given up gets another chance on a new network, with a new password, or at launch.
+  connections.onRetry(() => givenUp.clear())
 
   return {
     sweep,

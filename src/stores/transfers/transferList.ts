@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { createEmitter, type Emitter } from '@/lib/emitter'
+import { WordedError } from '@/lib/errors'
 import { assertFitsInStorage } from '@/lib/transfers/limits'
 import type { Base } from '@/stores/createBase'
 import type { Transfer, TransferState } from '@/types/transfers'
@@ -75,6 +76,9 @@ export function createTransferList(base: Base): TransferList {
     onChange: changes.subscribe,
 
     async add(transfers) {
+      if (transfers.some(({ serverId }) => !base.servers.find(serverId))) {
+        throw new WordedError('That server has been deleted.')
+      }
       assertFitsInStorage([...rows.values(), ...transfers])
       try {
         await pages.save(transfers)

@@ -68,6 +68,12 @@ describe('the queue', () => {
     expect(app.nas.callsTo('FileStation.List', 'list_share')).toEqual([])
   })
 
+  it('takes nothing for a server that was deleted while the user was picking', async () => {
+    const app = await startTransfers()
+    await app.core.servers.remove(app.serverId)
+    await expect(app.upload(TEN_FILES)).rejects.toThrow('has been deleted')
+  })
+
   it('keeps nothing of a server that is deleted', async () => {
     const { core, phone, transfers, serverId } = await startStalled()
     await core.servers.remove(serverId)
