@@ -26,8 +26,8 @@ export default function TransfersScreen() {
   const header = (
     <>
       {queued > 0 && servers.map((server) => <HoldBanner key={server.id} server={server} />)}
-      <JobList />
       {running > 0 && <BackgroundNote />}
+      <JobList />
     </>
   )
   return (

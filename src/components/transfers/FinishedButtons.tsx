@@ -36,7 +36,7 @@ export default function FinishedButtons({ transfer }: Props) {
   }
 
   const actions: Action[] = [
-    { glyph: 'share', label: 'Open in…', hint: 'Or share it', onPress: () => openIn(file) },
+    { glyph: 'share', label: 'Share or open in…', onPress: () => openIn(file) },
     areOnlyInApp
       ? { glyph: 'saveToFolder', label: 'Save to folder…', onPress: () => saveToFolder([file]) }
       : { glyph: 'close', label: 'Remove from the list', onPress: () => remove(false) },

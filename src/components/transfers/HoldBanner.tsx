@@ -5,6 +5,7 @@ import Button from '@/components/common/Button'
 import { useAskForPassword } from '@/components/servers/useAskForPassword'
 import { useCore } from '@/context/useCore'
 import { useNeedsPassword } from '@/context/useServers'
+import { hasKind } from '@/lib/api/nasError'
 import type { Server } from '@/types/server'
 
 interface Props {
@@ -26,8 +27,13 @@ export default function HoldBanner({ server }: Props) {
       </Banner>
     )
   }
+  const isSilent = hasKind(reason, 'unreachable', 'answerLost', 'cancelled')
+  const explanation = isSilent ? 'Its transfers go on as soon as it answers.' : reason.message
   return (
-    <Banner glyph="offline" message={`Waiting for ${server.name}. ${reason.message}`}>
+    <Banner
+      glyph={isSilent ? 'offline' : 'warning'}
+      message={`Waiting for ${server.name}. ${explanation}`}
+    >
       <Button look="plain" label="Retry" onPress={() => connections.retry(server.id)} />
     </Banner>
   )

@@ -1,6 +1,7 @@
 import type { Action } from '@/components/common/ActionSheet'
 import { useClashPrompt } from '@/components/files/clash/useClashPrompt'
 import { useCore } from '@/context/useCore'
+import { describeCount } from '@/lib/wording'
 import type { Place } from '@/types/files'
 import type { PickedFile } from '@/types/localFiles'
 
@@ -14,6 +15,7 @@ export function useUploadActions(folder: Place): Action[] {
 
   async function upload(files: PickedFile[]): Promise<void> {
     if (files.length === 0) return
+    toasts.show(`Preparing ${describeCount(files.length, 'item')}`)
     const queued = await transfers.upload(folder, files, askAboutClash)
     if (queued?.length) showQueued('Uploading', queued)
   }

@@ -26,8 +26,9 @@ export function describeStatus(transfer: Transfer): string {
   }
 }
 
-export function fractionDone({ state, bytesDone, bytesTotal }: Transfer): number {
-  if (state === 'done') return 1
+export function fractionDone({ state, direction, bytesDone, bytesTotal }: Transfer): number {
+  // DSM cannot resume an upload, so one that waits again has got nowhere.
+  if (state === 'queued' && direction === 'up') return 0
   return bytesTotal > 0 ? bytesDone / bytesTotal : 0
 }
 

@@ -1,5 +1,6 @@
 import { assertDownloadable } from '@/lib/api/dsm/fileStation/download'
 import { nameOf, parentOf } from '@/lib/files/paths'
+import { shareWhileRunning } from '@/lib/shareWhileRunning'
 import { assertCountAllowed } from '@/lib/transfers/limits'
 import {
   downloadedFileOf,
@@ -77,6 +78,15 @@ export function createTransfers(base: Base): Transfers {
     await list.remove(rows).finally(() => tidyUpAfter(rows))
   }
 
+  async function decideAgain(id: string, ask: AskAboutClash): Promise<void> {
+    const row = list.find(id)
+    if (row?.direction !== 'up' || !canRetry(row)) return
+    const { serverId, remotePath, bytesTotal: size, mtime } = row
+    const file = { uri: sourceOf(row), name: nameOf(remotePath), size, mtime }
+    const queued = await upload({ serverId, path: parentOf(remotePath) }, [file], ask)
+    if (queued) await remove([id])
+  }
+
   return {
     store: list.store,
     find: list.find,
@@ -114,13 +124,7 @@ export function createTransfers(base: Base): Transfers {
 
     retry: (ids) => list.update(rowsOf(ids).filter(canRetry).map(requeued)),
 
-    async decideAgain(id, ask) {
-      const row = list.find(id)
-      if (row?.direction !== 'up' || !canRetry(row)) return
-      const { serverId, remotePath, bytesTotal: size, mtime } = row
-      const file = { uri: sourceOf(row), name: nameOf(remotePath), size, mtime }
-      const queued = await upload({ serverId, path: parentOf(remotePath) }, [file], ask)
-      if (queued) await remove([id])
-    },
+    // Shared, so that a double tap does not queue the file twice.
+    decideAgain: shareWhileRunning(decideAgain),
   }
 }

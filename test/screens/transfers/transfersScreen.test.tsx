@@ -90,7 +90,7 @@ test('offline, the screen says what the queue is waiting for', async () => {
   await app.upload({ 'a.txt': 'text' })
   await openTransfersAfter(app)
 
-  expect(await screen.findByText(/^Waiting for Home. The server did not answer/)).toBeVisible()
+  expect(await screen.findByText(/^Waiting for Home. Its transfers go on/)).toBeVisible()
 })
 
 test("the server's own jobs show too", async () => {
