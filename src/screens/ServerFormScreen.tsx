@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 import { useEffect, useEffectEvent, useState } from 'react'
-import { FormProvider } from 'react-hook-form'
+import { FormProvider, useWatch } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 
@@ -32,6 +32,7 @@ export default function ServerFormScreen({ navigation, route }: Props) {
   const [serverId] = useState(() => route.params.serverId ?? services.createId())
   const { form, hasStoredPassword, failure, outcome, submit, cancel } = useServerForm(serverId)
   const { isDirty, isSubmitting } = form.formState
+  const connType = useWatch({ control: form.control, name: 'connType' })
 
   usePreventRemove(isDirty && outcome === null, async ({ data }) => {
     const shouldDiscard = await confirm({
@@ -66,7 +67,12 @@ export default function ServerFormScreen({ navigation, route }: Props) {
         keyboardShouldPersistTaps="handled"
       >
         <FormProvider {...form}>
-          <FormText name="name" label="Display name" autoCapitalize="words" />
+          <FormText
+            name="name"
+            next={connType === 'relay' ? 'relayId' : 'host'}
+            label="Display name"
+            autoCapitalize="words"
+          />
           <ConnectionFields />
           <GroupCard title="DSM account">
             <FormText name="username" next="password" label="Username" autoComplete="username" />
