@@ -1,10 +1,21 @@
-import EmptyState from '@/components/common/EmptyState'
-import Screen from '@/components/common/Screen'
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 
-export default function SharedLinksScreen() {
+import Screen from '@/components/common/Screen'
+import TopBar from '@/components/common/TopBar'
+import LinkList from '@/components/links/LinkList'
+import ServerContent from '@/components/shell/ServerContent'
+import type { RootRoutes } from '@/types/routes'
+
+type Props = NativeStackScreenProps<RootRoutes, 'SharedLinks'>
+
+export default function SharedLinksScreen({ route, navigation }: Props) {
+  const { serverId } = route.params
   return (
     <Screen>
-      <EmptyState glyph="link" title="Nothing here yet" />
+      <TopBar title="Shared links" onBack={navigation.goBack} />
+      <ServerContent serverId={serverId}>
+        <LinkList serverId={serverId} />
+      </ServerContent>
     </Screen>
   )
 }

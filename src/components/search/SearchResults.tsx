@@ -1,0 +1,83 @@
+import { useEffect, useMemo } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+
+import Banner from '@/components/common/Banner'
+import EmptyState from '@/components/common/EmptyState'
+import TabStrip from '@/components/common/TabStrip'
+import JobStrip from '@/components/files/jobs/JobStrip'
+import EntrySelectionBar from '@/components/files/selection/EntrySelectionBar'
+import { useSelection } from '@/components/files/selection/useSelection'
+import RequestFailed from '@/components/shell/RequestFailed'
+import { isConnectionError } from '@/lib/api/nasError'
+import { describeError } from '@/lib/errors'
+import { describeHitCount, describeScope, KIND_FILTERS } from '@/lib/search/describeSearch'
+import type { Search } from '@/stores/search/openSearch'
+import { hitsOfKind } from '@/stores/search/resultsStore'
+import { GUTTER } from '@/theme/metrics'
+import type { Place } from '@/types/files'
+
+import HitList from './HitList'
+import SearchStatus from './SearchStatus'
+
+interface Props {
+  folder: Place
+  search: Search
+}
+
+const NO_HITS = {
+  title: 'Nothing found',
+  hint: 'Try fewer letters or another folder. Recycle bins are not searched.',
+}
+const NONE_OF_KIND = {
+  title: 'Nothing of this kind',
+  hint: 'Choose All to see what else was found.',
+}
+
+export default function SearchResults({ folder, search }: Props) {
+  const { serverId } = folder
+  const { phase, error, hits, hasUnread, kind } = useStore(search.store)
+  const entries = useMemo(() => hitsOfKind({ hits, kind }), [hits, kind])
+  const selection = useSelection()
+
+  // An action must not reach rows that a new search or another filter has taken out of sight.
+  useEffect(() => selection.clear, [selection, search, kind])
+
+  if (phase === 'failed' && hits.length === 0) {
+    return <RequestFailed serverId={serverId} title="Could not search" error={error} />
+  }
+
+  const isLoadingMore = hasUnread && phase !== 'failed'
+  const isEmpty = entries.length === 0 && phase !== 'searching' && !isLoadingMore
+  const tally = `${describeHitCount(entries.length, hasUnread)} in ${describeScope(folder.path)}`
+  return (
+    <>
+      <TabStrip tabs={KIND_FILTERS} value={kind} onChange={search.showKind} />
+      <SearchStatus phase={phase} tally={tally} onStop={search.stop} />
+      {phase === 'failed' && !isConnectionError(error) && (
+        <Banner tone="error" message={describeError(error)} style={styles.failure} />
+      )}
+      <View style={styles.rows}>
+        {isEmpty ? (
+          <EmptyState glyph="search" {...(hits.length === 0 ? NO_HITS : NONE_OF_KIND)} />
+        ) : (
+          <HitList
+            key={`${kind} ${search.text}`}
+            serverId={serverId}
+            entries={entries}
+            selection={selection}
+            isLoadingMore={isLoadingMore}
+            onEndReached={search.loadMore}
+          />
+        )}
+      </View>
+      <JobStrip serverId={serverId} />
+      <EntrySelectionBar serverId={serverId} selection={selection} loadAll={search.loadAll} />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  failure: { marginHorizontal: GUTTER, marginBottom: 8 },
+  rows: { flex: 1 },
+})

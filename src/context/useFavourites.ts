@@ -1,0 +1,10 @@
+import { useStore } from 'zustand'
+
+import type { Favourite } from '@/types/finding'
+
+import { useCore } from './useCore'
+
+/** As last read. It asks the NAS nothing. */
+export function useFavourites(serverId: string): Favourite[] {
+  return useStore(useCore().favourites.store, (byServer) => byServer[serverId]) ?? []
+}
