@@ -1,7 +1,8 @@
+import { posix } from 'node:path'
+
 import { addDays } from 'date-fns/addDays'
 import { format } from 'date-fns/format'
 import { partition } from 'es-toolkit'
-import { posix } from 'node:path'
 
 import type { NasState } from '../state'
 import type { FavouriteControls } from './favourites'

@@ -1,6 +1,7 @@
-import { format } from 'date-fns/format'
 import { randomBytes } from 'node:crypto'
 import { posix } from 'node:path'
+
+import { format } from 'date-fns/format'
 
 import { fileStationApi } from '../endpoints'
 import { pageOf } from '../files/listing'
