@@ -5,6 +5,7 @@ import Screen from '@/components/common/Screen'
 import AddMenuButton from '@/components/files/actions/AddMenuButton'
 import { useOpenFile } from '@/components/files/actions/useOpenFile'
 import FolderBars from '@/components/files/FolderBars'
+import FolderButtons from '@/components/files/FolderButtons'
 import FolderContent from '@/components/files/FolderContent'
 import FolderToolbar from '@/components/files/FolderToolbar'
 import { useSelection } from '@/components/files/selection/useSelection'
@@ -34,7 +35,9 @@ export default function FolderScreen({ route, navigation }: Props) {
 
   return (
     <Screen>
-      <ServerBar onBack={folder.path === ROOT ? undefined : navigation.goBack} />
+      <ServerBar onBack={folder.path === ROOT ? undefined : navigation.goBack}>
+        <FolderButtons folder={folder} />
+      </ServerBar>
       <ServerContent serverId={folder.serverId}>
         <FolderToolbar path={folder.path} onChoose={goUpTo} />
         <View style={styles.rows}>

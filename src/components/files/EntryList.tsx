@@ -1,7 +1,9 @@
 import { FlashList } from '@shopify/flash-list'
-import { clamp } from 'es-toolkit'
+import { clamp, compact } from 'es-toolkit'
+import type { ReactElement } from 'react'
 import { type ScrollViewProps, StyleSheet, useWindowDimensions } from 'react-native'
 
+import type { Action } from '@/components/common/ActionSheet'
 import LoadingState from '@/components/common/LoadingState'
 import { useQuestions } from '@/components/common/useQuestions'
 import { usePrefs } from '@/context/usePrefs'
@@ -22,6 +24,9 @@ interface Props {
   selection: Selection
   /** The line under a name, where it is not the size and date. */
   describe?: (entry: FileEntry) => string
+  /** Heads a row's menu, before the usual actions. */
+  firstActionFor?: (entry: FileEntry) => Action
+  header?: ReactElement | null
   isLoadingMore: boolean
   refreshControl?: ScrollViewProps['refreshControl']
   onEndReached: () => void
@@ -33,7 +38,7 @@ const SCREENS_AHEAD = 4
 
 export default function EntryList(props: Props) {
   const { serverId, entries, selection, describe = describeEntry } = props
-  const { isLoadingMore, refreshControl, onEndReached, onOpen } = props
+  const { firstActionFor, header, isLoadingMore, refreshControl, onEndReached, onOpen } = props
   const { offer } = useQuestions()
   const actionsFor = useEntryActions(serverId)
   const checkboxReveal = useCheckboxReveal(selection)
@@ -42,7 +47,8 @@ export default function EntryList(props: Props) {
   const Item = isGrid ? FileTile : FileRow
 
   function showMenu(entry: FileEntry): void {
-    offer({ title: entry.name, actions: actionsFor([entry], selection.clear) })
+    const actions = compact([firstActionFor?.(entry), ...actionsFor([entry], selection.clear)])
+    offer({ title: entry.name, actions })
   }
 
   return (
@@ -67,6 +73,7 @@ export default function EntryList(props: Props) {
       onEndReached={onEndReached}
       onEndReachedThreshold={SCREENS_AHEAD}
       refreshControl={refreshControl}
+      ListHeaderComponent={header}
       ListFooterComponent={isLoadingMore ? LoadingState : null}
       contentContainerStyle={isGrid ? styles.grid : styles.list}
     />

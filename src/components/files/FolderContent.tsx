@@ -5,6 +5,7 @@ import Banner from '@/components/common/Banner'
 import EmptyState from '@/components/common/EmptyState'
 import LoadingState from '@/components/common/LoadingState'
 import { usePullToRefresh } from '@/components/common/usePullToRefresh'
+import RootFavourites from '@/components/favourites/RootFavourites'
 import RequestFailed from '@/components/shell/RequestFailed'
 import { usePrefs } from '@/context/usePrefs'
 import { isConnectionError } from '@/lib/api/nasError'
@@ -58,6 +59,7 @@ export default function FolderContent({ folder, selection, onOpen }: Props) {
         serverId={folder.serverId}
         entries={entries}
         selection={selection}
+        header={folder.path === ROOT ? <RootFavourites serverId={folder.serverId} /> : null}
         isLoadingMore={hasMore && !error}
         refreshControl={refreshControl}
         onEndReached={loadMore}

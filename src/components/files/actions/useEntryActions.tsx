@@ -1,7 +1,9 @@
 import { compact, noop } from 'es-toolkit'
 
 import type { Action } from '@/components/common/ActionSheet'
+import { useFavouriteAction } from '@/components/favourites/useFavouriteAction'
 import DetailsSheet from '@/components/files/details/DetailsSheet'
+import { useShareLinkAction } from '@/components/links/useShareLinkAction'
 import { useViewerAction } from '@/components/preview/useViewerAction'
 import { useSheets } from '@/context/useSheets'
 import { fileKindOf } from '@/lib/files/fileKinds'
@@ -22,6 +24,8 @@ export function useEntryActions(serverId: string): ActionsFor {
   const operationsFor = useOperationActions(serverId)
   const downloadsFor = useDownloadActions(serverId)
   const viewerActionFor = useViewerAction(serverId)
+  const shareLinkActionFor = useShareLinkAction(serverId)
+  const favouriteActionFor = useFavouriteAction(serverId)
 
   const detailsActionFor = (entry: FileEntry): Action => ({
     glyph: 'info',
@@ -47,6 +51,8 @@ export function useEntryActions(serverId: string): ActionsFor {
       areChangeable && actions.compress,
       only && viewerActionFor(only),
       only && !only.isDir && actions.openIn,
+      only && areChangeable && !isInRecycleBin(only.path) && shareLinkActionFor(only),
+      only?.isDir && favouriteActionFor(only.path),
       only && detailsActionFor(only),
     ])
   }

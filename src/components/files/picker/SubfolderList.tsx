@@ -6,8 +6,10 @@ import EmptyState from '@/components/common/EmptyState'
 import Glyph from '@/components/common/Glyph'
 import LoadingState from '@/components/common/LoadingState'
 import Touchable from '@/components/common/Touchable'
+import FavouritesSection from '@/components/favourites/FavouritesSection'
 import FileGlyph from '@/components/files/FileGlyph'
 import RequestFailed from '@/components/shell/RequestFailed'
+import { ROOT } from '@/lib/files/paths'
 import { isRecycleBin } from '@/lib/files/recycleBin'
 import type { FolderListing } from '@/queries/useFolder'
 import { GUTTER } from '@/theme/metrics'
@@ -47,6 +49,11 @@ export default function SubfolderList({ folder, listing, onOpen }: Props) {
         </Touchable>
       )}
       onEndReached={loadMore}
+      ListHeaderComponent={
+        folder.path === ROOT ? (
+          <FavouritesSection serverId={folder.serverId} onOpen={onOpen} />
+        ) : null
+      }
       ListFooterComponent={hasMore ? LoadingState : null}
     />
   )
