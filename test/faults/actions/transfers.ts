@@ -1,0 +1,75 @@
+import { nameOf } from '@/lib/files/paths'
+import { canCancel, canRetry, isPending } from '@/lib/transfers/transfer'
+import type { FileEntry } from '@/types/files'
+import type { Transfer } from '@/types/transfers'
+
+import type { Action, Scene } from './scene'
+import { describeZip, type Fact } from '../world/facts'
+
+/** Listens for the end of each transfer to or from the scene's folder. */
+function hearTransfers(scene: Scene, subject: string, factFor: (row: Transfer) => Fact): void {
+  const lastStates = new Map<string, Transfer['state']>()
+  scene.world.news.transfers.subscribe((row) => {
+    if (!row.remotePath.startsWith(`${scene.folder}/`)) return
+    const hasJustEnded = !isPending(row) && row.state !== lastStates.get(row.id)
+    lastStates.set(row.id, row.state)
+    scene.ledger.accepted.transfers.add(row.id)
+    // A row that has failed may have arrived all the same. Its Retry looks before it sends.
+    const verdict = row.state === 'failed' ? 'given up' : row.state
+    if (hasJustEnded) scene.hear(subject, verdict, [factFor(row)], row.error)
+  })
+}
+
+/** The first file's name is taken on the server. */
+export const upload: Action = (scene) => {
+  const { world, core, folder, placeOf } = scene
+  const choice = scene.random.pick(['keepBoth', 'skip', 'replace', 'replace'] as const)
+  const namesake = scene.plant(`${folder}/a.txt`)
+  const [first, second] = ['a.txt', 'b.txt'].map((name) => {
+    const text = `The ${name} that was picked for ${placeOf(folder)}`
+    return { ...world.phone.files.picked(name, text), text }
+  })
+
+  scene.allow([[placeOf(`${folder}/b.txt`), second.text]])
+  if (choice === 'keepBoth') scene.allow([[placeOf(`${folder}/a (2).txt`), first.text]])
+  if (choice === 'replace') {
+    scene.allow([[placeOf(namesake), first.text]])
+    scene.agreeToLose(namesake)
+  }
+  hearTransfers(scene, 'upload', ({ remotePath, mtime }) => [
+    placeOf(remotePath),
+    mtime === first.mtime ? first.text : second.text,
+  ])
+  return core.transfers.upload(scene.at(folder), [first, second], scene.answering(choice))
+}
+
+/** A file and a folder. Each download has the same names, so they clash on the phone. */
+export const download: Action = (scene) => {
+  const { core, server, folder, plant, ledger } = scene
+  const textOf = (path: string) => ledger.planted.get(scene.placeOf(path))!
+  const text = textOf(plant(`${folder}/a.txt`))
+  const zip = describeZip({ 'box/b.txt': textOf(plant(`${folder}/box/b.txt`)) })
+  ledger.wantedOnPhone.add(text).add(zip)
+  hearTransfers(scene, 'download', (row) => [
+    row.localUri ?? row.remotePath,
+    row.isFolder ? zip : text,
+  ])
+  return core.transfers.download(server.id, [
+    entryAt(`${folder}/a.txt`, { ext: 'txt', size: text.length }),
+    entryAt(`${folder}/box`, { isDir: true }),
+  ])
+}
+
+export const cancelTransfer: Action = async ({ core, random }) => {
+  const rows = core.transfers.all().filter(canCancel)
+  if (rows.length > 0) await core.transfers.cancel([random.pick(rows).id])
+}
+
+export const retryTransfers: Action = ({ core }) => {
+  const rows = core.transfers.all().filter(canRetry)
+  return core.transfers.retry(rows.map(({ id }) => id))
+}
+
+function entryAt(path: string, details: Partial<FileEntry>): FileEntry {
+  return { path, name: nameOf(path), ext: '', isDir: false, size: 0, mtime: 0, ...details }
+}

@@ -1,0 +1,42 @@
+import { type FakeNas, startFakeNas } from '../../../dev/fakeNas'
+import type { Task } from '../../../dev/nas/downloadStation/station'
+import type { Job } from '../../../dev/nas/jobs'
+import type { Profile } from '../../../dev/nas/types'
+import { saveServer } from '../../support/saveServer'
+import { PASSWORD_MARK } from '../../support/secrets'
+import type { TestPhone } from '../../support/testPhone'
+
+const START_MS = Date.UTC(2025, 0, 1)
+const MS_PER_REQUEST = 200
+
+export interface Server {
+  id: string
+  name: string
+  nas: FakeNas
+  /** Every job and task that it has ever had. */
+  history: { jobs: Set<Job>; tasks: Set<Task> }
+}
+
+/** Starts a NAS whose clock moves with each request, and saves it on the phone. */
+export async function addServer(phone: TestPhone, name: string, profile: Profile): Promise<Server> {
+  let nowMs = START_MS
+  const nas = await startFakeNas({ profile, now: () => nowMs, logsRequests: false })
+  const history = { jobs: new Set<Job>(), tasks: new Set<Task>() }
+  nas.clock.onTick(() => {
+    nowMs += MS_PER_REQUEST
+    nas.jobs.byId.forEach((job) => history.jobs.add(job))
+    for (const task of nas.downloadStation.tasks()) {
+      history.tasks.add(task)
+      // A task that finished would leave a file that the app had no hand in.
+      task.bytesPerSecond = 0
+    }
+  })
+
+  const password = `${PASSWORD_MARK} of ${name}`
+  nas.setPassword('owner', password)
+  return { id: await saveServer(phone, nas, { name, password }), name, nas, history }
+}
+
+export function passwordOf({ nas }: Server): string {
+  return nas.accounts.get('owner')!.password
+}

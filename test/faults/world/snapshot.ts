@@ -1,0 +1,31 @@
+import { DOWNLOADS_FOLDER } from '@/lib/transfers/localPaths'
+
+import { describeBytes, describeTask, FOLDER, placeOfTask } from './facts'
+import type { Server } from './servers'
+import type { TestPhone } from '../../support/testPhone'
+
+/** The content of every place that has any. */
+export type Snapshot = Map<string, string>
+
+/** Read from the servers' own disks and task lists, never through the app. */
+export async function snapshotOfServers(servers: Server[]): Promise<Snapshot> {
+  const snapshot: Snapshot = new Map()
+  for (const { name, nas } of servers) {
+    for (const { path, entry } of nas.files.walk('/')) {
+      const content = entry.kind === 'file' ? await describeBytes(nas.files.read(path)) : FOLDER
+      snapshot.set(name + path, content)
+    }
+    for (const { uri, status, destination } of nas.downloadStation.tasks()) {
+      snapshot.set(placeOfTask(name, uri), describeTask(status === 'paused', `/${destination}`))
+    }
+  }
+  return snapshot
+}
+
+export async function snapshotOfPhone({ files }: TestPhone): Promise<Snapshot> {
+  const snapshot: Snapshot = new Map()
+  for (const name of files.downloadedNames()) {
+    snapshot.set(`${DOWNLOADS_FOLDER}/${name}`, await describeBytes(files.readDownloaded(name)))
+  }
+  return snapshot
+}
