@@ -1,5 +1,7 @@
-import { nameOf } from '@/lib/files/paths'
-import { canCancel, canRetry, isPending } from '@/lib/transfers/transfer'
+import { partition } from 'es-toolkit'
+
+import { nameOf, parentOf } from '@/lib/files/paths'
+import { canCancel, canRetry, isPending, NAME_TAKEN } from '@/lib/transfers/transfer'
 import type { FileEntry } from '@/types/files'
 import type { Transfer } from '@/types/transfers'
 
@@ -13,15 +15,18 @@ function hearTransfers(scene: Scene, subject: string, factFor: (row: Transfer) =
     if (!row.remotePath.startsWith(`${scene.folder}/`)) return
     const hasJustEnded = !isPending(row) && row.state !== lastStates.get(row.id)
     lastStates.set(row.id, row.state)
-    scene.ledger.accepted.transfers.add(row.id)
     // A row that has failed may have arrived all the same. Its Retry looks before it sends.
     const verdict = row.state === 'failed' ? 'given up' : row.state
     if (hasJustEnded) scene.hear(subject, verdict, [factFor(row)], row.error)
   })
 }
 
+function noteQueued({ ledger }: Scene, rows: Transfer[] | null): void {
+  rows?.forEach(({ id }) => ledger.accepted.transfers.add(id))
+}
+
 /** The first file's name is taken on the server. */
-export const upload: Action = (scene) => {
+export const upload: Action = async (scene) => {
   const { world, core, folder, placeOf } = scene
   const choice = scene.random.pick(['keepBoth', 'skip', 'replace', 'replace'] as const)
   const namesake = scene.plant(`${folder}/a.txt`)
@@ -40,11 +45,13 @@ export const upload: Action = (scene) => {
     placeOf(remotePath),
     mtime === first.mtime ? first.text : second.text,
   ])
-  return core.transfers.upload(scene.at(folder), [first, second], scene.answering(choice))
+  scene.ledger.uploadChoices.set(folder, choice)
+  const ask = scene.answering(choice)
+  noteQueued(scene, await core.transfers.upload(scene.at(folder), [first, second], ask))
 }
 
 /** A file and a folder. Each download has the same names, so they clash on the phone. */
-export const download: Action = (scene) => {
+export const download: Action = async (scene) => {
   const { core, server, folder, plant, ledger } = scene
   const textOf = (path: string) => ledger.planted.get(scene.placeOf(path))!
   const text = textOf(plant(`${folder}/a.txt`))
@@ -54,10 +61,11 @@ export const download: Action = (scene) => {
     row.localUri ?? row.remotePath,
     row.isFolder ? zip : text,
   ])
-  return core.transfers.download(server.id, [
+  const rows = await core.transfers.download(server.id, [
     entryAt(`${folder}/a.txt`, { ext: 'txt', size: text.length }),
     entryAt(`${folder}/box`, { isDir: true }),
   ])
+  noteQueued(scene, rows)
 }
 
 export const cancelTransfer: Action = async ({ core, random }) => {
@@ -65,9 +73,16 @@ export const cancelTransfer: Action = async ({ core, random }) => {
   if (rows.length > 0) await core.transfers.cancel([random.pick(rows).id])
 }
 
-export const retryTransfers: Action = ({ core }) => {
+/** An upload that was queued offline asks about its taken name only now. */
+export const retryTransfers: Action = async ({ core, ledger, answering }) => {
   const rows = core.transfers.all().filter(canRetry)
-  return core.transfers.retry(rows.map(({ id }) => id))
+  const [undecided, others] = partition(rows, ({ error }) => error === NAME_TAKEN)
+  await core.transfers.retry(others.map(({ id }) => id))
+  for (const { id, remotePath } of undecided) {
+    // The answer puts a new row in this one's place.
+    if (!ledger.accepted.transfers.delete(id)) continue
+    await core.transfers.decideAgain(id, answering(ledger.uploadChoices.get(parentOf(remotePath))))
+  }
 }
 
 function entryAt(path: string, details: Partial<FileEntry>): FileEntry {

@@ -1,3 +1,5 @@
+import type { NameClashChoice } from '@/types/clashes'
+
 import type { Fact } from './facts'
 
 export interface StoryLine {
@@ -40,6 +42,8 @@ export function createLedger() {
     wantedOnPhone: new Set<string>(),
     /** The links and the transfer ids that the app has taken charge of. */
     accepted: { links: new Set<string>(), transfers: new Set<string>() },
+    /** By folder, what the user answers whenever an upload's name is taken. */
+    uploadChoices: new Map<string, NameClashChoice>(),
     reports: [] as Report[],
     logins: [] as Login[],
     mishaps: [] as string[],
