@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo'
 
 import DevApp from './DevApp'
-import './preview/hiddenScreens.css'
+import './preview/likeAPhone.css'
 
 registerRootComponent(DevApp)

@@ -20,6 +20,7 @@ export interface Palette {
   onAccent: string
   ok: string
   caution: string
+  cautionFill: string
   error: string
   folderFill: string
   fileKinds: Record<FileKind, string>
@@ -55,6 +56,7 @@ export const LIGHT: Palette = {
   onAccent: '#ffffff',
   ok: '#27702b',
   caution: '#8f5300',
+  cautionFill: '#d47500',
   error: '#c62828',
   fileKinds: {
     folder: '#e0a32e',
@@ -85,6 +87,7 @@ export const DARK: Palette = {
   onAccent: '#121212',
   ok: '#66bb6a',
   caution: '#ffa726',
+  cautionFill: '#ffa726',
   error: '#f47370',
   fileKinds: {
     folder: '#f2c94c',
@@ -98,8 +101,13 @@ export const DARK: Palette = {
   },
 }
 
+/** For a dot, a bar or a ring. An amber that is dark enough for text would look brown there. */
+export function fillFor(tone: StatusTone, palette: Palette): string {
+  return tone === 'caution' ? palette.cautionFill : palette[tone]
+}
+
 /** The pale ground behind a badge or a banner of that tone. */
 export function groundFor(tone: StatusTone, palette: Palette): string {
   const tenPercent = '1a'
-  return tone === 'accent' ? palette.selected : `${palette[tone]}${tenPercent}`
+  return tone === 'accent' ? palette.selected : `${fillFor(tone, palette)}${tenPercent}`
 }

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit'
 import { StyleSheet, View } from 'react-native'
 
-import type { StatusTone } from '@/theme/palettes'
+import { fillFor, type StatusTone } from '@/theme/palettes'
 import { usePalette } from '@/theme/usePalette'
 
 interface Props {
@@ -25,7 +25,7 @@ export default function ProgressTrack({ label, fraction, tone = 'accent', height
       aria-valuenow={Math.floor(percent)}
       style={[styles.track, { backgroundColor: palette.divider }]}
     >
-      <View style={{ height, width: `${percent}%`, backgroundColor: palette[tone] }} />
+      <View style={{ height, width: `${percent}%`, backgroundColor: fillFor(tone, palette) }} />
     </View>
   )
 }

@@ -6,3 +6,14 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* The browser's switch ignores `thumbColor` while it is on. */
+div:has(+ input[role='switch']) {
+  background-color: #ffffff !important;
+}
+
+/* A field marks its focus by itself. */
+input,
+textarea {
+  outline: none;
+}
