@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { range } from 'es-toolkit'
 
 import { SCRATCH_FOLDER } from '@/lib/transfers/localPaths'
+import FolderScreen from '@/screens/FolderScreen'
 
 import { tap } from '../support/gestures'
 import { startNas } from '../support/nas'
@@ -65,6 +66,28 @@ describe('the photo viewer', () => {
     expect(screen.getByText('1 of 100+')).toBeOnTheScreen()
   })
 
+  it('finds the neighbours of a photo whose folder is not loaded, such as a search result', async () => {
+    const { serverId } = await openFolder(await startWithPhotos(700))
+    const entry = { path: '/photo/0650.jpg', name: '0650.jpg', ext: 'jpg', size: 6, mtime: 0 }
+    const { navigation } = screen.UNSAFE_getByType(FolderScreen).props
+
+    act(() => navigation.navigate('Preview', { serverId, entry }))
+
+    await waitFor(() => expect(mountedPhotos()).toEqual(['0649.jpg', '0650.jpg', '0651.jpg']))
+  })
+
+  it('follows the order in which the folder is sorted', async () => {
+    const nas = await startWithPhotos(3)
+    nas.files.write('/photo/0002.jpg', 'far more pixels')
+    await openFolder(nas, '/photo')
+    await tap(/^Sort/)
+    await tap(/^Size/)
+
+    await preview('0002.jpg')
+
+    expect(await screen.findByText('1 of 3')).toBeOnTheScreen()
+  })
+
   it('shows the thumbnail while the picture loads', async () => {
     const nas = await startWithPhotos(1)
     nas.inject({ api: 'FileStation.Download' }, { kind: 'holdReply' })
@@ -102,7 +125,7 @@ describe('the photo viewer', () => {
 
     await tap('Preview')
 
-    expect(await screen.findByText(/permission|not be allowed/)).toBeOnTheScreen()
+    expect(await screen.findByText(/not be allowed/)).toBeOnTheScreen()
   })
 
   it('loads the photo after Try again when the NAS is back', async () => {

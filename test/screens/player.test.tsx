@@ -153,7 +153,7 @@ describe('a video that does not play', () => {
 
     await player.seekTo(240)
 
-    expect(await screen.findByText(/permission|not be allowed/)).toBeOnTheScreen()
+    expect(await screen.findByText(/not be allowed/)).toBeOnTheScreen()
   })
 
   it('goes on from its place after Try again', async () => {

@@ -63,7 +63,7 @@ describe('a text preview', () => {
 
     await tap('Preview')
 
-    expect(await screen.findByText(/permission|not be allowed/)).toBeOnTheScreen()
+    expect(await screen.findByText(/not be allowed/)).toBeOnTheScreen()
   })
 
   it('loads after Try again when the NAS is back', async () => {

@@ -27,10 +27,10 @@ export default function PhotoPage({ serverId, entry, isWanted }: Props) {
   const { data: uri, error } = usePhoto(serverId, entry, isWanted)
   const thumbnail = useThumbnail(serverId, entry)
   const [aspectRatio, setAspectRatio] = useState<number | null>(null)
-  const [isUndecodable, setIsUndecodable] = useState(false)
+  const [phase, setPhase] = useState<'loading' | 'shown' | 'undecodable'>('loading')
   const measure = ({ source }: ImageLoadEventData) => setAspectRatio(source.width / source.height)
 
-  if (error || isUndecodable) {
+  if (error || phase === 'undecodable') {
     return (
       <View style={{ width, height }}>
         <PhotoFailed error={error ?? CANNOT_DECODE} isEmpty={entry.size === 0} />
@@ -38,7 +38,7 @@ export default function PhotoPage({ serverId, entry, isWanted }: Props) {
     )
   }
 
-  const isLoading = aspectRatio === null
+  const isLoading = phase === 'loading'
   return (
     <View style={fitContainer(aspectRatio ?? width / height, { width, height })}>
       {isLoading && (
@@ -47,6 +47,7 @@ export default function PhotoPage({ serverId, entry, isWanted }: Props) {
           source={thumbnail.uri}
           contentFit="contain"
           cachePolicy="memory"
+          onError={thumbnail.discard}
           style={StyleSheet.absoluteFill}
         />
       )}
@@ -59,7 +60,8 @@ export default function PhotoPage({ serverId, entry, isWanted }: Props) {
           contentFit="contain"
           cachePolicy="none"
           onLoad={measure}
-          onError={() => setIsUndecodable(true)}
+          onDisplay={() => setPhase('shown')}
+          onError={() => setPhase('undecodable')}
           style={styles.picture}
         />
       )}

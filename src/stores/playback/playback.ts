@@ -58,10 +58,11 @@ export function startPlayback(base: Base, bookmark: Bookmark, options: PlaybackO
     if (isConnecting) return
     isConnecting = true
     beginWaiting()
+    const isMoot = () => signal.aborted || (!!suspicion && store.getState().phase === 'ready')
     try {
       const opening = connections.clientFor(serverId).openStream(entry.path, signal)
       const stream = await opening.finally(() => (isConnecting = false))
-      if (signal.aborted) return
+      if (isMoot()) return
       const position = viewing.markPlace()
       if (suspicion && !mayReload(position, stream.url !== loadedUrl)) return giveUp(suspicion)
 
@@ -69,7 +70,7 @@ export function startPlayback(base: Base, bookmark: Bookmark, options: PlaybackO
       stalled.set()
       await viewing.load(stream)
     } catch (error) {
-      endWaiting({ failure: failureOf(error) })
+      if (!isMoot()) endWaiting({ failure: failureOf(error) })
     }
   }
 
@@ -115,6 +116,8 @@ export function startPlayback(base: Base, bookmark: Bookmark, options: PlaybackO
   const stopRetrying = connections.onRetry(retry)
   const subscriptions = [
     player.addListener('statusChange', ({ status }) => followStatus(status)),
+    // After a seek to the very end, Android goes from loading to this without ever being ready.
+    player.addListener('playToEnd', () => loadedUrl && followStatus('readyToPlay')),
     player.addListener('playingChange', ({ isPlaying }) => store.setState({ isPlaying })),
     player.addListener('sourceLoad', ({ availableVideoTracks: tracks }) => {
       if (tracks.length > 0 && !tracks.some((track) => track.isSupported)) giveUp(CANNOT_DECODE)

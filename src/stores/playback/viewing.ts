@@ -33,7 +33,7 @@ export function createViewing({ player, media, bookmark, signal }: Options): Vie
   let shouldPlay = position === 0
   let tracks: { audio: Track | null; subtitles: Track | null } = { audio: null, subtitles: null }
   // Until a new stream is ready, the player reports its start and not the user's place.
-  let isSettled = false
+  let stage: 'empty' | 'loading' | 'settled' = 'empty'
 
   function save(): void {
     if (position === savedPosition) return
@@ -42,7 +42,7 @@ export function createViewing({ player, media, bookmark, signal }: Options): Vie
   }
 
   function settle(): void {
-    isSettled = true
+    stage = 'settled'
     duration = player.duration
     if (shouldPlay) player.play()
     else player.pause()
@@ -50,7 +50,7 @@ export function createViewing({ player, media, bookmark, signal }: Options): Vie
 
   const subscriptions = [
     player.addListener('statusChange', ({ status }) => {
-      if (status === 'readyToPlay' && !isSettled) settle()
+      if (status === 'readyToPlay' && stage === 'loading') settle()
     }),
     player.addListener('sourceLoad', ({ availableAudioTracks, availableSubtitleTracks }) => {
       const audio = availableAudioTracks.find((each) => isSameTrack(each, tracks.audio))
@@ -60,11 +60,11 @@ export function createViewing({ player, media, bookmark, signal }: Options): Vie
     }),
     player.addListener('playingChange', ({ isPlaying }) => {
       // Playing also stops for buffering and for an error, and neither is the user's pause.
-      if (isSettled && player.status === 'readyToPlay') shouldPlay = isPlaying
+      if (stage === 'settled' && player.status === 'readyToPlay') shouldPlay = isPlaying
       save()
     }),
     player.addListener('timeUpdate', ({ currentTime }) => {
-      if (isSettled && player.status !== 'error') position = currentTime
+      if (stage === 'settled' && player.status !== 'error') position = currentTime
       if (Math.abs(position - savedPosition) >= SAVE_EVERY_SECONDS) save()
     }),
   ]
@@ -76,7 +76,7 @@ export function createViewing({ player, media, bookmark, signal }: Options): Vie
 
   return {
     async load(stream) {
-      isSettled = false
+      stage = 'loading'
       // A television can neither reach the phone's tunnel nor send the relay's headers.
       player.allowsExternalPlayback = !stream.tunnelled && isEmptyObject(stream.headers)
       const source = media.videoSource(stream)
@@ -85,7 +85,7 @@ export function createViewing({ player, media, bookmark, signal }: Options): Vie
     },
 
     markPlace() {
-      if (isSettled) {
+      if (stage === 'settled') {
         // A seek is often what meets a dead session, and no time update has told of it yet.
         position = player.currentTime || position
         tracks = { audio: player.audioTrack, subtitles: player.subtitleTrack }
@@ -97,7 +97,7 @@ export function createViewing({ player, media, bookmark, signal }: Options): Vie
       position = start
       shouldPlay = true
       player.currentTime = start
-      if (isSettled) player.play()
+      if (stage === 'settled') player.play()
     },
 
     stayPaused() {

@@ -179,6 +179,14 @@ describe('a video', () => {
     expect(app.nas.callsTo('API.Auth', 'login')).toHaveLength(4)
   })
 
+  it('is not left loading after a seek to its very end', async () => {
+    const film = await playFilm(await startCoreWithFilm())
+
+    film.player.seekToEnd()
+
+    await film.reaches({ phase: 'ready' })
+  })
+
   it('may go to a television on a direct route', async () => {
     const film = await playFilm(await startCoreWithFilm())
 

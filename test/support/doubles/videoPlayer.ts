@@ -92,6 +92,12 @@ export function createVideoPlayer(http = createNodeHttp()) {
       player.currentTime = position
       if (player.timeUpdateEventInterval > 0) events.emit('timeUpdate', { currentTime: position })
     },
+    /** As on Android, where the player is never ready in between. */
+    seekToEnd() {
+      setStatus('loading')
+      events.emit('playToEnd')
+      setStatus('idle')
+    },
     async seekTo(position: number) {
       player.currentTime = position
       setStatus((await request()) ? 'readyToPlay' : 'error')

@@ -1,0 +1,57 @@
+import { readFileSync } from 'node:fs'
+
+import { expect, type Page } from '@playwright/test'
+
+import { addDemoServers, tap } from './support/actions'
+import { test } from './support/test'
+import type { FakeNas } from '../../dev/fakeNas'
+
+const FILM = readFileSync(require.resolve('../../dev/demo/media/alpine-lake.mp4'))
+const NEAR_THE_END = 18
+
+const positionOf = (page: Page) =>
+  page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime)
+
+function seekTo(page: Page, position: number) {
+  return page
+    .locator('video')
+    .evaluate((video: HTMLVideoElement, second) => void (video.currentTime = second), position)
+}
+
+/** Only the film's start arrives unasked, so a seek has to ask for more. Gives the ranges asked for. */
+async function playStartOfFilm(page: Page, nas: FakeNas) {
+  const ranges: string[] = []
+  nas.files.write('/docs/2026/Film.mp4', FILM)
+  nas.decideFaultsWith(({ headers: { range } }) => {
+    if (range) ranges.push(range)
+    return undefined
+  })
+  const isWholeFilm = (request) => request.headers.range === 'bytes=0-'
+  nas.inject({ when: isWholeFilm }, { kind: 'holdReply', afterBytes: 40_000 })
+  await addDemoServers(page)
+  await tap(page, 'Home', 'docs', '2026', 'Film.mp4')
+  await expect.poll(() => positionOf(page)).toBeGreaterThan(0)
+  return ranges
+}
+
+test('a real mp4 plays, and seeks by a range request', async ({ page, preview }) => {
+  const ranges = await playStartOfFilm(page, preview.home)
+
+  await seekTo(page, NEAR_THE_END)
+
+  await expect.poll(() => positionOf(page)).toBeGreaterThan(NEAR_THE_END)
+  expect(ranges).toContainEqual(expect.stringMatching(/^bytes=[1-9]\d+-/))
+})
+
+test('a seek after the session has expired plays on from there', async ({ page, preview }) => {
+  await playStartOfFilm(page, preview.home)
+  preview.home.expireSessions()
+
+  await seekTo(page, NEAR_THE_END)
+
+  await expect.poll(() => positionOf(page)).toBeGreaterThan(NEAR_THE_END)
+  const firstPlayed = await page
+    .locator('video')
+    .evaluate((video: HTMLVideoElement) => video.played.start(0))
+  expect(firstPlayed).toBeCloseTo(NEAR_THE_END, 0)
+})
