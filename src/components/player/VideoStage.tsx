@@ -1,4 +1,4 @@
-import { VideoView } from 'expo-video'
+import type { VideoView } from 'expo-video'
 import { useRef } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
@@ -13,17 +13,15 @@ import PlayerFrame from './PlayerFrame'
 import ResumeOffer from './ResumeOffer'
 import TracksButton from './TracksButton'
 import { usePlayback } from './usePlayback'
+import VideoSurface from './VideoSurface'
 import ViewerBar from './ViewerBar'
-
-// On Android the library's own full screen pauses JavaScript, which has to renew the session.
-const NO_NATIVE_FULL_SCREEN = { enable: false }
 
 interface Props {
   serverId: string
   entry: FileEntry
 }
 
-/** The phone's own player, which has the controls and keeps the screen awake, in the app's frame. */
+/** The video, with its bar and its notes. A failure only hides it, so that it can go on. */
 export default function VideoStage({ serverId, entry }: Props) {
   const { services, toasts } = useCore()
   const { player, phase, isPlaying, offeredPosition, failure, playFrom } = usePlayback(
@@ -55,16 +53,7 @@ export default function VideoStage({ serverId, entry }: Props) {
       {failure && <PlaybackFailed serverId={serverId} entry={entry} failure={failure} />}
       <View style={failure ? styles.hidden : styles.fill}>
         <PlayerFrame bar={bar} isLandscape={isLandscape} isPlaying={isPlaying}>
-          <VideoView
-            ref={view}
-            player={player}
-            nativeControls={!isOffering}
-            contentFit="contain"
-            fullscreenOptions={NO_NATIVE_FULL_SCREEN}
-            allowsPictureInPicture
-            startsPictureInPictureAutomatically={isPlaying}
-            style={styles.video}
-          />
+          <VideoSurface ref={view} player={player} floatsOnLeaving={!failure} />
           {isOffering && <ResumeOffer position={offeredPosition} onChoose={playFrom} />}
           {!isOffering && phase !== 'ready' && <LoadingNote isSlow={phase === 'slow'} />}
         </PlayerFrame>
@@ -76,5 +65,4 @@ export default function VideoStage({ serverId, entry }: Props) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   hidden: { display: 'none' },
-  video: { width: '100%', height: '100%' },
 })

@@ -1,0 +1,36 @@
+import { VideoView } from 'expo-video'
+import { memo, type Ref } from 'react'
+import { StyleSheet } from 'react-native'
+
+import type { Player } from '@/types/media'
+
+interface Props {
+  ref: Ref<VideoView>
+  player: Player
+  /** Leaving the app then puts the video into picture in picture. */
+  floatsOnLeaving: boolean
+}
+
+/** The phone's own video view, which has the controls and keeps the screen awake. */
+function VideoSurface({ ref, player, floatsOnLeaving }: Props) {
+  return (
+    <VideoView
+      ref={ref}
+      player={player}
+      nativeControls
+      contentFit="contain"
+      // On Android the library's own full screen pauses JavaScript, which has to renew the session.
+      fullscreenOptions={{ enable: false }}
+      allowsPictureInPicture
+      startsPictureInPictureAutomatically={floatsOnLeaving}
+      style={styles.video}
+    />
+  )
+}
+
+// What is drawn around the video changes at every pause, and must leave the view undisturbed.
+export default memo(VideoSurface)
+
+const styles = StyleSheet.create({
+  video: { width: '100%', height: '100%' },
+})
