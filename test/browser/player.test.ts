@@ -1,12 +1,11 @@
-import { readFileSync } from 'node:fs'
-
 import { expect, type Page } from '@playwright/test'
 
 import { addDemoServers, tap } from './support/actions'
 import { test } from './support/test'
+import { readMedia } from '../../dev/demo/sampleMedia'
 import type { FakeNas } from '../../dev/fakeNas'
 
-const FILM = readFileSync(require.resolve('../../dev/demo/media/alpine-lake.mp4'))
+const FILM = readMedia('alpine-lake.mp4')
 const NEAR_THE_END = 18
 
 const positionOf = (page: Page) =>
@@ -18,7 +17,7 @@ function seekTo(page: Page, position: number) {
     .evaluate((video: HTMLVideoElement, second) => void (video.currentTime = second), position)
 }
 
-/** Only the film's start arrives unasked, so a seek has to ask for more. Gives the ranges asked for. */
+/** Holds back all but the film's start, so that a seek has to ask. Gives the ranges asked for. */
 async function playStartOfFilm(page: Page, nas: FakeNas) {
   const ranges: string[] = []
   nas.files.write('/docs/2026/Film.mp4', FILM)

@@ -12,8 +12,17 @@ import { createTestPhone } from './testPhone'
 
 export const FILM = '/video/Film.mp4'
 
-/** On the usual hurried clock, a busy computer would pass for a stalled stream. */
-export const UNHURRIED = { clock: systemClock }
+const LONG_WAIT_MS = 10_000
+const HOUR_MS = 3_600_000
+
+/** On its clock a long wait never ends, so that a busy computer cannot pass for a stalled stream. */
+export const UNHURRIED = {
+  clock: {
+    now: systemClock.now,
+    wait: (durationMs, signal) =>
+      systemClock.wait(durationMs > LONG_WAIT_MS ? HOUR_MS : durationMs, signal),
+  },
+}
 
 export async function startNasWithFilm(content = videoFile()) {
   const nas = await startNas()

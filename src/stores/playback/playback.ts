@@ -44,11 +44,13 @@ export function startPlayback(base: Base, bookmark: Bookmark, options: PlaybackO
   const lifetime = new AbortController()
   const { signal } = lifetime
   const viewing = createViewing({ player, media, bookmark, signal })
-  const slow = createAlarm(clock, SLOW_AFTER_MS, () => store.setState({ phase: 'slow' }))
+  const slow = createAlarm(clock, SLOW_AFTER_MS, () => void lookIntoDelay())
   const stalled = createAlarm(clock, STALLED_AFTER_MS, () => void connect(TOO_SLOW))
   let mayReload = createReloadAllowance()
   let loadedUrl: string | null = null
   let isConnecting = false
+
+  const openStream = async () => connections.clientFor(serverId).openStream(entry.path, signal)
 
   /**
    * Asking for the stream renews the session, finds the route, or fails with the true reason. The
@@ -60,8 +62,7 @@ export function startPlayback(base: Base, bookmark: Bookmark, options: PlaybackO
     beginWaiting()
     const isMoot = () => signal.aborted || (!!suspicion && store.getState().phase === 'ready')
     try {
-      const opening = connections.clientFor(serverId).openStream(entry.path, signal)
-      const stream = await opening.finally(() => (isConnecting = false))
+      const stream = await openStream().finally(() => (isConnecting = false))
       if (isMoot()) return
       const position = viewing.markPlace()
       if (suspicion && !mayReload(position, stream.url !== loadedUrl)) return giveUp(suspicion)
@@ -72,6 +73,15 @@ export function startPlayback(base: Base, bookmark: Bookmark, options: PlaybackO
     } catch (error) {
       if (!isMoot()) endWaiting({ failure: failureOf(error) })
     }
+  }
+
+  /** A player can retry a dead address for half a minute before it reports an error. */
+  async function lookIntoDelay(): Promise<void> {
+    store.setState({ phase: 'slow' })
+    if (isConnecting) return
+    // A NAS that does not answer may yet come back. If it does not, the stall will say why.
+    const stream = await openStream().catch(() => null)
+    if (stream && stream.url !== loadedUrl && !signal.aborted) await connect(TOO_SLOW)
   }
 
   function beginWaiting(): void {

@@ -22,6 +22,15 @@ describe('a video whose session expires', () => {
     await film.playsAt(240)
   })
 
+  it('is renewed while the player still waits without an error', async () => {
+    const { nas, film } = await expireWhilePlaying()
+    nas.inject(FROM_THE_PLAYER, { kind: 'holdRequest' })
+
+    void film.player.seekTo(240)
+
+    await film.playsAt(240)
+  })
+
   it('costs one more login', async () => {
     const { nas, film } = await expireWhilePlaying()
 
