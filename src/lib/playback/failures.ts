@@ -17,6 +17,12 @@ export const TOO_SLOW: PlaybackFailure = {
   hint: 'Try again on a faster network, or download it and watch it later.',
 }
 
+export const KEEPS_BREAKING: PlaybackFailure = {
+  cause: 'network',
+  title: 'The connection keeps breaking',
+  hint: 'Try again on a steadier network, or download the video.',
+}
+
 /** What is known to be wrong before the NAS is asked for anything. */
 export function foreseeFailure(
   { ext, size }: FileEntry,

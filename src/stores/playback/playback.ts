@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { createAlarm } from '@/lib/playback/alarm'
-import { CANNOT_DECODE, failureOf, TOO_SLOW } from '@/lib/playback/failures'
+import { CANNOT_DECODE, failureOf, KEEPS_BREAKING, TOO_SLOW } from '@/lib/playback/failures'
 import { createReloadAllowance } from '@/lib/playback/reloads'
 import type { Base } from '@/stores/createBase'
 import type { FileEntry } from '@/types/files'
@@ -65,7 +65,10 @@ export function startPlayback(base: Base, bookmark: Bookmark, options: PlaybackO
       const stream = await openStream().finally(() => (isConnecting = false))
       if (isMoot()) return
       const position = viewing.markPlace()
-      if (suspicion && !mayReload(position, stream.url !== loadedUrl)) return giveUp(suspicion)
+      const isNewAddress = stream.url !== loadedUrl
+      if (suspicion && !mayReload(position, isNewAddress)) {
+        return giveUp(isNewAddress ? KEEPS_BREAKING : suspicion)
+      }
 
       loadedUrl = stream.url
       stalled.set()

@@ -183,7 +183,7 @@ describe('a video', () => {
       return undefined
     })
 
-    await openFilm(app).reaches({ failure: expect.anything() })
+    await openFilm(app).reaches({ failure: { title: 'The connection keeps breaking' } })
 
     expect(app.nas.callsTo('API.Auth', 'login')).toHaveLength(4)
   })
