@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit'
 import {
   getScheme,
   getShareExtensionKey,
@@ -13,8 +14,10 @@ export const phoneShares: IncomingShares = {
     function handleShare({ value }: { value: string }): void {
       // iOS keeps the item, and would deliver it again.
       void ShareIntentModule?.clearShareIntent(getShareExtensionKey())
-      // A shared file has no text. The sheet then says that it found no link.
-      listener(parseShareIntent(value, {}).text ?? '')
+      // A shared file has no text, and one with no type makes the parser throw. The sheet then
+      // says that it found no link.
+      const [, share] = attempt(() => parseShareIntent(value, {}))
+      listener(share?.text ?? '')
     }
 
     function handleUrl(url: string | null): void {

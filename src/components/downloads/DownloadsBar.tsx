@@ -1,6 +1,9 @@
+import { useIsFocused } from '@react-navigation/native'
+
 import type { Action } from '@/components/common/ActionSheet'
 import GlyphButton from '@/components/common/GlyphButton'
 import TopBar from '@/components/common/TopBar'
+import { useAndroidBack } from '@/components/common/useAndroidBack'
 import { useQuestions } from '@/components/common/useQuestions'
 import ServerBar from '@/components/shell/ServerBar'
 import { useServers } from '@/context/useServers'
@@ -29,6 +32,9 @@ export default function DownloadsBar({ tasks, view, onChangeView }: Props) {
   const { offer } = useQuestions()
   const { clearFinished } = useTaskCommands()
   const servers = useServers()
+  const isSearching = view.search !== null
+  const goBack = () => onChangeView(isSearching ? { search: null } : { spansServers: false })
+  useAndroidBack(goBack, useIsFocused() && (isSearching || view.spansServers))
 
   function offerOrders(): void {
     const actions = ORDERS.map(({ order, ...looks }) => ({
@@ -71,7 +77,7 @@ export default function DownloadsBar({ tasks, view, onChangeView }: Props) {
       <TaskSearchField text={view.search} onChange={(search) => onChangeView({ search })} />
     )
     return (
-      <TopBar title={field} onBack={() => onChangeView({ search: null })}>
+      <TopBar title={field} onBack={goBack}>
         {options}
       </TopBar>
     )
@@ -89,7 +95,7 @@ export default function DownloadsBar({ tasks, view, onChangeView }: Props) {
   )
   if (!view.spansServers) return <ServerBar>{buttons}</ServerBar>
   return (
-    <TopBar title="All servers" onBack={() => onChangeView({ spansServers: false })}>
+    <TopBar title="All servers" onBack={goBack}>
       {buttons}
     </TopBar>
   )

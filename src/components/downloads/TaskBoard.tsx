@@ -4,6 +4,7 @@ import AddButton from '@/components/common/AddButton'
 import SelectionBar from '@/components/common/SelectionBar'
 import { useCore } from '@/context/useCore'
 import { useSheets } from '@/context/useSheets'
+import { isConnectionError } from '@/lib/api/nasError'
 import { defaultPlaceOn } from '@/lib/downloads/quickShare'
 import { arrangeTasks, countByFilter, searchTasks, type TaskView } from '@/lib/downloads/taskView'
 import type { TaskListing } from '@/queries/useTaskLists'
@@ -38,7 +39,6 @@ export default function TaskBoard({ listings, tasks, view, onChangeView, onRefre
   const selection = useTaskSelection(shown)
 
   const only = listings.length === 1 ? listings[0] : null
-  if (only && !only.tasks) return <NoTaskList listing={only} />
 
   function addTask(): void {
     const { quickShare } = servers.store.getState()
@@ -46,6 +46,15 @@ export default function TaskBoard({ listings, tasks, view, onChangeView, onRefre
     if (place) void sheets.open((close) => <AddTaskSheet initialPlace={place} onClose={close} />)
   }
 
+  const addButton = <AddButton label="Add task" onPress={addTask} />
+  if (only && !only.tasks) {
+    return (
+      <>
+        <NoTaskList listing={only} />
+        {isConnectionError(only.error) && addButton}
+      </>
+    )
+  }
   return (
     <>
       <TotalSpeeds listings={listings} />
@@ -73,7 +82,7 @@ export default function TaskBoard({ listings, tasks, view, onChangeView, onRefre
           onClose={selection.clear}
         />
       ) : (
-        <AddButton label="Add task" onPress={addTask} />
+        addButton
       )}
     </>
   )

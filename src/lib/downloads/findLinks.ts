@@ -28,11 +28,13 @@ export function findLinks(shared: string): string[] {
   if (links.length > MAX_LINKS) {
     throw new WordedError(`Share at most ${MAX_LINKS} links at once. There are ${links.length}.`)
   }
+  const problem = links.map(linkProblem).find(Boolean)
+  if (problem) throw new WordedError(problem)
   return links
 }
 
 function linksInProse(text: string): string[] {
-  const starts = new RegExp(String.raw`\b${LINK_START}(?=[^\s.,)])`, 'gi')
+  const starts = new RegExp(String.raw`\b${LINK_START}(?=[^\s.,)"'…])`, 'gi')
   const links: string[] = []
   for (let match = starts.exec(text); match; match = starts.exec(text)) {
     const end = endOfLink(text, match.index)

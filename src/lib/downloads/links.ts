@@ -67,6 +67,10 @@ export function withoutInvisibleMarks(text: string): string {
   return text.replace(INVISIBLE_MARKS, '')
 }
 
+export function withoutPassword(link: string): string {
+  return link.replace(/^(\w+:\/\/[^/?#:]*):[^/?#]*@/, '$1@')
+}
+
 /** The older create call splits its link at each comma. */
 export function withEncodedCommas(link: string): string {
   return link.replaceAll(',', '%2C')

@@ -1,7 +1,7 @@
 import type { DownloadTask } from '@/types/downloads'
 import type { SendAttempt } from '@/types/shares'
 
-import { withEncodedCommas } from './links'
+import { withEncodedCommas, withoutPassword } from './links'
 
 /** `tasks` must have been listed before the link is sent. */
 export function planAttempt(tasks: DownloadTask[], link: string, destination: string): SendAttempt {
@@ -16,6 +16,6 @@ export function hasArrived(tasks: DownloadTask[], link: string, attempt: SendAtt
 }
 
 function tasksFor(tasks: DownloadTask[], link: string): DownloadTask[] {
-  const spellings = [link, withEncodedCommas(link)]
-  return tasks.filter(({ uri }) => spellings.includes(uri))
+  const spellings = [link, withEncodedCommas(link)].map(withoutPassword)
+  return tasks.filter(({ uri }) => spellings.includes(withoutPassword(uri)))
 }

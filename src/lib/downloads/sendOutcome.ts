@@ -20,6 +20,7 @@ export function failedLinks({ results }: SendOutcome): string[] {
 export function describeSending({ results }: SendOutcome): string {
   if (results.length === 1) {
     const [{ outcome, reason }] = results
+    if (outcome === 'queued') return 'Queued. Farbay will send it as soon as it can.'
     return reason ? `${OUTCOME_LABELS[outcome]}. ${reason}` : OUTCOME_LABELS[outcome]
   }
   const counts = Object.entries(OUTCOME_LABELS).map(([outcome, label]) => {

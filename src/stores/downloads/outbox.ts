@@ -2,7 +2,7 @@ import { difference, uniq } from 'es-toolkit'
 import type { StoreApi } from 'zustand/vanilla'
 
 import { hasKind, isConnectionError } from '@/lib/api/nasError'
-import { withQueued } from '@/lib/downloads/queueLinks'
+import { withQueued } from '@/lib/downloads/outboxRules'
 import { failedLinks } from '@/lib/downloads/sendOutcome'
 import { WordedError } from '@/lib/errors'
 import type { Base } from '@/stores/createBase'

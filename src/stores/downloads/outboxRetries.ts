@@ -52,7 +52,16 @@ export function startOutboxRetries(
 
   const isAnyWaiting = () => openEntries().some(({ state }) => state !== 'unknown')
 
+  function tellOfStranded(deletedId: string): void {
+    const { length } = outbox.store
+      .getState()
+      .entries.filter(({ serverId }) => serverId === deletedId)
+    if (length > 0)
+      toasts.show(`Downloads still holds ${describeCount(length, 'link')} for the deleted server.`)
+  }
+
   launch.whenReady(() => {
+    servers.onRemoved(tellOfStranded)
     outbox.store.subscribe(() => isAnyWaiting() && keepTrying())
     connections.onRetry(flushSoon)
     connections.problems.subscribe((problems, before) => {

@@ -4,6 +4,7 @@ import * as v from 'valibot'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { cancelledError } from '@/lib/api/sendRequest'
+import { toStoredEntry } from '@/lib/downloads/outboxRules'
 import type { Base } from '@/stores/createBase'
 import type { OutboxEntry } from '@/types/shares'
 
@@ -57,7 +58,7 @@ export function createOutboxEntries({ shelf, launch }: Base): OutboxEntries {
       if (launch.signal.aborted) throw cancelledError()
       const before = store.getState().entries
       const entries = change(before)
-      await stored.save(entries)
+      await stored.save(entries.map(toStoredEntry))
       store.setState({ entries })
       return { added: difference(entries, before), removed: difference(before, entries) }
     })

@@ -50,6 +50,10 @@ test('21 links are refused', () => {
   expect(() => findLinks(manyLinks(21))).toThrow('Share at most 20 links at once. There are 21.')
 })
 
+test('a link over 8 KiB is refused', () => {
+  expect(() => findLinks(`See ${WEB.padEnd(8193, 'a')}`)).toThrow('The link is longer than 8 KiB.')
+})
+
 test('256 KiB of text is searched to its end', () => {
   expect(findLinks(` ${WEB}`.padStart(256 * 1024, 'prose '))).toEqual([WEB])
 })

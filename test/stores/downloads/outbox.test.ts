@@ -106,9 +106,8 @@ test('a queued link waits for a Download Station that is still starting', async 
 })
 
 test('a queued link outlives a failed try at sending it elsewhere', async () => {
-  const { phone, outbox } = await queueInAirplaneMode()
+  const { outbox } = await queueInAirplaneMode()
   const [entry] = entriesOf(outbox)
-  phone.setActive(false)
 
   await outbox.resend(entry.id, { serverId: 'deleted', path: '/video' })
 
@@ -190,6 +189,42 @@ describe('after a password change', () => {
     core.connections.retry(serverId)
 
     await eventually(() => expect(linksOn(nas)).toEqual([LINK]))
+  })
+})
+
+describe('a link with a password in it', () => {
+  const PRIVATE_LINK = 'ftp://reader:marker-secret@mirror.example:2121/a.iso'
+
+  async function queuePrivateLink() {
+    const started = await startDownloads()
+    started.phone.setOnline(false)
+    await started.outbox.send(started.place, [PRIVATE_LINK])
+    return started
+  }
+
+  test('reaches the NAS whole', async () => {
+    const { nas, phone } = await queuePrivateLink()
+
+    phone.setOnline(true)
+
+    await eventually(() => expect(linksOn(nas)).toEqual([PRIVATE_LINK]))
+  })
+
+  test('never has that password stored', async () => {
+    const { phone, outbox } = await queuePrivateLink()
+
+    phone.setOnline(true)
+    await untilEmpty(outbox)
+
+    expect(JSON.stringify(phone.storage.writes)).not.toContain('marker-secret')
+  })
+
+  test('asks to be added again after a restart', async () => {
+    const outbox = await restart(await queuePrivateLink())
+
+    expect(entriesOf(outbox)).toMatchObject([
+      { link: 'ftp://reader@mirror.example:2121/a.iso', state: 'failed' },
+    ])
   })
 })
 

@@ -3,6 +3,8 @@ import { partition } from 'es-toolkit'
 import { WordedError } from '@/lib/errors'
 import type { OutboxEntry } from '@/types/shares'
 
+import { withoutPassword } from './links'
+
 // At 8 KiB a link, this stays well within the 2 MB that Android can read back.
 const MAX_ENTRIES = 100
 
@@ -27,6 +29,14 @@ export function withQueued(
     return { ...request, state: 'queued', reason: null, attempt: earlier?.attempt ?? null }
   })
   return [...untouched, ...queued]
+}
+
+/** No password goes into plain storage, so a link that holds one waits only while the app runs. */
+export function toStoredEntry(entry: OutboxEntry): OutboxEntry {
+  const link = withoutPassword(entry.link)
+  if (link === entry.link || entry.state !== 'queued') return { ...entry, link }
+  const reason = "Farbay was closed, and never stores a link's password. Add the link again."
+  return { ...entry, link, state: 'failed', reason }
 }
 
 function isSame(one: Request, other: Request): boolean {
