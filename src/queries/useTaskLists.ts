@@ -1,10 +1,12 @@
 import { type QueryKey, queryOptions, useQueries, useQueryClient } from '@tanstack/react-query'
 import { useEffect } from 'react'
+import { useShallow } from 'zustand/react/shallow'
 
 import { useCore } from '@/context/useCore'
 import { hasKind } from '@/lib/api/nasError'
+import { mergeTasks } from '@/lib/downloads/mergeTasks'
 import type { Connections } from '@/stores/connectionsStore'
-import type { DownloadTask, ServerTask } from '@/types/downloads'
+import type { ServerTask } from '@/types/downloads'
 
 const POLL_INTERVAL_MS = 3000
 
@@ -17,6 +19,7 @@ export interface TaskListing {
 }
 
 interface TaskListings {
+  /** The same array until a poll ends, so that nothing is sorted again in between. */
   listings: TaskListing[]
   refresh: () => Promise<unknown>
 }
@@ -25,39 +28,46 @@ interface TaskListings {
 export function useTaskLists(serverIds: string[], isVisible: boolean): TaskListings {
   const { connections, downloads } = useCore()
   const client = useQueryClient()
-  const listings = useQueries({
+  const results = useQueries({
     queries: serverIds.map((id) => ({ ...taskQuery(connections, id), enabled: isVisible })),
-    combine: (results) => results.map(({ data }, index) => data ?? { serverId: serverIds[index] }),
   })
+  const listingsOf = useShallow((all: typeof results) => all.flatMap(({ data }) => data ?? []))
 
   useEffect(
     () =>
       downloads.lists.onRead(({ serverId, tasks }) => {
         // A poll that began before the action would bring the old list back.
         void client.cancelQueries({ queryKey: tasksKey(serverId) })
-        client.setQueryData(tasksKey(serverId), toListing(serverId, tasks))
+        client.setQueryData<TaskListing>(tasksKey(serverId), (known) => ({
+          serverId,
+          tasks: mergeTasks(serverId, tasks, known?.tasks),
+        }))
       }),
     [client, downloads],
   )
 
   const refreshOne = (serverId: string) =>
     client.refetchQueries({ queryKey: tasksKey(serverId) }, { cancelRefetch: false })
-  return { listings, refresh: () => Promise.race(serverIds.map(refreshOne)) }
+  return { listings: listingsOf(results), refresh: () => Promise.race(serverIds.map(refreshOne)) }
 }
 
 function taskQuery(connections: Connections, serverId: string) {
-  return queryOptions({
+  return queryOptions<TaskListing>({
     queryKey: tasksKey(serverId),
-    // A failure is data here. React Query would clear it at each poll, and the screen would blink.
-    async queryFn({ client, queryKey, signal }): Promise<TaskListing> {
+    initialData: { serverId },
+    // A failure is part of the listing, since it decides whether the old tasks stay in view.
+    async queryFn({ client, queryKey, signal }) {
+      const known = client.getQueryData<TaskListing>(queryKey)?.tasks
       try {
-        return toListing(serverId, await connections.clientFor(serverId).listTasks(signal))
+        const tasks = await connections.clientFor(serverId).listTasks(signal)
+        return { serverId, tasks: mergeTasks(serverId, tasks, known) }
       } catch (error) {
         const isGone = hasKind(error, 'unavailable', 'noPermission')
-        const previous = isGone ? undefined : client.getQueryData<TaskListing>(queryKey)
-        return { serverId, tasks: previous?.tasks, error }
+        return { serverId, tasks: isGone ? undefined : known, error }
       }
     },
+    // React Query's own merge goes by position, and takes far longer on a long list.
+    structuralSharing: false,
     refetchInterval: ({ state }) =>
       hasKind(state.data?.error, 'noPermission', 'signInFailed') ? false : POLL_INTERVAL_MS,
   })
@@ -65,8 +75,4 @@ function taskQuery(connections: Connections, serverId: string) {
 
 function tasksKey(serverId: string): QueryKey {
   return [serverId, 'tasks']
-}
-
-function toListing(serverId: string, tasks: DownloadTask[]): TaskListing {
-  return { serverId, tasks: tasks.map((task) => ({ ...task, serverId })) }
 }

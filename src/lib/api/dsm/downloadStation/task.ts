@@ -1,9 +1,13 @@
+import { chunk, delay } from 'es-toolkit'
 import * as v from 'valibot'
 
+import { NasError } from '@/lib/api/nasError'
 import type { DownloadTask } from '@/types/downloads'
 
 import { toFolder } from './destination'
 import { readStatus } from './taskStatus'
+
+const ROWS_PER_SLICE = 1500
 
 // Releases differ in whether sizes and statuses are numbers or text.
 const numberOrText = v.custom<number | string>(
@@ -34,10 +38,25 @@ const taskSchema = v.object({
   ),
 })
 
+const rowsSchema = v.array(v.unknown())
+
+/** It leaves the rows to `readTasks`. */
 export const taskListSchema = v.pipe(
-  v.union([v.object({ tasks: v.array(taskSchema) }), v.object({ task: v.array(taskSchema) })]),
-  v.transform((data) => ('tasks' in data ? data.tasks : data.task).map(toDownloadTask)),
+  v.union([v.object({ tasks: rowsSchema }), v.object({ task: rowsSchema })]),
+  v.transform((data) => ('tasks' in data ? data.tasks : data.task)),
 )
+
+/** A long list is read in slices, so that the screen keeps answering during each poll. */
+export async function readTasks(rows: unknown[]): Promise<DownloadTask[]> {
+  const tasks: DownloadTask[] = []
+  for (const slice of chunk(rows, ROWS_PER_SLICE)) {
+    if (tasks.length > 0) await delay(1)
+    const checked = v.safeParse(v.array(taskSchema), slice)
+    if (!checked.success) throw new NasError('refused', 'Farbay cannot read this list of tasks.')
+    tasks.push(...checked.output.map(toDownloadTask))
+  }
+  return tasks
+}
 
 function toDownloadTask(task: v.InferOutput<typeof taskSchema>): DownloadTask {
   const { detail, transfer } = task.additional ?? {}
