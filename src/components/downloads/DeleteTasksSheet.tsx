@@ -21,7 +21,7 @@ interface Props {
   onClose: (files?: ServerTaskFiles[]) => void
 }
 
-const IN_DOUBT = 'What is there does not provably belong to the download alone.'
+const IN_DOUBT = 'Farbay cannot be sure that what is there came only from the download.'
 
 export default function DeleteTasksSheet({ tasks, onClose }: Props) {
   const servers = useServers().filter(({ id }) => tasks.some(({ serverId }) => serverId === id))

@@ -75,5 +75,5 @@ export default function TaskList({ tasks, view, selection, header, onRefresh }: 
 const styles = StyleSheet.create({
   column: { ...READABLE_COLUMN, flex: 1 },
   list: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: ADD_BUTTON_CLEARANCE },
-  empty: { paddingTop: 96 },
+  empty: { paddingTop: 48 },
 })

@@ -51,6 +51,6 @@ export default function TaskSummary({ task, namesServer }: Props) {
 
 const styles = StyleSheet.create({
   summary: { flex: 1, gap: 7 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  amount: { flexGrow: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  amount: { flexGrow: 1, flexBasis: 90 },
 })

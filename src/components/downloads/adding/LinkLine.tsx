@@ -23,5 +23,5 @@ export default function LinkLine({ link }: Props) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 14, borderRadius: 14 },
-  link: { flex: 1 },
+  link: { flex: 1, minWidth: 0 },
 })
