@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native'
 
 import type { Action } from '@/components/common/ActionSheet'
 import GlyphButton from '@/components/common/GlyphButton'
+import SearchField from '@/components/common/SearchField'
 import TopBar from '@/components/common/TopBar'
 import { useAndroidBack } from '@/components/common/useAndroidBack'
 import { useQuestions } from '@/components/common/useQuestions'
@@ -11,7 +12,6 @@ import type { TaskOrder, TaskView } from '@/lib/downloads/taskView'
 import { describeCount } from '@/lib/wording'
 import type { ServerTask } from '@/types/downloads'
 
-import TaskSearchField from './TaskSearchField'
 import { useTaskCommands } from './useTaskCommands'
 
 interface Props {
@@ -74,7 +74,11 @@ export default function DownloadsBar({ tasks, view, onChangeView }: Props) {
   const options = <GlyphButton glyph="more" label="Download options" onPress={offerOptions} />
   if (view.search !== null) {
     const field = (
-      <TaskSearchField text={view.search} onChange={(search) => onChangeView({ search })} />
+      <SearchField
+        label="Search by title"
+        text={view.search}
+        onChange={(search) => onChangeView({ search })}
+      />
     )
     return (
       <TopBar title={field} onBack={goBack}>

@@ -2,16 +2,22 @@ import { useMemo } from 'react'
 
 import AddButton from '@/components/common/AddButton'
 import SelectionBar from '@/components/common/SelectionBar'
+import TabStrip from '@/components/common/TabStrip'
 import { useCore } from '@/context/useCore'
 import { useSheets } from '@/context/useSheets'
 import { isConnectionError } from '@/lib/api/nasError'
 import { defaultPlaceOn } from '@/lib/downloads/quickShare'
-import { arrangeTasks, countByFilter, searchTasks, type TaskView } from '@/lib/downloads/taskView'
+import {
+  arrangeTasks,
+  countByFilter,
+  searchTasks,
+  TASK_FILTERS,
+  type TaskView,
+} from '@/lib/downloads/taskView'
 import type { TaskListing } from '@/queries/useTaskLists'
 import type { ServerTask } from '@/types/downloads'
 
 import AddTaskSheet from './adding/AddTaskSheet'
-import FilterTabs from './FilterTabs'
 import NoTaskList from './NoTaskList'
 import ServerNotices from './ServerNotices'
 import TaskList from './TaskList'
@@ -58,9 +64,9 @@ export default function TaskBoard({ listings, tasks, view, onChangeView, onRefre
   return (
     <>
       <TotalSpeeds listings={listings} />
-      <FilterTabs
-        filter={filter}
-        counts={counts}
+      <TabStrip
+        tabs={TASK_FILTERS.map((name) => ({ value: name, label: name, count: counts[name] ?? 0 }))}
+        value={filter}
         onChange={(chosen) => {
           selection.clear()
           onChangeView({ filter: chosen })
