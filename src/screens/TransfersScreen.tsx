@@ -8,11 +8,11 @@ import BackgroundNote from '@/components/transfers/BackgroundNote'
 import HoldBanner from '@/components/transfers/HoldBanner'
 import TransferSections from '@/components/transfers/TransferSections'
 import { useListActions } from '@/components/transfers/useListActions'
-import { useCore } from '@/context/useCore'
 import { useJobs } from '@/context/useJobs'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import { useServers } from '@/context/useServers'
-import { useTransferCounts } from '@/context/useTransfers'
+import { useAllTransfers } from '@/context/useTransfers'
+import { isPending } from '@/lib/transfers/transfer'
 
 export default function TransfersScreen() {
   const navigation = useRootNavigation()
@@ -20,13 +20,13 @@ export default function TransfersScreen() {
   const listActions = useListActions()
   const servers = useServers()
   const hasJobs = useJobs().length > 0
-  const { queued, running } = useTransferCounts()
-  const transfers = useCore().transfers.all()
+  const transfers = useAllTransfers()
+  const hasPending = transfers.some(isPending)
 
   const header = (
     <>
-      {queued > 0 && servers.map((server) => <HoldBanner key={server.id} server={server} />)}
-      {running > 0 && <BackgroundNote />}
+      {hasPending && servers.map((server) => <HoldBanner key={server.id} server={server} />)}
+      {hasPending && <BackgroundNote />}
       <JobList />
     </>
   )

@@ -43,8 +43,8 @@ const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center' },
   badge: {
     position: 'absolute',
-    top: 3,
-    right: 2,
+    top: 1,
+    left: 23,
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: 18,

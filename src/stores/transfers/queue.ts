@@ -12,8 +12,6 @@ import type { Holds } from './holds'
 import { clientOf, type Run } from './run'
 import type { TransferList } from './transferList'
 
-const HEAD_START_MS = 10
-
 /** Runs the rows of the list that are queued, and stops those that are cancelled or removed. */
 export interface Queue {
   /** True until a try has ended, which can be a moment after its row was cancelled. */
@@ -72,8 +70,7 @@ export function createQueue(
 
     const stored = list.amend(id, outcome).catch(toasts.showError)
     fillSlots()
-    // Tidying up blocks on the disk, so the next request is given a moment to leave first.
-    await Promise.all([stored, services.clock.wait(HEAD_START_MS, launch.signal)])
+    await stored
     if (!launch.signal.aborted) endedTries.emit(transfer)
   }
 

@@ -1,7 +1,8 @@
 import { uniq } from 'es-toolkit'
+import pLimit from 'p-limit'
 
 import { SCRATCH_FOLDER, WORKING_FOLDERS, workingFolderOf } from '@/lib/transfers/localPaths'
-import { isPending } from '@/lib/transfers/transfer'
+import { isLarge, isPending } from '@/lib/transfers/transfer'
 import type { Base } from '@/stores/createBase'
 import type { Transfer } from '@/types/transfers'
 
@@ -29,6 +30,8 @@ export interface Upkeep {
 export function startUpkeep(base: Base, { list, queue, holds, temporaryFolders }: Parts): Upkeep {
   const { services, launch, toasts, servers, connections } = base
   const { localFiles } = services
+  const untidied = new Set<string>()
+  const oneAtATime = pLimit(1)
 
   /** An upload that failed or was cancelled keeps its copy, for Retry. */
   function needsWorkingFolder(id: string): boolean {
@@ -38,11 +41,29 @@ export function startUpkeep(base: Base, { list, queue, holds, temporaryFolders }
     return transfer.direction === 'up' ? transfer.state !== 'done' : isPending(transfer)
   }
 
+  /** Deleting blocks JavaScript, so the screens get a turn after each folder. */
+  async function removeWorkingFolders(): Promise<void> {
+    for (const id of untidied) {
+      if (launch.signal.aborted) return
+      untidied.delete(id)
+      if (needsWorkingFolder(id)) continue
+      localFiles.remove(workingFolderOf(id))
+      await services.clock.wait(0, launch.signal)
+    }
+  }
+
   function tidyUpAfter(transfers: { id: string }[]): void {
     if (launch.signal.aborted) return
-    const ended = transfers.filter(({ id }) => !needsWorkingFolder(id))
-    ended.forEach(({ id }) => localFiles.remove(workingFolderOf(id)))
+    transfers.forEach(({ id }) => untidied.add(id))
+    oneAtATime(removeWorkingFolders).catch(toasts.showError)
     temporaryFolders.sweep()
+  }
+
+  /** Between small files, tidying would slow the queue and free little, so it waits for a lull. */
+  function afterTry(transfer: Transfer): void {
+    const isBusy = list.store.getState().counts.running > 0
+    if (isBusy && !isLarge(transfer) && !transfer.replacement) untidied.add(transfer.id)
+    else tidyUpAfter([transfer])
   }
 
   async function purgeDeletedServers(): Promise<void> {
@@ -68,7 +89,7 @@ export function startUpkeep(base: Base, { list, queue, holds, temporaryFolders }
     const updated = list.update(pending.map(withTrueState))
 
     tidyUpAfter(localFiles.namesIn(WORKING_FOLDERS).map((id) => ({ id })))
-    queue.onTryEnded((transfer) => tidyUpAfter([transfer]))
+    queue.onTryEnded(afterTry)
     connections.onRetry(temporaryFolders.sweep)
     servers.onRemoved(() => purgeDeletedServers().catch(toasts.showError))
     await Promise.all([updated, purgeDeletedServers()])

@@ -26,7 +26,7 @@ describe('uploads', () => {
   it('leave no copy on the phone', async () => {
     const app = await startTransfers()
     app.nas.files.write('/docs/skipped', 'old')
-    await app.upload({ sent: 'new', skipped: 'new' }, 'skip')
+    await app.upload({ first: 'new', second: 'new', skipped: 'new' }, 'skip')
     const { namesIn } = app.phone.services.localFiles
     await eventually(() => expect([SCRATCH_FOLDER, WORKING_FOLDERS].flatMap(namesIn)).toEqual([]))
   })
