@@ -4,6 +4,7 @@ import Svg, { Circle } from 'react-native-svg'
 
 import AppText from '@/components/common/AppText'
 import { describeShare, usageAlarm } from '@/lib/status/usage'
+import { fillFor } from '@/theme/palettes'
 import { usePalette } from '@/theme/usePalette'
 
 const SIZE = 76
@@ -30,7 +31,7 @@ export default function UsageRing({ label, share }: Props) {
           {!!share && (
             <Circle
               {...CIRCLE}
-              stroke={palette[usageAlarm(share) ?? 'accent']}
+              stroke={fillFor(usageAlarm(share) ?? 'accent', palette)}
               strokeDasharray={[clamp(share, 0, 1) * CIRCUMFERENCE, CIRCUMFERENCE]}
               strokeLinecap="round"
             />
