@@ -27,7 +27,7 @@ export default function SearchScreen({ route, navigation }: Props) {
             <EmptyState
               glyph="search"
               title={`Search ${describeScope(folder.path)}`}
-              hint="Type part of a name. Every folder inside is searched too."
+              hint="Type part of a file or folder name."
             />
           </KeyboardAvoidingView>
         )}

@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto'
+
 import { sortBy } from 'es-toolkit'
 
 import { fileStationApi } from '../endpoints'
@@ -31,11 +33,9 @@ const POLLS_TO_FINISH = 3
 export function createSearch(nas: NasState): Feature<SearchControls> {
   const controls: SearchControls = { tasks: new Map(), isPaused: false, sortsHits: false }
   const { tasks } = controls
-  let startedCount = 0
 
   function start(call: Call): Answer {
-    startedCount += 1
-    const taskid = `${startedCount}5EA2C4`
+    const taskid = `5${randomBytes(8).toString('hex').toUpperCase()}`
     tasks.set(taskid, { hits: findHits(call), polls: 0, isStopped: false })
     return { taskid }
   }

@@ -40,12 +40,16 @@ export default function LinkList({ serverId }: Props) {
     if (isConfirmed) revoke(id).then(() => toasts.show('Link revoked'), toasts.showError)
   }
 
+  async function copyAndTell(link: SharedLink): Promise<void> {
+    if (await copy(link)) toasts.show('Link copied')
+  }
+
   function showMenu(link: SharedLink): void {
     offer({
       title: nameOf(link.path),
       message: link.url,
       actions: [
-        { glyph: 'copy', label: 'Copy link', onPress: () => copy(link) },
+        { glyph: 'copy', label: 'Copy link', onPress: () => copyAndTell(link) },
         { glyph: 'share', label: 'Share…', onPress: () => share(link) },
         {
           glyph: 'delete',

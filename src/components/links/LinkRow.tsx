@@ -34,7 +34,10 @@ export default function LinkRow({ link, onOpen, onMore }: Props) {
             {parentOf(link.path)}
           </AppText>
           {problem ? (
-            <Badge label={problem} tone="caution" />
+            <View style={styles.problem}>
+              {' '}
+              <Badge label={problem} tone="caution" />
+            </View>
           ) : (
             <AppText variant="detail" tone="inkSoft">
               {describeTerms(link)}
@@ -51,4 +54,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingRight: 4, borderBottomWidth: StyleSheet.hairlineWidth },
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: GUTTER, paddingLeft: GUTTER },
   text: { flex: 1, gap: 3, paddingVertical: 12 },
+  problem: { flexDirection: 'row' },
 })

@@ -1,8 +1,11 @@
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import AppText from '@/components/common/AppText'
 import Banner from '@/components/common/Banner'
 import BottomSheet from '@/components/common/BottomSheet'
 import Button from '@/components/common/Button'
+import { useAnnouncement } from '@/components/common/useAnnouncement'
 import FactList from '@/components/files/details/FactList'
 import { quoteName } from '@/lib/files/describeEntry'
 import { describeAudience, describeExpiry, LINK_PROBLEMS } from '@/lib/links/describeLink'
@@ -12,15 +15,20 @@ import { useLinkHandover } from './useLinkHandover'
 
 interface Props {
   link: SharedLink
+  /** The link was copied just before the sheet opened. */
+  wasCopied?: boolean
   onClose: () => void
 }
 
-export default function LinkSheet({ link, onClose }: Props) {
+export default function LinkSheet({ link, wasCopied = false, onClose }: Props) {
   const { copy, share } = useLinkHandover()
+  // The button says so itself, since a toast would cover the link's terms.
+  const [isCopied, setCopied] = useState(wasCopied)
+  useAnnouncement(isCopied ? 'Link copied' : null)
+
   const problem = LINK_PROBLEMS[link.status]
   const facts = [
     { label: 'Status', value: problem },
-    { label: 'Link', value: link.url },
     { label: 'Item', value: link.path },
     {
       label: 'Expires',
@@ -32,9 +40,9 @@ export default function LinkSheet({ link, onClose }: Props) {
     <View style={styles.buttons}>
       <Button
         look="tinted"
-        glyph="copy"
-        label="Copy link"
-        onPress={() => copy(link)}
+        glyph={isCopied ? 'check' : 'copy'}
+        label={isCopied ? 'Link copied' : 'Copy link'}
+        onPress={() => copy(link).then(setCopied)}
         style={styles.button}
       />
       <Button glyph="share" label="Share…" onPress={() => share(link)} style={styles.button} />
@@ -42,6 +50,9 @@ export default function LinkSheet({ link, onClose }: Props) {
   )
   return (
     <BottomSheet title={`Link to ${quoteName(link.path)}`} onDismiss={onClose} footer={footer}>
+      <AppText selectable variant="label">
+        {link.url}
+      </AppText>
       {!problem && <Banner tone="caution" glyph="warning" message={describeAudience(link)} />}
       <FactList facts={facts} />
     </BottomSheet>

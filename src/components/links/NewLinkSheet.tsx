@@ -1,6 +1,8 @@
 import { useState } from 'react'
 import { useController, useForm } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
 
+import AppText from '@/components/common/AppText'
 import Banner from '@/components/common/Banner'
 import BottomSheet from '@/components/common/BottomSheet'
 import Button from '@/components/common/Button'
@@ -106,13 +108,22 @@ export default function NewLinkSheet({ serverId, entry, onCreated, onClose }: Pr
         error={password.fieldState.error?.message}
         onChangeText={password.field.onChange}
       />
-      <SegmentedControl
-        label="Expires"
-        choices={LIFETIMES}
-        value={lifetime.field.value}
-        onChange={lifetime.field.onChange}
-      />
+      <View style={styles.expiry}>
+        <AppText variant="note" tone="inkSoft">
+          Expires
+        </AppText>
+        <SegmentedControl
+          label="Expires"
+          choices={LIFETIMES}
+          value={lifetime.field.value}
+          onChange={lifetime.field.onChange}
+        />
+      </View>
       {!!failure && <ErrorText message={describeError(failure)} />}
     </BottomSheet>
   )
 }
+
+const styles = StyleSheet.create({
+  expiry: { gap: 6 },
+})

@@ -2,7 +2,8 @@ import { useCore } from '@/context/useCore'
 import type { SharedLink } from '@/types/finding'
 
 interface LinkHandover {
-  copy: (link: SharedLink) => void
+  /** Resolves to whether it worked. A failure has been shown by then. */
+  copy: (link: SharedLink) => Promise<boolean>
   share: (link: SharedLink) => void
 }
 
@@ -10,8 +11,15 @@ interface LinkHandover {
 export function useLinkHandover(): LinkHandover {
   const { services, toasts } = useCore()
   return {
-    copy: ({ url }) =>
-      services.pasteboard.write(url).then(() => toasts.show('Link copied'), toasts.showError),
+    async copy({ url }) {
+      try {
+        await services.pasteboard.write(url)
+        return true
+      } catch (error) {
+        toasts.showError(error)
+        return false
+      }
+    },
     share: ({ url }) => services.shareText(url).catch(toasts.showError),
   }
 }

@@ -12,9 +12,9 @@ export function useShareLinkAction(serverId: string): (entry: FileEntry) => Acti
   const sheets = useSheets()
   const { copy } = useLinkHandover()
 
-  function present(link: SharedLink): void {
-    copy(link)
-    void sheets.open((close) => <LinkSheet link={link} onClose={close} />)
+  async function present(link: SharedLink): Promise<void> {
+    const wasCopied = await copy(link)
+    void sheets.open((close) => <LinkSheet link={link} wasCopied={wasCopied} onClose={close} />)
   }
 
   function askForTerms(entry: FileEntry): void {

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import Banner from '@/components/common/Banner'
-import EmptyState from '@/components/common/EmptyState'
 import TabStrip from '@/components/common/TabStrip'
 import JobStrip from '@/components/files/jobs/JobStrip'
 import EntrySelectionBar from '@/components/files/selection/EntrySelectionBar'
@@ -18,20 +17,12 @@ import { GUTTER } from '@/theme/metrics'
 import type { Place } from '@/types/files'
 
 import HitList from './HitList'
+import NoHits from './NoHits'
 import SearchStatus from './SearchStatus'
 
 interface Props {
   folder: Place
   search: Search
-}
-
-const NO_HITS = {
-  title: 'Nothing found',
-  hint: 'Try fewer letters or another folder. Recycle bins are not searched.',
-}
-const NONE_OF_KIND = {
-  title: 'Nothing of this kind',
-  hint: 'Choose All to see what else was found.',
 }
 
 export default function SearchResults({ folder, search }: Props) {
@@ -59,7 +50,7 @@ export default function SearchResults({ folder, search }: Props) {
       )}
       <View style={styles.rows}>
         {isEmpty ? (
-          <EmptyState glyph="search" {...(hits.length === 0 ? NO_HITS : NONE_OF_KIND)} />
+          <NoHits hasOtherKinds={hits.length > 0} isComplete={phase === 'finished'} />
         ) : (
           <HitList
             key={`${kind} ${search.text}`}

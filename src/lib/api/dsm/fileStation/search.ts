@@ -23,13 +23,14 @@ export async function startSearch(dsm: Dsm, folder: string, text: string): Promi
   assertSoundPath(folder)
   const pattern = toPattern(text)
   const folders = folder === ROOT ? await listShares(dsm) : [folder]
-  const { taskid } = await dsm.write({
+  const starting = dsm.write({
     api,
     method: 'start',
     // Without a file type DSM leaves folders out.
     params: { folder_path: folders, recursive: true, pattern, filetype: 'all' },
     schema: v.object({ taskid: v.string() }),
   })
+  const { taskid } = await starting.catch(rethrowAsRead)
   return taskid
 }
 
@@ -68,4 +69,10 @@ async function listShares(dsm: Dsm): Promise<string[]> {
   const shares = await listFolder(dsm, ROOT)
   if (shares.length === 0) refuse('This account has no shared folders to search.')
   return shares.map(({ path }) => path)
+}
+
+/** A search changes nothing, so its user need not hear of an unknown outcome. */
+function rethrowAsRead(error: unknown): never {
+  if (!hasKind(error, 'answerLost')) throw error
+  throw new NasError('unreachable', 'The server did not answer.')
 }
