@@ -1,3 +1,4 @@
+import { hasKind } from '@/lib/api/nasError'
 import { needsPassword } from '@/stores/credentialsStore'
 import { createTestAndSave } from '@/stores/serverSetup/testAndSave'
 
@@ -24,5 +25,14 @@ export async function typeNewPasswords({ app, servers, ledger }: World): Promise
       askToTrust: async () => false,
       signal: core.launch.signal,
     })
+  }
+}
+
+/** After a session is refused twice running, transfers show "Sign in failed" and wait for Retry. */
+export function retryFailedSignIns({ app: { core }, servers, ledger }: World): void {
+  for (const { id, name } of servers) {
+    if (!hasKind(core.transfers.holds.getState()[id], 'signInFailed')) continue
+    ledger.note('User', 'retry after "Sign in failed"', name)
+    core.connections.retry(id)
   }
 }
