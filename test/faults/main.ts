@@ -1,5 +1,3 @@
-import { AsyncLocalStorage } from 'node:async_hooks'
-
 import { countBy, groupBy, sumBy } from 'es-toolkit'
 import pLimit from 'p-limit'
 
@@ -34,16 +32,18 @@ function printTally(story: StoryLine[]): void {
 }
 
 async function playAll(options: Options): Promise<void> {
-  const currentLedger = new AsyncLocalStorage<Ledger>()
+  const underWay = new Set<Ledger>()
   process.on('unhandledRejection', (error: Error) => {
-    const ledger = currentLedger.getStore()
-    if (!ledger) throw error
-    ledger.mishaps.push(`Unhandled rejection: ${error.stack}`)
+    if (underWay.size === 0) throw error
+    const mishap = `Unhandled rejection: in this run or one beside it, ${error.stack}`
+    underWay.forEach((ledger) => ledger.mishaps.push(mishap))
   })
 
   const results = await pLimit(RUNS_AT_ONCE).map(seedsFor(options), async (seed) => {
     const ledger = createLedger()
-    const result = await currentLedger.run(ledger, playRun, seed, ledger)
+    underWay.add(ledger)
+    const result = await playRun(seed, ledger)
+    underWay.delete(ledger)
     printViolations(result)
     return result
   })

@@ -25,7 +25,7 @@ export const compress: Action = (scene) => {
 
 export const extract: Action = async (scene) => {
   const { core, folder, random, ledger } = scene
-  const isLocked = random.oneIn(3)
+  const isLocked = random.oneIn(2)
   const firstGuess = random.pick([ARCHIVE_PASSWORD, 'a wrong guess'])
   // With no choice, no name is taken.
   const choice = random.pick(['newFolder', 'skip', 'replace', undefined] as const)

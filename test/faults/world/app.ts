@@ -1,3 +1,5 @@
+import { setMaxListeners } from 'node:events'
+
 import type { Emitter } from '@/lib/emitter'
 import { type Core, createCore } from '@/stores/createCore'
 import type { Outcome } from '@/types/operations'
@@ -26,6 +28,9 @@ export async function launchApp(services: Services, ledger: Ledger, news: News):
   const life = createLife()
   const http = watchLogins(services.http, ledger, life.signal)
   const core = createCore(mortalServices({ ...services, http }, life))
+  // Node takes more than ten waits on one signal for a leak.
+  setMaxListeners(0, core.launch.signal)
+
   const unsubscribers = [
     core.files.onOutcome(news.outcomes.emit),
     core.transfers.store.subscribe(() => core.transfers.all().forEach(news.transfers.emit)),

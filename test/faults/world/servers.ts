@@ -6,9 +6,6 @@ import { saveServer } from '../../support/saveServer'
 import { PASSWORD_MARK } from '../../support/secrets'
 import type { TestPhone } from '../../support/testPhone'
 
-const START_MS = Date.UTC(2025, 0, 1)
-const MS_PER_REQUEST = 200
-
 export interface Server {
   id: string
   name: string
@@ -17,13 +14,12 @@ export interface Server {
   history: { jobs: Set<Job>; tasks: Set<Task> }
 }
 
-/** Starts a NAS whose clock moves with each request, and saves it on the phone. */
+/** Starts a NAS and saves it on the phone. */
 export async function addServer(phone: TestPhone, name: string, profile: Profile): Promise<Server> {
-  let nowMs = START_MS
-  const nas = await startFakeNas({ profile, now: () => nowMs, logsRequests: false })
+  const { now } = phone.services.clock
+  const nas = await startFakeNas({ profile, now, logsRequests: false })
   const history = { jobs: new Set<Job>(), tasks: new Set<Task>() }
   nas.clock.onTick(() => {
-    nowMs += MS_PER_REQUEST
     nas.jobs.byId.forEach((job) => history.jobs.add(job))
     for (const task of nas.downloadStation.tasks()) {
       history.tasks.add(task)

@@ -1,8 +1,7 @@
-import { systemClock } from '@/lib/clock'
 import { createEmitter } from '@/lib/emitter'
-import type { Clock } from '@/types/device'
 
 import { launchApp, type News } from './app'
+import { createHurriedClock } from './clock'
 import type { Ledger } from './ledger'
 import { addServer } from './servers'
 import { snapshotOfServers } from './snapshot'
@@ -11,16 +10,10 @@ import { createTestPhone } from '../../support/testPhone'
 
 export type World = Awaited<ReturnType<typeof createWorld>>
 
-/** A wait of a second takes 4 ms. */
-const clock: Clock = {
-  now: systemClock.now,
-  wait: (durationMs, signal) => systemClock.wait(durationMs / 250, signal),
-}
-
 /** One phone that runs the app, and two servers that it knows. */
 export async function createWorld(ledger: Ledger) {
   const cloud = createMemoryCloud()
-  const phone = createTestPhone({ clock, syncStore: cloud.connect() })
+  const phone = createTestPhone({ clock: createHurriedClock(), syncStore: cloud.connect() })
   const servers = [await addServer(phone, 'Home', '7.2'), await addServer(phone, 'Work', '6.2')]
   const news: News = { outcomes: createEmitter(), transfers: createEmitter() }
   ledger.planted = await snapshotOfServers(servers)
