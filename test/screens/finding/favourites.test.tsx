@@ -82,7 +82,7 @@ test('the folder picker offers the favourites', async () => {
   await chooseFromMenu('box.zip', 'Extract')
   await tap('To folder…')
 
-  await tap('Shared folders')
+  await tap('Shared folders', 'link')
   await tap('My taxes')
   await tap('Choose this folder')
 
