@@ -38,10 +38,10 @@ export default function PlaybackFailed({ serverId, entry, failure }: Props) {
       <EmptyState glyph={GLYPHS[cause]} title={title} hint={hint}>
         {cause === 'format' && <DownloadOffer serverId={serverId} entry={entry} />}
         {isWorthRetrying && (
-          <>
-            <Button label="Try again" onPress={() => connections.retry(serverId)} />
-            <Button look="plain" label="Download" onPress={() => download([entry])} />
-          </>
+          <Button label="Try again" onPress={() => connections.retry(serverId)} />
+        )}
+        {cause === 'network' && (
+          <Button look="plain" label="Download" onPress={() => download([entry])} />
         )}
       </EmptyState>
     </Screen>
