@@ -84,7 +84,7 @@ test('the folder picker offers the favourites', async () => {
 
   await tap('Shared folders', 'link')
   await tap('My taxes')
-  await tap('Choose this folder')
+  await tap('Extract here')
 
   await waitFor(() => expect(nas.files.exists('/home/Taxes/a.txt')).toBe(true))
 })

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
 import EmptyState from '@/components/common/EmptyState'
@@ -41,7 +41,9 @@ export default function SubfolderList({ folder, listing, onOpen }: Props) {
       keyExtractor={({ path }) => path}
       renderItem={({ item }) => (
         <Touchable onPress={() => onOpen(item.path)} style={styles.row}>
-          <FileGlyph kind="folder" size={26} />
+          <View style={styles.picture}>
+            <FileGlyph kind="folder" size={26} />
+          </View>
           <AppText variant="row" numberOfLines={2} style={styles.name}>
             {item.name}
           </AppText>
@@ -63,10 +65,12 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 14,
+    gap: 12,
     minHeight: 56,
-    paddingHorizontal: GUTTER,
+    paddingLeft: 14,
+    paddingRight: GUTTER,
     paddingVertical: 8,
   },
+  picture: { width: 44, alignItems: 'center' },
   name: { flex: 1 },
 })
