@@ -51,6 +51,8 @@ export async function followSearch({
     const unsubscribe = store.subscribe(() => wakeUp.abort())
     await services.clock.wait(POLL_INTERVAL_MS, AbortSignal.any([signal, wakeUp.signal]))
     unsubscribe()
+    // On a phone, the joined signal is let go only once one of the two has aborted.
+    wakeUp.abort()
   }
 
   while (!signal.aborted) {
