@@ -58,6 +58,8 @@ export interface Courier {
   upload: (errand: UploadErrand) => Promise<HttpResponse>
   /** Saves any 2xx reply. Where the phone can, it goes on from an earlier try at the same path. */
   download: (errand: DownloadErrand) => Promise<void>
+  /** The spelling in which a file's name reaches the server. */
+  sentName: (name: string) => string
   keepAwake: (isOn: boolean) => void
   /** iOS writes a second copy of a file before it sends it. */
   copiesUploads: boolean

@@ -34,6 +34,7 @@ export const browserCourier: Courier = {
     blobs.set(path, await new Response(response.body?.pipeThrough(counter)).blob())
   },
 
+  sentName: (name) => name,
   keepAwake: noop,
   copiesUploads: false,
   runsInBackground: false,

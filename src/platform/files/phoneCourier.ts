@@ -14,9 +14,14 @@ import { supervise } from './supervise'
 const KEEP_AWAKE_TAG = 'transfers'
 const isIos = Platform.OS === 'ios'
 
+// iOS takes accents and Hangul apart in a file's name, and spares only the signs in this range.
+const DECOMPOSED_ON_IOS = /[^\u2000-\u2fff]+/g
+
 export const phoneCourier: Courier = {
   upload,
   download: isIos ? downloadOnIos : downloadOnAndroid,
+  sentName: (name) =>
+    isIos ? name.replace(DECOMPOSED_ON_IOS, (run) => run.normalize('NFD')) : name,
   keepAwake(isOn) {
     const change = isOn ? activateKeepAwakeAsync : deactivateKeepAwake
     // Android refuses while the app has no window, and then there is no screen to keep awake.

@@ -1,5 +1,5 @@
 import { hasKind, NasError } from '@/lib/api/nasError'
-import { parentOf } from '@/lib/files/paths'
+import { childPath, nameOf, parentOf } from '@/lib/files/paths'
 import { versionOf } from '@/lib/transfers/fileChecks'
 import { isLarge, NAME_TAKEN, sourceOf } from '@/lib/transfers/transfer'
 import type { FileEntry } from '@/types/files'
@@ -9,6 +9,16 @@ import type { Run } from './run'
 
 /** Sees to it that the file is at `path`, and sends it only if it is not there already. */
 export async function runUpload(run: Run, path: string): Promise<void> {
+  const sentPath = childPath(parentOf(path), run.base.services.courier.sentName(nameOf(path)))
+  if (sentPath === path) return send(run, path)
+
+  // The phone spells this name in its own way, which DSM takes for another name.
+  if (await hasArrived(run, path)) return
+  await send(run, sentPath)
+  await run.nas().rename(sentPath, nameOf(path))
+}
+
+async function send(run: Run, path: string): Promise<void> {
   const { transfer, nas, signal, onProgress } = run
   // Asking first also keeps a large file from being sent on a session that has ended.
   const shouldAskFirst = transfer.wasStarted || isLarge(transfer)

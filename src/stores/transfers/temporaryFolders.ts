@@ -1,5 +1,6 @@
 import * as v from 'valibot'
 
+import { hasKind } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
 import { parentOf } from '@/lib/files/paths'
 import { isSetback, needsUser } from '@/lib/transfers/setbacks'
@@ -59,7 +60,9 @@ export function createTemporaryFolders(
     for (const waitMs of WAITS_MS) {
       await services.clock.wait(waitMs, launch.signal)
       const isGone = await tryToDelete(folder).catch((error) => {
-        if (isSetback(error) && !needsUser(error)) return false
+        // After "Sign in failed" the password is still good, so a few more tries risk no ban.
+        const mayPass = hasKind(error, 'signInFailed') || (isSetback(error) && !needsUser(error))
+        if (mayPass) return false
         throw error
       })
       if (launch.signal.aborted) return

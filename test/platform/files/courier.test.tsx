@@ -16,7 +16,7 @@ import { answering } from '../../stores/transfers/startTransfers'
 import { afterTest } from '../../support/cleanup'
 import { sessionTypes } from '../../support/doubles/fileSystem/nativeTasks'
 import { eventually } from '../../support/eventually'
-import { DEAD_SESSION_REPLY, DOWNLOAD } from '../../support/transferFaults'
+import { DEAD_SESSION_REPLY, DOWNLOAD, UPLOAD } from '../../support/transferFaults'
 
 const CONTENT = randomBytes(500).toString('hex')
 const FROM_HALF = 'bytes=500-'
@@ -74,6 +74,15 @@ test.each([
   await app.download(`/docs/${name}`)
   await app.settled()
   expect(content.equals(readDownloaded(name))).toBe(true)
+})
+
+test('a file with an accent in its name is replaced, even after a lost answer', async () => {
+  const app = await startOnAdapters()
+  app.nas.files.write('/docs/é.txt', 'old')
+  app.nas.inject(UPLOAD, { kind: 'dropAfter' })
+  const { picked } = await pickDocument('é.txt', 'new')
+  await app.transfers.upload(app.docs, [picked], answering('replace'))
+  await eventually(() => expect(app.onNas()).toEqual({ 'é.txt': 'new' }))
 })
 
 test("a folder's zip is found whole by its end record", async () => {

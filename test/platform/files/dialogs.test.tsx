@@ -70,15 +70,15 @@ if (Platform.OS === 'android') {
     it('saving to a folder replaces nothing there', async () => {
       placeFile(`${FOLDER}/a.txt`, 'first')
       placeFile(`${FOLDER}/a%20(2).txt`, 'second')
-      localFiles.writeText('documents/a.txt', 'third')
+      localFiles.writeText('documents/Downloads/a.txt', 'third')
       nativeFileSystem.pickDirectoryAsync.mockResolvedValueOnce({ uri: FOLDER })
-      await fileDialogs.saveToFolder!(['documents/a.txt'])
+      await fileDialogs.saveToFolder!(['documents/Downloads/a.txt'])
       expect(fs.readdirSync(realPathOf(FOLDER)).sort()).toEqual(['a (2).txt', 'a (3).txt', 'a.txt'])
     })
 
     it('cancelling the choice of a folder is no error', async () => {
       nativeFileSystem.pickDirectoryAsync.mockRejectedValueOnce(codedError('ERR_PICKER_CANCELLED'))
-      expect(await fileDialogs.saveToFolder!(['documents/a.txt'])).toBe(false)
+      expect(await fileDialogs.saveToFolder!(['documents/Downloads/a.txt'])).toBe(false)
     })
   })
 }

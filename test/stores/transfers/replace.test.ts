@@ -51,6 +51,13 @@ describe('Replace leaves the old file and nothing else', () => {
     )
   })
 
+  it('when it is cancelled, and the session ends again and again', async () => {
+    const app = await replaceUntil(UPLOAD, { kind: 'holdReply' })
+    app.nas.inject({ api: 'FileStation.Delete', method: 'start' }, { kind: 'error', code: 106 }, 2)
+    await app.transfers.cancel(app.ids)
+    await eventually(() => expect(app.onNas()).toEqual({ 'a.txt': 'old' }))
+  })
+
   it('when it is cancelled offline, cleared from the list, and the app restarts', async () => {
     const killed = await replaceUntil(UPLOAD, { kind: 'holdRequest' })
     killed.phone.setOnline(false)

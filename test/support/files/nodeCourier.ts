@@ -21,13 +21,14 @@ export async function streamUp(
   openRequest: OpenRequest,
   file: string,
   { target, signal, onProgress, fields, fieldName }: Request & Form,
+  fileName = basename(file),
 ): Promise<HttpResponse> {
   const boundary = randomUUID()
   const startPart = (name: string) =>
     `--${boundary}\r\nContent-Disposition: form-data; name="${name}"`
   const opening = [
     ...Object.entries(fields).map(([name, value]) => `${startPart(name)}\r\n\r\n${value}\r\n`),
-    `${startPart(fieldName)}; filename="${basename(file)}"\r\n`,
+    `${startPart(fieldName)}; filename="${fileName}"\r\n`,
     'Content-Type: application/octet-stream\r\n\r\n',
   ].join('')
   const closing = `\r\n--${boundary}--\r\n`

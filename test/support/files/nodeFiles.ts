@@ -61,6 +61,7 @@ export function createNodeFiles(transport?: NodeHttpOptions) {
     upload: (errand) => streamUp(openRequest, localFiles.realPath(errand.uri), errand),
     download: ({ path, ...errand }) =>
       streamDown(openRequest, localFiles.writablePath(path), localFiles.sizeOf(path) ?? 0, errand),
+    sentName: (name) => name,
     keepAwake: (isOn) => void (state.isKeptAwake = isOn),
     copiesUploads: false,
     runsInBackground: false,

@@ -3,6 +3,7 @@ import fs from 'node:fs'
 import { basename, join } from 'node:path'
 
 import { noop } from 'es-toolkit'
+import { Platform } from 'react-native'
 
 import { createEmitter } from '@/lib/emitter'
 import type { HttpTarget } from '@/types/http'
@@ -51,14 +52,18 @@ export class NativeUploadTask extends NativeTask {
   async start(url: string, file: NativeFile, options: Options) {
     if (options.uploadType !== MULTIPART) throw new Error('DSM takes only multipart uploads')
     sessionTypes.push(options.sessionType ?? 'background')
-    return streamUp(openRequest, realPathOf(file.uri), {
+    const form = {
       target: { url, headers: options.headers },
       // Both phones default to the file's name, whatever the library's types say.
       fieldName: options.fieldName ?? basename(file.uri),
       fields: options.parameters ?? {},
       signal: this.connection.signal,
-      onProgress: (bytesSent) => this.progress.emit({ bytesSent }),
-    })
+      onProgress: (bytesSent: number) => this.progress.emit({ bytesSent }),
+    }
+    const path = realPathOf(file.uri)
+    // Foundation gives a file URL's name in its decomposed form.
+    const name = Platform.OS === 'ios' ? basename(path).normalize('NFD') : basename(path)
+    return streamUp(openRequest, path, form, name)
   }
 }
 
