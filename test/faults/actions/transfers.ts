@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit'
+import { isEqual, partition } from 'es-toolkit'
 
 import { nameOf, parentOf } from '@/lib/files/paths'
 import { canCancel, canRetry, isPending, NAME_TAKEN } from '@/lib/transfers/transfer'
@@ -6,6 +6,8 @@ import type { FileEntry } from '@/types/files'
 import type { Transfer } from '@/types/transfers'
 
 import type { Action, Scene } from './scene'
+import type { NasRequest } from '../../../dev/nas/http/request'
+import { DOWNLOAD } from '../../support/transferFaults'
 import { describeZip, type Fact } from '../world/facts'
 
 /** Listens for the end of each transfer to or from the scene's folder. */
@@ -50,12 +52,26 @@ export const upload: Action = async (scene) => {
   noteQueued(scene, await core.transfers.upload(scene.at(folder), [first, second], ask))
 }
 
+/** The file breaks off halfway, and someone then replaces it with another of the same size. */
+function changeMidway({ server, ledger, notePlanted }: Scene, path: string): string {
+  const newText = server.nas.files.readText(path).toUpperCase()
+  const when = (request: NasRequest) =>
+    DOWNLOAD.when(request) && isEqual(request.params.path, [path])
+  void server.nas.inject({ ...DOWNLOAD, when }, { kind: 'cutBody' }).reached.then(() => {
+    ledger.note('Fault', 'file changed during its download', path)
+    server.nas.files.write(path, newText)
+    notePlanted(server, path, newText)
+  })
+  return newText
+}
+
 /** A file and a folder. Each download has the same names, so they clash on the phone. */
 export const download: Action = async (scene) => {
-  const { core, server, folder, plant, ledger } = scene
-  const textOf = (path: string) => ledger.planted.get(scene.placeOf(path))!
-  const text = textOf(plant(`${folder}/a.txt`))
-  const zip = describeZip({ 'box/b.txt': textOf(plant(`${folder}/box/b.txt`)) })
+  const { core, server, folder, plant, ledger, random } = scene
+  const { files } = server.nas
+  const path = plant(`${folder}/a.txt`)
+  const text = random.oneIn(3) ? changeMidway(scene, path) : files.readText(path)
+  const zip = describeZip({ 'box/b.txt': files.readText(plant(`${folder}/box/b.txt`)) })
   ledger.wantedOnPhone.add(text).add(zip)
   hearTransfers(scene, 'download', (row) => [
     row.localUri ?? row.remotePath,
