@@ -67,7 +67,8 @@ const config: ExpoConfig = {
           NSExtensionActivationSupportsWebURLWithMaxCount: 1,
           NSExtensionActivationSupportsText: true,
         },
-        androidIntentFilters: ['text/*'],
+        // The library takes any other text, such as a contact, for a file, and keeps a copy of it.
+        androidIntentFilters: ['text/plain'],
       },
     ],
     [

@@ -85,7 +85,7 @@ describe('the app', () => {
     expect(getMainActivityOrThrow(manifest)['intent-filter']).toContainEqual({
       action: [{ $: { 'android:name': 'android.intent.action.SEND' } }],
       category: [{ $: { 'android:name': 'android.intent.category.DEFAULT' } }],
-      data: [{ $: { 'android:mimeType': 'text/*' } }],
+      data: [{ $: { 'android:mimeType': 'text/plain' } }],
     })
   })
 
