@@ -18,7 +18,8 @@ export default function Touchable({ role = 'button', style, disabled, ...pressab
     <Pressable
       {...pressableProps}
       role={role}
-      disabled={disabled}
+      // Android enables a view again only for a plain false.
+      disabled={!!disabled}
       style={({ pressed }) => [
         styles.target,
         style,
