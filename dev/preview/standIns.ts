@@ -25,6 +25,7 @@ export function createBrowserStandIns(): Partial<Services> {
     // The demo servers are on this computer, so its own connection does not matter.
     network: { onChange: () => noop },
     haptics: { tick: noop },
+    setAppearance: noop,
     incomingShares: { onShare: () => noop },
   }
 }

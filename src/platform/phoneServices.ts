@@ -10,6 +10,7 @@ import { androidBackupStore } from './androidBackupStore'
 import { phoneFileServices } from './files/phoneFileServices'
 import { iCloudStore } from './iCloudStore'
 import { phoneActivity } from './phoneActivity'
+import { setPhoneAppearance } from './phoneAppearance'
 import { phoneHttp } from './phoneHttp'
 import { phoneKeychain } from './phoneKeychain'
 import { phoneMedia } from './phoneMedia'
@@ -35,6 +36,7 @@ export function createPhoneServices(): Services {
     thumbnailFolder: phoneThumbnailFolder,
     media: phoneMedia,
     haptics: { tick: () => void selectionAsync() },
+    setAppearance: setPhoneAppearance,
     pasteboard: phonePasteboard,
     shareText: phoneShareText,
     incomingShares: phoneShares,

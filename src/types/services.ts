@@ -4,6 +4,7 @@ import type { Activity, Clock, Haptics, KeyValueStore, Network, Pasteboard } fro
 import type { Http } from './http'
 import type { FileServices } from './localFiles'
 import type { Media } from './media'
+import type { AppearanceChoice } from './prefs'
 import type { RouteTimings } from './route'
 import type { IncomingShares } from './shares'
 import type { ThumbnailFolder } from './thumbnails'
@@ -24,6 +25,8 @@ export interface Services extends FileServices {
   thumbnailFolder: ThumbnailFolder
   media: Media
   haptics: Haptics
+  /** Makes what the system draws, such as pickers and scroll bars, match the app. */
+  setAppearance: (choice: AppearanceChoice) => void
   pasteboard: Pasteboard
   /** Opens the system's share sheet. */
   shareText: (text: string) => Promise<void>

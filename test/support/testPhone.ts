@@ -31,7 +31,14 @@ const hurriedClock: Clock = {
 
 /** A phone on plain Node. What it stores outlives an app that runs on it, as on a restart. */
 export function createTestPhone({ transport, ...overrides }: Options = {}) {
-  const state = { isOnline: true, isActive: true, pasteboard: '', sharedText: '', hapticTicks: 0 }
+  const state = {
+    isOnline: true,
+    isActive: true,
+    pasteboard: '',
+    sharedText: '',
+    hapticTicks: 0,
+    appearance: 'system',
+  }
   const networkChanges = createEmitter<boolean>()
   const activityChanges = createEmitter<boolean>()
   const nodeHttp = createNodeHttp(transport)
@@ -58,6 +65,7 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
     clock: hurriedClock,
     createId: () => randomUUID(),
     haptics: { tick: () => (state.hapticTicks += 1) },
+    setAppearance: (choice) => void (state.appearance = choice),
     pasteboard: {
       read: async () => state.pasteboard,
       write: async (text) => void (state.pasteboard = text),
