@@ -81,6 +81,11 @@ describe('the app', () => {
     expect(AndroidConfig.Scheme.getSchemesFromManifest(manifest)).toContain(scheme)
   })
 
+  // A new activity would restart the app: at a change of appearance, or as a video starts to float.
+  it.each(['uiMode', 'smallestScreenSize'])('keeps its activity when %s changes', (change) => {
+    expect(getMainActivityOrThrow(manifest).$['android:configChanges']).toContain(change)
+  })
+
   it('is offered for shared text', () => {
     expect(getMainActivityOrThrow(manifest)['intent-filter']).toContainEqual({
       action: [{ $: { 'android:name': 'android.intent.action.SEND' } }],
