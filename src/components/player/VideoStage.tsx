@@ -1,5 +1,5 @@
 import type { VideoView } from 'expo-video'
-import { useRef } from 'react'
+import { useRef, useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import GlyphButton from '@/components/common/GlyphButton'
@@ -12,6 +12,7 @@ import PlaybackFailed from './PlaybackFailed'
 import PlayerFrame from './PlayerFrame'
 import ResumeOffer from './ResumeOffer'
 import TracksButton from './TracksButton'
+import { usePauseOutOfSight } from './usePauseOutOfSight'
 import { usePlayback } from './usePlayback'
 import VideoSurface from './VideoSurface'
 import ViewerBar from './ViewerBar'
@@ -30,6 +31,8 @@ export default function VideoStage({ serverId, entry }: Props) {
   )
   const { width, height } = useWindowDimensions()
   const view = useRef<VideoView>(null)
+  const [isFloating, setFloating] = useState(false)
+  usePauseOutOfSight(player, isFloating)
   const isLandscape = width > height
   const isOffering = offeredPosition !== null
 
@@ -53,7 +56,12 @@ export default function VideoStage({ serverId, entry }: Props) {
       {failure && <PlaybackFailed serverId={serverId} entry={entry} failure={failure} />}
       <View style={failure ? styles.hidden : styles.fill}>
         <PlayerFrame bar={bar} isLandscape={isLandscape} isPlaying={isPlaying}>
-          <VideoSurface ref={view} player={player} floatsOnLeaving={!failure} />
+          <VideoSurface
+            ref={view}
+            player={player}
+            floatsOnLeaving={!failure}
+            onFloatingChange={setFloating}
+          />
           {isOffering && <ResumeOffer position={offeredPosition} onChoose={playFrom} />}
           {!isOffering && phase !== 'ready' && <LoadingNote isSlow={phase === 'slow'} />}
         </PlayerFrame>

@@ -9,10 +9,11 @@ interface Props {
   player: Player
   /** Leaving the app then puts the video into picture in picture. */
   floatsOnLeaving: boolean
+  onFloatingChange: (isFloating: boolean) => void
 }
 
 /** The phone's own video view, which has the controls and keeps the screen awake. */
-function VideoSurface({ ref, player, floatsOnLeaving }: Props) {
+function VideoSurface({ ref, player, floatsOnLeaving, onFloatingChange }: Props) {
   return (
     <VideoView
       ref={ref}
@@ -23,6 +24,8 @@ function VideoSurface({ ref, player, floatsOnLeaving }: Props) {
       fullscreenOptions={{ enable: false }}
       allowsPictureInPicture
       startsPictureInPictureAutomatically={floatsOnLeaving}
+      onPictureInPictureStart={() => onFloatingChange(true)}
+      onPictureInPictureStop={() => onFloatingChange(false)}
       style={styles.video}
     />
   )
