@@ -21,8 +21,7 @@ export const phoneShares: IncomingShares = {
     }
 
     function handleUrl(url: string | null): void {
-      // The iOS share extension stores its item and opens the app with this URL.
-      if (url?.startsWith(`${getScheme()}://dataUrl=`)) ShareIntentModule?.getShareIntent(url)
+      if (url && isExtensionUrl(url)) ShareIntentModule?.getShareIntent(url)
       // A tapped link bypasses expo-share-intent, which ignores an intent with no type.
       else if (url?.toLowerCase().startsWith('magnet:')) listener(url)
     }
@@ -37,6 +36,12 @@ export const phoneShares: IncomingShares = {
 
     return () => subscriptions.forEach((subscription) => subscription?.remove())
   },
+}
+
+/** The iOS share extension stores its item and opens the app with such a URL. */
+function isExtensionUrl(url: string): boolean {
+  // Any web page can open one too, and the library crashes on one that has no fragment.
+  return url.startsWith(`${getScheme()}://dataUrl=`) && /#\w+$/.test(url)
 }
 
 /** Android holds the share that created the activity until it is asked for, and gives it once. */

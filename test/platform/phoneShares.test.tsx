@@ -76,6 +76,16 @@ test("an item is heard once, however often the extension's URL arrives", async (
   expect(heard).toEqual([PAGE])
 })
 
+test('a URL that would crash the library is not handed to it', async () => {
+  const { heard, openUrl } = await launch()
+  ShareIntentModule.stored = SHARED_PAGE
+  afterTest(() => (ShareIntentModule.stored = null))
+
+  openUrl('farbay://dataUrl=farbayShareKey')
+
+  expect(heard).toEqual([])
+})
+
 test('a magnet link that launched the app is heard unchanged', async () => {
   const { heard } = await launch(MAGNET)
 
