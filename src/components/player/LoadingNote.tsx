@@ -17,7 +17,12 @@ export default function LoadingNote({ isSlow }: Props) {
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
       <View style={[styles.note, { backgroundColor: palette.bar }]}>
-        <ActivityIndicator aria-label="Loading" size="large" color={palette.ink} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel="Loading"
+          size="large"
+          color={palette.ink}
+        />
         {isSlow && <AppText style={styles.words}>{SLOW_NOTE}</AppText>}
       </View>
     </View>
