@@ -24,6 +24,8 @@ export function createPatientReader(
     const unsubscribe = connections.onRetry((id) => id === serverId && wakeUp.abort())
     await services.clock.wait(durationMs, AbortSignal.any([launch.signal, wakeUp.signal]))
     unsubscribe()
+    // On a phone, the joined signal is let go only once one of the two has aborted.
+    wakeUp.abort()
   }
 
   async function waitForForeground(): Promise<void> {
