@@ -4,7 +4,8 @@ import type { PasswordQuestion } from '@/types/operations'
 
 import { hearJob } from './jobs'
 import type { Action, Scene } from './scene'
-import { writeArchive } from '../../support/nasFiles'
+import { toContent } from '../../../dev/nas/files/content'
+import { writeZip } from '../../../dev/nas/files/zip'
 import { ARCHIVE_PASSWORD } from '../../support/secrets'
 import { describeZip, type Fact, FOLDER } from '../world/facts'
 import type { Server } from '../world/servers'
@@ -60,14 +61,27 @@ function membersFor({ name }: Server, archive: string): Record<string, string> {
   return { 'a.txt': `A from ${name}${archive}`, 'b.txt': `B from ${name}${archive}` }
 }
 
-async function plantArchive(scene: Scene, password?: string): Promise<string> {
-  const archive = `${scene.folder}/box.zip`
-  for (const server of scene.world.servers) {
-    const members = membersFor(server, archive)
-    await writeArchive(server.nas, archive, members, password)
-    scene.notePlanted(server, archive, describeZip(members))
-  }
+async function plantArchive(
+  { world, folder, notePlanted }: Scene,
+  password?: string,
+): Promise<string> {
+  const { servers, app } = world
+  const archive = `${folder}/box.zip`
+  const zips = await Promise.all(
+    servers.map((server) => zipOf(membersFor(server, archive), password)),
+  )
+  // Nobody waits for a killed app's action, so the judge may already be at work.
+  await app.life.moment()
+  servers.forEach((server, index) => {
+    server.nas.files.write(archive, zips[index]!)
+    notePlanted(server, archive, describeZip(membersFor(server, archive)))
+  })
   return archive
+}
+
+function zipOf(texts: Record<string, string>, password?: string) {
+  const members = Object.entries(texts).map(([path, text]) => ({ path, content: toContent(text) }))
+  return writeZip(members, password)
 }
 
 /** Replace unpacks beside the old files first. So does Skip, after a wrong password. */
