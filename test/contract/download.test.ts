@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit'
 
-import type { Fault } from '../../dev/nas/faults'
+import { type Fault, matches } from '../../dev/nas/faults'
 import { htmlReply } from '../../dev/nas/http/replies'
 import { PROFILES, startNas } from '../support/nas'
 import { startCoreWith } from '../support/startCore'
@@ -85,6 +85,18 @@ describe.each(PROFILES)('a download from DSM %s', (profile) => {
     const { nas, download } = await start()
     nas.switches.ignoresRange = ignoresRange
     nas.inject(DOWNLOAD, { kind: 'cutBody', afterBytes: 333 })
+    await download().catch(noop)
+    expect(await download()).toBe(CONTENT)
+  })
+
+  it('does not go on from the start of an error that was cut short', async () => {
+    const { nas, download } = await start()
+    nas.decideFaultsWith((request) => {
+      if (!matches(request, DOWNLOAD)) return undefined
+      nas.decideFaultsWith(undefined)
+      nas.expireSessions()
+      return { kind: 'cutBody' }
+    })
     await download().catch(noop)
     expect(await download()).toBe(CONTENT)
   })

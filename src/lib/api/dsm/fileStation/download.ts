@@ -103,6 +103,8 @@ function fetchPart(attempt: Attempt): Promise<void> {
 async function canGoOn({ localFiles, entry, part }: Attempt): Promise<boolean> {
   const size = localFiles.sizeOf(part)
   if (entry.isDir || size === null || size > entry.size) return false
+  // So little could be the start of an error that broke off before it could be told from the file.
+  if (size < OPENING_BYTES) return false
   return !(await opensLikeErrorPage(localFiles, part))
 }
 
