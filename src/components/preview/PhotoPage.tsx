@@ -28,7 +28,9 @@ export default function PhotoPage({ serverId, entry, isWanted }: Props) {
   const thumbnail = useThumbnail(serverId, entry)
   const [aspectRatio, setAspectRatio] = useState<number | null>(null)
   const [phase, setPhase] = useState<'loading' | 'shown' | 'undecodable'>('loading')
-  const measure = ({ source }: ImageLoadEventData) => setAspectRatio(source.width / source.height)
+  // Android decodes again at each change of size, and reports a ratio that is rounded anew.
+  const measure = ({ source }: ImageLoadEventData) =>
+    setAspectRatio((known) => known ?? source.width / source.height)
 
   if (error || phase === 'undecodable') {
     return (
