@@ -32,8 +32,14 @@ export const FLOWS: ((nas: FakeNas, phone: TestPhone) => Promise<unknown>)[] = [
     await screen.findByText(/Wrong username or password/)
   },
 
-  async function signInWithCode() {
+  async function loseConnectionWhileSigningIn(nas) {
+    nas.inject({ api: 'API.Auth', method: 'login' }, { kind: 'dropBefore' })
     await type('Password', PASSWORD)
+    await tap('Test & Save')
+    await screen.findByText(/did not answer/)
+  },
+
+  async function signInWithCode() {
     await tap('Test & Save')
     await type('6-digit code', ONE_TIME_CODE)
     await tap('Verify')

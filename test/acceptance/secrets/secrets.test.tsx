@@ -65,7 +65,7 @@ describe('those flows', () => {
     ['the failed upload', 'storage', /notes\.txt/],
     ['the download', 'files', /a photo/],
     ['the server', 'exports', /Home/],
-    ['the broken connection', 'screens', /did not confirm/],
+    ['the broken connection', 'screens', /did not answer/],
   ] as const)('leave word of %s in what is searched as %s', async (_, place, trace) => {
     expect(matching(trace, (await traces())[place])).not.toEqual([])
   })
