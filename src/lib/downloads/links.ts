@@ -10,6 +10,7 @@ const MAX_LINK_BYTES = 8 * 1024
 export const LINK_START = String.raw`(?:https?://|ftp://|magnet:\?)`
 
 const STARTS_AS_LINK = new RegExp(`^${LINK_START}`, 'i')
+const TITLE_BEFORE_LINK = new RegExp(`^(?:(?!${LINK_START}).)*[ \t](?=${LINK_START})`, 'gim')
 
 /** Chat apps and web pages put these marks of direction and word breaks around copied text. */
 const INVISIBLE_MARKS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g
@@ -61,6 +62,11 @@ export function linkProblem(text: string): string | null {
 /** A keyboard capitalises the first word. The rest of a link is left as it is. */
 export function withPlainScheme(text: string): string {
   return text.replace(STARTS_AS_LINK, (start) => start.toLowerCase())
+}
+
+/** Many apps copy a page as its title and its link on one line. */
+export function withoutTitles(text: string): string {
+  return text.replace(TITLE_BEFORE_LINK, '')
 }
 
 export function withoutInvisibleMarks(text: string): string {

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 
-import { readLines } from '@/lib/downloads/links'
+import { readLines, withoutTitles } from '@/lib/downloads/links'
 
 const WEB = 'https://mirror.example/a.iso'
 const MAGNET = 'magnet:?xt=urn:btih:abc&dn=Sintel&tr=udp://tracker.example:80'
@@ -73,3 +73,17 @@ test('any web address comes back unchanged', () => {
     { seed: 1 },
   )
 })
+
+test.each([
+  ['Sintel, the open film https://a.example/1', 'https://a.example/1'],
+  ['One: HTTPS://a.example/1\r\nTwo:\tmagnet:?xt=2', 'HTTPS://a.example/1\r\nmagnet:?xt=2'],
+])('pasting %j leaves the titles out', (pasted, links) => {
+  expect(withoutTitles(pasted)).toBe(links)
+})
+
+test.each(['https://a.example/1 https://a.example/2', 'hello\nhttps://a.example/1'])(
+  'pasting %j loses nothing',
+  (pasted) => {
+    expect(withoutTitles(pasted)).toBe(pasted)
+  },
+)

@@ -6,7 +6,7 @@ import Button from '@/components/common/Button'
 import ErrorText from '@/components/common/ErrorText'
 import TextField from '@/components/common/TextField'
 import { useCore } from '@/context/useCore'
-import { MAX_LINKS, readLines, type SkippedLine } from '@/lib/downloads/links'
+import { MAX_LINKS, readLines, type SkippedLine, withoutTitles } from '@/lib/downloads/links'
 import { failedLinks } from '@/lib/downloads/sendOutcome'
 import type { Place } from '@/types/files'
 
@@ -28,7 +28,7 @@ export default function AddTaskSheet({ initialPlace, onClose }: Props) {
   const [skippedLines, setSkippedLines] = useState<SkippedLine[]>([])
 
   async function paste(): Promise<void> {
-    const pasted = await services.pasteboard.read()
+    const pasted = withoutTitles(await services.pasteboard.read())
     if (pasted) setText((typed) => `${typed.trim()}\n${pasted}`.trim())
     else toasts.show('There is no text to paste')
   }
