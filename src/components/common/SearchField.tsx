@@ -39,6 +39,7 @@ export default function SearchField({ label, text, onChange, onSubmit }: Props) 
 const styles = StyleSheet.create({
   field: {
     minHeight: TOUCH_TARGET,
+    marginVertical: 8,
     paddingHorizontal: 14,
     borderRadius: 12,
     borderWidth: 1,

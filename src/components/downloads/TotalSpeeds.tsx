@@ -22,14 +22,18 @@ export default function TotalSpeeds({ listings }: Props) {
 
   return (
     <View accessible aria-label={`In total ${down} down and ${up} up`} style={styles.speeds}>
-      <Glyph name="arrowDown" size={18} tone="accent" />
-      <AppText variant="section" style={styles.figure}>
-        {down}
-      </AppText>
-      <Glyph name="arrowUp" size={18} tone="ok" />
-      <AppText variant="section" style={styles.figure}>
-        {up}
-      </AppText>
+      <View style={styles.speed}>
+        <Glyph name="arrowDown" size={18} tone="accent" />
+        <AppText variant="section" style={styles.figure}>
+          {down}
+        </AppText>
+      </View>
+      <View style={styles.speed}>
+        <Glyph name="arrowUp" size={18} tone="ok" />
+        <AppText variant="section" style={styles.figure}>
+          {up}
+        </AppText>
+      </View>
     </View>
   )
 }
@@ -39,10 +43,10 @@ const styles = StyleSheet.create({
     ...READABLE_COLUMN,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: 4,
+    columnGap: 18,
     paddingHorizontal: GUTTER,
     paddingTop: 4,
   },
-  figure: { marginRight: 14, fontVariant: ['tabular-nums'] },
+  speed: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  figure: { fontVariant: ['tabular-nums'] },
 })

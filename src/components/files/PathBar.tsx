@@ -50,5 +50,5 @@ function labelOf(step: string): string {
 
 const styles = StyleSheet.create({
   trail: { alignItems: 'center', paddingHorizontal: 10 },
-  step: { alignItems: 'center', justifyContent: 'center', maxWidth: 220, paddingHorizontal: 6 },
+  step: { alignItems: 'center', justifyContent: 'center', maxWidth: 200, paddingHorizontal: 6 },
 })

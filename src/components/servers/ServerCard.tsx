@@ -38,15 +38,15 @@ export default function ServerCard({ server, onOpen, onMore }: Props) {
         </View>
         <View style={styles.text}>
           <View style={styles.line}>
-            <AppText variant="section" numberOfLines={2} style={styles.shrinks}>
+            <AppText variant="section" style={styles.shrinks}>
               {server.name}
             </AppText>
             {isActive && <Badge label="Active" tone="accent" />}
           </View>
-          <AppText variant="hint" tone="inkSoft" numberOfLines={2}>
+          <AppText variant="hint" tone="inkSoft">
             {joinDetails(CONNECTION_NAMES[server.connType], describeAddress(server))}
           </AppText>
-          <AppText variant="detail" tone="inkFaint" numberOfLines={2}>
+          <AppText variant="detail" tone="inkFaint">
             {joinDetails(server.username, lastUse)}
           </AppText>
           {status && (

@@ -38,12 +38,14 @@ export default function ServiceCard({ service, reading }: Props) {
   return (
     <GroupCard>
       <View accessible testID={`${service}-state`} style={styles.heading}>
-        <StatusDot tone={tone} />
-        <LabelWithHint
-          variant="action"
-          label={SERVICE_NAMES[service]}
-          hint={isChecking ? 'Checking…' : `Checked ${describeCheckTime(checkedAt)}`}
-        />
+        <View style={styles.name}>
+          <StatusDot tone={tone} />
+          <LabelWithHint
+            variant="action"
+            label={SERVICE_NAMES[service]}
+            hint={isChecking ? 'Checking…' : `Checked ${describeCheckTime(checkedAt)}`}
+          />
+        </View>
         {status ? <Badge label={STATE_NAMES[status.state]} tone={tone} /> : <ActivityIndicator />}
       </View>
       {!!status?.detail && (
@@ -69,5 +71,6 @@ function unknownAfter(error: Error): ServiceReport & { state: ServiceState } {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },
+  name: { flexDirection: 'row', flexGrow: 1, flexBasis: 160, alignItems: 'center', gap: 12 },
 })

@@ -26,7 +26,7 @@ export default function RunningJobRow({ job }: Props) {
       <ActivityIndicator aria-hidden color={palette.accent} />
       <View style={styles.body}>
         <View style={styles.line}>
-          <AppText variant="label" numberOfLines={1} ellipsizeMode="middle" style={styles.title}>
+          <AppText variant="label" numberOfLines={2} style={styles.title}>
             {job.isCancelled ? 'Cancelling…' : title}
           </AppText>
           {hasFigure && (

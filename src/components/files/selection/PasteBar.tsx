@@ -34,7 +34,7 @@ export default function PasteBar({ folder }: Props) {
     >
       <GlyphButton glyph="close" label="Clear clipboard" onPress={files.clipboard.release} />
       <View style={styles.text}>
-        <AppText variant="label" numberOfLines={1} ellipsizeMode="middle">
+        <AppText variant="label" numberOfLines={2}>
           {`${held.mode === 'cut' ? 'Move' : 'Copy'} ${describeItems(held.paths)}`}
         </AppText>
         <AppText variant="detail" tone="inkSoft">
