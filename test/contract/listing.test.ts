@@ -29,6 +29,13 @@ describe.each(PROFILES)('listing on DSM %s', (profile) => {
     ])
   })
 
+  test('the largest size that can be exact comes through to the byte', async () => {
+    const size = Number.MAX_SAFE_INTEGER
+    nas.files.write('/video/Disk.img', virtualContent(size))
+
+    expect(await client.list('/video')).toMatchObject([{ size }])
+  })
+
   test.each(['2024', 'true', 'a,b', 'a+b c', '50%#&?', 'q"x', 'b\\s', 'end ', '中文 🎉'])(
     'a folder named %j opens',
     async (name) => {

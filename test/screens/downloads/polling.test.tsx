@@ -1,5 +1,4 @@
-import { timeoutManager } from '@tanstack/react-query'
-import { act, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 
 import { describePercent } from '@/lib/downloads/describeTask'
 
@@ -7,6 +6,7 @@ import { LIST } from '../../support/downloads'
 import { tap } from '../../support/gestures'
 import { startNas } from '../../support/nas'
 import { openDownloads, shownTitles } from '../../support/openDownloads'
+import { holdPollTimers } from '../../support/pollTimers'
 import { createTestPhone } from '../../support/testPhone'
 
 // Every render of a card words its percentage once, which makes the renders countable.
@@ -15,22 +15,8 @@ jest.mock('@/lib/downloads/describeTask', () => {
   return { ...actual, describePercent: jest.fn(actual.describePercent) }
 })
 
-/** The poll's timer is in the test's hands, so that nothing has to wait for it. */
-const timers = new Set()
-
-beforeEach(() => {
-  jest.spyOn(timeoutManager, 'clearInterval').mockImplementation((timer) => timers.delete(timer))
-  jest.spyOn(timeoutManager, 'setInterval').mockImplementation((tick, intervalMs) => {
-    const timer = { tick, intervalMs }
-    timers.add(timer)
-    return timer
-  })
-})
-
-function passThreeSeconds() {
-  const due = [...timers].filter(({ intervalMs }) => intervalMs === 3000)
-  return act(async () => due.forEach(({ tick }) => tick()))
-}
+const passPollInterval = holdPollTimers()
+const passThreeSeconds = () => passPollInterval(3000)
 
 async function openList(nas) {
   const phone = createTestPhone()
