@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native'
-import { ScrollView, StyleSheet } from 'react-native'
+import { FlashList } from '@shopify/flash-list'
+import { StyleSheet, View } from 'react-native'
 
 import AddButton from '@/components/common/AddButton'
 import AppText from '@/components/common/AppText'
@@ -26,6 +27,11 @@ export default function ServerListScreen() {
   const isFull = servers.length >= MAX_SERVERS
   const add = () => navigation.navigate('ServerForm', {})
   const showSettings = () => navigation.navigate('Main', { screen: 'Settings' })
+  const limitNote = (
+    <AppText variant="hint" tone="inkSoft" style={styles.row}>
+      Farbay holds up to {MAX_SERVERS} servers. Delete one to add another.
+    </AppText>
+  )
 
   return (
     <Screen>
@@ -42,26 +48,26 @@ export default function ServerListScreen() {
         </EmptyState>
       ) : (
         <>
-          <ScrollView contentContainerStyle={styles.list}>
-            {servers.map((server) => (
-              <SwipeActions
-                key={server.id}
-                onEdit={() => edit(server)}
-                onDelete={() => remove(server)}
-              >
-                <ServerCard
-                  server={server}
-                  onOpen={() => open(server)}
-                  onMore={() => offerMore(server)}
-                />
-              </SwipeActions>
-            ))}
-            {isFull && (
-              <AppText variant="hint" tone="inkSoft">
-                Farbay holds up to {MAX_SERVERS} servers. Delete one to add another.
-              </AppText>
+          <FlashList
+            data={servers}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item: server }) => (
+              // The key keeps a recycled row from showing another server swiped open.
+              <View key={server.id} style={styles.row}>
+                <SwipeActions onEdit={() => edit(server)} onDelete={() => remove(server)}>
+                  <ServerCard
+                    server={server}
+                    onOpen={() => open(server)}
+                    onMore={() => offerMore(server)}
+                  />
+                </SwipeActions>
+              </View>
             )}
-          </ScrollView>
+            // It would hide a server that arrives above the first row.
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListFooterComponent={isFull ? limitNote : null}
+            contentContainerStyle={styles.list}
+          />
           {!isFull && <AddButton label="Add server" onPress={add} />}
         </>
       )}
@@ -70,11 +76,6 @@ export default function ServerListScreen() {
 }
 
 const styles = StyleSheet.create({
-  list: {
-    ...READABLE_COLUMN,
-    gap: 8,
-    padding: GUTTER,
-    paddingTop: 4,
-    paddingBottom: ADD_BUTTON_CLEARANCE,
-  },
+  list: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: ADD_BUTTON_CLEARANCE },
+  row: { ...READABLE_COLUMN, paddingBottom: 8 },
 })
