@@ -4,7 +4,7 @@ import { type ReactNode, useEffect, useState } from 'react'
 import { useCore } from '@/context/useCore'
 
 import { createQueryClient } from './createQueryClient'
-import { listingsWithin } from './useFolder'
+import { listingsWithin, trimClosedListings } from './useFolder'
 
 interface Props {
   children: ReactNode
@@ -21,6 +21,7 @@ export default function QueryProvider({ children }: Props) {
       connections.onRetry((serverId) => client.invalidateQueries({ queryKey: [serverId] })),
       folderChanges.subscribe((folder) => client.invalidateQueries(listingsWithin(folder))),
       servers.onRemoved((serverId) => client.removeQueries({ queryKey: [serverId] })),
+      trimClosedListings(client),
     ]
     return () => subscriptions.forEach((unsubscribe) => unsubscribe())
   }, [client, services, servers, connections, folderChanges])

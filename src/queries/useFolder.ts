@@ -1,10 +1,16 @@
-import { type QueryFilters, useInfiniteQuery } from '@tanstack/react-query'
+import {
+  hashKey,
+  type InfiniteData,
+  type QueryClient,
+  type QueryFilters,
+  useInfiniteQuery,
+} from '@tanstack/react-query'
 import { uniqBy } from 'es-toolkit'
 import { useEffect, useMemo, useState } from 'react'
 
 import { useCore } from '@/context/useCore'
 import { isWithin } from '@/lib/files/paths'
-import type { FileEntry, PageCursor, Place, SortOrder } from '@/types/files'
+import type { FileEntry, FolderPage, PageCursor, Place, SortOrder } from '@/types/files'
 
 interface Options {
   order?: SortOrder
@@ -33,11 +39,28 @@ export function listingsWithin({ serverId, path }: Place): QueryFilters {
   }
 }
 
+/**
+ * A folder opens at its top, so one that is closed keeps only its first page. Otherwise all the
+ * pages would be read again, one by one, before a change showed. Returns a function that stops it.
+ */
+export function trimClosedListings(client: QueryClient): () => void {
+  return client.getQueryCache().subscribe(({ type, query }) => {
+    const isClosed = type === 'observerRemoved' && query.getObserversCount() === 0
+    if (!isClosed || query.queryKey[1] !== 'folder') return
+    const data = client.getQueryData<InfiniteData<FolderPage>>(query.queryKey)
+    if (!data || data.pages.length === 1) return
+    const firstPage = { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    // Without an age it would pass for a fresh answer.
+    client.setQueryData(query.queryKey, firstPage, { updatedAt: 0 })
+  })
+}
+
 export function useFolder(folder: Place, options: Options = {}): FolderListing {
   const { order, foldersOnly, isVisible = true } = options
   const { connections } = useCore()
+  const queryKey = [folder.serverId, 'folder', folder.path, { order, foldersOnly }]
   const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: [folder.serverId, 'folder', folder.path, { order, foldersOnly }],
+    queryKey,
     queryFn: ({ pageParam: cursor, signal }) =>
       connections
         .clientFor(folder.serverId)
@@ -57,19 +80,20 @@ export function useFolder(folder: Place, options: Options = {}): FolderListing {
     if (data?.pages.some((page) => page.shifted)) void refetch()
   }, [data, refetch])
 
-  // The list says once that its end is near. A refresh that is under way must not swallow that.
-  const loadedPages = data?.pages.length ?? 0
-  const [wantedPages, setWantedPages] = useState(0)
-  const shouldLoadMore = wantedPages > loadedPages && hasNextPage && !isFetching && !error
+  // The list says once that its end is near. A refresh that is under way must not swallow that,
+  // and it must not carry over to another folder or order.
+  const end = hashKey([queryKey, data?.pages.length])
+  const [reachedEnd, setReachedEnd] = useState<string | null>(null)
+  const shouldLoadMore = reachedEnd === end && hasNextPage && !isFetching && !error
   useEffect(() => {
     if (shouldLoadMore) void fetchNextPage({ cancelRefetch: false })
-  }, [shouldLoadMore, loadedPages, fetchNextPage])
+  }, [shouldLoadMore, end, fetchNextPage])
 
   return {
     entries,
     error,
     hasMore: hasNextPage,
-    loadMore: () => setWantedPages(loadedPages + 1),
+    loadMore: () => setReachedEnd(end),
     refresh: refetch,
   }
 }

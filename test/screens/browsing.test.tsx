@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
+import { QueryClientProvider } from '@tanstack/react-query'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 
@@ -13,6 +14,11 @@ const LIST = { api: 'FileStation.List', method: 'list' }
 const topList = () => screen.UNSAFE_getAllByType(FlashList).at(-1)
 const scrollToEnd = () => act(() => topList().props.onEndReached())
 const loadedNames = () => topList().props.data.map((entry) => entry.name)
+
+function untilIdle() {
+  const { client } = screen.UNSAFE_getByType(QueryClientProvider).props
+  return waitFor(() => expect(client.isFetching()).toBe(0))
+}
 
 let nas
 beforeEach(async () => {
@@ -57,6 +63,17 @@ test('a breadcrumb goes back up, and its rows need no reply', async () => {
   expect(shownNames()).toContain('photo')
 })
 
+test('a folder that is opened again shows its rows before any reply', async () => {
+  await openFolder(nas, '/docs/Taxes')
+  await screen.findByText('2025.pdf')
+  await tap('Back')
+  nas.setReachability('hanging')
+
+  await tap('Taxes')
+
+  expect(shownNames()).toEqual(['2025.pdf'])
+})
+
 if (Platform.OS === 'android') {
   test('Back goes up one folder', async () => {
     await openFolder(nas, '/docs/Taxes')
@@ -91,29 +108,75 @@ test('a refusal is shown in words', async () => {
   expect(await screen.findByText('This account does not have permission here.')).toBeOnTheScreen()
 })
 
-test('switching server shows the shared folders of the other', async () => {
-  const office = await startNas()
-  office.files.makeFolder('/projects')
-  const phone = createTestPhone()
-  await saveServer(phone, office, { name: 'Office' })
-  await openFolder(nas, '/docs/Taxes', { phone })
+describe('switching server', () => {
+  beforeEach(async () => {
+    const office = await startNas()
+    office.files.makeFolder('/projects')
+    const phone = createTestPhone()
+    await saveServer(phone, office, { name: 'Office' })
+    await openFolder(nas, '/docs/Taxes', { phone })
+    await switchServer('Office')
+  })
 
-  await switchServer('Office')
+  test('shows the shared folders of the other', async () => {
+    expect(await screen.findByText('projects')).toBeOnTheScreen()
+  })
 
-  expect(await screen.findByText('projects')).toBeOnTheScreen()
+  test('and back shows the rows of the first before any reply', async () => {
+    await screen.findByText('projects')
+    nas.setReachability('hanging')
+
+    await switchServer('Home')
+
+    expect(shownNames()).toEqual(nas.files.names('/'))
+  })
 })
 
 describe('a large folder', () => {
+  const pagesAskedFor = (order) =>
+    nas.callsTo(LIST.api, LIST.method).filter(({ params }) => params.sort_by === order).length
+
   beforeEach(async () => {
     nas.files.fill('/photo', 400, (index) => `${1000 + index}.jpg`)
     await openFolder(nas, '/photo')
     await screen.findByText('1000.jpg')
   })
 
+  test('loads only its first page while nobody scrolls', async () => {
+    await untilIdle()
+
+    expect(pagesAskedFor('name')).toBe(1)
+  })
+
   test('loads its next page when its end comes near', async () => {
     scrollToEnd()
 
     await waitFor(() => expect(loadedNames()).toHaveLength(400))
+  })
+
+  describe('that has been scrolled to its end', () => {
+    beforeEach(async () => {
+      scrollToEnd()
+      await waitFor(() => expect(loadedNames()).toHaveLength(400))
+    })
+
+    test('starts from one page when it is opened again', async () => {
+      await tap('Back')
+
+      await tap('photo')
+
+      expect(loadedNames()).toHaveLength(50)
+    })
+
+    test('starts from one page in another order', async () => {
+      await tap('Sort')
+      await tap('Size', 'radio')
+      await tap('Done')
+
+      await screen.findByText('1000.jpg')
+      await untilIdle()
+      expect(pagesAskedFor('size')).toBe(1)
+    })
   })
 
   test('ends up equal to the folder when that changes between pages', async () => {

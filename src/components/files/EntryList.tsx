@@ -34,7 +34,8 @@ interface Props {
 }
 
 const TILE_WIDTH = 150
-const SCREENS_AHEAD = 4
+// Any further, and a phone would ask for the second page before anyone had scrolled.
+const SCREENS_AHEAD = 3
 
 export default function EntryList(props: Props) {
   const { serverId, entries, selection, describe = describeEntry } = props

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit'
+import { clamp, uniqBy } from 'es-toolkit'
 import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
@@ -17,9 +17,11 @@ import type {
 
 import { ENTRY_FIELDS, entrySchema, toFileEntry } from './entry'
 
-// A small first page puts rows on the screen soonest. Larger ones then save round trips.
+// A small first page puts rows on the screen soonest. Later ones grow with the depth, which saves
+// round trips in a refresh, since that reads every loaded page in turn.
 const FIRST_PAGE_SIZE = 50
-const PAGE_SIZE = 500
+const MIN_PAGE_SIZE = 500
+const MAX_PAGE_SIZE = 2000
 const WHOLE_FOLDER_PAGE_SIZE = 5000
 const WHOLE_FOLDER_TRIES = 3
 
@@ -107,7 +109,8 @@ async function readPage(
   // Paging by offset skips or repeats entries when the folder changes. Reading the last entry of
   // the page before once more shows whether it has.
   const overlap = previous ? 1 : 0
-  const pageSize = size ?? (previous ? PAGE_SIZE : FIRST_PAGE_SIZE)
+  const pageSize =
+    size ?? (previous ? clamp(offset, MIN_PAGE_SIZE, MAX_PAGE_SIZE) : FIRST_PAGE_SIZE)
   const { files, total } = await dsm.read({
     api: 'SYNO.FileStation.List',
     method: 'list',
