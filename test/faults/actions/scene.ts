@@ -12,6 +12,8 @@ export type Scene = ReturnType<typeof createScene>
 export type Action = (scene: Scene) => Promise<unknown>
 
 const FIRST_MODIFIED_MS = Date.UTC(2023, 0, 1)
+// Half a file has to be long enough for the app to resume its download.
+const REPEATS = 16
 const DONE_WORDS = ['done', 'added', 'removed']
 const NOT_DONE_WORDS = ['failed', 'skipped', 'kept']
 
@@ -30,7 +32,7 @@ export function createScene(world: World, title: string, random: Random) {
   /** Both servers get the file. Its text is its place, so no two files are alike. */
   function plant(path: string): string {
     for (const owner of servers) {
-      const text = `The file first seen at ${owner.name}${path}`
+      const text = `The file first seen at ${owner.name}${path}. `.repeat(REPEATS)
       const modifiedMs = FIRST_MODIFIED_MS + ledger.planted.size * 1000
       owner.nas.files.write(path, text, { modifiedMs })
       notePlanted(owner, path, text)

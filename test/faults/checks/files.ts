@@ -12,5 +12,7 @@ export const findWrongDownloads: Check = ({ ledger, onPhone }) => [
   ...[...onPhone]
     .filter(([, content]) => !ledger.wantedOnPhone.has(content))
     .map(([place, content]) => `Wrong download: ${place} holds ${quote(content)}`),
-  ...repeatsAmong([...onPhone.values()]).map((content) => `Done twice: download of ${content}`),
+  ...repeatsAmong([...onPhone.values()]).map(
+    (content) => `Done twice: download of ${quote(content)}`,
+  ),
 ]

@@ -46,7 +46,7 @@ export function readReply<Data>(
   return data.output
 }
 
-export function notDsmError(httpStatus: number): NasError {
+function notDsmError(httpStatus: number): NasError {
   // DSM's web server answers 400 when it is spoken to in plain HTTP on its HTTPS port.
   const message =
     httpStatus === 400
