@@ -11,6 +11,7 @@ import { usePalette } from '@/theme/usePalette'
 import AppText from './AppText'
 import Banner from './Banner'
 import Button from './Button'
+import DoubleTapGuard from './DoubleTapGuard'
 import GlyphButton from './GlyphButton'
 import SheetScroller from './SheetScroller'
 import { useAndroidBack } from './useAndroidBack'
@@ -98,6 +99,7 @@ export default function BottomSheet(props: Props) {
           {isFooterFixed && footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </View>
+      <DoubleTapGuard />
     </KeyboardAvoidingView>
   )
 }
