@@ -35,7 +35,6 @@ export default function LinkRow({ link, onOpen, onMore }: Props) {
           </AppText>
           {problem ? (
             <View style={styles.problem}>
-              {' '}
               <Badge label={problem} tone="caution" />
             </View>
           ) : (
