@@ -11,7 +11,10 @@ import { createNodeHttp } from '../../dev/node/nodeHttp'
 
 type ClientOptions = Partial<Parameters<typeof createNasClient>[0]>
 
-/** The app's own client, signed in. It runs on plain Node and needs no Jest. */
+/**
+ * The app's own client, signed in. It runs on plain Node and needs no Jest. Its `upload` and
+ * `download` take absolute paths on this computer.
+ */
 export async function connect(
   url: string,
   username: string,

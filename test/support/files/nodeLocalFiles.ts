@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import fs from 'node:fs'
 import { tmpdir } from 'node:os'
-import { dirname, join } from 'node:path'
+import { dirname, join, resolve } from 'node:path'
 import { buffer } from 'node:stream/consumers'
 
 import type { LocalFiles, LocalPath, LocalUri } from '@/types/localFiles'
@@ -17,7 +17,7 @@ export interface NodeLocalFiles extends LocalFiles {
 /** A phone's disk in a temporary folder, which is made only when something is written. */
 export function createNodeLocalFiles(freeBytes: () => number): NodeLocalFiles {
   const root = join(tmpdir(), `farbay-phone-${randomUUID()}`)
-  const realPath = (uri: LocalUri) => join(root, uri)
+  const realPath = (uri: LocalUri) => resolve(root, uri)
   const exists = (path: LocalPath) => fs.existsSync(realPath(path))
 
   function writablePath(path: LocalPath) {
