@@ -18,6 +18,8 @@ export interface TaskView {
   order: TaskOrder
 }
 
+type SortKey = number | string
+
 const FILTER_OF: Record<TaskStatus, TaskFilter> = {
   waiting: 'Active',
   downloading: 'Active',
@@ -29,13 +31,16 @@ const FILTER_OF: Record<TaskStatus, TaskFilter> = {
 }
 
 // A list is sorted at every poll, and a phone's collator is too slow for that.
-const SORT_KEYS: Record<TaskOrder, (task: DownloadTask) => number | string> = {
+const SORT_KEYS: Record<TaskOrder, (task: DownloadTask) => SortKey> = {
   newest: (task) => -task.createdAt,
   oldest: (task) => task.createdAt,
-  name: (task) => task.title.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(12, '0')),
+  name: nameKeyOf,
   size: (task) => -task.size,
   speed: (task) => -task.speed,
 }
+
+// A poll keeps the objects of unchanged tasks, so only the few that moved need a new key.
+const nameKeys = new WeakMap<DownloadTask, string>()
 
 /** The tasks as they will be once the NAS has done what the user asked. */
 export function withWishes(tasks: ServerTask[], wishes: Wishes): ServerTask[] {
@@ -68,6 +73,20 @@ export function arrangeTasks(
   return tasks
     .filter(({ status }) => filter === 'All' || FILTER_OF[status] === filter)
     .map((task) => ({ task, key: SORT_KEYS[order](task) }))
-    .sort((one, next) => Number(one.key > next.key) - Number(one.key < next.key))
+    .sort((one, next) => compareKeys(one.key, next.key))
     .map(({ task }) => task)
+}
+
+function compareKeys(one: SortKey, next: SortKey): number {
+  if (one === next) return 0
+  return one < next ? -1 : 1
+}
+
+/** Numbers are padded, so that 9 sorts before 10. */
+function nameKeyOf(task: DownloadTask): string {
+  const known = nameKeys.get(task)
+  if (known) return known
+  const key = task.title.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(12, '0'))
+  nameKeys.set(task, key)
+  return key
 }
