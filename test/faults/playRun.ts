@@ -1,7 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 
-import { ACTIONS, act, attend } from './actions'
-import { typeNewPasswords } from './actions/account'
+import { ACTIONS, act, signInIfAsked } from './actions'
 import { judge } from './checks'
 import { disturb, spoilReplies } from './faults'
 import { createRandom } from './random'
@@ -40,7 +39,7 @@ async function playStep(world: World, seed: number, step: number): Promise<void>
   disturb(world, random)
   const pauseTicks = random.below(LONGEST_PAUSE_TICKS)
   const name = random.pick(Object.keys(ACTIONS))
-  if (random.oneIn(3)) attend(world, `signing in at step ${step}`, typeNewPasswords(world))
+  if (random.oneIn(3)) signInIfAsked(world)
   act(world, name, `step ${step}`, random)
   // Many short waits give the app as many turns on a busy computer as on an idle one.
   for (let tick = 0; tick < pauseTicks; tick += 1) await sleep(1)

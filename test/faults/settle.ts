@@ -3,7 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { isRunning } from '@/lib/files/jobs/work'
 import { isPending } from '@/lib/transfers/transfer'
 
-import { retryFailedSignIns, typeNewPasswords } from './actions/account'
+import { signInIfAsked } from './actions'
+import { retryFailedSignIns } from './actions/account'
 import { reconnect } from './faults'
 import type { World } from './world/world'
 
@@ -19,7 +20,7 @@ export async function settle(world: World): Promise<void> {
   await world.relaunchIfKilled()
 
   for (let checks = 0; checks < MOST_CHECKS && unfinishedWork(world).length > 0; checks += 1) {
-    await typeNewPasswords(world)
+    signInIfAsked(world)
     retryFailedSignIns(world)
     await sleep(CHECK_INTERVAL_MS)
   }

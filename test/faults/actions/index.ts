@@ -1,6 +1,6 @@
 import { WordedError } from '@/lib/errors'
 
-import { switchServer } from './account'
+import { switchServer, typeNewPasswords } from './account'
 import { compress, extract } from './archives'
 import { cancelJob, deleteItems, paste, restore } from './jobs'
 import { addLinks, resendLink, shareLink } from './links'
@@ -40,8 +40,14 @@ export function act(world: World, name: string, title: string, random: Random): 
   attend(world, `${name} in ${title}`, ACTIONS[name](scene))
 }
 
+/** The password sheet stays busy until its login has ended, so there is one at a time. */
+export function signInIfAsked(world: World): void {
+  const label = 'signing in'
+  if (!world.app.awaited.has(label)) attend(world, label, typeNewPasswords(world))
+}
+
 /** The user waits for this to end. It may fail, but only in words that were meant for them. */
-export function attend({ app, ledger }: World, label: string, work: Promise<unknown>): void {
+function attend({ app, ledger }: World, label: string, work: Promise<unknown>): void {
   app.awaited.add(label)
   void work
     .catch((error: Error) => {
