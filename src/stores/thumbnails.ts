@@ -4,6 +4,7 @@ import { sortBy } from 'es-toolkit'
 import pLimit from 'p-limit'
 
 import type { FileEntry } from '@/types/files'
+import type { HttpTarget } from '@/types/http'
 import type { ThumbnailFolder } from '@/types/thumbnails'
 
 import type { Connections } from './connectionsStore'
@@ -29,10 +30,10 @@ export function createThumbnails(folder: ThumbnailFolder, connections: Connectio
 
   const download: Thumbnails['load'] = async (serverId, entry, signal) => {
     if (signal.aborted) return null
-    return connections.clientFor(serverId).fetchThumbnail(entry.path, (source) =>
-      // DSM answers with an HTTP error for a file that it has no picture of.
-      folder.download(fileName(serverId, entry), source, signal).catch(() => null),
-    )
+    const save = (source: HttpTarget) => folder.download(fileName(serverId, entry), source, signal)
+    const fetching = connections.clientFor(serverId).fetchThumbnail(entry.path, save)
+    // DSM answers with an HTTP error for a file that it has no picture of.
+    return fetching.catch(() => null)
   }
 
   return {

@@ -11,7 +11,7 @@ async function startWithPhoto() {
   const load = (entry = photo, signal = new AbortController().signal) =>
     core.thumbnails.load(serverId, entry, signal)
   const fetches = () => nas.callsTo('FileStation.Thumb', 'get')
-  return { core, serverId, photo, load, fetches, files: phone.thumbnailFolder.files }
+  return { phone, core, serverId, photo, load, fetches, files: phone.thumbnailFolder.files }
 }
 
 test('a thumbnail is fetched once', async () => {
@@ -41,6 +41,16 @@ test('a file that the NAS has no picture of has no thumbnail', async () => {
   const { photo, load } = await startWithPhoto()
 
   expect(await load({ ...photo, path: '/photo/gone.jpg' })).toBeNull()
+})
+
+test('a thumbnail that fails does not clear the offline banner', async () => {
+  const { phone, core, serverId, load } = await startWithPhoto()
+  phone.setOnline(false)
+  await expect(core.connections.clientFor(serverId).list('/photo')).rejects.toThrow()
+
+  await load()
+
+  expect(core.connections.problems.getState()[serverId]).toMatchObject({ kind: 'unreachable' })
 })
 
 test('deleting a server removes its thumbnails', async () => {
