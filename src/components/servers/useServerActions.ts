@@ -31,7 +31,7 @@ export function useServerActions(): ServerActions {
     const isConfirmed = await confirm({
       title: `Delete ${server.name}?`,
       message:
-        'Farbay forgets this server and its password, here and on every device that syncs with this one. Nothing on the NAS is deleted.',
+        'Farbay forgets this server and its password, here and on every device that syncs with this one. Its unfinished transfers are cancelled. Nothing on the NAS is deleted.',
       confirmLabel: 'Delete server',
       isDestructive: true,
     })

@@ -20,7 +20,7 @@ interface Props {
 export default function TransferCard({ id }: Props) {
   const transfer = useTransfer(id)
   const server = useServer(transfer?.serverId)
-  if (!transfer || !server) return null
+  if (!transfer) return null
 
   const isUpload = transfer.direction === 'up'
   return (
@@ -33,7 +33,7 @@ export default function TransferCard({ id }: Props) {
           </AppText>
           <AppText variant="detail" tone="inkSoft" numberOfLines={1} ellipsizeMode="middle">
             {joinDetails(
-              `${isUpload ? 'To' : 'From'} ${server.name}`,
+              `${isUpload ? 'To' : 'From'} ${server?.name ?? 'a deleted server'}`,
               parentOf(transfer.remotePath),
             )}
           </AppText>

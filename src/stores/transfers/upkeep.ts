@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit'
 import pLimit from 'p-limit'
 
 import { SCRATCH_FOLDER, WORKING_FOLDERS, workingFolderOf } from '@/lib/transfers/localPaths'
-import { isLarge, isPending } from '@/lib/transfers/transfer'
+import { downloadedFileOf, isLarge, isPending } from '@/lib/transfers/transfer'
 import type { Base } from '@/stores/createBase'
 import type { Transfer } from '@/types/transfers'
 
@@ -66,8 +66,11 @@ export function startUpkeep(base: Base, { list, queue, holds, temporaryFolders }
     else tidyUpAfter([transfer])
   }
 
+  /** A finished download stays, since on Android its row is the only way to its file. */
   async function purgeDeletedServers(): Promise<void> {
-    const orphans = list.all().filter(({ serverId }) => !servers.find(serverId))
+    const orphans = list
+      .all()
+      .filter((row) => !servers.find(row.serverId) && !downloadedFileOf(row))
     await list.remove(orphans)
     tidyUpAfter(orphans)
   }

@@ -34,6 +34,14 @@ describe('downloads', () => {
     expect(downloaded(app)).toEqual({ 'a.txt': CONTENT, 'a (2).txt': CONTENT })
   })
 
+  it('that have finished stay in the list when their server is deleted', async () => {
+    const app = await startWithFile()
+    await app.download('/docs/a.txt')
+    await app.settled()
+    await app.core.servers.remove(app.serverId)
+    expect(app.transfers.all()).toMatchObject([{ state: 'done' }])
+  })
+
   it('of a folder are named as zips', async () => {
     const app = await startTransfers()
     app.nas.files.write('/docs/box/a.txt', 'text')
