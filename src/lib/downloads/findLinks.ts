@@ -9,6 +9,8 @@ const MAX_TEXT_BYTES = 256 * 1024
 
 // iOS joins several shared texts with commas.
 const JOINING_COMMA = new RegExp(`,(?=${LINK_START})`, 'gi')
+// Some sites leave the spaces in a magnet's name as they are. Its trackers come after the name.
+const MAGNET_NAME = /[?&]dn=[^&/?\r\n]{1,255}&(?:tr|xt|xl|ws)=/gi
 const WORD_BREAK = /[\s<>"`“”„«»。，、；！？「」（）【】]/
 const SENTENCE_MARKS = [...".,;:!?'’*…"]
 
@@ -17,7 +19,8 @@ export function findLinks(shared: string): string[] {
   if (byteLength(shared) > MAX_TEXT_BYTES) {
     throw new WordedError('The shared text is longer than 256 KiB.')
   }
-  const text = withoutInvisibleMarks(shared).replace(JOINING_COMMA, ' ').trim()
+  const tidied = withoutInvisibleMarks(shared).replace(JOINING_COMMA, ' ').trim()
+  const text = tidied.replace(MAGNET_NAME, (name) => name.replaceAll(' ', '%20'))
   // With no sentence around it, a last full stop or bracket is the link's own.
   const found = linkProblem(text) === null ? [text] : linksInProse(text)
 

@@ -3,7 +3,8 @@ import { MAX_NAME_BYTES } from '@/lib/files/names'
 import { byteLength } from '@/lib/files/paths'
 
 // Any ASCII sign but . _ and -. A comma can split DSM's pattern, and others are glob syntax.
-const RISKY_SIGN = /[^\w.\-\u0080-\uffff]/g
+// iOS types a curly apostrophe where a name may well have a straight one.
+const RISKY_SIGN = /[^\w.\-\u0080-\uffff]|[‘’]/g
 
 // A name can hold an accented letter as one character or as two, and DSM compares them as stored.
 const ACCENTED_LETTER = /.[\u0300-\u036f\u3099\u309a]+/gu
@@ -45,5 +46,5 @@ export function matcherFor(text: string): (name: string) => boolean {
 }
 
 function fold(text: string): string {
-  return text.normalize('NFC').toLowerCase()
+  return text.normalize('NFC').toLowerCase().replace(/[‘’]/g, "'")
 }

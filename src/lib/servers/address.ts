@@ -13,6 +13,7 @@ const MAX_RELAY_ID_LENGTH = 63
 const RELAY_ID = /^[a-z][a-z0-9-]*$/
 const QUICK_CONNECT_HOST = /(^|\.)quickconnect\.(to|cn)$/
 const LOOKS_LIKE_LINK = /:\/\/|quickconnect\.(to|cn)/
+const MISTYPED_SCHEME = /^https?(\/|:\/[^/])/
 const URL_PARTS = /^(?:([a-z][a-z0-9+.-]*):\/\/)?([^/?#]*)([^?#]*)/
 const HOST_AND_PORT = /^(?:\[(.*)\]|([^:]*))(?::([^:]*))?$/
 const INVISIBLE_MARKS = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g
@@ -23,6 +24,7 @@ export function readAddress(text: string): Direct | RelayId | Invalid {
   const words = addressWords(text)
   if (words.length === 0) return invalid('Enter a host name or an IP address')
   if (words.length > 1) return invalid('Enter one address, without spaces')
+  if (MISTYPED_SCHEME.test(words[0])) return invalid('Write the start as https:// or http://')
 
   const [, scheme, authority = '', path = ''] = URL_PARTS.exec(words[0]) ?? []
   if (scheme && scheme !== 'http' && scheme !== 'https') {

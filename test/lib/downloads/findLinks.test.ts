@@ -61,3 +61,9 @@ test('256 KiB of text is searched to its end', () => {
 test('one byte more is refused', () => {
   expect(() => findLinks(` ${WEB}`.padStart(256 * 1024 + 1, 'prose '))).toThrow(/256 KiB/)
 })
+
+test('a magnet with spaces in its name keeps its trackers', () => {
+  expect(findLinks('magnet:?xt=urn:btih:aaaa&dn=Big Buck Bunny&tr=udp://t.example:80')).toEqual([
+    'magnet:?xt=urn:btih:aaaa&dn=Big%20Buck%20Bunny&tr=udp://t.example:80',
+  ])
+})

@@ -12,6 +12,7 @@ test.each([
   ['[1080p]', 'Film [1080p].mkv'],
   ['50%#&?', '50%#&?.txt'],
   ['b\\s', 'b\\s'],
+  ['it’s', "It's summer.jpg"],
   ['*.pdf', 'Lease.pdf'],
   ['caf\u00e9', 'cafe\u0301.txt'],
   ['cafe\u0301', 'caf\u00e9.txt'],

@@ -32,6 +32,8 @@ describe('the address field', () => {
     ['nas.example@other.example', /no @/],
     ['https://owner:secret@nas.example', /no @/],
     ['nas.example\\other.example', /not a host/],
+    ['https//nas.example:5001', /Write the start/],
+    ['https:/nas.example', /Write the start/],
     ['my nas', /without spaces/],
     ['https://one.example https://two.example', /one address/],
     ['smb://nas.local', /https:\/\//],
