@@ -56,3 +56,9 @@ describe('the limit of 16 MiB', () => {
     expect(() => read(FILES, `${atLimit} `)).toThrow('16 MiB')
   })
 })
+
+test('an unknown answer to a login counts as a refusal', () => {
+  expect(() => read('SYNO.API.Auth', failure({ code: 499 }))).toThrow(
+    expect.objectContaining({ kind: 'loginRefused' }),
+  )
+})
