@@ -1,3 +1,4 @@
+import { NO_SUCH_PATH } from '@/lib/files/fileErrors'
 import { planPaste } from '@/lib/files/jobs/plans'
 import type { Workplace } from '@/lib/files/jobs/work'
 import type { AskAboutClash } from '@/types/clashes'
@@ -27,7 +28,9 @@ export async function paste(
   let unmoved = held.paths
   try {
     const outcome = await run(plan)
-    unmoved = outcome.results.flatMap(({ verdict, paths }) => (verdict === 'done' ? [] : paths))
+    unmoved = outcome.results
+      .filter(({ verdict, code }) => verdict !== 'done' && code !== NO_SUCH_PATH)
+      .flatMap(({ paths }) => paths)
     return outcome
   } finally {
     const holdsSomethingNewer = store.getState().held !== null

@@ -52,6 +52,14 @@ test('a cut that is all moved empties the clipboard', async () => {
   expect(files.clipboard.store.getState().held).toBeNull()
 })
 
+test('a cut item that no longer exists leaves the clipboard', async () => {
+  const { files, move } = await startFileManager(THREE)
+
+  await move(['/docs/gone'], '/video')
+
+  expect(files.clipboard.store.getState().held).toBeNull()
+})
+
 test('a copy can be pasted a second time', async () => {
   const { nas, files, at, copy } = await startFileManager(THREE)
   await copy(['/docs/a'], '/video')
