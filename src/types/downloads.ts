@@ -72,7 +72,7 @@ export interface TorrentDraft {
 export interface DownloadCalls {
   listTasks: (signal?: AbortSignal) => Promise<DownloadTask[]>
   /** The folder '/' stands for Download Station's default. Sends one request, once. */
-  addTask: (uri: string, dest: string) => Promise<void>
+  addTask: (uri: string, dest?: string) => Promise<void>
   pause: (id: string) => Promise<void>
   resume: (id: string) => Promise<void>
   /** Files go only where they are provably the task's. Resolves to what became of them. */

@@ -10,7 +10,7 @@ import { toDestination, toFolder } from './destination'
 
 export const CREATE_CALL = { api: 'SYNO.DownloadStation2.Task', method: 'create' } as const
 
-export async function addTask(dsm: Dsm, uri: string, dest: string): Promise<void> {
+export async function addTask(dsm: Dsm, uri: string, dest = ROOT): Promise<void> {
   const link = withPlainScheme(uri.trim())
   const problem = linkProblem(link)
   if (problem) throw new NasError('invalidInput', problem)
