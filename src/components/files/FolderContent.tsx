@@ -8,7 +8,7 @@ import { usePullToRefresh } from '@/components/common/usePullToRefresh'
 import RootFavourites from '@/components/favourites/RootFavourites'
 import RequestFailed from '@/components/shell/RequestFailed'
 import { usePrefs } from '@/context/usePrefs'
-import { isConnectionError } from '@/lib/api/nasError'
+import { hasKind, isConnectionError } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
 import { ROOT } from '@/lib/files/paths'
 import { useFolder } from '@/queries/useFolder'
@@ -40,7 +40,8 @@ export default function FolderContent({ folder, selection, onOpen }: Props) {
   const { entries, error, hasMore, loadMore, refresh } = useFolder(folder, { order, isVisible })
   const refreshControl = usePullToRefresh(refresh)
 
-  if (error && !entries?.length) {
+  const hasUsableRows = !!entries?.length && !hasKind(error, 'notFound', 'noPermission')
+  if (error && !hasUsableRows) {
     return (
       <RequestFailed serverId={folder.serverId} title="Could not open this folder" error={error} />
     )

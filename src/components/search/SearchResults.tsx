@@ -6,10 +6,12 @@ import Banner from '@/components/common/Banner'
 import TabStrip from '@/components/common/TabStrip'
 import JobStrip from '@/components/files/jobs/JobStrip'
 import EntrySelectionBar from '@/components/files/selection/EntrySelectionBar'
-import { useSelection } from '@/components/files/selection/useSelection'
+import PasteBar from '@/components/files/selection/PasteBar'
+import { useIsSelecting, useSelection } from '@/components/files/selection/useSelection'
 import RequestFailed from '@/components/shell/RequestFailed'
 import { isConnectionError } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
+import { ROOT } from '@/lib/files/paths'
 import { describeHitCount, describeScope, KIND_FILTERS } from '@/lib/search/describeSearch'
 import type { Search } from '@/stores/search/openSearch'
 import { hitsOfKind } from '@/stores/search/resultsStore'
@@ -30,6 +32,7 @@ export default function SearchResults({ folder, search }: Props) {
   const { phase, error, hits, hasUnread, kind } = useStore(search.store)
   const entries = useMemo(() => hitsOfKind({ hits, kind }), [hits, kind])
   const selection = useSelection()
+  const isSelecting = useIsSelecting(selection)
 
   // An action must not reach rows that a new search or another filter has taken out of sight.
   useEffect(() => selection.clear, [selection, search, kind])
@@ -64,6 +67,7 @@ export default function SearchResults({ folder, search }: Props) {
       </View>
       <JobStrip serverId={serverId} />
       <EntrySelectionBar serverId={serverId} selection={selection} loadAll={search.loadAll} />
+      {!isSelecting && <PasteBar folder={{ serverId, path: ROOT }} />}
     </>
   )
 }

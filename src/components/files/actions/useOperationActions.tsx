@@ -6,6 +6,7 @@ import { useClashPrompt } from '@/components/files/clash/useClashPrompt'
 import { useCore } from '@/context/useCore'
 import { useSheets } from '@/context/useSheets'
 import { deleteQuestion } from '@/lib/files/deleteQuestion'
+import { quoteName } from '@/lib/files/describeEntry'
 import type { Clipboard } from '@/types/operations'
 
 import RenameSheet from './RenameSheet'
@@ -39,7 +40,9 @@ export function useOperationActions(serverId: string): ActionsFor {
       const newPath = await sheets.open<string>((close) => (
         <RenameSheet item={{ serverId, path: paths[0] }} onClose={close} />
       ))
-      if (newPath) onBegin()
+      if (!newPath) return
+      onBegin()
+      toasts.show(`Renamed to ${quoteName(newPath)}`)
     }
 
     async function askAndDelete(): Promise<void> {
