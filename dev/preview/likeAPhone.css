@@ -17,3 +17,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* On a phone, nothing shrinks unless its style says so. */
+svg {
+  flex-shrink: 0;
+}
