@@ -1,5 +1,6 @@
 import { fetch } from 'expo/fetch'
 
+import { unlessAborted } from '@/lib/waiting'
 import type { Http } from '@/types/http'
 
 export const phoneHttp: Http = async ({ url, method, headers, body, headersOnly, signal }) => {
@@ -22,11 +23,5 @@ export const phoneHttp: Http = async ({ url, method, headers, body, headersOnly,
     return { ...head, body: '' }
   }
   // On Android, `text()` never settles once the request has been aborted.
-  return { ...head, body: await Promise.race([response.text(), rejectOnAbort(signal)]) }
-}
-
-function rejectOnAbort(signal: AbortSignal): Promise<never> {
-  return new Promise((_resolve, reject) => {
-    signal.addEventListener('abort', () => reject(new Error('The request was aborted')))
-  })
+  return { ...head, body: await unlessAborted(signal, response.text()) }
 }

@@ -1,8 +1,7 @@
-import { md5 } from '@noble/hashes/legacy'
-import { bytesToHex } from '@noble/hashes/utils'
 import { sortBy } from 'es-toolkit'
 import pLimit from 'p-limit'
 
+import { md5Hex } from '@/lib/md5'
 import type { FileEntry } from '@/types/files'
 import type { HttpTarget } from '@/types/http'
 import type { ThumbnailFolder } from '@/types/thumbnails'
@@ -63,5 +62,5 @@ export function createThumbnails(folder: ThumbnailFolder, connections: Connectio
 
 /** The URL would not do as a key: it changes with the session and the route. */
 function fileName(serverId: string, { path, mtime }: FileEntry): string {
-  return `${serverId}.${bytesToHex(md5(`${mtime}${path}`))}`
+  return `${serverId}.${md5Hex(`${mtime}${path}`)}`
 }

@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit'
+
 import { createNasClient } from '@/lib/api/dsm/createNasClient'
 import { createRouter } from '@/lib/api/route/createRouter'
 import { systemClock } from '@/lib/clock'
@@ -28,10 +30,12 @@ export async function connect(
 
 /** The same client before any login. */
 export function createClient(url: string, options?: ClientOptions): NasClient {
-  const services = options?.services ?? {
+  const services = {
     ...createNodeFiles().services,
     http: createNodeHttp(),
     clock: systemClock,
+    activity: { isActive: () => true, onChange: () => noop },
+    ...options?.services,
   }
   const router = createRouter({
     serverId: 'test',
@@ -43,12 +47,12 @@ export function createClient(url: string, options?: ClientOptions): NasClient {
     now: Date.now,
   })
   return createNasClient({
-    services,
     router,
     vault: createScratchVault(),
     apiMemory: createMemory(),
     askForCode: async () => null,
     ...options,
+    services,
   })
 }
 

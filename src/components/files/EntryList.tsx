@@ -33,7 +33,7 @@ interface Props {
   onOpen: (entry: FileEntry) => void
 }
 
-const TILE_WIDTH = 150
+const TILE_WIDTH = 185
 // Any further, and a phone would ask for the second page before anyone had scrolled.
 const SCREENS_AHEAD = 3
 
@@ -82,9 +82,9 @@ export default function EntryList(props: Props) {
 }
 
 function useGridColumns(): number {
-  const { width } = useWindowDimensions()
+  const { width, fontScale } = useWindowDimensions()
   const listWidth = useWindowClass() === 'wide' ? width - RAIL_WIDTH : width
-  return clamp(Math.floor(listWidth / TILE_WIDTH), 2, 8)
+  return clamp(Math.floor(listWidth / (TILE_WIDTH * fontScale)), 2, 8)
 }
 
 const styles = StyleSheet.create({

@@ -66,3 +66,17 @@ export function isConnectionError(error: unknown): boolean {
     'localNetworkDenied',
   )
 }
+
+/** There is no session, and trying again unprompted would achieve nothing but more logins. */
+export function needsUser(error: unknown): boolean {
+  return hasKind(error, 'passwordNeeded', 'loginRefused', 'codeNeeded', 'signInFailed')
+}
+
+/** Stops an action before any request is sent. */
+export function refuse(message: string): never {
+  throw new NasError('invalidInput', message)
+}
+
+export function cancelledError(): NasError {
+  return new NasError('cancelled', 'Cancelled')
+}

@@ -1,6 +1,6 @@
 import type { Http, HttpRequest, HttpResponse } from '@/types/http'
 
-import { NasError } from './nasError'
+import { cancelledError, NasError } from './nasError'
 
 const DEFAULT_TIMEOUT_MS = 15_000
 
@@ -39,10 +39,6 @@ async function sendWithDeadline(http: Http, outgoing: OutgoingRequest): Promise<
     clearTimeout(timer)
     signal?.removeEventListener('abort', abort)
   }
-}
-
-export function cancelledError(): NasError {
-  return new NasError('cancelled', 'Cancelled')
 }
 
 function unreachableError(): NasError {

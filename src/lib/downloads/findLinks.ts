@@ -2,8 +2,9 @@ import { trimEnd, uniq } from 'es-toolkit'
 
 import { WordedError } from '@/lib/errors'
 import { byteLength } from '@/lib/files/paths'
+import { withoutInvisibleMarks } from '@/lib/typedText'
 
-import { LINK_START, linkProblem, MAX_LINKS, withoutInvisibleMarks, withPlainScheme } from './links'
+import { LINK_START, linkProblem, MAX_LINKS, withPlainScheme } from './links'
 
 const MAX_TEXT_BYTES = 256 * 1024
 

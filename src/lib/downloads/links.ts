@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit'
 
 import { WordedError } from '@/lib/errors'
 import { byteLength } from '@/lib/files/paths'
+import { withoutInvisibleMarks } from '@/lib/typedText'
 
 export const MAX_LINKS = 20
 const MAX_LINK_BYTES = 8 * 1024
@@ -11,9 +12,6 @@ export const LINK_START = String.raw`(?:https?://|ftp://|magnet:\?)`
 
 const STARTS_AS_LINK = new RegExp(`^${LINK_START}`, 'i')
 const TITLE_BEFORE_LINK = new RegExp(`^(?:(?!${LINK_START}).)*[ \t](?=${LINK_START})`, 'gim')
-
-/** Chat apps and web pages put these marks of direction and word breaks around copied text. */
-const INVISIBLE_MARKS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g
 
 export interface SkippedLine {
   line: string
@@ -67,10 +65,6 @@ export function withPlainScheme(text: string): string {
 /** Many apps copy a page as its title and its link on one line. */
 export function withoutTitles(text: string): string {
   return text.replace(TITLE_BEFORE_LINK, '')
-}
-
-export function withoutInvisibleMarks(text: string): string {
-  return text.replace(INVISIBLE_MARKS, '')
 }
 
 export function withoutPassword(link: string): string {

@@ -1,5 +1,6 @@
 import { countBy } from 'es-toolkit'
 
+import { fold } from '@/lib/typedText'
 import type { DownloadTask, ServerTask, TaskStatus, Wishes } from '@/types/downloads'
 
 import { keyOf } from './taskRules'
@@ -57,8 +58,8 @@ export function withWishes(tasks: ServerTask[], wishes: Wishes): ServerTask[] {
 /** Keeps the tasks whose titles hold every word. */
 export function searchTasks(tasks: ServerTask[], search: string | null): ServerTask[] {
   if (!search) return tasks
-  const words = search.toLowerCase().split(/\s+/)
-  return tasks.filter(({ title }) => words.every((word) => title.toLowerCase().includes(word)))
+  const words = fold(search).split(/\s+/)
+  return tasks.filter(({ title }) => words.every((word) => fold(title).includes(word)))
 }
 
 export function countByFilter(tasks: ServerTask[]): Partial<Record<TaskFilter, number>> {

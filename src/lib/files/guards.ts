@@ -1,4 +1,4 @@
-import { NasError } from '@/lib/api/nasError'
+import { refuse } from '@/lib/api/nasError'
 import { describeNumber } from '@/lib/wording'
 
 import { quoteName } from './describeEntry'
@@ -39,8 +39,4 @@ export function assertDestination(folder: string, arrivals: string[] = []): void
 /** DSM finds a shared folder in any letter case, and all below it only in its own. */
 export function withPlainShare(path: string): string {
   return path.replace(/^\/[^/]+/, (share) => share.toLowerCase())
-}
-
-export function refuse(message: string): never {
-  throw new NasError('invalidInput', message)
 }

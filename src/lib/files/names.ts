@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit'
 
-import { NasError } from '@/lib/api/nasError'
+import { refuse } from '@/lib/api/nasError'
 
 import { byteLength, HALF_CHARACTER } from './paths'
 
@@ -15,7 +15,7 @@ export function isSoundName(name: string): boolean {
 /** Refuses, with the reason, a name that no file or folder can be given. */
 export function assertSoundName(name: string): void {
   const problem = problemWith(name)
-  if (problem) throw new NasError('invalidInput', problem)
+  if (problem) refuse(problem)
 }
 
 /** A keyboard adds stray spaces, and can spell an accent in two ways. Throws for a bad name. */

@@ -1,6 +1,6 @@
 import { memoize, uniq } from 'es-toolkit'
 
-import { NasError } from '@/lib/api/nasError'
+import { refuse } from '@/lib/api/nasError'
 
 /** The list of shared folders. It is not a folder itself: nothing can be put there. */
 export const ROOT = '/'
@@ -60,9 +60,9 @@ export function assertSoundPath(path: string): void {
   const hasOddSegment = segmentsOf(path).some((segment) => ['', '.', '..'].includes(segment))
   const hasOddCharacter = path.includes('\0') || HALF_CHARACTER.test(path)
   if (!path.startsWith('/') || hasOddCharacter || hasOddSegment) {
-    throw new NasError('invalidInput', 'That is not a valid path.')
+    refuse('That is not a valid path.')
   }
   if (byteLength(path) > MAX_PATH_BYTES) {
-    throw new NasError('invalidInput', 'The path is longer than 4,095 bytes.')
+    refuse('The path is longer than 4,095 bytes.')
   }
 }

@@ -1,4 +1,5 @@
-import { MAX_SELECTED_ITEMS, refuse } from '@/lib/files/guards'
+import { refuse } from '@/lib/api/nasError'
+import { MAX_SELECTED_ITEMS } from '@/lib/files/guards'
 import { describeNumber } from '@/lib/wording'
 import type { FileEntry } from '@/types/files'
 import type { FindingCalls } from '@/types/finding'

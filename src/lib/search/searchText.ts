@@ -1,9 +1,10 @@
-import { refuse } from '@/lib/files/guards'
+import { refuse } from '@/lib/api/nasError'
 import { MAX_NAME_BYTES } from '@/lib/files/names'
 import { byteLength } from '@/lib/files/paths'
+import { fold } from '@/lib/typedText'
 
 // Any ASCII sign but . _ and -. A comma can split DSM's pattern, and others are glob syntax.
-// iOS types a curly apostrophe where a name may well have a straight one.
+// A curly apostrophe is among them, since the name may have a straight one.
 const RISKY_SIGN = /[^\w.\-\u0080-\uffff]|[‘’]/g
 
 // A name can hold an accented letter as one character or as two, and DSM compares them as stored.
@@ -43,8 +44,4 @@ export function matcherFor(text: string): (name: string) => boolean {
     }
     return true
   }
-}
-
-function fold(text: string): string {
-  return text.normalize('NFC').toLowerCase().replace(/[‘’]/g, "'")
 }

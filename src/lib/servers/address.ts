@@ -1,4 +1,5 @@
 import { HTTP_PORT, HTTPS_PORT } from '@/lib/api/route/serverOrigin'
+import { withoutInvisibleMarks } from '@/lib/typedText'
 
 import { isHost, isIpAddress, isPort, MAX_HOST_LENGTH, MAX_PORT } from './hosts'
 
@@ -16,7 +17,6 @@ const LOOKS_LIKE_LINK = /:\/\/|quickconnect\.(to|cn)/
 const MISTYPED_SCHEME = /^https?(\/|:\/[^/])/
 const URL_PARTS = /^(?:([a-z][a-z0-9+.-]*):\/\/)?([^/?#]*)([^?#]*)/
 const HOST_AND_PORT = /^(?:\[(.*)\]|([^:]*))(?::([^:]*))?$/
-const INVISIBLE_MARKS = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g
 const SEPARATORS = /[\s<>"'“”(),]+/
 
 /** Reads what people type or paste for an address: a host, `host:port`, a URL or a relay link. */
@@ -52,7 +52,7 @@ export function readPort(text: string): number | null {
 
 /** A shared link comes with a title or quotes around it, and CJK keyboards type wide colons. */
 function addressWords(text: string): string[] {
-  const plain = text.normalize('NFKC').replace(INVISIBLE_MARKS, '').toLowerCase()
+  const plain = withoutInvisibleMarks(text.normalize('NFKC')).toLowerCase()
   const words = plain
     .split(SEPARATORS)
     .map((word) => word.replace(/\.$/, ''))

@@ -1,3 +1,5 @@
+import { cancelledError } from '@/lib/api/nasError'
+import { unlessAborted } from '@/lib/waiting'
 import type { Errand } from '@/types/localFiles'
 
 // Silence is counted in ticks, so that the time for which the app was suspended counts as one.
@@ -20,12 +22,9 @@ export async function supervise<Result>(
   { target, tunnelled, signal, onProgress }: Errand,
   runTask: (controls: TaskControls) => Promise<Result>,
 ): Promise<Result> {
-  if (signal.aborted) throw new Error('The transfer was stopped')
+  if (signal.aborted) throw cancelledError()
   const controller = new AbortController()
   const stop = () => controller.abort()
-  const stopped = new Promise<never>((_resolve, reject) => {
-    controller.signal.addEventListener('abort', () => reject(new Error('The transfer was stopped')))
-  })
 
   let silentTicks = 0
   const ticker = setInterval(() => {
@@ -45,7 +44,7 @@ export async function supervise<Result>(
         onProgress?.(bytesDone)
       },
     })
-    return await Promise.race([task, stopped])
+    return await unlessAborted(controller.signal, task)
   } finally {
     clearInterval(ticker)
     signal.removeEventListener('abort', stop)

@@ -1,6 +1,5 @@
 import { noDefaultFolderError } from '@/lib/api/dsm/downloadStation/defaultFolder'
-import { hasKind } from '@/lib/api/nasError'
-import { cancelledError } from '@/lib/api/sendRequest'
+import { cancelledError, hasKind } from '@/lib/api/nasError'
 import { hasArrived, planAttempt } from '@/lib/downloads/sendAttempt'
 import { outcomeOf } from '@/lib/downloads/sendOutcome'
 import { describeError } from '@/lib/errors'

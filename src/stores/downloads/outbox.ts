@@ -1,7 +1,7 @@
 import { difference, uniq } from 'es-toolkit'
 import type { StoreApi } from 'zustand/vanilla'
 
-import { hasKind, isConnectionError } from '@/lib/api/nasError'
+import { isConnectionError, needsUser } from '@/lib/api/nasError'
 import { withQueued } from '@/lib/downloads/outboxRules'
 import { failedLinks } from '@/lib/downloads/sendOutcome'
 import { WordedError } from '@/lib/errors'
@@ -92,6 +92,5 @@ export function createOutbox(base: Base, lists: TaskLists): Outbox {
 }
 
 function mayWait(error: unknown): boolean {
-  if (isConnectionError(error)) return true
-  return hasKind(error, 'passwordNeeded', 'loginRefused', 'codeNeeded', 'signInFailed')
+  return isConnectionError(error) || needsUser(error)
 }

@@ -3,7 +3,7 @@ import pLimit from 'p-limit'
 import * as v from 'valibot'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-import { cancelledError } from '@/lib/api/sendRequest'
+import { cancelledError } from '@/lib/api/nasError'
 import { toStoredEntry } from '@/lib/downloads/outboxRules'
 import type { Base } from '@/stores/createBase'
 import type { OutboxEntry } from '@/types/shares'

@@ -1,12 +1,13 @@
 import type { Ending } from '@/lib/files/jobs/evidence'
 import { judgeBatch } from '@/lib/files/jobs/judgeBatch'
 import { findingFrom, jobKindFor, resultFor } from '@/lib/files/jobs/work'
+import { JOB_POLL_MS } from '@/lib/waiting'
 import type { Base } from '@/stores/createBase'
 import type { NasClient } from '@/types/nasClient'
 import type { Batch, Result } from '@/types/operations'
 
 import type { Jobs } from './jobsStore'
-import { createPatientReader, POLL_INTERVAL_MS } from './patientReader'
+import { createPatientReader } from './patientReader'
 import { findingForUnsent } from './sendBatches'
 
 const MISSES_TO_GIVE_UP = 3
@@ -36,13 +37,14 @@ export async function followBatch(
   }
 
   async function waitForEnd(): Promise<Ending> {
-    for (let misses = 0; ;) {
+    let misses = 0
+    while (true) {
       const ending = await read(poll)
       if (ending.state === 'done' || ending.state === 'failed') return ending
       misses = ending.state === 'unknown' ? misses + 1 : 0
       const wasStopped = misses > 0 && !!nasJobId && jobs.get(id).isCancelled
       if (wasStopped || misses === MISSES_TO_GIVE_UP) return ending
-      await base.services.clock.wait(POLL_INTERVAL_MS, base.launch.signal)
+      await base.services.clock.wait(JOB_POLL_MS, base.launch.signal)
     }
   }
 

@@ -1,8 +1,7 @@
-import { hasKind, isConnectionError } from '@/lib/api/nasError'
+import { hasKind, isConnectionError, needsUser } from '@/lib/api/nasError'
+import { JOB_POLL_MS, waitForForeground, waitUnlessWoken } from '@/lib/waiting'
 import type { Base } from '@/stores/createBase'
 import type { NasClient } from '@/types/nasClient'
-
-export const POLL_INTERVAL_MS = 1000
 
 const OFFLINE_INTERVAL_MS = 5000
 const SIGNED_OUT_INTERVAL_MS = 60_000
@@ -19,24 +18,12 @@ export function createPatientReader(
   serverId: string,
   assertWanted: () => void,
 ): PatientRead {
-  async function waitOrRetry(durationMs: number): Promise<void> {
-    const wakeUp = new AbortController()
-    const unsubscribe = connections.onRetry((id) => id === serverId && wakeUp.abort())
-    await services.clock.wait(durationMs, AbortSignal.any([launch.signal, wakeUp.signal]))
-    unsubscribe()
-    // On a phone, the joined signal is let go only once one of the two has aborted.
-    wakeUp.abort()
-  }
-
-  async function waitForForeground(): Promise<void> {
-    while (!services.activity.isActive() && !launch.signal.aborted) {
-      await services.clock.wait(POLL_INTERVAL_MS, launch.signal)
-    }
-  }
+  const wakeOn = (wake: () => void) => connections.onRetry((id) => id === serverId && wake())
 
   return async (ask) => {
-    for (let refusals = 0; ;) {
-      await waitForForeground()
+    let refusals = 0
+    while (true) {
+      await waitForForeground(services, launch.signal)
       assertWanted()
       try {
         return await ask(connections.clientFor(serverId))
@@ -44,7 +31,8 @@ export function createPatientReader(
         const intervalMs = intervalAfter(error)
         if (intervalMs === null) refusals += 1
         if (refusals === REFUSALS_TO_GIVE_UP) throw error
-        await waitOrRetry(intervalMs ?? POLL_INTERVAL_MS)
+        const durationMs = intervalMs ?? JOB_POLL_MS
+        await waitUnlessWoken(services.clock, { durationMs, signal: launch.signal, wakeOn })
       }
     }
   }
@@ -53,6 +41,5 @@ export function createPatientReader(
 /** Null for an error that waiting will not cure. */
 function intervalAfter(error: unknown): number | null {
   if (isConnectionError(error) || hasKind(error, 'answerLost')) return OFFLINE_INTERVAL_MS
-  const isSignedOut = hasKind(error, 'passwordNeeded', 'loginRefused', 'codeNeeded', 'signInFailed')
-  return isSignedOut ? SIGNED_OUT_INTERVAL_MS : null
+  return needsUser(error) ? SIGNED_OUT_INTERVAL_MS : null
 }

@@ -1,7 +1,6 @@
-import { md5 } from '@noble/hashes/legacy'
-import { bytesToHex } from '@noble/hashes/utils'
 import * as v from 'valibot'
 
+import { md5Hex } from '@/lib/md5'
 import type { Base } from '@/stores/createBase'
 import { createServerCache } from '@/stores/serverCacheStore'
 import type { FileEntry } from '@/types/files'
@@ -28,7 +27,7 @@ export function createBookmarks(base: Base): BookmarkOf {
   return (serverId, { path, size }) => {
     const marks = cache.memoryOf(serverId)
     // A hash keeps each mark small, and keeps what was watched out of plain storage.
-    const video = bytesToHex(md5(`${size}${path}`))
+    const video = md5Hex(`${size}${path}`)
     return {
       read: () => marks.read()?.find((mark) => mark.video === video)?.position ?? null,
 

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla'
 
 import type { HitReader } from '@/lib/search/hitReader'
+import { waitUnlessWoken } from '@/lib/waiting'
 import type { FileEntry } from '@/types/files'
 import type { Services } from '@/types/services'
 
@@ -45,20 +46,13 @@ export async function followSearch({
     }))
   }
 
-  /** Whatever the user asks for changes the store, and so ends the rest early. */
-  async function rest(): Promise<void> {
-    const wakeUp = new AbortController()
-    const unsubscribe = store.subscribe(() => wakeUp.abort())
-    await services.clock.wait(POLL_INTERVAL_MS, AbortSignal.any([signal, wakeUp.signal]))
-    unsubscribe()
-    // On a phone, the joined signal is let go only once one of the two has aborted.
-    wakeUp.abort()
-  }
+  // Whatever the user asks for changes the store, and so ends the rest early.
+  const rest = { durationMs: POLL_INTERVAL_MS, signal, wakeOn: store.subscribe }
 
   while (!signal.aborted) {
     if (isStopDue()) await reader.stop()
     if (isPageDue() || (isWatched() && reader.isRunning())) await poll()
     if (!reader.isRunning() && !reader.hasUnread()) return
-    if (!isPageDue() && !isStopDue()) await rest()
+    if (!isPageDue() && !isStopDue()) await waitUnlessWoken(services.clock, rest)
   }
 }

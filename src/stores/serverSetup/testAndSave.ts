@@ -1,5 +1,4 @@
-import { hasKind, NasError } from '@/lib/api/nasError'
-import { cancelledError } from '@/lib/api/sendRequest'
+import { cancelledError, hasKind, NasError } from '@/lib/api/nasError'
 import { newAccount } from '@/lib/servers/account'
 import type { ServerSubmission } from '@/lib/servers/form'
 import { accessKey } from '@/lib/servers/serverRecord'

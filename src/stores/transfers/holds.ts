@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
+import { needsUser } from '@/lib/api/nasError'
 import type { NasError } from '@/lib/api/nasError'
 import { createEmitter, type Emitter } from '@/lib/emitter'
 import { ROOT } from '@/lib/files/paths'
-import { isSetback, needsUser } from '@/lib/transfers/setbacks'
+import { isSetback } from '@/lib/transfers/setbacks'
 import type { Base } from '@/stores/createBase'
 
 import { clientOf } from './run'

@@ -1,10 +1,9 @@
-import { cancelledError } from '@/lib/api/sendRequest'
+import { cancelledError } from '@/lib/api/nasError'
+import { waitForNextPoll } from '@/lib/waiting'
 import type { Base } from '@/stores/createBase'
 import type { BackgroundJob } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 import type { Transfer, TransferOptions } from '@/types/transfers'
-
-const JOB_POLL_MS = 1000
 
 /** One try at a transfer. It can be cut short anywhere, so the next one looks at what is done. */
 export interface Run extends Required<TransferOptions> {
@@ -23,12 +22,10 @@ export function clientOf({ launch, connections }: Base, serverId: string): NasCl
 }
 
 export async function awaitJob(base: Base, serverId: string, id: string): Promise<BackgroundJob> {
-  const { services, launch } = base
   let job = await clientOf(base, serverId).jobStatus(id)
   while (job.state === 'running') {
-    await services.clock.wait(JOB_POLL_MS, launch.signal)
-    const client = clientOf(base, serverId)
-    if (services.activity.isActive()) job = await client.jobStatus(id)
+    await waitForNextPoll(base.services, base.launch.signal)
+    job = await clientOf(base, serverId).jobStatus(id)
   }
   return job
 }

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit'
 
-import { cancelledError } from '@/lib/api/sendRequest'
+import { cancelledError } from '@/lib/api/nasError'
 import { freeName } from '@/lib/files/freeName'
 import { DOWNLOADS_FOLDER, workingFolderOf } from '@/lib/transfers/localPaths'
 import { nameOfTransfer } from '@/lib/transfers/transfer'

@@ -1,5 +1,4 @@
-import { hasKind, NasError } from '@/lib/api/nasError'
-import { cancelledError } from '@/lib/api/sendRequest'
+import { cancelledError, hasKind, NasError } from '@/lib/api/nasError'
 import { childPath, nameOf, parentOf } from '@/lib/files/paths'
 import { versionOf } from '@/lib/transfers/fileChecks'
 import type { Replacement } from '@/types/transfers'

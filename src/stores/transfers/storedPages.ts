@@ -1,7 +1,7 @@
 import { range, uniq } from 'es-toolkit'
 import * as v from 'valibot'
 
-import { cancelledError } from '@/lib/api/sendRequest'
+import { cancelledError } from '@/lib/api/nasError'
 import type { StoredDocument } from '@/lib/storage/storedDocument'
 import {
   fromStored,

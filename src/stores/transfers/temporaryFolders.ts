@@ -1,9 +1,9 @@
 import * as v from 'valibot'
 
-import { hasKind } from '@/lib/api/nasError'
+import { hasKind, needsUser } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
 import { parentOf } from '@/lib/files/paths'
-import { isSetback, needsUser } from '@/lib/transfers/setbacks'
+import { isSetback } from '@/lib/transfers/setbacks'
 import type { Base } from '@/stores/createBase'
 
 import { awaitJob, clientOf } from './run'

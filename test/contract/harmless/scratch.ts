@@ -1,7 +1,5 @@
-import { systemClock } from '@/lib/clock'
 import type { NasClient } from '@/types/nasClient'
 
-import { createNodeHttp } from '../../../dev/node/nodeHttp'
 import { createClient } from '../../support/connect'
 import { createNodeFiles } from '../../support/files/nodeFiles'
 
@@ -16,8 +14,7 @@ export interface Scratch {
 
 export async function signIn(url: string, { username, password, code = undefined }) {
   const files = createNodeFiles()
-  const services = { ...files.services, http: createNodeHttp(), clock: systemClock }
-  const client = createClient(url, { services })
+  const client = createClient(url, { services: files.services })
   await client.login(username, password, code)
   return { client, files }
 }

@@ -18,7 +18,7 @@ import { transferCalls } from './fileStation/transferCalls'
 import { statusCalls } from './system/statusCalls'
 
 interface Options {
-  services: Pick<Services, 'http' | 'clock' | 'localFiles' | 'courier'>
+  services: Pick<Services, 'http' | 'clock' | 'activity' | 'localFiles' | 'courier'>
   router: Router
   vault: AccountVault
   apiMemory: Memory<ApiList>

@@ -2,8 +2,8 @@ import * as v from 'valibot'
 
 import type { Candidate, Endpoint } from '@/types/route'
 
-import { hasKind, NasError } from '../nasError'
-import { cancelledError, sendRequest } from '../sendRequest'
+import { cancelledError, hasKind, NasError } from '../nasError'
+import { sendRequest } from '../sendRequest'
 import { openRoute } from './openRoute'
 import type { RouteContext } from './routeContext'
 import { hostAndPort } from './serverOrigin'

@@ -2,8 +2,7 @@ import { delay } from 'es-toolkit'
 
 import type { Candidate, Tier } from '@/types/route'
 
-import { hasKind } from '../nasError'
-import { cancelledError } from '../sendRequest'
+import { cancelledError, hasKind } from '../nasError'
 import { planRelaySearch } from './quickConnect/planRelaySearch'
 import { raceTiers } from './raceTiers'
 import type { RouteContext } from './routeContext'

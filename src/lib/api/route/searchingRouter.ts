@@ -1,6 +1,6 @@
+import { cancelledError } from '@/lib/api/nasError'
 import type { Route, ServerRouter } from '@/types/route'
 
-import { cancelledError } from '../sendRequest'
 import { Choice } from './choice'
 import { openRoute } from './openRoute'
 import type { RouteContext } from './routeContext'

@@ -1,4 +1,5 @@
-import { cancelledError } from '../sendRequest'
+import { cancelledError } from '@/lib/api/nasError'
+import { unlessAborted } from '@/lib/waiting'
 
 /**
  * Rejects as cancelled when the time is up or `parent` aborts, even if `work` never ends.
@@ -22,13 +23,4 @@ export async function withDeadline<Result>(
     parent.removeEventListener('abort', abort)
     abort()
   }
-}
-
-/** For work that cannot be stopped, such as a native probe: it is left to end unheard. */
-export function unlessAborted<Result>(signal: AbortSignal, work: Promise<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    if (signal.aborted) reject(cancelledError())
-    signal.addEventListener('abort', () => reject(cancelledError()))
-    work.then(resolve, reject)
-  })
 }

@@ -1,5 +1,5 @@
+import { refuse } from '@/lib/api/nasError'
 import { quoteName } from '@/lib/files/describeEntry'
-import { refuse } from '@/lib/files/guards'
 import { pathsLeadingTo } from '@/lib/files/paths'
 import type { Plan } from '@/types/operations'
 

@@ -1,9 +1,10 @@
 import { chunk, partition, uniq } from 'es-toolkit'
 
 import { PATHS_PER_REQUEST } from '@/lib/api/dsm/fileStation/lookUp'
+import { refuse } from '@/lib/api/nasError'
 import { findZipPath } from '@/lib/files/archives'
 import { notFoundError } from '@/lib/files/fileErrors'
-import { assertDestination, assertItems, assertRemovable, refuse } from '@/lib/files/guards'
+import { assertDestination, assertItems, assertRemovable } from '@/lib/files/guards'
 import { childPath, nameOf, outermost, parentOf } from '@/lib/files/paths'
 import { isInRecycleBin, originalPathOf } from '@/lib/files/recycleBin'
 import type { AskAboutClash } from '@/types/clashes'

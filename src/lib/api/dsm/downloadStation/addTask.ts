@@ -1,7 +1,7 @@
 import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
-import { hasKind, NasError } from '@/lib/api/nasError'
+import { hasKind, NasError, refuse } from '@/lib/api/nasError'
 import { linkProblem, withEncodedCommas, withPlainScheme } from '@/lib/downloads/links'
 import { ROOT } from '@/lib/files/paths'
 
@@ -13,7 +13,7 @@ export const CREATE_CALL = { api: 'SYNO.DownloadStation2.Task', method: 'create'
 export async function addTask(dsm: Dsm, uri: string, dest = ROOT): Promise<void> {
   const link = withPlainScheme(uri.trim())
   const problem = linkProblem(link)
-  if (problem) throw new NasError('invalidInput', problem)
+  if (problem) refuse(problem)
 
   const folder = toFolder(dest) === ROOT ? await readDefaultFolder(dsm) : dest
   if (folder === null) throw noDefaultFolderError()

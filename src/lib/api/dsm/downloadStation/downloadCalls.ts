@@ -1,5 +1,5 @@
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
-import { cancelledError } from '@/lib/api/sendRequest'
+import { waitForNextPoll } from '@/lib/waiting'
 import type { DownloadCalls, TaskAnswer } from '@/types/downloads'
 import type { Services } from '@/types/services'
 
@@ -11,17 +11,12 @@ import { findTaskFiles } from './findTaskFiles'
 import { listTasks } from './listTasks'
 import { discardTorrent, startTorrent, uploadTorrent } from './torrents'
 
-const JOB_POLL_MS = 1000
-
 export function downloadCalls(
   dsm: Dsm,
-  { clock, courier }: Pick<Services, 'clock' | 'courier'>,
+  services: Pick<Services, 'clock' | 'activity' | 'courier'>,
 ): DownloadCalls {
   function pollPause(signal = new AbortController().signal): () => Promise<void> {
-    return async () => {
-      await clock.wait(JOB_POLL_MS, signal)
-      if (signal.aborted) throw cancelledError()
-    }
+    return () => waitForNextPoll(services, signal)
   }
 
   const calls: DownloadCalls = {
@@ -50,7 +45,7 @@ export function downloadCalls(
     defaultTaskFolder: () => readDefaultFolder(dsm),
     setDefaultTaskFolder: (folder) => setDefaultFolder(dsm, folder),
 
-    uploadTorrent: (path) => uploadTorrent(dsm, courier, path),
+    uploadTorrent: (path) => uploadTorrent(dsm, services.courier, path),
     startTorrent: (draftId, folder, fileIndexes) =>
       startTorrent(dsm, { draftId, folder, fileIndexes, betweenPolls: pollPause() }),
     discardTorrent: (draftId) => discardTorrent(dsm, draftId),

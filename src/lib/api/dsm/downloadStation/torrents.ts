@@ -5,7 +5,7 @@ import { sendFile } from '@/lib/api/carryFile'
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { queryTarget } from '@/lib/api/dsm/core/encode'
 import { readReply } from '@/lib/api/dsm/core/reply'
-import { NasError } from '@/lib/api/nasError'
+import { NasError, refuse } from '@/lib/api/nasError'
 import type { TorrentDraft } from '@/types/downloads'
 import type { Courier, LocalPath } from '@/types/localFiles'
 
@@ -64,7 +64,7 @@ export async function uploadTorrent(
 }
 
 export async function startTorrent(dsm: Dsm, start: Start): Promise<void> {
-  if (start.fileIndexes.length === 0) throw new NasError('invalidInput', 'Choose a file first.')
+  if (start.fileIndexes.length === 0) refuse('Choose a file first.')
   const job = await dsm.write({
     api: START_API,
     method: 'download',

@@ -1,8 +1,8 @@
 import { fetchFile } from '@/lib/api/carryFile'
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { type Invocation, queryTarget } from '@/lib/api/dsm/core/encode'
-import { NasError } from '@/lib/api/nasError'
-import { cancelledError, sendRequest } from '@/lib/api/sendRequest'
+import { cancelledError, NasError, refuse } from '@/lib/api/nasError'
+import { sendRequest } from '@/lib/api/sendRequest'
 import { parentOf, segmentsOf } from '@/lib/files/paths'
 import {
   hasZipEnd,
@@ -67,7 +67,7 @@ export async function download(
 export function assertDownloadable(path: string): void {
   if (segmentsOf(path).length < 2) {
     const message = 'A shared folder cannot be downloaded whole. Open it and select what you need.'
-    throw new NasError('invalidInput', message)
+    refuse(message)
   }
 }
 

@@ -2,7 +2,7 @@ import { clamp, uniqBy } from 'es-toolkit'
 import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
-import { NasError } from '@/lib/api/nasError'
+import { NasError, refuse } from '@/lib/api/nasError'
 import { assertSoundPath, ROOT } from '@/lib/files/paths'
 import { describeNumber } from '@/lib/wording'
 import type {
@@ -81,7 +81,7 @@ async function readEveryPage(
     const total = cursor?.previous?.total ?? entries.length
     if (total > atMost) {
       const message = `This folder holds more than the limit of ${describeNumber(atMost)} items.`
-      throw new NasError('invalidInput', message)
+      refuse(message)
     }
   } while (cursor)
   return uniqBy(entries, (entry) => entry.path)

@@ -1,8 +1,7 @@
 import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
-import { hasKind, NasError } from '@/lib/api/nasError'
-import { refuse } from '@/lib/files/guards'
+import { hasKind, NasError, refuse } from '@/lib/api/nasError'
 import { assertSoundPath, ROOT } from '@/lib/files/paths'
 import { toPattern } from '@/lib/search/searchText'
 import type { SearchPage, SearchRange } from '@/types/finding'

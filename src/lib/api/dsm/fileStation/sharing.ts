@@ -2,8 +2,8 @@ import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { dsmError } from '@/lib/api/dsm/core/dsmError'
-import { hasCode, hasKind, NasError } from '@/lib/api/nasError'
-import { assertItems, refuse } from '@/lib/files/guards'
+import { hasCode, hasKind, NasError, refuse } from '@/lib/api/nasError'
+import { assertItems } from '@/lib/files/guards'
 import { findPasswordProblem } from '@/lib/links/linkOptions'
 import type { LinkOptions, SharedLink } from '@/types/finding'
 

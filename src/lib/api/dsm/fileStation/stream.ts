@@ -1,4 +1,4 @@
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils'
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { encodeParams, headersFor, type Invocation, queryTarget } from '@/lib/api/dsm/core/encode'

@@ -4,7 +4,7 @@ import { sendFile } from '@/lib/api/carryFile'
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { queryTarget } from '@/lib/api/dsm/core/encode'
 import { readReply } from '@/lib/api/dsm/core/reply'
-import { NasError } from '@/lib/api/nasError'
+import { NasError, refuse } from '@/lib/api/nasError'
 import { alreadyExistsError } from '@/lib/files/fileErrors'
 import { assertDestination } from '@/lib/files/guards'
 import { assertFreeSpace } from '@/lib/transfers/freeSpace'
@@ -26,7 +26,7 @@ export async function upload(
   assertDestination(folder)
   const size = localFiles.sizeOf(source)
   if (size === null) {
-    throw new NasError('invalidInput', 'Farbay can no longer read this file. Pick it again.')
+    refuse('Farbay can no longer read this file. Pick it again.')
   }
   if (courier.copiesUploads) assertFreeSpace(localFiles, size)
 

@@ -1,7 +1,6 @@
-import { md5 } from '@noble/hashes/legacy'
-import { bytesToHex } from '@noble/hashes/utils'
 import { compact, partition, uniqBy } from 'es-toolkit'
 
+import { md5Hex } from '@/lib/md5'
 import { isHomeHost, isHost, isIpAddress, isPort, isUnroutable } from '@/lib/servers/hosts'
 import type { Candidate, Tier } from '@/types/route'
 import type { ServerAccess } from '@/types/server'
@@ -61,7 +60,7 @@ function candidatesOf(
   hosts: (string | undefined)[],
   ports: number[],
 ): Candidate[] {
-  const shared = { https: true, tier, portal: false, ezid: bytesToHex(md5(info.server.serverID)) }
+  const shared = { https: true, tier, portal: false, ezid: md5Hex(info.server.serverID) }
   return compact(hosts)
     .map((host) => host.toLowerCase())
     .filter(isReachableHost)

@@ -1,10 +1,5 @@
-import {
-  assertDestination,
-  assertItems,
-  assertRemovable,
-  refuse,
-  withPlainShare,
-} from '@/lib/files/guards'
+import { refuse } from '@/lib/api/nasError'
+import { assertDestination, assertItems, assertRemovable, withPlainShare } from '@/lib/files/guards'
 import { childPath, nameOf, parentOf, pathsLeadingTo, ROOT } from '@/lib/files/paths'
 import type { JobKind, JobOptions } from '@/types/jobs'
 

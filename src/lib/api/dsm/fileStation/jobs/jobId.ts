@@ -1,5 +1,5 @@
 import type { ApiName } from '@/lib/api/dsm/core/apis'
-import { refuse } from '@/lib/files/guards'
+import { refuse } from '@/lib/api/nasError'
 import type { JobKind } from '@/types/jobs'
 
 export const JOB_APIS: Record<JobKind, ApiName> = {
