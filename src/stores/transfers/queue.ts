@@ -65,6 +65,8 @@ export function createQueue(
       (): Partial<Transfer> => ({ state: 'done' }),
       (error) => (controller.signal.aborted ? {} : outcomeOf(transfer, error)),
     )
+    // Rows can fail with no request, and thousands of them in a row would freeze the screen.
+    if (outcome.state === 'failed') await services.clock.wait(0, launch.signal)
     running.delete(id)
     if (launch.signal.aborted) return
 
