@@ -4,6 +4,7 @@ import { Dimensions } from 'react-native'
 import { videoFile } from '../support/doubles/videoPlayer'
 import { tap } from '../support/gestures'
 import { findPlayingVideo, tapVideo } from '../support/playerScreen'
+import { DOWNLOAD } from '../support/transferFaults'
 import { FILM, startNasWithFilm } from '../support/videos'
 
 async function playFilm(content?: string) {
@@ -35,7 +36,8 @@ describe('the player', () => {
   })
 
   it('pauses when another screen covers it', async () => {
-    const { player } = await playFilm()
+    const { nas, player } = await playFilm()
+    nas.inject(DOWNLOAD, { kind: 'holdReply' })
 
     await tap('Download Film.mp4')
     await tap('View')

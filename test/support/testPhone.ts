@@ -42,8 +42,12 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
   const networkChanges = createEmitter<boolean>()
   const activityChanges = createEmitter<boolean>()
   const nodeHttp = createNodeHttp(transport)
-  const http: Http = (request) =>
-    state.isOnline ? nodeHttp(request) : Promise.reject(new Error('Airplane mode'))
+  const http: Http = async (request) => {
+    const response = state.isOnline && (await nodeHttp(request))
+    // Airplane mode also loses a reply that was on its way.
+    if (!response || !state.isOnline) throw new Error('Airplane mode')
+    return response
+  }
 
   const files = createNodeFiles(transport)
   const incomingShares = createSimulatedShares()
