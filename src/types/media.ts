@@ -34,7 +34,7 @@ export interface PlaybackFailure {
   hint: string
 }
 
-export interface PlaybackState {
+export interface PlaybackStanding {
   phase: 'loading' | 'slow' | 'ready'
   isPlaying: boolean
   /** The second at which the video was left, until the user has said whether to go on from it. */

@@ -28,7 +28,7 @@ export interface SyncServiceStatus extends ServiceReport {
   running: boolean
 }
 
-export interface SystemInfo {
+export interface NasFacts {
   model: string | null
   dsmVersion: string | null
   uptimeMs: number | null
@@ -71,7 +71,7 @@ export interface StatusCalls {
   syncStatus: () => Promise<SyncServiceStatus[]>
   /** Calls that are made together share their first requests. */
   serviceStatus: (service: SyncService) => Promise<SyncServiceStatus>
-  systemInfo: () => Promise<SystemInfo>
+  systemInfo: () => Promise<NasFacts>
   /** Null if this account may not see it. */
   systemLoad: () => Promise<SystemLoad | null>
   storageHealth: () => Promise<StorageHealth>

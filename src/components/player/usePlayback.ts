@@ -6,9 +6,9 @@ import { useStore } from 'zustand'
 import { useCore } from '@/context/useCore'
 import { createPlaybackStore, type Playback } from '@/stores/playback/playback'
 import type { FileEntry } from '@/types/files'
-import type { PlaybackState, Player } from '@/types/media'
+import type { PlaybackStanding, Player } from '@/types/media'
 
-interface ShownPlayback extends PlaybackState, Pick<Playback, 'playFrom'> {
+interface ShownPlayback extends PlaybackStanding, Pick<Playback, 'playFrom'> {
   player: Player
 }
 

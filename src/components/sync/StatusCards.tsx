@@ -9,7 +9,7 @@ import { useStatus } from '@/queries/useStatus'
 
 import HealthCard from './HealthCard'
 import OtherServersCard from './OtherServersCard'
-import ServiceCard from './ServiceCard'
+import SyncServiceCard from './SyncServiceCard'
 
 interface Props {
   serverId: string
@@ -30,10 +30,10 @@ export default function StatusCards({ serverId }: Props) {
         <AppText role="heading" variant="pageTitle">
           Sync status
         </AppText>
-        <ServiceCard service="drive" reading={status.drive} />
-        <ServiceCard service="cloudStation" reading={status.cloudStation} />
+        <SyncServiceCard service="drive" reading={status.drive} />
+        <SyncServiceCard service="cloudStation" reading={status.cloudStation} />
         {status.cloudSync.data?.installed && (
-          <ServiceCard service="cloudSync" reading={status.cloudSync} />
+          <SyncServiceCard service="cloudSync" reading={status.cloudSync} />
         )}
       </View>
       <HealthCard readings={status} />

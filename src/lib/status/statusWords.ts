@@ -3,7 +3,7 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
 import { isToday } from 'date-fns/isToday'
 
 import { describeDate, joinDetails } from '@/lib/wording'
-import type { ServiceState, SyncService, SystemInfo } from '@/types/status'
+import type { ServiceState, SyncService, NasFacts } from '@/types/status'
 
 export const SERVICE_NAMES: Record<SyncService, string> = {
   drive: 'Synology Drive',
@@ -24,7 +24,7 @@ export function describeCheckTime(time: number): string {
   return isToday(time) ? `at ${format(time, 'HH:mm')}` : `on ${describeDate(time)}`
 }
 
-export function describeSystem({ dsmVersion, uptimeMs, celsius }: SystemInfo): string {
+export function describeSystem({ dsmVersion, uptimeMs, celsius }: NasFacts): string {
   return joinDetails(
     dsmVersion,
     uptimeMs !== null && `up ${formatDistanceStrict(0, uptimeMs)}`,

@@ -5,7 +5,7 @@ import { CANNOT_DECODE, failureOf, KEEPS_BREAKING, TOO_SLOW } from '@/lib/playba
 import { createReloadAllowance } from '@/lib/playback/reloads'
 import type { Base } from '@/stores/createBase'
 import type { FileEntry } from '@/types/files'
-import type { PlaybackFailure, PlaybackState, Player } from '@/types/media'
+import type { PlaybackFailure, PlaybackStanding, Player } from '@/types/media'
 
 import type { Bookmark } from './bookmarks'
 import { createViewing } from './viewing'
@@ -25,11 +25,11 @@ export interface PlaybackOptions {
   serverId: string
   entry: FileEntry
   player: Player
-  store: StoreApi<PlaybackState>
+  store: StoreApi<PlaybackStanding>
 }
 
-export function createPlaybackStore(): StoreApi<PlaybackState> {
-  return createStore<PlaybackState>()(() => ({
+export function createPlaybackStore(): StoreApi<PlaybackStanding> {
+  return createStore<PlaybackStanding>()(() => ({
     phase: 'loading',
     isPlaying: false,
     offeredPosition: null,
@@ -92,7 +92,7 @@ export function startPlayback(base: Base, bookmark: Bookmark, options: PlaybackO
     slow.set()
   }
 
-  function endWaiting(outcome: Partial<PlaybackState> = {}): void {
+  function endWaiting(outcome: Partial<PlaybackStanding> = {}): void {
     slow.clear()
     stalled.clear()
     store.setState(outcome)

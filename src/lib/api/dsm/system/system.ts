@@ -2,7 +2,7 @@ import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { hasKind } from '@/lib/api/nasError'
-import type { SystemInfo, SystemLoad } from '@/types/status'
+import type { NasFacts, SystemLoad } from '@/types/status'
 
 const infoSchema = v.object({
   model: v.nullish(v.string(), null),
@@ -18,7 +18,7 @@ const utilizationSchema = v.object({
   memory: v.object({ real_usage: v.number() }),
 })
 
-export async function readSystemInfo(dsm: Dsm): Promise<SystemInfo> {
+export async function readSystemInfo(dsm: Dsm): Promise<NasFacts> {
   const info = await dsm.read({ api: 'SYNO.DSM.Info', method: 'getinfo', schema: infoSchema })
   return {
     model: info.model,

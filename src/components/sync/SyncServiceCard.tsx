@@ -27,7 +27,7 @@ interface Props {
   reading: UseQueryResult<SyncServiceStatus>
 }
 
-export default function ServiceCard({ service, reading }: Props) {
+export default function SyncServiceCard({ service, reading }: Props) {
   // A failed check replaces the last answer, which may no longer be true.
   const status = reading.error ? unknownAfter(reading.error) : reading.data
   const checkedAt = Math.max(reading.dataUpdatedAt, reading.errorUpdatedAt)
