@@ -28,13 +28,14 @@ export interface Core extends Base {
 export function createCore(services: Services): Core {
   const base = createBase(services)
   startHousekeeping(base)
+  const transfers = createTransfers(base)
 
   return {
     ...base,
-    files: createFiles(base),
+    transfers,
+    files: createFiles(base, transfers),
     cloudSync: createCloudSync(base),
     downloads: createDownloads(base),
-    transfers: createTransfers(base),
     videos: createVideos(base),
     previews: createPreviews(base),
     searches: createSearches(base),

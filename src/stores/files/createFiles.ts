@@ -7,6 +7,7 @@ import { isRunning, problemsOf, type Workplace } from '@/lib/files/jobs/work'
 import { parentOf } from '@/lib/files/paths'
 import { createFolderAsTyped, pathAfterRename, renameUnlessTaken } from '@/lib/files/typedNames'
 import type { Base } from '@/stores/createBase'
+import type { Transfers } from '@/stores/transfers/createTransfers'
 import type { AskAboutClash } from '@/types/clashes'
 import type { Place } from '@/types/files'
 import type { NasClient } from '@/types/nasClient'
@@ -40,11 +41,11 @@ export interface Files {
   restore: (serverId: string, paths: string[], ask: AskAboutClash) => Ended
 }
 
-export function createFiles(base: Base): Files {
+export function createFiles(base: Base, transfers: Transfers): Files {
   const { launch, toasts, connections, folderChanges } = base
   const clipboard = createClipboard()
   const jobs = createJobs(base)
-  const runner = createJobRunner(base, jobs)
+  const runner = createJobRunner(base, jobs, transfers)
   const outcomes = createEmitter<Outcome>()
 
   async function perform(serverId: string, operation: (workplace: Workplace) => Ended): Ended {

@@ -1,9 +1,15 @@
 import { uniq } from 'es-toolkit'
 
-import { assertNotBusy, type Reach, reachOf } from '@/lib/files/jobs/assertNotBusy'
+import {
+  assertNotBusy,
+  assertNotInTransfer,
+  type Reach,
+  reachOf,
+} from '@/lib/files/jobs/assertNotBusy'
 import { isRunning, problemsOf } from '@/lib/files/jobs/work'
 import { parentOf, ROOT } from '@/lib/files/paths'
 import type { Base } from '@/stores/createBase'
+import type { Transfers } from '@/stores/transfers/createTransfers'
 import type { Job, Outcome, Plan } from '@/types/operations'
 
 import { followBatch } from './followBatch'
@@ -19,7 +25,7 @@ export interface JobRunner {
   assertFree: (serverId: string, reach: Reach) => void
 }
 
-export function createJobRunner(base: Base, jobs: Jobs): JobRunner {
+export function createJobRunner(base: Base, jobs: Jobs, transfers: Transfers): JobRunner {
   const { services, connections, folderChanges } = base
 
   function assertFree(serverId: string, reach: Reach): void {
@@ -28,6 +34,7 @@ export function createJobRunner(base: Base, jobs: Jobs): JobRunner {
       reach,
       running.filter((job) => job.serverId === serverId),
     )
+    assertNotInTransfer(reach, transfers.pendingPathsOn(serverId))
   }
 
   async function run(plan: Plan, password?: string): Promise<Outcome> {

@@ -31,6 +31,8 @@ import { startUpkeep } from './upkeep'
 /** The one queue of uploads and downloads, for all servers. An action passes over rows it does not fit. */
 export interface Transfers extends Pick<TransferList, 'store' | 'find' | 'all' | 'restored'> {
   holds: Holds['reasons']
+  /** The paths on that NAS of the transfers that are queued or running. */
+  pendingPathsOn: (serverId: string) => string[]
   upload: AddUploads
   download: (serverId: string, entries: FileEntry[]) => Promise<Transfer[]>
   cancel: (ids: string[]) => Promise<void>
@@ -45,9 +47,12 @@ export function createTransfers(base: Base): Transfers {
   const { localFiles, createId } = base.services
   const list = createTransferList(base)
   const rowsOf = (ids: string[]) => ids.flatMap((id) => list.find(id) ?? [])
-  const holds = createHolds(base, (serverId) =>
-    list.all().some((row) => row.serverId === serverId && isPending(row)),
-  )
+  const pendingPathsOn = (serverId: string) =>
+    list
+      .all()
+      .filter((row) => row.serverId === serverId && isPending(row))
+      .map((row) => row.remotePath)
+  const holds = createHolds(base, (serverId) => pendingPathsOn(serverId).length > 0)
   const queue = createQueue(base, list, holds, perform)
   const temporaryFolders = createTemporaryFolders(
     base,
@@ -93,6 +98,7 @@ export function createTransfers(base: Base): Transfers {
     all: list.all,
     restored: list.restored,
     holds: holds.reasons,
+    pendingPathsOn,
     upload,
     remove,
 

@@ -29,6 +29,12 @@ export function assertNotBusy(wanted: Reach, running: Plan[]): void {
   }
 }
 
+/** Or deleting a file just after asking for its download would lose the only copy. */
+export function assertNotInTransfer(wanted: Reach, pathsInTransfer: string[]): void {
+  const busy = findOverlap(wanted.changes, pathsInTransfer)
+  if (busy) refuse(`A transfer still needs ${quoteName(busy)}. Wait for it, or cancel it.`)
+}
+
 /** A path of either list that is, or holds, a path of the other. */
 function findOverlap(some: string[], others: string[]): string | undefined {
   const towardsSome = pathsLeadingTo(some)
