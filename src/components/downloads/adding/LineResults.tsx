@@ -8,7 +8,6 @@ import type { SkippedLine } from '@/lib/downloads/links'
 import { OUTCOME_LABELS } from '@/lib/downloads/sendOutcome'
 import type { LinkResult } from '@/types/shares'
 
-
 interface Props {
   results: LinkResult[]
   skipped?: SkippedLine[]
