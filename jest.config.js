@@ -1,6 +1,8 @@
 const { nodeProject, phoneProject } = require('./test/support/jest/projects')
 
 module.exports = {
+  // Tests often wait for the fake NAS, so Jest's default of one idle core only costs time.
+  maxWorkers: '100%',
   projects: [nodeProject, phoneProject('ios'), phoneProject('android')],
   // On a cold cache, the first test of a run also compiles much of React Native.
   testTimeout: 120_000,
