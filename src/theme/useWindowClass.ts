@@ -1,5 +1,7 @@
 import { useWindowDimensions } from 'react-native'
 
+import { RAIL_WIDTH } from './metrics'
+
 const WIDE_FROM = 840
 const SIDEWAYS_FROM = 600
 
@@ -8,4 +10,10 @@ export function useWindowClass(): 'narrow' | 'wide' {
   const { width, height } = useWindowDimensions()
   const isSideways = width >= SIDEWAYS_FROM && width > height
   return width >= WIDE_FROM || isSideways ? 'wide' : 'narrow'
+}
+
+/** The width that the rail leaves to a screen. */
+export function useContentWidth(): number {
+  const { width } = useWindowDimensions()
+  return useWindowClass() === 'wide' ? width - RAIL_WIDTH : width
 }

@@ -4,6 +4,7 @@ import Animated, { FadeInDown, FadeOutDown } from 'react-native-reanimated'
 import { describeNumber } from '@/lib/wording'
 import { READABLE_COLUMN } from '@/theme/metrics'
 import { usePalette } from '@/theme/usePalette'
+import { useContentWidth } from '@/theme/useWindowClass'
 
 import type { Action } from './ActionSheet'
 import AppText from './AppText'
@@ -23,7 +24,7 @@ interface Props {
   onClose: () => void
 }
 
-const ACTION_WIDTH = 60
+const ACTION_WIDTH = 64
 const MOTION_MS = 160
 
 /** Goes under a list for as long as some of its rows are selected. */
@@ -73,8 +74,8 @@ export default function SelectionBar({
 
 function useFittingActions(title: string, actions: Action[]): Action[] {
   const { offer } = useQuestions()
-  const { width, fontScale } = useWindowDimensions()
-  const barWidth = Math.min(width, READABLE_COLUMN.maxWidth)
+  const { fontScale } = useWindowDimensions()
+  const barWidth = Math.min(useContentWidth(), READABLE_COLUMN.maxWidth)
   const places = Math.floor(barWidth / (ACTION_WIDTH * Math.max(fontScale, 1)))
   if (actions.length <= places) return actions
 

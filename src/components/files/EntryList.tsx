@@ -9,8 +9,8 @@ import { useQuestions } from '@/components/common/useQuestions'
 import { usePrefs } from '@/context/usePrefs'
 import { describeEntry } from '@/lib/files/describeEntry'
 import type { Selection } from '@/stores/files/selectionStore'
-import { ADD_BUTTON_CLEARANCE, RAIL_WIDTH } from '@/theme/metrics'
-import { useWindowClass } from '@/theme/useWindowClass'
+import { ADD_BUTTON_CLEARANCE } from '@/theme/metrics'
+import { useContentWidth } from '@/theme/useWindowClass'
 import type { FileEntry } from '@/types/files'
 
 import { useEntryActions } from './actions/useEntryActions'
@@ -82,8 +82,8 @@ export default function EntryList(props: Props) {
 }
 
 function useGridColumns(): number {
-  const { width, fontScale } = useWindowDimensions()
-  const listWidth = useWindowClass() === 'wide' ? width - RAIL_WIDTH : width
+  const { fontScale } = useWindowDimensions()
+  const listWidth = useContentWidth()
   return clamp(Math.floor(listWidth / (TILE_WIDTH * fontScale)), 2, 8)
 }
 
