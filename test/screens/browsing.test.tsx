@@ -94,6 +94,16 @@ test('a pull shows a file that was added meanwhile', async () => {
   expect(await screen.findByText('new.txt')).toBeOnTheScreen()
 })
 
+test('a folder that was deleted while open no longer lists its files', async () => {
+  await openFolder(nas, '/docs/Taxes')
+  await screen.findByText('2025.pdf')
+  nas.files.remove('/docs/Taxes')
+
+  pullToRefresh()
+
+  await waitFor(() => expect(shownNames()).toEqual([]))
+})
+
 test('an empty folder says so', async () => {
   await openFolder(nas, '/video')
 
