@@ -1,9 +1,16 @@
 import { expect } from '@playwright/test'
 
-import { addDemoServers, longPress, shown, tap } from './support/actions'
+import { addDemoServers, longPress, tap } from './support/actions'
 import { test } from './support/test'
 
-test('a double tap on Delete does not answer the question that it raises', async ({ page }) => {
+test('a double tap on Delete does not answer the question that it raises', async ({
+  page,
+  preview,
+}) => {
+  const deletes = []
+  preview.home.decideFaultsWith(({ api, method }) => {
+    if (api === 'SYNO.FileStation.Delete') deletes.push(method)
+  })
   await addDemoServers(page)
   await tap(page, 'Home', 'docs')
   await longPress(page, 'Budget.csv')
@@ -15,7 +22,8 @@ test('a double tap on Delete does not answer the question that it raises', async
   await confirmation.waitFor()
   await confirmation.click({ force: true })
   await page.clock.resume()
-  await tap(page, 'Close')
+  // A delete that had been confirmed would have reached the NAS by then.
+  await page.waitForTimeout(1500)
 
-  await expect(shown(page, '1 selected')).toBeVisible()
+  expect(deletes).toEqual([])
 })
