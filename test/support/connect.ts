@@ -1,7 +1,6 @@
 import { noop } from 'es-toolkit'
 
 import { createNasClient } from '@/lib/api/dsm/createNasClient'
-import { createRouter } from '@/lib/api/route/createRouter'
 import { systemClock } from '@/lib/clock'
 import { createMemory } from '@/lib/memory'
 import { createScratchVault } from '@/lib/servers/account'
@@ -9,6 +8,7 @@ import type { NasClient } from '@/types/nasClient'
 import type { ServerAccess } from '@/types/server'
 
 import { createNodeFiles } from './files/nodeFiles'
+import { createUnpinnedRouter } from './unpinnedRouter'
 import { createNodeHttp } from '../../dev/node/nodeHttp'
 
 type ClientOptions = Partial<Parameters<typeof createNasClient>[0]>
@@ -37,14 +37,10 @@ export function createClient(url: string, options?: ClientOptions): NasClient {
     activity: { isActive: () => true, onChange: () => noop },
     ...options?.services,
   }
-  const router = createRouter({
-    serverId: 'test',
+  const router = createUnpinnedRouter({
     access: accessTo(url, ''),
     http: services.http,
-    tunnel: null,
-    readPins: async () => ({}),
     memory: createMemory(),
-    now: Date.now,
   })
   return createNasClient({
     router,

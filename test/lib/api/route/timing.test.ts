@@ -3,7 +3,6 @@ import { createHash } from 'node:crypto'
 import { delay } from 'es-toolkit'
 import fc from 'fast-check'
 
-import { createRouter } from '@/lib/api/route/createRouter'
 import { serverOrigin } from '@/lib/api/route/serverOrigin'
 import { createMemory } from '@/lib/memory'
 import type { Http } from '@/types/http'
@@ -12,6 +11,7 @@ import type { RouteMemory, Tier } from '@/types/route'
 import { type Addresses, addressesUnder } from '../../../../dev/quickConnect/addresses'
 import { describeServer, SERVER_ID } from '../../../../dev/quickConnect/registration'
 import { relayAccess } from '../../../support/access'
+import { createUnpinnedRouter } from '../../../support/unpinnedRouter'
 
 /** How long each address takes to answer. One that is left out never does. */
 type Latencies = Partial<Record<keyof Addresses, number>>
@@ -39,15 +39,7 @@ function simulate(latencies: Latencies) {
     return { status: 200, headers: {}, body: JSON.stringify(method === 'POST' ? entry : pong) }
   }
   const memory = createMemory<RouteMemory>()
-  const router = createRouter({
-    serverId: 'server',
-    access: relayAccess(),
-    http,
-    tunnel: null,
-    readPins: async () => ({}),
-    memory,
-    now: Date.now,
-  })
+  const router = createUnpinnedRouter({ access: relayAccess(), http, memory })
 
   /** What a request that asks for a route now has been told after `elapsedMs`. */
   async function outcomeAfter(elapsedMs: number) {

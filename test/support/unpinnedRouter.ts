@@ -1,0 +1,13 @@
+import { createRouter } from '@/lib/api/route/createRouter'
+import type { RouterOptions } from '@/types/route'
+
+/** The app's router, with no native module and no pins. */
+export function createUnpinnedRouter(options: Pick<RouterOptions, 'access' | 'http' | 'memory'>) {
+  return createRouter({
+    serverId: 'server',
+    tunnel: null,
+    readPins: async () => ({}),
+    now: Date.now,
+    ...options,
+  })
+}
