@@ -20,8 +20,8 @@ export default function App({ services }: Props) {
   const [core] = useState(() => createCore(services))
 
   useEffect(() => {
-    void core.launch.start()
-    return core.launch.stop
+    void core.lifecycle.start()
+    return core.lifecycle.stop
   }, [core])
 
   return (

@@ -3,7 +3,7 @@ import Constants from 'expo-constants'
 import { serverOrigin } from '@/lib/api/route/serverOrigin'
 import { sendRequest } from '@/lib/api/sendRequest'
 import { newAccount } from '@/lib/servers/account'
-import { createBase } from '@/stores/createBase'
+import { createCoreDeps } from '@/stores/coreDeps'
 import type { ServerSettings } from '@/types/server'
 import type { Services } from '@/types/services'
 
@@ -16,8 +16,8 @@ const ANSWER_TIMEOUT_MS = 5000
 /** Stores the demo servers with their passwords. One that is already there is reset. */
 export async function addDemoServers(services: Services): Promise<void> {
   await assertDemoAnswers(services)
-  const { launch, servers, credentials } = createBase(services)
-  await launch.start()
+  const { lifecycle, servers, credentials } = createCoreDeps(services)
+  await lifecycle.start()
   const savedServers = servers.store.getState().servers
   try {
     for (const demo of DEMO_SERVERS) {
@@ -29,7 +29,7 @@ export async function addDemoServers(services: Services): Promise<void> {
       await credentials.write({ ...settings, id }, { account, pins: {} })
     }
   } finally {
-    launch.stop()
+    lifecycle.stop()
   }
 }
 

@@ -14,10 +14,10 @@ export function withAirplaneMode(services: Services): Services {
   return {
     ...services,
     http: unlessInAirplaneMode(services.http),
-    courier: {
-      ...services.courier,
-      upload: unlessInAirplaneMode(services.courier.upload),
-      download: unlessInAirplaneMode(services.courier.download),
+    fileTransport: {
+      ...services.fileTransport,
+      upload: unlessInAirplaneMode(services.fileTransport.upload),
+      download: unlessInAirplaneMode(services.fileTransport.download),
     },
     network: {
       onChange(listener) {

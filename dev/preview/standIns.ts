@@ -4,7 +4,7 @@ import type { Services } from '@/types/services'
 
 import { browserHttp } from './browserHttp'
 import { browserKeychain } from './browserKeychain'
-import { browserMedia } from './browserMedia'
+import { browserPlayerSupport } from './browserPlayerSupport'
 import { browserShareText } from './browserShareText'
 import { browserSyncStore } from './browserSyncStore'
 import { createBrowserThumbnailFolder } from './browserThumbnailFolder'
@@ -21,7 +21,7 @@ export function createBrowserStandIns(): Partial<Services> {
     shareText: browserShareText,
     syncStore: browserSyncStore,
     thumbnailFolder: createBrowserThumbnailFolder(),
-    media: browserMedia,
+    playerSupport: browserPlayerSupport,
     // The demo servers are on this computer, so its own connection does not matter.
     network: { onChange: () => noop },
     haptics: { tick: noop },

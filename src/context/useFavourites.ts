@@ -1,6 +1,6 @@
 import { useStore } from 'zustand'
 
-import type { Favourite } from '@/types/finding'
+import type { Favourite } from '@/types/favourites'
 
 import { useCore } from './useCore'
 

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand'
 
 import { isRunning, problemsOf } from '@/lib/files/jobs/work'
-import type { Job } from '@/types/operations'
+import type { Job } from '@/types/jobs'
 
 import { useCore } from './useCore'
 

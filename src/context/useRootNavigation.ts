@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/native'
 import { useContext } from 'react'
 
-import type { RootRoutes } from '@/types/routes'
+import type { RootRoutes } from '@/types/navigation'
 
 /** It works in a sheet, and in a toast that outlives the screen which raised it. */
 export function useRootNavigation(): NavigationContainerRef<RootRoutes> {

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand'
 
 import type { NasError } from '@/lib/api/nasError'
-import { needsPassword } from '@/stores/credentialsStore'
+import { needsPassword } from '@/stores/servers/credentialsStore'
 import type { Server } from '@/types/server'
 
 import { useCore } from './useCore'

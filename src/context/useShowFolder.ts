@@ -1,16 +1,16 @@
-import { trailTo } from '@/lib/files/paths'
-import type { Place } from '@/types/files'
+import { pathWithAncestors } from '@/lib/files/paths'
+import type { ServerPath } from '@/types/files'
 
 import { useCore } from './useCore'
 import { useRootNavigation } from './useRootNavigation'
 
 /** Opens a folder of any server from anywhere, with its parents behind it for Back. */
-export function useShowFolder(): (folder: Place) => void {
+export function useShowFolder(): (folder: ServerPath) => void {
   const core = useCore()
   const navigation = useRootNavigation()
 
   return ({ serverId, path }) => {
-    const routes = trailTo(path).map((step) => ({
+    const routes = pathWithAncestors(path).map((step) => ({
       name: 'Folder' as const,
       params: { serverId, path: step },
     }))

@@ -1,6 +1,7 @@
 import { throttle } from 'es-toolkit'
 import { useEffect, useState } from 'react'
 import { useStore } from 'zustand'
+import { useShallow } from 'zustand/react/shallow'
 
 import type { Transfer, TransferState } from '@/types/transfers'
 
@@ -10,7 +11,10 @@ const REGROUP_MS = 300
 
 export function useTransfer(id: string): Transfer | undefined {
   const { transfers } = useCore()
-  return useStore(transfers.store, () => transfers.find(id))
+  return useStore(
+    transfers.store,
+    useShallow(() => transfers.find(id)),
+  )
 }
 
 /** Whoever reads these is drawn again after any change but progress. */

@@ -6,6 +6,6 @@ export function withoutInvisibleMarks(text: string): string {
 }
 
 /** For comparing what was typed with a name. iOS types a curly apostrophe for a straight one. */
-export function fold(text: string): string {
+export function normalizeForSearch(text: string): string {
   return text.normalize('NFC').toLowerCase().replace(/[‘’]/g, "'")
 }

@@ -2,16 +2,14 @@ import { cancelledError } from '@/lib/api/nasError'
 import type { Clock, Unsubscribe } from '@/types/device'
 import type { Services } from '@/types/services'
 
+import { createTimer } from './timer'
+
 export const JOB_POLL_MS = 1000
 
-type Device = Pick<Services, 'clock' | 'activity'>
+type Device = Pick<Services, 'clock' | 'foreground'>
 
-interface Rest {
-  durationMs: number
-  signal: AbortSignal
-  /** Subscribes to whatever ends the rest early. */
-  wakeOn: (wake: () => void) => Unsubscribe
-}
+/** Subscribes to something that ends a wait. */
+export type Trigger = (endWait: () => void) => Unsubscribe
 
 /** The pause between two polls of a job. Rejects as `cancelled` once the signal has aborted. */
 export async function waitForNextPoll(device: Device, signal: AbortSignal): Promise<void> {
@@ -21,25 +19,34 @@ export async function waitForNextPoll(device: Device, signal: AbortSignal): Prom
 }
 
 export async function waitForForeground(
-  { clock, activity }: Device,
+  { clock, foreground }: Device,
   signal: AbortSignal,
 ): Promise<void> {
-  while (!activity.isActive() && !signal.aborted) await clock.wait(JOB_POLL_MS, signal)
+  while (!foreground.isActive() && !signal.aborted) await clock.wait(JOB_POLL_MS, signal)
 }
 
-export async function waitUnlessWoken(
-  clock: Clock,
-  { durationMs, signal, wakeOn }: Rest,
-): Promise<void> {
-  const wakeUp = new AbortController()
-  const unsubscribe = wakeOn(() => wakeUp.abort())
-  await clock.wait(durationMs, AbortSignal.any([signal, wakeUp.signal]))
-  unsubscribe()
-  // On a phone, the joined signal is let go only once one of the two has aborted.
-  wakeUp.abort()
+/** Resolves when one of the triggers fires, or when the signal aborts. */
+export async function waitForAny(triggers: Trigger[], signal: AbortSignal): Promise<void> {
+  if (signal.aborted) return
+  const subscriptions: Unsubscribe[] = []
+  await new Promise<void>((resolve) => {
+    const endWait = () => resolve()
+    signal.addEventListener('abort', endWait)
+    subscriptions.push(() => signal.removeEventListener('abort', endWait))
+    subscriptions.push(...triggers.map((trigger) => trigger(endWait)))
+  })
+  subscriptions.forEach((unsubscribe) => unsubscribe())
 }
 
-/** For native work that cannot be stopped, or never says that it has: it is left to end unheard. */
+export function afterDelay(clock: Clock, delayMs: number): Trigger {
+  return (endWait) => {
+    const timer = createTimer(clock, delayMs, endWait)
+    timer.set()
+    return timer.clear
+  }
+}
+
+/** Rejects as soon as the signal aborts, for native work that cannot be stopped or never settles. */
 export function unlessAborted<Result>(signal: AbortSignal, work: Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
     if (signal.aborted) reject(cancelledError())

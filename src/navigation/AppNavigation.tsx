@@ -15,7 +15,7 @@ export default function AppNavigation() {
   return (
     <NavigationContainer theme={{ ...DefaultTheme, dark: palette.scheme === 'dark', colors }}>
       {/* A toast from before would cover the middle of a new sheet. */}
-      <SheetHost onOpen={toasts.dismiss}>
+      <SheetHost onOpen={toasts.dismissAllButFailures}>
         <RootStack />
       </SheetHost>
       <ToastHost />

@@ -6,7 +6,7 @@ import ServerContent from '@/components/shell/ServerContent'
 import { useActiveServer } from '@/context/useServers'
 import { ROOT } from '@/lib/files/paths'
 import FolderScreen from '@/screens/FolderScreen'
-import type { FilesRoutes } from '@/types/routes'
+import type { FilesRoutes } from '@/types/navigation'
 
 import { guardScreen } from './guardScreen'
 

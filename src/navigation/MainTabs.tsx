@@ -4,7 +4,7 @@ import DownloadsScreen from '@/screens/DownloadsScreen'
 import PreferencesScreen from '@/screens/PreferencesScreen'
 import SyncStatusScreen from '@/screens/SyncStatusScreen'
 import { useWindowClass } from '@/theme/useWindowClass'
-import type { TabRoutes } from '@/types/routes'
+import type { TabRoutes } from '@/types/navigation'
 
 import FilesStack from './FilesStack'
 import { guardScreen } from './guardScreen'

@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 
-import { useOutcomeToasts } from '@/components/files/jobs/useOutcomeToasts'
+import { useFinishedJobToasts } from '@/components/files/jobs/useFinishedJobToasts'
 import { useCloudAccountQuestion } from '@/components/settings/useCloudAccountQuestion'
 import { useShareSheet } from '@/components/share/useShareSheet'
 import { useCodePrompts } from '@/components/shell/useCodePrompts'
@@ -12,7 +12,7 @@ import ServerFormScreen from '@/screens/ServerFormScreen'
 import ServerListScreen from '@/screens/ServerListScreen'
 import SharedLinksScreen from '@/screens/SharedLinksScreen'
 import TransfersScreen from '@/screens/TransfersScreen'
-import type { RootRoutes } from '@/types/routes'
+import type { RootRoutes } from '@/types/navigation'
 
 import { guardScreen } from './guardScreen'
 import MainTabs from './MainTabs'
@@ -23,7 +23,7 @@ const Stack = createNativeStackNavigator<RootRoutes>()
 export default function RootStack() {
   useCodePrompts()
   useShareSheet()
-  useOutcomeToasts()
+  useFinishedJobToasts()
   useCloudAccountQuestion()
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>

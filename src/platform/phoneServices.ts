@@ -1,25 +1,37 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { requireOptionalNativeModule } from 'expo'
+import * as Clipboard from 'expo-clipboard'
 import { randomUUID } from 'expo-crypto'
 import { selectionAsync } from 'expo-haptics'
-import { Platform } from 'react-native'
+import { Appearance, Platform, Share } from 'react-native'
 
 import { systemClock } from '@/lib/clock'
+import type { PinnedTunnel } from '@/types/certificates'
+import type { Pasteboard } from '@/types/device'
+import type { AppearanceChoice } from '@/types/prefs'
 import type { Services } from '@/types/services'
 
 import { androidBackupStore } from './androidBackupStore'
 import { phoneFileServices } from './files/phoneFileServices'
 import { iCloudStore } from './iCloudStore'
-import { phoneActivity } from './phoneActivity'
-import { setPhoneAppearance } from './phoneAppearance'
+import { phoneForeground } from './phoneForeground'
 import { phoneHttp } from './phoneHttp'
 import { phoneKeychain } from './phoneKeychain'
-import { phoneMedia } from './phoneMedia'
 import { phoneNetwork } from './phoneNetwork'
-import { phonePasteboard } from './phonePasteboard'
+import { phonePlayerSupport } from './phonePlayerSupport'
 import { phoneShares } from './phoneShares'
-import { phoneShareText } from './phoneShareText'
 import { phoneThumbnailFolder } from './phoneThumbnailFolder'
-import { pinnedTunnel } from './pinnedTunnel'
+
+export const phonePasteboard: Pasteboard = {
+  read: () => Clipboard.getStringAsync(),
+  async write(text) {
+    await Clipboard.setStringAsync(text)
+  },
+}
+
+/** Null in a build without `modules/pinned-tunnel`, which only self-signed servers need. */
+export const pinnedTunnel: PinnedTunnel | null =
+  requireOptionalNativeModule<PinnedTunnel>('PinnedTunnel')
 
 export function createPhoneServices(): Services {
   return {
@@ -30,15 +42,24 @@ export function createPhoneServices(): Services {
     storage: AsyncStorage,
     syncStore: Platform.OS === 'ios' ? iCloudStore : androidBackupStore,
     network: phoneNetwork,
-    activity: phoneActivity,
+    foreground: phoneForeground,
     clock: systemClock,
     createId: randomUUID,
     thumbnailFolder: phoneThumbnailFolder,
-    media: phoneMedia,
+    playerSupport: phonePlayerSupport,
     haptics: { tick: () => void selectionAsync() },
     setAppearance: setPhoneAppearance,
     pasteboard: phonePasteboard,
     shareText: phoneShareText,
     incomingShares: phoneShares,
   }
+}
+
+export function setPhoneAppearance(choice: AppearanceChoice): void {
+  Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice)
+}
+
+/** expo-sharing takes only files, so text goes through React Native's own share sheet. */
+export async function phoneShareText(text: string): Promise<void> {
+  await Share.share({ message: text })
 }

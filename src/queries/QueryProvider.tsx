@@ -1,14 +1,16 @@
-import { focusManager, QueryClientProvider } from '@tanstack/react-query'
+import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { type ReactNode, useEffect, useState } from 'react'
 
 import { useCore } from '@/context/useCore'
 
-import { createQueryClient } from './createQueryClient'
 import { listingsWithin, trimClosedListings } from './useFolder'
 
 interface Props {
   children: ReactNode
 }
+
+// Long enough for a folder or a server that was left to show its rows at once on return.
+const KEEP_UNUSED_MS = 30 * 60_000
 
 /** Holds what the servers answered, and reads it again when the core says that it may be stale. */
 export default function QueryProvider({ children }: Props) {
@@ -17,7 +19,7 @@ export default function QueryProvider({ children }: Props) {
 
   useEffect(() => {
     const subscriptions = [
-      services.activity.onChange((isActive) => focusManager.setFocused(isActive)),
+      services.foreground.onChange((isActive) => focusManager.setFocused(isActive)),
       connections.onRetry((serverId) => client.invalidateQueries({ queryKey: [serverId] })),
       folderChanges.subscribe((folder) => client.invalidateQueries(listingsWithin(folder))),
       servers.onRemoved((serverId) => client.removeQueries({ queryKey: [serverId] })),
@@ -27,4 +29,16 @@ export default function QueryProvider({ children }: Props) {
   }, [client, services, servers, connections, folderChanges])
 
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>
+}
+
+/** Every query key starts with the id of its server. */
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // The default mode parks work while the phone believes itself offline: a refresh would hang,
+      // and a delete would fire much later. Retries are the client's business.
+      queries: { networkMode: 'always', retry: false, gcTime: KEEP_UNUSED_MS },
+      mutations: { networkMode: 'always' },
+    },
+  })
 }

@@ -2,10 +2,10 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 
 import { useCore } from '@/context/useCore'
 import { waitForNextPoll } from '@/lib/waiting'
-import type { Place } from '@/types/files'
-import type { EntryDetails, FolderSize } from '@/types/jobs'
+import type { ServerPath } from '@/types/files'
+import type { EntryDetails, FolderSize } from '@/types/nasJobs'
 
-export function useEntryDetails({ serverId, path }: Place): UseQueryResult<EntryDetails> {
+export function useEntryDetails({ serverId, path }: ServerPath): UseQueryResult<EntryDetails> {
   const { connections } = useCore()
   return useQuery({
     queryKey: [serverId, 'details', path],
@@ -15,7 +15,7 @@ export function useEntryDetails({ serverId, path }: Place): UseQueryResult<Entry
 }
 
 /** Counting can keep a NAS busy for minutes, so it starts on `refetch` and ends on unmounting. */
-export function useFolderSize({ serverId, path }: Place): UseQueryResult<FolderSize> {
+export function useFolderSize({ serverId, path }: ServerPath): UseQueryResult<FolderSize> {
   const { connections, services } = useCore()
   return useQuery({
     queryKey: [serverId, 'folderSize', path],

@@ -10,7 +10,7 @@ import { useEffect, useMemo, useState } from 'react'
 
 import { useCore } from '@/context/useCore'
 import { isWithin } from '@/lib/files/paths'
-import type { FileEntry, FolderPage, PageCursor, Place, SortOrder } from '@/types/files'
+import type { FileEntry, FolderPage, PageCursor, ServerPath, SortOrder } from '@/types/files'
 
 interface Options {
   order?: SortOrder
@@ -32,7 +32,7 @@ export interface FolderListing {
 const FRESH_FOR_MS = 15_000
 
 /** A folder's listings and those below it, since a change can move or merge whole subfolders. */
-export function listingsWithin({ serverId, path }: Place): QueryFilters {
+export function listingsWithin({ serverId, path }: ServerPath): QueryFilters {
   return {
     queryKey: [serverId, 'folder'],
     predicate: ({ queryKey: [, , listed] }) => isWithin(String(listed), path),
@@ -55,7 +55,7 @@ export function trimClosedListings(client: QueryClient): () => void {
   })
 }
 
-export function useFolder(folder: Place, options: Options = {}): FolderListing {
+export function useFolder(folder: ServerPath, options: Options = {}): FolderListing {
   const { order, foldersOnly, isVisible = true } = options
   const { connections } = useCore()
   const queryKey = [folder.serverId, 'folder', folder.path, { order, foldersOnly }]

@@ -2,14 +2,19 @@ import { useQueries, type UseQueryResult } from '@tanstack/react-query'
 
 import { useCore } from '@/context/useCore'
 import { useServers } from '@/context/useServers'
-import { judgeFailure, judgeGlance, type Verdict, worstFirst } from '@/lib/status/verdict'
+import {
+  healthAfterError,
+  healthOfSummary,
+  type ServerHealth,
+  worstFirst,
+} from '@/lib/status/serverHealth'
 import type { Server } from '@/types/server'
-import type { Glance } from '@/types/status'
+import type { StatusSummary } from '@/types/status'
 
 // Hopping between tabs does not ask every server again.
 const FRESH_FOR_MS = 30_000
 
-export interface ServerLine extends Verdict {
+export interface ServerLine extends ServerHealth {
   server: Server
 }
 
@@ -23,22 +28,23 @@ interface OtherServers {
 export function useOtherServers(activeId: string, isVisible: boolean): OtherServers {
   const { connections } = useCore()
   const others = useServers().filter(({ id }) => id !== activeId)
-  const glances = useQueries({
+  const summaries = useQueries({
     queries: others.map(({ id }) => ({
       queryKey: [id, 'glance'],
-      queryFn: () => connections.clientFor(id).glance(),
+      queryFn: () => connections.clientFor(id).statusSummary(),
       staleTime: FRESH_FOR_MS,
       enabled: isVisible,
     })),
   })
 
   return {
-    lines: worstFirst(others.map((server, index) => ({ server, ...judge(glances[index]) }))),
-    refresh: () => glances.forEach((glance) => void glance.refetch({ cancelRefetch: false })),
+    lines: worstFirst(others.map((server, index) => ({ server, ...judge(summaries[index]) }))),
+    refresh: () =>
+      summaries.forEach((statusSummary) => void statusSummary.refetch({ cancelRefetch: false })),
   }
 }
 
-function judge({ data, error }: UseQueryResult<Glance>): Verdict {
-  if (error) return judgeFailure(error)
-  return data ? judgeGlance(data) : { severity: 'unknown', text: 'Checking…' }
+function judge({ data, error }: UseQueryResult<StatusSummary>): ServerHealth {
+  if (error) return healthAfterError(error)
+  return data ? healthOfSummary(data) : { severity: 'unknown', text: 'Checking…' }
 }

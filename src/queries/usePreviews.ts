@@ -1,7 +1,7 @@
 import { type QueryState, useQuery, type UseQueryResult } from '@tanstack/react-query'
 
 import { useCore } from '@/context/useCore'
-import { splitIntoBlocks } from '@/lib/previews/textBlocks'
+import { splitIntoBlocks } from '@/lib/preview/textBlocks'
 import type { FileEntry } from '@/types/files'
 
 // Only what failed is fetched again on a new network, and nothing outlives its view.

@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
 
 import { useCore } from '@/context/useCore'
-import type { SharedLink } from '@/types/finding'
+import type { SharedLink } from '@/types/sharedLinks'
 
 const linksKey = (serverId: string) => [serverId, 'sharedLinks']
 

@@ -3,7 +3,7 @@ import { type Query, useQuery, useQueryClient, type UseQueryResult } from '@tans
 import { useCore } from '@/context/useCore'
 import { hasKind, isConnectionError } from '@/lib/api/nasError'
 import type { NasClient } from '@/types/nasClient'
-import type { StorageHealth, SyncServiceStatus, NasFacts, SystemLoad } from '@/types/status'
+import type { StorageHealth, SyncServiceStatus, SystemInfo, SystemLoad } from '@/types/status'
 
 const POLL_MS = 5000
 
@@ -12,7 +12,7 @@ export interface StatusReadings {
   drive: UseQueryResult<SyncServiceStatus>
   cloudStation: UseQueryResult<SyncServiceStatus>
   cloudSync: UseQueryResult<SyncServiceStatus>
-  info: UseQueryResult<NasFacts>
+  info: UseQueryResult<SystemInfo>
   storage: UseQueryResult<StorageHealth>
   load: UseQueryResult<SystemLoad | null>
   refresh: () => Promise<void>

@@ -1,8 +1,8 @@
 import { useQueries } from '@tanstack/react-query'
 
 import { useCore } from '@/context/useCore'
-import { idsByServer } from '@/lib/downloads/taskRules'
-import type { ServerTask, TaskFiles } from '@/types/downloads'
+import { idsByServer } from '@/lib/downloadStation/taskRules'
+import type { ServerTask, TaskFiles } from '@/types/downloadStation'
 
 export type ServerTaskFiles = TaskFiles & { serverId: string }
 

@@ -4,9 +4,9 @@ import { useShallow } from 'zustand/react/shallow'
 
 import { useCore } from '@/context/useCore'
 import { hasKind } from '@/lib/api/nasError'
-import { mergeTasks } from '@/lib/downloads/mergeTasks'
-import type { Connections } from '@/stores/connectionsStore'
-import type { ServerTask } from '@/types/downloads'
+import { mergeTasks } from '@/lib/downloadStation/taskView'
+import type { Connections } from '@/stores/servers/connectionsStore'
+import type { ServerTask } from '@/types/downloadStation'
 
 const POLL_INTERVAL_MS = 3000
 
@@ -26,7 +26,7 @@ interface TaskListings {
 
 /** Each server is polled by itself, so that a dead one delays no other. */
 export function useTaskLists(serverIds: string[], isVisible: boolean): TaskListings {
-  const { connections, downloads } = useCore()
+  const { connections, downloadStation } = useCore()
   const client = useQueryClient()
   const results = useQueries({
     queries: serverIds.map((id) => ({ ...taskQuery(connections, id), enabled: isVisible })),
@@ -35,7 +35,7 @@ export function useTaskLists(serverIds: string[], isVisible: boolean): TaskListi
 
   useEffect(
     () =>
-      downloads.lists.onRead(({ serverId, tasks }) => {
+      downloadStation.lists.onRead(({ serverId, tasks }) => {
         // A poll that began before the action would bring the old list back.
         void client.cancelQueries({ queryKey: tasksKey(serverId) })
         client.setQueryData<TaskListing>(tasksKey(serverId), (known) => ({
@@ -43,7 +43,7 @@ export function useTaskLists(serverIds: string[], isVisible: boolean): TaskListi
           tasks: mergeTasks(serverId, tasks, known?.tasks),
         }))
       }),
-    [client, downloads],
+    [client, downloadStation],
   )
 
   const refreshOne = (serverId: string) =>

@@ -11,7 +11,7 @@ import LabelWithHint from '@/components/common/LabelWithHint'
 import Screen from '@/components/common/Screen'
 import TopBar from '@/components/common/TopBar'
 import LicenceList from '@/components/settings/LicenceList'
-import type { RootRoutes } from '@/types/routes'
+import type { RootRoutes } from '@/types/navigation'
 
 type Props = NativeStackScreenProps<RootRoutes, 'About'>
 

@@ -3,13 +3,13 @@ import { useMemo, useState } from 'react'
 import { useStore } from 'zustand'
 
 import Screen from '@/components/common/Screen'
-import DownloadsBar from '@/components/downloads/DownloadsBar'
-import OutboxList from '@/components/downloads/outbox/OutboxList'
-import TaskBoard from '@/components/downloads/TaskBoard'
+import OutboxList from '@/components/downloadStation/outbox/OutboxList'
+import TaskBoard from '@/components/downloadStation/TaskBoard'
+import TaskToolbar from '@/components/downloadStation/TaskToolbar'
 import ServerContent from '@/components/shell/ServerContent'
 import { useCore } from '@/context/useCore'
 import { useActiveServer, useServers } from '@/context/useServers'
-import { type TaskView, withWishes } from '@/lib/downloads/taskView'
+import { type TaskView, withPendingActions } from '@/lib/downloadStation/taskView'
 import { useTaskLists } from '@/queries/useTaskLists'
 
 const FIRST_VIEW: TaskView = { spansServers: false, filter: 'All', search: null, order: 'newest' }
@@ -24,11 +24,14 @@ export default function DownloadsScreen() {
     .filter((server) => view.spansServers || server === active)
     .map(({ id }) => id)
   const { listings, refresh } = useTaskLists(serverIds, useIsFocused())
-  const wishes = useStore(useCore().downloads.tasks.store, (state) => state.wishes)
+  const pendingActions = useStore(
+    useCore().downloadStation.tasks.store,
+    (state) => state.pendingActions,
+  )
   const tasks = useMemo(() => {
     const listed = listings.flatMap((listing) => listing.tasks ?? [])
-    return withWishes(listed, wishes)
-  }, [listings, wishes])
+    return withPendingActions(listed, pendingActions)
+  }, [listings, pendingActions])
 
   const board = (
     <TaskBoard
@@ -42,7 +45,7 @@ export default function DownloadsScreen() {
   )
   return (
     <Screen>
-      <DownloadsBar tasks={tasks} view={view} onChangeView={changeView} />
+      <TaskToolbar tasks={tasks} view={view} onChangeView={changeView} />
       <OutboxList />
       {serverIds.length > 1 ? (
         board

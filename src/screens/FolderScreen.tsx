@@ -13,7 +13,7 @@ import ServerBar from '@/components/shell/ServerBar'
 import ServerContent from '@/components/shell/ServerContent'
 import { ROOT, segmentsOf } from '@/lib/files/paths'
 import type { FileEntry } from '@/types/files'
-import type { FilesRoutes } from '@/types/routes'
+import type { FilesRoutes } from '@/types/navigation'
 
 type Props = NativeStackScreenProps<FilesRoutes, 'Folder'>
 

@@ -1,23 +1,23 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 
-import BlackStage from '@/components/player/BlackStage'
 import PlaybackFailed from '@/components/player/PlaybackFailed'
-import VideoStage from '@/components/player/VideoStage'
+import VideoPlayerView from '@/components/player/VideoPlayerView'
+import ViewerBackdrop from '@/components/player/ViewerBackdrop'
 import { useCore } from '@/context/useCore'
-import { foreseeFailure } from '@/lib/playback/failures'
-import type { RootRoutes } from '@/types/routes'
+import { failureBeforeLoading } from '@/lib/player/failures'
+import type { RootRoutes } from '@/types/navigation'
 
 type Props = NativeStackScreenProps<RootRoutes, 'Player'>
 
 export default function PlayerScreen({ route }: Props) {
   const { serverId, entry } = route.params
-  const { media } = useCore().services
-  const failure = foreseeFailure(entry, media.unplayableFormats)
+  const { playerSupport } = useCore().services
+  const failure = failureBeforeLoading(entry, playerSupport.unplayableFormats)
 
-  if (!failure) return <VideoStage serverId={serverId} entry={entry} />
+  if (!failure) return <VideoPlayerView serverId={serverId} entry={entry} />
   return (
-    <BlackStage>
+    <ViewerBackdrop>
       <PlaybackFailed serverId={serverId} entry={entry} failure={failure} />
-    </BlackStage>
+    </ViewerBackdrop>
   )
 }

@@ -6,7 +6,7 @@ import PhotoViewer from '@/components/preview/PhotoViewer'
 import TextPreview from '@/components/preview/TextPreview'
 import ServerContent from '@/components/shell/ServerContent'
 import { fileKindOf } from '@/lib/files/fileKinds'
-import type { RootRoutes } from '@/types/routes'
+import type { RootRoutes } from '@/types/navigation'
 
 type Props = NativeStackScreenProps<RootRoutes, 'Preview'>
 

@@ -9,7 +9,7 @@ import SearchResults from '@/components/search/SearchResults'
 import { useSearch } from '@/components/search/useSearch'
 import ServerContent from '@/components/shell/ServerContent'
 import { describeScope } from '@/lib/search/describeSearch'
-import type { RootRoutes } from '@/types/routes'
+import type { RootRoutes } from '@/types/navigation'
 
 type Props = NativeStackScreenProps<RootRoutes, 'Search'>
 

@@ -8,7 +8,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import GroupCard from '@/components/common/GroupCard'
 import Screen from '@/components/common/Screen'
 import TopBar from '@/components/common/TopBar'
-import { useQuestions } from '@/components/common/useQuestions'
+import { useDialogs } from '@/components/common/useDialogs'
 import ConnectionFields from '@/components/servers/form/ConnectionFields'
 import FormSwitch from '@/components/servers/form/FormSwitch'
 import FormText from '@/components/servers/form/FormText'
@@ -18,7 +18,7 @@ import { useCore } from '@/context/useCore'
 import { useShowFolder } from '@/context/useShowFolder'
 import { ROOT } from '@/lib/files/paths'
 import { GUTTER, READABLE_COLUMN } from '@/theme/metrics'
-import type { RootRoutes } from '@/types/routes'
+import type { RootRoutes } from '@/types/navigation'
 
 type Props = NativeStackScreenProps<RootRoutes, 'ServerForm'>
 
@@ -27,7 +27,7 @@ const KEYBOARD_CLEARANCE = 64
 
 export default function ServerFormScreen({ navigation, route }: Props) {
   const { services, toasts } = useCore()
-  const { confirm } = useQuestions()
+  const { confirm } = useDialogs()
   const showFolder = useShowFolder()
   const [serverId] = useState(() => route.params.serverId ?? services.createId())
   const { form, hasStoredPassword, failure, outcome, submit, cancel } = useServerForm(serverId)

@@ -2,9 +2,9 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 
 import Screen from '@/components/common/Screen'
 import TopBar from '@/components/common/TopBar'
-import LinkList from '@/components/links/LinkList'
+import LinkList from '@/components/sharedLinks/LinkList'
 import ServerContent from '@/components/shell/ServerContent'
-import type { RootRoutes } from '@/types/routes'
+import type { RootRoutes } from '@/types/navigation'
 
 type Props = NativeStackScreenProps<RootRoutes, 'SharedLinks'>
 

@@ -1,7 +1,7 @@
 import Screen from '@/components/common/Screen'
 import ServerBar from '@/components/shell/ServerBar'
 import ServerContent from '@/components/shell/ServerContent'
-import StatusCards from '@/components/sync/StatusCards'
+import StatusCards from '@/components/status/StatusCards'
 import { useActiveServer } from '@/context/useServers'
 
 export default function SyncStatusScreen() {

@@ -2,12 +2,12 @@ import EmptyState from '@/components/common/EmptyState'
 import GlyphButton from '@/components/common/GlyphButton'
 import Screen from '@/components/common/Screen'
 import TopBar from '@/components/common/TopBar'
-import { useQuestions } from '@/components/common/useQuestions'
+import { useDialogs } from '@/components/common/useDialogs'
 import JobList from '@/components/files/jobs/JobList'
 import BackgroundNote from '@/components/transfers/BackgroundNote'
-import HoldBanner from '@/components/transfers/HoldBanner'
 import TransferSections from '@/components/transfers/TransferSections'
 import { useListActions } from '@/components/transfers/useListActions'
+import WaitingBanner from '@/components/transfers/WaitingBanner'
 import { useJobs } from '@/context/useJobs'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import { useServers } from '@/context/useServers'
@@ -16,7 +16,7 @@ import { isPending } from '@/lib/transfers/transfer'
 
 export default function TransfersScreen() {
   const navigation = useRootNavigation()
-  const { offer } = useQuestions()
+  const { showMenu } = useDialogs()
   const listActions = useListActions()
   const servers = useServers()
   const hasJobs = useJobs().length > 0
@@ -25,7 +25,7 @@ export default function TransfersScreen() {
 
   const header = (
     <>
-      {hasPending && servers.map((server) => <HoldBanner key={server.id} server={server} />)}
+      {hasPending && servers.map((server) => <WaitingBanner key={server.id} server={server} />)}
       {hasPending && <BackgroundNote />}
       <JobList />
     </>
@@ -37,7 +37,7 @@ export default function TransfersScreen() {
           <GlyphButton
             glyph="more"
             label="More for all transfers"
-            onPress={() => offer({ title: 'All transfers', actions: listActions() })}
+            onPress={() => showMenu({ title: 'All transfers', actions: listActions() })}
           />
         )}
       </TopBar>

@@ -1,48 +1,59 @@
 import type { Services } from '@/types/services'
 
-import { createCloudSync, type CloudSync } from './cloud/cloudSync'
-import { type Base, createBase } from './createBase'
-import { createDownloads, type Downloads } from './downloads/createDownloads'
+import { type CloudSync, createCloudSync } from './cloud/cloudSync'
+import { type CoreDeps, createCoreDeps } from './coreDeps'
+import {
+  createDownloadStation,
+  type DownloadStation,
+} from './downloadStation/createDownloadStation'
 import { createFavourites, type Favourites } from './favourites'
 import { createFiles, type Files } from './files/createFiles'
-import { startHousekeeping } from './housekeeping'
-import { createVideos, type Videos } from './playback/createVideos'
+import { createPlayerStore, type PlayerStore } from './player/playerStore'
 import { createPreviews, type Previews } from './previews'
 import { createSearches, type Searches } from './search/createSearches'
+import { startServerCleanup } from './servers/serverCleanup'
 import { createTransfers, type Transfers } from './transfers/createTransfers'
 
 /** The whole app without its screens. It runs on plain Node too. */
-export interface Core extends Base {
+export interface Core extends CoreDeps {
   files: Files
-  downloads: Downloads
+  downloadStation: DownloadStation
   cloudSync: CloudSync
   transfers: Transfers
-  videos: Videos
+  player: PlayerStore
   previews: Previews
   searches: Searches
   favourites: Favourites
   activateServer: (serverId: string) => void
 }
 
-/** Nothing is read or sent until `launch.start()`. */
+/** Nothing is read or sent until `lifecycle.start()`. */
 export function createCore(services: Services): Core {
-  const base = createBase(services)
-  startHousekeeping(base)
-  const transfers = createTransfers(base)
+  const deps = createCoreDeps(services)
+  startServerCleanup(deps)
+  const transfers = createTransfers(deps)
+
+  const files = createFiles(deps, transfers)
+  const cloudSync = createCloudSync(deps)
+  const downloadStation = createDownloadStation(deps)
+  const player = createPlayerStore(deps)
+  const previews = createPreviews(deps)
+  const searches = createSearches(deps)
+  const favourites = createFavourites(deps)
 
   return {
-    ...base,
+    ...deps,
     transfers,
-    files: createFiles(base, transfers),
-    cloudSync: createCloudSync(base),
-    downloads: createDownloads(base),
-    videos: createVideos(base),
-    previews: createPreviews(base),
-    searches: createSearches(base),
-    favourites: createFavourites(base),
+    files,
+    cloudSync,
+    downloadStation,
+    player,
+    previews,
+    searches,
+    favourites,
     activateServer(serverId) {
-      base.prefs.set({ activeServerId: serverId })
-      base.servers.markUsed(serverId).catch(base.toasts.showError)
+      deps.prefs.set({ activeServerId: serverId })
+      deps.servers.markUsed(serverId).catch(deps.toasts.showError)
     },
   }
 }

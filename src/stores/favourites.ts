@@ -1,34 +1,34 @@
 import { isEqual } from 'es-toolkit'
 import * as v from 'valibot'
 
-import type { Place } from '@/types/files'
-import type { Favourite } from '@/types/finding'
+import type { Favourite } from '@/types/favourites'
+import type { ServerPath } from '@/types/files'
 
-import type { Base } from './createBase'
-import { createServerCache, type ServerCache } from './serverCacheStore'
+import type { CoreDeps } from './coreDeps'
+import { createServerCache, type ServerCache } from './servers/serverCacheStore'
 
 /** DSM's favourites as last read. Kept on the phone, so that they do not push the first rows down. */
 export interface Favourites {
   store: ServerCache<Favourite[]>['store']
   refresh: (serverId: string) => Promise<Favourite[]>
-  add: (folder: Place) => Promise<Favourite>
-  remove: (folder: Place) => Promise<void>
+  add: (folder: ServerPath) => Promise<Favourite>
+  remove: (folder: ServerPath) => Promise<void>
 }
 
 const storedSchema = v.array(
   v.object({ path: v.string(), name: v.string(), isBroken: v.boolean() }),
 )
 
-export function createFavourites(base: Base): Favourites {
-  const { launch, servers, connections } = base
-  const { store, memoryOf } = createServerCache(base, 'favourites', storedSchema)
-  const knownOn = (serverId: string) => memoryOf(serverId).read() ?? []
-  const allBut = (folder: Place) =>
+export function createFavourites(deps: CoreDeps): Favourites {
+  const { lifecycle, servers, connections } = deps
+  const { store, valueFor } = createServerCache(deps, 'favourites', storedSchema)
+  const knownOn = (serverId: string) => valueFor(serverId).read() ?? []
+  const allBut = (folder: ServerPath) =>
     knownOn(folder.serverId).filter(({ path }) => path !== folder.path)
 
   function remember(serverId: string, favourites: Favourite[]): void {
-    if (launch.signal.aborted || !servers.find(serverId)) return
-    if (!isEqual(favourites, knownOn(serverId))) memoryOf(serverId).write(favourites)
+    if (lifecycle.signal.aborted || !servers.find(serverId)) return
+    if (!isEqual(favourites, knownOn(serverId))) valueFor(serverId).write(favourites)
   }
 
   return {

@@ -1,7 +1,7 @@
 import * as v from 'valibot'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-import type { Shelf } from '@/lib/storage/shelf'
+import type { StorageRegistry } from '@/lib/storage/storageRegistry'
 import type { AppPrefs } from '@/types/prefs'
 
 import type { Toasts } from './toastStore'
@@ -30,9 +30,9 @@ const prefsSchema = v.object({
   appearance: v.picklist(['system', 'light', 'dark']),
 })
 
-export function createPrefs(shelf: Shelf, toasts: Toasts): Prefs {
+export function createPrefs(storageRegistry: StorageRegistry, toasts: Toasts): Prefs {
   const store = createStore<AppPrefs>()(() => DEFAULTS)
-  const stored = shelf.add({
+  const stored = storageRegistry.register({
     key: 'prefs',
     label: 'settings',
     version: 1,

@@ -3,13 +3,13 @@ import {
   assertSmallEnough,
   MAX_PHOTO_BYTES,
   MAX_TEXT_BYTES,
-  UnfitForPreview,
-} from '@/lib/previews/previewLimits'
+  PreviewUnsupportedError,
+} from '@/lib/preview/previewLimits'
 import { SCRATCH_FOLDER } from '@/lib/transfers/localPaths'
 import type { FileEntry } from '@/types/files'
 import type { LocalPath } from '@/types/localFiles'
 
-import type { Base } from './createBase'
+import type { CoreDeps } from './coreDeps'
 
 // Enough to swipe a little way back without fetching again.
 const KEPT_PHOTOS = 8
@@ -27,8 +27,8 @@ export interface Previews {
   discardPhotos: () => void
 }
 
-export function createPreviews({ services, connections }: Base): Previews {
-  const { localFiles, media, createId } = services
+export function createPreviews({ services, connections }: CoreDeps): Previews {
+  const { localFiles, playerSupport, createId } = services
   // The photo that was asked for last is at the end.
   const photos = new Map<string, LocalPath>()
   const removeCopy = (copy: LocalPath) => localFiles.remove(parentOf(copy))
@@ -62,7 +62,7 @@ export function createPreviews({ services, connections }: Base): Previews {
         // iOS refuses to read what is not text, while Android reads anything.
         const text = await localFiles.readText(copy).catch(() => null)
         if (text === null || text.includes('\0')) {
-          throw new UnfitForPreview('This file is not UTF-8 text')
+          throw new PreviewUnsupportedError('This file is not UTF-8 text')
         }
         return text
       } finally {
@@ -77,7 +77,7 @@ export function createPreviews({ services, connections }: Base): Previews {
       photos.delete(key)
       photos.set(key, copy)
       keepNewestPhotos(KEPT_PHOTOS)
-      return media.pictureUri(copy)
+      return playerSupport.pictureUri(copy)
     },
 
     discardPhotos: () => keepNewestPhotos(0),

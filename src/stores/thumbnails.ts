@@ -6,7 +6,7 @@ import type { FileEntry } from '@/types/files'
 import type { HttpTarget } from '@/types/http'
 import type { ThumbnailFolder } from '@/types/thumbnails'
 
-import type { Connections } from './connectionsStore'
+import type { Connections } from './servers/connectionsStore'
 
 const MAX_CACHE_BYTES = 200 * 1024 * 1024
 const DOWNLOADS_AT_ONCE = 4

@@ -19,7 +19,7 @@ export interface SyncStore {
   onChange: (listener: (event: CloudEvent) => void) => Unsubscribe
 }
 
-export type SharedServer = Omit<Server, 'lastUsedAt' | 'deleted'> & { deleted: false }
+export type SyncedServer = Omit<Server, 'lastUsedAt' | 'deleted'> & { deleted: false }
 
 interface Tombstone {
   id: string
@@ -28,10 +28,10 @@ interface Tombstone {
 }
 
 /** All of a server record that ever leaves the device. */
-export type SharedRecord = SharedServer | Tombstone
+export type SyncedRecord = SyncedServer | Tombstone
 
-export interface SharedList {
-  records: SharedRecord[]
+export interface SyncedList {
+  records: SyncedRecord[]
   quickShare: QuickShareSettings | null
 }
 

@@ -22,7 +22,7 @@ export interface Account {
 }
 
 /** Where one client keeps its account. */
-export interface AccountVault {
+export interface AccountStore {
   read: () => Promise<Account | null>
   write: (account: Account) => Promise<void>
 }

@@ -13,7 +13,7 @@ export interface Network {
 }
 
 /** Whether the app is in the foreground. */
-export interface Activity {
+export interface Foreground {
   isActive: () => boolean
   onChange: (listener: (isActive: boolean) => void) => Unsubscribe
 }

@@ -67,4 +67,4 @@ export interface BrowseCalls {
 }
 
 /** A path on one server. Every action carries its server, so a switch cannot redirect it. */
-export type Place = { serverId: string; path: string }
+export type ServerPath = { serverId: string; path: string }

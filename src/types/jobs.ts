@@ -1,66 +1,83 @@
-export type JobKind = 'copy' | 'move' | 'delete' | 'compress' | 'extract'
+import type { AskAboutClash } from './clashes'
+import type { ErrorCode } from './errors'
+import type { JobKind } from './nasJobs'
 
-export interface JobOptions {
-  /**
-   * The folder to copy, move or extract into, or the path of the zip to make. Left out, a zip gets
-   * a free name beside the first item, and an archive is extracted where it lies, or into a new
-   * folder there if any of its names is taken.
-   */
+export interface Clipboard {
+  serverId: string
+  paths: string[]
+  mode: 'cut' | 'copy'
+}
+
+export type JobAction = JobKind | 'restore'
+
+/** Unknown means that neither the NAS's answers nor its files show what happened. */
+export type ItemStatus = 'done' | 'skipped' | 'failed' | 'cancelled' | 'unknown'
+
+interface Items {
+  /** Empty after a restart if there were too many to store. */
+  paths: string[]
+  count: number
+}
+
+/** Items that met the same end. */
+export interface ItemsResult extends Items {
+  status: ItemStatus
+  /** Why they were not done. */
+  error?: ErrorCode
+}
+
+/** Items that go in one request, and so make one job on the NAS. */
+export interface Batch extends Items {
+  /** What it creates or replaces. For a copy or a move, there is one target for each path. */
+  targets: string[]
   destination?: string
-  /** Without it, an item whose name is taken is skipped. */
-  overwrite?: boolean
-  /** For an archive that is to be extracted. */
-  password?: string
+  overwrite: boolean
+  /** A batch stays at 'sent' if no answer to its start was stored. */
+  stage: 'unsent' | 'sent' | 'answered'
+  nasJobId: string | null
 }
 
-export interface JobFailure {
-  /** The item, something inside it, or its copy. Empty where DSM names none. */
-  path: string
-  code: number
-  reason: string
+export interface Work {
+  /** What has not ended yet. */
+  batches: Batch[]
+  results: ItemsResult[]
 }
 
-/** A job as the NAS reports it. */
-export interface BackgroundJob {
+/** A remark that is shown with a job's result. */
+export type JobNote =
+  | { kind: 'keptExisting' }
+  | { kind: 'emptyFilesLeft' | 'restIsIn' | 'folderLeft'; folder: string }
+  | { kind: 'nothingReplaced'; error: ErrorCode }
+
+/** One thing that the user asked for, checked against the NAS and ready to be sent. */
+export interface Plan extends Work {
+  serverId: string
+  action: JobAction
+  /** The folder that the items go to, or the zip. Null if there is not exactly one. */
+  destination: string | null
+  note?: JobNote
+}
+
+export interface Job extends Plan {
   id: string
-  kind: JobKind
-  /** DSM forgets a job once it has been stopped or its end has been read. It is then unknown. */
-  state: 'running' | 'done' | 'failed' | 'unknown'
-  /** From 0 to 1. It stays at 0 for as long as the NAS cannot tell. */
-  progress: number
-  failures: JobFailure[]
-  /** DSM does not say which. */
-  skippedSome: boolean
+  /** Of the first batch, from 0 to 1. */
+  batchProgress: number
+  isCancelled: boolean
 }
 
-export interface EntryDetails {
-  owner: string | null
-  createdAt: number | null
+/** A job that has ended. Each of its items is in exactly one result. */
+export type FinishedJob = Pick<
+  Job,
+  'id' | 'serverId' | 'action' | 'destination' | 'note' | 'results'
+>
+
+export interface ExtractQuestions {
+  askAboutClash: AskAboutClash
+  /** Resolves to undefined when the user cancels. */
+  askForPassword: (question: PasswordQuestion) => Promise<string | undefined>
 }
 
-export interface FolderSize {
-  bytes: number
-  files: number
-  folders: number
-}
-
-export interface OperationCalls {
-  /** Resolves to the new path. It never replaces anything. */
-  rename: (path: string, newName: string) => Promise<string>
-  /** Resolves to the new folder's path. */
-  createFolder: (parent: string, name: string) => Promise<string>
-  /** Makes the folder and its parents where they are missing. */
-  ensureFolder: (path: string) => Promise<string>
-  /** Sends one request, once. The id is all that is needed to follow the job, on any client. */
-  startJob: (kind: JobKind, paths: string[], options?: JobOptions) => Promise<string>
-  jobStatus: (id: string) => Promise<BackgroundJob>
-  /** Nothing is rolled back. */
-  stopJob: (id: string) => Promise<void>
-  /** The ids of the jobs that such a start would have made, for when its answer is lost. */
-  findJobs: (kind: JobKind, paths: string[], options?: JobOptions) => Promise<string[]>
-  /** The names at the top of an archive, or null if the NAS cannot list this one. */
-  listArchive: (path: string, password?: string) => Promise<string[] | null>
-  readDetails: (path: string) => Promise<EntryDetails>
-  /** `pause` runs between polls. If it rejects, the NAS is told to stop counting. */
-  measureFolder: (path: string, pause: () => Promise<void>) => Promise<FolderSize>
+export interface PasswordQuestion {
+  archivePath: string
+  wasWrong: boolean
 }

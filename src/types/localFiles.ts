@@ -32,7 +32,7 @@ export interface LocalFiles {
   remove: (path: LocalPath) => void
 }
 
-export interface Errand {
+export interface FileRequest {
   target: HttpTarget
   /** The request goes through the pinned tunnel, which ends when the app is suspended. */
   tunnelled: boolean
@@ -41,23 +41,23 @@ export interface Errand {
   onProgress?: (bytesDone: number) => void
 }
 
-export interface UploadErrand extends Errand {
+export interface UploadRequest extends FileRequest {
   /** It is sent as the last part of a multipart form, under the name that it has on disk. */
   uri: LocalUri
   fieldName: string
   fields: Record<string, string>
 }
 
-export interface DownloadErrand extends Errand {
+export interface DownloadRequest extends FileRequest {
   path: LocalPath
 }
 
 /** The phone's own transfer code, which keeps a file's bytes out of JavaScript. */
-export interface Courier {
+export interface FileTransport {
   /** Resolves for any HTTP status. */
-  upload: (errand: UploadErrand) => Promise<HttpResponse>
+  upload: (fileRequest: UploadRequest) => Promise<HttpResponse>
   /** Saves any 2xx reply. Where the phone can, it goes on from an earlier try at the same path. */
-  download: (errand: DownloadErrand) => Promise<void>
+  download: (fileRequest: DownloadRequest) => Promise<void>
   /** The spelling in which a file's name reaches the server. */
   sentName: (name: string) => string
   keepAwake: (isOn: boolean) => void
@@ -81,6 +81,6 @@ export interface FileDialogs {
 
 export interface FileServices {
   localFiles: LocalFiles
-  courier: Courier
+  fileTransport: FileTransport
   fileDialogs: FileDialogs
 }

@@ -1,8 +1,10 @@
-import type { DownloadCalls } from './downloads'
+import type { DownloadStationCalls } from './downloadStation'
+import type { FavouriteCalls } from './favourites'
 import type { BrowseCalls } from './files'
-import type { FindingCalls } from './finding'
-import type { OperationCalls } from './jobs'
-import type { StreamCalls } from './media'
+import type { OperationCalls } from './nasJobs'
+import type { StreamCalls } from './player'
+import type { SearchCalls } from './search'
+import type { SharedLinkCalls } from './sharedLinks'
 import type { StatusCalls } from './status'
 import type { TransferCalls } from './transfers'
 
@@ -10,9 +12,11 @@ import type { TransferCalls } from './transfers'
 export interface NasClient
   extends
     BrowseCalls,
-    DownloadCalls,
-    FindingCalls,
+    DownloadStationCalls,
+    FavouriteCalls,
     OperationCalls,
+    SearchCalls,
+    SharedLinkCalls,
     StatusCalls,
     StreamCalls,
     TransferCalls {

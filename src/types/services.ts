@@ -1,11 +1,11 @@
 import type { PinnedTunnel } from './certificates'
 import type { SyncStore } from './cloud'
-import type { Activity, Clock, Haptics, KeyValueStore, Network, Pasteboard } from './device'
+import type { Clock, Foreground, Haptics, KeyValueStore, Network, Pasteboard } from './device'
 import type { Http } from './http'
 import type { FileServices } from './localFiles'
-import type { Media } from './media'
+import type { PlayerSupport } from './player'
 import type { AppearanceChoice } from './prefs'
-import type { RouteTimings } from './route'
+import type { RouteTimings } from './router'
 import type { IncomingShares } from './shares'
 import type { ThumbnailFolder } from './thumbnails'
 
@@ -19,11 +19,11 @@ export interface Services extends FileServices {
   storage: KeyValueStore
   syncStore: SyncStore
   network: Network
-  activity: Activity
+  foreground: Foreground
   clock: Clock
   createId: () => string
   thumbnailFolder: ThumbnailFolder
-  media: Media
+  playerSupport: PlayerSupport
   haptics: Haptics
   /** Makes what the system draws, such as pickers and scroll bars, match the app. */
   setAppearance: (choice: AppearanceChoice) => void

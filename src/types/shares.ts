@@ -1,4 +1,5 @@
 import type { Unsubscribe } from './device'
+import type { ErrorCode } from './errors'
 
 /** Text that another app shared to this one, and magnet links that were tapped. */
 export interface IncomingShares {
@@ -39,7 +40,7 @@ export interface OutboxEntry {
    * becomes unknown if it is not there.
    */
   state: 'queued' | 'sent' | 'unknown' | 'failed'
-  reason: string | null
+  error: ErrorCode | null
   /** Null for as long as no request can have made a task. */
   attempt: SendAttempt | null
 }

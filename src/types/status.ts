@@ -28,7 +28,7 @@ export interface SyncServiceStatus extends ServiceReport {
   running: boolean
 }
 
-export interface NasFacts {
+export interface SystemInfo {
   model: string | null
   dsmVersion: string | null
   uptimeMs: number | null
@@ -61,7 +61,7 @@ export interface StorageHealth {
   disks: Disk[] | null
 }
 
-export interface Glance {
+export interface StatusSummary {
   services: SyncServiceStatus[]
   storage: StorageHealth | null
 }
@@ -71,10 +71,10 @@ export interface StatusCalls {
   syncStatus: () => Promise<SyncServiceStatus[]>
   /** Calls that are made together share their first requests. */
   serviceStatus: (service: SyncService) => Promise<SyncServiceStatus>
-  systemInfo: () => Promise<NasFacts>
+  systemInfo: () => Promise<SystemInfo>
   /** Null if this account may not see it. */
   systemLoad: () => Promise<SystemLoad | null>
   storageHealth: () => Promise<StorageHealth>
   /** Enough for one line about a server that is not the active one. */
-  glance: () => Promise<Glance>
+  statusSummary: () => Promise<StatusSummary>
 }

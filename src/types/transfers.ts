@@ -1,3 +1,4 @@
+import type { ErrorCode } from './errors'
 import type { LocalPath, LocalUri } from './localFiles'
 
 export interface TransferOptions {
@@ -50,7 +51,7 @@ export interface Transfer {
   /** With the size, this tells an uploaded file from another of the same name. */
   mtime: number
   state: TransferState
-  error: string | null
+  error: ErrorCode | null
   /** An earlier try may have done some or all of the work. */
   wasStarted: boolean
   replacement: Replacement | null

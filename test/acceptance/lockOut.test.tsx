@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
-import { LINK, linksOn } from '../support/downloads'
+import { LINK, linksOn } from '../support/downloadStation'
 import { tap, type } from '../support/gestures'
 import { startNas } from '../support/nas'
 import { openDownloads, share } from '../support/openDownloads'
@@ -25,10 +25,10 @@ async function changePasswordWhilePolling() {
 
 /** No screen offers an upload to a server that needs a password, so this launch has no screens. */
 async function restartAndQueueUpload(phone: TestPhone, serverId: string) {
-  const { transfers, launch } = await startCore(phone)
+  const { transfers, lifecycle } = await startCore(phone)
   const files = [phone.files.picked('a.txt')]
   await transfers.upload({ serverId, path: '/docs' }, files, async () => undefined)
-  launch.stop()
+  lifecycle.stop()
 }
 
 async function restartAndShareLink(phone: TestPhone) {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
+import { startNasWithFilm } from '../support/player'
 import { findPlayingVideo, tapVideo } from '../support/playerScreen'
-import { startNasWithFilm } from '../support/videos'
 
 test('check 8: a tapped mp4 plays full screen', async () => {
   await tapVideo(await startNasWithFilm())

@@ -1,6 +1,6 @@
 import { ACCOUNTS } from '../../dev/fakeNas'
 import { PROFILES, startNas } from '../support/nas'
-import { expectCard, openSync } from '../support/syncScreen'
+import { expectCard, openSync } from '../support/statusScreen'
 
 const CASES = PROFILES.flatMap((profile) => ['owner', 'family'].map((role) => ({ profile, role })))
 

@@ -48,7 +48,7 @@ function targetSdk() {
 }
 
 describe('the app', () => {
-  it('holds only the permissions that it uses', async () => {
+  test('holds only the permissions that it uses', async () => {
     expect(await mergedPermissions()).toEqual([
       'android.permission.ACCESS_NETWORK_STATE',
       'android.permission.INTERNET',
@@ -57,36 +57,36 @@ describe('the app', () => {
   })
 
   // From 37 on, ACCESS_LOCAL_NETWORK must be requested, or every LAN address times out.
-  it('targets an Android version that needs no permission for the local network', () => {
+  test('targets an Android version that needs no permission for the local network', () => {
     expect(targetSdk()).toBeLessThanOrEqual(36)
   })
 
-  it('has its own package name', () => {
+  test('has its own package name', () => {
     const gradle = readFileSync(join(project, 'app/build.gradle'), 'utf8')
     expect(gradle).toContain("applicationId 'app.farbay'")
   })
 
-  it('may use plain HTTP in a release build', () => {
+  test('may use plain HTTP in a release build', () => {
     expect(getMainApplicationOrThrow(manifest).$['android:usesCleartextTraffic']).toBe('true')
   })
 
-  it.each([
+  test.each([
     ['rotates', 'android:screenOrientation', 'unspecified'],
     ['plays picture-in-picture', 'android:supportsPictureInPicture', 'true'],
   ])('%s', (_purpose, attribute, value) => {
     expect(getMainActivityOrThrow(manifest).$[attribute]).toBe(value)
   })
 
-  it.each(['farbay', 'magnet'])('opens %s links', (scheme) => {
+  test.each(['farbay', 'magnet'])('opens %s links', (scheme) => {
     expect(AndroidConfig.Scheme.getSchemesFromManifest(manifest)).toContain(scheme)
   })
 
   // A new activity would restart the app: at a change of appearance, or as a video starts to float.
-  it.each(['uiMode', 'smallestScreenSize'])('keeps its activity when %s changes', (change) => {
+  test.each(['uiMode', 'smallestScreenSize'])('keeps its activity when %s changes', (change) => {
     expect(getMainActivityOrThrow(manifest).$['android:configChanges']).toContain(change)
   })
 
-  it('is offered for shared text', () => {
+  test('is offered for shared text', () => {
     expect(getMainActivityOrThrow(manifest)['intent-filter']).toContainEqual({
       action: [{ $: { 'android:name': 'android.intent.action.SEND' } }],
       category: [{ $: { 'android:name': 'android.intent.category.DEFAULT' } }],
@@ -94,7 +94,7 @@ describe('the app', () => {
     })
   })
 
-  it('links the pinned tunnel', async () => {
+  test('links the pinned tunnel', async () => {
     const { modules } = await autolinking('resolve', 'android')
     expect(modules.find(({ packageName }) => packageName === 'pinned-tunnel')).toMatchObject({
       projects: [{ modules: [{ classifier: 'app.farbay.pinnedtunnel.PinnedTunnelModule' }] }],
@@ -107,7 +107,7 @@ describe('the backup', () => {
   const readRules = (name: string) =>
     XML.readXMLAsync({ path: join(project, `app/src/main/res/xml/${name}.xml`) })
 
-  it("is on, under the app's own rules", () => {
+  test("is on, under the app's own rules", () => {
     expect(getMainApplicationOrThrow(manifest).$).toMatchObject({
       'android:allowBackup': 'true',
       'android:fullBackupContent': '@xml/backup_rules',
@@ -115,11 +115,11 @@ describe('the backup', () => {
     })
   })
 
-  it('holds only the snapshot up to Android 11', async () => {
+  test('holds only the snapshot up to Android 11', async () => {
     expect(await readRules('backup_rules')).toEqual({ 'full-backup-content': onlySnapshot })
   })
 
-  it('holds only the snapshot from Android 12, also when it goes from phone to phone', async () => {
+  test('holds only the snapshot from Android 12, also when it goes from phone to phone', async () => {
     expect(await readRules('data_extraction_rules')).toEqual({
       'data-extraction-rules': {
         'cloud-backup': [onlySnapshot],

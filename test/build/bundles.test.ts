@@ -30,11 +30,11 @@ describe.each(['ios', 'android'])('the release bundle for %s', (platform) => {
     return sources.filter((path: string) => path.startsWith(`/${folder}/`))
   }
 
-  it('holds the app', () => {
+  test('holds the app', () => {
     expect(sourcesUnder('src')).toContain('/src/App.tsx')
   })
 
-  it.each(['dev', 'test'])('holds nothing from %s/', (folder) => {
+  test.each(['dev', 'test'])('holds nothing from %s/', (folder) => {
     expect(sourcesUnder(folder)).toEqual([])
   })
 

@@ -3,8 +3,8 @@ import { join } from 'node:path'
 
 import plist from '@expo/plist'
 
-import { version } from '../../package.json'
 import { autolinking, prebuiltProject } from './support/expo'
+import { version } from '../../package.json'
 
 const project = prebuiltProject('ios')
 
@@ -19,7 +19,7 @@ function appBuildSettings() {
 describe('Info.plist', () => {
   const info = () => readPlist('Farbay/Info.plist')
 
-  it.each([
+  test.each([
     ['names the app', 'CFBundleDisplayName', 'Farbay'],
     ['takes the version from package.json', 'CFBundleShortVersionString', version],
     ['follows dark mode', 'UIUserInterfaceStyle', 'Automatic'],
@@ -31,7 +31,7 @@ describe('Info.plist', () => {
     expect(info()[key]).toEqual(value)
   })
 
-  it('asks only for the local network and photos, in its own words', () => {
+  test('asks only for the local network and photos, in its own words', () => {
     const texts = Object.entries(info()).filter(([key]) => key.endsWith('UsageDescription'))
     expect(Object.fromEntries(texts)).toEqual({
       NSLocalNetworkUsageDescription: expect.stringContaining('your NAS'),
@@ -39,31 +39,31 @@ describe('Info.plist', () => {
     })
   })
 
-  it.each(['farbay', 'magnet'])('opens %s links', (scheme) => {
+  test.each(['farbay', 'magnet'])('opens %s links', (scheme) => {
     expect(info().CFBundleURLTypes[0].CFBundleURLSchemes).toContain(scheme)
   })
 
-  it('allows landscape', () => {
+  test('allows landscape', () => {
     expect(info().UISupportedInterfaceOrientations).toContain('UIInterfaceOrientationLandscapeLeft')
   })
 
-  it('declares a scene', () => {
+  test('declares a scene', () => {
     expect(info()).toHaveProperty('UIApplicationSceneManifest.UISceneConfigurations')
   })
 })
 
 describe('the app', () => {
-  it('is built for iPhone and iPad', () => {
+  test('is built for iPhone and iPad', () => {
     expect(appBuildSettings()).toContain('TARGETED_DEVICE_FAMILY = "1,2";')
   })
 
-  it("may use iCloud's key-value store", () => {
+  test("may use iCloud's key-value store", () => {
     expect(readPlist('Farbay/Farbay.entitlements')).toHaveProperty([
       'com.apple.developer.ubiquity-kvstore-identifier',
     ])
   })
 
-  it('links the pinned tunnel', async () => {
+  test('links the pinned tunnel', async () => {
     const { modules } = await autolinking('resolve', 'apple')
     expect(modules.find(({ packageName }) => packageName === 'pinned-tunnel')).toMatchObject({
       pods: [{ podName: 'PinnedTunnel' }],
@@ -73,7 +73,7 @@ describe('the app', () => {
 })
 
 describe('the share extension', () => {
-  it('is offered for text and for one link', () => {
+  test('is offered for text and for one link', () => {
     const { NSExtension } = readPlist('ShareExtension/ShareExtension-Info.plist')
     expect(NSExtension.NSExtensionAttributes.NSExtensionActivationRule).toEqual({
       NSExtensionActivationSupportsText: true,
@@ -81,11 +81,11 @@ describe('the share extension', () => {
     })
   })
 
-  it("opens the app through the app's own scheme", () => {
+  test("opens the app through the app's own scheme", () => {
     expect(read('ShareExtension/ShareViewController.swift')).toMatch(/shareProtocol.* = "farbay"/)
   })
 
-  it.each(['Farbay', 'ShareExtension'])('hands over through a group that %s is in', (target) => {
+  test.each(['Farbay', 'ShareExtension'])('hands over through a group that %s is in', (target) => {
     const entitlements = readPlist(`${target}/${target}.entitlements`)
     expect(entitlements['com.apple.security.application-groups']).toEqual(['group.app.farbay'])
   })

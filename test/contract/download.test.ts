@@ -27,7 +27,7 @@ describe.each(PROFILES)('a download from DSM %s', (profile) => {
     return { nas, phone, download, rangesAsked }
   }
 
-  it('signs in again when the first byte shows that the session has ended', async () => {
+  test('signs in again when the first byte shows that the session has ended', async () => {
     const { nas, download, rangesAsked } = await start()
     const held = nas.inject({ api: DOWNLOAD.api }, { kind: 'holdRequest' })
     const downloading = download()
@@ -38,7 +38,7 @@ describe.each(PROFILES)('a download from DSM %s', (profile) => {
     expect(rangesAsked()).toHaveLength(1)
   })
 
-  it.each<[string, Fault, number]>([
+  test.each<[string, Fault, number]>([
     ["DSM's error", { kind: 'error', code: 119 }, DEAD_SESSION_REPLY.length],
     ['a web page', { kind: 'html', status: 200 }, htmlReply(200).body.size],
   ])('does not keep %s that is exactly as long as the file', async (_what, fault, length) => {
@@ -47,7 +47,7 @@ describe.each(PROFILES)('a download from DSM %s', (profile) => {
     expect(await download()).toBe('x'.repeat(length))
   })
 
-  it.each([200, 404, 502])(
+  test.each([200, 404, 502])(
     'leaves no file when every answer is a page with HTTP %i',
     async (status) => {
       const { nas, phone, download } = await start()
@@ -57,7 +57,7 @@ describe.each(PROFILES)('a download from DSM %s', (profile) => {
     },
   )
 
-  it('tells a file that has just been deleted from a fault of the server', async () => {
+  test('tells a file that has just been deleted from a fault of the server', async () => {
     const { nas, download } = await start()
     const held = nas.inject({ api: DOWNLOAD.api }, { kind: 'holdRequest' })
     const downloading = download()
@@ -67,13 +67,13 @@ describe.each(PROFILES)('a download from DSM %s', (profile) => {
     await expect(downloading).rejects.toMatchObject({ kind: 'notFound' })
   })
 
-  it('names an error page that comes for a file that exists', async () => {
+  test('names an error page that comes for a file that exists', async () => {
     const { nas, download } = await start()
     nas.inject({ api: DOWNLOAD.api }, { kind: 'html', status: 502 })
     await expect(download()).rejects.toThrow('error page')
   })
 
-  it('goes on from the byte at which it was cut', async () => {
+  test('goes on from the byte at which it was cut', async () => {
     const { nas, download, rangesAsked } = await start()
     nas.inject(DOWNLOAD, { kind: 'cutBody' })
     await download().catch(noop)
@@ -81,15 +81,18 @@ describe.each(PROFILES)('a download from DSM %s', (profile) => {
     expect(rangesAsked()).toEqual([undefined, 'bytes=500-'])
   })
 
-  it.each([false, true])('arrives whole after a cut (ranges ignored: %s)', async (ignoresRange) => {
-    const { nas, download } = await start()
-    nas.switches.ignoresRange = ignoresRange
-    nas.inject(DOWNLOAD, { kind: 'cutBody', afterBytes: 333 })
-    await download().catch(noop)
-    expect(await download()).toBe(CONTENT)
-  })
+  test.each([false, true])(
+    'arrives whole after a cut (ranges ignored: %s)',
+    async (ignoresRange) => {
+      const { nas, download } = await start()
+      nas.switches.ignoresRange = ignoresRange
+      nas.inject(DOWNLOAD, { kind: 'cutBody', afterBytes: 333 })
+      await download().catch(noop)
+      expect(await download()).toBe(CONTENT)
+    },
+  )
 
-  it('does not go on from the start of an error that was cut short', async () => {
+  test('does not go on from the start of an error that was cut short', async () => {
     const { nas, download } = await start()
     nas.decideFaultsWith((request) => {
       if (!matches(request, DOWNLOAD)) return undefined
@@ -101,7 +104,7 @@ describe.each(PROFILES)('a download from DSM %s', (profile) => {
     expect(await download()).toBe(CONTENT)
   })
 
-  it('starts again when the file is replaced half way by one of the same size', async () => {
+  test('starts again when the file is replaced half way by one of the same size', async () => {
     const { nas, download } = await start()
     nas.inject(DOWNLOAD, { kind: 'cutBody' })
     await download().catch(noop)
@@ -113,14 +116,14 @@ describe.each(PROFILES)('a download from DSM %s', (profile) => {
     expect(await downloading).toBe('n'.repeat(CONTENT.length))
   })
 
-  it("refuses a folder's zip that has no end record", async () => {
+  test("refuses a folder's zip that has no end record", async () => {
     const { nas, download } = await start()
     nas.files.write('/docs/box/a.txt', 'text')
     nas.inject(DOWNLOAD, { kind: 'html', status: 200 }, Infinity)
     await expect(download('/docs/box')).rejects.toThrow('does not arrive whole')
   })
 
-  it('refuses a whole shared folder, which DSM cannot send', async () => {
+  test('refuses a whole shared folder, which DSM cannot send', async () => {
     const { download } = await start()
     await expect(download('/docs')).rejects.toMatchObject({ kind: 'invalidInput' })
   })

@@ -18,7 +18,7 @@ describe.each(PROFILES)('a stream URL on DSM %s', (profile) => {
     return { nas, client }
   }
 
-  it('has a path that ends in the name of the file', async () => {
+  test('has a path that ends in the name of the file', async () => {
     const { client } = await connectWithFilm()
 
     const { pathname } = new URL(await client.streamUrl(FILM))
@@ -26,14 +26,14 @@ describe.each(PROFILES)('a stream URL on DSM %s', (profile) => {
     expect(decodeURIComponent(pathname)).toBe('/fbdownload/a+b & c.mp4')
   })
 
-  it('works when it is asked for after the session has expired', async () => {
+  test('works when it is asked for after the session has expired', async () => {
     const { nas, client } = await connectWithFilm()
     nas.expireSessions()
 
     expect(await contentAt(await client.streamUrl(FILM))).toBe('frames')
   })
 
-  it.each([
+  test.each([
     ['is missing', { kind: 'html', status: 404 }],
     ['redirects', { kind: 'redirect', location: '/' }],
     ['refuses a live session', { kind: 'error', code: 119 }],
@@ -44,14 +44,14 @@ describe.each(PROFILES)('a stream URL on DSM %s', (profile) => {
     expect(await contentAt(await client.streamUrl(FILM))).toBe('frames')
   })
 
-  it('works behind a proxy that ignores ranges', async () => {
+  test('works behind a proxy that ignores ranges', async () => {
     const { nas, client } = await connectWithFilm()
     nas.switches.ignoresRange = true
 
     expect(await contentAt(await client.streamUrl(FILM))).toBe('frames')
   })
 
-  it('costs one request, for one byte', async () => {
+  test('costs one request, for one byte', async () => {
     const { nas, client } = await connectWithFilm()
     const before = nas.requests.length
 
@@ -60,14 +60,14 @@ describe.each(PROFILES)('a stream URL on DSM %s', (profile) => {
     expect(nas.requests.slice(before).map(({ headers }) => headers.range)).toEqual(['bytes=0-0'])
   })
 
-  it('is refused for a file that the account may not read', async () => {
+  test('is refused for a file that the account may not read', async () => {
     const { nas, client } = await connectWithFilm()
     nas.files.setAccess(FILM, 'none')
 
     await expect(client.streamUrl(FILM)).rejects.toMatchObject({ kind: 'noPermission' })
   })
 
-  it('is refused for a path with a dot segment', async () => {
+  test('is refused for a path with a dot segment', async () => {
     const { client } = await connectWithFilm()
 
     await expect(client.streamUrl('/video/../a.mp4')).rejects.toMatchObject({

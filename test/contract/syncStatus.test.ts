@@ -40,7 +40,7 @@ describe.each(PROFILES)('DSM %s', (profile) => {
     test('a look at everything causes no further login', async () => {
       Object.assign(nas.packages, { SynologyDrive: 'running', CloudSync: 'running' })
 
-      await Promise.all([client.glance(), client.systemLoad(), client.systemInfo()])
+      await Promise.all([client.statusSummary(), client.systemLoad(), client.systemInfo()])
 
       expect(nas.callsTo('API.Auth', 'login')).toHaveLength(1)
     })

@@ -13,33 +13,33 @@ describe.each(PROFILES)('an upload to DSM %s', (profile) => {
     return { nas, client, phone }
   }
 
-  it('goes through after the session has ended', async () => {
+  test('goes through after the session has ended', async () => {
     const { nas, client } = await start()
     nas.expireSessions()
     await client.upload(SOURCE, '/docs')
     expect(nas.files.readText('/docs/a.txt')).toBe('new')
   })
 
-  it('goes through on a server that refuses cookies', async () => {
+  test('goes through on a server that refuses cookies', async () => {
     const { nas, client } = await start()
     nas.switches.refusesCookies = true
     await client.upload(SOURCE, '/docs')
     expect(nas.files.readText('/docs/a.txt')).toBe('new')
   })
 
-  it('has an unknown outcome when its answer is lost', async () => {
+  test('has an unknown outcome when its answer is lost', async () => {
     const { nas, client } = await start()
     nas.inject(UPLOAD, { kind: 'dropAfter' })
     await expect(client.upload(SOURCE, '/docs')).rejects.toMatchObject({ kind: 'answerLost' })
   })
 
-  it('is not taken for done when DSM says that it skipped the file', async () => {
+  test('is not taken for done when DSM says that it skipped the file', async () => {
     const { nas, client } = await start()
     nas.inject(UPLOAD, { kind: 'data', data: { blSkip: true } })
     await expect(client.upload(SOURCE, '/docs')).rejects.toMatchObject({ kind: 'alreadyExists' })
   })
 
-  it.each([
+  test.each([
     ['/docs/missing', 'notFound'],
     ['/archive', 'noPermission'],
     ['/', 'invalidInput'],
@@ -49,9 +49,9 @@ describe.each(PROFILES)('an upload to DSM %s', (profile) => {
     await expect(client.upload(SOURCE, folder)).rejects.toMatchObject({ kind })
   })
 
-  it('needs room for a second copy on a phone that makes one', async () => {
+  test('needs room for a second copy on a phone that makes one', async () => {
     const { client, phone } = await start()
-    phone.services.courier.copiesUploads = true
+    phone.services.fileTransport.copiesUploads = true
     phone.files.state.freeBytes = 0
     await expect(client.upload(SOURCE, '/docs')).rejects.toThrow('too little free space')
   })

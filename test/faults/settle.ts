@@ -29,10 +29,10 @@ export async function settle(world: World): Promise<void> {
 }
 
 function unfinishedWork({ app, servers }: World): string[] {
-  const { files, transfers, downloads } = app.core
+  const { files, transfers, downloadStation } = app.core
   const jobs = files.jobs.getState().jobs.filter(isRunning)
   const rows = transfers.all().filter(isPending)
-  const { entries } = downloads.outbox.store.getState()
+  const { entries } = downloadStation.outbox.store.getState()
   const links = entries.filter(({ state }) => state === 'queued' || state === 'sent')
   const temporaryFolders = servers
     .flatMap(({ nas }) => nas.files.walk('/'))

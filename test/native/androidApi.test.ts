@@ -13,7 +13,7 @@ function jdkMembersInUse() {
 }
 
 // A desktop JDK runs calls that would crash on Android 7, so each one is listed by hand.
-it('the Kotlin core uses exactly the JDK members that are listed for Android API 24', () => {
+test('the Kotlin core uses exactly the JDK members that are listed for Android API 24', () => {
   const lines = readFileSync(join(__dirname, 'support/androidApi24.txt'), 'utf8').split(/\r?\n/)
   const listed = lines.filter((line) => line.startsWith('java'))
   expect(jdkMembersInUse().sort()).toEqual(listed.sort())

@@ -7,7 +7,7 @@ import { join } from 'node:path'
 import type { Address } from '@/types/server'
 
 import { CLASSES_FOLDER } from './support/compile'
-import { startKotlinCore, type KotlinCore } from './support/kotlinCore'
+import { type KotlinCore, startKotlinCore } from './support/kotlinCore'
 import { HOST, listen, sayHello, startTlsServer } from './support/servers'
 import { createAuthority, createCertificate, type Identity } from '../../dev/tls/certificates'
 
@@ -33,18 +33,18 @@ function probe(address: Address, options = {}) {
   return core.probe({ ...address, tls: true, timeoutMs: 60_000, ...options })
 }
 
-it('trusts a valid certificate for the name', async () => {
+test('trusts a valid certificate for the name', async () => {
   const { target } = await startTlsServer(sayHello, await createCertificate([HOST], authority))
   expect(await probe(target)).toEqual({ outcome: 'trusted' })
 })
 
-it('distrusts a valid certificate for another name', async () => {
+test('distrusts a valid certificate for another name', async () => {
   const identity = await createCertificate(['other.test'], authority)
   const { target } = await startTlsServer(sayHello, identity)
   expect((await probe(target)).outcome).toBe('untrusted')
 })
 
-it('describes a self-signed certificate', async () => {
+test('describes a self-signed certificate', async () => {
   const identity = await createCertificate([HOST])
   const { target } = await startTlsServer(sayHello, identity)
   const result = await probe(target)
@@ -56,38 +56,38 @@ it('describes a self-signed certificate', async () => {
   })
 })
 
-it('sends no request, even to a server that it trusts', async () => {
+test('sends no request, even to a server that it trusts', async () => {
   const identity = await createCertificate([HOST], authority)
   const { target, requests } = await startTlsServer(sayHello, identity)
   await probe(target)
   expect(requests).toHaveLength(0)
 })
 
-it('notices a port that speaks plain HTTP', async () => {
+test('notices a port that speaks plain HTTP', async () => {
   expect(await probe(await listen(createHttpServer()))).toEqual({ outcome: 'notTls' })
 })
 
-it('accepts any open port when TLS is off', async () => {
+test('accepts any open port when TLS is off', async () => {
   const address = await listen(createHttpServer())
   expect(await probe(address, { tls: false })).toEqual({ outcome: 'trusted' })
 })
 
-it('reports a name that does not resolve', async () => {
+test('reports a name that does not resolve', async () => {
   expect(await probe({ host: 'unknown.test', port: 5001 })).toEqual({ outcome: 'dns' })
 })
 
-it('reports a stopped server as refused', async () => {
+test('reports a stopped server as refused', async () => {
   const { target, server } = await startTlsServer()
   server.close()
   expect(await probe(target)).toEqual({ outcome: 'refused' })
 })
 
-it('reports a hang-up during the handshake as refused', async () => {
+test('reports a hang-up during the handshake as refused', async () => {
   const server = createTcpServer((socket) => socket.once('data', () => socket.destroy()))
   expect(await probe(await listen(server))).toEqual({ outcome: 'refused' })
 })
 
-it('gives up on a port that never answers', async () => {
+test('gives up on a port that never answers', async () => {
   const address = await listen(createTcpServer())
   expect(await probe(address, { timeoutMs: 100 })).toEqual({ outcome: 'timeout' })
 })

@@ -24,11 +24,11 @@ function syntaxErrors(source: string) {
   return faultsIn(parse('swift', source).root())
 }
 
-it.each(swiftFiles)('%s has no syntax error', (name) => {
+test.each(swiftFiles)('%s has no syntax error', (name) => {
   expect(syntaxErrors(readFileSync(join(MODULE_FOLDER, name), 'utf8'))).toEqual([])
 })
 
-it.each([
+test.each([
   ['an unclosed brace', 'func close() {\n  listener.cancel()\n'],
   ['an unclosed call', 'func close() {\n  listener.cancel(\n}\n'],
   ['an unclosed string', 'let loopback = "127.0.0.1\n'],

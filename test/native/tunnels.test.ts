@@ -11,19 +11,19 @@ const core = startKotlinCore()
 afterAll(core.stop)
 
 describe('the right pin', () => {
-  it('reaches a self-signed server', async () => {
+  test('reaches a self-signed server', async () => {
     const { target } = await startTlsServer()
     const base = await core.ensure(target)
     expect(await text(await get(`${base}/`))).toBe('hello')
   })
 
-  it('reaches a server whose certificate is for another name', async () => {
+  test('reaches a server whose certificate is for another name', async () => {
     const { target } = await startTlsServer(sayHello, await createCertificate(['synology']))
     const base = await core.ensure(target)
     expect(await text(await get(`${base}/`))).toBe('hello')
   })
 
-  it('stops working when the server changes its certificate', async () => {
+  test('stops working when the server changes its certificate', async () => {
     const { target, server } = await startTlsServer()
     const base = await core.ensure(target)
     await text(await get(`${base}/`))
@@ -33,26 +33,26 @@ describe('the right pin', () => {
 })
 
 describe('a wrong pin', () => {
-  it('is answered with a failure that names the pin', async () => {
+  test('is answered with a failure that names the pin', async () => {
     const { target } = await startTlsServer()
     const base = await core.ensure({ ...target, sha256: OTHER_PIN })
     const { statusCode, headers } = await get(`${base}/`)
     expect([statusCode, headers['x-tunnel-error']]).toEqual([502, 'pin'])
   })
 
-  it('lets no request reach the server', async () => {
+  test('lets no request reach the server', async () => {
     const { target, requests } = await startTlsServer()
     await get(`${await core.ensure({ ...target, sha256: OTHER_PIN })}/`)
     expect(requests).toHaveLength(0)
   })
 
-  it('is still reported after a large upload', async () => {
+  test('is still reported after a large upload', async () => {
     const { target } = await startTlsServer()
     const base = await core.ensure({ ...target, sha256: OTHER_PIN })
     expect(await postThenRead(`${base}/`, Buffer.alloc(64 * MIB))).toContain('X-Tunnel-Error: pin')
   })
 
-  it('cannot resume the TLS session of the right one', async () => {
+  test('cannot resume the TLS session of the right one', async () => {
     const { target } = await startTlsServer()
     await text(await get(`${await core.ensure(target)}/`))
     const base = await core.ensure({ ...target, sha256: OTHER_PIN })
@@ -61,17 +61,17 @@ describe('a wrong pin', () => {
 })
 
 describe('the base URL', () => {
-  it('is a loopback port and a 128-bit token', async () => {
+  test('is a loopback port and a 128-bit token', async () => {
     const { target } = await startTlsServer()
     expect(await core.ensure(target)).toMatch(/^http:\/\/127\.0\.0\.1:\d+\/[0-9a-f]{32}$/)
   })
 
-  it('stays the same from one request to the next', async () => {
+  test('stays the same from one request to the next', async () => {
     const { target } = await startTlsServer()
     expect(await core.ensure(target)).toBe(await core.ensure(target))
   })
 
-  it.each([
+  test.each([
     ['no token', (base: string) => new URL('/file', base).href],
     ['another token', (base: string) => new URL(`/${'0'.repeat(32)}/file`, base).href],
     ['a longer token', (base: string) => `${base}0/file`],
@@ -84,21 +84,21 @@ describe('the base URL', () => {
 })
 
 describe('the tunnel of an address', () => {
-  it('stays open when its server gains a second address', async () => {
+  test('stays open when its server gains a second address', async () => {
     const [home, away] = await Promise.all([startTlsServer(), startTlsServer()])
     const base = await core.ensure(home.target)
     await core.ensure(away.target)
     expect(await text(await get(`${base}/`))).toBe('hello')
   })
 
-  it('is replaced when the pin changes', async () => {
+  test('is replaced when the pin changes', async () => {
     const { target } = await startTlsServer()
     const oldBase = await core.ensure(target)
     await core.ensure({ ...target, sha256: OTHER_PIN })
     await expect(get(`${oldBase}/`)).rejects.toThrow()
   })
 
-  it('closes with every other tunnel of its server', async () => {
+  test('closes with every other tunnel of its server', async () => {
     const [home, away] = await Promise.all([startTlsServer(), startTlsServer()])
     const bases = [await core.ensure(home.target), await core.ensure(away.target)]
     await core.close(home.target.serverId)
@@ -106,14 +106,14 @@ describe('the tunnel of an address', () => {
     expect(outcomes.map(({ status }) => status)).toEqual(['rejected', 'rejected'])
   })
 
-  it('ends a running download when it closes', async () => {
+  test('ends a running download when it closes', async () => {
     const { target } = await startTlsServer((_request, response) => response.write('a start'))
     const response = await get(`${await core.ensure(target)}/`)
     const closing = Promise.all([text(response), core.close(target.serverId)])
     await expect(closing).rejects.toThrow('aborted')
   })
 
-  it('stays open when another server is closed', async () => {
+  test('stays open when another server is closed', async () => {
     const { target } = await startTlsServer()
     const base = await core.ensure(target)
     await core.ensure({ ...target, serverId: 'office' })

@@ -1,5 +1,5 @@
 import { androidBackupStore } from '@/platform/androidBackupStore'
-import { needsPassword } from '@/stores/credentialsStore'
+import { needsPassword } from '@/stores/servers/credentialsStore'
 
 import { afterTest } from '../support/cleanup'
 import {
@@ -36,7 +36,7 @@ beforeEach(async () => {
 
 /** Android puts the backed-up file in place before the app's first launch, and nothing else. */
 async function installFresh(backup: string | Buffer) {
-  core.launch.stop()
+  core.lifecycle.stop()
   resetFileSystem()
   placeFile(SNAPSHOT, backup)
   const fresh = await startCore(createTestPhone({ syncStore: androidBackupStore }))

@@ -25,7 +25,7 @@ const mountedPhotos = () =>
   screen.queryAllByTestId('photo').map(({ props }) => props.accessibilityLabel)
 
 describe('the photo viewer', () => {
-  it('moves to the next photo, past files of other kinds', async () => {
+  test('moves to the next photo, past files of other kinds', async () => {
     const nas = await startWithPhotos(2)
     nas.files.write('/photo/0001.txt', 'A caption')
     await openFolder(nas, '/photo')
@@ -36,7 +36,7 @@ describe('the photo viewer', () => {
     expect(await screen.findByRole('heading', { name: '0002.jpg' })).toBeOnTheScreen()
   })
 
-  it('has fetched and mounted the two neighbours, and no more, in a folder of 5,000', async () => {
+  test('has fetched and mounted the two neighbours, and no more, in a folder of 5,000', async () => {
     await openFolder(await startWithPhotos(5000), '/photo')
     await preview('0004.jpg')
 
@@ -45,7 +45,7 @@ describe('the photo viewer', () => {
     await waitFor(() => expect(mountedPhotos()).toEqual(['0004.jpg', '0005.jpg', '0006.jpg']))
   })
 
-  it('pages on until it has found the next photo', async () => {
+  test('pages on until it has found the next photo', async () => {
     const nas = await startWithPhotos(1)
     nas.files.fill('/photo', 700)
     nas.files.write('/photo/last.jpg', 'pixels')
@@ -57,7 +57,7 @@ describe('the photo viewer', () => {
     expect(await screen.findByText('2 of 2')).toBeOnTheScreen()
   })
 
-  it('leaves the end of the folder unlisted while many photos lie ahead', async () => {
+  test('leaves the end of the folder unlisted while many photos lie ahead', async () => {
     await openFolder(await startWithPhotos(700), '/photo')
 
     await preview('0001.jpg')
@@ -66,7 +66,7 @@ describe('the photo viewer', () => {
     expect(screen.getByText(/^1 of \d+\+$/)).toBeOnTheScreen()
   })
 
-  it('finds the neighbours of a photo whose folder is not loaded, such as a search result', async () => {
+  test('finds the neighbours of a photo whose folder is not loaded, such as a search result', async () => {
     const { serverId } = await openFolder(await startWithPhotos(700))
     const entry = { path: '/photo/0650.jpg', name: '0650.jpg', ext: 'jpg', size: 6, mtime: 0 }
     const { navigation } = screen.UNSAFE_getByType(FolderScreen).props
@@ -76,7 +76,7 @@ describe('the photo viewer', () => {
     await waitFor(() => expect(mountedPhotos()).toEqual(['0649.jpg', '0650.jpg', '0651.jpg']))
   })
 
-  it('follows the order in which the folder is sorted', async () => {
+  test('follows the order in which the folder is sorted', async () => {
     const nas = await startWithPhotos(3)
     nas.files.write('/photo/0002.jpg', 'far more pixels')
     await openFolder(nas, '/photo')
@@ -89,7 +89,7 @@ describe('the photo viewer', () => {
     expect(await screen.findByText('3 of 3')).toBeOnTheScreen()
   })
 
-  it('shows the thumbnail while the picture loads', async () => {
+  test('shows the thumbnail while the picture loads', async () => {
     const nas = await startWithPhotos(1)
     nas.inject({ api: 'FileStation.Download' }, { kind: 'holdReply' })
     await openFolder(nas, '/photo')
@@ -99,7 +99,7 @@ describe('the photo viewer', () => {
     await waitFor(() => expect(screen.getByTestId('photo-thumbnail').props.source).toHaveLength(1))
   })
 
-  it('leaves no photo on the phone once it is closed', async () => {
+  test('leaves no photo on the phone once it is closed', async () => {
     const { phone } = await openFolder(await startWithPhotos(2), '/photo')
     await preview('0001.jpg')
     await waitFor(() => expect(mountedPhotos()).toHaveLength(2))
@@ -109,7 +109,7 @@ describe('the photo viewer', () => {
     await waitFor(() => expect(phone.services.localFiles.namesIn(SCRATCH_FOLDER)).toEqual([]))
   })
 
-  it('says so when the phone cannot decode the picture', async () => {
+  test('says so when the phone cannot decode the picture', async () => {
     await openFolder(await startWithPhotos(1), '/photo')
     await preview('0001.jpg')
 
@@ -118,7 +118,7 @@ describe('the photo viewer', () => {
     expect(await screen.findByText('This device cannot show this picture')).toBeOnTheScreen()
   })
 
-  it('says when the account may not read the photo', async () => {
+  test('says when the account may not read the photo', async () => {
     const nas = await startWithPhotos(1)
     await openFolder(nas, '/photo')
     await tap('0001.jpg')
@@ -129,7 +129,7 @@ describe('the photo viewer', () => {
     expect(await screen.findByText(/not be allowed/)).toBeOnTheScreen()
   })
 
-  it('loads the photo after Try again when the NAS is back', async () => {
+  test('loads the photo after Try again when the NAS is back', async () => {
     const nas = await startWithPhotos(1)
     await openFolder(nas, '/photo')
     await tap('0001.jpg')

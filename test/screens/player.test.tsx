@@ -3,9 +3,9 @@ import { Dimensions } from 'react-native'
 
 import { videoFile } from '../support/doubles/videoPlayer'
 import { tap } from '../support/gestures'
+import { FILM, startNasWithFilm } from '../support/player'
 import { findPlayingVideo, tapVideo } from '../support/playerScreen'
 import { DOWNLOAD } from '../support/transferFaults'
-import { FILM, startNasWithFilm } from '../support/videos'
 
 async function playFilm(content?: string) {
   const nas = await startNasWithFilm(content)
@@ -19,7 +19,7 @@ function turnPhoneOnItsSide() {
 }
 
 describe('the player', () => {
-  it('closes to the folder', async () => {
+  test('closes to the folder', async () => {
     await playFilm()
 
     await tap('Close')
@@ -27,7 +27,7 @@ describe('the player', () => {
     expect(await screen.findByRole('tab', { name: 'Files' })).toBeOnTheScreen()
   })
 
-  it('downloads the video that is playing', async () => {
+  test('downloads the video that is playing', async () => {
     const { phone } = await playFilm()
 
     await tap('Download Film.mp4')
@@ -35,7 +35,7 @@ describe('the player', () => {
     await waitFor(() => expect(phone.files.downloadedNames()).toEqual(['Film.mp4']))
   })
 
-  it('pauses when another screen covers it', async () => {
+  test('pauses when another screen covers it', async () => {
     const { nas, player } = await playFilm()
     nas.inject(DOWNLOAD, { kind: 'holdReply' })
 
@@ -45,7 +45,7 @@ describe('the player', () => {
     await waitFor(() => expect(player.playing).toBe(false))
   })
 
-  it('goes into picture in picture', async () => {
+  test('goes into picture in picture', async () => {
     await playFilm()
 
     await tap('Picture in picture')
@@ -53,7 +53,7 @@ describe('the player', () => {
     expect(await screen.findByText('Playing in picture in picture')).toBeOnTheScreen()
   })
 
-  it.each([
+  test.each([
     ['French audio', { audioTrack: { label: 'French' } }],
     ['German subtitles', { subtitleTrack: { label: 'German' } }],
   ])('switches to %s', async (choice, expected) => {
@@ -67,7 +67,7 @@ describe('the player', () => {
     expect(player).toMatchObject(expected)
   })
 
-  it.each([
+  test.each([
     ['Resume from 1:30', 90],
     ['Start over', 0],
   ])('obeys "%s" for a video that was left', async (answer, position) => {
@@ -81,7 +81,7 @@ describe('the player', () => {
     expect((await findPlayingVideo()).currentTime).toBe(position)
   })
 
-  it('keeps the same stream when the phone is turned', async () => {
+  test('keeps the same stream when the phone is turned', async () => {
     const { player } = await playFilm()
     player.watchUntil(90)
 
@@ -93,7 +93,7 @@ describe('the player', () => {
     })
   })
 
-  it('fades its bar on its side, until the screen is touched', async () => {
+  test('fades its bar on its side, until the screen is touched', async () => {
     await playFilm()
     const close = screen.getByRole('button', { name: 'Close' })
     turnPhoneOnItsSide()
@@ -104,7 +104,7 @@ describe('the player', () => {
     expect(close).toBeVisible()
   })
 
-  it('says so when loading is slow', async () => {
+  test('says so when loading is slow', async () => {
     const nas = await startNasWithFilm()
     nas.inject({ api: 'FileStation.Download' }, { kind: 'holdReply' })
 
@@ -121,7 +121,7 @@ describe('a video that does not play', () => {
     return { nas, phone: await tapVideo(nas, 'Show.mkv') }
   }
 
-  it('names a format that the phone lacks, without asking the NAS', async () => {
+  test('names a format that the phone lacks, without asking the NAS', async () => {
     const { nas } = await tapMkv()
 
     await screen.findByText('This device cannot play MKV files')
@@ -129,7 +129,7 @@ describe('a video that does not play', () => {
     expect(nas.callsTo('FileStation.Download', 'download')).toEqual([])
   })
 
-  it('can be downloaded instead', async () => {
+  test('can be downloaded instead', async () => {
     const { phone } = await tapMkv()
 
     await tap('Download')
@@ -137,7 +137,7 @@ describe('a video that does not play', () => {
     await waitFor(() => expect(phone.files.downloadedNames()).toEqual(['Show.mkv']))
   })
 
-  it.each([
+  test.each([
     ['its codec', (nas) => nas.files.write(FILM, 'noise'), /codec is not supported/],
     ['an empty file', (nas) => nas.files.write(FILM, ''), 'This file is empty'],
   ])('blames %s', async (_cause, spoil, words) => {
@@ -149,7 +149,7 @@ describe('a video that does not play', () => {
     expect(await screen.findByText(words)).toBeOnTheScreen()
   })
 
-  it('says when the account may not read it', async () => {
+  test('says when the account may not read it', async () => {
     const { nas, player } = await playFilm()
     nas.files.setAccess(FILM, 'none')
 
@@ -158,7 +158,7 @@ describe('a video that does not play', () => {
     expect(await screen.findByText(/not be allowed/)).toBeOnTheScreen()
   })
 
-  it('goes on from its place after Try again', async () => {
+  test('goes on from its place after Try again', async () => {
     const { nas, player } = await playFilm()
     nas.setReachability('dropping')
     await player.seekTo(240)

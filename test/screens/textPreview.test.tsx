@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
-import { MAX_TEXT_BYTES } from '@/lib/previews/previewLimits'
+import { MAX_TEXT_BYTES } from '@/lib/preview/previewLimits'
 
 import { tap } from '../support/gestures'
 import { startNas } from '../support/nas'
@@ -15,7 +15,7 @@ async function tapFileHolding(content: string) {
 }
 
 describe('a text preview', () => {
-  it('is offered before Download and Open in…', async () => {
+  test('is offered before Download and Open in…', async () => {
     await tapFileHolding('[]')
 
     const offered = await screen.findAllByText(/^(Preview|Download|Open in…)$/)
@@ -27,7 +27,7 @@ describe('a text preview', () => {
     ])
   })
 
-  it.each([
+  test.each([
     ['looks like an error of DSM', '{"error":{"code":119},"success":false}', /"code":119/],
     ['is empty', '', 'This file is empty'],
     ['is not text', 'PK\x03\x04\0\0', 'This file is not UTF-8 text'],
@@ -39,7 +39,7 @@ describe('a text preview', () => {
     expect(await screen.findByText(shown)).toBeOnTheScreen()
   })
 
-  it('mounts only a little of one line of 1 MiB', async () => {
+  test('mounts only a little of one line of 1 MiB', async () => {
     await tapFileHolding('x'.repeat(MAX_TEXT_BYTES))
 
     await tap('Preview')
@@ -47,7 +47,7 @@ describe('a text preview', () => {
     expect((await screen.findAllByTestId('text-block')).length).toBeLessThan(30)
   })
 
-  it('offers Download for a file that is too big', async () => {
+  test('offers Download for a file that is too big', async () => {
     const { phone } = await tapFileHolding('x'.repeat(MAX_TEXT_BYTES + 1))
     await tap('Preview')
     await screen.findByText('This file is over the preview limit of 1 MiB')
@@ -57,7 +57,7 @@ describe('a text preview', () => {
     await waitFor(() => expect(phone.files.downloadedNames()).toEqual(['a.json']))
   })
 
-  it('says when the account may not read the file', async () => {
+  test('says when the account may not read the file', async () => {
     const { nas } = await tapFileHolding('[]')
     nas.files.setAccess('/docs/a.json', 'none')
 
@@ -66,7 +66,7 @@ describe('a text preview', () => {
     expect(await screen.findByText(/not be allowed/)).toBeOnTheScreen()
   })
 
-  it('loads after Try again when the NAS is back', async () => {
+  test('loads after Try again when the NAS is back', async () => {
     const { nas } = await tapFileHolding('[1, 2]')
     nas.setReachability('dropping')
     await tap('Preview')

@@ -1,4 +1,4 @@
-import { needsPassword } from '@/stores/credentialsStore'
+import { needsPassword } from '@/stores/servers/credentialsStore'
 
 import { ACCOUNTS } from '../../dev/fakeNas'
 import { eventually } from '../support/eventually'
@@ -13,7 +13,7 @@ beforeEach(async () => {
 })
 
 async function restart() {
-  core.launch.stop()
+  core.lifecycle.stop()
   core = await startCore(phone)
 }
 

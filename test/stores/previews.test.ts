@@ -1,4 +1,4 @@
-import { MAX_PHOTO_BYTES, MAX_TEXT_BYTES } from '@/lib/previews/previewLimits'
+import { MAX_PHOTO_BYTES, MAX_TEXT_BYTES } from '@/lib/preview/previewLimits'
 import { SCRATCH_FOLDER } from '@/lib/transfers/localPaths'
 
 import { virtualContent } from '../../dev/fakeNas'
@@ -21,7 +21,7 @@ async function startWithFile(name: string, content, profile?) {
 }
 
 describe.each(PROFILES)('a text preview on DSM %s', (profile) => {
-  it.each([
+  test.each([
     ['error.json', '{"error":{"code":119},"success":false}'],
     ['page.html', '<!DOCTYPE html><html>Bad gateway</html>'],
     ['é 中 [1] #%.txt', 'Grüße, 世界 😀'],
@@ -32,7 +32,7 @@ describe.each(PROFILES)('a text preview on DSM %s', (profile) => {
     expect(await readText()).toBe(text)
   })
 
-  it('gives the file and not the refusal after the session has expired', async () => {
+  test('gives the file and not the refusal after the session has expired', async () => {
     const { nas, readText } = await startWithFile('a.json', '[1]', profile)
     nas.expireSessions()
 
@@ -41,27 +41,27 @@ describe.each(PROFILES)('a text preview on DSM %s', (profile) => {
 })
 
 describe('a text preview', () => {
-  it('takes exactly 1 MiB', async () => {
+  test('takes exactly 1 MiB', async () => {
     const { readText } = await startWithFile('a.txt', 'x'.repeat(MAX_TEXT_BYTES))
 
     expect(await readText()).toHaveLength(MAX_TEXT_BYTES)
   })
 
-  it('refuses one byte more without fetching it', async () => {
+  test('refuses one byte more without fetching it', async () => {
     const { nas, readText } = await startWithFile('a.txt', 'x'.repeat(MAX_TEXT_BYTES + 1))
 
     await expect(readText()).rejects.toThrow('over the preview limit of 1 MiB')
     expect(nas.callsTo('FileStation.Download', 'download')).toEqual([])
   })
 
-  it('refuses a file that has outgrown the limit since it was listed', async () => {
+  test('refuses a file that has outgrown the limit since it was listed', async () => {
     const { nas, readText } = await startWithFile('a.log', 'Started')
     nas.files.write('/docs/a.log', 'x'.repeat(MAX_TEXT_BYTES + 1))
 
     await expect(readText()).rejects.toThrow('over the preview limit of 1 MiB')
   })
 
-  it('leaves no copy on the phone', async () => {
+  test('leaves no copy on the phone', async () => {
     const { readText, copies } = await startWithFile('a.txt', 'Private')
 
     await readText()
@@ -71,32 +71,32 @@ describe('a text preview', () => {
 })
 
 describe('a photo preview', () => {
-  it('takes exactly 64 MiB', async () => {
+  test('takes exactly 64 MiB', async () => {
     const { phone, loadPhoto } = await startWithFile('a.tif', virtualContent(MAX_PHOTO_BYTES))
 
     expect(phone.services.localFiles.sizeOf(await loadPhoto())).toBe(MAX_PHOTO_BYTES)
   })
 
-  it('refuses one byte more', async () => {
+  test('refuses one byte more', async () => {
     const { loadPhoto } = await startWithFile('a.tif', virtualContent(MAX_PHOTO_BYTES + 1))
 
     await expect(loadPhoto()).rejects.toThrow('over the preview limit of 64 MiB')
   })
 
-  it('has no session id in its address', async () => {
+  test('has no session id in its address', async () => {
     const { nas, loadPhoto } = await startWithFile('a.jpg', 'pixels')
     const [sessionId] = nas.sessions.keys()
 
     expect(await loadPhoto()).not.toContain(sessionId)
   })
 
-  it('comes from the same copy when the user swipes back to it', async () => {
+  test('comes from the same copy when the user swipes back to it', async () => {
     const { loadPhoto } = await startWithFile('a.jpg', 'pixels')
 
     expect(await loadPhoto()).toBe(await loadPhoto())
   })
 
-  it('keeps only the last eight photos on the phone', async () => {
+  test('keeps only the last eight photos on the phone', async () => {
     const { nas, client, loadPhoto, copies } = await startWithFile('a.jpg', 'pixels')
     nas.files.fill('/photo', 9, (index) => `${index}.jpg`)
 
@@ -105,7 +105,7 @@ describe('a photo preview', () => {
     expect(copies()).toHaveLength(8)
   })
 
-  it('leaves nothing of a photo that was cut off', async () => {
+  test('leaves nothing of a photo that was cut off', async () => {
     const { nas, loadPhoto, copies } = await startWithFile('a.jpg', virtualContent(100_000))
     const isWholeFile = (request) => !request.headers.range || request.headers.range.endsWith('-')
     nas.inject({ api: 'FileStation.Download', when: isWholeFile }, { kind: 'cutBody' }, Infinity)

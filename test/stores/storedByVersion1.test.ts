@@ -35,7 +35,7 @@ test('a queued transfer is kept', async () => {
 })
 
 test('a queued link is kept', () => {
-  const { entries } = core.downloads.outbox.store.getState()
+  const { entries } = core.downloadStation.outbox.store.getState()
 
   expect(entries).toMatchObject([{ link: 'https://mirror.example/a.iso', state: 'queued' }])
 })

@@ -1,4 +1,4 @@
-import { createTestAndSave, type TestAndSave } from '@/stores/serverSetup/testAndSave'
+import { createTestAndSave, type TestAndSave } from '@/stores/servers/testAndSave'
 
 import { ACCOUNTS } from '../../dev/fakeNas'
 import { createCertificate } from '../../dev/tls/certificates'
@@ -42,7 +42,7 @@ async function start() {
 }
 
 describe('a failed test', () => {
-  it('of an edit leaves the old login working', async () => {
+  test('of an edit leaves the old login working', async () => {
     const { nas, submit, browse } = await start()
     await submit()
     await submit({ password: 'wrong' })
@@ -50,13 +50,13 @@ describe('a failed test', () => {
     await expect(browse()).resolves.toEqual([])
   })
 
-  it('of a new server leaves nothing in the keychain', async () => {
+  test('of a new server leaves nothing in the keychain', async () => {
     const { phone, submit } = await start()
     await submit({ password: 'wrong' })
     expect([...phone.keychain.items]).toEqual([])
   })
 
-  it('of the stored password stops the app from sending it again', async () => {
+  test('of the stored password stops the app from sending it again', async () => {
     const { nas, submit, browse } = await start()
     await submit()
     nas.setPassword('owner', 'changed')
@@ -68,7 +68,7 @@ describe('a failed test', () => {
 })
 
 describe('saving anyway', () => {
-  it('keeps a password that could not be tried, for when the NAS is back', async () => {
+  test('keeps a password that could not be tried, for when the NAS is back', async () => {
     const { nas, submit, browse } = await start()
     nas.setReachability('dropping')
     await submit({ saveAnyway: true })
@@ -76,7 +76,7 @@ describe('saving anyway', () => {
     await expect(browse()).resolves.toEqual([])
   })
 
-  it('never leads to a second login with a refused password', async () => {
+  test('never leads to a second login with a refused password', async () => {
     const { nas, submit, browse } = await start()
     await submit({ password: 'wrong' })
     await submit({ password: 'wrong', saveAnyway: true })
@@ -84,13 +84,13 @@ describe('saving anyway', () => {
     expect(nas.logins.failedAt).toHaveLength(1)
   })
 
-  it('leaves a server whose password was refused as "Password needed"', async () => {
+  test('leaves a server whose password was refused as "Password needed"', async () => {
     const { submit, browse } = await start()
     await submit({ password: 'wrong', saveAnyway: true })
     await expect(browse()).rejects.toMatchObject({ kind: 'passwordNeeded' })
   })
 
-  it('saves nothing when the test is cancelled', async () => {
+  test('saves nothing when the test is cancelled', async () => {
     const { nas, core, submit } = await start()
     const controller = new AbortController()
     const login = nas.inject({ method: 'login' }, { kind: 'holdRequest' })
@@ -101,7 +101,7 @@ describe('saving anyway', () => {
 })
 
 describe('the stored password', () => {
-  it('is enough for a new name', async () => {
+  test('is enough for a new name', async () => {
     const { submit } = await start()
     await submit()
     expect(await submit({ settings: { ...SETTINGS, name: 'Attic' }, password: '' })).toBe(
@@ -109,7 +109,7 @@ describe('the stored password', () => {
     )
   })
 
-  it.each([
+  test.each([
     ['host', PUBLIC_ADDRESS],
     ['port', { port: 5000 }],
     ['scheme', { https: false }],
@@ -122,7 +122,7 @@ describe('the stored password', () => {
     expect(await submit({ settings, password: '', saveAnyway: true })).toBe('passwordNeeded')
   })
 
-  it('does not go to a new certificate', async () => {
+  test('does not go to a new certificate', async () => {
     const { internet, submit } = await start()
     await submit()
     const asked = await placeStranger(internet, HOME_ADDRESS, await createCertificate(['synology']))
@@ -130,7 +130,7 @@ describe('the stored password', () => {
     expect([...asked]).toEqual([])
   })
 
-  it('can be replaced without that counting as an edit of the server', async () => {
+  test('can be replaced without that counting as an edit of the server', async () => {
     const { nas, core, submit } = await start()
     await submit()
     const before = core.servers.find(ID)
@@ -141,13 +141,13 @@ describe('the stored password', () => {
 })
 
 describe('a certificate', () => {
-  it('gets no request when the user turns it down', async () => {
+  test('gets no request when the user turns it down', async () => {
     const { nas, submit } = await start()
     await submit({ askToTrust: async () => false })
     expect(nas.requests).toEqual([])
   })
 
-  it('is shown once, however many addresses and tries there are', async () => {
+  test('is shown once, however many addresses and tries there are', async () => {
     const { nas, internet, certificate, shown, submit } = await start()
     await internet.serve(PUBLIC_ADDRESS, nas.listener, certificate)
     await submit({ settings: ROAMING, password: 'wrong' })
@@ -155,7 +155,7 @@ describe('a certificate', () => {
     expect(shown).toEqual([certificate.sha256])
   })
 
-  it('stays pinned through an edit that is made away from its address', async () => {
+  test('stays pinned through an edit that is made away from its address', async () => {
     const { nas, internet, certificate, core, submit } = await start()
     await submit()
     await internet.remove(HOME_ADDRESS)
@@ -165,7 +165,7 @@ describe('a certificate', () => {
     expect(credential?.pins).toEqual({ '192.168.0.5:5001': certificate.sha256 })
   })
 
-  it('loses its pin once a valid one has taken its place', async () => {
+  test('loses its pin once a valid one has taken its place', async () => {
     const { nas, internet, core, submit } = await start()
     await submit()
     await internet.serve(HOME_ADDRESS, nas.listener)
@@ -174,7 +174,7 @@ describe('a certificate', () => {
     expect(credential?.pins).toEqual({})
   })
 
-  it('is pinned in the keychain alone', async () => {
+  test('is pinned in the keychain alone', async () => {
     const { phone, certificate, submit, browse } = await start()
     await submit({ settings: ROAMING })
     await browse()

@@ -25,7 +25,7 @@ export async function startDevice(
         .servers.map(({ name }) => name)
         .sort(),
     async restart() {
-      device.core.launch.stop()
+      device.core.lifecycle.stop()
       device.core = await startCore(phone)
     },
   }

@@ -1,9 +1,9 @@
 import { noop } from 'es-toolkit'
 
 import { createNasClient } from '@/lib/api/dsm/createNasClient'
+import { createCachedValue } from '@/lib/cachedValue'
 import { systemClock } from '@/lib/clock'
-import { createMemory } from '@/lib/memory'
-import { createScratchVault } from '@/lib/servers/account'
+import { createMemoryAccountStore } from '@/lib/servers/account'
 import type { NasClient } from '@/types/nasClient'
 import type { ServerAccess } from '@/types/server'
 
@@ -34,18 +34,18 @@ export function createClient(url: string, options?: ClientOptions): NasClient {
     ...createNodeFiles().services,
     http: createNodeHttp(),
     clock: systemClock,
-    activity: { isActive: () => true, onChange: () => noop },
+    foreground: { isActive: () => true, onChange: () => noop },
     ...options?.services,
   }
   const router = createUnpinnedRouter({
     access: accessTo(url, ''),
     http: services.http,
-    memory: createMemory(),
+    cache: createCachedValue(),
   })
   return createNasClient({
     router,
-    vault: createScratchVault(),
-    apiMemory: createMemory(),
+    accountStore: createMemoryAccountStore(),
+    apiCache: createCachedValue(),
     askForCode: async () => null,
     ...options,
     services,

@@ -1,5 +1,5 @@
 import type { PinnedTunnel } from '@/types/certificates'
-import type { RouteTimings } from '@/types/route'
+import type { RouteTimings } from '@/types/router'
 import type { Address } from '@/types/server'
 import type { Services } from '@/types/services'
 

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
 import { tap } from './gestures'
+import { UNHURRIED } from './player'
 import { openFolder } from './renderApp'
 import { createTestPhone } from './testPhone'
-import { UNHURRIED } from './videos'
 
 export async function tapVideo(nas: { url: string }, name = 'Film.mp4') {
   const { phone } = await openFolder(nas, '/video', { phone: createTestPhone(UNHURRIED) })

@@ -1,5 +1,5 @@
 import { newAccount } from '@/lib/servers/account'
-import { createBase } from '@/stores/createBase'
+import { createCoreDeps } from '@/stores/coreDeps'
 import type { ServerSettings } from '@/types/server'
 
 import { accessTo } from './connect'
@@ -21,11 +21,11 @@ export async function saveServer(
   const server = { ...accessTo(nas.url, username), ...settings }
   const id = phone.services.createId()
 
-  const { launch, credentials, servers, prefs } = createBase(phone.services)
-  await launch.start()
+  const { lifecycle, credentials, servers, prefs } = createCoreDeps(phone.services)
+  await lifecycle.start()
   prefs.set({ activeServerId: prefs.store.getState().activeServerId ?? id })
   await credentials.write({ ...server, id }, { account: newAccount(username, password), pins: {} })
   await servers.save(id, server)
-  launch.stop()
+  lifecycle.stop()
   return id
 }

@@ -8,8 +8,8 @@ import { createTestPhone } from './testPhone'
 export async function startCore(phone = createTestPhone()) {
   afterTest(phone.files.dispose)
   const core = createCore(phone.services)
-  afterTest(core.launch.stop)
-  await core.launch.start()
+  afterTest(core.lifecycle.stop)
+  await core.lifecycle.start()
   return core
 }
 

@@ -10,7 +10,7 @@ import { createNodeFiles } from './files/nodeFiles'
 import { createMemoryCloud } from './memoryCloud'
 import { createMemoryStore } from './memoryStore'
 import { createMemoryThumbnailFolder } from './memoryThumbnailFolder'
-import { testMedia } from './testMedia'
+import { testPlayerSupport } from './testPlayerSupport'
 import { createNodeHttp, type NodeHttpOptions } from '../../dev/node/nodeHttp'
 import { createSimulatedShares } from '../../dev/simulatedShares'
 
@@ -40,7 +40,7 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
     appearance: 'system',
   }
   const networkChanges = createEmitter<boolean>()
-  const activityChanges = createEmitter<boolean>()
+  const foregroundChanges = createEmitter<boolean>()
   const nodeHttp = createNodeHttp(transport)
   const http: Http = async (request) => {
     const response = state.isOnline && (await nodeHttp(request))
@@ -62,10 +62,10 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
     storage,
     keychain,
     thumbnailFolder,
-    media: testMedia,
+    playerSupport: testPlayerSupport,
     syncStore: createMemoryCloud().connect(),
     network: { onChange: networkChanges.subscribe },
-    activity: { isActive: () => state.isActive, onChange: activityChanges.subscribe },
+    foreground: { isActive: () => state.isActive, onChange: foregroundChanges.subscribe },
     clock: hurriedClock,
     createId: () => randomUUID(),
     haptics: { tick: () => (state.hapticTicks += 1) },
@@ -95,7 +95,7 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
     },
     setActive(isActive: boolean) {
       state.isActive = isActive
-      activityChanges.emit(isActive)
+      foregroundChanges.emit(isActive)
     },
   }
 }

@@ -1,8 +1,8 @@
 import { createRouter } from '@/lib/api/route/createRouter'
-import type { RouterOptions } from '@/types/route'
+import type { RouterOptions } from '@/types/router'
 
 /** The app's router, with no native module and no pins. */
-export function createUnpinnedRouter(options: Pick<RouterOptions, 'access' | 'http' | 'memory'>) {
+export function createUnpinnedRouter(options: Pick<RouterOptions, 'access' | 'http' | 'cache'>) {
   return createRouter({
     serverId: 'server',
     tunnel: null,

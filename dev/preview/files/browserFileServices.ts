@@ -4,12 +4,12 @@ import { nameOf } from '@/lib/files/paths'
 import { SCRATCH_FOLDER } from '@/lib/transfers/localPaths'
 import type { FileServices, LocalPath, PickedFile } from '@/types/localFiles'
 
-import { browserCourier } from './browserCourier'
 import { blobAt, blobs, browserLocalFiles } from './browserDisk'
+import { browserFileTransport } from './browserFileTransport'
 
 export const browserFileServices: FileServices = {
   localFiles: browserLocalFiles,
-  courier: browserCourier,
+  fileTransport: browserFileTransport,
   fileDialogs: {
     pickDocuments: ({ multiple }) => pick(['*/*'], multiple),
     pickPhotos: () => pick(['image/*', 'video/*'], true),

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, { FadeInDown, FadeOutDown } from 'react-native-reanimated'
 
-import { describeNumber } from '@/lib/wording'
+import { describeNumber } from '@/lib/format'
 import { READABLE_COLUMN } from '@/theme/metrics'
 import { usePalette } from '@/theme/usePalette'
 import { useContentWidth } from '@/theme/useWindowClass'
@@ -13,7 +13,7 @@ import Glyph from './Glyph'
 import GlyphButton from './GlyphButton'
 import Touchable from './Touchable'
 import { useAnnouncement } from './useAnnouncement'
-import { useQuestions } from './useQuestions'
+import { useDialogs } from './useDialogs'
 
 interface Props {
   count: number
@@ -73,13 +73,13 @@ export default function SelectionBar({
 }
 
 function useFittingActions(title: string, actions: Action[]): Action[] {
-  const { offer } = useQuestions()
+  const { showMenu } = useDialogs()
   const { fontScale } = useWindowDimensions()
   const barWidth = Math.min(useContentWidth(), READABLE_COLUMN.maxWidth)
   const places = Math.floor(barWidth / (ACTION_WIDTH * Math.max(fontScale, 1)))
   if (actions.length <= places) return actions
 
-  const showRest = () => offer({ title, actions: actions.slice(places - 1) })
+  const showRest = () => showMenu({ title, actions: actions.slice(places - 1) })
   return [...actions.slice(0, places - 1), { glyph: 'more', label: 'More', onPress: showRest }]
 }
 

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native'
 
-import { describeNumber } from '@/lib/wording'
+import { describeNumber } from '@/lib/format'
 import { READABLE_COLUMN } from '@/theme/metrics'
 import { usePalette } from '@/theme/usePalette'
 

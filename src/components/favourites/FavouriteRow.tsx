@@ -6,7 +6,7 @@ import Glyph from '@/components/common/Glyph'
 import GlyphButton from '@/components/common/GlyphButton'
 import Touchable from '@/components/common/Touchable'
 import { usePalette } from '@/theme/usePalette'
-import type { Favourite } from '@/types/finding'
+import type { Favourite } from '@/types/favourites'
 
 interface Props {
   favourite: Favourite

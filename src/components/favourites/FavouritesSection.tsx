@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
 import Button from '@/components/common/Button'
-import { useQuestions } from '@/components/common/useQuestions'
+import { useDialogs } from '@/components/common/useDialogs'
 import { useFavourites } from '@/context/useFavourites'
 import { isConnectionError } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
-import { describeNumber } from '@/lib/wording'
+import { describeNumber } from '@/lib/format'
 import { useFavouritesRefresh } from '@/queries/useFavouritesRefresh'
 import { GUTTER } from '@/theme/metrics'
-import type { Favourite } from '@/types/finding'
+import type { Favourite } from '@/types/favourites'
 
 import FavouriteRow from './FavouriteRow'
 import { useFavouriteAction } from './useFavouriteAction'
@@ -26,7 +26,7 @@ const SHOWN_AT_FIRST = 5
 
 /** Heads the list of shared folders, so its request follows theirs. Without favourites it is blank. */
 export default function FavouritesSection({ serverId, isVisible = true, onOpen }: Props) {
-  const { offer } = useQuestions()
+  const { showMenu } = useDialogs()
   const favourites = useFavourites(serverId)
   const error = useFavouritesRefresh(serverId, isVisible)
   const actionFor = useFavouriteAction(serverId)
@@ -34,9 +34,9 @@ export default function FavouritesSection({ serverId, isVisible = true, onOpen }
   const shown = showsAll ? favourites : favourites.slice(0, SHOWN_AT_FIRST)
   const wasRefused = !!error && !isConnectionError(error)
 
-  function showMenu({ name, path, isBroken }: Favourite): void {
+  function openMenu({ name, path, isBroken }: Favourite): void {
     const message = isBroken ? `${path} was moved, renamed or deleted.` : path
-    offer({ title: name, message, actions: [actionFor(path)] })
+    showMenu({ title: name, message, actions: [actionFor(path)] })
   }
 
   if (favourites.length === 0 && !wasRefused) return null
@@ -55,7 +55,7 @@ export default function FavouritesSection({ serverId, isVisible = true, onOpen }
           key={favourite.path}
           favourite={favourite}
           onOpen={() => onOpen(favourite.path)}
-          onMore={() => showMenu(favourite)}
+          onMore={() => openMenu(favourite)}
         />
       ))}
       {shown.length < favourites.length && (

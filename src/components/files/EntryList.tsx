@@ -5,7 +5,7 @@ import { type ScrollViewProps, StyleSheet, useWindowDimensions } from 'react-nat
 
 import type { Action } from '@/components/common/ActionSheet'
 import LoadingState from '@/components/common/LoadingState'
-import { useQuestions } from '@/components/common/useQuestions'
+import { useDialogs } from '@/components/common/useDialogs'
 import { usePrefs } from '@/context/usePrefs'
 import { describeEntry } from '@/lib/files/describeEntry'
 import type { Selection } from '@/stores/files/selectionStore'
@@ -40,16 +40,16 @@ const SCREENS_AHEAD = 3
 export default function EntryList(props: Props) {
   const { serverId, entries, selection, describe = describeEntry } = props
   const { firstActionFor, header, isLoadingMore, refreshControl, onEndReached, onOpen } = props
-  const { offer } = useQuestions()
+  const { showMenu } = useDialogs()
   const actionsFor = useEntryActions(serverId)
   const checkboxReveal = useCheckboxReveal(selection)
   const isGrid = usePrefs((prefs) => prefs.viewMode === 'grid')
   const gridColumns = useGridColumns()
   const Item = isGrid ? FileTile : FileRow
 
-  function showMenu(entry: FileEntry): void {
+  function openMenu(entry: FileEntry): void {
     const actions = compact([firstActionFor?.(entry), ...actionsFor([entry], selection.clear)])
-    offer({ title: entry.name, actions })
+    showMenu({ title: entry.name, actions })
   }
 
   return (
@@ -65,7 +65,7 @@ export default function EntryList(props: Props) {
           selection={selection}
           checkboxReveal={checkboxReveal}
           onOpen={onOpen}
-          onMore={showMenu}
+          onMore={openMenu}
         />
       )}
       numColumns={isGrid ? gridColumns : 1}

@@ -2,7 +2,7 @@ import { useCore } from '@/context/useCore'
 import { MAX_SELECTED_ITEMS } from '@/lib/files/guards'
 import { isRecycleBin } from '@/lib/files/recycleBin'
 import type { Selection } from '@/stores/files/selectionStore'
-import type { FileEntry, Place } from '@/types/files'
+import type { FileEntry, ServerPath } from '@/types/files'
 
 import JobStrip from './jobs/JobStrip'
 import EntrySelectionBar from './selection/EntrySelectionBar'
@@ -10,7 +10,7 @@ import PasteBar from './selection/PasteBar'
 import { useIsSelecting } from './selection/useSelection'
 
 interface Props {
-  folder: Place
+  folder: ServerPath
   selection: Selection
 }
 

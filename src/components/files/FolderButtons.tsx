@@ -1,10 +1,10 @@
 import GlyphButton from '@/components/common/GlyphButton'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import { ROOT } from '@/lib/files/paths'
-import type { Place } from '@/types/files'
+import type { ServerPath } from '@/types/files'
 
 interface Props {
-  folder: Place
+  folder: ServerPath
 }
 
 /** A folder's buttons in the header. Links belong to the whole server, so only its root has them. */

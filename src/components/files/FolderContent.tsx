@@ -14,12 +14,12 @@ import { ROOT } from '@/lib/files/paths'
 import { useFolder } from '@/queries/useFolder'
 import type { Selection } from '@/stores/files/selectionStore'
 import { GUTTER } from '@/theme/metrics'
-import type { FileEntry, Place } from '@/types/files'
+import type { FileEntry, ServerPath } from '@/types/files'
 
 import EntryList from './EntryList'
 
 interface Props {
-  folder: Place
+  folder: ServerPath
   selection: Selection
   onOpen: (entry: FileEntry) => void
 }

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native'
 import AppText from '@/components/common/AppText'
 import Glyph from '@/components/common/Glyph'
 import Touchable from '@/components/common/Touchable'
-import { nameOf, ROOT, trailTo } from '@/lib/files/paths'
+import { nameOf, pathWithAncestors, ROOT } from '@/lib/files/paths'
 
 interface Props {
   path: string
@@ -21,7 +21,7 @@ export default function PathBar({ path, onChoose }: Props) {
       onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
       contentContainerStyle={styles.trail}
     >
-      {trailTo(path).map((step) => (
+      {pathWithAncestors(path).map((step) => (
         <Fragment key={step}>
           {step !== ROOT && <Glyph name="chevronRight" size={14} tone="inkFaint" />}
           <Touchable

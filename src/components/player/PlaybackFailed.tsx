@@ -6,7 +6,7 @@ import { useFileDownloads } from '@/components/transfers/useFileDownloads'
 import { useCore } from '@/context/useCore'
 import type { GlyphName } from '@/icons/glyphs'
 import type { FileEntry } from '@/types/files'
-import type { PlaybackFailure } from '@/types/media'
+import type { PlaybackFailure } from '@/types/player'
 
 import DownloadOffer from './DownloadOffer'
 import ViewerBar from './ViewerBar'

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import Button from '@/components/common/Button'
-import { describePosition } from '@/lib/playback/describePosition'
+import { describePosition } from '@/lib/player/describePosition'
 import { GUTTER } from '@/theme/metrics'
 import { usePalette } from '@/theme/usePalette'
 

@@ -2,9 +2,9 @@ import { useEvent } from 'expo'
 
 import type { Action } from '@/components/common/ActionSheet'
 import GlyphButton from '@/components/common/GlyphButton'
-import { useQuestions } from '@/components/common/useQuestions'
-import { type TrackChoice, trackChoicesOf } from '@/lib/playback/tracks'
-import type { Player } from '@/types/media'
+import { useDialogs } from '@/components/common/useDialogs'
+import { type TrackChoice, trackChoicesOf } from '@/lib/player/tracks'
+import type { Player } from '@/types/player'
 
 const TITLE = 'Audio and subtitles'
 
@@ -14,14 +14,15 @@ interface Props {
 
 /** Shows only for a video that has something to choose. */
 export default function TracksButton({ player }: Props) {
-  const { offer } = useQuestions()
+  const { showMenu } = useDialogs()
   const source = useEvent(player, 'sourceLoad')
   if (!source) return null
   if (source.availableAudioTracks.length < 2 && source.availableSubtitleTracks.length === 0) {
     return null
   }
 
-  const showChoices = () => offer({ title: TITLE, actions: trackChoicesOf(player).map(toAction) })
+  const showChoices = () =>
+    showMenu({ title: TITLE, actions: trackChoicesOf(player).map(toAction) })
   return <GlyphButton glyph="tracks" label={TITLE} tone="ink" onPress={showChoices} />
 }
 

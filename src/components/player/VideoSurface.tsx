@@ -2,7 +2,7 @@ import { VideoView } from 'expo-video'
 import { memo, type Ref } from 'react'
 import { StyleSheet } from 'react-native'
 
-import type { Player } from '@/types/media'
+import type { Player } from '@/types/player'
 
 interface Props {
   ref: Ref<VideoView>

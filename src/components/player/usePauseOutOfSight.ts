@@ -2,7 +2,7 @@ import { useEffect, useRef, useSyncExternalStore } from 'react'
 import { Platform } from 'react-native'
 
 import { useCore } from '@/context/useCore'
-import type { Player } from '@/types/media'
+import type { Player } from '@/types/player'
 
 // On its way into or out of the floating window, a video is in neither place for a moment.
 const HANDOVER_MS = 2000
@@ -12,8 +12,8 @@ const HANDOVER_MS = 2000
  * phone is locked or the floating window is closed.
  */
 export function usePauseOutOfSight(player: Player, isFloating: boolean): void {
-  const { activity, clock } = useCore().services
-  const isActive = useSyncExternalStore(activity.onChange, activity.isActive)
+  const { foreground, clock } = useCore().services
+  const isActive = useSyncExternalStore(foreground.onChange, foreground.isActive)
   const isInSight = isActive || isFloating
   const interruptedAt = useRef(0)
 

@@ -4,17 +4,17 @@ import { useEffect, useRef, useState } from 'react'
 import { useStore } from 'zustand'
 
 import { useCore } from '@/context/useCore'
-import { createPlaybackStore, type Playback } from '@/stores/playback/playback'
+import { createPlaybackStore, type Playback } from '@/stores/player/playback'
 import type { FileEntry } from '@/types/files'
-import type { PlaybackStanding, Player } from '@/types/media'
+import type { PlaybackState, Player } from '@/types/player'
 
-interface ShownPlayback extends PlaybackStanding, Pick<Playback, 'playFrom'> {
+interface ShownPlayback extends PlaybackState, Pick<Playback, 'playFrom'> {
   player: Player
 }
 
 /** Plays the video for as long as the component is mounted. */
 export function usePlayback(serverId: string, entry: FileEntry): ShownPlayback {
-  const { videos } = useCore()
+  const { player: playerStore } = useCore()
   const isFocused = useIsFocused()
   // A source given here would build a new player each time that it changed.
   const player = useVideoPlayer(null)
@@ -22,9 +22,9 @@ export function usePlayback(serverId: string, entry: FileEntry): ShownPlayback {
   const playback = useRef<Playback>(null)
 
   useEffect(() => {
-    playback.current = videos.play({ serverId, entry, player, store })
+    playback.current = playerStore.play({ serverId, entry, player, store })
     return playback.current.close
-  }, [videos, serverId, entry, player, store])
+  }, [playerStore, serverId, entry, player, store])
 
   useEffect(() => {
     if (!isFocused) playback.current?.pause()

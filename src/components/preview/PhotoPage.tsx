@@ -5,14 +5,14 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context'
 import { fitContainer } from 'react-native-zoom-toolkit'
 
 import LoadingNote from '@/components/player/LoadingNote'
-import { UnfitForPreview } from '@/lib/previews/previewLimits'
+import { PreviewUnsupportedError } from '@/lib/preview/previewLimits'
 import { usePhoto } from '@/queries/usePreviews'
 import { useThumbnail } from '@/queries/useThumbnail'
 import type { FileEntry } from '@/types/files'
 
 import PhotoFailed from './PhotoFailed'
 
-const CANNOT_DECODE = new UnfitForPreview('This device cannot show this picture')
+const CANNOT_DECODE = new PreviewUnsupportedError('This device cannot show this picture')
 
 interface Props {
   serverId: string

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
 import GlyphButton from '@/components/common/GlyphButton'
-import { describeNumber } from '@/lib/wording'
+import { describeNumber } from '@/lib/format'
 
 interface Props {
   index: number

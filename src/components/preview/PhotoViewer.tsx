@@ -2,10 +2,10 @@ import { useEffect, useRef, useState } from 'react'
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit'
 
 import Button from '@/components/common/Button'
-import BlackStage from '@/components/player/BlackStage'
+import ViewerBackdrop from '@/components/player/ViewerBackdrop'
 import ViewerBar from '@/components/player/ViewerBar'
 import { useCore } from '@/context/useCore'
-import { UnfitForPreview } from '@/lib/previews/previewLimits'
+import { PreviewUnsupportedError } from '@/lib/preview/previewLimits'
 import { usePhoto } from '@/queries/usePreviews'
 import { GUTTER } from '@/theme/metrics'
 import type { FileEntry } from '@/types/files'
@@ -13,7 +13,7 @@ import type { FileEntry } from '@/types/files'
 import EdgeBar from './EdgeBar'
 import PhotoPage from './PhotoPage'
 import PhotoStepper from './PhotoStepper'
-import { useReel } from './useReel'
+import { useGallery } from './useGallery'
 
 // The photo that shows and its two neighbours. Each can take tens of megabytes once decoded.
 const MOUNTED_PHOTOS = 3
@@ -26,10 +26,10 @@ interface Props {
 
 export default function PhotoViewer({ serverId, opened }: Props) {
   const { previews, connections } = useCore()
-  const { photos, index, shifts, isPlaced, hasMore, setIndex } = useReel(serverId, opened)
+  const { photos, index, shifts, isPlaced, hasMore, setIndex } = useGallery(serverId, opened)
   const shown = photos[index]
   const { isPending, error } = usePhoto(serverId, shown)
-  const isWorthRetrying = error !== null && !(error instanceof UnfitForPreview)
+  const isWorthRetrying = error !== null && !(error instanceof PreviewUnsupportedError)
   const [wantsBars, setWantsBars] = useState(true)
   const showsBars = wantsBars || error !== null
   const gallery = useRef<GalleryRefType>(null)
@@ -37,7 +37,7 @@ export default function PhotoViewer({ serverId, opened }: Props) {
   useEffect(() => previews.discardPhotos, [previews])
 
   return (
-    <BlackStage hidesStatusBar={!showsBars}>
+    <ViewerBackdrop hidesStatusBar={!showsBars}>
       <Gallery
         key={shifts}
         ref={gallery}
@@ -81,6 +81,6 @@ export default function PhotoViewer({ serverId, opened }: Props) {
           </EdgeBar>
         </>
       )}
-    </BlackStage>
+    </ViewerBackdrop>
   )
 }

@@ -1,7 +1,7 @@
 import type { Action } from '@/components/common/ActionSheet'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import { fileKindOf } from '@/lib/files/fileKinds'
-import { hasPreview } from '@/lib/previews/previewLimits'
+import { hasPreview } from '@/lib/preview/previewLimits'
 import type { FileEntry } from '@/types/files'
 
 /** Gives the way to see a file inside the app, if its kind has one. */

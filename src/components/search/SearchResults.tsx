@@ -13,17 +13,16 @@ import { isConnectionError } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
 import { ROOT } from '@/lib/files/paths'
 import { describeHitCount, describeScope, KIND_FILTERS } from '@/lib/search/describeSearch'
-import type { Search } from '@/stores/search/openSearch'
-import { hitsOfKind } from '@/stores/search/resultsStore'
+import { hitsOfKind, type Search } from '@/stores/search/openSearch'
 import { GUTTER } from '@/theme/metrics'
-import type { Place } from '@/types/files'
+import type { ServerPath } from '@/types/files'
 
 import HitList from './HitList'
 import NoHits from './NoHits'
 import SearchStatus from './SearchStatus'
 
 interface Props {
-  folder: Place
+  folder: ServerPath
   search: Search
 }
 

@@ -4,7 +4,7 @@ import { useStore } from 'zustand'
 
 import { useCore } from '@/context/useCore'
 import type { Search } from '@/stores/search/openSearch'
-import type { Place } from '@/types/files'
+import type { ServerPath } from '@/types/files'
 
 interface LatestSearch {
   /** Null until the first one starts. */
@@ -13,7 +13,7 @@ interface LatestSearch {
 }
 
 /** A screen's search, which rests while the screen is covered and ends when it is left. */
-export function useSearch(folder: Place): LatestSearch {
+export function useSearch(folder: ServerPath): LatestSearch {
   const { searches, connections } = useCore()
   const [searcher] = useState(() => searches.within(folder))
   const search = useStore(searcher.store, (state) => state.search)

@@ -3,8 +3,8 @@ import Banner from '@/components/common/Banner'
 import BottomSheet from '@/components/common/BottomSheet'
 import Button from '@/components/common/Button'
 import GroupCard from '@/components/common/GroupCard'
-import { describeDate, joinDetails } from '@/lib/wording'
-import type { CertificateQuestion } from '@/stores/serverSetup/trial'
+import { describeDate, joinDetails } from '@/lib/format'
+import type { CertificateQuestion } from '@/stores/servers/connectionTest'
 
 import Fingerprint from './Fingerprint'
 

@@ -3,7 +3,7 @@ import * as v from 'valibot'
 import PromptSheet from '@/components/common/PromptSheet'
 import { useServer } from '@/context/useServers'
 import { hostAndPort } from '@/lib/api/route/serverOrigin'
-import { WordedError } from '@/lib/errors'
+import { UserFacingError } from '@/lib/errors'
 import { describeAddress, PLAIN_HTTP_WARNING } from '@/lib/servers/describeServer'
 import { passwordSchema } from '@/lib/servers/form'
 import type { Server } from '@/types/server'
@@ -21,9 +21,9 @@ export default function PasswordSheet({ server, onClose }: Props) {
 
   async function signIn(password: string): Promise<void> {
     const { issues } = v.safeParse(passwordSchema, password)
-    if (issues) throw new WordedError(issues[0].message)
+    if (issues) throw new UserFacingError(issues[0].message)
     if (isOutdated)
-      throw new WordedError('Another device has just changed this server. Open it again.')
+      throw new UserFacingError('Another device has just changed this server. Open it again.')
     await testAndSave({ settings: server, password, saveAnyway: false })
     onClose(true)
   }

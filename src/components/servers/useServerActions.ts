@@ -1,9 +1,9 @@
-import { useQuestions } from '@/components/common/useQuestions'
+import { useDialogs } from '@/components/common/useDialogs'
 import { useCore } from '@/context/useCore'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import { useShowFolder } from '@/context/useShowFolder'
 import { ROOT } from '@/lib/files/paths'
-import { needsPassword } from '@/stores/credentialsStore'
+import { needsPassword } from '@/stores/servers/credentialsStore'
 import type { Server } from '@/types/server'
 
 import { useAskForPassword } from './useAskForPassword'
@@ -13,7 +13,7 @@ type ServerActions = Record<'open' | 'edit' | 'remove' | 'offerMore', (server: S
 export function useServerActions(): ServerActions {
   const { servers, credentials, toasts } = useCore()
   const navigation = useRootNavigation()
-  const { confirm, offer } = useQuestions()
+  const { confirm, showMenu } = useDialogs()
   const askForPassword = useAskForPassword()
   const showFolder = useShowFolder()
 
@@ -39,7 +39,7 @@ export function useServerActions(): ServerActions {
   }
 
   function offerMore(server: Server): void {
-    offer({
+    showMenu({
       title: server.name,
       actions: [
         { glyph: 'edit', label: 'Edit', onPress: () => edit(server) },

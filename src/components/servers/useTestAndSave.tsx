@@ -3,8 +3,8 @@ import { useEffect, useRef, useState } from 'react'
 import { useCore } from '@/context/useCore'
 import { useSheets } from '@/context/useSheets'
 import type { ServerSubmission } from '@/lib/servers/form'
-import { createTestAndSave, type SetupOutcome } from '@/stores/serverSetup/testAndSave'
-import type { CertificateQuestion } from '@/stores/serverSetup/trial'
+import type { CertificateQuestion } from '@/stores/servers/connectionTest'
+import { createTestAndSave, type SetupOutcome } from '@/stores/servers/testAndSave'
 
 import CertificateSheet from './CertificateSheet'
 

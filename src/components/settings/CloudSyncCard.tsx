@@ -8,7 +8,11 @@ import SettingSwitch from '@/components/common/SettingSwitch'
 import StatusDot from '@/components/common/StatusDot'
 import { useCore } from '@/context/useCore'
 import { usePrefs } from '@/context/usePrefs'
-import { CLOUD_WORDS, describeCloudStatus, listShortfalls } from '@/lib/cloud/cloudWords'
+import {
+  CLOUD_LABELS,
+  describeCloudStatus,
+  describeSkippedRecords,
+} from '@/lib/cloud/describeCloud'
 
 const TONES = { checking: 'accent', checked: 'ok', paused: 'caution', failed: 'error' } as const
 
@@ -19,21 +23,21 @@ export default function CloudSyncCard() {
   const { status } = useStore(cloudSync.store)
 
   return (
-    <GroupCard title={CLOUD_WORDS[kind].title}>
+    <GroupCard title={CLOUD_LABELS[kind].title}>
       <SettingSwitch
-        label={CLOUD_WORDS[kind].switchLabel}
-        hint={CLOUD_WORDS[kind].hint}
+        label={CLOUD_LABELS[kind].switchLabel}
+        hint={CLOUD_LABELS[kind].hint}
         value={isOn}
         onChange={(turnOn) => (turnOn ? cloudSync.turnOn() : cloudSync.turnOff())}
       />
       <View style={styles.status}>
         <StatusDot tone={isOn ? TONES[status.phase] : 'inkSoft'} />
         <AppText variant="note" tone="inkSoft" style={styles.statusText}>
-          {isOn ? describeCloudStatus(status, kind) : CLOUD_WORDS[kind].off}
+          {isOn ? describeCloudStatus(status, kind) : CLOUD_LABELS[kind].off}
         </AppText>
       </View>
       {isOn &&
-        listShortfalls(status).map((shortfall) => (
+        describeSkippedRecords(status).map((shortfall) => (
           <AppText key={shortfall} variant="hint" tone="caution">
             {shortfall}
           </AppText>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import AppText from '@/components/common/AppText'
 import BottomSheet from '@/components/common/BottomSheet'
 import Button from '@/components/common/Button'
-import { adviseAfterImport, describeImport } from '@/lib/cloud/importWords'
+import { adviseAfterImport, describeImport } from '@/lib/cloud/describeImport'
 import type { ImportReport } from '@/types/cloud'
 
 interface Props {

@@ -7,8 +7,8 @@ import { useCore } from '@/context/useCore'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import { useServers } from '@/context/useServers'
 import { describeError } from '@/lib/errors'
-import { describeCount } from '@/lib/wording'
-import { exportServerList } from '@/stores/cloud/listExchange'
+import { describeCount } from '@/lib/format'
+import { exportServerList } from '@/stores/cloud/importExport'
 
 import { useImportServerList } from './useImportServerList'
 

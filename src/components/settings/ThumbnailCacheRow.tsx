@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react'
 
 import SettingRow from '@/components/common/SettingRow'
 import { useCore } from '@/context/useCore'
-import { describeSize } from '@/lib/wording'
+import { describeSize } from '@/lib/format'
 
 export default function ThumbnailCacheRow() {
   const { services, toasts } = useCore()

@@ -1,13 +1,13 @@
 import { useEffect } from 'react'
 import { useStore } from 'zustand'
 
-import { useQuestions } from '@/components/common/useQuestions'
+import { useDialogs } from '@/components/common/useDialogs'
 import { useCore } from '@/context/useCore'
 
 /** Asks when cloud sync pauses. After Cancel it stays paused, and Settings offers the choice. */
 export function useCloudAccountQuestion(): void {
   const { cloudSync } = useCore()
-  const { confirm } = useQuestions()
+  const { confirm } = useDialogs()
   const isPaused = useStore(cloudSync.store, ({ status }) => status.phase === 'paused')
 
   useEffect(() => {

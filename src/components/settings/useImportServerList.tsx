@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 
 import { useCore } from '@/context/useCore'
 import { useSheets } from '@/context/useSheets'
-import { importServerList } from '@/stores/cloud/listExchange'
+import { importServerList } from '@/stores/cloud/importExport'
 
 import ImportReportSheet from './ImportReportSheet'
 

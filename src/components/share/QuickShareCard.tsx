@@ -4,24 +4,24 @@ import type { Action } from '@/components/common/ActionSheet'
 import AppText from '@/components/common/AppText'
 import GroupCard from '@/components/common/GroupCard'
 import SettingRow from '@/components/common/SettingRow'
-import { useQuestions } from '@/components/common/useQuestions'
-import TaskFolderRow from '@/components/downloads/adding/TaskFolderRow'
+import { useDialogs } from '@/components/common/useDialogs'
+import TaskFolderRow from '@/components/downloadStation/adding/TaskFolderRow'
 import { useServerChoices } from '@/components/shell/useServerChoices'
 import { useCore } from '@/context/useCore'
 import { usePrefs } from '@/context/usePrefs'
 import { useServer } from '@/context/useServers'
-import { defaultSharePlace } from '@/lib/downloads/quickShare'
+import { defaultShareDestination } from '@/lib/downloadStation/quickShare'
 import { ROOT } from '@/lib/files/paths'
 
 const NO_DEFAULT = 'Whichever server is active'
 
 export default function QuickShareCard() {
   const { servers, toasts } = useCore()
-  const { offer } = useQuestions()
+  const { showMenu } = useDialogs()
   const list = useStore(servers.store)
   const activeServerId = usePrefs((prefs) => prefs.activeServerId)
   const defaultServer = useServer(list.quickShare.defaultServerId)
-  const place = defaultSharePlace(list, activeServerId)
+  const place = defaultShareDestination(list, activeServerId)
 
   // A folder belongs to its server, so the two are always saved together.
   function save(defaultServerId: string | null, defaultFolder = ROOT): void {
@@ -45,7 +45,9 @@ export default function QuickShareCard() {
         glyph="server"
         label="Default server"
         hint={defaultServer?.name ?? NO_DEFAULT}
-        onPress={() => offer({ title: 'Default server', actions: [...serverChoices, noDefault] })}
+        onPress={() =>
+          showMenu({ title: 'Default server', actions: [...serverChoices, noDefault] })
+        }
       />
       {place && (
         <TaskFolderRow

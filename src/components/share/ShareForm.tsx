@@ -5,20 +5,20 @@ import AppText from '@/components/common/AppText'
 import BottomSheet from '@/components/common/BottomSheet'
 import Button from '@/components/common/Button'
 import ErrorText from '@/components/common/ErrorText'
-import LineResults from '@/components/downloads/adding/LineResults'
-import LinkLine from '@/components/downloads/adding/LinkLine'
-import PlaceCard from '@/components/downloads/adding/PlaceCard'
-import { useSending } from '@/components/downloads/adding/useSending'
+import DestinationCard from '@/components/downloadStation/adding/DestinationCard'
+import LineResults from '@/components/downloadStation/adding/LineResults'
+import LinkLine from '@/components/downloadStation/adding/LinkLine'
+import { useSending } from '@/components/downloadStation/adding/useSending'
 import { useCore } from '@/context/useCore'
-import { findLinks } from '@/lib/downloads/findLinks'
+import { findLinks } from '@/lib/downloadStation/findLinks'
 import { describeError } from '@/lib/errors'
-import type { Share } from '@/stores/downloads/sharesStore'
-import type { Place } from '@/types/files'
+import type { Share } from '@/stores/downloadStation/sharesStore'
+import type { ServerPath } from '@/types/files'
 
 interface Props {
   title: string
   share: Share
-  initialPlace: Place
+  initialPlace: ServerPath
   onDismiss: () => void
 }
 
@@ -26,7 +26,7 @@ interface Props {
 const SHOWN_CHARACTERS = 500
 
 export default function ShareForm({ title, share, initialPlace, onDismiss }: Props) {
-  const { shares } = useCore().downloads
+  const { shares } = useCore().downloadStation
   const sending = useSending(initialPlace)
   const [problem, links] = useMemo(() => attempt(() => findLinks(share.text)), [share.text])
   const hasMoreThanLinks = share.text.trim() !== links?.join('\n')
@@ -47,7 +47,11 @@ export default function ShareForm({ title, share, initialPlace, onDismiss }: Pro
       <LineResults results={sending.results} />
       <ErrorText message={links ? sending.error : describeError(problem)} />
       {links && (
-        <PlaceCard place={sending.place} disabled={sending.isBusy} onChange={sending.setPlace} />
+        <DestinationCard
+          place={sending.place}
+          disabled={sending.isBusy}
+          onChange={sending.setPlace}
+        />
       )}
     </BottomSheet>
   )

@@ -17,10 +17,10 @@ interface Props {
 const TITLE = 'Download on your NAS'
 
 export default function ShareSheet({ shareId, onDismiss }: Props) {
-  const { shares } = useCore().downloads
+  const { shares } = useCore().downloadStation
   const navigation = useRootNavigation()
   const share = useStore(shares.store, ({ waiting }) => waiting.find(({ id }) => id === shareId))
-  const [place] = useState(shares.defaultPlace)
+  const [place] = useState(shares.defaultDestination)
   if (!share) return null
   if (place)
     return <ShareForm title={TITLE} share={share} initialPlace={place} onDismiss={onDismiss} />

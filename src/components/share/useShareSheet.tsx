@@ -9,7 +9,7 @@ import ShareSheet from './ShareSheet'
 /** Keeps a sheet open for the oldest share, until that is sent or dismissed. */
 export function useShareSheet(): void {
   const sheets = useSheets()
-  const { shares } = useCore().downloads
+  const { shares } = useCore().downloadStation
   const shareId = useStore(shares.store, (state) => state.waiting.at(0)?.id)
 
   useEffect(() => {

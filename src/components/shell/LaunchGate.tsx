@@ -13,8 +13,8 @@ interface Props {
 
 /** Shows the app once stored data has been read, so that nothing acts on half of it. */
 export default function LaunchGate({ children }: Props) {
-  const { launch } = useCore()
-  const { phase, unreadable } = useStore(launch.store)
+  const { lifecycle } = useCore()
+  const { phase, unreadable } = useStore(lifecycle.store)
   if (phase === 'ready') return children
 
   return (
@@ -27,8 +27,8 @@ export default function LaunchGate({ children }: Props) {
           title={`Could not read the saved ${unreadable.join(', ')}`}
           hint="It may be damaged, or from a newer version of Farbay. Nothing has been changed. If you continue, it is kept aside and the last good copy is used, where there is one."
         >
-          <Button label="Try again" onPress={launch.start} />
-          <Button label="Continue" look="plain" onPress={launch.continueWithout} />
+          <Button label="Try again" onPress={lifecycle.start} />
+          <Button label="Continue" look="plain" onPress={lifecycle.continueWithout} />
         </EmptyState>
       )}
     </Screen>

@@ -4,7 +4,7 @@ import type { Action } from '@/components/common/ActionSheet'
 import AppText from '@/components/common/AppText'
 import Glyph from '@/components/common/Glyph'
 import Touchable from '@/components/common/Touchable'
-import { useQuestions } from '@/components/common/useQuestions'
+import { useDialogs } from '@/components/common/useDialogs'
 import { useCore } from '@/context/useCore'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import { useActiveServer } from '@/context/useServers'
@@ -14,7 +14,7 @@ import { useServerChoices } from './useServerChoices'
 export default function ServerSwitcher() {
   const core = useCore()
   const navigation = useRootNavigation()
-  const { offer } = useQuestions()
+  const { showMenu } = useDialogs()
   const active = useActiveServer()
   const choices = useServerChoices(active?.id, core.activateServer)
   const name = active?.name ?? 'No server'
@@ -25,7 +25,7 @@ export default function ServerSwitcher() {
       label: 'Manage servers',
       onPress: () => navigation.navigate('Servers', undefined, { pop: true }),
     }
-    offer({ title: 'Switch server', actions: [...choices, manage] })
+    showMenu({ title: 'Switch server', actions: [...choices, manage] })
   }
 
   return (

@@ -4,7 +4,7 @@ import { useStore } from 'zustand'
 import PromptSheet from '@/components/common/PromptSheet'
 import { useCore } from '@/context/useCore'
 import { useSheets } from '@/context/useSheets'
-import { readOneTimeCode } from '@/lib/servers/oneTimeCode'
+import { readOneTimeCode } from '@/lib/servers/account'
 
 /** Asks for a one-time code whenever a login waits for one. */
 export function useCodePrompts(): void {

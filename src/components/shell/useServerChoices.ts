@@ -1,6 +1,6 @@
 import type { Action } from '@/components/common/ActionSheet'
 import { useServers } from '@/context/useServers'
-import { joinDetails } from '@/lib/wording'
+import { joinDetails } from '@/lib/format'
 
 /** One menu item for each server. Choosing the one that is already chosen changes nothing. */
 export function useServerChoices(

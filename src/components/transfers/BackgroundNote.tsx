@@ -7,10 +7,10 @@ const WITHOUT_BACKGROUND =
   'Keep Farbay open. If you leave, the system may pause transfers until you return.'
 
 export default function BackgroundNote() {
-  const { courier } = useCore().services
+  const { fileTransport } = useCore().services
   return (
     <AppText variant="hint" tone="inkSoft">
-      {courier.runsInBackground ? WITH_BACKGROUND : WITHOUT_BACKGROUND}
+      {fileTransport.runsInBackground ? WITH_BACKGROUND : WITHOUT_BACKGROUND}
     </AppText>
   )
 }

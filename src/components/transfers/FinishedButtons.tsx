@@ -1,6 +1,6 @@
 import type { Action } from '@/components/common/ActionSheet'
 import GlyphButton from '@/components/common/GlyphButton'
-import { useQuestions } from '@/components/common/useQuestions'
+import { useDialogs } from '@/components/common/useDialogs'
 import { useCore } from '@/context/useCore'
 import { useShowFolder } from '@/context/useShowFolder'
 import { parentOf } from '@/lib/files/paths'
@@ -15,7 +15,7 @@ interface Props {
 
 export default function FinishedButtons({ transfer }: Props) {
   const { transfers, toasts } = useCore()
-  const { offer } = useQuestions()
+  const { showMenu } = useDialogs()
   const showFolder = useShowFolder()
   const { areOnlyInApp, whereabouts, openIn, saveToFolder } = useDownloadedFiles()
   const { id, serverId, remotePath } = transfer
@@ -58,7 +58,7 @@ export default function FinishedButtons({ transfer }: Props) {
       <GlyphButton
         glyph="more"
         label={`More for ${name}`}
-        onPress={() => offer({ title: name, message: whereabouts, actions })}
+        onPress={() => showMenu({ title: name, message: whereabouts, actions })}
       />
     </>
   )

@@ -8,8 +8,8 @@ import { useTransfer } from '@/context/useTransfers'
 import { downloadedFileOf } from '@/lib/transfers/transfer'
 import type { LocalPath } from '@/types/localFiles'
 
-import HoldBanner from './HoldBanner'
 import TransferProgress from './TransferProgress'
+import WaitingBanner from './WaitingBanner'
 
 interface Props {
   title: string
@@ -49,7 +49,7 @@ export default function OpeningSheet({ title, transferId, onClose }: Props) {
   )
   return (
     <BottomSheet title={title} onDismiss={onClose} footer={buttons}>
-      {server && <HoldBanner server={server} />}
+      {server && <WaitingBanner server={server} />}
       {transfer && <TransferProgress transfer={transfer} />}
     </BottomSheet>
   )

@@ -1,7 +1,7 @@
 import GlyphButton from '@/components/common/GlyphButton'
 import { useClashPrompt } from '@/components/files/clash/useClashPrompt'
 import { useCore } from '@/context/useCore'
-import { canCancel, canRetry, NAME_TAKEN, nameOfTransfer } from '@/lib/transfers/transfer'
+import { canCancel, canRetry, nameOfTransfer } from '@/lib/transfers/transfer'
 import type { Transfer } from '@/types/transfers'
 
 import FinishedButtons from './FinishedButtons'
@@ -17,7 +17,7 @@ export default function TransferButtons({ transfer }: Props) {
   const name = nameOfTransfer(transfer)
 
   const retry = () =>
-    error === NAME_TAKEN ? transfers.decideAgain(id, askAboutClash) : transfers.retry([id])
+    error === 'uploadNameTaken' ? transfers.decideAgain(id, askAboutClash) : transfers.retry([id])
 
   if (state === 'done') return <FinishedButtons transfer={transfer} />
   if (!canRetry(transfer)) {

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
+import { describeNumber } from '@/lib/format'
 import { type ListItem, toSections } from '@/lib/transfers/sections'
-import { describeNumber } from '@/lib/wording'
 import { GUTTER, READABLE_COLUMN } from '@/theme/metrics'
 import type { Transfer } from '@/types/transfers'
 

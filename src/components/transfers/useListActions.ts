@@ -1,10 +1,10 @@
 import { compact } from 'es-toolkit'
 
 import type { Action } from '@/components/common/ActionSheet'
-import { useQuestions } from '@/components/common/useQuestions'
+import { useDialogs } from '@/components/common/useDialogs'
 import { useCore } from '@/context/useCore'
+import { describeCount } from '@/lib/format'
 import { downloadedFileOf, isFinished, isPending } from '@/lib/transfers/transfer'
-import { describeCount } from '@/lib/wording'
 import type { Transfer } from '@/types/transfers'
 
 import { useDownloadedFiles } from './useDownloadedFiles'
@@ -14,7 +14,7 @@ const idsOf = (rows: Transfer[]) => rows.map(({ id }) => id)
 /** Gives what can be done to the whole list as it is at that moment. */
 export function useListActions(): () => Action[] {
   const { transfers, toasts } = useCore()
-  const { confirm } = useQuestions()
+  const { confirm } = useDialogs()
   const { areOnlyInApp, saveToFolder } = useDownloadedFiles()
 
   async function clear(finished: Transfer[], fileCount: number): Promise<void> {

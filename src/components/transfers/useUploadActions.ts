@@ -1,14 +1,14 @@
 import type { Action } from '@/components/common/ActionSheet'
 import { useClashPrompt } from '@/components/files/clash/useClashPrompt'
 import { useCore } from '@/context/useCore'
-import { describeCount } from '@/lib/wording'
-import type { Place } from '@/types/files'
+import { describeCount } from '@/lib/format'
+import type { ServerPath } from '@/types/files'
 import type { PickedFile } from '@/types/localFiles'
 
 import { useQueuedToast } from './useQueuedToast'
 
 /** The ways to upload into a folder, for its "+" menu. */
-export function useUploadActions(folder: Place): Action[] {
+export function useUploadActions(folder: ServerPath): Action[] {
   const { services, transfers, toasts } = useCore()
   const askAboutClash = useClashPrompt()
   const showQueued = useQueuedToast()

@@ -1,4 +1,5 @@
-import { WordedError } from '@/lib/errors'
+import { UserFacingError } from '@/lib/errors'
+import type { ErrorCode } from '@/types/errors'
 
 export type NasErrorKind =
   // The request got no reply from DSM.
@@ -29,16 +30,17 @@ interface Details {
   /** DSM's error code. Where one code wraps another, this is the inner one. */
   code?: number
   httpStatus?: number
+  errorCode?: ErrorCode
 }
 
 /** Its message is built from codes, never from a request, so it holds no secret. */
-export class NasError extends WordedError {
+export class NasError extends UserFacingError {
   readonly kind: NasErrorKind
   readonly code?: number
   readonly httpStatus?: number
 
   constructor(kind: NasErrorKind, message: string, details: Details = {}) {
-    super(message)
+    super(message, details.errorCode)
     this.name = 'NasError'
     this.kind = kind
     this.code = details.code
@@ -72,8 +74,16 @@ export function needsUser(error: unknown): boolean {
   return hasKind(error, 'passwordNeeded', 'loginRefused', 'codeNeeded', 'signInFailed')
 }
 
+/**
+ * Waiting can cure it: the trouble lies with reaching the server, and not with what was asked of it.
+ * A call is also `cancelled` when its server is edited.
+ */
+export function isTransient(error: unknown): error is NasError {
+  return isConnectionError(error) || needsUser(error) || hasKind(error, 'answerLost', 'cancelled')
+}
+
 /** Stops an action before any request is sent. */
-export function refuse(message: string): never {
+export function throwInvalidInput(message: string): never {
   throw new NasError('invalidInput', message)
 }
 

@@ -3,6 +3,7 @@ import type { Http, HttpRequest, HttpResponse } from '@/types/http'
 import { cancelledError, NasError } from './nasError'
 
 const DEFAULT_TIMEOUT_MS = 15_000
+export const NO_CACHE_HEADERS = { 'Cache-Control': 'no-store' }
 
 export interface OutgoingRequest extends Omit<HttpRequest, 'signal'> {
   /** Covers reading the body too. */
@@ -10,15 +11,25 @@ export interface OutgoingRequest extends Omit<HttpRequest, 'signal'> {
   signal?: AbortSignal
 }
 
-/** Every request of the app passes through here. It rejects only with a `NasError`. */
+/** Every request that carries no file passes through here. It rejects only with a `NasError`. */
 export async function sendRequest(http: Http, outgoing: OutgoingRequest): Promise<HttpResponse> {
   const response = await sendWithDeadline(http, outgoing)
+  assertFromServer(response)
+  return response
+}
+
+/** Throws for a redirect, and for a reply that the pinned tunnel wrote itself. */
+export function assertFromServer(response: HttpResponse): void {
   // The pinned tunnel reports its own failures in a header, since DSM answers 502 as well.
   const tunnelError = response.headers['x-tunnel-error']
   const isRedirect = response.status >= 300 && response.status < 400
   if (isRedirect || tunnelError === 'redirect') throw redirectError(response)
   if (tunnelError) throw unreachableError()
-  return response
+}
+
+/** Replaces the transport's own error, which has no usable code and can quote the URL. */
+export function noReplyError(signal?: AbortSignal): NasError {
+  return signal?.aborted ? cancelledError() : unreachableError()
 }
 
 async function sendWithDeadline(http: Http, outgoing: OutgoingRequest): Promise<HttpResponse> {
@@ -30,11 +41,10 @@ async function sendWithDeadline(http: Http, outgoing: OutgoingRequest): Promise<
   const timer = setTimeout(abort, timeoutMs)
   signal?.addEventListener('abort', abort)
   try {
-    const headers = { 'Cache-Control': 'no-store', ...request.headers }
+    const headers = { ...NO_CACHE_HEADERS, ...request.headers }
     return await http({ ...request, headers, signal: controller.signal })
   } catch {
-    // The transport's own error has no usable code, and its text can quote the URL.
-    throw signal?.aborted ? cancelledError() : unreachableError()
+    throw noReplyError(signal)
   } finally {
     clearTimeout(timer)
     signal?.removeEventListener('abort', abort)

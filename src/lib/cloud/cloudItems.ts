@@ -1,21 +1,21 @@
 import { isEqual, sortBy } from 'es-toolkit'
 
 import { type Format, readJson } from '@/lib/storage/versionedJson'
-import type { CloudItems, SharedList, SharedRecord } from '@/types/cloud'
+import type { CloudItems, SyncedList, SyncedRecord } from '@/types/cloud'
 import type { QuickShareSettings, ServerList } from '@/types/server'
 
-import { quickShareOutranks, recordOutranks } from './precedence'
+import { quickShareWins, recordWins } from './merge'
 import {
   MAX_RECORDS,
   RECORD_VERSION,
-  sharedQuickShareSchema,
-  sharedRecordSchema,
-  toSharedQuickShare,
-  toSharedRecord,
+  syncedQuickShareSchema,
+  syncedRecordSchema,
+  toSyncedQuickShare,
+  toSyncedRecord,
   writeRecord,
-} from './sharedRecords'
+} from './syncedRecords'
 
-export interface CloudContent extends SharedList {
+export interface CloudContent extends SyncedList {
   /** Damaged, or written by a newer version of the app. They are never written over. */
   unreadableKeys: string[]
 }
@@ -30,10 +30,10 @@ interface Upload {
 const SERVER_PREFIX = 'srv.'
 const QUICK_SHARE_KEY = 'quickShare'
 
-const RECORD: Format<SharedRecord> = { version: RECORD_VERSION, schema: sharedRecordSchema }
+const RECORD: Format<SyncedRecord> = { version: RECORD_VERSION, schema: syncedRecordSchema }
 const QUICK_SHARE: Format<QuickShareSettings> = {
   version: RECORD_VERSION,
-  schema: sharedQuickShareSchema,
+  schema: syncedQuickShareSchema,
 }
 
 export function readCloud(items: CloudItems): CloudContent {
@@ -66,14 +66,14 @@ export function planUpload(local: ServerList, cloud: CloudContent): Upload {
   // Servers get the last free keys before tombstones do.
   for (const record of sortBy(local.records, ['deleted'])) {
     const theirs = inCloud.get(record.id)
-    if (theirs && !recordOutranks(record, theirs)) continue
+    if (theirs && !recordWins(record, theirs)) continue
     const hasKey = theirs !== undefined || freeKeys > 0
-    offer(keyOf(record), hasKey ? toText(RECORD, toSharedRecord(record)) : null)
+    offer(keyOf(record), hasKey ? toText(RECORD, toSyncedRecord(record)) : null)
     if (!theirs) freeKeys -= 1
   }
 
-  if (quickShareOutranks(local.quickShare, cloud.quickShare)) {
-    offer(QUICK_SHARE_KEY, toText(QUICK_SHARE, toSharedQuickShare(local.quickShare)))
+  if (quickShareWins(local.quickShare, cloud.quickShare)) {
+    offer(QUICK_SHARE_KEY, toText(QUICK_SHARE, toSyncedQuickShare(local.quickShare)))
   }
   return upload
 }

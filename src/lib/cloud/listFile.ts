@@ -1,16 +1,16 @@
 import * as v from 'valibot'
 
-import { WordedError } from '@/lib/errors'
-import type { SharedList } from '@/types/cloud'
+import { UserFacingError } from '@/lib/errors'
+import type { SyncedList } from '@/types/cloud'
 import type { ServerList } from '@/types/server'
 
 import {
   MAX_RECORDS,
-  sharedQuickShareSchema,
-  sharedServerSchema,
-  toSharedQuickShare,
-  toSharedRecord,
-} from './sharedRecords'
+  syncedQuickShareSchema,
+  syncedServerSchema,
+  toSyncedQuickShare,
+  toSyncedRecord,
+} from './syncedRecords'
 
 export const LIST_FILE_NAME = 'farbay-servers.json'
 export const MAX_LIST_FILE_BYTES = 1024 * 1024
@@ -32,18 +32,18 @@ const bodySchema = v.object({
   quickShare: v.optional(v.unknown()),
 })
 
-interface ListFile extends SharedList {
+interface ListFile extends SyncedList {
   problems: string[]
 }
 
 /** Tombstones are left out, so that importing a file can never delete a server. */
 export function writeListFile({ records, quickShare }: ServerList): string {
-  const servers = records.filter(({ deleted }) => !deleted).map(toSharedRecord)
+  const servers = records.filter(({ deleted }) => !deleted).map(toSyncedRecord)
   const file = {
     format: FORMAT,
     version: VERSION,
     servers,
-    quickShare: toSharedQuickShare(quickShare),
+    quickShare: toSyncedQuickShare(quickShare),
   }
   return `${JSON.stringify(file, null, 2)}\n`
 }
@@ -54,12 +54,12 @@ export function readListFile(text: string): ListFile {
   const file: ListFile = { records: [], quickShare: null, problems: [] }
 
   body.servers.forEach((entry, index) => {
-    const server = v.safeParse(sharedServerSchema, entry)
+    const server = v.safeParse(syncedServerSchema, entry)
     if (server.success) file.records.push(server.output)
     else file.problems.push(`Server ${index + 1}: ${describeIssue(server.issues[0])}`)
   })
 
-  const quickShare = v.safeParse(v.nullish(sharedQuickShareSchema, null), body.quickShare)
+  const quickShare = v.safeParse(v.nullish(syncedQuickShareSchema, null), body.quickShare)
   if (quickShare.success) file.quickShare = quickShare.output
   else file.problems.push('The quick-share settings are not valid')
   return file
@@ -68,18 +68,18 @@ export function readListFile(text: string): ListFile {
 function readBody(text: string): v.InferOutput<typeof bodySchema> {
   const head = v.safeParse(headSchema, text)
   if (head.success && head.output.version > VERSION) {
-    throw new WordedError('This file is from a newer version of Farbay. Update the app first.')
+    throw new UserFacingError('This file is from a newer version of Farbay. Update the app first.')
   }
   const body = v.safeParse(bodySchema, head.output)
   if (!head.success || !body.success) throw badListFile()
   if (body.output.servers.length > MAX_RECORDS) {
-    throw new WordedError(`This file is over the limit of ${MAX_RECORDS} records.`)
+    throw new UserFacingError(`This file is over the limit of ${MAX_RECORDS} records.`)
   }
   return body.output
 }
 
-export function badListFile(): WordedError {
-  return new WordedError(
+export function badListFile(): UserFacingError {
+  return new UserFacingError(
     'This file is damaged, or is not a server list exported by Farbay. Nothing was changed.',
   )
 }

@@ -1,11 +1,10 @@
 import { partition, sortBy } from 'es-toolkit'
 
 import { MAX_SERVERS } from '@/lib/servers/serverRecord'
-import type { MergeOutcome, MergeReport, SharedList, SharedRecord } from '@/types/cloud'
-import type { Server, ServerList } from '@/types/server'
+import type { MergeOutcome, MergeReport, SyncedList, SyncedRecord } from '@/types/cloud'
+import type { QuickShareSettings, Server, ServerList } from '@/types/server'
 
-import { quickShareOutranks, recordOutranks } from './precedence'
-import { MAX_RECORDS } from './sharedRecords'
+import { MAX_RECORDS, toSyncedQuickShare, toSyncedRecord } from './syncedRecords'
 
 type RecordsById = Map<string, Server>
 
@@ -30,13 +29,13 @@ const BLANK_FIELDS: Omit<Server, 'id' | 'updatedAt' | 'deleted'> = {
  */
 export function mergeLists(
   local: ServerList,
-  incoming: SharedList,
+  incoming: SyncedList,
 ): { list: ServerList; report: MergeReport } {
   const records: RecordsById = new Map(local.records.map((record) => [record.id, record]))
   const servers: MergeReport['servers'] = []
   let tookRecord = false
 
-  for (const record of inOrderOfClaim(incoming.records, records)) {
+  for (const record of inMergeOrder(incoming.records, records)) {
     const outcome = decide(record, records)
     if (outcome === 'added' || outcome === 'updated') {
       const lastUsedAt = records.get(record.id)?.lastUsedAt ?? null
@@ -47,28 +46,49 @@ export function mergeLists(
   }
 
   const offered = incoming.quickShare
-  const tookQuickShare = offered !== null && quickShareOutranks(offered, local.quickShare)
+  const tookQuickShare = offered !== null && quickShareWins(offered, local.quickShare)
   const quickShare = tookQuickShare ? offered : local.quickShare
   const list = tookRecord || tookQuickShare ? { records: [...records.values()], quickShare } : local
   return { list, report: { servers, tookQuickShare } }
 }
 
 /** Known records go first, since their deletions make room. New servers follow, oldest first. */
-function inOrderOfClaim(incoming: SharedRecord[], records: RecordsById): SharedRecord[] {
+function inMergeOrder(incoming: SyncedRecord[], records: RecordsById): SyncedRecord[] {
   const [known, unknown] = partition(incoming, ({ id }) => records.has(id))
   const servers = unknown.filter((record) => !record.deleted)
   const tombstones = unknown.filter((record) => record.deleted)
   return [...known, ...sortBy(servers, ['createdAt']), ...tombstones]
 }
 
-function decide(record: SharedRecord, records: RecordsById): MergeOutcome {
+function decide(record: SyncedRecord, records: RecordsById): MergeOutcome {
   const own = records.get(record.id)
   if (!own) return hasRoomFor(record, records) ? 'added' : 'noRoom'
-  if (recordOutranks(record, own)) return 'updated'
+  if (recordWins(record, own)) return 'updated'
   return own.deleted ? 'deletedHere' : 'upToDate'
 }
 
-function hasRoomFor(record: SharedRecord, records: RecordsById): boolean {
+function hasRoomFor(record: SyncedRecord, records: RecordsById): boolean {
   if (record.deleted) return records.size < MAX_RECORDS
   return [...records.values()].filter(({ deleted }) => !deleted).length < MAX_SERVERS
+}
+
+/** A tombstone always wins, or a device that was away would bring a deleted server back. */
+export function recordWins(record: Server | SyncedRecord, other: Server | SyncedRecord): boolean {
+  if (record.deleted !== other.deleted) return record.deleted
+  return isLater(toSyncedRecord(record), toSyncedRecord(other))
+}
+
+/** Settings that the user has never changed have the stamp 0, and outrank nothing. */
+export function quickShareWins(
+  settings: QuickShareSettings,
+  other: QuickShareSettings | null,
+): boolean {
+  if (settings.updatedAt === 0) return false
+  return other === null || isLater(toSyncedQuickShare(settings), toSyncedQuickShare(other))
+}
+
+/** The content breaks a tie, so that every device picks the same winner. */
+function isLater<Stamped extends { updatedAt: number }>(one: Stamped, other: Stamped): boolean {
+  if (one.updatedAt !== other.updatedAt) return one.updatedAt > other.updatedAt
+  return JSON.stringify(one) > JSON.stringify(other)
 }

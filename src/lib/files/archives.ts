@@ -7,7 +7,7 @@ import { notFoundError } from './fileErrors'
 import { findFreePath, splitName } from './freeName'
 import { childPath, nameOf, parentOf } from './paths'
 
-type Client = Pick<NasClient, 'lookUp' | 'listArchive' | 'createFolder'>
+export type ArchiveClient = Pick<NasClient, 'lookUp' | 'listArchive' | 'createFolder'>
 
 export interface ArchivePreview {
   /** What extracting would put at the top of the folder. Null if the archive cannot be listed. */
@@ -17,7 +17,7 @@ export interface ArchivePreview {
 }
 
 /** A free path beside the item, for a zip that is named after it. */
-export async function findZipPath(client: Client, path: string): Promise<string> {
+export async function findZipPath(client: ArchiveClient, path: string): Promise<string> {
   const [item] = await client.lookUp([path])
   if (!item) throw notFoundError()
   const [stem] = splitName(item.name, item)
@@ -25,7 +25,7 @@ export async function findZipPath(client: Client, path: string): Promise<string>
 }
 
 export async function previewArchive(
-  client: Client,
+  client: ArchiveClient,
   archive: string,
   folder: string,
   password?: string,
@@ -42,7 +42,7 @@ export function stemOf(archive: string): string {
 
 /** Makes a new, empty folder, numbered if the name is taken, and resolves to its path. */
 export async function createFreeFolder(
-  client: Client,
+  client: ArchiveClient,
   parent: string,
   name: string,
 ): Promise<string> {
@@ -51,8 +51,8 @@ export async function createFreeFolder(
 }
 
 /** Where an archive goes when nobody can be asked. Nothing there is replaced or skipped. */
-export async function findRoomFor(
-  client: Client,
+export async function findExtractFolder(
+  client: ArchiveClient,
   archive: string,
   password?: string,
 ): Promise<string> {

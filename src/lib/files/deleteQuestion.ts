@@ -1,4 +1,4 @@
-import { describeCount, describeNumber } from '@/lib/wording'
+import { describeCount, describeNumber } from '@/lib/format'
 
 import { quoteName } from './describeEntry'
 import { isInRecycleBin } from './recycleBin'

@@ -1,4 +1,4 @@
-import { describeCount, describeDate, describeSize, joinDetails } from '@/lib/wording'
+import { describeCount, describeDate, describeSize, joinDetails } from '@/lib/format'
 import type { FileEntry } from '@/types/files'
 
 import { nameOf } from './paths'

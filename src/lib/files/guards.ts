@@ -1,8 +1,8 @@
-import { refuse } from '@/lib/api/nasError'
-import { describeNumber } from '@/lib/wording'
+import { throwInvalidInput } from '@/lib/api/nasError'
+import { describeNumber } from '@/lib/format'
 
 import { quoteName } from './describeEntry'
-import { assertSoundPath, isWithin, parentOf, ROOT } from './paths'
+import { assertValidPath, isWithin, parentOf, ROOT } from './paths'
 import { isRecycleBin } from './recycleBin'
 
 export const MAX_SELECTED_ITEMS = 50_000
@@ -14,29 +14,30 @@ export function isProtected(path: string): boolean {
 }
 
 export function assertItems(paths: string[]): void {
-  if (paths.length === 0 || paths.includes(ROOT)) refuse('Select a file or folder first.')
+  if (paths.length === 0 || paths.includes(ROOT))
+    throwInvalidInput('Select a file or folder first.')
   if (paths.length > MAX_SELECTED_ITEMS) {
-    refuse(`Select at most ${describeNumber(MAX_SELECTED_ITEMS)} items at a time.`)
+    throwInvalidInput(`Select at most ${describeNumber(MAX_SELECTED_ITEMS)} items at a time.`)
   }
-  paths.forEach(assertSoundPath)
+  paths.forEach(assertValidPath)
 }
 
 export function assertRemovable(paths: string[]): void {
   assertItems(paths)
   const kept = paths.find(isProtected)
-  if (kept) refuse(`${quoteName(kept)} can only be deleted, moved or renamed in DSM.`)
+  if (kept) throwInvalidInput(`${quoteName(kept)} can only be deleted, moved or renamed in DSM.`)
 }
 
 export function assertDestination(folder: string, arrivals: string[] = []): void {
-  if (folder === ROOT) refuse('Choose a folder inside a shared folder.')
-  assertSoundPath(folder)
-  const destination = withPlainShare(folder)
-  if (arrivals.some((path) => isWithin(destination, withPlainShare(path)))) {
-    refuse('A folder cannot be pasted into itself or into one of its own folders.')
+  if (folder === ROOT) throwInvalidInput('Choose a folder inside a shared folder.')
+  assertValidPath(folder)
+  const destination = withLowerCaseShare(folder)
+  if (arrivals.some((path) => isWithin(destination, withLowerCaseShare(path)))) {
+    throwInvalidInput('A folder cannot be pasted into itself or into one of its own folders.')
   }
 }
 
 /** DSM finds a shared folder in any letter case, and all below it only in its own. */
-export function withPlainShare(path: string): string {
+export function withLowerCaseShare(path: string): string {
   return path.replace(/^\/[^/]+/, (share) => share.toLowerCase())
 }

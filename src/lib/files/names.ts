@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit'
 
-import { refuse } from '@/lib/api/nasError'
+import { throwInvalidInput } from '@/lib/api/nasError'
 
 import { byteLength, HALF_CHARACTER } from './paths'
 
@@ -8,27 +8,27 @@ export const MAX_NAME_BYTES = 255
 
 const CONTROL_CHARACTER = /\p{Cc}/u
 
-export function isSoundName(name: string): boolean {
+export function isValidName(name: string): boolean {
   return problemWith(name) === null
 }
 
 /** Refuses, with the reason, a name that no file or folder can be given. */
-export function assertSoundName(name: string): void {
+export function assertValidName(name: string): void {
   const problem = problemWith(name)
-  if (problem) refuse(problem)
+  if (problem) throwInvalidInput(problem)
 }
 
 /** A keyboard adds stray spaces, and can spell an accent in two ways. Throws for a bad name. */
 export function parseTypedName(text: string): string {
   const name = text.trim().normalize('NFC')
-  assertSoundName(name)
+  assertValidName(name)
   return name
 }
 
 /** The name itself, then those that look the same and that the NAS takes for other names. */
 export function spellingsOf(name: string): string[] {
   const others = [name.normalize('NFC'), name.normalize('NFD')]
-  return uniq([name, ...others.filter((other) => other !== name && isSoundName(other))])
+  return uniq([name, ...others.filter((other) => other !== name && isValidName(other))])
 }
 
 function problemWith(name: string): string | null {

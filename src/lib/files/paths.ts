@@ -1,6 +1,7 @@
 import { memoize, uniq } from 'es-toolkit'
 
-import { refuse } from '@/lib/api/nasError'
+import { throwInvalidInput } from '@/lib/api/nasError'
+import { appError } from '@/lib/errorCodes'
 
 /** The list of shared folders. It is not a folder itself: nothing can be put there. */
 export const ROOT = '/'
@@ -29,20 +30,22 @@ export function nameOf(path: string): string {
 }
 
 /** The root, each folder on the way, and the path itself. */
-export function trailTo(path: string): string[] {
-  return path === ROOT ? [ROOT] : [...trailTo(parentOf(path)), path]
+export function pathWithAncestors(path: string): string[] {
+  return path === ROOT ? [ROOT] : [...pathWithAncestors(parentOf(path)), path]
 }
 
 /** The paths themselves, and every folder that holds one of them. */
-export function pathsLeadingTo(paths: string[]): Set<string> {
+export function pathsWithAncestors(paths: string[]): Set<string> {
   const parents = uniq(paths.map(parentOf))
-  return new Set([...paths, ...parents.flatMap(trailTo)])
+  return new Set([...paths, ...parents.flatMap(pathWithAncestors)])
 }
 
 /** Leaves out what lies inside another of the paths, since it goes wherever its folder goes. */
 export function outermost(paths: string[]): string[] {
   const all = new Set(paths)
-  const isCovered = memoize((folder: string) => trailTo(folder).some((step) => all.has(step)))
+  const isCovered = memoize((folder: string) =>
+    pathWithAncestors(folder).some((step) => all.has(step)),
+  )
   return [...all].filter((path) => !isCovered(parentOf(path)))
 }
 
@@ -56,13 +59,13 @@ export function byteLength(text: string): number {
 }
 
 /** Refuses a path that DSM would read as another: it cuts one at a NUL, for instance. */
-export function assertSoundPath(path: string): void {
+export function assertValidPath(path: string): void {
   const hasOddSegment = segmentsOf(path).some((segment) => ['', '.', '..'].includes(segment))
   const hasOddCharacter = path.includes('\0') || HALF_CHARACTER.test(path)
   if (!path.startsWith('/') || hasOddCharacter || hasOddSegment) {
-    refuse('That is not a valid path.')
+    throwInvalidInput('That is not a valid path.')
   }
   if (byteLength(path) > MAX_PATH_BYTES) {
-    refuse('The path is longer than 4,095 bytes.')
+    throw appError('pathTooLong')
   }
 }

@@ -1,7 +1,7 @@
 import type { NasClient } from '@/types/nasClient'
 
+import { findNamesakes } from './clashes'
 import { alreadyExistsError, notFoundError } from './fileErrors'
-import { findNamesakes } from './findNamesakes'
 import { parseTypedName } from './names'
 import { childPath, nameOf, parentOf } from './paths'
 

@@ -1,8 +1,8 @@
 import { quoteName } from '@/lib/files/describeEntry'
 import { parentOf, ROOT } from '@/lib/files/paths'
-import { describeCount, describeNumber, describeSize, joinDetails } from '@/lib/wording'
+import { describeCount, describeNumber, describeSize, joinDetails } from '@/lib/format'
 import type { FileEntry } from '@/types/files'
-import type { KindFilter } from '@/types/finding'
+import type { KindFilter } from '@/types/search'
 
 export const KIND_FILTERS: { value: KindFilter; label: string }[] = [
   { value: 'all', label: 'All' },

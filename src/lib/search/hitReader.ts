@@ -1,8 +1,8 @@
-import { refuse } from '@/lib/api/nasError'
+import { throwInvalidInput } from '@/lib/api/nasError'
 import { MAX_SELECTED_ITEMS } from '@/lib/files/guards'
-import { describeNumber } from '@/lib/wording'
+import { describeNumber } from '@/lib/format'
 import type { FileEntry } from '@/types/files'
-import type { FindingCalls } from '@/types/finding'
+import type { SearchCalls } from '@/types/search'
 
 /** Keeps the place in one search's hits, which grow while the NAS is searching. */
 export interface HitReader {
@@ -16,7 +16,7 @@ export interface HitReader {
 const MAX_HITS = MAX_SELECTED_ITEMS
 
 export function createHitReader(
-  client: Pick<FindingCalls, 'readSearch' | 'stopSearch'>,
+  client: Pick<SearchCalls, 'readSearch' | 'stopSearch'>,
   id: string,
   signal?: AbortSignal,
 ): HitReader {
@@ -31,7 +31,7 @@ export function createHitReader(
     const fresh = page.entries.filter(({ path }) => !seenPaths.has(path))
     fresh.forEach(({ path }) => seenPaths.add(path))
     if (seenPaths.size > MAX_HITS) {
-      refuse(
+      throwInvalidInput(
         `More than ${describeNumber(MAX_HITS)} names match. Type more, or search a smaller folder.`,
       )
     }

@@ -1,7 +1,7 @@
-import { refuse } from '@/lib/api/nasError'
+import { throwInvalidInput } from '@/lib/api/nasError'
 import { MAX_NAME_BYTES } from '@/lib/files/names'
 import { byteLength } from '@/lib/files/paths'
-import { fold } from '@/lib/typedText'
+import { normalizeForSearch } from '@/lib/typedText'
 
 // Any ASCII sign but . _ and -. A comma can split DSM's pattern, and others are glob syntax.
 // A curly apostrophe is among them, since the name may have a straight one.
@@ -21,9 +21,9 @@ export function wordsOf(text: string): string[] {
  */
 export function toPattern(text: string): string {
   const words = wordsOf(text)
-  if (words.length === 0) refuse('Type part of a name.')
+  if (words.length === 0) throwInvalidInput('Type part of a name.')
   if (byteLength(text.trim().normalize('NFC')) > MAX_NAME_BYTES) {
-    refuse(`No name is longer than ${MAX_NAME_BYTES} bytes. Type less.`)
+    throwInvalidInput(`No name is longer than ${MAX_NAME_BYTES} bytes. Type less.`)
   }
   const parts = words.map((word) =>
     word.normalize('NFD').replace(RISKY_SIGN, '*').replace(ACCENTED_LETTER, '*').normalize('NFC'),
@@ -33,9 +33,9 @@ export function toPattern(text: string): string {
 
 /** A name matches when it holds the typed words in their order, in any letter case. */
 export function matcherFor(text: string): (name: string) => boolean {
-  const words = wordsOf(fold(text))
+  const words = wordsOf(normalizeForSearch(text))
   return (name) => {
-    const folded = fold(name)
+    const folded = normalizeForSearch(name)
     let position = 0
     for (const word of words) {
       const index = folded.indexOf(word, position)

@@ -1,4 +1,5 @@
-import type { Account, AccountVault } from '@/types/credential'
+import { UserFacingError } from '@/lib/errors'
+import type { Account, AccountStore } from '@/types/credential'
 
 export function newAccount(username: string, password: string): Account {
   return {
@@ -12,7 +13,7 @@ export function newAccount(username: string, password: string): Account {
 }
 
 /** A vault that touches no keychain, for trying a login before anything is saved. */
-export function createScratchVault(initial: Account | null = null): AccountVault {
+export function createMemoryAccountStore(initial: Account | null = null): AccountStore {
   let account = initial
   return {
     read: async () => account,
@@ -20,4 +21,11 @@ export function createScratchVault(initial: Account | null = null): AccountVault
       account = changed
     },
   }
+}
+
+/** Authenticator apps show '012 345'. The code stays text, so that a leading zero survives. */
+export function readOneTimeCode(typed: string): string {
+  const code = typed.normalize('NFKC').replace(/[\s-]/g, '')
+  if (!/^\d{6}$/.test(code)) throw new UserFacingError('Enter the 6 digits of the code.')
+  return code
 }

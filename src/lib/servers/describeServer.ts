@@ -1,5 +1,5 @@
 import { hostAndPort, serverOrigin } from '@/lib/api/route/serverOrigin'
-import type { Candidate, Tier } from '@/types/route'
+import type { Candidate, Tier } from '@/types/router'
 import type { ConnectionType, ServerAccess } from '@/types/server'
 
 export const CONNECTION_NAMES: Record<ConnectionType, string> = {
@@ -27,4 +27,9 @@ export function describeAddress(
 /** The directory's addresses are many and unreadable, so they go by their tier. */
 export function describeRoute(candidate: Candidate): string {
   return candidate.ezid === null ? hostAndPort(candidate) : TIER_NAMES[candidate.tier]
+}
+
+/** In pairs of capitals, the way browsers show a certificate's SHA-256. */
+export function describeFingerprint(sha256: string): string {
+  return sha256.toUpperCase().replace(/(..)(?!$)/g, '$1 ')
 }

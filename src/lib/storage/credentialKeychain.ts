@@ -2,7 +2,7 @@ import { partition } from 'es-toolkit'
 import pLimit from 'p-limit'
 import * as v from 'valibot'
 
-import { WordedError } from '@/lib/errors'
+import { appError } from '@/lib/errorCodes'
 import type { Credential } from '@/types/credential'
 import type { KeyValueStore } from '@/types/device'
 
@@ -55,7 +55,7 @@ export function createCredentialKeychain(keychain: KeyValueStore): CredentialKey
     try {
       return await oneAtATime(work)
     } catch {
-      throw new WordedError('The keychain is not available. Unlock the device and try again.')
+      throw appError('keychainLocked')
     }
   }
 

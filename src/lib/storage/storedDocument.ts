@@ -1,6 +1,6 @@
 import pLimit from 'p-limit'
 
-import { WordedError } from '@/lib/errors'
+import { UserFacingError } from '@/lib/errors'
 import type { KeyValueStore } from '@/types/device'
 
 import { type Format, readJson, writeJson } from './versionedJson'
@@ -63,13 +63,19 @@ export function createStoredDocument<Data>(
 
   async function save(data: Data): Promise<void> {
     if (condition === 'notLoaded' || condition === 'unreadable') {
-      throw new WordedError(`The saved ${label} could not be read, so changes are not being saved.`)
+      throw new UserFacingError(
+        `The saved ${label} could not be read, so changes are not being saved.`,
+        'storageFailed',
+      )
     }
     unsaved = data
     try {
       await oneAtATime(writeUnsaved)
     } catch {
-      throw new WordedError(`The ${label} could not be saved. Check this device's free space.`)
+      throw new UserFacingError(
+        `The ${label} could not be saved. Check this device's free space.`,
+        'storageFailed',
+      )
     }
   }
 

@@ -1,12 +1,13 @@
 import { partition } from 'es-toolkit'
 
+import { describeErrorCode } from '@/lib/errorCodes'
 import { describeItems } from '@/lib/files/describeEntry'
-import { describeSize, describeSpeed, describeTimeLeft, joinDetails } from '@/lib/wording'
+import { describeSize, describeSpeed, describeTimeLeft, joinDetails } from '@/lib/format'
 import type { Transfer } from '@/types/transfers'
 
 import { nameOfTransfer } from './transfer'
 
-const DONE_WORDS = { up: 'Uploaded', down: 'Downloaded' }
+const DONE_LABELS = { up: 'Uploaded', down: 'Downloaded' }
 
 /** The line under a transfer's progress bar. */
 export function describeStatus(transfer: Transfer): string {
@@ -18,9 +19,9 @@ export function describeStatus(transfer: Transfer): string {
     case 'running':
       return transfer.bytesDone > 0 ? describeProgress(transfer) : joinDetails('Preparing', size)
     case 'done':
-      return joinDetails(DONE_WORDS[direction], size)
+      return joinDetails(DONE_LABELS[direction], size)
     case 'failed':
-      return error ?? 'Failed'
+      return error ? describeErrorCode(error) : 'Failed'
     case 'cancelled':
       return 'Cancelled'
   }
@@ -38,12 +39,12 @@ export function describeTransfers(transfers: Transfer[]): string {
 }
 
 /** 'Uploaded 3 items · “a.txt” failed'. */
-export function describeOutcomes(transfers: Transfer[]): string {
+export function describeEndedTransfers(transfers: Transfer[]): string {
   const [done, failed] = partition(transfers, ({ state }) => state === 'done')
   const [uploaded, downloaded] = partition(done, ({ direction }) => direction === 'up')
   return joinDetails(
-    uploaded.length > 0 && `${DONE_WORDS.up} ${describeTransfers(uploaded)}`,
-    downloaded.length > 0 && `${DONE_WORDS.down} ${describeTransfers(downloaded)}`,
+    uploaded.length > 0 && `${DONE_LABELS.up} ${describeTransfers(uploaded)}`,
+    downloaded.length > 0 && `${DONE_LABELS.down} ${describeTransfers(downloaded)}`,
     failed.length > 0 && `${describeTransfers(failed)} failed. See Transfers.`,
   )
 }

@@ -1,6 +1,6 @@
 import { partition } from 'es-toolkit'
 
-import { decideClashes } from '@/lib/files/decideClashes'
+import { decideClashes } from '@/lib/files/clashes'
 import { numberedName } from '@/lib/files/freeName'
 import type { AskAboutClash, NameClashChoice } from '@/types/clashes'
 import type { FileEntry } from '@/types/files'
@@ -30,20 +30,20 @@ export async function planUploads(
   { find, reservedNames }: Destination,
   ask: AskAboutClash,
 ): Promise<PlannedUpload[] | null> {
-  const wishes = files.map((file) => ({ file, name: uploadName(file.name) }))
-  const found = await find(wishes.map(({ name }) => name))
+  const requested = files.map((file) => ({ file, name: uploadName(file.name) }))
+  const found = await find(requested.map(({ name }) => name))
   const taken = new Set(reservedNames)
   const planned: PlannedUpload[] = []
   const clashes: Clash[] = []
   // Two files that are both on their way were both asked for, so the later one needs no question.
   const toNumber: PlannedUpload[] = []
 
-  for (const wish of wishes) {
-    const existing = found.get(wish.name)
-    if (taken.has(wish.name)) toNumber.push(wish)
-    else if (existing) clashes.push({ ...wish, existing })
-    else planned.push(wish)
-    taken.add(wish.name)
+  for (const upload of requested) {
+    const existing = found.get(upload.name)
+    if (taken.has(upload.name)) toNumber.push(upload)
+    else if (existing) clashes.push({ ...upload, existing })
+    else planned.push(upload)
+    taken.add(upload.name)
   }
 
   const choices = await decide(clashes, ask)

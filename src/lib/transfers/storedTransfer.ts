@@ -1,11 +1,12 @@
 import * as v from 'valibot'
 
+import { errorCodeSchema } from '@/lib/errorCodes'
 import { byteLength, nameOf } from '@/lib/files/paths'
 import type { Transfer } from '@/types/transfers'
 
 import { newTransfer } from './transfer'
 
-// The ids, the numbers and an error message.
+// The ids, the numbers and an error code.
 const FIXED_BYTES = 240
 const REPLACEMENT_BYTES = 120
 
@@ -20,7 +21,7 @@ export const storedTransferSchema = v.tuple([
   v.number(),
   v.number(),
   v.picklist(['queued', 'running', 'done', 'failed', 'cancelled']),
-  v.nullable(v.string()),
+  v.nullable(errorCodeSchema),
   v.boolean(),
   v.nullable(v.object({ oldVersion: v.string(), folderName: v.string(), isSwapping: v.boolean() })),
 ])

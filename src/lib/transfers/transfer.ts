@@ -6,8 +6,6 @@ import { workingFolderOf } from './localPaths'
 
 const LARGE_BYTES = 16 * 1024 * 1024
 
-export const NAME_TAKEN = 'Another file has this name now. Retry to choose what happens.'
-
 type Essentials = Pick<Transfer, 'id' | 'serverId' | 'direction' | 'remotePath' | 'bytesTotal'>
 
 export function newTransfer(fields: Essentials & Partial<Transfer>): Transfer {

@@ -1,5 +1,5 @@
 import { numberedName } from '@/lib/files/freeName'
-import { isSoundName } from '@/lib/files/names'
+import { isValidName } from '@/lib/files/names'
 
 // The name goes into a quoted header, where iOS escapes nothing and Android writes %22 and the like.
 const UNSENDABLE = /["\\/\p{Cc}\p{Cs}]/gu
@@ -7,5 +7,5 @@ const UNSENDABLE = /["\\/\p{Cc}\p{Cs}]/gu
 /** The picked file's own name, as far as it can be sent. iOS hands its accents over taken apart. */
 export function uploadName(pickedName: string): string {
   const name = numberedName(pickedName.normalize('NFC').replace(UNSENDABLE, '_'), 1)
-  return isSoundName(name) ? name : 'Untitled'
+  return isValidName(name) ? name : 'Untitled'
 }

@@ -1,16 +1,16 @@
 import { DownloadTask, type DownloadTaskOptions } from 'expo-file-system'
 
-import type { DownloadErrand } from '@/types/localFiles'
+import type { DownloadRequest } from '@/types/localFiles'
 
-import { fileToWrite } from './locate'
-import { supervise } from './supervise'
+import { fileToWrite } from './fileUris'
+import { withStallTimeout } from './withStallTimeout'
 
 /** Android writes straight into the file, and its resume data is just the byte to go on from. */
-export async function downloadOnAndroid(errand: DownloadErrand): Promise<void> {
-  const { url } = errand.target
-  const file = fileToWrite(errand.path)
+export async function downloadOnAndroid(fileRequest: DownloadRequest): Promise<void> {
+  const { url } = fileRequest.target
+  const file = fileToWrite(fileRequest.path)
 
-  await supervise(errand, ({ report, ...controls }) => {
+  await withStallTimeout(fileRequest, ({ report, ...controls }) => {
     const options: DownloadTaskOptions = {
       ...controls,
       onProgress: ({ bytesWritten }) => report(bytesWritten),

@@ -2,12 +2,12 @@ import { isEqual, once } from 'es-toolkit'
 import { type DownloadPauseState, DownloadTask, type DownloadTaskOptions } from 'expo-file-system'
 import { addNetworkStateListener } from 'expo-network'
 
+import { phoneForeground } from '@/platform/phoneForeground'
 import type { Unsubscribe } from '@/types/device'
-import type { DownloadErrand, LocalPath } from '@/types/localFiles'
+import type { DownloadRequest, LocalPath } from '@/types/localFiles'
 
-import { fileToWrite } from './locate'
-import { supervise } from './supervise'
-import { phoneActivity } from '../phoneActivity'
+import { fileToWrite } from './fileUris'
+import { withStallTimeout } from './withStallTimeout'
 
 /** Kept in memory only, since resume data holds the session id. */
 const paused = new Map<LocalPath, DownloadPauseState>()
@@ -16,36 +16,36 @@ const paused = new Map<LocalPath, DownloadPauseState>()
  * iOS throws away what it has fetched when a download fails, and keeps it after a pause. So a
  * download is paused when its connection is about to end, and then rejects like one that broke.
  */
-export function downloadOnIos(errand: DownloadErrand): Promise<void> {
-  return supervise(errand, async ({ report, ...controls }) => {
+export function downloadOnIos(fileRequest: DownloadRequest): Promise<void> {
+  return withStallTimeout(fileRequest, async ({ report, ...controls }) => {
     const options: DownloadTaskOptions = {
       ...controls,
       onProgress: ({ bytesWritten }) => report(bytesWritten),
     }
-    const state = takePaused(errand)
+    const state = takePaused(fileRequest)
     const task = state
       ? DownloadTask.fromSavable(state, options)
-      : new DownloadTask(errand.target.url, fileToWrite(errand.path), options)
+      : new DownloadTask(fileRequest.target.url, fileToWrite(fileRequest.path), options)
 
-    const stopWatching = pauseBeforeDisconnect(task, errand)
+    const stopWatching = pauseBeforeDisconnect(task, fileRequest)
     const file = await (state ? task.resumeAsync() : task.downloadAsync()).finally(stopWatching)
     if (file) return
 
-    paused.set(errand.path, task.savable())
-    if (errand.tunnelled) await untilInForeground()
+    paused.set(fileRequest.path, task.savable())
+    if (fileRequest.tunnelled) await untilInForeground()
     throw new Error('The download was paused')
   })
 }
 
 /** A resumed task repeats its first request, so it is of no use after a new login or address. */
-function takePaused({ path, target }: DownloadErrand): DownloadPauseState | null {
+function takePaused({ path, target }: DownloadRequest): DownloadPauseState | null {
   const state = paused.get(path)
   paused.delete(path)
   if (!state?.resumeData) return null
   return state.url === target.url && isEqual(state.headers, target.headers) ? state : null
 }
 
-function pauseBeforeDisconnect(task: DownloadTask, { tunnelled }: DownloadErrand): Unsubscribe {
+function pauseBeforeDisconnect(task: DownloadTask, { tunnelled }: DownloadRequest): Unsubscribe {
   const pause = once(() => {
     if (task.state === 'active') task.pause()
   })
@@ -53,19 +53,19 @@ function pauseBeforeDisconnect(task: DownloadTask, { tunnelled }: DownloadErrand
   const network = addNetworkStateListener(({ isConnected }) => {
     if (!isConnected) pause()
   })
-  const stopWatchingActivity = phoneActivity.onChange((isActive) => {
+  const stopWatchingForeground = phoneForeground.onChange((isActive) => {
     if (tunnelled && !isActive) pause()
   })
   return () => {
     network.remove()
-    stopWatchingActivity()
+    stopWatchingForeground()
   }
 }
 
 async function untilInForeground(): Promise<void> {
-  if (phoneActivity.isActive()) return
+  if (phoneForeground.isActive()) return
   await new Promise<void>((resolve) => {
-    const unsubscribe = phoneActivity.onChange(() => {
+    const unsubscribe = phoneForeground.onChange(() => {
       unsubscribe()
       resolve()
     })

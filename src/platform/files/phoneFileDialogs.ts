@@ -12,7 +12,7 @@ import { Platform } from 'react-native'
 import { SCRATCH_FOLDER } from '@/lib/transfers/localPaths'
 import type { FileDialogs, PickedFile } from '@/types/localFiles'
 
-import { fileToRead, fileToWrite, uriOf } from './locate'
+import { fileToRead, fileToWrite, uriOf } from './fileUris'
 import { saveToFolder } from './saveToFolder'
 
 export const phoneFileDialogs: FileDialogs = {

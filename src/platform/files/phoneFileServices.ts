@@ -1,11 +1,11 @@
 import type { FileServices } from '@/types/localFiles'
 
-import { phoneCourier } from './phoneCourier'
 import { phoneFileDialogs } from './phoneFileDialogs'
+import { phoneFileTransport } from './phoneFileTransport'
 import { phoneLocalFiles } from './phoneLocalFiles'
 
 export const phoneFileServices: FileServices = {
   localFiles: phoneLocalFiles,
-  courier: phoneCourier,
+  fileTransport: phoneFileTransport,
   fileDialogs: phoneFileDialogs,
 }

@@ -2,7 +2,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system'
 
 import type { LocalFiles, LocalPath } from '@/types/localFiles'
 
-import { fileToRead, fileToWrite, uriOf } from './locate'
+import { fileToRead, fileToWrite, uriOf } from './fileUris'
 
 export const phoneLocalFiles: LocalFiles = {
   exists: (path) => itemAt(path) !== undefined,

@@ -7,7 +7,7 @@ import { nameOf } from '@/lib/files/paths'
 import { SCRATCH_FOLDER } from '@/lib/transfers/localPaths'
 import type { LocalPath } from '@/types/localFiles'
 
-import { fileToRead } from './locate'
+import { fileToRead } from './fileUris'
 import { phoneLocalFiles } from './phoneLocalFiles'
 
 export async function saveToFolder(paths: LocalPath[]): Promise<boolean> {

@@ -1,6 +1,6 @@
 import * as v from 'valibot'
 
-import type { Shelf } from '@/lib/storage/shelf'
+import type { StorageRegistry } from '@/lib/storage/storageRegistry'
 import type { CloudItems } from '@/types/cloud'
 
 /** Tells the cloud account that this device syncs with from any other. */
@@ -18,10 +18,10 @@ export interface CloudAccount {
  * iOS may announce a change of account before the app listens, or while it is closed. The app
  * never removes a key, so a cloud that lacks one which it once held is not the same cloud.
  */
-export function createCloudAccount(shelf: Shelf): CloudAccount {
+export function createCloudAccount(storageRegistry: StorageRegistry): CloudAccount {
   let account = { knownKey: null as string | null, hasChanged: false }
   let isSaved = true
-  const stored = shelf.add({
+  const stored = storageRegistry.register({
     key: 'cloudAccount',
     label: 'cloud sync state',
     version: 1,

@@ -2,7 +2,7 @@ import pLimit from 'p-limit'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { planUpload, readCloud } from '@/lib/cloud/cloudItems'
-import type { Base } from '@/stores/createBase'
+import type { CoreDeps } from '@/stores/coreDeps'
 import type { CloudEvent, CloudStatus } from '@/types/cloud'
 
 import { createCloudAccount } from './cloudAccount'
@@ -20,17 +20,17 @@ export interface CloudSync {
   turnOff: () => void
 }
 
-export function createCloudSync(base: Base): CloudSync {
-  const { services, shelf, launch, toasts, prefs, servers } = base
-  const { syncStore, clock, activity, network } = services
+export function createCloudSync(deps: CoreDeps): CloudSync {
+  const { services, storageRegistry, lifecycle, toasts, prefs, servers } = deps
+  const { syncStore, clock, foreground, network } = services
   const store = createStore<{ status: CloudStatus }>()(() => ({ status: { phase: 'checking' } }))
-  const account = createCloudAccount(shelf)
+  const account = createCloudAccount(storageRegistry)
   const oneAtATime = pLimit(1)
   let retries = new AbortController()
 
   const mayRun = () =>
-    launch.store.getState().phase === 'ready' &&
-    !launch.signal.aborted &&
+    lifecycle.store.getState().phase === 'ready' &&
+    !lifecycle.signal.aborted &&
     prefs.store.getState().cloudSyncEnabled
 
   async function exchange(): Promise<CloudStatus> {
@@ -73,7 +73,7 @@ export function createCloudSync(base: Base): CloudSync {
       // An empty cloud may be one that has yet to reach this device.
       if (!mayRun() || (status.phase === 'checked' && !status.wasEmpty)) return
       await clock.wait(delayMs, signal)
-      if (signal.aborted || !activity.isActive()) return
+      if (signal.aborted || !foreground.isActive()) return
       await syncNow()
     }
   }
@@ -89,12 +89,12 @@ export function createCloudSync(base: Base): CloudSync {
     requestSync()
   }
 
-  launch.whenReady(requestSync)
-  launch.whenStopped(syncStore.onChange(handleCloudEvent))
-  launch.whenStopped(servers.store.subscribe(requestSync))
-  launch.whenStopped(network.onChange(requestSync))
-  launch.whenStopped(activity.onChange((isActive) => isActive && requestSync()))
-  launch.whenStopped(() => retries.abort())
+  lifecycle.whenReady(requestSync)
+  lifecycle.whenStopped(syncStore.onChange(handleCloudEvent))
+  lifecycle.whenStopped(servers.store.subscribe(requestSync))
+  lifecycle.whenStopped(network.onChange(requestSync))
+  lifecycle.whenStopped(foreground.onChange((isActive) => isActive && requestSync()))
+  lifecycle.whenStopped(() => retries.abort())
 
   return {
     store,

@@ -1,9 +1,9 @@
 import { mergeLists } from '@/lib/cloud/merge'
-import type { Servers } from '@/stores/serversStore'
-import type { MergeReport, SharedList } from '@/types/cloud'
+import type { Servers } from '@/stores/servers/serversStore'
+import type { MergeReport, SyncedList } from '@/types/cloud'
 
 /** Merges a list from the cloud or a file into the device's own, and resolves once it is stored. */
-export async function mergeIn(servers: Servers, incoming: SharedList): Promise<MergeReport> {
+export async function mergeIn(servers: Servers, incoming: SyncedList): Promise<MergeReport> {
   let report: MergeReport = { servers: [], tookQuickShare: false }
   await servers.update((local) => {
     const merged = mergeLists(local, incoming)

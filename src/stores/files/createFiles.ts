@@ -2,63 +2,65 @@ import type { StoreApi } from 'zustand/vanilla'
 
 import { createEmitter, type Emitter } from '@/lib/emitter'
 import { extractArchive } from '@/lib/files/jobs/extractArchive'
-import { type Draft, planCompress, planDelete, planRestore } from '@/lib/files/jobs/plans'
-import { isRunning, problemsOf, type Workplace } from '@/lib/files/jobs/work'
+import { planCompress, planDelete, type PlanDraft, planRestore } from '@/lib/files/jobs/plans'
+import { isRunning, type JobContext, problemsOf } from '@/lib/files/jobs/work'
 import { parentOf } from '@/lib/files/paths'
 import { createFolderAsTyped, pathAfterRename, renameUnlessTaken } from '@/lib/files/typedNames'
-import type { Base } from '@/stores/createBase'
+import type { CoreDeps } from '@/stores/coreDeps'
 import type { Transfers } from '@/stores/transfers/createTransfers'
 import type { AskAboutClash } from '@/types/clashes'
-import type { Place } from '@/types/files'
+import type { ServerPath } from '@/types/files'
+import type { ExtractQuestions, FinishedJob } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
-import type { ExtractQuestions, Outcome } from '@/types/operations'
 
-import { createClipboard, type FileClipboard } from './clipboardStore'
+import { createClipboard, type FileClipboard, paste } from './clipboardStore'
 import { createJobRunner } from './jobRunner'
 import { createJobs, type JobsState } from './jobsStore'
-import { paste } from './paste'
 
 /**
  * Resolves when the job has ended, or to null if there was nothing to do or the user backed out.
  * It rejects if the job could not begin, and as `cancelled` if the app stops following it.
  */
-type Ended = Promise<Outcome | null>
+type Ended = Promise<FinishedJob | null>
 
 export interface Files {
   clipboard: FileClipboard
   jobs: StoreApi<JobsState>
   /** Also tells of jobs that began before the app last closed. */
-  onOutcome: Emitter<Outcome>['subscribe']
+  onJobFinished: Emitter<FinishedJob>['subscribe']
   cancelJob: (id: string) => Promise<void>
   dismissJob: (id: string) => void
   /** Resolves to the new path. */
-  rename: (item: Place, typedName: string) => Promise<string>
-  createFolder: (parent: Place, typedName: string) => Promise<string>
-  paste: (folder: Place, ask: AskAboutClash) => Ended
+  rename: (item: ServerPath, typedName: string) => Promise<string>
+  createFolder: (parent: ServerPath, typedName: string) => Promise<string>
+  paste: (folder: ServerPath, ask: AskAboutClash) => Ended
   delete: (serverId: string, paths: string[]) => Ended
   compress: (serverId: string, paths: string[]) => Ended
-  extract: (archive: Place, folder: string, questions: ExtractQuestions) => Ended
+  extract: (archive: ServerPath, folder: string, questions: ExtractQuestions) => Ended
   restore: (serverId: string, paths: string[], ask: AskAboutClash) => Ended
 }
 
-export function createFiles(base: Base, transfers: Transfers): Files {
-  const { launch, toasts, connections, folderChanges } = base
+export function createFiles(deps: CoreDeps, transfers: Transfers): Files {
+  const { lifecycle, toasts, connections, folderChanges } = deps
   const clipboard = createClipboard()
-  const jobs = createJobs(base)
-  const runner = createJobRunner(base, jobs, transfers)
-  const outcomes = createEmitter<Outcome>()
+  const jobs = createJobs(deps)
+  const runner = createJobRunner(deps, jobs, transfers)
+  const finishedJobs = createEmitter<FinishedJob>()
 
-  async function perform(serverId: string, operation: (workplace: Workplace) => Ended): Ended {
-    const outcome = await operation({
+  async function perform(serverId: string, operation: (context: JobContext) => Ended): Ended {
+    const finishedJob = await operation({
       client: connections.clientFor(serverId),
       run: (plan, password) => runner.run({ ...plan, serverId }, password),
       dismiss: jobs.remove,
     })
-    if (outcome) outcomes.emit(outcome)
-    return outcome
+    if (finishedJob) finishedJobs.emit(finishedJob)
+    return finishedJob
   }
 
-  function planAndRun(serverId: string, makePlan: (client: NasClient) => Promise<Draft>): Ended {
+  function planAndRun(
+    serverId: string,
+    makePlan: (client: NasClient) => Promise<PlanDraft>,
+  ): Ended {
     return perform(serverId, async ({ client, run }) => {
       const plan = await makePlan(client)
       return plan && run(plan)
@@ -67,23 +69,23 @@ export function createFiles(base: Base, transfers: Transfers): Files {
 
   /** The folder is read again after a failure too, since that may mean that its rows are stale. */
   async function changeFolder(
-    folder: Place,
+    folder: ServerPath,
     change: (client: NasClient) => Promise<string>,
   ): Promise<string> {
     return change(connections.clientFor(folder.serverId)).finally(() => folderChanges.emit(folder))
   }
 
-  launch.whenReady(() => {
-    const untold = jobs.store
+  lifecycle.whenReady(() => {
+    const unreported = jobs.store
       .getState()
       .jobs.filter((job) => isRunning(job) || problemsOf(job).length === 0)
-    untold.forEach((job) => runner.follow(job).then(outcomes.emit, toasts.showError))
+    unreported.forEach((job) => runner.follow(job).then(finishedJobs.emit, toasts.showError))
   })
 
   return {
     clipboard,
     jobs: jobs.store,
-    onOutcome: outcomes.subscribe,
+    onJobFinished: finishedJobs.subscribe,
     cancelJob: runner.cancel,
     dismissJob: jobs.remove,
 
@@ -97,9 +99,9 @@ export function createFiles(base: Base, transfers: Transfers): Files {
       changeFolder(parent, (client) => createFolderAsTyped(client, parent.path, typedName)),
 
     paste: (folder, ask) =>
-      perform(folder.serverId, (workplace) => paste(workplace, clipboard, folder, ask)),
+      perform(folder.serverId, (context) => paste(context, clipboard, folder, ask)),
     extract: ({ serverId, path }, folder, questions) =>
-      perform(serverId, (workplace) => extractArchive(workplace, path, folder, questions)),
+      perform(serverId, (context) => extractArchive(context, path, folder, questions)),
     delete: (serverId, paths) => planAndRun(serverId, (client) => planDelete(client, paths)),
     compress: (serverId, paths) => planAndRun(serverId, (client) => planCompress(client, paths)),
     restore: (serverId, paths, ask) =>

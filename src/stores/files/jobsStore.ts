@@ -2,8 +2,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { NasError } from '@/lib/api/nasError'
 import { storedJobsSchema, toStoredJobs } from '@/lib/files/jobs/storedJobs'
-import type { Base } from '@/stores/createBase'
-import type { Batch, Job, Result } from '@/types/operations'
+import { jobsFromVersion1 } from '@/lib/storage/migrations'
+import type { CoreDeps } from '@/stores/coreDeps'
+import type { Batch, ItemsResult, Job } from '@/types/jobs'
 
 /** The running jobs, and those that ended badly until the user dismisses them. Oldest first. */
 export type JobsState = { jobs: Job[] }
@@ -17,28 +18,29 @@ export interface Jobs {
   setProgress: (id: string, batchProgress: number) => void
   markCancelled: (id: string) => Promise<void>
   changeBatch: (id: string, batch: Batch, changes: Partial<Batch>) => Promise<Batch>
-  endBatch: (id: string, batch: Batch, results: Result[]) => Promise<void>
+  endBatch: (id: string, batch: Batch, results: ItemsResult[]) => Promise<void>
   remove: (id: string) => Promise<void>
 }
 
-export function createJobs({ shelf, launch, servers, toasts }: Base): Jobs {
+export function createJobs({ storageRegistry, lifecycle, servers, toasts }: CoreDeps): Jobs {
   const store = createStore<JobsState>()(() => ({ jobs: [] }))
-  const stored = shelf.add({
+  const stored = storageRegistry.register({
     key: 'jobs',
     label: 'list of running jobs',
-    version: 1,
+    version: 2,
+    migrations: { 1: jobsFromVersion1 },
     schema: storedJobsSchema,
     onLoad: (jobs) => store.setState({ jobs }),
   })
 
   async function save(): Promise<void> {
-    if (launch.signal.aborted) return
+    if (lifecycle.signal.aborted) return
     await stored.save(toStoredJobs(store.getState().jobs)).catch(toasts.showError)
   }
 
   function get(id: string): Job {
     const job = store.getState().jobs.find((candidate) => candidate.id === id)
-    if (job && !launch.signal.aborted) return job
+    if (job && !lifecycle.signal.aborted) return job
     throw new NasError('cancelled', 'This job is no longer being followed.')
   }
 

@@ -1,21 +1,16 @@
-import type { StoreApi } from 'zustand/vanilla'
+import { createStore, type StoreApi } from 'zustand/vanilla'
 
+import { fileKindOf } from '@/lib/files/fileKinds'
 import { isWithin } from '@/lib/files/paths'
-import { createHitReader } from '@/lib/search/hitReader'
+import { createHitReader, type HitReader } from '@/lib/search/hitReader'
 import { matcherFor } from '@/lib/search/searchText'
-import type { Base } from '@/stores/createBase'
-import type { FileEntry, Place } from '@/types/files'
-import type { KindFilter } from '@/types/finding'
+import { afterDelay, waitForAny } from '@/lib/waiting'
+import type { CoreDeps } from '@/stores/coreDeps'
+import type { FileEntry, ServerPath } from '@/types/files'
+import type { KindFilter } from '@/types/search'
+import type { Services } from '@/types/services'
 
-import { followSearch } from './followSearch'
-import {
-  createResultsStore,
-  FIRST_PAGE_SIZE,
-  hitsOfKind,
-  PAGE_SIZE,
-  type Results,
-} from './resultsStore'
-import type { RunTask } from './searchTasks'
+import type { RunSearch } from './createSearches'
 
 export interface Search {
   text: string
@@ -30,11 +25,43 @@ export interface Search {
   close: () => void
 }
 
-export function openSearch(base: Base, runTask: RunTask, folder: Place, text: string): Search {
-  const { services, launch, toasts, connections, folderChanges } = base
+export interface Results {
+  phase: 'searching' | 'stopped' | 'finished' | 'failed'
+  error: unknown
+  /** What has been read so far, of every kind. */
+  hits: FileEntry[]
+  /** The NAS holds hits that have not been read. */
+  hasUnread: boolean
+  kind: KindFilter
+  /** Hits are read until this many of the chosen kind are here. */
+  wantedCount: number
+  isVisible: boolean
+}
+
+export const FIRST_PAGE_SIZE = 100
+export const PAGE_SIZE = 500
+
+interface Options {
+  services: Pick<Services, 'clock' | 'foreground'>
+  store: StoreApi<Results>
+  reader: HitReader
+  /** Picks the hits to keep from those that the NAS gave. */
+  filterHits: (found: FileEntry[]) => Promise<FileEntry[]>
+  signal: AbortSignal
+}
+
+const POLL_INTERVAL_MS = 500
+
+export function openSearch(
+  deps: CoreDeps,
+  runSearch: RunSearch,
+  folder: ServerPath,
+  text: string,
+): Search {
+  const { services, lifecycle, toasts, connections, folderChanges } = deps
   const store = createResultsStore()
   const closing = new AbortController()
-  const signal = AbortSignal.any([launch.signal, closing.signal])
+  const signal = AbortSignal.any([lifecycle.signal, closing.signal])
   const isMatch = matcherFor(text)
   const changedFolders = new Set<string>()
   const client = () => connections.clientFor(folder.serverId)
@@ -47,7 +74,7 @@ export function openSearch(base: Base, runTask: RunTask, folder: Place, text: st
   }
 
   /** The NAS goes on listing a hit that was deleted or moved after it was found. */
-  async function sift(found: FileEntry[]): Promise<FileEntry[]> {
+  async function filterHits(found: FileEntry[]): Promise<FileEntry[]> {
     const matches = found.filter(({ name }) => isMatch(name))
     const gone = await findGone(matches, [...changedFolders])
     return matches.filter(({ path }) => !gone.has(path))
@@ -63,9 +90,9 @@ export function openSearch(base: Base, runTask: RunTask, folder: Place, text: st
     if (serverId === folder.serverId) dropGoneFrom(path).catch(toasts.showError)
   })
 
-  runTask(folder, text, (id) => {
+  runSearch(folder, text, (id) => {
     const reader = createHitReader(client(), id, signal)
-    return followSearch({ services, store, reader, sift, signal })
+    return followSearch({ services, store, reader, filterHits, signal })
   }).catch((error: unknown) => {
     if (!signal.aborted) store.setState({ phase: 'failed', error })
   })
@@ -99,4 +126,59 @@ function loadAll(store: StoreApi<Results>): Promise<FileEntry[]> {
     })
     store.setState({ wantedCount: Infinity })
   })
+}
+
+export function createResultsStore(): StoreApi<Results> {
+  return createStore<Results>()(() => ({
+    phase: 'searching',
+    error: null,
+    hits: [],
+    hasUnread: false,
+    kind: 'all',
+    wantedCount: FIRST_PAGE_SIZE,
+    isVisible: true,
+  }))
+}
+
+export function hitsOfKind({ hits, kind }: Pick<Results, 'hits' | 'kind'>): FileEntry[] {
+  return kind === 'all' ? hits : hits.filter((hit) => fileKindOf(hit) === kind)
+}
+
+/** Reads hits into the store as they are found and wanted, until none is left or the signal aborts. */
+export async function followSearch({
+  services,
+  store,
+  reader,
+  filterHits,
+  signal,
+}: Options): Promise<void> {
+  const isWatched = () => store.getState().isVisible && services.foreground.isActive()
+  const wantsHits = () => hitsOfKind(store.getState()).length < store.getState().wantedCount
+  const isPageDue = () => isWatched() && reader.hasUnread() && wantsHits()
+  const isStopDue = () => reader.isRunning() && store.getState().phase === 'stopped'
+
+  function nextLimit(): number {
+    // Only the news that the search has ended is wanted, but a limit of 0 can mean all.
+    if (!wantsHits()) return 1
+    return store.getState().hits.length === 0 && !reader.hasUnread() ? FIRST_PAGE_SIZE : PAGE_SIZE
+  }
+
+  async function poll(): Promise<void> {
+    const fresh = await filterHits(await reader.read(nextLimit()))
+    store.setState(({ hits, phase }) => ({
+      hits: fresh.length > 0 ? [...hits, ...fresh] : hits,
+      hasUnread: reader.hasUnread(),
+      phase: phase === 'searching' && !reader.isRunning() ? 'finished' : phase,
+    }))
+  }
+
+  // Whatever the user asks for changes the store, and so ends the pause early.
+  const pauseEnds = [afterDelay(services.clock, POLL_INTERVAL_MS), store.subscribe]
+
+  while (!signal.aborted) {
+    if (isStopDue()) await reader.stop()
+    if (isPageDue() || (isWatched() && reader.isRunning())) await poll()
+    if (!reader.isRunning() && !reader.hasUnread()) return
+    if (!isPageDue() && !isStopDue()) await waitForAny(pauseEnds, signal)
+  }
 }

@@ -1,50 +1,56 @@
 import { memoize } from 'es-toolkit'
 import pLimit from 'p-limit'
 
+import { isTransient } from '@/lib/api/nasError'
 import { assertDestination } from '@/lib/files/guards'
 import { spellingsOf } from '@/lib/files/names'
 import { childPath, isWithin, nameOf, parentOf } from '@/lib/files/paths'
 import { versionOf } from '@/lib/transfers/fileChecks'
-import { assertFreeSpace } from '@/lib/transfers/freeSpace'
-import { assertCountAllowed } from '@/lib/transfers/limits'
+import { assertCountAllowed, assertFreeSpace } from '@/lib/transfers/limits'
 import { isLocalPath, SCRATCH_FOLDER, workingFolderOf } from '@/lib/transfers/localPaths'
 import { type PlannedUpload, planUploads } from '@/lib/transfers/planUploads'
-import { isSetback } from '@/lib/transfers/setbacks'
-import { isPending, newTransfer, newReplacement, stagedPathOf } from '@/lib/transfers/transfer'
-import type { Base } from '@/stores/createBase'
+import { isPending, newReplacement, newTransfer, stagedPathOf } from '@/lib/transfers/transfer'
+import type { CoreDeps } from '@/stores/coreDeps'
 import type { AskAboutClash } from '@/types/clashes'
-import type { FileEntry, Place } from '@/types/files'
+import type { FileEntry, ServerPath } from '@/types/files'
 import type { PickedFile } from '@/types/localFiles'
 import type { Transfer } from '@/types/transfers'
 
-import type { Holds } from './holds'
-import { clientOf } from './run'
+import { clientOf } from './transferAttempt'
 import type { TransferList } from './transferList'
+import type { WaitingServers } from './waitingServers'
 
 /** Resolves to the rows that were queued, without those skipped, or to null if the user cancels. */
 export type AddUploads = (
-  folder: Place,
+  folder: ServerPath,
   files: PickedFile[],
   ask: AskAboutClash,
 ) => Promise<Transfer[] | null>
 
-export function createAddUploads(base: Base, list: TransferList, holds: Holds): AddUploads {
-  const { localFiles, createId } = base.services
+export function createAddUploads(
+  deps: CoreDeps,
+  list: TransferList,
+  waitingServers: WaitingServers,
+): AddUploads {
+  const { localFiles, createId } = deps.services
   // Names are given out for one batch at a time, so that two cannot pick the same one.
-  const inTurnOn = memoize((_serverId: string) => pLimit(1))
+  const queueFor = memoize((_serverId: string) => pLimit(1))
 
   /** Offline, nothing is found. DSM refuses a taken name, so the question then comes later. */
   async function lookUp(serverId: string, paths: string[]): Promise<(FileEntry | null)[]> {
     try {
-      return await clientOf(base, serverId).lookUp(paths)
+      return await clientOf(deps, serverId).lookUp(paths)
     } catch (error) {
-      if (!isSetback(error)) throw error
-      holds.place(serverId, error)
+      if (!isTransient(error)) throw error
+      waitingServers.add(serverId, error)
       return []
     }
   }
 
-  async function find({ serverId, path }: Place, names: string[]): Promise<Map<string, FileEntry>> {
+  async function find(
+    { serverId, path }: ServerPath,
+    names: string[],
+  ): Promise<Map<string, FileEntry>> {
     const asked = names.flatMap((name) => spellingsOf(name).map((spelling) => ({ name, spelling })))
     const paths = asked.map(({ spelling }) => childPath(path, spelling))
     const entries = await lookUp(serverId, paths)
@@ -56,7 +62,7 @@ export function createAddUploads(base: Base, list: TransferList, holds: Holds): 
     return found
   }
 
-  function reservedNamesIn({ serverId, path }: Place): string[] {
+  function reservedNamesIn({ serverId, path }: ServerPath): string[] {
     return list
       .all()
       .filter((row) => row.direction === 'up' && row.serverId === serverId && isPending(row))
@@ -64,7 +70,10 @@ export function createAddUploads(base: Base, list: TransferList, holds: Holds): 
       .map(({ remotePath }) => nameOf(remotePath))
   }
 
-  function toRow({ serverId, path }: Place, { file, name, existing }: PlannedUpload): Transfer {
+  function toRow(
+    { serverId, path }: ServerPath,
+    { file, name, existing }: PlannedUpload,
+  ): Transfer {
     const isSentInPlace = !isLocalPath(file.uri) && name === file.name
     return newTransfer({
       id: createId(),
@@ -73,7 +82,7 @@ export function createAddUploads(base: Base, list: TransferList, holds: Holds): 
       remotePath: childPath(path, name),
       localUri: isSentInPlace ? file.uri : null,
       bytesTotal: file.size,
-      mtime: file.mtime || base.services.clock.now(),
+      mtime: file.mtime || deps.services.clock.now(),
       replacement: existing ? newReplacement(versionOf(existing), createId()) : null,
     })
   }
@@ -107,7 +116,7 @@ export function createAddUploads(base: Base, list: TransferList, holds: Holds): 
   return async (folder, files, ask) => {
     await list.restored
     try {
-      return await inTurnOn(folder.serverId)(add, folder, files, ask)
+      return await queueFor(folder.serverId)(add, folder, files, ask)
     } finally {
       const copies = files.filter(({ uri }) => isWithin(uri, SCRATCH_FOLDER))
       copies.forEach(({ uri }) => localFiles.remove(uri))

@@ -1,36 +1,36 @@
 import { assertDownloadable } from '@/lib/api/dsm/fileStation/download'
 import { nameOf, parentOf } from '@/lib/files/paths'
-import { shareWhileRunning } from '@/lib/shareWhileRunning'
+import { singleFlight } from '@/lib/singleFlight'
 import { assertCountAllowed } from '@/lib/transfers/limits'
 import {
-  downloadedFileOf,
   canCancel,
   canRetry,
+  downloadedFileOf,
   isPending,
   newReplacement,
   newTransfer,
   sourceOf,
 } from '@/lib/transfers/transfer'
-import type { Base } from '@/stores/createBase'
+import type { CoreDeps } from '@/stores/coreDeps'
 import type { AskAboutClash } from '@/types/clashes'
 import type { FileEntry } from '@/types/files'
 import type { Transfer } from '@/types/transfers'
 
 import { type AddUploads, createAddUploads } from './addUploads'
-import { startAnnouncements } from './announcements'
-import { createHolds, type Holds } from './holds'
 import { createQueue } from './queue'
-import type { Run } from './run'
 import { createDownloadRunner } from './runDownload'
 import { runReplacement } from './runReplacement'
 import { runUpload } from './runUpload'
 import { createTemporaryFolders } from './temporaryFolders'
+import type { TransferAttempt } from './transferAttempt'
+import { startTransferCleanup } from './transferCleanup'
 import { createTransferList, type TransferList } from './transferList'
-import { startUpkeep } from './upkeep'
+import { startTransferNotices } from './transferNotices'
+import { createWaitingServers, type WaitingServers } from './waitingServers'
 
 /** The one queue of uploads and downloads, for all servers. An action passes over rows it does not fit. */
 export interface Transfers extends Pick<TransferList, 'store' | 'find' | 'all' | 'restored'> {
-  holds: Holds['reasons']
+  waitReasons: WaitingServers['reasons']
   /** The paths on that NAS of the transfers that are queued or running. */
   pendingPathsOn: (serverId: string) => string[]
   upload: AddUploads
@@ -43,31 +43,39 @@ export interface Transfers extends Pick<TransferList, 'store' | 'find' | 'all' |
   remove: (ids: string[], options?: { withFiles: boolean }) => Promise<void>
 }
 
-export function createTransfers(base: Base): Transfers {
-  const { localFiles, createId } = base.services
-  const list = createTransferList(base)
+export function createTransfers(deps: CoreDeps): Transfers {
+  const { localFiles, createId } = deps.services
+  const list = createTransferList(deps)
   const rowsOf = (ids: string[]) => ids.flatMap((id) => list.find(id) ?? [])
   const pendingPathsOn = (serverId: string) =>
     list
       .all()
       .filter((row) => row.serverId === serverId && isPending(row))
       .map((row) => row.remotePath)
-  const holds = createHolds(base, (serverId) => pendingPathsOn(serverId).length > 0)
-  const queue = createQueue(base, list, holds, perform)
+  const waitingServers = createWaitingServers(
+    deps,
+    (serverId) => pendingPathsOn(serverId).length > 0,
+  )
+  const queue = createQueue(deps, list, waitingServers, perform)
   const temporaryFolders = createTemporaryFolders(
-    base,
+    deps,
     (id) => queue.isRunning(id) || rowsOf([id]).some(isPending),
   )
-  const { tidyUpAfter } = startUpkeep(base, { list, queue, holds, temporaryFolders })
-  const upload = createAddUploads(base, list, holds)
+  const { cleanUpAfter } = startTransferCleanup(deps, {
+    list,
+    queue,
+    waitingServers,
+    temporaryFolders,
+  })
+  const upload = createAddUploads(deps, list, waitingServers)
   const runDownload = createDownloadRunner()
-  startAnnouncements(base, list)
+  startTransferNotices(deps, list)
 
-  function perform(run: Run): Promise<void> {
-    const { direction, replacement, remotePath } = run.transfer
-    if (direction === 'down') return runDownload(run)
-    if (replacement) return runReplacement(run, replacement, temporaryFolders)
-    return runUpload(run, remotePath)
+  function perform(attempt: TransferAttempt): Promise<void> {
+    const { direction, replacement, remotePath } = attempt.transfer
+    if (direction === 'down') return runDownload(attempt)
+    if (replacement) return runReplacement(attempt, replacement, temporaryFolders)
+    return runUpload(attempt, remotePath)
   }
 
   /** The temporary folder of the last try is being deleted, so the next try gets its own. */
@@ -80,7 +88,7 @@ export function createTransfers(base: Base): Transfers {
     const rows = rowsOf(ids).filter((row) => !isPending(row))
     const files = options?.withFiles ? rows.flatMap((row) => downloadedFileOf(row) ?? []) : []
     files.forEach((path) => localFiles.remove(path))
-    await list.remove(rows).finally(() => tidyUpAfter(rows))
+    await list.remove(rows).finally(() => cleanUpAfter(rows))
   }
 
   async function decideAgain(id: string, ask: AskAboutClash): Promise<void> {
@@ -97,7 +105,7 @@ export function createTransfers(base: Base): Transfers {
     find: list.find,
     all: list.all,
     restored: list.restored,
-    holds: holds.reasons,
+    waitReasons: waitingServers.reasons,
     pendingPathsOn,
     upload,
     remove,
@@ -117,7 +125,7 @@ export function createTransfers(base: Base): Transfers {
         }),
       )
       // The listing may be an old one, so the server has to answer before its rows take slots.
-      holds.place(serverId, null)
+      waitingServers.add(serverId, null)
       await list.add(rows)
       return rows
     },
@@ -125,12 +133,12 @@ export function createTransfers(base: Base): Transfers {
     async cancel(ids) {
       const rows = rowsOf(ids).filter(canCancel)
       const cancelled = rows.map((row): Transfer => ({ ...row, state: 'cancelled', error: null }))
-      await list.update(cancelled).finally(() => tidyUpAfter(rows))
+      await list.update(cancelled).finally(() => cleanUpAfter(rows))
     },
 
     retry: (ids) => list.update(rowsOf(ids).filter(canRetry).map(requeued)),
 
     // Shared, so that a double tap does not queue the file twice.
-    decideAgain: shareWhileRunning(decideAgain),
+    decideAgain: singleFlight(decideAgain),
   }
 }

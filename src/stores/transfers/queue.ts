@@ -1,16 +1,14 @@
+import { isTransient } from '@/lib/api/nasError'
 import { createEmitter, type Emitter } from '@/lib/emitter'
-import { describeError } from '@/lib/errors'
-import { createLanes } from '@/lib/transfers/lanes'
-import { createPatience } from '@/lib/transfers/patience'
-import { isSetback } from '@/lib/transfers/setbacks'
-import { hasSlotFor } from '@/lib/transfers/slots'
+import { errorCodeOf } from '@/lib/errorCodes'
+import { createLanes, createRetryBudget, hasSlotFor } from '@/lib/transfers/scheduling'
 import { createSpeedMeter } from '@/lib/transfers/speedMeter'
-import type { Base } from '@/stores/createBase'
+import type { CoreDeps } from '@/stores/coreDeps'
 import type { Transfer } from '@/types/transfers'
 
-import type { Holds } from './holds'
-import { clientOf, type Run } from './run'
+import { clientOf, type TransferAttempt } from './transferAttempt'
 import type { TransferList } from './transferList'
+import type { WaitingServers } from './waitingServers'
 
 /** Runs the rows of the list that are queued, and stops those that are cancelled or removed. */
 export interface Queue {
@@ -21,15 +19,15 @@ export interface Queue {
 }
 
 export function createQueue(
-  base: Base,
+  deps: CoreDeps,
   list: TransferList,
-  holds: Holds,
-  perform: (run: Run) => Promise<void>,
+  waitingServers: WaitingServers,
+  perform: (attempt: TransferAttempt) => Promise<void>,
 ): Queue {
-  const { services, launch, toasts, connections } = base
+  const { services, lifecycle, toasts, connections } = deps
   const running = new Map<string, { transfer: Transfer; controller: AbortController }>()
   const endedTries = createEmitter<Transfer>()
-  const patience = createPatience()
+  const retryBudget = createRetryBudget()
   const lanes = createLanes((id) => {
     const transfer = list.find(id)
     return transfer?.state === 'queued' && !running.has(id) ? transfer : null
@@ -37,20 +35,20 @@ export function createQueue(
   let isKeptAwake = false
 
   function mayStart(transfer: Transfer): boolean {
-    if (launch.signal.aborted || holds.has(transfer.serverId)) return false
+    if (lifecycle.signal.aborted || waitingServers.has(transfer.serverId)) return false
     const others = [...running.values()].map((other) => other.transfer)
-    return hasSlotFor(transfer, others, services.courier)
+    return hasSlotFor(transfer, others, services.fileTransport)
   }
 
   function fillSlots(): void {
     for (let next = lanes.take(mayStart); next; next = lanes.take(mayStart)) {
       tryOnce(next).catch(toasts.showError)
     }
-    keepAwake(running.size > 0 && !launch.signal.aborted)
+    keepAwake(running.size > 0 && !lifecycle.signal.aborted)
   }
 
   function keepAwake(isOn: boolean): void {
-    if (isOn !== isKeptAwake) services.courier.keepAwake(isOn)
+    if (isOn !== isKeptAwake) services.fileTransport.keepAwake(isOn)
     isKeptAwake = isOn
   }
 
@@ -59,34 +57,34 @@ export function createQueue(
     const controller = new AbortController()
     running.set(id, { transfer, controller })
     const start = { state: 'running', wasStarted: true, bytesDone: 0, bytesPerSecond: 0 } as const
-    list.amend(id, start).catch(toasts.showError)
+    list.patch(id, start).catch(toasts.showError)
 
-    const outcome = await perform(createRun(base, list, transfer, controller.signal)).then(
+    const outcome = await perform(createAttempt(deps, list, transfer, controller.signal)).then(
       (): Partial<Transfer> => ({ state: 'done' }),
-      (error) => (controller.signal.aborted ? {} : outcomeOf(transfer, error)),
+      (error) => (controller.signal.aborted ? {} : changesAfterError(transfer, error)),
     )
     // Rows can fail with no request, and thousands of them in a row would freeze the screen.
-    if (outcome.state === 'failed') await services.clock.wait(0, launch.signal)
+    if (outcome.state === 'failed') await services.clock.wait(0, lifecycle.signal)
     running.delete(id)
-    if (launch.signal.aborted) return
+    if (lifecycle.signal.aborted) return
 
-    const stored = list.amend(id, outcome).catch(toasts.showError)
+    const stored = list.patch(id, outcome).catch(toasts.showError)
     fillSlots()
     await stored
-    if (!launch.signal.aborted) endedTries.emit(transfer)
+    if (!lifecycle.signal.aborted) endedTries.emit(transfer)
   }
 
-  function outcomeOf({ id, serverId }: Transfer, error: unknown): Partial<Transfer> {
-    if (isSetback(error) && patience.allowsAnotherTry(id, list.find(id)?.bytesDone ?? 0)) {
-      holds.place(serverId, error)
+  function changesAfterError({ id, serverId }: Transfer, error: unknown): Partial<Transfer> {
+    if (isTransient(error) && retryBudget.allowsAnotherTry(id, list.find(id)?.bytesDone ?? 0)) {
+      waitingServers.add(serverId, error)
       return { state: 'queued' }
     }
-    return { state: 'failed', error: describeError(error) }
+    return { state: 'failed', error: errorCodeOf(error) }
   }
 
   function stopUnwanted(): void {
     for (const [id, { controller }] of running) {
-      if (launch.signal.aborted || list.find(id)?.state !== 'running') controller.abort()
+      if (lifecycle.signal.aborted || list.find(id)?.state !== 'running') controller.abort()
     }
   }
 
@@ -95,23 +93,28 @@ export function createQueue(
     stopUnwanted()
     fillSlots()
   })
-  holds.onLifted(fillSlots)
-  connections.onRetry(patience.renew)
-  launch.whenStopped(stopUnwanted)
-  launch.whenStopped(() => keepAwake(false))
+  waitingServers.onReady(fillSlots)
+  connections.onRetry(retryBudget.renew)
+  lifecycle.whenStopped(stopUnwanted)
+  lifecycle.whenStopped(() => keepAwake(false))
 
   return { isRunning: (id) => running.has(id), onTryEnded: endedTries.subscribe }
 }
 
-function createRun(base: Base, list: TransferList, transfer: Transfer, signal: AbortSignal): Run {
+function createAttempt(
+  deps: CoreDeps,
+  list: TransferList,
+  transfer: Transfer,
+  signal: AbortSignal,
+): TransferAttempt {
   const { id, serverId } = transfer
-  const measureSpeed = createSpeedMeter(base.services.clock.now)
+  const measureSpeed = createSpeedMeter(deps.services.clock.now)
   return {
-    base,
+    deps,
     transfer,
     signal,
-    nas: () => clientOf(base, serverId),
-    amend: (changes) => list.amend(id, changes),
+    nas: () => clientOf(deps, serverId),
+    patch: (changes) => list.patch(id, changes),
     onProgress: (bytesDone, bytesTotal) =>
       list.showProgress(id, { bytesDone, bytesTotal, bytesPerSecond: measureSpeed(bytesDone) }),
   }

@@ -1,28 +1,32 @@
-import { hasKind, NasError } from '@/lib/api/nasError'
+import { hasKind } from '@/lib/api/nasError'
+import { appError } from '@/lib/errorCodes'
 import { childPath, nameOf, parentOf } from '@/lib/files/paths'
 import { versionOf } from '@/lib/transfers/fileChecks'
-import { isLarge, NAME_TAKEN, sourceOf } from '@/lib/transfers/transfer'
+import { isLarge, sourceOf } from '@/lib/transfers/transfer'
 import type { FileEntry } from '@/types/files'
 import type { Transfer } from '@/types/transfers'
 
-import type { Run } from './run'
+import type { TransferAttempt } from './transferAttempt'
 
 /** Sees to it that the file is at `path`, and sends it only if it is not there already. */
-export async function runUpload(run: Run, path: string): Promise<void> {
-  const sentPath = childPath(parentOf(path), run.base.services.courier.sentName(nameOf(path)))
-  if (sentPath === path) return send(run, path)
+export async function runUpload(attempt: TransferAttempt, path: string): Promise<void> {
+  const sentPath = childPath(
+    parentOf(path),
+    attempt.deps.services.fileTransport.sentName(nameOf(path)),
+  )
+  if (sentPath === path) return send(attempt, path)
 
   // The phone spells this name in its own way, which DSM takes for another name.
-  if (await hasArrived(run, path)) return
-  await send(run, sentPath)
-  await run.nas().rename(sentPath, nameOf(path))
+  if (await hasArrived(attempt, path)) return
+  await send(attempt, sentPath)
+  await attempt.nas().rename(sentPath, nameOf(path))
 }
 
-async function send(run: Run, path: string): Promise<void> {
-  const { transfer, nas, signal, onProgress } = run
+async function send(attempt: TransferAttempt, path: string): Promise<void> {
+  const { transfer, nas, signal, onProgress } = attempt
   // Asking first also keeps a large file from being sent on a session that has ended.
   const shouldAskFirst = transfer.wasStarted || isLarge(transfer)
-  if (shouldAskFirst && (await hasArrived(run, path))) return
+  if (shouldAskFirst && (await hasArrived(attempt, path))) return
 
   try {
     const options = { mtime: transfer.mtime, signal, onProgress }
@@ -30,7 +34,7 @@ async function send(run: Run, path: string): Promise<void> {
   } catch (error) {
     // The phone can send a request twice by itself, and a cancel can come after the last byte.
     const mayHaveArrived = hasKind(error, 'alreadyExists', 'cancelled')
-    if (!mayHaveArrived || !(await hasArrived(run, path))) throw error
+    if (!mayHaveArrived || !(await hasArrived(attempt, path))) throw error
   }
 }
 
@@ -38,13 +42,9 @@ export function isSameFile(entry: FileEntry | null, { bytesTotal, mtime }: Trans
   return entry !== null && versionOf(entry) === versionOf({ size: bytesTotal, mtime })
 }
 
-export function nameTakenError(): NasError {
-  return new NasError('alreadyExists', NAME_TAKEN)
-}
-
 /** Rejects if another file is there. */
-async function hasArrived({ transfer, nas }: Run, path: string): Promise<boolean> {
+async function hasArrived({ transfer, nas }: TransferAttempt, path: string): Promise<boolean> {
   const [entry] = await nas().lookUp([path])
-  if (entry && !isSameFile(entry, transfer)) throw nameTakenError()
+  if (entry && !isSameFile(entry, transfer)) throw appError('uploadNameTaken')
   return entry !== null
 }

@@ -2,6 +2,7 @@ import { range, uniq } from 'es-toolkit'
 import * as v from 'valibot'
 
 import { cancelledError } from '@/lib/api/nasError'
+import { transfersFromVersion1 } from '@/lib/storage/migrations'
 import type { StoredDocument } from '@/lib/storage/storedDocument'
 import {
   fromStored,
@@ -9,11 +10,11 @@ import {
   storedTransferSchema,
   toStored,
 } from '@/lib/transfers/storedTransfer'
-import type { Base } from '@/stores/createBase'
+import type { CoreDeps } from '@/stores/coreDeps'
 import type { Transfer } from '@/types/transfers'
 
 const ROWS_PER_PAGE = 100
-const FORMAT = { label: 'list of transfers', version: 1 }
+const LABEL = 'list of transfers'
 
 interface Page {
   document: StoredDocument<StoredTransfer[]>
@@ -28,13 +29,19 @@ export interface StoredPages {
   remove: (transfers: Transfer[]) => Promise<void>
 }
 
-export function createStoredPages({ services, shelf, launch, toasts }: Base): StoredPages {
+export function createStoredPages({
+  services,
+  storageRegistry,
+  lifecycle,
+  toasts,
+}: CoreDeps): StoredPages {
   const pages: Page[] = []
   const pageOfRow = new Map<string, Page>()
   let storedCount = 0
-  const pageCount = shelf.add({
-    ...FORMAT,
+  const pageCount = storageRegistry.register({
     key: 'transfers.pages',
+    label: LABEL,
+    version: 1,
     schema: v.number(),
     onLoad: (count) => (storedCount = count),
   })
@@ -42,9 +49,11 @@ export function createStoredPages({ services, shelf, launch, toasts }: Base): St
   function pageAt(index: number): Page {
     pages[index] ??= {
       rows: new Map(),
-      document: shelf.add({
-        ...FORMAT,
+      document: storageRegistry.register({
         key: `transfers.${index}`,
+        label: LABEL,
+        version: 2,
+        migrations: { 1: transfersFromVersion1 },
         schema: v.array(storedTransferSchema),
         onLoad: (rows) => fill(index, rows),
       }),
@@ -75,20 +84,20 @@ export function createStoredPages({ services, shelf, launch, toasts }: Base): St
   async function loadPage({ document }: Page): Promise<void> {
     await document.load()
     if (document.condition() !== 'unreadable') return
-    toasts.show('Some saved transfers could not be read, and have left the list.')
+    toasts.showFailure('Some saved transfers could not be read, and have left the list.')
     await document.setAside(services.clock.now()).catch(toasts.showError)
   }
 
   async function writePage({ document, rows }: Page): Promise<void> {
     if (document.condition() === 'notLoaded') await document.load()
-    if (launch.signal.aborted) throw cancelledError()
+    if (lifecycle.signal.aborted) throw cancelledError()
     await document.save([...rows.values()])
   }
 
   async function write(changed: Page[]): Promise<void> {
     await Promise.all(uniq(changed).map(writePage))
     const count = countInUse()
-    if (count === storedCount || launch.signal.aborted) return
+    if (count === storedCount || lifecycle.signal.aborted) return
     await pageCount.save(count)
     storedCount = count
   }

@@ -1,14 +1,12 @@
 import * as v from 'valibot'
 
-import { hasKind, needsUser } from '@/lib/api/nasError'
+import { appError } from '@/lib/errorCodes'
 import { describeError } from '@/lib/errors'
 import { parentOf } from '@/lib/files/paths'
-import { isSetback } from '@/lib/transfers/setbacks'
-import type { Base } from '@/stores/createBase'
+import type { CoreDeps } from '@/stores/coreDeps'
+import { readWithRetry } from '@/stores/servers/serverBackoff'
 
-import { awaitJob, clientOf } from './run'
-
-const WAITS_MS = [0, 2000, 10_000, 30_000, 60_000]
+import { awaitJob, clientOf } from './transferAttempt'
 
 const folderSchema = v.object({ transferId: v.string(), serverId: v.string(), path: v.string() })
 
@@ -17,20 +15,20 @@ type TemporaryFolder = v.InferOutput<typeof folderSchema>
 /** Remembers the folders that Replace makes on a NAS until they are gone, even past their rows. */
 export interface TemporaryFolders {
   /** Call it before the folder is made. */
-  note: (folder: TemporaryFolder) => Promise<void>
+  add: (folder: TemporaryFolder) => Promise<void>
   /** Starts to delete those that no transfer needs any longer. */
-  sweep: () => void
+  deleteUnused: () => void
 }
 
 export function createTemporaryFolders(
-  base: Base,
+  deps: CoreDeps,
   isNeededBy: (transferId: string) => boolean,
 ): TemporaryFolders {
-  const { services, shelf, launch, toasts, servers, connections, folderChanges } = base
+  const { storageRegistry, lifecycle, toasts, servers, connections, folderChanges } = deps
   const folders = new Map<string, TemporaryFolder>()
   const beingDeleted = new Set<string>()
   const givenUp = new Set<string>()
-  const stored = shelf.add({
+  const stored = storageRegistry.register({
     key: 'transfers.temporaryFolders',
     label: 'list of transfers',
     version: 1,
@@ -41,33 +39,18 @@ export function createTemporaryFolders(
   const save = () => stored.save([...folders.values()])
 
   async function exists({ serverId, path }: TemporaryFolder): Promise<boolean> {
-    if (!servers.find(serverId)) return false
-    const [entry] = await clientOf(base, serverId).lookUp([path])
+    const [entry] = await clientOf(deps, serverId).lookUp([path])
     return entry !== null
   }
 
-  /** Resolves to whether the folder is gone. */
-  async function tryToDelete(folder: TemporaryFolder): Promise<boolean> {
-    const { serverId, path } = folder
-    if (!(await exists(folder))) return true
-    const [earlierJob] = await clientOf(base, serverId).findJobs('delete', [path])
-    const jobId = earlierJob ?? (await clientOf(base, serverId).startJob('delete', [path]))
-    await awaitJob(base, serverId, jobId)
-    return !(await exists(folder))
-  }
-
+  /** Safe to repeat: it first looks for the folder, and for a delete that is already under way. */
   async function deleteFolder(folder: TemporaryFolder): Promise<void> {
-    for (const waitMs of WAITS_MS) {
-      await services.clock.wait(waitMs, launch.signal)
-      const isGone = await tryToDelete(folder).catch((error) => {
-        // After "Sign in failed" the password is still good, so a few more tries risk no ban.
-        const mayPass = hasKind(error, 'signInFailed') || (isSetback(error) && !needsUser(error))
-        if (mayPass) return false
-        throw error
-      })
-      if (launch.signal.aborted) return
-      if (isGone) return forget(folder)
-    }
+    const { serverId, path } = folder
+    if (!(await exists(folder))) return
+    const [earlierJob] = await clientOf(deps, serverId).findJobs('delete', [path])
+    const jobId = earlierJob ?? (await clientOf(deps, serverId).startJob('delete', [path]))
+    await awaitJob(deps, serverId, jobId)
+    if (await exists(folder)) throw appError('notFinished')
   }
 
   function forget({ serverId, path }: TemporaryFolder): Promise<void> {
@@ -76,23 +59,25 @@ export function createTemporaryFolders(
     return save()
   }
 
-  async function takeCareOf(folder: TemporaryFolder): Promise<void> {
-    const { path } = folder
+  async function deleteOrReport(folder: TemporaryFolder): Promise<void> {
+    const { serverId, path } = folder
     beingDeleted.add(path)
     try {
-      await deleteFolder(folder)
+      if (servers.find(serverId)) await readWithRetry(deps, serverId, () => deleteFolder(folder))
+      if (!lifecycle.signal.aborted) await forget(folder)
     } catch (error) {
-      toasts.show(`${path} was left behind. ${describeError(error)}`)
+      if (!lifecycle.signal.aborted)
+        toasts.showFailure(`${path} was left behind. ${describeError(error)}`)
     }
     beingDeleted.delete(path)
     if (folders.has(path)) givenUp.add(path)
   }
 
-  function sweep(): void {
+  function deleteUnused(): void {
     for (const folder of folders.values()) {
       const { path, transferId } = folder
       const isDue = !beingDeleted.has(path) && !givenUp.has(path) && !isNeededBy(transferId)
-      if (isDue) void takeCareOf(folder)
+      if (isDue) void deleteOrReport(folder)
     }
   }
 
@@ -100,8 +85,8 @@ export function createTemporaryFolders(
   connections.onRetry(() => givenUp.clear())
 
   return {
-    sweep,
-    note(folder) {
+    deleteUnused,
+    add(folder) {
       folders.set(folder.path, folder)
       return save()
     },

@@ -1,23 +1,26 @@
-import { noop } from 'es-toolkit'
+import { noop, omit } from 'es-toolkit'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { createEmitter, type Emitter } from '@/lib/emitter'
-import { WordedError } from '@/lib/errors'
+import { appError } from '@/lib/errorCodes'
 import { assertFitsInStorage } from '@/lib/transfers/limits'
-import type { Base } from '@/stores/createBase'
+import type { CoreDeps } from '@/stores/coreDeps'
 import type { Transfer, TransferState } from '@/types/transfers'
 
 import { createStoredPages } from './storedPages'
 
 type Progress = Pick<Transfer, 'bytesDone' | 'bytesTotal' | 'bytesPerSecond'>
 
-/**
- * The rows are kept beside the store, since copying 10,000 of them for each change would be slow.
- * The store tells of every change all the same, so a selector may call `find`.
- */
+interface TransferListState {
+  /** A new object after every change to the rows. */
+  counts: Record<TransferState, number>
+  /** By id, how far each running transfer has come. */
+  progress: Record<string, Progress | undefined>
+}
+
+/** The rows are kept in a Map beside the store, since copying 10,000 for each change is slow. */
 export interface TransferList {
-  /** `counts` is a new object after any change but progress. */
-  store: StoreApi<{ counts: Record<TransferState, number> }>
+  store: StoreApi<TransferListState>
   find: (id: string) => Transfer | undefined
   /** Oldest first. */
   all: () => Transfer[]
@@ -28,7 +31,7 @@ export interface TransferList {
   /** Shows at once, and resolves when it is stored. */
   update: (transfers: Transfer[]) => Promise<void>
   /** The same for one row, if it is still there. */
-  amend: (id: string, changes: Partial<Transfer>) => Promise<void>
+  patch: (id: string, changes: Partial<Transfer>) => Promise<void>
   /** Stores nothing. */
   showProgress: (id: string, progress: Progress) => void
   remove: (transfers: Transfer[]) => Promise<void>
@@ -36,13 +39,28 @@ export interface TransferList {
   onChange: Emitter<Transfer[]>['subscribe']
 }
 
-export function createTransferList(base: Base): TransferList {
+export function createTransferList(deps: CoreDeps): TransferList {
   const rows = new Map<string, Transfer>()
-  const pages = createStoredPages(base)
+  const pages = createStoredPages(deps)
   const changes = createEmitter<Transfer[]>()
   const counts = { queued: 0, running: 0, done: 0, failed: 0, cancelled: 0 }
-  const store = createStore(() => ({ counts: { ...counts } }))
-  const publish = () => store.setState({ counts: { ...counts } })
+  const store = createStore<TransferListState>()(() => ({ counts: { ...counts }, progress: {} }))
+
+  function find(id: string): Transfer | undefined {
+    const transfer = rows.get(id)
+    return transfer && withProgress(transfer)
+  }
+
+  function withProgress(transfer: Transfer): Transfer {
+    const progress = store.getState().progress[transfer.id]
+    return progress ? { ...transfer, ...progress } : transfer
+  }
+
+  /** A row that has changed carries its own figures, so its entry in `progress` is dropped. */
+  function publish(changed: Transfer[]): void {
+    const ids = changed.map(({ id }) => id)
+    store.setState(({ progress }) => ({ counts: { ...counts }, progress: omit(progress, ids) }))
+  }
 
   function uncount(id: string): void {
     const before = rows.get(id)
@@ -55,7 +73,7 @@ export function createTransferList(base: Base): TransferList {
       counts[transfer.state] += 1
       rows.set(transfer.id, transfer)
     }
-    publish()
+    publish(transfers)
   }
 
   function update(transfers: Transfer[]): Promise<void> {
@@ -65,19 +83,24 @@ export function createTransferList(base: Base): TransferList {
     return stored
   }
 
+  async function restore(): Promise<void> {
+    await new Promise<void>((resolve) => deps.lifecycle.whenReady(resolve))
+    show(await pages.load())
+  }
+
+  const restored = restore()
+
   return {
     store,
     update,
-    find: (id) => rows.get(id),
-    all: () => [...rows.values()],
-    restored: new Promise<void>((resolve) => base.launch.whenReady(resolve))
-      .then(pages.load)
-      .then(show),
+    find,
+    restored,
+    all: () => [...rows.values()].map(withProgress),
     onChange: changes.subscribe,
 
     async add(transfers) {
-      if (transfers.some(({ serverId }) => !base.servers.find(serverId))) {
-        throw new WordedError('That server has been deleted.')
+      if (transfers.some(({ serverId }) => !deps.servers.find(serverId))) {
+        throw appError('serverDeleted')
       }
       assertFitsInStorage([...rows.values(), ...transfers])
       try {
@@ -91,16 +114,14 @@ export function createTransferList(base: Base): TransferList {
       changes.emit(transfers)
     },
 
-    async amend(id, amendments) {
-      const transfer = rows.get(id)
-      if (transfer) await update([{ ...transfer, ...amendments }])
+    async patch(id, changes) {
+      const transfer = find(id)
+      if (transfer) await update([{ ...transfer, ...changes }])
     },
 
     showProgress(id, progress) {
-      const transfer = rows.get(id)
-      if (transfer?.state !== 'running') return
-      rows.set(id, { ...transfer, ...progress })
-      store.setState({})
+      if (rows.get(id)?.state !== 'running') return
+      store.setState((state) => ({ progress: { ...state.progress, [id]: progress } }))
     },
 
     remove(transfers) {
@@ -108,7 +129,7 @@ export function createTransferList(base: Base): TransferList {
         uncount(id)
         rows.delete(id)
       }
-      publish()
+      publish(transfers)
       changes.emit([])
       return pages.remove(transfers)
     },

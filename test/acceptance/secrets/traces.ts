@@ -9,10 +9,10 @@ import { createNodeHttp } from '../../../dev/node/nodeHttp'
 import { afterTest } from '../../support/cleanup'
 import { createMemoryCloud } from '../../support/memoryCloud'
 import { startNas } from '../../support/nas'
+import { UNHURRIED } from '../../support/player'
 import { renderApp } from '../../support/renderApp'
 import { filesOn, textsWrittenTo } from '../../support/secrets'
 import { createTestPhone } from '../../support/testPhone'
-import { UNHURRIED } from '../../support/videos'
 
 const CONSOLE_METHODS = ['debug', 'log', 'info', 'warn', 'error'] as const
 

@@ -1,6 +1,6 @@
 import { hasKind } from '@/lib/api/nasError'
-import { needsPassword } from '@/stores/credentialsStore'
-import { createTestAndSave } from '@/stores/serverSetup/testAndSave'
+import { needsPassword } from '@/stores/servers/credentialsStore'
+import { createTestAndSave } from '@/stores/servers/testAndSave'
 
 import type { Action } from './scene'
 import { passwordOf } from '../world/servers'
@@ -23,7 +23,7 @@ export async function typeNewPasswords({ app, servers, ledger }: World): Promise
       password: passwordOf(server),
       saveAnyway: false,
       askToTrust: async () => false,
-      signal: core.launch.signal,
+      signal: core.lifecycle.signal,
     })
   }
 }
@@ -31,7 +31,7 @@ export async function typeNewPasswords({ app, servers, ledger }: World): Promise
 /** After a session is refused twice running, transfers show "Sign in failed" and wait for Retry. */
 export function retryFailedSignIns({ app: { core }, servers, ledger }: World): void {
   for (const { id, name } of servers) {
-    if (!hasKind(core.transfers.holds.getState()[id], 'signInFailed')) continue
+    if (!hasKind(core.transfers.waitReasons.getState()[id], 'signInFailed')) continue
     ledger.note('User', 'retry after "Sign in failed"', name)
     core.connections.retry(id)
   }

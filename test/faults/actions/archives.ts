@@ -1,6 +1,6 @@
 import { nameOf } from '@/lib/files/paths'
 import type { NameClashChoice } from '@/types/clashes'
-import type { PasswordQuestion } from '@/types/operations'
+import type { PasswordQuestion } from '@/types/jobs'
 
 import { hearJob } from './jobs'
 import type { Action, Scene } from './scene'

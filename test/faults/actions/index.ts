@@ -1,4 +1,4 @@
-import { WordedError } from '@/lib/errors'
+import { UserFacingError } from '@/lib/errors'
 
 import { switchServer, typeNewPasswords } from './account'
 import { compress, extract } from './archives'
@@ -51,7 +51,8 @@ function attend({ app, ledger }: World, label: string, work: Promise<unknown>): 
   app.awaited.add(label)
   void work
     .catch((error: Error) => {
-      if (error instanceof WordedError) ledger.note('App', 'error', `${label}: ${error.message}`)
+      if (error instanceof UserFacingError)
+        ledger.note('App', 'error', `${label}: ${error.message}`)
       else ledger.mishaps.push(`Crash: ${label}: ${error.stack}`)
     })
     .finally(() => app.awaited.delete(label))

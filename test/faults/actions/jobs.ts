@@ -1,7 +1,7 @@
 import { isRunning } from '@/lib/files/jobs/work'
 import { nameOf } from '@/lib/files/paths'
 import type { AskAboutClash } from '@/types/clashes'
-import type { Clipboard, Outcome } from '@/types/operations'
+import type { Clipboard, FinishedJob } from '@/types/jobs'
 
 import type { Action, Scene } from './scene'
 import type { Fact } from '../world/facts'
@@ -10,12 +10,12 @@ import type { Fact } from '../world/facts'
 export function hearJob(
   { world, hear }: Scene,
   items: string[],
-  factsFor: (item: string, outcome: Outcome) => Fact[],
+  factsFor: (item: string, outcome: FinishedJob) => Fact[],
 ): void {
   world.news.outcomes.subscribe((outcome) => {
-    for (const { paths, verdict, reason } of outcome.results) {
+    for (const { paths, status, reason } of outcome.results) {
       const named = items.filter((item) => paths.includes(item))
-      named.forEach((item) => hear(outcome.action, verdict, factsFor(item, outcome), reason))
+      named.forEach((item) => hear(outcome.action, status, factsFor(item, outcome), reason))
     }
   })
 }
@@ -57,7 +57,7 @@ function preparePlacing(scene: Scene, from: string, into: string, mode: Clipboar
 export function paste(scene: Scene, mode: Clipboard['mode']): Promise<unknown> {
   const { core, server, folder } = scene
   const { items, ask } = preparePlacing(scene, `${folder}/from`, `${folder}/into`, mode)
-  core.files.clipboard.hold({ serverId: server.id, paths: items, mode })
+  core.files.clipboard.put({ serverId: server.id, paths: items, mode })
   return core.files.paste(scene.at(`${folder}/into`), ask)
 }
 

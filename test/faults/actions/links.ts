@@ -14,7 +14,7 @@ export const addLinks: Action = async (scene) => {
   const links = [linkFor(scene, 'a.iso'), linkFor(scene, 'b.iso')]
   const folder = random.pick(['/', '/video'])
   scene.allow(links.map((link) => taskFor(server.name, link, folder)))
-  const send = () => core.downloads.outbox.send(scene.at(folder), links)
+  const send = () => core.downloadStation.outbox.send(scene.at(folder), links)
   // Now and then the button is tapped twice.
   const [outcome] = await Promise.all([send(), random.oneIn(3) && send()])
   hearSending(scene, server.name, folder, outcome)
@@ -22,13 +22,13 @@ export const addLinks: Action = async (scene) => {
 
 export const shareLink: Action = async (scene) => {
   const { world, server } = scene
-  const { shares } = scene.core.downloads
+  const { shares } = scene.core.downloadStation
   const link = linkFor(scene, 'shared.iso')
   const findShare = () => shares.store.getState().waiting.find(({ text }) => text.includes(link))
   scene.allow([taskFor(server.name, link, '/')])
   world.phone.share(`Have a look ${link}`)
 
-  const outcome = await shares.send(findShare()!.id, shares.defaultPlace()!)
+  const outcome = await shares.send(findShare()!.id, shares.defaultDestination()!)
   hearSending(scene, server.name, '/', outcome)
   if (!scene.ledger.accepted.links.has(link) && !findShare()) {
     scene.ledger.mishaps.push(`Lost link: ${link} was not sent, and has left the share sheet`)
@@ -37,10 +37,10 @@ export const shareLink: Action = async (scene) => {
 
 /** Sends again a link that the outbox shows as failed or not confirmed. */
 export const resendLink: Action = async (scene) => {
-  const { outbox } = scene.core.downloads
-  const { entries, attendedIds } = outbox.store.getState()
+  const { outbox } = scene.core.downloadStation
+  const { entries, sendingIds } = outbox.store.getState()
   const entry = entries.find(
-    ({ id, state }) => ['failed', 'unknown'].includes(state) && !attendedIds.includes(id),
+    ({ id, state }) => ['failed', 'unknown'].includes(state) && !sendingIds.includes(id),
   )
   if (!entry) return
   const { id, serverId, folder } = entry

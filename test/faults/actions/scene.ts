@@ -1,4 +1,4 @@
-import { isWithin, parentOf, trailTo } from '@/lib/files/paths'
+import { isWithin, parentOf, pathWithAncestors } from '@/lib/files/paths'
 import type { AskAboutClash, NameClashChoice } from '@/types/clashes'
 
 import type { Random } from '../random'
@@ -14,7 +14,7 @@ export type Action = (scene: Scene) => Promise<unknown>
 const FIRST_MODIFIED_MS = Date.UTC(2023, 0, 1)
 // Half a file has to be long enough for the app to resume its download.
 const REPEATS = 16
-const DONE_WORDS = ['done', 'added', 'removed']
+const DONE_LABELS = ['done', 'added', 'removed']
 const NOT_DONE_WORDS = ['failed', 'skipped', 'kept']
 
 /** Each action gets a folder of its own, so the judge knows exactly what may happen in it. */
@@ -25,7 +25,7 @@ export function createScene(world: World, title: string, random: Random) {
   const placeOf = (path: string) => server.name + path
 
   function notePlanted({ name }: Server, path: string, content: string): void {
-    trailTo(parentOf(path)).forEach((folder) => ledger.planted.set(name + folder, FOLDER))
+    pathWithAncestors(parentOf(path)).forEach((folder) => ledger.planted.set(name + folder, FOLDER))
     ledger.planted.set(name + path, content)
   }
 
@@ -64,12 +64,12 @@ export function createScene(world: World, title: string, random: Random) {
     agreeToLose: (path: string) =>
       copyOf(path, path).forEach(([place]) => ledger.expendable.add(place)),
 
-    /** Notes what the app said of these facts. A verdict such as "unknown" promises nothing. */
-    hear(subject: string, verdict: string, facts: Fact[], reason?: string | null): void {
-      const words = `${subject} ${verdict}`
-      const isDone = DONE_WORDS.includes(verdict)
+    /** Notes what the app said of these facts. A status such as "unknown" promises nothing. */
+    hear(subject: string, status: string, facts: Fact[], reason?: string | null): void {
+      const words = `${subject} ${status}`
+      const isDone = DONE_LABELS.includes(status)
       ledger.note('App', words, `${facts[0][0]} ${reason ?? ''}`)
-      if (isDone || NOT_DONE_WORDS.includes(verdict)) ledger.reports.push({ words, isDone, facts })
+      if (isDone || NOT_DONE_WORDS.includes(status)) ledger.reports.push({ words, isDone, facts })
     },
 
     /** With no choice, the user cancels. */

@@ -28,7 +28,7 @@ export const pauseOrResumeTask: Action = async (scene) => {
   const facts: Fact[] = [[place, describeTask(action === 'pause', folder)]]
   scene.allow(facts)
 
-  const [{ outcome, reason }] = await core.downloads.tasks[action](server.id, [id])
+  const [{ outcome, reason }] = await core.downloadStation.tasks[action](server.id, [id])
   scene.hear(action, outcome, facts, reason)
 }
 
@@ -48,7 +48,11 @@ export const deleteTask: Action = async (scene) => {
 
   const offered = withFiles ? await core.connections.clientFor(server.id).findTaskFiles([id]) : []
   const paths = offered.map(({ path }) => path)
-  const [{ outcome, reason, files }] = await core.downloads.tasks.remove(server.id, [id], paths)
+  const [{ outcome, reason, files }] = await core.downloadStation.tasks.remove(
+    server.id,
+    [id],
+    paths,
+  )
   scene.hear('task deletion', outcome, [[place, null]], reason)
   scene.hear("task's files", files, scene.absenceOf(file))
 }

@@ -18,8 +18,8 @@ function hearTransfers(scene: Scene, subject: string, factFor: (row: Transfer) =
     const hasJustEnded = !isPending(row) && row.state !== lastStates.get(row.id)
     lastStates.set(row.id, row.state)
     // A row that has failed may have arrived all the same. Its Retry looks before it sends.
-    const verdict = row.state === 'failed' ? 'given up' : row.state
-    if (hasJustEnded) scene.hear(subject, verdict, [factFor(row)], row.error)
+    const status = row.state === 'failed' ? 'given up' : row.state
+    if (hasJustEnded) scene.hear(subject, status, [factFor(row)], row.error)
   })
 }
 

@@ -15,10 +15,10 @@ export const findFalseReports: Check = ({ ledger, onServers, onPhone }) => {
 
 /** What the app has taken on is carried out, or stays where the user can see it. */
 export const findLostWork: Check = ({ ledger, servers, app }) => {
-  const { downloads, transfers } = app.core
+  const { downloadStation, transfers } = app.core
   const knownLinks = [
     ...servers.flatMap(({ nas }) => nas.downloadStation.tasks()).map(({ uri }) => uri),
-    ...downloads.outbox.store.getState().entries.map(({ link }) => link),
+    ...downloadStation.outbox.store.getState().entries.map(({ link }) => link),
   ]
   const lostLinks = difference([...ledger.accepted.links], knownLinks)
   const lostTransfers = [...ledger.accepted.transfers].filter((id) => !transfers.find(id))

@@ -29,7 +29,7 @@ export function createLife() {
 
 /** The app can be killed just before and just after each call. From then on, no call has any effect. */
 export function mortalServices(services: Services, life: Life): Services {
-  const { http, courier, localFiles, syncStore, clock } = services
+  const { http, fileTransport, localFiles, syncStore, clock } = services
 
   function mortal<Args extends unknown[], Result>(call: (...args: Args) => Promise<Result>) {
     return async (...args: Args) => {
@@ -59,10 +59,10 @@ export function mortalServices(services: Services, life: Life): Services {
   return {
     ...services,
     http: onNetwork(http),
-    courier: {
-      ...courier,
-      upload: onNetwork(courier.upload),
-      download: onNetwork(courier.download),
+    fileTransport: {
+      ...fileTransport,
+      upload: onNetwork(fileTransport.upload),
+      download: onNetwork(fileTransport.download),
     },
     storage: mortalStore(services.storage),
     keychain: mortalStore(services.keychain),

@@ -1,5 +1,5 @@
 import { readListFile, writeListFile } from '@/lib/cloud/listFile'
-import { toSharedRecord } from '@/lib/cloud/sharedRecords'
+import { toSyncedRecord } from '@/lib/cloud/syncedRecords'
 
 import { manyRecords, serverList, serverRecord } from '../../support/serverRecords'
 
@@ -9,7 +9,7 @@ const FILE = writeListFile(LIST)
 
 test('an exported list reads back whole', () => {
   expect(readListFile(FILE)).toEqual({
-    records: LIST.records.map(toSharedRecord),
+    records: LIST.records.map(toSyncedRecord),
     quickShare: LIST.quickShare,
     problems: [],
   })

@@ -1,10 +1,10 @@
 import { mergeLists } from '@/lib/cloud/merge'
-import { toSharedRecord } from '@/lib/cloud/sharedRecords'
+import { toSyncedRecord } from '@/lib/cloud/syncedRecords'
 
 import { idOf, manyRecords, serverList, serverRecord } from '../../support/serverRecords'
 
 function merge(local, incoming) {
-  return mergeLists(serverList(local), { records: incoming.map(toSharedRecord), quickShare: null })
+  return mergeLists(serverList(local), { records: incoming.map(toSyncedRecord), quickShare: null })
 }
 
 test.each([
@@ -29,7 +29,7 @@ test('two edits with one stamp end the same on both devices', () => {
 test('a merge with nothing new returns the list itself', () => {
   const local = serverList([serverRecord(1), serverRecord(2)])
 
-  const { list } = mergeLists(local, { ...local, records: [toSharedRecord(serverRecord(1))] })
+  const { list } = mergeLists(local, { ...local, records: [toSyncedRecord(serverRecord(1))] })
 
   expect(list).toBe(local)
 })

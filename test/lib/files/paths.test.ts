@@ -1,7 +1,12 @@
-import { assertSoundPath, isWithin, trailTo } from '@/lib/files/paths'
+import { assertValidPath, isWithin, pathWithAncestors } from '@/lib/files/paths'
 
 test('a trail leads from the root to the folder', () => {
-  expect(trailTo('/photo/2026/May')).toEqual(['/', '/photo', '/photo/2026', '/photo/2026/May'])
+  expect(pathWithAncestors('/photo/2026/May')).toEqual([
+    '/',
+    '/photo',
+    '/photo/2026',
+    '/photo/2026/May',
+  ])
 })
 
 test.each([
@@ -16,14 +21,14 @@ test.each([
 test.each(['', 'photo', '/photo/', '/photo//a', '/photo/./a', '/photo/a/..', '/photo/a\0b'])(
   'the path %j is refused',
   (path) => {
-    expect(() => assertSoundPath(path)).toThrow('not a valid path')
+    expect(() => assertValidPath(path)).toThrow('not a valid path')
   },
 )
 
 test('a path of 4,095 bytes passes', () => {
-  expect(() => assertSoundPath('/'.padEnd(4095, 'a'))).not.toThrow()
+  expect(() => assertValidPath('/'.padEnd(4095, 'a'))).not.toThrow()
 })
 
 test('a path of 4,096 bytes is refused', () => {
-  expect(() => assertSoundPath('/'.padEnd(4096, 'a'))).toThrow('4,095 bytes')
+  expect(() => assertValidPath('/'.padEnd(4096, 'a'))).toThrow('4,095 bytes')
 })

@@ -6,7 +6,7 @@ import { readAddress, readRelayId } from '@/lib/servers/address'
 const LONGEST_HOST = ['a'.repeat(63), 'b'.repeat(63), 'c'.repeat(63), 'd'.repeat(61)].join('.')
 
 describe('the address field', () => {
-  it.each([
+  test.each([
     ['nas.example.org', 'nas.example.org', null, null],
     ['  NAS.local:5000 \r\n', 'nas.local', 5000, null],
     ['nas.example.org.', 'nas.example.org', null, null],
@@ -27,7 +27,7 @@ describe('the address field', () => {
     expect(readAddress(text)).toEqual({ kind: 'address', host, port, https })
   })
 
-  it.each([
+  test.each([
     ['', /Enter a host/],
     ['nas.example@other.example', /no @/],
     ['https://owner:secret@nas.example', /no @/],
@@ -49,7 +49,7 @@ describe('the address field', () => {
     expect(readAddress(text)).toEqual({ kind: 'invalid', problem: expect.stringMatching(problem) })
   })
 
-  it('never accepts a name that a URL parser would take for another host', () => {
+  test('never accepts a name that a URL parser would take for another host', () => {
     const piece = fc.constantFrom(...'ab01.:/@\\#?[]-_% ', 'https://', '0x')
     const text = fc.string({ unit: piece, maxLength: 8 })
     const property = fc.property(text, (typed) => {
@@ -76,22 +76,26 @@ describe('a relay ID', () => {
     'Open my NAS: quickconnect.to/my-nas.',
   ]
 
-  it.each([' My-NAS\n', ...LINKS])('is read from %j', (text) => {
+  test.each([' My-NAS\n', ...LINKS])('is read from %j', (text) => {
     expect(readRelayId(text)).toEqual({ kind: 'relay', relayId: 'my-nas' })
   })
 
-  it.each(LINKS)('is noticed when %j is typed as an address', (text) => {
+  test.each(LINKS)('is noticed when %j is typed as an address', (text) => {
     expect(readAddress(text)).toEqual({ kind: 'relay', relayId: 'my-nas' })
   })
 
-  it('may have 63 characters', () => {
+  test('may have 63 characters', () => {
     expect(readRelayId('a'.repeat(63)).kind).toBe('relay')
   })
 
-  it.each(['', 'a'.repeat(64), '1nas', 'my nas', 'nas.example.org', 'quickconnect.to.example/nas'])(
-    'is not read from %j',
-    (text) => {
-      expect(readRelayId(text).kind).toBe('invalid')
-    },
-  )
+  test.each([
+    '',
+    'a'.repeat(64),
+    '1nas',
+    'my nas',
+    'nas.example.org',
+    'quickconnect.to.example/nas',
+  ])('is not read from %j', (text) => {
+    expect(readRelayId(text).kind).toBe('invalid')
+  })
 })

@@ -27,7 +27,7 @@ function refusedFields(change: Change, hasStoredPassword = false) {
 }
 
 describe('the server form', () => {
-  it.each<[string, Change]>([
+  test.each<[string, Change]>([
     ['a name of 40 characters', { name: '🏠'.repeat(40) }],
     ['port 1', { port: '1' }],
     ['port 65535', { port: ' 65535 ' }],
@@ -39,7 +39,7 @@ describe('the server form', () => {
     expect(refusedFields(change)).toEqual([])
   })
 
-  it.each<[string, Change, string]>([
+  test.each<[string, Change, string]>([
     ['a blank name', { name: '  ' }, 'name'],
     ['a name of 41 characters', { name: 'a'.repeat(41) }, 'name'],
     ['port 0', { port: '0' }, 'port'],
@@ -59,27 +59,27 @@ describe('the server form', () => {
     expect(refusedFields(change)).toEqual([field])
   })
 
-  it('names every missing field at once', () => {
+  test('names every missing field at once', () => {
     expect(refusedFields(initialValues(null))).toEqual(['host', 'name', 'username', 'password'])
   })
 
-  it('lets the password stay empty when one is stored', () => {
+  test('lets the password stay empty when one is stored', () => {
     expect(refusedFields({ password: '' }, true)).toEqual([])
   })
 
-  it('trims the name and username, and never the password', () => {
+  test('trims the name and username, and never the password', () => {
     expect(submit({ name: ' Home ', username: 'owner ', password: ' secret ' })).toMatchObject({
       settings: { name: 'Home', username: 'owner' },
       password: ' secret ',
     })
   })
 
-  it('takes the scheme and port from a pasted URL', () => {
+  test('takes the scheme and port from a pasted URL', () => {
     const { settings } = submit({ host: 'http://NAS.local:5000/' })
     expect(settings).toMatchObject({ host: 'nas.local', port: 5000, https: false })
   })
 
-  it('makes a relay server, always on HTTPS, of a relay link in the address field', () => {
+  test('makes a relay server, always on HTTPS, of a relay link in the address field', () => {
     const { settings } = submit({ host: 'http://quickconnect.to/my-nas', https: false })
     expect(settings).toMatchObject({
       connType: 'relay',
@@ -89,18 +89,18 @@ describe('the server form', () => {
     })
   })
 
-  it('drops blank and repeated further addresses', () => {
+  test('drops blank and repeated further addresses', () => {
     const furtherAddresses = further('', 'nas.example.org', 'nas.local', 'NAS.local:5001')
     const { settings } = submit({ furtherAddresses })
     expect(settings.furtherAddresses).toEqual([{ host: 'nas.local', port: 5001 }])
   })
 
-  it('gives the same settings back when an edit changes nothing', () => {
+  test('gives the same settings back when an edit changes nothing', () => {
     const { settings } = submit({ host: '[fd00::5]:443', furtherAddresses: further('fd00::6') })
     expect(submit({ ...initialValues(settings), password: 'secret' }).settings).toEqual(settings)
   })
 
-  it.each([
+  test.each([
     ['NAS.local:5000', { host: 'nas.local', port: '5000' }],
     ['https://nas.example.org/', { host: 'nas.example.org', port: '443', https: true }],
     ['quickconnect.to/my-nas', { connType: 'relay', relayId: 'my-nas', host: '' }],
@@ -109,7 +109,7 @@ describe('the server form', () => {
     expect(fieldsFromAddress(text)).toEqual(fields)
   })
 
-  it.each([
+  test.each([
     ['5001', false, '5000'],
     ['5000', true, '5001'],
     ['8443', false, '8443'],

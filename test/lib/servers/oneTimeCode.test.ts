@@ -1,4 +1,4 @@
-import { readOneTimeCode } from '@/lib/servers/oneTimeCode'
+import { readOneTimeCode } from '@/lib/servers/account'
 
 test.each(['012345', '012 345', ' 012-345\r\n', '０１２３４５'])(
   '%j is the code 012345',

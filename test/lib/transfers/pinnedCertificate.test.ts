@@ -25,27 +25,27 @@ async function connectToPinnedServer() {
 }
 
 describe('with a pinned certificate', () => {
-  it('a file goes up and comes back', async () => {
+  test('a file goes up and comes back', async () => {
     const { client, phone } = await connectToPinnedServer()
     await client.download('/docs/a.txt', 'cache/back.txt')
     expect(phone.files.read('cache/back.txt').toString()).toBe('text')
   })
 
-  it('no upload reaches a server that shows another', async () => {
+  test('no upload reaches a server that shows another', async () => {
     const { client, swapCertificate } = await connectToPinnedServer()
     const asked = await swapCertificate()
     await Promise.allSettled([client.upload('cache/a.txt', '/photo')])
     expect([...asked]).toEqual([])
   })
 
-  it('no download reaches a server that shows another after the first byte', async () => {
+  test('no download reaches a server that shows another after the first byte', async () => {
     const { client, phone, swapCertificate } = await connectToPinnedServer()
-    const { courier } = phone.services
-    const { download } = courier
+    const { fileTransport } = phone.services
+    const { download } = fileTransport
     let asked: Set<string> | undefined
-    courier.download = async (errand) => {
+    fileTransport.download = async (fileRequest) => {
       asked = await swapCertificate()
-      return download(errand)
+      return download(fileRequest)
     }
     await Promise.allSettled([client.download('/docs/a.txt', 'cache/back.txt')])
     expect(asked).toEqual(new Set())

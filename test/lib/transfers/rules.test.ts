@@ -1,5 +1,5 @@
 import { describeStatus } from '@/lib/transfers/describeTransfer'
-import { hasSlotFor } from '@/lib/transfers/slots'
+import { hasSlotFor } from '@/lib/transfers/scheduling'
 import { createSpeedMeter } from '@/lib/transfers/speedMeter'
 import { newTransfer } from '@/lib/transfers/transfer'
 import { uploadName } from '@/lib/transfers/uploadName'
@@ -22,7 +22,7 @@ describe('a slot', () => {
   const large = transfer({ bytesTotal: 16 * MIB + 1 })
   const folder = transfer({ direction: 'down', isFolder: true })
 
-  it.each([
+  test.each([
     ['is free for a fourth transfer', small, [small, large, large], false, true],
     ['is not free for a fifth', small, [small, small, small, small], false, false],
     ['is free for a second large one', large, [large], false, true],
@@ -64,11 +64,11 @@ describe('the speed', () => {
     return bytesEachSecond.map(createSpeedMeter(() => (time += 1000))).at(-1)
   }
 
-  it('leaves out what a resumed download already had', () => {
+  test('leaves out what a resumed download already had', () => {
     expect(speedAfter(9000, 9100)).toBe(100)
   })
 
-  it('starts afresh with a transfer that does', () => {
+  test('starts afresh with a transfer that does', () => {
     expect(speedAfter(9000, 9100, 0, 50)).toBe(50)
   })
 })

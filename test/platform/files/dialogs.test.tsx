@@ -2,7 +2,7 @@ import fs from 'node:fs'
 
 import { Platform } from 'react-native'
 
-import { shareText } from '@/lib/transfers/shareText'
+import { shareText } from '@/stores/cloud/importExport'
 
 import { adapters, libraries, pickDocument, startOnAdapters } from './startOnAdapters'
 import { answering } from '../../stores/transfers/startTransfers'
@@ -62,12 +62,12 @@ if (Platform.OS === 'android') {
   describe('on Android', () => {
     const FOLDER = 'content://provider/tree/Films'
 
-    it.each([4, null])('a picked document of size %s stays where it is', async (size) => {
+    test.each([4, null])('a picked document of size %s stays where it is', async (size) => {
       const { originalUri } = await pickDocument('a.txt', 'text', { size })
       expect(readFile(originalUri).toString()).toBe('text')
     })
 
-    it('saving to a folder replaces nothing there', async () => {
+    test('saving to a folder replaces nothing there', async () => {
       placeFile(`${FOLDER}/a.txt`, 'first')
       placeFile(`${FOLDER}/a%20(2).txt`, 'second')
       localFiles.writeText('documents/Downloads/a.txt', 'third')
@@ -76,7 +76,7 @@ if (Platform.OS === 'android') {
       expect(fs.readdirSync(realPathOf(FOLDER)).sort()).toEqual(['a (2).txt', 'a (3).txt', 'a.txt'])
     })
 
-    it('cancelling the choice of a folder is no error', async () => {
+    test('cancelling the choice of a folder is no error', async () => {
       nativeFileSystem.pickDirectoryAsync.mockRejectedValueOnce(codedError('ERR_PICKER_CANCELLED'))
       expect(await fileDialogs.saveToFolder!(['documents/Downloads/a.txt'])).toBe(false)
     })

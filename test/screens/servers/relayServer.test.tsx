@@ -30,7 +30,7 @@ describe.each([
   ['away', 'away', 'Via the internet'],
   ['with only the relay', 'relayOnly', 'Via the relay'],
 ] as const)('a relay server that is added %s', (_, whereabouts, route) => {
-  it('can be browsed', async () => {
+  test('can be browsed', async () => {
     await addRelayServer(whereabouts)
 
     await tap('docs')
@@ -38,7 +38,7 @@ describe.each([
     expect(await screen.findByText('notes.txt')).toBeOnTheScreen()
   })
 
-  it('shows its route on its card', async () => {
+  test('shows its route on its card', async () => {
     await addRelayServer(whereabouts)
 
     await switchServer('Manage servers')

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { describeFingerprint } from '@/lib/servers/fingerprint'
+import { describeFingerprint } from '@/lib/servers/describeServer'
 
 import { ACCOUNTS } from '../../../dev/fakeNas'
 import { createCertificate } from '../../../dev/tls/certificates'
@@ -39,7 +39,7 @@ async function trustAndSave() {
 }
 
 describe('a self-signed server', () => {
-  it('is refused with the toggle off, in words about its certificate', async () => {
+  test('is refused with the toggle off, in words about its certificate', async () => {
     await fillInSelfSignedServer()
 
     await tap('Test & Save')
@@ -49,7 +49,7 @@ describe('a self-signed server', () => {
     ).toBeOnTheScreen()
   })
 
-  it('shows its fingerprint with the toggle on', async () => {
+  test('shows its fingerprint with the toggle on', async () => {
     const { certificate } = await fillInSelfSignedServer()
 
     await testWithToggleOn()
@@ -57,7 +57,7 @@ describe('a self-signed server', () => {
     expect(await screen.findByText(describeFingerprint(certificate.sha256))).toBeOnTheScreen()
   })
 
-  it('can be browsed once it is trusted', async () => {
+  test('can be browsed once it is trusted', async () => {
     await fillInSelfSignedServer()
     await trustAndSave()
 
@@ -66,7 +66,7 @@ describe('a self-signed server', () => {
     expect(await screen.findByText('notes.txt')).toBeOnTheScreen()
   })
 
-  it('is stopped when its certificate changes', async () => {
+  test('is stopped when its certificate changes', async () => {
     const { newCertificate } = await fillInSelfSignedServer()
     await trustAndSave()
 
@@ -78,7 +78,7 @@ describe('a self-signed server', () => {
     ).toBeOnTheScreen()
   })
 
-  it('works again after Test & Save with the password typed and the change confirmed', async () => {
+  test('works again after Test & Save with the password typed and the change confirmed', async () => {
     const { newCertificate } = await fillInSelfSignedServer()
     await trustAndSave()
     await newCertificate()
@@ -94,7 +94,7 @@ describe('a self-signed server', () => {
     expect(await screen.findByText('notes.txt')).toBeOnTheScreen()
   })
 
-  it('goes on by its further address when the user leaves the house', async () => {
+  test('goes on by its further address when the user leaves the house', async () => {
     const { nas, internet } = await fillInSelfSignedServer()
     await tap('Add another address')
     await type('Address 2', PUBLIC_ADDRESS.host)

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 import { noop } from 'es-toolkit'
 
 import * as wording from '@/lib/transfers/describeTransfer'
-import type { DownloadErrand } from '@/types/localFiles'
+import type { DownloadRequest } from '@/types/localFiles'
 
 import { ACCOUNTS } from '../../../dev/fakeNas'
 import { startTransfers } from '../../stores/transfers/startTransfers'
@@ -15,7 +15,7 @@ type App = Awaited<ReturnType<typeof startTransfers>>
 
 /** Opens the screen in a new launch, on what an earlier one has left. */
 async function openTransfersAfter({ core, phone }: App) {
-  core.launch.stop()
+  core.lifecycle.stop()
   renderApp(phone)
   await tap(/^Home/)
   await tap(/^Transfers/)
@@ -75,7 +75,7 @@ test('transfers that wait for a password go on once it is entered', async () => 
   const app = await startTransfers()
   app.nas.setPassword(ACCOUNTS.owner.username, 'changed')
   await app.upload({ 'a.txt': 'text' })
-  app.core.launch.stop()
+  app.core.lifecycle.stop()
   renderApp(app.phone)
   await tap(/^Home/)
   await type('Password', 'changed')
@@ -136,8 +136,9 @@ describe('with 1,000 transfers queued, a progress event', () => {
     const app = await startTransfers()
     const entries = fileEntries(1000)
     entries.forEach(({ path }) => app.nas.files.write(path, 'text'))
-    const errands: DownloadErrand[] = []
-    app.phone.services.courier.download = (errand) => new Promise(() => errands.push(errand))
+    const errands: DownloadRequest[] = []
+    app.phone.services.fileTransport.download = (fileRequest) =>
+      new Promise(() => errands.push(fileRequest))
     await app.transfers.download(app.serverId, entries)
     await openTransfersAfter(app)
     await screen.findByRole('heading', { name: 'In progress' })
@@ -145,7 +146,7 @@ describe('with 1,000 transfers queued, a progress event', () => {
     return { phone: app.phone, reportProgress: () => act(async () => errands[0].onProgress?.(2)) }
   }
 
-  it('draws one row again', async () => {
+  test('draws one row again', async () => {
     const { reportProgress } = await openLongQueue()
     // Every row words its status once each time that it is drawn.
     const drawings = jest.spyOn(wording, 'describeStatus')
@@ -154,7 +155,7 @@ describe('with 1,000 transfers queued, a progress event', () => {
     expect(drawings).toHaveBeenCalledTimes(1)
   })
 
-  it('writes nothing to storage', async () => {
+  test('writes nothing to storage', async () => {
     const { phone, reportProgress } = await openLongQueue()
     phone.storage.writes.length = 0
     await reportProgress()

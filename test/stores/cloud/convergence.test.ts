@@ -57,7 +57,7 @@ async function play(skewsMs: number[], history) {
 
   for (const device of devices) device.link.isReachable = true
   await syncAll(...devices)
-  for (const device of devices) device.core.launch.stop()
+  for (const device of devices) device.core.lifecycle.stop()
   return { lists: devices.map(sharedState), expectedIds: [...expectedIds].sort() }
 }
 

@@ -1,4 +1,4 @@
-import { needsPassword } from '@/stores/credentialsStore'
+import { needsPassword } from '@/stores/servers/credentialsStore'
 
 import { startDevice, syncAll } from '../../support/cloudDevice'
 import { eventually } from '../../support/eventually'

@@ -1,4 +1,4 @@
-import { describeOutcome } from '@/lib/files/jobs/describeJob'
+import { describeFinishedJob } from '@/lib/files/jobs/describeJob'
 
 import { answer, cancel, startFileManager } from './fileManager'
 import { textsIn, writeArchive } from '../../support/nasFiles'
@@ -76,7 +76,7 @@ describe('extracting onto an edited file', () => {
   test('says that files were kept after Skip', async () => {
     const { extract } = await startWithArchive(EDITED)
 
-    expect(describeOutcome(await extract(answer('skip')))).toBe(
+    expect(describeFinishedJob(await extract(answer('skip')))).toBe(
       'Extracted “box.zip” to “docs”. Any files that were already there were kept.',
     )
   })
@@ -115,7 +115,7 @@ describe('a protected archive', () => {
   test('fails when no password is given', async () => {
     const { extract } = await startWithArchive({}, PASSWORD)
 
-    expect(describeOutcome(await extract())).toMatch(/^Could not extract “box.zip”.*password/)
+    expect(describeFinishedJob(await extract())).toMatch(/^Could not extract “box.zip”.*password/)
   })
 
   test('replaces nothing without the right password', async () => {
@@ -159,12 +159,12 @@ test('a file that is no archive says so', async () => {
   const { nas, extract } = await startWithArchive()
   nas.files.write('/docs/box.zip', 'plain text')
 
-  expect(describeOutcome(await extract())).toMatch(/^Could not extract.*not an archive/)
+  expect(describeFinishedJob(await extract())).toMatch(/^Could not extract.*not an archive/)
 })
 
 test('an extraction whose last status is lost is not called done', async () => {
   const { nas, extract } = await startWithArchive({}, PASSWORD)
   nas.switches.losesFinalStatus = true
 
-  expect(describeOutcome(await extract())).toMatch(/^1 not confirmed/)
+  expect(describeFinishedJob(await extract())).toMatch(/^1 not confirmed/)
 })

@@ -1,7 +1,7 @@
-import { describeOutcome } from '@/lib/files/jobs/describeJob'
+import { describeFinishedJob } from '@/lib/files/jobs/describeJob'
 import { createCore } from '@/stores/createCore'
 import type { NameClashChoice } from '@/types/clashes'
-import type { Outcome } from '@/types/operations'
+import type { FinishedJob } from '@/types/jobs'
 
 import type { NasOptions } from '../../../dev/nas/types'
 import { afterTest } from '../../support/cleanup'
@@ -23,18 +23,18 @@ export async function startFileManager(texts: Texts = {}, options?: NasOptions) 
   const pasteAs =
     (mode: 'cut' | 'copy') =>
     (paths: string[], folder: string, ask = cancel) => {
-      files.clipboard.hold({ serverId, paths, mode })
+      files.clipboard.put({ serverId, paths, mode })
       return files.paste(at(folder), ask)
     }
 
   /** Kills the app and launches it again. Resolves to what it then says of the job it was running. */
   async function restart() {
-    core.launch.stop()
+    core.lifecycle.stop()
     const next = createCore(phone.services)
-    afterTest(next.launch.stop)
-    const outcome = new Promise<Outcome>((resolve) => next.files.onOutcome(resolve))
-    await next.launch.start()
-    return describeOutcome(await outcome)
+    afterTest(next.lifecycle.stop)
+    const outcome = new Promise<FinishedJob>((resolve) => next.files.onJobFinished(resolve))
+    await next.lifecycle.start()
+    return describeFinishedJob(await outcome)
   }
 
   /** Fills a folder, and gives the paths of its files. */

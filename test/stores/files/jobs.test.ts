@@ -1,4 +1,4 @@
-import { describeOutcome } from '@/lib/files/jobs/describeJob'
+import { describeFinishedJob } from '@/lib/files/jobs/describeJob'
 import { progressOf } from '@/lib/files/jobs/work'
 
 import { startFileManager } from './fileManager'
@@ -12,7 +12,9 @@ const ALL = Object.keys(THREE)
 async function startLongCopy() {
   const manager = await startFileManager({ '/docs/box/a': 'A' })
   manager.nas.jobs.isPaused = true
-  const told = manager.copy(['/docs/box'], '/video').then(describeOutcome, (error) => error.message)
+  const told = manager
+    .copy(['/docs/box'], '/video')
+    .then(describeFinishedJob, (error) => error.message)
   await eventually(() => expect(manager.nas.callsTo('CopyMove', 'status')).not.toEqual([]))
   return { ...manager, told }
 }
@@ -30,7 +32,7 @@ test('one failed item of three is named, with its reason', async () => {
   const { nas, move } = await startFileManager(THREE)
   nas.files.setAccess('/docs/b', 'read')
 
-  expect(describeOutcome(await move(ALL, '/video'))).toBe(
+  expect(describeFinishedJob(await move(ALL, '/video'))).toBe(
     '2 moved, 1 failed. “b”: This account does not have permission here.',
   )
 })
@@ -39,7 +41,7 @@ test('a failure deep inside a folder fails that folder', async () => {
   const { nas, copy } = await startFileManager({ '/docs/box/a': 'A', '/docs/box/b': 'B' })
   nas.space.quotaLeftBytes = 1
 
-  expect(describeOutcome(await copy(['/docs/box'], '/video'))).toMatch(
+  expect(describeFinishedJob(await copy(['/docs/box'], '/video'))).toMatch(
     /^Could not copy “box”.*quota/,
   )
 })
@@ -47,7 +49,7 @@ test('a failure deep inside a folder fails that folder', async () => {
 test('a start that the NAS refuses fails with its reason', async () => {
   const { copy } = await startFileManager(THREE)
 
-  expect(describeOutcome(await copy(ALL, '/archive'))).toBe(
+  expect(describeFinishedJob(await copy(ALL, '/archive'))).toBe(
     'Could not copy 3 items. This account does not have permission here.',
   )
 })
@@ -57,7 +59,7 @@ test('an item that was already gone is not counted as deleted', async () => {
 
   const outcome = await files.delete(serverId, ['/docs/a', '/docs/gone'])
 
-  expect(describeOutcome(outcome)).toMatch(/^1 deleted, 1 failed. “gone”: .*no longer exists/)
+  expect(describeFinishedJob(outcome)).toMatch(/^1 deleted, 1 failed. “gone”: .*no longer exists/)
 })
 
 test('a job that went well leaves the list', async () => {
@@ -162,7 +164,7 @@ test('a job that is cancelled half way tells how far it got', async () => {
   await files.cancelJob(files.jobs.getState().jobs[0].id)
   halfWay.release()
 
-  expect(describeOutcome(await outcome)).toMatch(/^2 moved, 2 cancelled/)
+  expect(describeFinishedJob(await outcome)).toMatch(/^2 moved, 2 cancelled/)
 })
 
 test.each(['/docs/box', '/docs/box/a'])(
@@ -194,7 +196,7 @@ test('a folder can be copied to two places at once', async () => {
   await eventually(() => expect(nas.jobs.byId.size).toBe(2))
   nas.jobs.isPaused = false
 
-  expect(describeOutcome(await second)).toBe('Copied “box” to “photo”')
+  expect(describeFinishedJob(await second)).toBe('Copied “box” to “photo”')
 })
 
 test("a deleted server's jobs are forgotten", async () => {

@@ -1,4 +1,4 @@
-import { describeOutcome } from '@/lib/files/jobs/describeJob'
+import { describeFinishedJob } from '@/lib/files/jobs/describeJob'
 
 import { answer, startFileManager } from './fileManager'
 import { eventually } from '../../support/eventually'
@@ -30,7 +30,7 @@ describe.each(OPERATIONS)('%s', (_, operate, success) => {
       const manager = await startFileManager(TWO)
       manager.nas.inject(START, { kind })
 
-      expect(describeOutcome(await operate(manager))).toBe(success)
+      expect(describeFinishedJob(await operate(manager))).toBe(success)
     },
   )
 
@@ -47,14 +47,14 @@ describe.each(OPERATIONS)('%s', (_, operate, success) => {
     const manager = await startFileManager(TWO)
     manager.nas.inject(START, { kind: 'html', status: 502 })
 
-    expect(describeOutcome(await operate(manager))).toMatch(/^Could not/)
+    expect(describeFinishedJob(await operate(manager))).toMatch(/^Could not/)
   })
 
   test('that went well is told so when its last status is lost', async () => {
     const manager = await startFileManager(TWO)
     manager.nas.switches.losesFinalStatus = true
 
-    expect(describeOutcome(await operate(manager))).toBe(success)
+    expect(describeFinishedJob(await operate(manager))).toBe(success)
   })
 
   test('that went badly is told so when its last status is lost', async () => {
@@ -62,7 +62,7 @@ describe.each(OPERATIONS)('%s', (_, operate, success) => {
     manager.nas.switches.losesFinalStatus = true
     BOTH.forEach((path) => manager.nas.files.setAccess(path, 'none'))
 
-    expect(describeOutcome(await operate(manager))).toMatch(/^Could not/)
+    expect(describeFinishedJob(await operate(manager))).toMatch(/^Could not/)
   })
 
   test('outlives a restart', async () => {
@@ -90,7 +90,7 @@ describe('without its last status, a copy is not confirmed', () => {
     nas.switches.losesFinalStatus = true
     nas.space.freeBytes = 1
 
-    expect(describeOutcome(await copy(['/docs/box'], '/video'))).toMatch(/^1 not confirmed/)
+    expect(describeFinishedJob(await copy(['/docs/box'], '/video'))).toMatch(/^1 not confirmed/)
   })
 
   test('if it was to replace a file of the same size', async () => {
@@ -100,7 +100,7 @@ describe('without its last status, a copy is not confirmed', () => {
 
     const outcome = await copy(['/docs/a'], '/video', answer('replace'))
 
-    expect(describeOutcome(outcome)).toMatch(/^1 not confirmed/)
+    expect(describeFinishedJob(outcome)).toMatch(/^1 not confirmed/)
   })
 })
 
@@ -116,7 +116,7 @@ describe('a move of three requests that is cut at the second', () => {
   test('tells what was moved and what was not started', async () => {
     const { outcome } = await startCutMove({ kind: 'dropAfter' })
 
-    expect(describeOutcome(await outcome)).toMatch(/^1,000 moved, 50 failed.*not started/)
+    expect(describeFinishedJob(await outcome)).toMatch(/^1,000 moved, 50 failed.*not started/)
   })
 
   test('leaves the rest on the clipboard', async () => {
@@ -124,7 +124,7 @@ describe('a move of three requests that is cut at the second', () => {
 
     await outcome
 
-    expect(files.clipboard.store.getState().held.paths).toEqual(paths.slice(1000))
+    expect(files.clipboard.store.getState().content.paths).toEqual(paths.slice(1000))
   })
 
   test('sends nothing more after a restart', async () => {

@@ -1,4 +1,4 @@
-import { describeOutcome } from '@/lib/files/jobs/describeJob'
+import { describeFinishedJob } from '@/lib/files/jobs/describeJob'
 
 import { answer, cancel, startFileManager } from './fileManager'
 import { startNas } from '../../support/nas'
@@ -15,7 +15,9 @@ describe('a cut of three items with one clash that is skipped', () => {
   test('is told as it happened', async () => {
     const { move } = await startFileManager(ONE_CLASH)
 
-    expect(describeOutcome(await move(ALL, '/video', answer('skip')))).toBe('2 moved, 1 skipped')
+    expect(describeFinishedJob(await move(ALL, '/video', answer('skip')))).toBe(
+      '2 moved, 1 skipped',
+    )
   })
 
   test('keeps both versions', async () => {
@@ -34,14 +36,14 @@ describe('a cut of three items with one clash that is skipped', () => {
 
     await move(ALL, '/video', answer('skip'))
 
-    expect(files.clipboard.store.getState().held.paths).toEqual(['/docs/b'])
+    expect(files.clipboard.store.getState().content.paths).toEqual(['/docs/b'])
   })
 })
 
 test('a finished move names its destination', async () => {
   const { move } = await startFileManager(THREE)
 
-  expect(describeOutcome(await move(ALL, '/video'))).toBe('Moved 3 items to “video”')
+  expect(describeFinishedJob(await move(ALL, '/video'))).toBe('Moved 3 items to “video”')
 })
 
 test('a cut that is all moved empties the clipboard', async () => {
@@ -49,7 +51,7 @@ test('a cut that is all moved empties the clipboard', async () => {
 
   await move(ALL, '/video')
 
-  expect(files.clipboard.store.getState().held).toBeNull()
+  expect(files.clipboard.store.getState().content).toBeNull()
 })
 
 test('a cut item that no longer exists leaves the clipboard', async () => {
@@ -57,7 +59,7 @@ test('a cut item that no longer exists leaves the clipboard', async () => {
 
   await move(['/docs/gone'], '/video')
 
-  expect(files.clipboard.store.getState().held).toBeNull()
+  expect(files.clipboard.store.getState().content).toBeNull()
 })
 
 test('a copy can be pasted a second time', async () => {
@@ -118,7 +120,7 @@ describe.each([
   test('is told as a skip', async () => {
     const { outcome } = await pasteOntoLateClash()
 
-    expect(describeOutcome(outcome)).toBe(`2 ${done}, 1 skipped`)
+    expect(describeFinishedJob(outcome)).toBe(`2 ${done}, 1 skipped`)
   })
 })
 
@@ -133,7 +135,9 @@ test('a name that only looks the same is asked about, and both can be kept', asy
 test('a name that only looks the same can be skipped', async () => {
   const { copy } = await startFileManager({ '/docs/\u00e9': 'one', '/video/e\u0301': 'two' })
 
-  expect(describeOutcome(await copy(['/docs/\u00e9'], '/video', answer('skip')))).toBe('1 skipped')
+  expect(describeFinishedJob(await copy(['/docs/\u00e9'], '/video', answer('skip')))).toBe(
+    '1 skipped',
+  )
 })
 
 test('a cut into its own folder does nothing', async () => {
@@ -195,7 +199,7 @@ test("one server's clipboard is not pasted on another", async () => {
   const home = await saveServer(phone, await startNas())
   const office = await saveServer(phone, await startNas(), { name: 'Office' })
   const { files } = await startCore(phone)
-  files.clipboard.hold({ serverId: home, paths: ['/docs/a'], mode: 'cut' })
+  files.clipboard.put({ serverId: home, paths: ['/docs/a'], mode: 'cut' })
 
   expect(await files.paste({ serverId: office, path: '/video' }, cancel)).toBeNull()
 })

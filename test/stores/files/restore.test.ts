@@ -1,4 +1,4 @@
-import { describeOutcome } from '@/lib/files/jobs/describeJob'
+import { describeFinishedJob } from '@/lib/files/jobs/describeJob'
 
 import { answer, cancel, startFileManager } from './fileManager'
 import { PROFILES } from '../../support/nas'
@@ -17,7 +17,7 @@ describe.each(PROFILES)('on DSM %s', (profile) => {
   test('Restore says where it put the item', async () => {
     const { restore } = await startAfterDeleting('/home/Taxes/2031/a')
 
-    expect(describeOutcome(await restore([DELETED]))).toBe('Restored “a” to “2031”')
+    expect(describeFinishedJob(await restore([DELETED]))).toBe('Restored “a” to “2031”')
   })
 
   test('Restore makes the old folders again', async () => {

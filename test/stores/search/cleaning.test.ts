@@ -66,7 +66,7 @@ test('a search that broke off offline is cleaned when the network returns', asyn
 
 test('a search that outlived the app is cleaned at the next launch', async () => {
   const { nas, phone, core } = await startPausedSearch()
-  core.launch.stop()
+  core.lifecycle.stop()
 
   await startCore(phone)
 

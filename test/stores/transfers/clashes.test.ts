@@ -9,7 +9,7 @@ async function startWithOldFile(name = 'a.txt') {
 }
 
 describe('an upload whose name is taken', () => {
-  it.each([
+  test.each([
     ['keepBoth', { 'a.txt': 'old', 'a (2).txt': 'new', 'b.txt': 'other' }],
     ['skip', { 'a.txt': 'old', 'b.txt': 'other' }],
     ['replace', { 'a.txt': 'new', 'b.txt': 'other' }],
@@ -21,7 +21,7 @@ describe('an upload whose name is taken', () => {
     await eventually(() => expect(app.onNas()).toEqual(expected))
   })
 
-  it('gets a number that is free on the NAS and in its own batch', async () => {
+  test('gets a number that is free on the NAS and in its own batch', async () => {
     const app = await startWithOldFile()
     app.nas.files.write('/docs/a (2).txt', 'older')
     await app.upload({ 'a.txt': 'new', 'a (3).txt': 'other' }, 'keepBoth')
@@ -29,14 +29,14 @@ describe('an upload whose name is taken', () => {
     expect(app.onNas()).toMatchObject({ 'a (3).txt': 'other', 'a (4).txt': 'new' })
   })
 
-  it('replaces a file whose accent is spelt in the other way', async () => {
+  test('replaces a file whose accent is spelt in the other way', async () => {
     const decomposed = 'é.txt'.normalize('NFD')
     const app = await startWithOldFile(decomposed)
     await app.upload({ ['é.txt'.normalize('NFC')]: 'new' }, 'replace')
     await eventually(() => expect(app.onNas()).toEqual({ [decomposed]: 'new' }))
   })
 
-  it('is not offered Replace when a folder has the name', async () => {
+  test('is not offered Replace when a folder has the name', async () => {
     const app = await startTransfers()
     app.nas.files.makeFolder('/docs/box')
     const ask = jest.fn(answering('skip'))
@@ -44,7 +44,7 @@ describe('an upload whose name is taken', () => {
     expect(ask).toHaveBeenCalledWith(expect.objectContaining({ choices: ['keepBoth', 'skip'] }))
   })
 
-  it('can be decided on later if it was queued offline', async () => {
+  test('can be decided on later if it was queued offline', async () => {
     const app = await startWithOldFile()
     app.phone.setOnline(false)
     const [id] = await app.upload({ 'a.txt': 'new' })
@@ -60,7 +60,7 @@ describe('an upload whose name is taken', () => {
 describe('two uploads of the same name', () => {
   const BOTH = { 'IMG_1.jpg': 'first', 'IMG_1 (2).jpg': 'second' }
 
-  it('both arrive from one batch', async () => {
+  test('both arrive from one batch', async () => {
     const app = await startTransfers()
     const files = ['first', 'second'].map((text) => app.phone.files.picked('IMG_1.jpg', text))
     await app.transfers.upload(app.docs, files, answering())
@@ -68,7 +68,7 @@ describe('two uploads of the same name', () => {
     expect(app.onNas()).toEqual(BOTH)
   })
 
-  it('both arrive from two batches at once', async () => {
+  test('both arrive from two batches at once', async () => {
     const app = await startTransfers()
     const held = app.nas.inject(UPLOAD, { kind: 'holdRequest' })
     await Promise.all([app.upload({ 'IMG_1.jpg': 'first' }), app.upload({ 'IMG_1.jpg': 'second' })])

@@ -26,7 +26,7 @@ function downloaded({ phone }: Awaited<ReturnType<typeof startTransfers>>) {
 }
 
 describe('downloads', () => {
-  it('of the same name are all kept', async () => {
+  test('of the same name are all kept', async () => {
     const app = await startWithFile()
     app.nas.files.write('/photo/a.txt', CONTENT)
     await app.download('/docs/a.txt', '/photo/a.txt')
@@ -34,7 +34,7 @@ describe('downloads', () => {
     expect(downloaded(app)).toEqual({ 'a.txt': CONTENT, 'a (2).txt': CONTENT })
   })
 
-  it('that have finished stay in the list when their server is deleted', async () => {
+  test('that have finished stay in the list when their server is deleted', async () => {
     const app = await startWithFile()
     await app.download('/docs/a.txt')
     await app.settled()
@@ -42,7 +42,7 @@ describe('downloads', () => {
     expect(app.transfers.all()).toMatchObject([{ state: 'done' }])
   })
 
-  it('of a folder are named as zips', async () => {
+  test('of a folder are named as zips', async () => {
     const app = await startTransfers()
     app.nas.files.write('/docs/box/a.txt', 'text')
     await app.download('/docs/box')
@@ -50,19 +50,16 @@ describe('downloads', () => {
     expect(app.phone.files.downloadedNames()).toEqual(['box.zip'])
   })
 
-  it('go on after one that does not fit on the phone', async () => {
+  test('go on after one that does not fit on the phone', async () => {
     const app = await startWithFile()
     app.nas.files.write('/docs/big', Buffer.alloc(2_000_000))
     app.phone.files.state.freeBytes = 9_000_000
     await app.download('/docs/big', '/docs/a.txt')
     await app.settled()
-    expect(app.transfers.all()).toMatchObject([
-      { error: expect.stringContaining('too little free space') },
-      { state: 'done' },
-    ])
+    expect(app.transfers.all()).toMatchObject([{ error: 'phoneFull' }, { state: 'done' }])
   })
 
-  it.each([
+  test.each([
     [false, ['a.txt']],
     [true, []],
   ])('are taken off the list (with their files: %s)', async (withFiles, namesLeft) => {
@@ -73,16 +70,16 @@ describe('downloads', () => {
     expect(app.phone.files.downloadedNames()).toEqual(namesLeft)
   })
 
-  it('are not repeated when the app is killed just as one gets its name', async () => {
+  test('are not repeated when the app is killed just as one gets its name', async () => {
     const killed = await startWithFile()
     const { localFiles } = killed.phone.services
     const { move } = localFiles
     localFiles.move = (from, to) => {
-      if (to.startsWith('documents/')) killed.core.launch.stop()
+      if (to.startsWith('documents/')) killed.core.lifecycle.stop()
       return move(from, to)
     }
     await killed.download('/docs/a.txt')
-    await eventually(() => expect(killed.core.launch.signal.aborted).toBe(true))
+    await eventually(() => expect(killed.core.lifecycle.signal.aborted).toBe(true))
 
     const app = await restart(killed)
     expect([await app.settled(), downloaded(app)]).toEqual([['done'], { 'a.txt': CONTENT }])
@@ -90,18 +87,18 @@ describe('downloads', () => {
 })
 
 describe('a download that is half done', () => {
-  it('does not show among the downloaded files', async () => {
+  test('does not show among the downloaded files', async () => {
     expect(downloaded(await downloadHalf())).toEqual({})
   })
 
-  it('goes on from its last byte after a restart', async () => {
+  test('goes on from its last byte after a restart', async () => {
     const app = await restart(await downloadHalf())
     await app.settled()
     const lastRange = app.nas.callsTo(DOWNLOAD.api).at(-1)?.headers.range
     expect([lastRange, downloaded(app)]).toEqual(['bytes=505-', { 'a.txt': CONTENT }])
   })
 
-  it('starts again if its source changed while the phone was offline', async () => {
+  test('starts again if its source changed while the phone was offline', async () => {
     const app = await downloadHalf()
     app.phone.setOnline(false)
     await app.waitsForServer()
@@ -111,15 +108,15 @@ describe('a download that is half done', () => {
     expect(downloaded(app)).toEqual({ 'a.txt': 'n'.repeat(CONTENT.length) })
   })
 
-  it('fails with the cause when the phone fills up', async () => {
+  test('fails with the cause when the phone fills up', async () => {
     const app = await downloadHalf()
     app.phone.files.state.freeBytes = 0
     app.nas.setReachability('dropping')
     await app.settled()
-    expect(app.transfers.all()[0].error).toContain('too little free space')
+    expect(app.transfers.all()[0].error).toBe('phoneFull')
   })
 
-  it('leaves nothing on the phone when it is cancelled', async () => {
+  test('leaves nothing on the phone when it is cancelled', async () => {
     const app = await downloadHalf()
     await app.transfers.cancel(app.ids)
     await eventually(() =>
@@ -127,14 +124,14 @@ describe('a download that is half done', () => {
     )
   })
 
-  it('can be cancelled and retried at once', async () => {
+  test('can be cancelled and retried at once', async () => {
     const app = await downloadHalf()
     await Promise.all([app.transfers.cancel(app.ids), app.transfers.retry(app.ids)])
     await app.settled()
     expect(downloaded(app)).toEqual({ 'a.txt': CONTENT })
   })
 
-  it('has put its session id nowhere in plain storage or in its row', async () => {
+  test('has put its session id nowhere in plain storage or in its row', async () => {
     const app = await downloadHalf()
     app.phone.setOnline(false)
     await app.waitsForServer()

@@ -23,12 +23,12 @@ async function startStalled() {
 }
 
 describe('the queue', () => {
-  it('runs four at a time', async () => {
+  test('runs four at a time', async () => {
     const { transfers } = await startStalled()
     expect(transfers.store.getState().counts).toMatchObject({ running: 4, queued: 6 })
   })
 
-  it('keeps the screen awake only while it runs', async () => {
+  test('keeps the screen awake only while it runs', async () => {
     const app = await startStalled()
     const whileRunning = app.phone.files.state.isKeptAwake
     app.release()
@@ -36,13 +36,13 @@ describe('the queue', () => {
     expect([whileRunning, app.phone.files.state.isKeptAwake]).toEqual([true, false])
   })
 
-  it('waits while the phone is offline', async () => {
+  test('waits while the phone is offline', async () => {
     const app = await startStalled()
     app.phone.setOnline(false)
     await eventually(() => expect(app.states()).toEqual(Array(10).fill('queued')))
   })
 
-  it('goes on when the network returns', async () => {
+  test('goes on when the network returns', async () => {
     const app = await startStalled()
     app.phone.setOnline(false)
     await app.waitsForServer()
@@ -50,7 +50,7 @@ describe('the queue', () => {
     expect(await app.settled()).toEqual(ALL_DONE)
   })
 
-  it('notices by itself that a server is back', async () => {
+  test('notices by itself that a server is back', async () => {
     const app = await startStalled()
     app.nas.setReachability('dropping')
     await app.waitsForServer()
@@ -58,23 +58,23 @@ describe('the queue', () => {
     expect(await app.settled()).toEqual(ALL_DONE)
   })
 
-  it('does not poll an absent server from the background', async () => {
+  test('does not poll an absent server from the background', async () => {
     const app = await startTransfers()
     app.phone.setActive(false)
     app.nas.inject(UPLOAD, { kind: 'dropBefore' })
     await app.upload({ 'a.txt': 'text' })
     await app.waitsForServer()
-    await app.phone.services.clock.wait(10_000, app.core.launch.signal)
+    await app.phone.services.clock.wait(10_000, app.core.lifecycle.signal)
     expect(app.nas.callsTo('FileStation.List', 'list_share')).toEqual([])
   })
 
-  it('takes nothing for a server that was deleted while the user was picking', async () => {
+  test('takes nothing for a server that was deleted while the user was picking', async () => {
     const app = await startTransfers()
     await app.core.servers.remove(app.serverId)
     await expect(app.upload(TEN_FILES)).rejects.toThrow('has been deleted')
   })
 
-  it('keeps nothing of a server that is deleted', async () => {
+  test('keeps nothing of a server that is deleted', async () => {
     const { core, phone, transfers, serverId } = await startStalled()
     await core.servers.remove(serverId)
     await eventually(() =>
@@ -95,7 +95,7 @@ describe('with transfers queued for a second server', () => {
     return { app: await startTransfers(phone), second, secondId }
   }
 
-  it('a refused password costs one login, and the rows wait', async () => {
+  test('a refused password costs one login, and the rows wait', async () => {
     const { app, second, secondId } = await startWithSecondServer()
     second.setPassword(ACCOUNTS.owner.username, 'changed')
     await app.transfers.download(secondId, fileEntries(10))
@@ -106,7 +106,7 @@ describe('with transfers queued for a second server', () => {
     expect(second.logins.failedAt).toHaveLength(1)
   })
 
-  it('one that never answers takes no slot after a launch', async () => {
+  test('one that never answers takes no slot after a launch', async () => {
     const { app: killed, second, secondId } = await startWithSecondServer()
     second.setReachability('hanging')
     await killed.transfers.download(secondId, fileEntries(10))
@@ -118,7 +118,7 @@ describe('with transfers queued for a second server', () => {
     )
   })
 
-  it('one that never answers takes no slot for new downloads', async () => {
+  test('one that never answers takes no slot for new downloads', async () => {
     const { app, second, secondId } = await startWithSecondServer()
     second.setReachability('hanging')
     await app.transfers.download(secondId, fileEntries(10))

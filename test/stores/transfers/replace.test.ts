@@ -29,17 +29,17 @@ async function expectReplacedOnce(app: Awaited<ReturnType<typeof startTransfers>
 }
 
 describe.each(STEPS)('Replace, cut short at %s,', (_step, match) => {
-  it('is completed after a lost answer', async () => {
+  test('is completed after a lost answer', async () => {
     await expectReplacedOnce(await replaceUntil(match, { kind: 'dropAfter' }))
   })
 
-  it('is completed after the app was killed', async () => {
+  test('is completed after the app was killed', async () => {
     await expectReplacedOnce(await restart(await replaceUntil(match, { kind: 'holdReply' })))
   })
 })
 
 describe('Replace leaves the old file and nothing else', () => {
-  it.each<[string, RequestMatch, Fault]>([
+  test.each<[string, RequestMatch, Fault]>([
     ['the disk is full', UPLOAD, { kind: 'error', code: 416 }],
     ['DSM claims an upload that it did not store', UPLOAD, { kind: 'data', data: {} }],
     ['the move is refused', MOVE, { kind: 'error', code: 407 }],
@@ -51,14 +51,14 @@ describe('Replace leaves the old file and nothing else', () => {
     )
   })
 
-  it('when it is cancelled, and the session ends again and again', async () => {
+  test('when it is cancelled, and the session ends again and again', async () => {
     const app = await replaceUntil(UPLOAD, { kind: 'holdReply' })
     app.nas.inject({ api: 'FileStation.Delete', method: 'start' }, { kind: 'error', code: 106 }, 2)
     await app.transfers.cancel(app.ids)
     await eventually(() => expect(app.onNas()).toEqual({ 'a.txt': 'old' }))
   })
 
-  it('when it is cancelled offline, cleared from the list, and the app restarts', async () => {
+  test('when it is cancelled offline, cleared from the list, and the app restarts', async () => {
     const killed = await replaceUntil(UPLOAD, { kind: 'holdRequest' })
     killed.phone.setOnline(false)
     await killed.transfers.cancel(killed.ids)
@@ -71,7 +71,7 @@ describe('Replace leaves the old file and nothing else', () => {
 })
 
 describe('Replace', () => {
-  it('spares a file that has changed since the user agreed', async () => {
+  test('spares a file that has changed since the user agreed', async () => {
     const app = await replaceUntil(UPLOAD, { kind: 'holdReply' })
     app.nas.files.write('/docs/a.txt', 'edited meanwhile')
     app.release()
@@ -79,21 +79,21 @@ describe('Replace', () => {
     expect(app.onNas()['a.txt']).toBe('edited meanwhile')
   })
 
-  it('is done although DSM has lost the end of the move', async () => {
+  test('is done although DSM has lost the end of the move', async () => {
     const app = await replaceUntil(UPLOAD, { kind: 'holdReply' })
     app.nas.switches.losesFinalStatus = true
     app.release()
     await expectReplacedOnce(app)
   })
 
-  it('can be retried after a failure', async () => {
+  test('can be retried after a failure', async () => {
     const app = await replaceUntil(UPLOAD, { kind: 'error', code: 416 })
     await app.settled()
     await app.transfers.retry(app.ids)
     await expectReplacedOnce(app)
   })
 
-  it('cannot be cancelled once the move has been asked for', async () => {
+  test('cannot be cancelled once the move has been asked for', async () => {
     const app = await replaceUntil(MOVE, { kind: 'holdReply' })
     await app.transfers.cancel(app.ids)
     expect(app.states()).toEqual(['running'])

@@ -18,7 +18,7 @@ export async function startTransfers(phone = createTestPhone()) {
 
 /** Kills the app and opens it again. */
 export function restart(app: Awaited<ReturnType<typeof launch>>) {
-  app.core.launch.stop()
+  app.core.lifecycle.stop()
   return launch(app)
 }
 
@@ -71,7 +71,7 @@ async function launch({
     },
 
     waitsForServer: () =>
-      eventually(() => expect(transfers.holds.getState()[serverId]).toBeTruthy()),
+      eventually(() => expect(transfers.waitReasons.getState()[serverId]).toBeTruthy()),
 
     /** The contents of /docs by name. */
     onNas() {

@@ -13,55 +13,55 @@ async function queueOffline(count: number, folder = USUAL_FOLDER) {
 }
 
 describe('10,000 queued transfers', () => {
-  it('come back in order after a restart', async () => {
+  test('come back in order after a restart', async () => {
     const before = await queueOffline(10_000)
     const after = await restart(before)
     expect(after.transfers.all().map(({ id }) => id)).toEqual(before.ids)
   })
 
-  it('take less than half of the room that Android gives', async () => {
+  test('take less than half of the room that Android gives', async () => {
     const { phone } = await queueOffline(10_000)
     expect(sumBy([...phone.storage.items.values()], (text) => text.length)).toBeLessThan(3_000_000)
   })
 
-  it('have only one page of a hundred written when a row changes', async () => {
+  test('have only one page of a hundred written when a row changes', async () => {
     const { phone, transfers, ids } = await queueOffline(10_000)
     phone.storage.writes.length = 0
     await transfers.cancel([ids[5000]])
     expect(phone.storage.writes.map(({ value }) => JSON.parse(value).data.length)).toEqual([100])
   })
 
-  it('leave no room for another download', async () => {
+  test('leave no room for another download', async () => {
     const { transfers, serverId } = await queueOffline(10_000)
     await expect(transfers.download(serverId, fileEntries(1))).rejects.toThrow('up to 10,000')
   })
 
-  it('leave no room for an upload', async () => {
+  test('leave no room for an upload', async () => {
     const app = await queueOffline(10_000)
     await expect(app.upload({ 'a.txt': '' })).rejects.toThrow('up to 10,000')
   })
 })
 
 describe('the stored list', () => {
-  it('refuses paths that would not fit in storage', async () => {
+  test('refuses paths that would not fit in storage', async () => {
     await expect(queueOffline(1100, `/docs${'/folder'.repeat(570)}`)).rejects.toThrow('4 MiB')
   })
 
-  it('takes no transfer that could not be stored', async () => {
+  test('takes no transfer that could not be stored', async () => {
     const app = await startTransfers()
     app.phone.storage.failsToWrite = true
     await Promise.allSettled([app.upload({ 'a.txt': '' })])
     expect(app.transfers.all()).toEqual([])
   })
 
-  it('loses only the page that is damaged', async () => {
+  test('loses only the page that is damaged', async () => {
     const before = await queueOffline(150)
     before.phone.storage.items.set('transfers.0', '{"version":1,"da')
     const after = await restart(before)
     expect(after.transfers.all().map(({ id }) => id)).toEqual(before.ids.slice(100))
   })
 
-  it('does not bring back rows that were cleared', async () => {
+  test('does not bring back rows that were cleared', async () => {
     const before = await queueOffline(150)
     await before.transfers.cancel(before.ids)
     await before.transfers.remove(before.ids)

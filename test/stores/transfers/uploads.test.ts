@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit'
 
+import { describeStatus } from '@/lib/transfers/describeTransfer'
 import { SCRATCH_FOLDER, WORKING_FOLDERS } from '@/lib/transfers/localPaths'
 
 import { answering, restart, startTransfers } from './startTransfers'
@@ -8,7 +9,7 @@ import { eventually } from '../../support/eventually'
 import { UPLOAD } from '../../support/transferFaults'
 
 describe('uploads', () => {
-  it('arrive under their real names', async () => {
+  test('arrive under their real names', async () => {
     const app = await startTransfers()
     const files = { 'a b.txt': 'one', 'é 中 [1] #%.mkv': 'two', 2024: '' }
     await app.upload(files)
@@ -16,14 +17,14 @@ describe('uploads', () => {
     expect(app.onNas()).toEqual(files)
   })
 
-  it('have their names checked in one request', async () => {
+  test('have their names checked in one request', async () => {
     const app = await startTransfers()
     await app.upload({ a: '', b: '', c: '' })
     await app.settled()
     expect(app.nas.callsTo('FileStation.List')).toHaveLength(1)
   })
 
-  it('leave no copy on the phone', async () => {
+  test('leave no copy on the phone', async () => {
     const app = await startTransfers()
     app.nas.files.write('/docs/skipped', 'old')
     await app.upload({ first: 'new', second: 'new', skipped: 'new' }, 'skip')
@@ -31,7 +32,7 @@ describe('uploads', () => {
     await eventually(() => expect([SCRATCH_FOLDER, WORKING_FOLDERS].flatMap(namesIn)).toEqual([]))
   })
 
-  it.each(['lent.txt', 'lent "1".txt'])(
+  test.each(['lent.txt', 'lent "1".txt'])(
     "leave another app's document %s where it is",
     async (name) => {
       const app = await startTransfers()
@@ -45,14 +46,14 @@ describe('uploads', () => {
     },
   )
 
-  it('have their folder listed again', async () => {
+  test('have their folder listed again', async () => {
     const app = await startTransfers()
     const changed = new Promise((resolve) => app.core.folderChanges.subscribe(resolve))
     await app.upload({ a: '' })
     expect(await changed).toEqual(app.docs)
   })
 
-  it.each<[string, Fault]>([
+  test.each<[string, Fault]>([
     ['disk is full', { kind: 'error', code: 416 }],
     ['quota', { kind: 'error', code: 415 }],
     ['HTTP 413', { kind: 'html', status: 413 }],
@@ -61,13 +62,13 @@ describe('uploads', () => {
     app.nas.inject({ ...UPLOAD, when: ({ parts }) => parts.at(-1)?.filename === 'big' }, fault)
     await app.upload({ big: '', small: '' })
     await app.settled()
-    expect(app.transfers.all()).toMatchObject([
-      { state: 'failed', error: expect.stringContaining(cause) },
-      { state: 'done' },
+    expect(app.transfers.all().map(describeStatus)).toEqual([
+      expect.stringContaining(cause),
+      expect.stringContaining('Uploaded'),
     ])
   })
 
-  it('end with a word on how they went', async () => {
+  test('end with a word on how they went', async () => {
     const app = await startTransfers()
     app.nas.space.quotaLeftBytes = 5
     await app.upload({ a: '1', b: '2', big: 'too much' })
@@ -79,7 +80,7 @@ describe('uploads', () => {
 })
 
 describe('an upload that gets no answer', () => {
-  it.each(['dropAfter', 'cutBody'] as const)(
+  test.each(['dropAfter', 'cutBody'] as const)(
     'is not sent again if it arrived (%s)',
     async (kind) => {
       const app = await startTransfers()
@@ -92,7 +93,7 @@ describe('an upload that gets no answer', () => {
     },
   )
 
-  it('is sent again if it did not arrive', async () => {
+  test('is sent again if it did not arrive', async () => {
     const app = await startTransfers()
     app.nas.inject(UPLOAD, { kind: 'html', status: 502 })
     await app.upload({ 'a.txt': 'new' })
@@ -100,7 +101,7 @@ describe('an upload that gets no answer', () => {
     expect(app.onNas()).toEqual({ 'a.txt': 'new' })
   })
 
-  it('is not called done because another file of that name and size has appeared', async () => {
+  test('is not called done because another file of that name and size has appeared', async () => {
     const app = await startTransfers()
     const dropped = app.nas.inject(UPLOAD, { kind: 'dropBefore' })
     await app.upload({ 'a.txt': 'new' })
@@ -109,14 +110,14 @@ describe('an upload that gets no answer', () => {
     expect(await app.settled()).toEqual(['failed'])
   })
 
-  it('fails in the end if the server answers everything else', async () => {
+  test('fails in the end if the server answers everything else', async () => {
     const app = await startTransfers()
     app.nas.inject(UPLOAD, { kind: 'dropBefore' }, Infinity)
     await app.upload({ 'a.txt': 'new' })
     expect(await app.settled()).toEqual(['failed'])
   })
 
-  it('turns out done if it was cancelled after its last byte', async () => {
+  test('turns out done if it was cancelled after its last byte', async () => {
     const app = await startTransfers()
     const held = app.nas.inject(UPLOAD, { kind: 'holdReply' })
     const ids = await app.upload({ 'a.txt': 'new' })
@@ -137,23 +138,23 @@ describe('when the app is killed during 20 uploads', () => {
     return app
   }
 
-  it('the next launch finishes them', async () => {
+  test('the next launch finishes them', async () => {
     const app = await restart(await startAndStall())
     expect([await app.settled(), app.onNas()]).toEqual([Array(20).fill('done'), FILES])
   })
 
-  it('none is sent twice', async () => {
+  test('none is sent twice', async () => {
     const app = await restart(await startAndStall())
     await app.settled()
     expect(app.nas.callsTo('FileStation.Upload')).toHaveLength(20)
   })
 
-  it('those whose copies the system has removed fail, and say so', async () => {
+  test('those whose copies the system has removed fail, and say so', async () => {
     const killed = await startAndStall()
     killed.phone.services.localFiles.remove(WORKING_FOLDERS)
     const app = await restart(killed)
     await app.settled()
     const errors = app.transfers.all().flatMap(({ error }) => error ?? [])
-    expect(errors).toEqual(Array(16).fill(expect.stringContaining('Pick it again')))
+    expect(errors).toEqual(Array(16).fill('sourceUnreadable'))
   })
 })

@@ -4,9 +4,9 @@ import type { ClientRequest } from 'node:http'
 
 import { nameOf } from '@/lib/files/paths'
 import { DOWNLOADS_FOLDER, SCRATCH_FOLDER } from '@/lib/transfers/localPaths'
-import type { Courier, FileDialogs, LocalPath, PickedFile } from '@/types/localFiles'
+import type { FileDialogs, FileTransport, LocalPath, PickedFile } from '@/types/localFiles'
 
-import { streamDown, streamUp } from './nodeCourier'
+import { streamDown, streamUp } from './nodeFileTransport'
 import { createNodeLocalFiles } from './nodeLocalFiles'
 import {
   createRequestOpener,
@@ -57,10 +57,16 @@ export function createNodeFiles(transport?: NodeHttpOptions) {
     return opened
   }
 
-  const courier: Courier = {
-    upload: (errand) => streamUp(openRequest, localFiles.realPath(errand.uri), errand),
-    download: ({ path, ...errand }) =>
-      streamDown(openRequest, localFiles.writablePath(path), localFiles.sizeOf(path) ?? 0, errand),
+  const fileTransport: FileTransport = {
+    upload: (fileRequest) =>
+      streamUp(openRequest, localFiles.realPath(fileRequest.uri), fileRequest),
+    download: ({ path, ...fileRequest }) =>
+      streamDown(
+        openRequest,
+        localFiles.writablePath(path),
+        localFiles.sizeOf(path) ?? 0,
+        fileRequest,
+      ),
     sentName: (name) => name,
     keepAwake: (isOn) => void (state.isKeptAwake = isOn),
     copiesUploads: false,
@@ -78,7 +84,7 @@ export function createNodeFiles(transport?: NodeHttpOptions) {
   }
 
   return {
-    services: { localFiles, courier, fileDialogs },
+    services: { localFiles, fileTransport, fileDialogs },
     state,
     shared,
     savedToFolder,

@@ -1,7 +1,7 @@
 import PromptSheet from '@/components/common/PromptSheet'
-import { WordedError } from '@/lib/errors'
+import { UserFacingError } from '@/lib/errors'
 import { quoteName } from '@/lib/files/describeEntry'
-import type { PasswordQuestion } from '@/types/operations'
+import type { PasswordQuestion } from '@/types/jobs'
 
 interface Props extends PasswordQuestion {
   onClose: (password?: string) => void
@@ -11,7 +11,7 @@ export default function ArchivePasswordSheet({ archivePath, wasWrong, onClose }:
   const name = quoteName(archivePath)
 
   function submit(password: string): void {
-    if (password === '') throw new WordedError('Enter the password.')
+    if (password === '') throw new UserFacingError('Enter the password.')
     onClose(password)
   }
 

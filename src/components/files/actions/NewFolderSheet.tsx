@@ -1,9 +1,9 @@
 import PromptSheet from '@/components/common/PromptSheet'
 import { useCore } from '@/context/useCore'
-import type { Place } from '@/types/files'
+import type { ServerPath } from '@/types/files'
 
 interface Props {
-  parent: Place
+  parent: ServerPath
   onClose: (createdPath?: string) => void
 }
 

@@ -1,10 +1,10 @@
 import PromptSheet from '@/components/common/PromptSheet'
 import { useCore } from '@/context/useCore'
 import { nameOf } from '@/lib/files/paths'
-import type { Place } from '@/types/files'
+import type { ServerPath } from '@/types/files'
 
 interface Props {
-  item: Place
+  item: ServerPath
   onClose: (newPath?: string) => void
 }
 

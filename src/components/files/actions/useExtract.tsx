@@ -1,11 +1,11 @@
-import { useQuestions } from '@/components/common/useQuestions'
+import { useDialogs } from '@/components/common/useDialogs'
 import { useClashPrompt } from '@/components/files/clash/useClashPrompt'
 import { useDestinationPicker } from '@/components/files/picker/useDestinationPicker'
 import { useCore } from '@/context/useCore'
 import { useSheets } from '@/context/useSheets'
 import { describeItems } from '@/lib/files/describeEntry'
 import { parentOf } from '@/lib/files/paths'
-import type { PasswordQuestion } from '@/types/operations'
+import type { PasswordQuestion } from '@/types/jobs'
 
 import ArchivePasswordSheet from './ArchivePasswordSheet'
 
@@ -13,17 +13,17 @@ import ArchivePasswordSheet from './ArchivePasswordSheet'
 export function useExtract(serverId: string): (archives: string[], onBegin: () => void) => void {
   const { files, toasts } = useCore()
   const sheets = useSheets()
-  const { offer } = useQuestions()
+  const { showMenu } = useDialogs()
   const pickFolder = useDestinationPicker()
   const askAboutClash = useClashPrompt()
   const askForPassword = (question: PasswordQuestion) =>
     sheets.open<string>((close) => <ArchivePasswordSheet {...question} onClose={close} />)
 
   async function extractEach(archives: string[], folder?: string): Promise<void> {
-    const questions = { askAboutClash, askForPassword }
+    const dialogs = { askAboutClash, askForPassword }
     for (const path of archives) {
-      const outcome = await files.extract({ serverId, path }, folder ?? parentOf(path), questions)
-      if (!outcome) return
+      const finishedJob = await files.extract({ serverId, path }, folder ?? parentOf(path), dialogs)
+      if (!finishedJob) return
     }
   }
 
@@ -39,7 +39,7 @@ export function useExtract(serverId: string): (archives: string[], onBegin: () =
       if (folder) begin(folder)
     }
 
-    offer({
+    showMenu({
       title: `Extract ${describeItems(archives)}`,
       actions: [
         { glyph: 'extract', label: 'Here', onPress: () => begin() },

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit'
 
-import { useQuestions } from '@/components/common/useQuestions'
+import { useDialogs } from '@/components/common/useDialogs'
 import { useViewerAction } from '@/components/preview/useViewerAction'
 import { describeEntry } from '@/lib/files/describeEntry'
 import { fileKindOf } from '@/lib/files/fileKinds'
@@ -11,7 +11,7 @@ import { useOperationActions } from './useOperationActions'
 
 /** What a tap on a file does: a video plays, and any other file offers the ways to open it. */
 export function useOpenFile(serverId: string): (file: FileEntry) => void {
-  const { offer } = useQuestions()
+  const { showMenu } = useDialogs()
   const viewerActionFor = useViewerAction(serverId)
   const downloadsFor = useDownloadActions(serverId)
   const operationsFor = useOperationActions(serverId)
@@ -20,7 +20,7 @@ export function useOpenFile(serverId: string): (file: FileEntry) => void {
     const { download, openIn } = downloadsFor([file])
     const extract = fileKindOf(file) === 'archive' && operationsFor([file.path]).extract
     const actions = compact([viewerActionFor(file), download, openIn, extract])
-    offer({ title: file.name, message: describeEntry(file), actions })
+    showMenu({ title: file.name, message: describeEntry(file), actions })
   }
 
   return (file) => {

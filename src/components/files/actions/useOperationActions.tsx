@@ -1,13 +1,13 @@
 import { noop } from 'es-toolkit'
 
 import type { Action } from '@/components/common/ActionSheet'
-import { useQuestions } from '@/components/common/useQuestions'
+import { useDialogs } from '@/components/common/useDialogs'
 import { useClashPrompt } from '@/components/files/clash/useClashPrompt'
 import { useCore } from '@/context/useCore'
 import { useSheets } from '@/context/useSheets'
 import { deleteQuestion } from '@/lib/files/deleteQuestion'
 import { quoteName } from '@/lib/files/describeEntry'
-import type { Clipboard } from '@/types/operations'
+import type { Clipboard } from '@/types/jobs'
 
 import RenameSheet from './RenameSheet'
 import { useExtract } from './useExtract'
@@ -21,7 +21,7 @@ type ActionsFor = (paths: string[], onBegin?: () => void) => Record<Operation, A
 export function useOperationActions(serverId: string): ActionsFor {
   const { files, servers, toasts } = useCore()
   const sheets = useSheets()
-  const { confirm } = useQuestions()
+  const { confirm } = useDialogs()
   const askAboutClash = useClashPrompt()
   const extract = useExtract(serverId)
 
@@ -33,7 +33,7 @@ export function useOperationActions(serverId: string): ActionsFor {
 
     function hold(mode: Clipboard['mode']): void {
       onBegin()
-      files.clipboard.hold({ serverId, paths, mode })
+      files.clipboard.put({ serverId, paths, mode })
     }
 
     async function askAndRename(): Promise<void> {

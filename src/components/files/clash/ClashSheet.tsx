@@ -7,7 +7,7 @@ import SettingSwitch from '@/components/common/SettingSwitch'
 import FactList from '@/components/files/details/FactList'
 import { describeEntry, quoteName } from '@/lib/files/describeEntry'
 import { parentOf } from '@/lib/files/paths'
-import { describeCount, describeNumber } from '@/lib/wording'
+import { describeCount, describeNumber } from '@/lib/format'
 import type { ClashAnswer, ClashQuestion, NameClashChoice } from '@/types/clashes'
 
 interface Props {

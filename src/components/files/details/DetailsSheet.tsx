@@ -3,10 +3,10 @@ import Button from '@/components/common/Button'
 import ErrorText from '@/components/common/ErrorText'
 import { useCore } from '@/context/useCore'
 import { describeError } from '@/lib/errors'
-import { describeCount, describeDate, describeSize } from '@/lib/wording'
+import { describeCount, describeDate, describeSize } from '@/lib/format'
 import { useEntryDetails, useFolderSize } from '@/queries/useEntryDetails'
 import type { FileEntry } from '@/types/files'
-import type { FolderSize } from '@/types/jobs'
+import type { FolderSize } from '@/types/nasJobs'
 
 import FactList from './FactList'
 

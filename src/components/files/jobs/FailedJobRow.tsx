@@ -8,33 +8,34 @@ import { useCore } from '@/context/useCore'
 import { useSheets } from '@/context/useSheets'
 import { summarise } from '@/lib/files/jobs/describeJob'
 import { GUTTER } from '@/theme/metrics'
-import type { Outcome } from '@/types/operations'
+import type { FinishedJob } from '@/types/jobs'
 
-import OutcomeSheet from './OutcomeSheet'
+import FinishedJobSheet from './FinishedJobSheet'
 
 interface Props {
-  outcome: Outcome
+  finishedJob: FinishedJob
 }
 
 /** It stays until it is dismissed, since a toast is easy to miss. */
-export default function FailedJobRow({ outcome }: Props) {
+export default function FailedJobRow({ finishedJob }: Props) {
   const { files } = useCore()
   const sheets = useSheets()
-  const showItems = () => sheets.open((close) => <OutcomeSheet outcome={outcome} onClose={close} />)
+  const showItems = () =>
+    sheets.open((close) => <FinishedJobSheet finishedJob={finishedJob} onClose={close} />)
   return (
     <View style={styles.row}>
       <Touchable onPress={showItems} style={styles.summary}>
         <Glyph name="alert" size={20} tone="error" />
         <View style={styles.text}>
           <AppText variant="label" tone="error" numberOfLines={2}>
-            {summarise(outcome)}
+            {summarise(finishedJob)}
           </AppText>
           <AppText variant="detail" tone="inkSoft">
             Tap to see why
           </AppText>
         </View>
       </Touchable>
-      <GlyphButton glyph="close" label="Dismiss" onPress={() => files.dismissJob(outcome.id)} />
+      <GlyphButton glyph="close" label="Dismiss" onPress={() => files.dismissJob(finishedJob.id)} />
     </View>
   )
 }

@@ -1,5 +1,5 @@
 import { isRunning } from '@/lib/files/jobs/work'
-import type { Job } from '@/types/operations'
+import type { Job } from '@/types/jobs'
 
 import FailedJobRow from './FailedJobRow'
 import RunningJobRow from './RunningJobRow'
@@ -9,5 +9,5 @@ interface Props {
 }
 
 export default function JobRow({ job }: Props) {
-  return isRunning(job) ? <RunningJobRow job={job} /> : <FailedJobRow outcome={job} />
+  return isRunning(job) ? <RunningJobRow job={job} /> : <FailedJobRow finishedJob={job} />
 }

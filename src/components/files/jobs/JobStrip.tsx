@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Button from '@/components/common/Button'
 import { useJobs } from '@/context/useJobs'
 import { useRootNavigation } from '@/context/useRootNavigation'
-import { describeCount } from '@/lib/wording'
+import { describeCount } from '@/lib/format'
 import { usePalette } from '@/theme/usePalette'
 
 import JobRow from './JobRow'

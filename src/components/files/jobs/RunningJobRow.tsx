@@ -8,7 +8,7 @@ import { describeJob } from '@/lib/files/jobs/describeJob'
 import { progressOf } from '@/lib/files/jobs/work'
 import { GUTTER } from '@/theme/metrics'
 import { usePalette } from '@/theme/usePalette'
-import type { Job } from '@/types/operations'
+import type { Job } from '@/types/jobs'
 
 interface Props {
   job: Job

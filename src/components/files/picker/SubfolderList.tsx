@@ -13,10 +13,10 @@ import { ROOT } from '@/lib/files/paths'
 import { isRecycleBin } from '@/lib/files/recycleBin'
 import type { FolderListing } from '@/queries/useFolder'
 import { GUTTER } from '@/theme/metrics'
-import type { Place } from '@/types/files'
+import type { ServerPath } from '@/types/files'
 
 interface Props {
-  folder: Place
+  folder: ServerPath
   listing: FolderListing
   onOpen: (path: string) => void
 }

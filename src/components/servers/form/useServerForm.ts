@@ -11,7 +11,7 @@ import { hasKind } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
 import { serverFormSchema, type ServerSubmission } from '@/lib/servers/form'
 import { initialValues, type ServerFormValues } from '@/lib/servers/formValues'
-import type { SetupOutcome } from '@/stores/serverSetup/testAndSave'
+import type { SetupOutcome } from '@/stores/servers/testAndSave'
 
 import { useTestAndSave } from '../useTestAndSave'
 
@@ -28,7 +28,7 @@ interface ServerForm {
 
 /** Edits the server with that id, or adds one if there is none. */
 export function useServerForm(serverId: string): ServerForm {
-  const { activity } = useCore().services
+  const { foreground } = useCore().services
   const server = useServer(serverId)
   const hasStoredPassword = !useNeedsPassword(server) && server !== undefined
   const { testAndSave, cancel } = useTestAndSave(serverId)
@@ -63,10 +63,10 @@ export function useServerForm(serverId: string): ServerForm {
   useEffect(() => {
     if (!hasKind(failure, 'localNetworkDenied')) return undefined
     const tested = cloneDeep(form.getValues())
-    return activity.onChange((isActive) => {
+    return foreground.onChange((isActive) => {
       if (isActive && isEqual(form.getValues(), tested)) void testAgain()
     })
-  }, [activity, failure, form])
+  }, [foreground, failure, form])
 
   return { form, hasStoredPassword, failure, outcome, submit: () => submit(), cancel }
 }

@@ -1,7 +1,8 @@
-import type { AccountVault } from '@/types/credential'
-import type { Memory } from '@/types/memory'
+import { waitForNextPoll } from '@/lib/waiting'
+import type { CachedValue } from '@/types/cachedValue'
+import type { AccountStore } from '@/types/credential'
 import type { NasClient } from '@/types/nasClient'
-import type { Router } from '@/types/route'
+import type { Router } from '@/types/router'
 import type { Services } from '@/types/services'
 
 import { type ApiList, createCatalog } from './core/catalog'
@@ -9,42 +10,126 @@ import { createDsm } from './core/dsm'
 import { createSessions } from './core/sessions'
 import { type AskForCode, createSignIn } from './core/signIn'
 import { type ConnectionListener, createTransport } from './core/transport'
-import { downloadCalls } from './downloadStation/downloadCalls'
-import { browseCalls } from './fileStation/browseCalls'
-import { findingCalls } from './fileStation/findingCalls'
-import { operationCalls } from './fileStation/operationCalls'
-import { streamCalls } from './fileStation/streamCalls'
-import { transferCalls } from './fileStation/transferCalls'
-import { statusCalls } from './system/statusCalls'
+import { addTask } from './downloadStation/addTask'
+import { changeTask, changeTasks } from './downloadStation/changeTasks'
+import { deleteTask, deleteTasks } from './downloadStation/deleteTasks'
+import { readDefaultFolder, setDefaultFolder } from './downloadStation/destination'
+import { findTaskFiles } from './downloadStation/findTaskFiles'
+import { listTasks } from './downloadStation/listTasks'
+import { discardTorrent, startTorrent, uploadTorrent } from './downloadStation/torrents'
+import { measureFolder, readDetails } from './fileStation/details'
+import { download } from './fileStation/download'
+import { addFavourite, listFavourites, removeFavourite } from './fileStation/favourites'
+import { jobStatus, stopJob } from './fileStation/jobs/jobStatus'
+import { findJobs, startJob } from './fileStation/jobs/startJob'
+import { listArchive } from './fileStation/listArchive'
+import { listFolder, listPage } from './fileStation/listing'
+import { lookUp } from './fileStation/lookUp'
+import { createFolder, makeFolder, rename } from './fileStation/naming'
+import { cleanSearch, readSearch, startSearch, stopSearch } from './fileStation/search'
+import { createLink, listLinks, revokeLink } from './fileStation/sharedLinks'
+import { openStream } from './fileStation/stream'
+import { fetchThumbnail } from './fileStation/thumbnail'
+import { upload } from './fileStation/upload'
+import { createServiceReader } from './status/serviceStatus'
+import { readStatusSummary } from './status/statusSummary'
+import { readStorageHealth } from './status/storage'
+import { readSystemInfo, readSystemLoad } from './status/system'
 
 interface Options {
-  services: Pick<Services, 'http' | 'clock' | 'activity' | 'localFiles' | 'courier'>
+  services: Pick<Services, 'http' | 'clock' | 'foreground' | 'localFiles' | 'fileTransport'>
   router: Router
-  vault: AccountVault
-  apiMemory: Memory<ApiList>
+  accountStore: AccountStore
+  apiCache: CachedValue<ApiList>
   askForCode: AskForCode
   onConnection?: ConnectionListener
 }
 
-export function createNasClient(options: Options): NasClient {
-  const { services, router, vault, apiMemory, askForCode, onConnection } = options
+export function createNasClient({
+  services,
+  router,
+  accountStore,
+  apiCache,
+  askForCode,
+  onConnection,
+}: Options): NasClient {
   const { http } = services
   const transport = createTransport(router, onConnection)
-  const catalog = createCatalog(http, transport, apiMemory)
-  const sessions = createSessions(vault, createSignIn({ http, transport, catalog, askForCode }))
+  const catalog = createCatalog(http, transport, apiCache)
+  const sessions = createSessions(
+    accountStore,
+    createSignIn({ http, transport, catalog, askForCode }),
+  )
   const dsm = createDsm({ http, transport, catalog, sessions })
+  const serviceStatus = createServiceReader(dsm)
+
+  function betweenPolls(signal = new AbortController().signal): () => Promise<void> {
+    return () => waitForNextPoll(services, signal)
+  }
 
   return {
-    async login(username, password, code) {
-      const session = await sessions.login(username, password, code)
-      return session.id
-    },
-    ...browseCalls(dsm),
-    ...findingCalls(dsm),
-    ...operationCalls(dsm),
-    ...statusCalls(dsm),
-    ...streamCalls(dsm),
-    ...transferCalls(dsm, services),
-    ...downloadCalls(dsm, services),
+    login: async (username, password, code) => (await sessions.login(username, password, code)).id,
+
+    list: (path, options) => listFolder(dsm, path, options),
+    listPage: (path, options) => listPage(dsm, path, options),
+    lookUp: (paths) => lookUp(dsm, paths),
+    fetchThumbnail: (path, save) => fetchThumbnail(dsm, path, save),
+    readDetails: (path) => readDetails(dsm, path),
+    measureFolder: (path, pause) => measureFolder(dsm, path, pause),
+    listArchive: (path, password) => listArchive(dsm, path, password),
+
+    rename: (path, newName) => rename(dsm, path, newName),
+    createFolder: (parent, name) => createFolder(dsm, parent, name),
+    ensureFolder: (path) => makeFolder(dsm, path, { withParents: true }),
+    startJob: (kind, paths, options = {}) => startJob(dsm, kind, paths, options),
+    jobStatus: (id) => jobStatus(dsm, id),
+    stopJob: (id) => stopJob(dsm, id),
+    findJobs: (kind, paths, options = {}) => findJobs(dsm, kind, paths, options),
+
+    upload: (source, folder, options) => upload(dsm, services, source, folder, options),
+    download: (path, destination, options) => download(dsm, services, path, destination, options),
+    openStream: (path, signal) => openStream(dsm, path, signal),
+    streamUrl: async (path) => (await openStream(dsm, path)).url,
+
+    startSearch: (folder, text) => startSearch(dsm, folder, text),
+    readSearch: (id, range) => readSearch(dsm, id, range),
+    stopSearch: (id) => stopSearch(dsm, id),
+    cleanSearch: (id) => cleanSearch(dsm, id),
+
+    listFavourites: () => listFavourites(dsm),
+    addFavourite: (path) => addFavourite(dsm, path),
+    removeFavourite: (path) => removeFavourite(dsm, path),
+
+    listSharedLinks: () => listLinks(dsm),
+    createSharedLink: (path, options) => createLink(dsm, path, options),
+    revokeSharedLink: (id) => revokeLink(dsm, id),
+
+    listTasks: (signal) => listTasks(dsm, signal),
+    addTask: (uri, dest) => addTask(dsm, uri, dest),
+    pause: (id) => changeTask(dsm, 'pause', id),
+    resume: (id) => changeTask(dsm, 'resume', id),
+    changeTasks: (action, ids) => changeTasks(dsm, action, ids),
+    findTaskFiles: (ids, signal) => findTaskFiles(dsm, ids, betweenPolls(signal)),
+    deleteTask: (id, withFiles) => deleteTask(dsm, id, withFiles, betweenPolls()),
+    deleteTasks: (ids, paths, signal) =>
+      deleteTasks(dsm, {
+        ids,
+        agreedPaths: new Set(paths),
+        betweenPolls: betweenPolls(signal),
+        signal,
+      }),
+    defaultTaskFolder: () => readDefaultFolder(dsm),
+    setDefaultTaskFolder: (folder) => setDefaultFolder(dsm, folder),
+    uploadTorrent: (path) => uploadTorrent(dsm, services.fileTransport, path),
+    startTorrent: (draftId, folder, fileIndexes) =>
+      startTorrent(dsm, { draftId, folder, fileIndexes, betweenPolls: betweenPolls() }),
+    discardTorrent: (draftId) => discardTorrent(dsm, draftId),
+
+    serviceStatus,
+    syncStatus: () => Promise.all([serviceStatus('drive'), serviceStatus('cloudStation')]),
+    systemInfo: () => readSystemInfo(dsm),
+    systemLoad: () => readSystemLoad(dsm),
+    storageHealth: () => readStorageHealth(dsm),
+    statusSummary: () => readStatusSummary(dsm),
   }
 }

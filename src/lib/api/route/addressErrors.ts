@@ -1,9 +1,9 @@
-import { describeFingerprint } from '@/lib/servers/fingerprint'
+import { describeFingerprint } from '@/lib/servers/describeServer'
 import type { ProbeResult } from '@/types/certificates'
-import type { Candidate } from '@/types/route'
+import type { Candidate } from '@/types/router'
 
-import { NasError } from '../nasError'
 import { hostAndPort } from './serverOrigin'
+import { NasError } from '../nasError'
 
 type ConnectionFailure = Exclude<ProbeResult['outcome'], 'trusted' | 'untrusted'>
 

@@ -1,13 +1,13 @@
 import * as v from 'valibot'
 
-import type { Candidate, Endpoint } from '@/types/route'
+import type { Candidate, Endpoint } from '@/types/router'
 
-import { cancelledError, hasKind, NasError } from '../nasError'
-import { sendRequest } from '../sendRequest'
 import { openRoute } from './openRoute'
 import type { RouteContext } from './routeContext'
 import { hostAndPort } from './serverOrigin'
 import { inspect, readPin } from './trust'
+import { cancelledError, hasKind, NasError } from '../nasError'
+import { sendRequest } from '../sendRequest'
 
 const PING_PATH = '/webman/pingpong.cgi?action=cors&quickconnect=true'
 const INFO_PATH = '/webapi/query.cgi?api=SYNO.API.Info&version=1&method=query&query=SYNO.API.Auth'

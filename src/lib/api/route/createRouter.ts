@@ -1,4 +1,4 @@
-import type { RouterOptions, ServerRouter } from '@/types/route'
+import type { RouterOptions, ServerRouter } from '@/types/router'
 
 import { createRouteContext } from './routeContext'
 import { createSearchingRouter } from './searchingRouter'

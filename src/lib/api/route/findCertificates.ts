@@ -1,5 +1,5 @@
 import type { Certificate, ProbeResult } from '@/types/certificates'
-import type { Candidate, RouterOptions } from '@/types/route'
+import type { Candidate, RouterOptions } from '@/types/router'
 
 import { ping } from './checkAddress'
 import { createRouteContext, type RouteContext } from './routeContext'
@@ -16,13 +16,13 @@ export interface UntrustedCertificate extends Certificate {
   pinKey: string
 }
 
-interface CertificateSurvey {
+interface FoundCertificates {
   untrusted: UntrustedCertificate[]
   /** The pins that could not be checked from this network, and so are worth keeping. */
   unseenPinKeys: string[]
 }
 
-interface Sighting {
+interface ProbedAddress {
   candidate: Candidate
   shown: ProbeResult | null
 }
@@ -31,31 +31,31 @@ interface Sighting {
 export async function findCertificates(
   options: RouterOptions,
   signal: AbortSignal,
-): Promise<CertificateSurvey> {
+): Promise<FoundCertificates> {
   const { access } = options
   if (!access.allowSelfSigned) return { untrusted: [], unseenPinKeys: [] }
 
   const context = createRouteContext(options)
   const isRelay = access.connType === 'relay'
-  const sightings = isRelay
+  const probedAddresses = isRelay
     ? [await lookAtBestRoute(context, signal)]
     : await Promise.all(typedCandidates(access).map((candidate) => lookAt(context, candidate)))
 
-  const survey: CertificateSurvey = { untrusted: [], unseenPinKeys: [] }
-  for (const { candidate, shown } of sightings) {
+  const certificates: FoundCertificates = { untrusted: [], unseenPinKeys: [] }
+  for (const { candidate, shown } of probedAddresses) {
     const key = pinKey(access, candidate)
     if (shown?.outcome === 'untrusted') {
-      survey.untrusted.push({ ...shown, address: hostAndPort(candidate), pinKey: key })
+      certificates.untrusted.push({ ...shown, address: hostAndPort(candidate), pinKey: key })
     } else if (isRelay || shown?.outcome !== 'trusted') {
-      survey.unseenPinKeys.push(key)
+      certificates.unseenPinKeys.push(key)
     }
   }
-  return survey
+  return certificates
 }
 
 /** Only an address that answers as this NAS counts, so that a stranger's device is not offered. */
-async function lookAtBestRoute(context: RouteContext, signal: AbortSignal): Promise<Sighting> {
-  const found: Sighting[] = []
+async function lookAtBestRoute(context: RouteContext, signal: AbortSignal): Promise<ProbedAddress> {
+  const found: ProbedAddress[] = []
   const report = await searchServer(context, {
     async check(candidate, open) {
       const { shown } = await lookAt(context, candidate)
@@ -63,7 +63,7 @@ async function lookAtBestRoute(context: RouteContext, signal: AbortSignal): Prom
       await ping(context, { ...candidate, pin }, open)
       return { candidate, shown }
     },
-    onFound: (sighting) => found.push(sighting),
+    onFound: (probed) => found.push(probed),
     signal,
   })
   const best = found.at(-1)
@@ -71,7 +71,7 @@ async function lookAtBestRoute(context: RouteContext, signal: AbortSignal): Prom
   return best
 }
 
-async function lookAt(context: RouteContext, candidate: Candidate): Promise<Sighting> {
+async function lookAt(context: RouteContext, candidate: Candidate): Promise<ProbedAddress> {
   const shown = canBePinned(context, candidate) ? await probe(context, candidate) : null
   return { candidate, shown }
 }

@@ -1,8 +1,8 @@
-import type { Endpoint, Route } from '@/types/route'
+import type { Endpoint, Route } from '@/types/router'
 
-import { NasError } from '../nasError'
 import type { RouteContext } from './routeContext'
 import { serverOrigin } from './serverOrigin'
+import { NasError } from '../nasError'
 
 export async function openRoute(context: RouteContext, endpoint: Endpoint): Promise<Route> {
   const origin = serverOrigin(endpoint)

@@ -1,6 +1,6 @@
-import type { RouterOptions, RouteTimings } from '@/types/route'
+import type { RouterOptions, RouteTimings } from '@/types/router'
 
-import { openMemory, type OpenMemory } from './routeMemory'
+import { createRouteCache, type RouteCache } from './routeCache'
 
 /** With these, a search that finds nothing ends within 20 seconds. */
 const DEFAULT_TIMINGS: RouteTimings = {
@@ -11,15 +11,15 @@ const DEFAULT_TIMINGS: RouteTimings = {
   lookupMs: 13_000,
 }
 
-export interface RouteContext extends Omit<RouterOptions, 'memory' | 'timings'> {
-  memory: OpenMemory
+export interface RouteContext extends Omit<RouterOptions, 'cache' | 'timings'> {
+  cache: RouteCache
   timings: RouteTimings
 }
 
 export function createRouteContext(options: RouterOptions): RouteContext {
   return {
     ...options,
-    memory: openMemory(options),
+    cache: createRouteCache(options),
     timings: { ...DEFAULT_TIMINGS, ...options.timings },
   }
 }

@@ -2,7 +2,7 @@ import { groupBy, uniq } from 'es-toolkit'
 
 import { describeError } from '@/lib/errors'
 import { describeRoute } from '@/lib/servers/describeServer'
-import type { Candidate } from '@/types/route'
+import type { Candidate } from '@/types/router'
 
 import { hasKind, NasError, type NasErrorKind } from '../nasError'
 
@@ -29,7 +29,7 @@ export interface SearchReport {
 }
 
 /** Failures that the user can do something about, the gravest first. */
-const TELLING_KINDS: NasErrorKind[] = [
+const ACTIONABLE_KINDS: NasErrorKind[] = [
   'certificateChanged',
   'localNetworkDenied',
   'certificateInvalid',
@@ -38,7 +38,7 @@ const TELLING_KINDS: NasErrorKind[] = [
 /** The error for a search that found nothing. It says what was tried. */
 export function explainFailure(report: SearchReport): NasError {
   const tried = describeAttempts(report.attempts)
-  for (const kind of TELLING_KINDS) {
+  for (const kind of ACTIONABLE_KINDS) {
     const telling = report.attempts.find(({ error }) => hasKind(error, kind))
     if (telling) return new NasError(kind, describeError(telling.error) + tried)
   }
@@ -52,12 +52,12 @@ function describeAttempts(attempts: Attempt[]): string {
   if (attempts.length === 0) return ''
   const byPlace = groupBy(attempts, ({ candidate }) => describeRoute(candidate))
   const places = Object.entries(byPlace).map(
-    ([place, atPlace]) => `${place} (${uniq(atPlace.map(outcomeOf)).join(', ')})`,
+    ([place, atPlace]) => `${place} (${uniq(atPlace.map(describeAttempt)).join(', ')})`,
   )
   return ` Tried ${places.join(', ')}.`
 }
 
-function outcomeOf({ error }: Attempt): string {
+function describeAttempt({ error }: Attempt): string {
   if (hasKind(error, 'certificateChanged')) return 'another certificate'
   if (hasKind(error, 'certificateInvalid')) return 'untrusted certificate'
   if (hasKind(error, 'localNetworkDenied')) return 'not allowed'

@@ -1,19 +1,30 @@
 import { delay } from 'es-toolkit'
 
-import type { Candidate, Tier } from '@/types/route'
+import type { Candidate, RouteTimings, Tier } from '@/types/router'
 
-import { cancelledError, hasKind } from '../nasError'
 import { planRelaySearch } from './quickConnect/planRelaySearch'
-import { raceTiers } from './raceTiers'
 import type { RouteContext } from './routeContext'
 import type { Attempt, OpenRelay, SearchPlan, SearchReport } from './searchReport'
 import { hostAndPort } from './serverOrigin'
 import { typedCandidates } from './typedCandidates'
+import { withDeadline } from './withDeadline'
+import { cancelledError, hasKind } from '../nasError'
 
 interface Search<Found> {
   /** Rejects if the address does not work. */
   check: (candidate: Candidate, signal: AbortSignal) => Promise<Found>
   onFound: (found: Found) => void
+  signal: AbortSignal
+}
+
+const TIERS: Tier[] = ['lan', 'wan', 'relay']
+
+interface Race<Found> {
+  /** Rejects when no address of that tier works. */
+  searchTier: (tier: Tier, signal: AbortSignal) => Promise<Found>
+  /** Called for the first tier that works, and again for each better one that follows. */
+  onFound: (found: Found) => void
+  timings: RouteTimings
   signal: AbortSignal
 }
 
@@ -68,4 +79,27 @@ export async function searchServer<Found>(
   await raceTiers({ searchTier, onFound, timings, signal })
   if (signal.aborted) throw cancelledError()
   return { attempts: [...attempts.values()], wasRelayRefused, lookupError: plan.lookupError }
+}
+
+/**
+ * Starts the tiers in order without waiting for one to time out, and ends on the tier that trying
+ * them one by one would pick.
+ */
+export async function raceTiers<Found>(race: Race<Found>): Promise<void> {
+  const { searchTier, onFound, timings, signal } = race
+  const controllers = TIERS.map(() => new AbortController())
+  const stopFrom = (rank: number) => controllers.slice(rank).forEach((each) => each.abort())
+  signal.addEventListener('abort', () => stopFrom(0))
+  if (signal.aborted) return
+
+  async function run(tier: Tier, rank: number): Promise<void> {
+    const stopped = controllers[rank].signal
+    if (rank > 0) await delay(rank * timings.staggerMs, { signal: stopped })
+    const found = await withDeadline(timings.answerMs, stopped, (open) => searchTier(tier, open))
+    if (stopped.aborted) return
+    stopFrom(rank)
+    onFound(found)
+  }
+
+  await Promise.allSettled(TIERS.map(run))
 }

@@ -1,54 +1,122 @@
-import { cancelledError } from '@/lib/api/nasError'
-import type { Route, ServerRouter } from '@/types/route'
+import { omit } from 'es-toolkit'
 
-import { Choice } from './choice'
+import { cancelledError, hasKind } from '@/lib/api/nasError'
+import type { Endpoint, Route, ServerRouter } from '@/types/router'
+
+import { checkAddress } from './checkAddress'
 import { openRoute } from './openRoute'
 import type { RouteContext } from './routeContext'
+import { explainFailure } from './searchReport'
+import { searchServer } from './searchServer'
+import { withDeadline } from './withDeadline'
 
 /** For a relay ID or several addresses. None of them is used before it has proved itself. */
 export function createSearchingRouter(context: RouteContext): ServerRouter {
-  const { memory } = context
-  let choice: Choice | null = null
+  const { cache } = context
+  let selection: EndpointSelection | null = null
   let isClosed = false
 
-  function dropChoice(): void {
-    choice?.cancel()
-    choice = null
+  function dropSelection(): void {
+    selection?.cancel()
+    selection = null
   }
 
   function forget(): void {
-    dropChoice()
-    memory.dropCached()
+    dropSelection()
+    cache.clearEndpoint()
   }
 
   async function route(): Promise<Route> {
-    if (choice?.endpoint && !memory.cached()) dropChoice()
+    if (selection?.endpoint && !cache.endpoint()) dropSelection()
     // A choice that is dropped while requests wait for it sends them round to the next one.
-    while (!choice?.endpoint) {
+    while (!selection?.endpoint) {
       if (isClosed) throw cancelledError()
-      if (!choice?.isOpen) choice = new Choice(context)
-      await choice.firstAnswer
+      if (!selection?.isOpen) selection = new EndpointSelection(context)
+      await selection.firstAnswer
     }
-    return openRoute(context, choice.endpoint)
+    return openRoute(context, selection.endpoint)
   }
 
   return {
     route,
     forget,
-    provenRoute() {
+    verifiedRoute() {
       // While the choice is open its proof is only seconds old, and a better tier may yet answer.
-      if (!choice?.isOpen) dropChoice()
+      if (!selection?.isOpen) dropSelection()
       return route()
     },
     async recover(failed) {
-      if (failed.endpoint === choice?.endpoint) forget()
+      if (failed.endpoint === selection?.endpoint) forget()
       await route()
     },
-    doubt: dropChoice,
+    markUnverified: dropSelection,
     async close() {
       isClosed = true
-      dropChoice()
+      dropSelection()
       await context.tunnel?.close(context.serverId)
     },
+  }
+}
+
+/** One run of choosing an address: the cached one if it still answers, or else a search. */
+export class EndpointSelection {
+  /** The best address that has proved itself so far. */
+  endpoint: Endpoint | null = null
+  /** Addresses are still being tried. */
+  isOpen = true
+  /** Resolves when there is an endpoint or the choice is cancelled, and rejects if none works. */
+  readonly firstAnswer: Promise<void>
+
+  private readonly context: RouteContext
+  private readonly controller = new AbortController()
+
+  constructor(context: RouteContext) {
+    this.context = context
+    this.firstAnswer = new Promise((resolve, reject) => {
+      this.controller.signal.addEventListener('abort', () => resolve())
+      this.choose(resolve).then(resolve, reject)
+    })
+  }
+
+  cancel(): void {
+    this.controller.abort()
+  }
+
+  private async choose(onAnswer: () => void): Promise<void> {
+    try {
+      this.endpoint = await this.verifyCached()
+      if (!this.endpoint && !this.controller.signal.aborted) await this.search(onAnswer)
+    } finally {
+      this.isOpen = false
+    }
+  }
+
+  /** Why it failed does not matter here, since the search that follows tries it again. */
+  private async verifyCached(): Promise<Endpoint | null> {
+    const { cache, timings } = this.context
+    const cached = cache.endpoint()
+    if (!cached || !cache.read().isSettled) return null
+    return withDeadline(timings.headStartMs, this.controller.signal, (signal) =>
+      checkAddress(this.context, cached, signal),
+    ).catch(() => null)
+  }
+
+  private async search(onAnswer: () => void): Promise<void> {
+    const { cache } = this.context
+    cache.clearEndpoint()
+    const report = await searchServer(this.context, {
+      check: (candidate, signal) => checkAddress(this.context, candidate, signal),
+      onFound: (endpoint) => {
+        this.endpoint = endpoint
+        cache.setEndpoint(omit(endpoint, ['pin']))
+        onAnswer()
+      },
+      signal: this.controller.signal,
+    })
+    if (!this.endpoint) throw explainFailure(report)
+
+    // iOS also denies the local network while it is still asking the user about it.
+    const wasLanDenied = report.attempts.some(({ error }) => hasKind(error, 'localNetworkDenied'))
+    if (!wasLanDenied) cache.update({ isSettled: true })
   }
 }

@@ -1,12 +1,12 @@
 import { noop } from 'es-toolkit'
 
-import { shareWhileRunning } from '@/lib/shareWhileRunning'
-import type { Candidate, Route, ServerRouter } from '@/types/route'
+import { singleFlight } from '@/lib/singleFlight'
+import type { Candidate, Route, ServerRouter } from '@/types/router'
 
-import { cancelledError, hasKind } from '../nasError'
 import { openRoute } from './openRoute'
 import type { RouteContext } from './routeContext'
 import { inspect, readPin } from './trust'
+import { cancelledError, hasKind } from '../nasError'
 
 /**
  * With one address there is nothing to choose, and every connection checks the certificate by
@@ -16,7 +16,7 @@ export function createSingleAddressRouter(
   context: RouteContext,
   candidate: Candidate,
 ): ServerRouter {
-  const inspectOnce = shareWhileRunning(() => inspect(context, candidate))
+  const inspectOnce = singleFlight(() => inspect(context, candidate))
   let hasValidCertificate = false
   let isClosed = false
 
@@ -37,10 +37,10 @@ export function createSingleAddressRouter(
 
   return {
     route,
-    provenRoute: route,
+    verifiedRoute: route,
     recover,
     forget: noop,
-    doubt: noop,
+    markUnverified: noop,
     async close() {
       isClosed = true
       await context.tunnel?.close(context.serverId)

@@ -1,5 +1,5 @@
 import type { ProbeResult } from '@/types/certificates'
-import type { Candidate, Endpoint } from '@/types/route'
+import type { Candidate, Endpoint } from '@/types/router'
 import type { Address, ServerAccess } from '@/types/server'
 
 import { certificateError, connectionError } from './addressErrors'

@@ -1,5 +1,5 @@
 import { isHomeHost, isHost } from '@/lib/servers/hosts'
-import type { Candidate } from '@/types/route'
+import type { Candidate } from '@/types/router'
 import type { ServerAccess } from '@/types/server'
 
 /** The addresses in a server's own settings. A server with a relay ID has none. */

@@ -1,16 +1,16 @@
-import { refuse } from '@/lib/api/nasError'
+import { throwInvalidInput } from '@/lib/api/nasError'
 import { quoteName } from '@/lib/files/describeEntry'
-import { pathsLeadingTo } from '@/lib/files/paths'
-import type { Plan } from '@/types/operations'
+import { pathsWithAncestors } from '@/lib/files/paths'
+import type { Plan } from '@/types/jobs'
 
 import { jobKindFor } from './work'
 
-export interface Reach {
+export interface AffectedPaths {
   reads: string[]
   changes: string[]
 }
 
-export function reachOf({ action, batches }: Plan): Reach {
+export function affectedPathsOf({ action, batches }: Plan): AffectedPaths {
   const sources = batches.flatMap(({ paths }) => paths)
   const targets = batches.flatMap((batch) => batch.targets)
   const removesSources = ['move', 'delete'].includes(jobKindFor(action))
@@ -20,25 +20,27 @@ export function reachOf({ action, batches }: Plan): Reach {
 }
 
 /** DSM would delete a folder while it is still being copied, and both would end up incomplete. */
-export function assertNotBusy(wanted: Reach, running: Plan[]): void {
-  for (const taken of running.map(reachOf)) {
+export function assertNotBusy(wanted: AffectedPaths, running: Plan[]): void {
+  for (const taken of running.map(affectedPathsOf)) {
     const busy =
       findOverlap(wanted.changes, [...taken.reads, ...taken.changes]) ??
       findOverlap(wanted.reads, taken.changes)
-    if (busy) refuse(`A job is still working on ${quoteName(busy)}. Wait for it, or cancel it.`)
+    if (busy)
+      throwInvalidInput(`A job is still working on ${quoteName(busy)}. Wait for it, or cancel it.`)
   }
 }
 
 /** Or deleting a file just after asking for its download would lose the only copy. */
-export function assertNotInTransfer(wanted: Reach, pathsInTransfer: string[]): void {
+export function assertNotInTransfer(wanted: AffectedPaths, pathsInTransfer: string[]): void {
   const busy = findOverlap(wanted.changes, pathsInTransfer)
-  if (busy) refuse(`A transfer still needs ${quoteName(busy)}. Wait for it, or cancel it.`)
+  if (busy)
+    throwInvalidInput(`A transfer still needs ${quoteName(busy)}. Wait for it, or cancel it.`)
 }
 
 /** A path of either list that is, or holds, a path of the other. */
 function findOverlap(some: string[], others: string[]): string | undefined {
-  const towardsSome = pathsLeadingTo(some)
-  const towardsOthers = pathsLeadingTo(others)
+  const towardsSome = pathsWithAncestors(some)
+  const towardsOthers = pathsWithAncestors(others)
   return (
     others.find((path) => towardsSome.has(path)) ?? some.find((path) => towardsOthers.has(path))
   )

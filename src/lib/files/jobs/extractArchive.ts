@@ -1,35 +1,35 @@
-import { hasCode } from '@/lib/api/nasError'
+import { hasCode, hasKind } from '@/lib/api/nasError'
+import { errorCodeOf } from '@/lib/errorCodes'
 import { type ArchivePreview, createFreeFolder, previewArchive, stemOf } from '@/lib/files/archives'
-import { quoteName } from '@/lib/files/describeEntry'
 import { WRONG_ARCHIVE_PASSWORD } from '@/lib/files/fileErrors'
 import { assertDestination } from '@/lib/files/guards'
+import { childPath, parentOf } from '@/lib/files/paths'
 import type { NameClashChoice } from '@/types/clashes'
-import type { ExtractQuestions, Outcome } from '@/types/operations'
+import type { ExtractQuestions, FinishedJob, JobNote } from '@/types/jobs'
 
-import { replaceWithExtracted } from './replaceWithExtracted'
-import { batchOf, isAllDone, type Workplace } from './work'
+import { batchOf, isAllDone, type JobContext, placementBatches } from './work'
 
 /** Where one try puts the archive's content. */
-interface Site {
+interface ExtractTarget {
   destination: string
   targets: string[]
   /** Nothing had any of the archive's names before, so all that has them now came out of it. */
   wasClear: boolean
   overwrite?: boolean
-  note?: string
+  note?: JobNote
 }
 
 const CHOICES: NameClashChoice[] = ['newFolder', 'skip', 'replace']
-const KEPT = 'Any files that were already there were kept.'
+const KEPT: JobNote = { kind: 'keptExisting' }
 
 /** Resolves to null if the user cancels before anything is written. The password stays in here. */
 export async function extractArchive(
-  workplace: Workplace,
+  context: JobContext,
   archivePath: string,
   folder: string,
   { askAboutClash, askForPassword }: ExtractQuestions,
-): Promise<Outcome | null> {
-  const { client, run, dismiss } = workplace
+): Promise<FinishedJob | null> {
+  const { client, run, dismiss } = context
   let password: string | undefined
 
   async function obtainPassword(): Promise<boolean> {
@@ -46,36 +46,40 @@ export async function extractArchive(
     }
   }
 
-  async function inNewFolder(name = stemOf(archivePath)): Promise<Site> {
+  async function inNewFolder(name = stemOf(archivePath)): Promise<ExtractTarget> {
     const destination = await createFreeFolder(client, folder, name)
     return { destination, targets: [destination], wasClear: true }
   }
 
-  async function unpack(site: Site): Promise<Outcome> {
-    const { destination, note } = site
-    const batches = [batchOf([archivePath], site)]
-    const outcome = await run(
+  async function unpack(target: ExtractTarget): Promise<FinishedJob> {
+    const { destination, note } = target
+    const batches = [batchOf([archivePath], target)]
+    const finishedJob = await run(
       { action: 'extract', destination, note, batches, results: [] },
       password,
     )
-    const isLocked = outcome.results.some(({ code }) => code === WRONG_ARCHIVE_PASSWORD)
-    if (!isLocked || !(await obtainPassword())) return outcome
+    const isLocked = finishedJob.results.some(
+      ({ error }) => error === 'archiveLocked' || error === `file:${WRONG_ARCHIVE_PASSWORD}`,
+    )
+    if (!isLocked || !(await obtainPassword())) return finishedJob
 
     // A failed try leaves empty files, which the next would skip. They can be overwritten only
     // where they cannot be the user's own.
-    const leftovers = `The try without the password may have left empty files in ${quoteName(folder)}.`
-    const next = site.wasClear
-      ? { ...site, overwrite: true }
+    const leftovers: JobNote = { kind: 'emptyFilesLeft', folder }
+    const next = target.wasClear
+      ? { ...target, overwrite: true }
       : { ...(await inNewFolder()), note: leftovers }
-    dismiss(outcome.id)
+    dismiss(finishedJob.id)
     return unpack(next)
   }
 
   /** Extracting straight over files would empty them if the password or the archive were bad. */
-  async function unpackThenReplace(): Promise<Outcome> {
-    const site = await inNewFolder(`${stemOf(archivePath)} (extracted)`)
-    const outcome = await unpack(site)
-    return isAllDone(outcome) ? replaceWithExtracted(workplace, outcome, site.destination) : outcome
+  async function unpackThenReplace(): Promise<FinishedJob> {
+    const target = await inNewFolder(`${stemOf(archivePath)} (extracted)`)
+    const finishedJob = await unpack(target)
+    return isAllDone(finishedJob)
+      ? replaceWithExtracted(context, finishedJob, target.destination)
+      : finishedJob
   }
 
   assertDestination(folder)
@@ -95,4 +99,44 @@ export async function extractArchive(
   if (answer.choice === 'replace') return unpackThenReplace()
   if (answer.choice === 'newFolder') return unpack(await inNewFolder())
   return unpack({ destination: folder, targets, wasClear: false, note: KEPT })
+}
+
+/** Moves all that was extracted into a temporary folder up over the files beside that folder. */
+export async function replaceWithExtracted(
+  context: JobContext,
+  extraction: FinishedJob,
+  temporary: string,
+): Promise<FinishedJob> {
+  let move: FinishedJob
+  try {
+    move = await moveContentUp(context, temporary)
+  } catch (error) {
+    if (hasKind(error, 'cancelled')) throw error
+    return { ...extraction, note: { kind: 'nothingReplaced', error: errorCodeOf(error) } }
+  }
+  if (!isAllDone(move)) return { ...move, note: { kind: 'restIsIn', folder: temporary } }
+
+  const isRemoved = await removeIfEmpty(context, temporary).catch(() => false)
+  const note: JobNote | undefined = isRemoved
+    ? undefined
+    : { kind: 'folderLeft', folder: temporary }
+  return { ...extraction, destination: parentOf(temporary), note }
+}
+
+async function moveContentUp({ client, run }: JobContext, folder: string): Promise<FinishedJob> {
+  const destination = parentOf(folder)
+  const entries = await client.list(folder)
+  const placements = entries.map(({ path, name }) => ({
+    source: path,
+    target: childPath(destination, name),
+  }))
+  const batches = placementBatches(placements, { overwrite: true })
+  return run({ action: 'move', destination, batches, results: [] })
+}
+
+async function removeIfEmpty({ client, run }: JobContext, folder: string): Promise<boolean> {
+  const entries = await client.list(folder)
+  if (entries.length > 0) return false
+  const batches = [batchOf([folder])]
+  return isAllDone(await run({ action: 'delete', destination: null, batches, results: [] }))
 }

@@ -1,30 +1,35 @@
 import { partition } from 'es-toolkit'
 
-import { decideClashes } from '@/lib/files/decideClashes'
+import { decideClashes, findNamesakes } from '@/lib/files/clashes'
 import { notFoundError } from '@/lib/files/fileErrors'
-import { findNamesakes } from '@/lib/files/findNamesakes'
-import { pathsLeadingTo } from '@/lib/files/paths'
+import { pathsWithAncestors } from '@/lib/files/paths'
 import type { AskAboutClash, NameClash, NameClashChoice } from '@/types/clashes'
+import type { Work } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
-import type { Work } from '@/types/operations'
 
-import { type Finding, findingFrom, type Placement, placementBatches, toResults } from './work'
+import {
+  type ItemOutcome,
+  outcomeFromError,
+  type Placement,
+  placementBatches,
+  toResults,
+} from './work'
 
 type Clash = Placement & NameClash
 
-interface Survey {
+interface SortedPlacements {
   free: Placement[]
   clashes: Clash[]
-  ruledOut: [path: string, finding: Finding][]
+  ruledOut: [path: string, itemOutcome: ItemOutcome][]
 }
 
-export const NAME_TAKEN: Finding = { verdict: 'skipped', reason: 'Its name is already in use.' }
+export const NAME_TAKEN: ItemOutcome = { status: 'skipped', error: 'nameInUse' }
 
-const ALREADY_HERE: Finding = { verdict: 'skipped', reason: 'It is already in this folder.' }
-const TWIN: Finding = { verdict: 'skipped', reason: 'Another of the items has the same name.' }
-const IN_ITS_OWN_WAY: Finding = {
-  verdict: 'failed',
-  reason: 'It would replace one of the items, or a folder that holds one.',
+const ALREADY_HERE: ItemOutcome = { status: 'skipped', error: 'alreadyInFolder' }
+const DUPLICATE_NAME: ItemOutcome = { status: 'skipped', error: 'duplicateName' }
+const REPLACES_A_SOURCE: ItemOutcome = {
+  status: 'failed',
+  error: 'replacesSource',
 }
 
 /** Checks a copy or a move and asks about each clash. Resolves to null if the user cancels. */
@@ -33,7 +38,7 @@ export async function planPlacements(
   placements: Placement[],
   ask: AskAboutClash,
 ): Promise<Work | null> {
-  const { free, clashes, ruledOut } = await survey(client, placements)
+  const { free, clashes, ruledOut } = await sortPlacements(client, placements)
   // The NAS would not replace a name that only looks the same. It would keep both.
   const [same, alike] = partition(clashes, ({ existing, target }) =>
     isSameName(existing.name, target),
@@ -56,25 +61,28 @@ export async function planPlacements(
   }
 }
 
-async function survey(client: NasClient, placements: Placement[]): Promise<Survey> {
+async function sortPlacements(
+  client: NasClient,
+  placements: Placement[],
+): Promise<SortedPlacements> {
   const sources = placements.map(({ source }) => source)
   const targets = placements.map(({ target }) => target)
   const [arrivals, namesakes] = await Promise.all([
     client.lookUp(sources),
     findNamesakes(client, targets),
   ])
-  const needed = pathsLeadingTo(sources)
+  const needed = pathsWithAncestors(sources)
   const claimed = new Set<string>()
-  const missing = findingFrom(notFoundError())
+  const missing = outcomeFromError(notFoundError())
 
-  const { free, clashes, ruledOut }: Survey = { free: [], clashes: [], ruledOut: [] }
+  const { free, clashes, ruledOut }: SortedPlacements = { free: [], clashes: [], ruledOut: [] }
   placements.forEach(({ source, target }, index) => {
     const incoming = arrivals[index]
     const existing = namesakes[index]
     if (!incoming) ruledOut.push([source, missing])
     else if (source === target) ruledOut.push([source, ALREADY_HERE])
-    else if (claimed.has(target)) ruledOut.push([source, TWIN])
-    else if (needed.has(target)) ruledOut.push([source, IN_ITS_OWN_WAY])
+    else if (claimed.has(target)) ruledOut.push([source, DUPLICATE_NAME])
+    else if (needed.has(target)) ruledOut.push([source, REPLACES_A_SOURCE])
     else if (existing) clashes.push({ source, target, existing, incoming })
     else free.push({ source, target })
     claimed.add(target)

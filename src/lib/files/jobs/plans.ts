@@ -1,34 +1,36 @@
 import { chunk, partition, uniq } from 'es-toolkit'
 
 import { PATHS_PER_REQUEST } from '@/lib/api/dsm/fileStation/lookUp'
-import { refuse } from '@/lib/api/nasError'
+import { throwInvalidInput } from '@/lib/api/nasError'
 import { findZipPath } from '@/lib/files/archives'
 import { notFoundError } from '@/lib/files/fileErrors'
 import { assertDestination, assertItems, assertRemovable } from '@/lib/files/guards'
 import { childPath, nameOf, outermost, parentOf } from '@/lib/files/paths'
 import { isInRecycleBin, originalPathOf } from '@/lib/files/recycleBin'
 import type { AskAboutClash } from '@/types/clashes'
+import type { Clipboard, Plan } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
-import type { Clipboard, Plan } from '@/types/operations'
 
 import { planPlacements } from './planPlacements'
-import { batchOf, findingFrom, toResults } from './work'
+import { batchOf, outcomeFromError, toResults } from './work'
 
 /** Null means that there is nothing to do, or that the user cancelled. */
-export type Draft = Omit<Plan, 'serverId'> | null
+export type PlanDraft = Omit<Plan, 'serverId'> | null
 
 export async function planPaste(
   client: NasClient,
   { paths, mode }: Clipboard,
   folder: string,
   ask: AskAboutClash,
-): Promise<Draft> {
+): Promise<PlanDraft> {
   if (mode === 'cut') assertRemovable(paths)
   else assertItems(paths)
   assertDestination(folder, paths)
   if (paths.every((path) => parentOf(path) === folder)) {
     if (mode === 'cut') return null
-    refuse(paths.length === 1 ? 'This item is already here.' : 'These items are already here.')
+    throwInvalidInput(
+      paths.length === 1 ? 'This item is already here.' : 'These items are already here.',
+    )
   }
 
   const placements = outermost(paths).map((source) => ({
@@ -39,11 +41,11 @@ export async function planPaste(
   return work && { ...work, action: mode === 'cut' ? 'move' : 'copy', destination: folder }
 }
 
-export async function planDelete(client: NasClient, selected: string[]): Promise<Draft> {
+export async function planDelete(client: NasClient, selected: string[]): Promise<PlanDraft> {
   assertRemovable(selected)
   // DSM deletes a path that does not exist without a word.
   const [present, missing] = await splitByPresence(client, outermost(selected))
-  const gone = findingFrom(notFoundError())
+  const gone = outcomeFromError(notFoundError())
   return {
     action: 'delete',
     destination: null,
@@ -53,7 +55,7 @@ export async function planDelete(client: NasClient, selected: string[]): Promise
 }
 
 /** One zip is one request, however many paths it takes. */
-export async function planCompress(client: NasClient, selected: string[]): Promise<Draft> {
+export async function planCompress(client: NasClient, selected: string[]): Promise<PlanDraft> {
   assertItems(selected)
   const paths = outermost(selected)
   assertDestination(parentOf(paths[0]))
@@ -67,9 +69,10 @@ export async function planRestore(
   client: NasClient,
   paths: string[],
   ask: AskAboutClash,
-): Promise<Draft> {
+): Promise<PlanDraft> {
   assertRemovable(paths)
-  if (!paths.every(isInRecycleBin)) refuse('Only items in a recycle bin can be restored.')
+  if (!paths.every(isInRecycleBin))
+    throwInvalidInput('Only items in a recycle bin can be restored.')
   const placements = outermost(paths).map((source) => ({ source, target: originalPathOf(source) }))
   const work = await planPlacements(client, placements, ask)
   if (!work) return null

@@ -1,7 +1,8 @@
 import { sumBy } from 'es-toolkit'
 import * as v from 'valibot'
 
-import type { Job } from '@/types/operations'
+import { errorCodeSchema } from '@/lib/errorCodes'
+import type { Job } from '@/types/jobs'
 
 // Android cannot read back a stored value over 2 MB, and a character takes up to three bytes.
 const MAX_STORED_PATH_CHARACTERS = 400_000
@@ -19,10 +20,15 @@ const batchSchema = v.object({
 
 const resultSchema = v.object({
   ...items,
-  verdict: v.picklist(['done', 'skipped', 'failed', 'cancelled', 'unknown']),
-  reason: v.optional(v.string()),
-  code: v.optional(v.number()),
+  status: v.picklist(['done', 'skipped', 'failed', 'cancelled', 'unknown']),
+  error: v.optional(errorCodeSchema),
 })
+
+const noteSchema = v.variant('kind', [
+  v.object({ kind: v.literal('keptExisting') }),
+  v.object({ kind: v.picklist(['emptyFilesLeft', 'restIsIn', 'folderLeft']), folder: v.string() }),
+  v.object({ kind: v.literal('nothingReplaced'), error: errorCodeSchema }),
+])
 
 export const storedJobsSchema = v.array(
   v.object({
@@ -30,7 +36,7 @@ export const storedJobsSchema = v.array(
     serverId: v.string(),
     action: v.picklist(['copy', 'move', 'delete', 'compress', 'extract', 'restore']),
     destination: v.nullable(v.string()),
-    note: v.optional(v.string()),
+    note: v.optional(noteSchema),
     batches: v.array(batchSchema),
     results: v.array(resultSchema),
     batchProgress: v.number(),

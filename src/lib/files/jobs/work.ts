@@ -1,23 +1,22 @@
 import { chunk, groupBy, sumBy } from 'es-toolkit'
 
 import { PATHS_PER_REQUEST } from '@/lib/api/dsm/fileStation/lookUp'
-import { NasError } from '@/lib/api/nasError'
-import { describeError } from '@/lib/errors'
+import { errorCodeOf } from '@/lib/errorCodes'
 import { parentOf } from '@/lib/files/paths'
-import type { JobKind } from '@/types/jobs'
-import type { NasClient } from '@/types/nasClient'
 import type {
   Batch,
+  FinishedJob,
+  ItemsResult,
+  ItemStatus,
   Job,
   JobAction,
-  Outcome,
   Plan,
-  Result,
-  Verdict,
   Work,
-} from '@/types/operations'
+} from '@/types/jobs'
+import type { NasClient } from '@/types/nasClient'
+import type { JobKind } from '@/types/nasJobs'
 
-export type Finding = Pick<Result, 'verdict' | 'reason' | 'code'>
+export type ItemOutcome = Pick<ItemsResult, 'status' | 'error'>
 
 export interface Placement {
   source: string
@@ -25,9 +24,9 @@ export interface Placement {
 }
 
 /** What an operation of several jobs needs, bound to one server. */
-export interface Workplace {
+export interface JobContext {
   client: NasClient
-  run: (plan: Omit<Plan, 'serverId'>, password?: string) => Promise<Outcome>
+  run: (plan: Omit<Plan, 'serverId'>, password?: string) => Promise<FinishedJob>
   dismiss: (jobId: string) => void
 }
 
@@ -60,38 +59,37 @@ export function placementBatches(
   )
 }
 
-export function findingFrom(error: unknown, verdict: Verdict = 'failed'): Finding {
-  const code = error instanceof NasError ? error.code : undefined
-  return { verdict, reason: describeError(error), code }
+export function outcomeFromError(error: unknown, status: ItemStatus = 'failed'): ItemOutcome {
+  return { status, error: errorCodeOf(error) }
 }
 
-export function resultFor({ paths, count }: Batch, finding: Finding): Result {
-  return { ...finding, paths, count }
+export function resultFor({ paths, count }: Batch, itemOutcome: ItemOutcome): ItemsResult {
+  return { ...itemOutcome, paths, count }
 }
 
-/** Puts the items that share a finding into one result. */
-export function toResults(findings: [path: string, finding: Finding][]): Result[] {
-  const groups = groupBy(findings, ([, { verdict, reason }]) => `${verdict} ${reason}`)
+/** Puts the items that share an outcome into one result. */
+export function toResults(outcomes: [path: string, itemOutcome: ItemOutcome][]): ItemsResult[] {
+  const groups = groupBy(outcomes, ([, { status, error }]) => `${status} ${error}`)
   return Object.values(groups).map((group) => {
-    const [[, finding]] = group
-    return { ...finding, paths: group.map(([path]) => path), count: group.length }
+    const [[, itemOutcome]] = group
+    return { ...itemOutcome, paths: group.map(([path]) => path), count: group.length }
   })
 }
 
-export function resultsWith({ results }: Results, ...verdicts: Verdict[]): Result[] {
-  return results.filter(({ verdict }) => verdicts.includes(verdict))
+export function resultsWith({ results }: Results, ...statuses: ItemStatus[]): ItemsResult[] {
+  return results.filter(({ status }) => statuses.includes(status))
 }
 
-export function countItems(groups: (Batch | Result)[]): number {
+export function countItems(groups: (Batch | ItemsResult)[]): number {
   return sumBy(groups, ({ count }) => count)
 }
 
 export function isAllDone({ results }: Results): boolean {
-  return results.every(({ verdict }) => verdict === 'done')
+  return results.every(({ status }) => status === 'done')
 }
 
 /** What the user neither asked for nor chose. */
-export function problemsOf(work: Results): Result[] {
+export function problemsOf(work: Results): ItemsResult[] {
   return resultsWith(work, 'failed', 'unknown')
 }
 

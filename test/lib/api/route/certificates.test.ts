@@ -22,32 +22,32 @@ async function startServer() {
 }
 
 describe('a self-signed server', () => {
-  it('is refused, for its certificate, with the toggle off', async () => {
+  test('is refused, for its certificate, with the toggle off', async () => {
     const { internet, pinned } = await startServer()
     const { client } = routedClient(internet, accessAt(HOME_ADDRESS), pinned)
     await expect(client.list('/')).rejects.toMatchObject({ kind: 'certificateInvalid' })
   })
 
-  it('is refused with the toggle on until it has a pin', async () => {
+  test('is refused with the toggle on until it has a pin', async () => {
     const { internet } = await startServer()
     const { client } = routedClient(internet, ALLOWING)
     await expect(client.list('/')).rejects.toThrow('Test & Save')
   })
 
-  it('works with its pin', async () => {
+  test('works with its pin', async () => {
     const { internet, pinned } = await startServer()
     const { client } = routedClient(internet, ALLOWING, pinned)
     await expect(client.list('/docs')).resolves.toEqual([])
   })
 
-  it('is said to differ once it shows another certificate', async () => {
+  test('is said to differ once it shows another certificate', async () => {
     const { internet, pinned } = await startServer()
     await placeStranger(internet, HOME_ADDRESS, await createCertificate(['synology']))
     const { client } = routedClient(internet, ALLOWING, pinned)
     await expect(client.list('/')).rejects.toMatchObject({ kind: 'certificateChanged' })
   })
 
-  it('gets neither a call nor a thumbnail request once it shows another certificate', async () => {
+  test('gets neither a call nor a thumbnail request once it shows another certificate', async () => {
     const { internet, pinned } = await startServer()
     const { client, options } = routedClient(internet, ALLOWING, pinned)
     await client.list('/docs')
@@ -63,7 +63,7 @@ describe('a self-signed server', () => {
     expect([...asked]).toEqual([])
   })
 
-  it('leaves the tunnel when it gets a valid certificate', async () => {
+  test('leaves the tunnel when it gets a valid certificate', async () => {
     const { nas, internet, pinned } = await startServer()
     await internet.serve(HOME_ADDRESS, nas.listener)
     const { client, router } = routedClient(internet, ALLOWING, pinned)
@@ -73,40 +73,40 @@ describe('a self-signed server', () => {
 })
 
 describe('a server with one address', () => {
-  it('has a route without anything being dialled', async () => {
+  test('has a route without anything being dialled', async () => {
     const { internet } = await startServer()
-    await routedClient(internet, accessAt(PUBLIC_ADDRESS)).router.provenRoute()
+    await routedClient(internet, accessAt(PUBLIC_ADDRESS)).router.verifiedRoute()
     expect([...internet.dialled]).toEqual([])
   })
 
-  it('is refused if its valid certificate is for another name', async () => {
+  test('is refused if its valid certificate is for another name', async () => {
     const { nas, internet } = await startServer()
     await internet.serve(PUBLIC_ADDRESS, nas.listener, await internet.certify('other.example'))
     const { client } = routedClient(internet, accessAt(PUBLIC_ADDRESS))
     await expect(client.list('/')).rejects.toMatchObject({ kind: 'certificateInvalid' })
   })
 
-  it('points to the HTTPS switch, rather than downgrade, when its port speaks plain HTTP', async () => {
+  test('points to the HTTPS switch, rather than downgrade, when its port speaks plain HTTP', async () => {
     const { internet, plainAccess } = await startServer()
     const { client } = routedClient(internet, { ...plainAccess, https: true })
     await expect(client.list('/')).rejects.toThrow('does not use HTTPS')
   })
 
-  it('says so when the phone denies the local network', async () => {
+  test('says so when the phone denies the local network', async () => {
     const internet = await startInternet()
     const tunnel = denyingLocalNetwork()
     const { client } = routedClient(internet, accessAt(HOME_ADDRESS), { tunnel })
     await expect(client.list('/')).rejects.toMatchObject({ kind: 'localNetworkDenied' })
   })
 
-  it('dials nothing if its stored host is more than a host', async () => {
+  test('dials nothing if its stored host is more than a host', async () => {
     const internet = await startInternet()
     const access = accessAt({ host: 'nas.example@other.example', port: 5001 })
     await Promise.allSettled([routedClient(internet, access).client.list('/')])
     expect([...internet.dialled]).toEqual([])
   })
 
-  it.each([
+  test.each([
     ['trusted', accessAt(PUBLIC_ADDRESS)],
     ['pinned', ALLOWING],
   ])('takes no login from a %s address to where it redirects', async (_, access) => {
@@ -125,21 +125,21 @@ describe('a server with one address', () => {
 describe('a server with further addresses', () => {
   const ROAMING = { ...ALLOWING, furtherAddresses: [PUBLIC_ADDRESS] }
 
-  it('offers only the untrusted certificates for pinning', async () => {
+  test('offers only the untrusted certificates for pinning', async () => {
     const { internet, own } = await startServer()
     const { options } = routedClient(internet, ROAMING)
     const { untrusted } = await findCertificates(options, new AbortController().signal)
     expect(untrusted).toMatchObject([{ sha256: own.sha256, pinKey: '192.168.0.5:5001' }])
   })
 
-  it('prefers the home address, whichever was typed first', async () => {
+  test('prefers the home address, whichever was typed first', async () => {
     const { internet, pinned } = await startServer()
     const access = { ...ALLOWING, ...PUBLIC_ADDRESS, furtherAddresses: [HOME_ADDRESS] }
     const { router } = routedClient(internet, access, { ...pinned, timings: { staggerMs: 15_000 } })
     await expect(router.route()).resolves.toMatchObject({ endpoint: HOME_ADDRESS })
   })
 
-  it('moves on without an error when a stranger has the home address', async () => {
+  test('moves on without an error when a stranger has the home address', async () => {
     const { nas, internet, pinned } = await startServer()
     await internet.remove(PUBLIC_ADDRESS)
     const { client } = routedClient(internet, ROAMING, pinned)
@@ -150,7 +150,7 @@ describe('a server with further addresses', () => {
     await expect(client.list('/docs')).resolves.toEqual([])
   })
 
-  it('does not lend the pin of one address to another', async () => {
+  test('does not lend the pin of one address to another', async () => {
     const { nas, internet, own, pinned } = await startServer()
     await internet.remove(HOME_ADDRESS)
     await internet.serve(PUBLIC_ADDRESS, nas.listener, own)
@@ -160,20 +160,20 @@ describe('a server with further addresses', () => {
 })
 
 describe('without the native module', () => {
-  it('a plain HTTP server works', async () => {
+  test('a plain HTTP server works', async () => {
     const { internet, plainAccess } = await startServer()
     const { client } = routedClient(internet, plainAccess, { tunnel: null })
     await expect(client.list('/docs')).resolves.toEqual([])
   })
 
-  it('a server works by whichever address has a valid certificate', async () => {
+  test('a server works by whichever address has a valid certificate', async () => {
     const { internet, pinned } = await startServer()
     const access = { ...ALLOWING, furtherAddresses: [PUBLIC_ADDRESS] }
     const { client } = routedClient(internet, access, { ...pinned, tunnel: null })
     await expect(client.list('/docs')).resolves.toEqual([])
   })
 
-  it('a self-signed server gets no request', async () => {
+  test('a self-signed server gets no request', async () => {
     const { nas, internet, pinned } = await startServer()
     const { client } = routedClient(internet, ALLOWING, { ...pinned, tunnel: null })
     await Promise.allSettled([client.list('/')])

@@ -10,13 +10,13 @@ const GLOBAL = { host: 'global.quickconnect.to', port: 443 }
 const ON_THE_LAN = { endpoint: { tier: 'lan' } }
 
 describe('looking up a relay ID', () => {
-  it('follows the referral to its region', async () => {
+  test('follows the referral to its region', async () => {
     const { connect, questions, addresses } = await startRelayServer()
     await connect({ timings: { relayWaitMs: 60_000 } }).router.route()
     expect(questions.map(({ host }) => host)).toEqual([GLOBAL.host, addresses.control.host])
   })
 
-  it('goes straight to that region the next time', async () => {
+  test('goes straight to that region the next time', async () => {
     const { connect, questions } = await startRelayServer()
     const { router } = connect()
     await router.route()
@@ -25,30 +25,30 @@ describe('looking up a relay ID', () => {
     expect(questions.filter(({ host }) => host === GLOBAL.host)).toHaveLength(1)
   })
 
-  it('finds an ID in China when the other directory is out of reach', async () => {
+  test('finds an ID in China when the other directory is out of reach', async () => {
     const { connect } = await startRelayServer({ domain: 'quickconnect.cn' })
     const { endpoint } = await connect().router.route()
     expect(endpoint.host).toMatch(/\.quickconnect\.cn$/)
   })
 
-  it('finds a DSM 6 NAS under the older service name', async () => {
+  test('finds a DSM 6 NAS under the older service name', async () => {
     const { connect } = await startRelayServer({ profile: '6.2' })
     await expect(connect().client.list('/docs')).resolves.toEqual([])
   })
 
-  it('says when no directory knows the ID', async () => {
+  test('says when no directory knows the ID', async () => {
     const { connect } = await startRelayServer()
     const { router } = connect({ access: relayAccess({ relayId: 'another-id' }) })
     await expect(router.route()).rejects.toThrow('ID not found, or the NAS is offline')
   })
 
-  it('quotes an error number that it does not know', async () => {
+  test('quotes an error number that it does not know', async () => {
     const { connect, serveDirectory } = await startRelayServer()
     await serveDirectory(GLOBAL.host, () => ({ errno: 30 }))
     await expect(connect().router.route()).rejects.toThrow('QuickConnect error 30')
   })
 
-  it('gives up on endless referrals after 8 hosts', async () => {
+  test('gives up on endless referrals after 8 hosts', async () => {
     const { connect, serveDirectory, questions } = await startRelayServer()
     const sites = [...'abcdefghij'].map((letter) => `${letter}.quickconnect.to`)
     for (const host of [GLOBAL.host, ...sites]) {
@@ -58,7 +58,7 @@ describe('looking up a relay ID', () => {
     expect(new Set(questions.map(({ host }) => host)).size).toBe(8)
   })
 
-  it.each<[string, RequestListener]>([
+  test.each<[string, RequestListener]>([
     ['a web page', webPageListener],
     ['HTTP 503', (_request, response) => response.writeHead(503).end()],
   ])('takes %s from the directory for being offline', async (_, listener) => {
@@ -67,7 +67,7 @@ describe('looking up a relay ID', () => {
     await expect(connect().router.route()).rejects.toThrow('QuickConnect did not answer')
   })
 
-  it.each(['other.example', 'someone.direct.quickconnect.to'])(
+  test.each(['other.example', 'someone.direct.quickconnect.to'])(
     'follows no referral to %s',
     async (host) => {
       const { connect, serveDirectory, internet } = await startRelayServer()
@@ -77,7 +77,7 @@ describe('looking up a relay ID', () => {
     },
   )
 
-  it('asks no foreign control host for a tunnel', async () => {
+  test('asks no foreign control host for a tunnel', async () => {
     const { connect, registration, internet, addresses } = await startRelayServer()
     await Promise.all([addresses.lanName, addresses.wanName].map(internet.remove))
     registration.controlHost = 'other.example'
@@ -85,7 +85,7 @@ describe('looking up a relay ID', () => {
     expect(internet.dialled).not.toContain('other.example:443')
   })
 
-  it('refuses a self-signed directory, even when self-signed certificates are allowed', async () => {
+  test('refuses a self-signed directory, even when self-signed certificates are allowed', async () => {
     const { connect, internet } = await startRelayServer()
     const asked = await placeStranger(internet, GLOBAL, await createCertificate([GLOBAL.host]))
     const { router } = connect({ access: relayAccess({ allowSelfSigned: true }) })
@@ -93,7 +93,7 @@ describe('looking up a relay ID', () => {
     expect([...asked]).toEqual([])
   })
 
-  it('falls back on the last home address when the internet is down', async () => {
+  test('falls back on the last home address when the internet is down', async () => {
     const { connect, internet, addresses } = await startRelayServer()
     const { router } = connect({ timings: { staggerMs: 15_000 } })
     await router.route()

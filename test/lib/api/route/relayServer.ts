@@ -1,4 +1,4 @@
-import type { RouterOptions } from '@/types/route'
+import type { RouterOptions } from '@/types/router'
 
 import { routedClient } from './routedClient'
 import type { Profile } from '../../../../dev/nas/types'

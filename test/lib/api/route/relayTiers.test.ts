@@ -13,33 +13,33 @@ const SELF_SIGNED = { access: relayAccess({ allowSelfSigned: true }) }
 const { signal } = new AbortController()
 
 describe('the addresses of a relay ID', () => {
-  it('need no relay tunnel when the LAN answers', async () => {
+  test('need no relay tunnel when the LAN answers', async () => {
     const { connect, registration } = await startRelayServer()
     await connect(LAN_FIRST).client.list('/docs')
     expect(registration.tunnel).toBe('closed')
   })
 
-  it('include an external port that comes as text', async () => {
+  test('include an external port that comes as text', async () => {
     const { connect, registration } = await startRelayServer({ whereabouts: 'away', tunnel: 'off' })
     registration.externalPort = '15001'
     const { endpoint } = await connect().router.route()
     expect(endpoint).toMatchObject({ tier: 'wan', port: 15001 })
   })
 
-  it('leave out placeholders, port 0 and addresses that mean the phone itself', async () => {
+  test('leave out placeholders, port 0 and addresses that mean the phone itself', async () => {
     const { connect, registration, internet } = await startRelayServer({ whereabouts: 'relayOnly' })
     registration.externalPort = 0
     await connect(SELF_SIGNED).router.route()
     expect([...internet.dialled].join(' ')).not.toMatch(/null|\[::\]|fe80|127-0-0-1|:0\b/i)
   })
 
-  it('leave out bare IP addresses unless self-signed certificates are allowed', async () => {
+  test('leave out bare IP addresses unless self-signed certificates are allowed', async () => {
     const { connect, internet } = await startRelayServer({ whereabouts: 'relayOnly' })
     await connect().router.route()
     expect([...internet.dialled].join(' ')).not.toMatch(/192\.168|203\.0/)
   })
 
-  it.each(['portal', 'relayName'] as const)(
+  test.each(['portal', 'relayName'] as const)(
     'reach the NAS by the other form of relay when the %s is down',
     async (form) => {
       const { connect, internet, addresses } = await startRelayServer({ whereabouts: 'relayOnly' })
@@ -48,7 +48,7 @@ describe('the addresses of a relay ID', () => {
     },
   )
 
-  it('open the relay tunnel again after it has closed', async () => {
+  test('open the relay tunnel again after it has closed', async () => {
     const { connect, registration } = await startRelayServer({ whereabouts: 'relayOnly' })
     const { client } = connect()
     await client.list('/docs')
@@ -56,20 +56,20 @@ describe('the addresses of a relay ID', () => {
     await expect(client.list('/docs')).resolves.toEqual([])
   })
 
-  it('are searched again once the user has allowed the local network', async () => {
+  test('are searched again once the user has allowed the local network', async () => {
     const { connect, internet, addresses, nas } = await startRelayServer()
     await internet.remove(addresses.lanName)
     const { client, router } = connect({ tunnel: denyingLocalNetwork() })
     await client.list('/docs')
 
     await internet.serve(addresses.lanName, nasListener(nas))
-    router.doubt()
+    router.markUnverified()
     await eventually(() =>
       expect(router.route()).resolves.toMatchObject({ endpoint: { tier: 'lan' } }),
     )
   })
 
-  it('are pinged again while a new relay tunnel is still opening', async () => {
+  test('are pinged again while a new relay tunnel is still opening', async () => {
     const { connect, internet, addresses, nas } = await startRelayServer({
       whereabouts: 'relayOnly',
     })
@@ -81,7 +81,7 @@ describe('the addresses of a relay ID', () => {
     await expect(connect().router.route()).resolves.toMatchObject({ endpoint: { portal: true } })
   })
 
-  it('are named in the error when none works', async () => {
+  test('are named in the error when none works', async () => {
     const { connect, internet, addresses } = await startRelayServer({ tunnel: 'off' })
     await placeStranger(internet, addresses.lanName)
     await internet.remove(addresses.wanName)
@@ -101,9 +101,9 @@ describe('another NAS that takes over the cached LAN address', () => {
     return { ...connection, connect, nas, asked }
   }
 
-  it.each([
+  test.each([
     ['a network change', 'forget'],
-    ['a return to the foreground', 'doubt'],
+    ['a return to the foreground', 'markUnverified'],
   ] as const)('sees only pings after %s', async (_, notify) => {
     const { router, client, asked } = await takeOver()
     router[notify]()
@@ -111,20 +111,20 @@ describe('another NAS that takes over the cached LAN address', () => {
     expect([...asked]).toEqual([PING])
   })
 
-  it('sees only pings after a restart', async () => {
+  test('sees only pings after a restart', async () => {
     const { connect, options, asked } = await takeOver()
-    await Promise.allSettled([connect({ memory: options.memory }).client.list('/docs')])
+    await Promise.allSettled([connect({ cache: options.cache }).client.list('/docs')])
     expect([...asked]).toEqual([PING])
   })
 
-  it('is given no login', async () => {
+  test('is given no login', async () => {
     const { router } = await takeOver()
-    await expect(router.provenRoute()).rejects.toThrow('not this NAS')
+    await expect(router.verifiedRoute()).rejects.toThrow('not this NAS')
   })
 })
 
 describe('the certificate to pin for a relay ID', () => {
-  it('is the one that the NAS shows on its LAN address', async () => {
+  test('is the one that the NAS shows on its LAN address', async () => {
     const { connect, ownCertificate } = await startRelayServer({ profile: '6.2' })
     const { untrusted } = await findCertificates(connect(SELF_SIGNED).options, signal)
     expect(untrusted).toMatchObject([
@@ -132,7 +132,7 @@ describe('the certificate to pin for a relay ID', () => {
     ])
   })
 
-  it('then opens the LAN address', async () => {
+  test('then opens the LAN address', async () => {
     const { connect } = await startRelayServer({ profile: '6.2' })
     const { untrusted } = await findCertificates(connect(SELF_SIGNED).options, signal)
     const [{ pinKey, sha256 }] = untrusted
@@ -141,7 +141,7 @@ describe('the certificate to pin for a relay ID', () => {
     expect(route).toMatchObject({ tunnelled: true, endpoint: { tier: 'lan' } })
   })
 
-  it('is never that of the relay on port 443', async () => {
+  test('is never that of the relay on port 443', async () => {
     const { connect, internet, addresses, nas, ownCertificate } = await startRelayServer({
       whereabouts: 'relayOnly',
       tunnel: 'open',
@@ -152,7 +152,7 @@ describe('the certificate to pin for a relay ID', () => {
     await expect(findCertificates(options, signal)).rejects.toMatchObject({ kind: 'unreachable' })
   })
 
-  it('is never that of another device on the LAN address', async () => {
+  test('is never that of another device on the LAN address', async () => {
     const { connect, internet, addresses, ownCertificate } = await startRelayServer({
       profile: '6.2',
     })

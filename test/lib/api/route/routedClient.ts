@@ -1,8 +1,8 @@
 import { createNasClient } from '@/lib/api/dsm/createNasClient'
 import { createRouter } from '@/lib/api/route/createRouter'
-import { createMemory } from '@/lib/memory'
-import { createScratchVault, newAccount } from '@/lib/servers/account'
-import type { RouteMemory, RouterOptions } from '@/types/route'
+import { createCachedValue } from '@/lib/cachedValue'
+import { createMemoryAccountStore, newAccount } from '@/lib/servers/account'
+import type { CachedRoute, RouterOptions } from '@/types/router'
 import type { ServerAccess } from '@/types/server'
 
 import { ACCOUNTS } from '../../../../dev/fakeNas'
@@ -24,7 +24,7 @@ export function routedClient(
     http: services.http,
     tunnel: services.tunnel,
     readPins: async () => ({}),
-    memory: createMemory<RouteMemory>(),
+    cache: createCachedValue<CachedRoute>(),
     now: Date.now,
     ...overrides,
     timings: { ...services.routeTimings, ...overrides.timings },
@@ -35,8 +35,10 @@ export function routedClient(
   const client = createNasClient({
     services,
     router,
-    vault: createScratchVault(newAccount(ACCOUNTS.owner.username, ACCOUNTS.owner.password)),
-    apiMemory: createMemory(),
+    accountStore: createMemoryAccountStore(
+      newAccount(ACCOUNTS.owner.username, ACCOUNTS.owner.password),
+    ),
+    apiCache: createCachedValue(),
     askForCode: async () => null,
   })
   return { router, client, options, phone }

@@ -4,9 +4,9 @@ import { delay } from 'es-toolkit'
 import fc from 'fast-check'
 
 import { serverOrigin } from '@/lib/api/route/serverOrigin'
-import { createMemory } from '@/lib/memory'
+import { createCachedValue } from '@/lib/cachedValue'
 import type { Http } from '@/types/http'
-import type { RouteMemory, Tier } from '@/types/route'
+import type { CachedRoute, Tier } from '@/types/router'
 
 import { type Addresses, addressesUnder } from '../../../../dev/quickConnect/addresses'
 import { describeServer, SERVER_ID } from '../../../../dev/quickConnect/registration'
@@ -38,8 +38,8 @@ function simulate(latencies: Latencies) {
     await delay((place && latencies[place]) ?? NEVER_MS, { signal })
     return { status: 200, headers: {}, body: JSON.stringify(method === 'POST' ? entry : pong) }
   }
-  const memory = createMemory<RouteMemory>()
-  const router = createUnpinnedRouter({ access: relayAccess(), http, memory })
+  const cache = createCachedValue<CachedRoute>()
+  const router = createUnpinnedRouter({ access: relayAccess(), http, cache })
 
   /** What a request that asks for a route now has been told after `elapsedMs`. */
   async function outcomeAfter(elapsedMs: number) {
@@ -51,24 +51,24 @@ function simulate(latencies: Latencies) {
     await jest.advanceTimersByTimeAsync(elapsedMs)
     return outcome
   }
-  return { router, memory, lookups, outcomeAfter }
+  return { router, cache, lookups, outcomeAfter }
 }
 
 beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.useRealTimers())
 
 describe('the search', () => {
-  it('uses the relay without waiting for dead direct addresses', async () => {
+  test('uses the relay without waiting for dead direct addresses', async () => {
     const { outcomeAfter } = simulate({ global: 100, portal: 100 })
     expect(await outcomeAfter(300)).toBe('relay')
   })
 
-  it('moves later requests to a better tier that answers in time', async () => {
+  test('moves later requests to a better tier that answers in time', async () => {
     const { outcomeAfter } = simulate({ global: 100, lanName: 3_000, portal: 100 })
     expect([await outcomeAfter(3_100), await outcomeAfter(0)]).toEqual(['relay', 'lan'])
   })
 
-  it('ends on the tier that a one-by-one search picks, over 1,000 mixes', async () => {
+  test('ends on the tier that a one-by-one search picks, over 1,000 mixes', async () => {
     const latency = fc.oneof(
       fc.integer({ min: 1, max: 200 }),
       fc.integer({ min: 200, max: 7_000 }),
@@ -78,31 +78,31 @@ describe('the search', () => {
     const mix = fc.record({ lan: latency, wan: latency, relay: latency })
     const property = fc.asyncProperty(mix, async (times) => {
       const { lan: lanName, wan: wanName, relay: portal } = times
-      const { memory, outcomeAfter } = simulate({ global: 100, lanName, wanName, portal })
+      const { cache, outcomeAfter } = simulate({ global: 100, lanName, wanName, portal })
       await outcomeAfter(MINUTE_MS)
       const oneByOne = (['lan', 'wan', 'relay'] satisfies Tier[]).find(
         (tier) => times[tier] < 5_000,
       )
-      expect(memory.read()?.endpoint?.tier).toBe(oneByOne)
+      expect(cache.read()?.endpoint?.tier).toBe(oneByOne)
     })
     await fc.assert(property, { seed: 3, numRuns: 1_000 })
   })
 
-  it.each<[string, Latencies]>([
+  test.each<[string, Latencies]>([
     ['nothing answers', {}],
     ['only a slow directory answers', { global: 4_999, control: 4_999 }],
   ])('fails within 20 seconds when %s', async (_, latencies) => {
     expect(await simulate(latencies).outcomeAfter(20_000)).toBe('unreachable')
   })
 
-  it('is cancelled at once when the router closes', async () => {
+  test('is cancelled at once when the router closes', async () => {
     const { router } = simulate({})
     const route = router.route()
     await router.close()
     await expect(route).rejects.toMatchObject({ kind: 'cancelled' })
   })
 
-  it('leaves nothing running when the router closes', async () => {
+  test('leaves nothing running when the router closes', async () => {
     const { router, outcomeAfter } = simulate({ global: 100 })
     await outcomeAfter(1_000)
     await router.close()
@@ -110,7 +110,7 @@ describe('the search', () => {
     expect(jest.getTimerCount()).toBe(0)
   })
 
-  it('starts again for a waiting request when the network changes', async () => {
+  test('starts again for a waiting request when the network changes', async () => {
     const latencies: Latencies = {}
     const { router } = simulate(latencies)
     const route = router.route()
@@ -122,7 +122,7 @@ describe('the search', () => {
     await expect(route).resolves.toMatchObject({ endpoint: { tier: 'lan' } })
   })
 
-  it('runs once for many requests that fail on the same route', async () => {
+  test('runs once for many requests that fail on the same route', async () => {
     const { router, lookups, outcomeAfter } = simulate({ global: 100, lanName: 100 })
     await outcomeAfter(200)
     const route = await router.route()
@@ -135,7 +135,7 @@ describe('the search', () => {
 })
 
 describe('the chosen address', () => {
-  it.each([
+  test.each([
     ['is kept just short of ten minutes', 10 * MINUTE_MS - 1, 1],
     ['is looked up again after ten minutes', 10 * MINUTE_MS, 2],
     ['is looked up again after the clock is set back', -MINUTE_MS, 2],
@@ -147,20 +147,20 @@ describe('the chosen address', () => {
     expect(lookups).toHaveLength(lookupCount)
   })
 
-  it('proves itself in the foreground without a new lookup', async () => {
+  test('proves itself in the foreground without a new lookup', async () => {
     const { router, lookups, outcomeAfter } = simulate({ global: 100, lanName: 100 })
     await outcomeAfter(200)
-    router.doubt()
+    router.markUnverified()
     await outcomeAfter(200)
     expect(lookups).toHaveLength(1)
   })
 
-  it('holds up a request for a second at most once it has died', async () => {
+  test('holds up a request for a second at most once it has died', async () => {
     const latencies: Latencies = { global: 100, lanName: 100, portal: 100 }
     const { router, outcomeAfter } = simulate(latencies)
     await outcomeAfter(200)
     delete latencies.lanName
-    router.doubt()
+    router.markUnverified()
     expect(await outcomeAfter(1_300)).toBe('relay')
   })
 })

@@ -10,7 +10,7 @@ import type { HttpTarget } from '@/types/http'
 
 import { DISK, type NativeFile, realPathOf } from './nativePaths'
 import { createRequestOpener } from '../../../../dev/node/nodeHttp'
-import { streamDown, streamUp } from '../../files/nodeCourier'
+import { streamDown, streamUp } from '../../files/nodeFileTransport'
 
 interface Options {
   headers: Record<string, string>

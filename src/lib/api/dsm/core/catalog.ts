@@ -2,9 +2,9 @@ import * as v from 'valibot'
 
 import { NasError } from '@/lib/api/nasError'
 import { sendRequest } from '@/lib/api/sendRequest'
-import { shareWhileRunning } from '@/lib/shareWhileRunning'
+import { singleFlight } from '@/lib/singleFlight'
+import type { CachedValue } from '@/types/cachedValue'
 import type { Http } from '@/types/http'
-import type { Memory } from '@/types/memory'
 
 import { API_VERSIONS, type ApiName } from './apis'
 import { queryTarget } from './encode'
@@ -37,20 +37,24 @@ export interface Catalog {
 
 const INFO: ApiEndpoint = { api: 'SYNO.API.Info', path: 'query.cgi', version: 1, format: 'bare' }
 
-export function createCatalog(http: Http, transport: Transport, memory: Memory<ApiList>): Catalog {
-  const discover = shareWhileRunning(async () => {
+export function createCatalog(
+  http: Http,
+  transport: Transport,
+  cache: CachedValue<ApiList>,
+): Catalog {
+  const discover = singleFlight(async () => {
     const params = { query: Object.keys(API_VERSIONS) }
     const apis = await transport.read(async (route) => {
       const target = queryTarget({ route, session: null, endpoint: INFO, method: 'query', params })
       const response = await sendRequest(http, { method: 'GET', ...target })
       return readReply(INFO.api, response, apiListSchema)
     })
-    memory.write(apis)
+    cache.write(apis)
     return apis
   })
 
   async function endpoint(api: ApiName): Promise<ApiEndpoint> {
-    const advertised = memory.read()?.[api] ?? (await discover())[api]
+    const advertised = cache.read()?.[api] ?? (await discover())[api]
     if (!advertised) throw new NasError('unavailable', 'This server does not offer that.')
     return {
       api,

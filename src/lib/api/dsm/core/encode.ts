@@ -1,7 +1,7 @@
 import type { OutgoingRequest } from '@/lib/api/sendRequest'
 import type { Session } from '@/types/credential'
 import type { HttpTarget } from '@/types/http'
-import type { Route } from '@/types/route'
+import type { Route } from '@/types/router'
 
 import type { ApiEndpoint } from './catalog'
 

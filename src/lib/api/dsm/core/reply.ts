@@ -1,6 +1,7 @@
 import * as v from 'valibot'
 
 import { NasError } from '@/lib/api/nasError'
+import { appError } from '@/lib/errorCodes'
 import type { HttpResponse } from '@/types/http'
 
 import { dsmError } from './dsmError'
@@ -31,7 +32,7 @@ export function readReply<Data>(
   schema: ReplySchema<Data>,
 ): Data {
   if (response.body.length > MAX_REPLY_LENGTH) {
-    throw new NasError('refused', "The server's reply is over the limit of 16 MiB.")
+    throw appError('replyTooLarge')
   }
   const envelope = v.safeParse(envelopeSchema, response.body)
   if (!envelope.success) throw notDsmError(response.status)

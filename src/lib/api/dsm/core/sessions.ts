@@ -1,7 +1,7 @@
 import { hasKind, NasError } from '@/lib/api/nasError'
 import { newAccount } from '@/lib/servers/account'
-import { shareWhileRunning } from '@/lib/shareWhileRunning'
-import type { Account, AccountVault, Session } from '@/types/credential'
+import { singleFlight } from '@/lib/singleFlight'
+import type { Account, AccountStore, Session } from '@/types/credential'
 
 import type { SignIn } from './signIn'
 
@@ -16,26 +16,26 @@ export interface Sessions {
   preferParameter: () => Promise<void>
 }
 
-export function createSessions(vault: AccountVault, signIn: SignIn): Sessions {
+export function createSessions(accountStore: AccountStore, signIn: SignIn): Sessions {
   async function usableAccount(): Promise<Account> {
-    const account = await vault.read()
+    const account = await accountStore.read()
     if (!account || account.refused) throw new NasError('passwordNeeded', 'Password needed')
     return account
   }
 
   async function signInAndStore(account: Account, code?: string): Promise<Session> {
     const signedIn = await signIn(account, code)
-    await vault.write(signedIn)
+    await accountStore.write(signedIn)
     return signedIn.session
   }
 
-  const signInUnprompted = shareWhileRunning(async (account: Account) => {
+  const signInUnprompted = singleFlight(async (account: Account) => {
     try {
       return await signInAndStore(account)
     } catch (error) {
       // DSM bans an address after a few failed logins, so the first refusal is the last.
       if (hasKind(error, 'loginRefused', 'codeNeeded')) {
-        await vault.write({ ...account, refused: true, session: null })
+        await accountStore.write({ ...account, refused: true, session: null })
       }
       throw error
     }
@@ -43,7 +43,7 @@ export function createSessions(vault: AccountVault, signIn: SignIn): Sessions {
 
   return {
     async login(username, password, code) {
-      const known = await vault.read()
+      const known = await accountStore.read()
       const deviceToken = known?.username === username ? known.deviceToken : null
       return signInAndStore({ ...newAccount(username, password), deviceToken }, code)
     },
@@ -61,9 +61,12 @@ export function createSessions(vault: AccountVault, signIn: SignIn): Sessions {
     },
 
     async preferParameter() {
-      const account = await vault.read()
+      const account = await accountStore.read()
       if (!account?.session) return
-      await vault.write({ ...account, session: { ...account.session, carrier: 'parameter' } })
+      await accountStore.write({
+        ...account,
+        session: { ...account.session, carrier: 'parameter' },
+      })
     },
   }
 }

@@ -1,5 +1,5 @@
 import { hasKind, isConnectionError, NasError } from '@/lib/api/nasError'
-import type { Route, Router } from '@/types/route'
+import type { Route, Router } from '@/types/router'
 
 /** Sends a request along a route and reads its reply. */
 type Exchange<Result> = (route: Route) => Promise<Result>
@@ -67,7 +67,7 @@ export function createTransport(router: Router, onConnection?: ConnectionListene
   }
 
   async function login<Result>(exchange: Exchange<Result>): Promise<Result> {
-    const route = await router.provenRoute()
+    const route = await router.verifiedRoute()
     try {
       return await exchange(route)
     } catch (error) {

@@ -5,7 +5,7 @@ import * as v from 'valibot'
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { dsmError } from '@/lib/api/dsm/core/dsmError'
 import { hasCode, hasKind } from '@/lib/api/nasError'
-import type { TaskAction, TaskAnswer, TaskStatus } from '@/types/downloads'
+import type { TaskAction, TaskAnswer, TaskStatus } from '@/types/downloadStation'
 
 import { listTasks, TASK_API } from './listTasks'
 
@@ -22,6 +22,11 @@ const IS_ACHIEVED: Record<TaskAction, (status?: TaskStatus) => boolean> = {
   pause: (status) => status === 'paused',
   resume: (status) => status !== undefined && status !== 'paused' && status !== 'error',
   delete: (status) => status === undefined,
+}
+
+export async function changeTask(dsm: Dsm, action: TaskAction, id: string): Promise<void> {
+  const [{ error }] = await changeTasks(dsm, action, [id])
+  if (error) throw error
 }
 
 export async function changeTasks(

@@ -1,6 +1,15 @@
+import * as v from 'valibot'
+
+import type { Dsm } from '@/lib/api/dsm/core/dsm'
+import { dsmError } from '@/lib/api/dsm/core/dsmError'
+import { NasError } from '@/lib/api/nasError'
 import { assertDestination } from '@/lib/files/guards'
 
+import { withAvailabilityErrors } from './availability'
+
 const OUTER_SLASHES = /^\/+|\/+$/g
+
+const api = 'SYNO.DownloadStation.Info'
 
 /** Download Station writes a folder with no slash at either end, and refuses one that has any. */
 export function toDestination(folder: string): string {
@@ -11,4 +20,23 @@ export function toDestination(folder: string): string {
 
 export function toFolder(destination: string): string {
   return `/${destination.replace(OUTER_SLASHES, '')}`
+}
+
+export function noDefaultFolderError(): NasError {
+  return dsmError(api, 406)
+}
+
+export async function readDefaultFolder(dsm: Dsm): Promise<string | null> {
+  const schema = v.object({ default_destination: v.nullish(v.string()) })
+  const config = await withAvailabilityErrors(dsm, dsm.read({ api, method: 'getconfig', schema }))
+  return config.default_destination ? toFolder(config.default_destination) : null
+}
+
+export async function setDefaultFolder(dsm: Dsm, folder: string): Promise<void> {
+  const params = { default_destination: toDestination(folder) }
+  await dsm.write({ api, method: 'setserverconfig', params, schema: v.unknown() })
+  // Synology's guide reserves this call for administrators, so its success is not taken on trust.
+  if ((await readDefaultFolder(dsm)) !== toFolder(folder)) {
+    throw new NasError('refused', 'Download Station did not keep that folder. Set it in DSM.')
+  }
 }

@@ -3,10 +3,10 @@ import { countBy } from 'es-toolkit'
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { measureFolder } from '@/lib/api/dsm/fileStation/details'
 import { lookUp } from '@/lib/api/dsm/fileStation/lookUp'
-import { isComplete } from '@/lib/downloads/taskRules'
-import { isProtected, withPlainShare } from '@/lib/files/guards'
+import { isComplete } from '@/lib/downloadStation/taskRules'
+import { isProtected, withLowerCaseShare } from '@/lib/files/guards'
 import { childPath } from '@/lib/files/paths'
-import type { DownloadTask, TaskFiles } from '@/types/downloads'
+import type { DownloadTask, TaskFiles } from '@/types/downloadStation'
 import type { FileEntry } from '@/types/files'
 
 import { listTasks } from './listTasks'
@@ -43,7 +43,7 @@ export async function findTaskFiles(
 }
 
 function candidatesAmong(tasks: DownloadTask[], ids: Set<string>): DownloadTask[] {
-  const claimOf = (task: DownloadTask) => withPlainShare(pathOf(task))
+  const claimOf = (task: DownloadTask) => withLowerCaseShare(pathOf(task))
   const claims = countBy(tasks, claimOf)
   return tasks
     .filter((task) => ids.has(task.id) && isComplete(task) && task.size > 0)

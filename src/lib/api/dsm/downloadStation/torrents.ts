@@ -1,15 +1,15 @@
 import { mapValues } from 'es-toolkit'
 import * as v from 'valibot'
 
-import { sendFile } from '@/lib/api/carryFile'
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { queryTarget } from '@/lib/api/dsm/core/encode'
 import { readReply } from '@/lib/api/dsm/core/reply'
-import { NasError, refuse } from '@/lib/api/nasError'
-import type { TorrentDraft } from '@/types/downloads'
-import type { Courier, LocalPath } from '@/types/localFiles'
+import { NasError, throwInvalidInput } from '@/lib/api/nasError'
+import { sendFile } from '@/lib/api/sendFileRequest'
+import type { TorrentDraft } from '@/types/downloadStation'
+import type { FileTransport, LocalPath } from '@/types/localFiles'
 
-import { assertNewerFamily, CREATE_CALL } from './addTask'
+import { assertDownloadStation2, CREATE_CALL } from './addTask'
 import { toDestination } from './destination'
 
 const DRAFT_API = 'SYNO.DownloadStation2.Task.List'
@@ -43,12 +43,12 @@ interface Start {
 
 export async function uploadTorrent(
   dsm: Dsm,
-  courier: Courier,
+  fileTransport: FileTransport,
   path: LocalPath,
 ): Promise<TorrentDraft> {
-  await assertNewerFamily(dsm)
+  await assertDownloadStation2(dsm)
   const upload = await dsm.invoke('write', CREATE_CALL, async (invocation) => {
-    const response = await sendFile(courier, {
+    const response = await sendFile(fileTransport, {
       target: queryTarget(invocation),
       tunnelled: invocation.route.tunnelled,
       uri: path,
@@ -64,7 +64,7 @@ export async function uploadTorrent(
 }
 
 export async function startTorrent(dsm: Dsm, start: Start): Promise<void> {
-  if (start.fileIndexes.length === 0) refuse('Choose a file first.')
+  if (start.fileIndexes.length === 0) throwInvalidInput('Choose a file first.')
   const job = await dsm.write({
     api: START_API,
     method: 'download',

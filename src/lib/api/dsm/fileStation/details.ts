@@ -2,8 +2,8 @@ import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { dsmError } from '@/lib/api/dsm/core/dsmError'
-import { assertSoundPath } from '@/lib/files/paths'
-import type { EntryDetails, FolderSize } from '@/types/jobs'
+import { assertValidPath } from '@/lib/files/paths'
+import type { EntryDetails, FolderSize } from '@/types/nasJobs'
 
 const detailsSchema = v.object({
   code: v.optional(v.number()),
@@ -24,7 +24,7 @@ const sizeSchema = v.object({
 })
 
 export async function readDetails(dsm: Dsm, path: string): Promise<EntryDetails> {
-  assertSoundPath(path)
+  assertValidPath(path)
   const api = 'SYNO.FileStation.List'
   const { files } = await dsm.read({
     api,

@@ -1,8 +1,9 @@
-import { fetchFile } from '@/lib/api/carryFile'
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { type Invocation, queryTarget } from '@/lib/api/dsm/core/encode'
-import { cancelledError, NasError, refuse } from '@/lib/api/nasError'
+import { cancelledError, throwInvalidInput } from '@/lib/api/nasError'
+import { fetchFile } from '@/lib/api/sendFileRequest'
 import { sendRequest } from '@/lib/api/sendRequest'
+import { appError } from '@/lib/errorCodes'
 import { parentOf, segmentsOf } from '@/lib/files/paths'
 import {
   hasZipEnd,
@@ -11,18 +12,18 @@ import {
   readsLikeErrorPage,
   versionOf,
 } from '@/lib/transfers/fileChecks'
-import { assertFreeSpace } from '@/lib/transfers/freeSpace'
+import { assertFreeSpace } from '@/lib/transfers/limits'
 import type { FileEntry } from '@/types/files'
 import type { HttpTarget } from '@/types/http'
 import type { FileServices, LocalPath } from '@/types/localFiles'
 import type { TransferOptions } from '@/types/transfers'
 
-import { checkFirstByte, findEntry, openingRequest, unreadableFileError } from './firstByte'
+import { checkFirstByte, findEntry, openingRequest } from './firstByte'
 
 const MAX_TRIES = 3
 const MAX_ERROR_PAGE_BYTES = 1024 * 1024
 
-type Phone = Pick<FileServices, 'localFiles' | 'courier'>
+type Phone = Pick<FileServices, 'localFiles' | 'fileTransport'>
 
 /** One try at one version of a file. */
 interface Attempt extends Phone, TransferOptions {
@@ -33,7 +34,7 @@ interface Attempt extends Phone, TransferOptions {
 
 export async function download(
   dsm: Dsm,
-  { localFiles, courier }: Phone,
+  { localFiles, fileTransport }: Phone,
   path: string,
   destination: LocalPath,
   options: TransferOptions = {},
@@ -45,7 +46,7 @@ export async function download(
   for (let tries = 0; tries < MAX_TRIES; tries += 1) {
     // Named after the version that it holds, so that two versions can never be joined.
     const part = `${partsFolder}/${versionOf(entry)}`
-    const attempt = { ...options, dsm, localFiles, courier, entry, part }
+    const attempt = { ...options, dsm, localFiles, fileTransport, entry, part }
     await fetchPart(attempt)
 
     const isWhole = await holdsTheFile(attempt)
@@ -58,25 +59,22 @@ export async function download(
     }
   }
   localFiles.remove(partsFolder)
-  throw new NasError(
-    'refused',
-    'The file keeps changing, or does not arrive whole. Try again later.',
-  )
+  throw appError('fileKeepsChanging')
 }
 
 export function assertDownloadable(path: string): void {
   if (segmentsOf(path).length < 2) {
     const message = 'A shared folder cannot be downloaded whole. Open it and select what you need.'
-    refuse(message)
+    throwInvalidInput(message)
   }
 }
 
 function fetchPart(attempt: Attempt): Promise<void> {
-  const { dsm, localFiles, courier, entry, part, signal, onProgress } = attempt
+  const { dsm, localFiles, fileTransport, entry, part, signal, onProgress } = attempt
   return dsm.invoke('read', callFor(entry), async (invocation) => {
     const target = targetOf(invocation)
     const answer = await checkFirstByte(dsm, entry.path, target, signal)
-    if (answer === 'errorPage') throw unreadableFileError()
+    if (answer === 'errorPage') throw appError('errorPage')
 
     if (!(await canGoOn(attempt))) localFiles.remove(parentOf(part))
     const bytesKept = localFiles.sizeOf(part)
@@ -84,7 +82,7 @@ function fetchPart(attempt: Attempt): Promise<void> {
     assertFreeSpace(localFiles, entry.size - (bytesKept ?? 0))
 
     try {
-      await fetchFile(courier, {
+      await fetchFile(fileTransport, {
         target,
         tunnelled: invocation.route.tunnelled,
         path: part,

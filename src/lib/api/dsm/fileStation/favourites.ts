@@ -4,7 +4,7 @@ import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { freeName } from '@/lib/files/freeName'
 import { assertItems } from '@/lib/files/guards'
 import { nameOf } from '@/lib/files/paths'
-import type { Favourite } from '@/types/finding'
+import type { Favourite } from '@/types/favourites'
 
 const api = 'SYNO.FileStation.Favorite'
 

@@ -3,7 +3,6 @@ import * as v from 'valibot'
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { dsmError } from '@/lib/api/dsm/core/dsmError'
 import { readReply } from '@/lib/api/dsm/core/reply'
-import { NasError } from '@/lib/api/nasError'
 import { type OutgoingRequest, sendRequest } from '@/lib/api/sendRequest'
 import { NO_SUCH_PATH } from '@/lib/files/fileErrors'
 import type { FileEntry } from '@/types/files'
@@ -43,11 +42,6 @@ export async function checkFirstByte(
   // DSM answers for a missing file just as a proxy does for a fault of its own.
   await findEntry(dsm, path)
   return 'errorPage'
-}
-
-export function unreadableFileError(): NasError {
-  const message = 'The server sent an error page. This account may not be allowed to read it.'
-  return new NasError('noPermission', message)
 }
 
 /** Asks for the first bytes of a file. */

@@ -3,8 +3,8 @@ import * as v from 'valibot'
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { hasCode, hasKind } from '@/lib/api/nasError'
 import { WRONG_ARCHIVE_PASSWORD } from '@/lib/files/fileErrors'
-import { isSoundName } from '@/lib/files/names'
-import { assertSoundPath } from '@/lib/files/paths'
+import { isValidName } from '@/lib/files/names'
+import { assertValidPath } from '@/lib/files/paths'
 
 const ALL_ITEMS = -1
 
@@ -15,7 +15,7 @@ export async function listArchive(
   path: string,
   password?: string,
 ): Promise<string[] | null> {
-  assertSoundPath(path)
+  assertValidPath(path)
   try {
     const { items } = await dsm.read({
       api: 'SYNO.FileStation.Extract',
@@ -25,7 +25,7 @@ export async function listArchive(
     })
     const names = items.map(({ name }) => name)
     // A tar can hold everything under '.', which does not tell what it will put where.
-    return names.every(isSoundName) ? names : null
+    return names.every(isValidName) ? names : null
   } catch (error) {
     const cannotList = hasKind(error, 'refused') && !hasCode(error, WRONG_ARCHIVE_PASSWORD)
     if (cannotList) return null

@@ -2,9 +2,9 @@ import { clamp, uniqBy } from 'es-toolkit'
 import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
-import { NasError, refuse } from '@/lib/api/nasError'
-import { assertSoundPath, ROOT } from '@/lib/files/paths'
-import { describeNumber } from '@/lib/wording'
+import { NasError, throwInvalidInput } from '@/lib/api/nasError'
+import { assertValidPath, ROOT } from '@/lib/files/paths'
+import { describeNumber } from '@/lib/format'
 import type {
   FileEntry,
   FolderPage,
@@ -37,7 +37,7 @@ export async function listPage(
   options: PageOptions = {},
 ): Promise<FolderPage> {
   if (path === ROOT) return listShares(dsm, options)
-  assertSoundPath(path)
+  assertValidPath(path)
 
   if (options.cursor) return readPage(dsm, path, options.cursor, options)
   if (options.foldersOnly) return readPage(dsm, path, startOf('dir'), options)
@@ -81,7 +81,7 @@ async function readEveryPage(
     const total = cursor?.previous?.total ?? entries.length
     if (total > atMost) {
       const message = `This folder holds more than the limit of ${describeNumber(atMost)} items.`
-      refuse(message)
+      throwInvalidInput(message)
     }
   } while (cursor)
   return uniqBy(entries, (entry) => entry.path)

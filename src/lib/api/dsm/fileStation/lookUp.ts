@@ -5,7 +5,7 @@ import * as v from 'valibot'
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { dsmError } from '@/lib/api/dsm/core/dsmError'
 import { NO_SUCH_PATH } from '@/lib/files/fileErrors'
-import { assertSoundPath } from '@/lib/files/paths'
+import { assertValidPath } from '@/lib/files/paths'
 import type { FileEntry } from '@/types/files'
 
 import { ENTRY_FIELDS, entrySchema, toFileEntry } from './entry'
@@ -17,7 +17,7 @@ const REQUESTS_AT_ONCE = 4
 const answerSchema = v.union([v.object({ code: v.number() }), entrySchema])
 
 export async function lookUp(dsm: Dsm, paths: string[]): Promise<(FileEntry | null)[]> {
-  paths.forEach(assertSoundPath)
+  paths.forEach(assertValidPath)
   const batches = chunk(paths, PATHS_PER_REQUEST)
   const found = await pLimit(REQUESTS_AT_ONCE).map(batches, (batch) => lookUpBatch(dsm, batch))
   return found.flat()

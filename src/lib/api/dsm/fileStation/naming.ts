@@ -3,16 +3,16 @@ import * as v from 'valibot'
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { hasKind } from '@/lib/api/nasError'
 import { assertDestination, assertRemovable } from '@/lib/files/guards'
-import { assertSoundName } from '@/lib/files/names'
-import { assertSoundPath, childPath, nameOf, parentOf } from '@/lib/files/paths'
+import { assertValidName } from '@/lib/files/names'
+import { assertValidPath, childPath, nameOf, parentOf } from '@/lib/files/paths'
 
 import { lookUp } from './lookUp'
 
 export async function rename(dsm: Dsm, path: string, newName: string): Promise<string> {
   assertRemovable([path])
-  assertSoundName(newName)
+  assertValidName(newName)
   const newPath = childPath(parentOf(path), newName)
-  assertSoundPath(newPath)
+  assertValidPath(newPath)
 
   const write = dsm.write({
     api: 'SYNO.FileStation.Rename',
@@ -28,7 +28,7 @@ export async function rename(dsm: Dsm, path: string, newName: string): Promise<s
 }
 
 export async function createFolder(dsm: Dsm, parent: string, name: string): Promise<string> {
-  assertSoundName(name)
+  assertValidName(name)
   return makeFolder(dsm, childPath(parent, name), { withParents: false })
 }
 
@@ -38,7 +38,7 @@ export async function makeFolder(
   path: string,
   { withParents }: { withParents: boolean },
 ): Promise<string> {
-  assertSoundPath(path)
+  assertValidPath(path)
   assertDestination(parentOf(path))
 
   const write = dsm.write({

@@ -1,10 +1,10 @@
 import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
-import { hasKind, NasError, refuse } from '@/lib/api/nasError'
-import { assertSoundPath, ROOT } from '@/lib/files/paths'
+import { hasKind, NasError, throwInvalidInput } from '@/lib/api/nasError'
+import { assertValidPath, ROOT } from '@/lib/files/paths'
 import { toPattern } from '@/lib/search/searchText'
-import type { SearchPage, SearchRange } from '@/types/finding'
+import type { SearchPage, SearchRange } from '@/types/search'
 
 import { ENTRY_FIELDS, entrySchema, toFileEntry } from './entry'
 import { listFolder } from './listing'
@@ -19,7 +19,7 @@ const pageSchema = v.object({
 
 /** A write, because a second try would leave a search on the NAS whose id nobody knows. */
 export async function startSearch(dsm: Dsm, folder: string, text: string): Promise<string> {
-  assertSoundPath(folder)
+  assertValidPath(folder)
   const pattern = toPattern(text)
   const folders = folder === ROOT ? await listShares(dsm) : [folder]
   const starting = dsm.write({
@@ -66,7 +66,7 @@ export async function cleanSearch(dsm: Dsm, id: string): Promise<void> {
 /** DSM cannot search the root itself. */
 async function listShares(dsm: Dsm): Promise<string[]> {
   const shares = await listFolder(dsm, ROOT)
-  if (shares.length === 0) refuse('This account has no shared folders to search.')
+  if (shares.length === 0) throwInvalidInput('This account has no shared folders to search.')
   return shares.map(({ path }) => path)
 }
 

@@ -3,16 +3,17 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js'
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { encodeParams, headersFor, type Invocation, queryTarget } from '@/lib/api/dsm/core/encode'
 import { hasKind } from '@/lib/api/nasError'
-import { assertSoundPath, nameOf } from '@/lib/files/paths'
+import { appError } from '@/lib/errorCodes'
+import { assertValidPath, nameOf } from '@/lib/files/paths'
 import type { Session } from '@/types/credential'
-import type { Stream } from '@/types/media'
+import type { Stream } from '@/types/player'
 
-import { checkFirstByte, unreadableFileError } from './firstByte'
+import { checkFirstByte } from './firstByte'
 
 type SignedIn = Invocation & { session: Session }
 
 export async function openStream(dsm: Dsm, path: string, signal?: AbortSignal): Promise<Stream> {
-  assertSoundPath(path)
+  assertValidPath(path)
   const params = { path: [path], mode: 'open' }
   const call = { api: 'SYNO.FileStation.Download', method: 'download', params } as const
 
@@ -32,7 +33,7 @@ export async function openStream(dsm: Dsm, path: string, signal?: AbortSignal): 
 
     const documented = documentedStream(invocation)
     if ((await checkFirstByte(dsm, path, documented, signal)) !== 'errorPage') return documented
-    throw unreadableFileError()
+    throw appError('errorPage')
   })
 }
 

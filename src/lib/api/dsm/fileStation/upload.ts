@@ -1,13 +1,13 @@
 import * as v from 'valibot'
 
-import { sendFile } from '@/lib/api/carryFile'
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { queryTarget } from '@/lib/api/dsm/core/encode'
 import { readReply } from '@/lib/api/dsm/core/reply'
-import { NasError, refuse } from '@/lib/api/nasError'
+import { sendFile } from '@/lib/api/sendFileRequest'
+import { appError } from '@/lib/errorCodes'
 import { alreadyExistsError } from '@/lib/files/fileErrors'
 import { assertDestination } from '@/lib/files/guards'
-import { assertFreeSpace } from '@/lib/transfers/freeSpace'
+import { assertFreeSpace } from '@/lib/transfers/limits'
 import type { FileServices, LocalUri } from '@/types/localFiles'
 import type { UploadOptions } from '@/types/transfers'
 
@@ -18,7 +18,7 @@ const replySchema = v.optional(v.object({ blSkip: v.optional(v.boolean()) }))
 
 export async function upload(
   dsm: Dsm,
-  { localFiles, courier }: Pick<FileServices, 'localFiles' | 'courier'>,
+  { localFiles, fileTransport }: Pick<FileServices, 'localFiles' | 'fileTransport'>,
   source: LocalUri,
   folder: string,
   { mtime, signal, onProgress }: UploadOptions = {},
@@ -26,12 +26,12 @@ export async function upload(
   assertDestination(folder)
   const size = localFiles.sizeOf(source)
   if (size === null) {
-    refuse('Farbay can no longer read this file. Pick it again.')
+    throw appError('sourceUnreadable')
   }
-  if (courier.copiesUploads) assertFreeSpace(localFiles, size)
+  if (fileTransport.copiesUploads) assertFreeSpace(localFiles, size)
 
   const reply = await dsm.invoke('write', CALL, async (invocation) => {
-    const response = await sendFile(courier, {
+    const response = await sendFile(fileTransport, {
       target: queryTarget(invocation),
       tunnelled: invocation.route.tunnelled,
       uri: source,
@@ -41,7 +41,7 @@ export async function upload(
       // The phone counts the form around the file too.
       onProgress: (bytesSent) => onProgress?.(Math.min(bytesSent, size), size),
     })
-    if (response.status === TOO_LARGE) throw tooLargeError()
+    if (response.status === TOO_LARGE) throw appError('tooLargeForServer')
     return readReply(CALL.api, response, replySchema)
   })
   if (reply?.blSkip) throw alreadyExistsError()
@@ -51,9 +51,4 @@ export async function upload(
 function formFields(folder: string, mtime?: number): Record<string, string> {
   const fields = { path: folder, create_parents: 'false' }
   return mtime ? { ...fields, mtime: String(Math.floor(mtime)) } : fields
-}
-
-function tooLargeError(): NasError {
-  const message = 'The server, or a proxy in front of it, refuses a file this large (HTTP 413).'
-  return new NasError('refused', message, { httpStatus: TOO_LARGE })
 }

@@ -1,12 +1,12 @@
 import * as v from 'valibot'
 
-import type { Listing } from '@/types/route'
+import type { DirectoryLocation } from '@/types/router'
 
+import { type DirectoryAnswer, replySchema } from './serverInfo'
 import { sendRequest } from '../../sendRequest'
 import type { RouteContext } from '../routeContext'
-import { replySchema, type DirectoryAnswer } from './serverInfo'
 
-interface Question extends Listing {
+interface Question extends DirectoryLocation {
   command: 'get_server_info' | 'request_tunnel'
 }
 

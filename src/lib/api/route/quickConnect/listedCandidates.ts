@@ -2,11 +2,11 @@ import { compact, partition, uniqBy } from 'es-toolkit'
 
 import { md5Hex } from '@/lib/md5'
 import { isHomeHost, isHost, isIpAddress, isPort, isUnroutable } from '@/lib/servers/hosts'
-import type { Candidate, Tier } from '@/types/route'
+import type { Candidate, Tier } from '@/types/router'
 import type { ServerAccess } from '@/types/server'
 
-import { hostAndPort, HTTPS_PORT } from '../serverOrigin'
 import type { ServerInfo } from './serverInfo'
+import { hostAndPort, HTTPS_PORT } from '../serverOrigin'
 
 /** The vendor's names for public addresses. They also turn up in its list of LAN names. */
 const PUBLIC_NAME = /^syn[46]-/i

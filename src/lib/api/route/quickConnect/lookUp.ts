@@ -1,12 +1,12 @@
 import { compact, uniq } from 'es-toolkit'
 
-import type { Listing } from '@/types/route'
+import type { DirectoryLocation } from '@/types/router'
 
+import { askDirectory, isDirectoryHost } from './askDirectory'
+import type { ServerInfo } from './serverInfo'
 import { NasError } from '../../nasError'
 import type { RouteContext } from '../routeContext'
 import { withDeadline } from '../withDeadline'
-import { askDirectory, isDirectoryHost } from './askDirectory'
-import type { ServerInfo } from './serverInfo'
 
 /** China has a directory of its own, and often cannot reach the other one. */
 const GLOBAL_HOSTS = ['global.quickconnect.to', 'global.quickconnect.cn']
@@ -15,9 +15,9 @@ const SERVICES = ['mainapp_https', 'dsm_portal_https']
 const MAX_HOSTS = 8
 const NOT_LISTED_HERE = 4
 
-export interface Listed {
+export interface DirectoryEntry {
   info: ServerInfo
-  listing: Listing
+  listing: DirectoryLocation
 }
 
 interface Misses {
@@ -29,11 +29,11 @@ interface Misses {
 export async function lookUp(
   context: RouteContext,
   signal: AbortSignal,
-): Promise<Listed | NasError> {
-  const known = context.memory.read().listing
+): Promise<DirectoryEntry | NasError> {
+  const known = context.cache.read().listing
   const misses: Misses = { errorNumbers: [], silentHosts: [] }
 
-  async function tryServices(open: AbortSignal): Promise<Listed | null> {
+  async function tryServices(open: AbortSignal): Promise<DirectoryEntry | null> {
     for (const service of uniq(compact([known?.service, ...SERVICES]))) {
       const listed = await followReferrals(service, open)
       if (listed) return listed
@@ -41,7 +41,10 @@ export async function lookUp(
     return null
   }
 
-  async function followReferrals(service: string, open: AbortSignal): Promise<Listed | null> {
+  async function followReferrals(
+    service: string,
+    open: AbortSignal,
+  ): Promise<DirectoryEntry | null> {
     const hosts = startingHosts(known)
     const done = new Set(misses.silentHosts)
     while (done.size < MAX_HOSTS && !open.aborted) {
@@ -67,7 +70,7 @@ export async function lookUp(
   return listed ?? new NasError('unreachable', describeMisses(misses))
 }
 
-function startingHosts(known: Listing | null): string[] {
+function startingHosts(known: DirectoryLocation | null): string[] {
   if (known === null) return [...GLOBAL_HOSTS]
   return [known.host, ...(known.host.endsWith('.cn') ? GLOBAL_HOSTS.toReversed() : GLOBAL_HOSTS)]
 }

@@ -1,30 +1,33 @@
+import { askDirectory, isDirectoryHost } from './askDirectory'
+import { listedCandidates } from './listedCandidates'
+import { type DirectoryEntry, lookUp } from './lookUp'
 import { NasError } from '../../nasError'
 import type { RouteContext } from '../routeContext'
 import type { OpenRelay, SearchPlan } from '../searchReport'
-import { askDirectory, isDirectoryHost } from './askDirectory'
-import { listedCandidates } from './listedCandidates'
-import { lookUp, type Listed } from './lookUp'
 
 export async function planRelaySearch(
   context: RouteContext,
   signal: AbortSignal,
 ): Promise<SearchPlan> {
-  const { access, memory } = context
+  const { access, cache } = context
   const listed = await lookUp(context, signal)
   if (listed instanceof NasError) {
     // When the internet is down at home, the NAS is most likely where it was last time.
-    const { home } = memory.read()
+    const { home } = cache.read()
     return { candidates: home ? [home] : [], lookupError: listed }
   }
 
-  memory.update({ listing: listed.listing })
+  cache.update({ listing: listed.listing })
   return {
     candidates: listedCandidates(access, listed.info),
     openRelay: relayOpener(context, listed),
   }
 }
 
-function relayOpener(context: RouteContext, { info, listing }: Listed): OpenRelay | undefined {
+function relayOpener(
+  context: RouteContext,
+  { info, listing }: DirectoryEntry,
+): OpenRelay | undefined {
   const host = info.env?.control_host
   if (!host || !isDirectoryHost(host)) return undefined
 

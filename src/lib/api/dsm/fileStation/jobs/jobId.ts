@@ -1,6 +1,6 @@
 import type { ApiName } from '@/lib/api/dsm/core/apis'
-import { refuse } from '@/lib/api/nasError'
-import type { JobKind } from '@/types/jobs'
+import { throwInvalidInput } from '@/lib/api/nasError'
+import type { JobKind } from '@/types/nasJobs'
 
 export const JOB_APIS: Record<JobKind, ApiName> = {
   copy: 'SYNO.FileStation.CopyMove',
@@ -17,6 +17,6 @@ export function toJobId(kind: JobKind, taskId: string): string {
 
 export function parseJobId(id: string): { kind: JobKind; taskId: string } {
   const [kind] = id.split(':')
-  if (!Object.hasOwn(JOB_APIS, kind)) refuse('That is not the id of a job.')
+  if (!Object.hasOwn(JOB_APIS, kind)) throwInvalidInput('That is not the id of a job.')
   return { kind: kind as JobKind, taskId: id.slice(kind.length + 1) }
 }

@@ -5,7 +5,7 @@ import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { dsmError } from '@/lib/api/dsm/core/dsmError'
 import { hasCode } from '@/lib/api/nasError'
 import { NO_SUCH_PATH } from '@/lib/files/fileErrors'
-import type { BackgroundJob } from '@/types/jobs'
+import type { BackgroundJob } from '@/types/nasJobs'
 
 import { JOB_APIS, parseJobId } from './jobId'
 

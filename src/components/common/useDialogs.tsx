@@ -1,0 +1,28 @@
+import { type ComponentProps, useMemo } from 'react'
+
+import { useSheets } from '@/context/useSheets'
+
+import ActionSheet from './ActionSheet'
+import ConfirmSheet from './ConfirmSheet'
+
+interface Dialogs {
+  confirm: (question: Omit<ComponentProps<typeof ConfirmSheet>, 'onClose'>) => Promise<boolean>
+  showMenu: (menu: Omit<ComponentProps<typeof ActionSheet>, 'onClose'>) => void
+}
+
+/** Opens the two commonest sheets. */
+export function useDialogs(): Dialogs {
+  const sheets = useSheets()
+  return useMemo(
+    () => ({
+      async confirm(question) {
+        const answer = await sheets.open<true>((close) => (
+          <ConfirmSheet {...question} onClose={close} />
+        ))
+        return answer === true
+      },
+      showMenu: (menu) => void sheets.open((close) => <ActionSheet {...menu} onClose={close} />),
+    }),
+    [sheets],
+  )
+}

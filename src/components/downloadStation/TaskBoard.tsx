@@ -1,0 +1,97 @@
+import { useMemo } from 'react'
+
+import AddButton from '@/components/common/AddButton'
+import SelectionBar from '@/components/common/SelectionBar'
+import TabStrip from '@/components/common/TabStrip'
+import { useCore } from '@/context/useCore'
+import { useSheets } from '@/context/useSheets'
+import { isConnectionError } from '@/lib/api/nasError'
+import { defaultDestinationOn } from '@/lib/downloadStation/quickShare'
+import {
+  arrangeTasks,
+  countByFilter,
+  searchTasks,
+  TASK_FILTERS,
+  type TaskView,
+} from '@/lib/downloadStation/taskView'
+import type { TaskListing } from '@/queries/useTaskLists'
+import type { ServerTask } from '@/types/downloadStation'
+
+import AddTaskSheet from './adding/AddTaskSheet'
+import NoTaskList from './NoTaskList'
+import ServerNotices from './ServerNotices'
+import TaskList from './TaskList'
+import TotalSpeeds from './TotalSpeeds'
+import { useTaskCommands } from './useTaskCommands'
+import { useTaskSelection } from './useTaskSelection'
+
+interface Props {
+  listings: TaskListing[]
+  tasks: ServerTask[]
+  view: TaskView
+  onChangeView: (change: Partial<TaskView>) => void
+  onRefresh: () => Promise<unknown>
+}
+
+/** The tasks of one server or of all, with their filters and what can be done with them. */
+export default function TaskBoard({ listings, tasks, view, onChangeView, onRefresh }: Props) {
+  const { filter, search, order } = view
+  const { servers, downloadStation } = useCore()
+  const sheets = useSheets()
+  const { actionsFor } = useTaskCommands()
+  const found = useMemo(() => searchTasks(tasks, search), [tasks, search])
+  const counts = useMemo(() => countByFilter(found), [found])
+  const shown = useMemo(() => arrangeTasks(found, filter, order), [found, filter, order])
+  const selection = useTaskSelection(shown)
+
+  const only = listings.length === 1 ? listings[0] : null
+
+  function addTask(): void {
+    const { quickShare } = servers.store.getState()
+    const place = only
+      ? defaultDestinationOn(only.serverId, quickShare)
+      : downloadStation.shares.defaultDestination()
+    if (place) void sheets.open((close) => <AddTaskSheet initialPlace={place} onClose={close} />)
+  }
+
+  const addButton = <AddButton label="Add task" onPress={addTask} />
+  if (only && !only.tasks) {
+    return (
+      <>
+        <NoTaskList listing={only} />
+        {isConnectionError(only.error) && addButton}
+      </>
+    )
+  }
+  return (
+    <>
+      <TotalSpeeds listings={listings} />
+      <TabStrip
+        tabs={TASK_FILTERS.map((name) => ({ value: name, label: name, count: counts[name] ?? 0 }))}
+        value={filter}
+        onChange={(chosen) => {
+          selection.clear()
+          onChangeView({ filter: chosen })
+        }}
+      />
+      <TaskList
+        key={`${filter} ${order}`}
+        tasks={shown}
+        view={view}
+        selection={selection}
+        header={<ServerNotices listings={listings} />}
+        onRefresh={onRefresh}
+      />
+      {selection.tasks.length > 0 ? (
+        <SelectionBar
+          count={selection.tasks.length}
+          actions={actionsFor(selection.tasks, selection.clear)}
+          onSelectAll={selection.selectAll}
+          onClose={selection.clear}
+        />
+      ) : (
+        addButton
+      )}
+    </>
+  )
+}

@@ -1,0 +1,44 @@
+import Banner from '@/components/common/Banner'
+import BottomSheet from '@/components/common/BottomSheet'
+import Button from '@/components/common/Button'
+import ErrorText from '@/components/common/ErrorText'
+import DestinationCard from '@/components/downloadStation/adding/DestinationCard'
+import LinkLine from '@/components/downloadStation/adding/LinkLine'
+import { useSending } from '@/components/downloadStation/adding/useSending'
+import { useCore } from '@/context/useCore'
+import { failedLinks } from '@/lib/downloadStation/outboxRules'
+import type { OutboxEntry } from '@/types/shares'
+
+interface Props {
+  entry: OutboxEntry
+  onClose: () => void
+}
+
+export default function ResendSheet({ entry, onClose }: Props) {
+  const { outbox } = useCore().downloadStation
+  const sending = useSending({ serverId: entry.serverId, path: entry.folder })
+
+  async function send(): Promise<void> {
+    const outcome = await sending.submit((place) => outbox.resend(entry.id, place))
+    if (outcome && failedLinks(outcome).length === 0) onClose()
+  }
+
+  return (
+    <BottomSheet
+      title="Link in the outbox"
+      onDismiss={onClose}
+      footer={<Button label="Send now" isBusy={sending.isBusy} onPress={send} />}
+    >
+      <LinkLine link={entry.link} />
+      {entry.attempt && (
+        <Banner message="This link was sent once and got no answer. It could end up being downloaded twice." />
+      )}
+      <ErrorText message={sending.error ?? sending.results.at(0)?.reason} />
+      <DestinationCard
+        place={sending.place}
+        disabled={sending.isBusy}
+        onChange={sending.setPlace}
+      />
+    </BottomSheet>
+  )
+}

@@ -1,0 +1,110 @@
+import { compact, keyBy } from 'es-toolkit'
+
+import type { Action } from '@/components/common/ActionSheet'
+import { useDialogs } from '@/components/common/useDialogs'
+import { useCore } from '@/context/useCore'
+import { useSheets } from '@/context/useSheets'
+import {
+  describeDeletion,
+  describeTaskFailures,
+  type TaskReport,
+  tasksWithKeptFiles,
+} from '@/lib/downloadStation/describeResults'
+import { canPause, canResume, idsByServer, keyOf } from '@/lib/downloadStation/taskRules'
+import { describeCount } from '@/lib/format'
+import type { ServerTaskFiles } from '@/queries/useTaskFiles'
+import type { ServerTask, TaskResult } from '@/types/downloadStation'
+
+import DeleteTasksSheet from './DeleteTasksSheet'
+import { useShowDestination } from './useShowDestination'
+
+interface TaskCommands {
+  /** Pause and Resume where any of the tasks allows them, and Delete. */
+  actionsFor: (tasks: ServerTask[], onBegun?: () => void) => Action[]
+  clearFinished: (finished: ServerTask[]) => Promise<void>
+}
+
+export function useTaskCommands(): TaskCommands {
+  const { downloadStation, toasts } = useCore()
+  const sheets = useSheets()
+  const { confirm } = useDialogs()
+  const showDestination = useShowDestination()
+
+  async function change(
+    action: 'pause' | 'resume',
+    tasks: ServerTask[],
+    onBegun?: () => void,
+  ): Promise<void> {
+    onBegun?.()
+    const trouble = describeTaskFailures(
+      action,
+      await onEachServer(tasks, downloadStation.tasks[action]),
+    )
+    if (trouble) toasts.show(trouble)
+  }
+
+  async function remove(tasks: ServerTask[], files: ServerTaskFiles[]): Promise<void> {
+    const reports = await onEachServer(tasks, (serverId, ids) => {
+      const paths = files.filter((found) => found.serverId === serverId).map(({ path }) => path)
+      return downloadStation.tasks.remove(serverId, ids, paths)
+    })
+    const kept = tasksWithKeptFiles(reports).at(0)
+    toasts.show(
+      describeTaskFailures('delete', reports) ?? describeDeletion(reports),
+      kept && { label: 'Show', onPress: () => showDestination(kept) },
+    )
+  }
+
+  async function askAndRemove(tasks: ServerTask[], onBegun?: () => void): Promise<void> {
+    const files = await sheets.open<ServerTaskFiles[]>((close) => (
+      <DeleteTasksSheet tasks={tasks} onClose={close} />
+    ))
+    if (!files) return
+    onBegun?.()
+    await remove(tasks, files)
+  }
+
+  return {
+    actionsFor: (tasks, onBegun) =>
+      compact<Action | false>([
+        tasks.some(canPause) && {
+          glyph: 'pause',
+          label: 'Pause',
+          onPress: () => change('pause', tasks.filter(canPause), onBegun),
+        },
+        tasks.some(canResume) && {
+          glyph: 'play',
+          label: 'Resume',
+          onPress: () => change('resume', tasks.filter(canResume), onBegun),
+        },
+        {
+          glyph: 'delete',
+          label: 'Delete',
+          isDestructive: true,
+          onPress: () => askAndRemove(tasks, onBegun),
+        },
+      ]),
+
+    async clearFinished(finished) {
+      const isConfirmed = await confirm({
+        title: `Clear ${describeCount(finished.length, 'finished task')}?`,
+        message: 'The files stay on the NAS. Tasks that are still seeding are left alone.',
+        confirmLabel: 'Clear',
+      })
+      if (isConfirmed) await remove(finished, [])
+    },
+  }
+}
+
+/** The servers work side by side, so that a dead one holds up no other. */
+async function onEachServer(
+  tasks: ServerTask[],
+  act: (serverId: string, ids: string[]) => Promise<TaskResult[]>,
+): Promise<TaskReport[]> {
+  const byKey = keyBy(tasks, keyOf)
+  const reports = idsByServer(tasks).map(async ([serverId, ids]) => {
+    const results = await act(serverId, ids)
+    return results.map((result) => ({ ...result, task: byKey[keyOf({ serverId, id: result.id })] }))
+  })
+  return (await Promise.all(reports)).flat()
+}

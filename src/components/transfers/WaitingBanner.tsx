@@ -1,0 +1,40 @@
+import { useStore } from 'zustand'
+
+import Banner from '@/components/common/Banner'
+import Button from '@/components/common/Button'
+import { useAskForPassword } from '@/components/servers/useAskForPassword'
+import { useCore } from '@/context/useCore'
+import { useNeedsPassword } from '@/context/useServers'
+import { hasKind } from '@/lib/api/nasError'
+import type { Server } from '@/types/server'
+
+interface Props {
+  server: Server
+}
+
+/** Says why a server's transfers are waiting, if they are. */
+export default function WaitingBanner({ server }: Props) {
+  const { transfers, connections } = useCore()
+  const reason = useStore(transfers.waitReasons, (reasons) => reasons[server.id])
+  const needsPassword = useNeedsPassword(server)
+  const askForPassword = useAskForPassword()
+  if (!reason) return null
+
+  if (needsPassword) {
+    return (
+      <Banner glyph="key" message={`Waiting for ${server.name}. Password needed.`}>
+        <Button look="plain" label="Sign in" onPress={() => askForPassword(server)} />
+      </Banner>
+    )
+  }
+  const isSilent = hasKind(reason, 'unreachable', 'answerLost', 'cancelled')
+  const explanation = isSilent ? 'Its transfers go on as soon as it answers.' : reason.message
+  return (
+    <Banner
+      glyph={isSilent ? 'offline' : 'warning'}
+      message={`Waiting for ${server.name}. ${explanation}`}
+    >
+      <Button look="plain" label="Retry" onPress={() => connections.retry(server.id)} />
+    </Banner>
+  )
+}

@@ -1,0 +1,31 @@
+import { groupBy } from 'es-toolkit'
+
+import type { DownloadTask, ServerTask } from '@/types/downloadStation'
+
+type TaskRef = Pick<ServerTask, 'serverId' | 'id'>
+
+/** Task ids repeat from one server to the next. */
+export function keyOf({ serverId, id }: TaskRef): string {
+  return `${serverId}/${id}`
+}
+
+/** A torrent whose seeding was ended reads as paused. */
+export function isComplete({ status, size, downloaded }: DownloadTask): boolean {
+  if (status === 'paused') return size > 0 && downloaded >= size
+  return status === 'finished' || status === 'seeding'
+}
+
+export function canPause({ status }: DownloadTask): boolean {
+  return status === 'waiting' || status === 'downloading' || status === 'seeding'
+}
+
+/** Resuming a task that failed tries it again. */
+export function canResume({ status }: DownloadTask): boolean {
+  return status === 'paused' || status === 'error'
+}
+
+/** The ids of the tasks, for each server that has any of them. */
+export function idsByServer(tasks: TaskRef[]): [serverId: string, ids: string[]][] {
+  const groups = Object.entries(groupBy(tasks, ({ serverId }) => serverId))
+  return groups.map(([serverId, group]) => [serverId, group.map(({ id }) => id)])
+}

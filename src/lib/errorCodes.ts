@@ -1,0 +1,131 @@
+import * as v from 'valibot'
+
+import type { AppErrorCode, DsmArea, ErrorCode } from '@/types/errors'
+
+import { dsmErrorIn } from './api/dsm/core/dsmError'
+import { NasError, type NasErrorKind } from './api/nasError'
+import { UserFacingError } from './errors'
+
+const APP_ERRORS: Record<AppErrorCode, [kind: NasErrorKind, message: string]> = {
+  unreachable: ['unreachable', 'The server did not answer. Check your connection.'],
+  notDsm: ['notDsm', 'The reply was cut short or did not come from DSM.'],
+  redirected: ['redirected', 'The server redirects to another address.'],
+  certificateInvalid: [
+    'certificateInvalid',
+    "The server's certificate is not trusted, so nothing was sent.",
+  ],
+  certificateChanged: [
+    'certificateChanged',
+    "The server's certificate has changed, so nothing was sent.",
+  ],
+  localNetworkDenied: ['localNetworkDenied', 'Allow Local Network for Farbay in Settings.'],
+  answerLost: ['answerLost', 'The server did not answer, so the outcome is unknown.'],
+  passwordNeeded: ['passwordNeeded', 'Password needed'],
+  loginRefused: ['loginRefused', 'Sign in failed'],
+  codeNeeded: ['codeNeeded', 'This account needs a one-time code.'],
+  signInFailed: ['signInFailed', 'Sign in failed'],
+  noPermission: ['noPermission', 'This account does not have permission to do that.'],
+  notFound: ['notFound', 'That no longer exists.'],
+  alreadyExists: ['alreadyExists', 'Already exists'],
+  unavailable: ['unavailable', 'This server does not offer that.'],
+  refused: ['refused', 'The server refused.'],
+  invalidInput: ['invalidInput', 'Farbay cannot send that to the server.'],
+  cancelled: ['cancelled', 'Cancelled'],
+
+  unexpected: ['refused', 'Something went wrong. Try again.'],
+  serverDeleted: ['invalidInput', 'That server has been deleted.'],
+  pathTooLong: ['invalidInput', 'The path is longer than 4,095 bytes.'],
+  replyTooLarge: ['refused', "The server's reply is over the limit of 16 MiB."],
+  storageFailed: [
+    'invalidInput',
+    "Farbay could not save its progress. Check this device's free space.",
+  ],
+  keychainLocked: [
+    'invalidInput',
+    'The keychain is not available. Unlock the device and try again.',
+  ],
+
+  phoneFull: ['invalidInput', 'This device has too little free space. Free some first.'],
+  sourceUnreadable: ['invalidInput', 'Farbay can no longer read this file. Pick it again.'],
+  tooLargeForServer: [
+    'refused',
+    'The server, or a proxy in front of it, refuses a file this large (HTTP 413).',
+  ],
+  uploadNameTaken: [
+    'alreadyExists',
+    'Another file has this name now. Retry to choose what happens.',
+  ],
+  uploadIncomplete: ['refused', 'The upload arrived incomplete, so the old file was kept.'],
+  changedOnServer: ['refused', 'The file changed on the server meanwhile. Check it, then retry.'],
+  notReplaced: ['refused', 'The server did not replace the old file.'],
+  fileKeepsChanging: [
+    'refused',
+    'The file keeps changing, or does not arrive whole. Try again later.',
+  ],
+  errorPage: [
+    'noPermission',
+    'The server sent an error page. This account may not be allowed to read it.',
+  ],
+
+  nameInUse: ['alreadyExists', 'Its name is already in use.'],
+  alreadyInFolder: ['alreadyExists', 'It is already in this folder.'],
+  duplicateName: ['invalidInput', 'Another of the items has the same name.'],
+  duplicateNames: [
+    'invalidInput',
+    'Two of these items have the same name, so they cannot go to one place.',
+  ],
+  replacesSource: [
+    'invalidInput',
+    'It would replace one of the items, or a folder that holds one.',
+  ],
+  replacesItself: ['invalidInput', 'An item cannot replace itself or a folder that holds it.'],
+  notStarted: ['cancelled', 'It was not started.'],
+  interrupted: [
+    'cancelled',
+    'It was not started, because the connection was lost or the app was closed.',
+  ],
+  mayBePartlyDone: ['cancelled', 'It may have been done in part.'],
+  notFinished: ['refused', 'The server did not finish it.'],
+  notReported: ['answerLost', 'The server did not report the result. Check the destination.'],
+  archiveLocked: [
+    'refused',
+    'The archive needs its password. The try without it may have left empty files.',
+  ],
+
+  linkNotConfirmed: [
+    'answerLost',
+    'The server did not answer. Farbay will check whether the link arrived.',
+  ],
+  linkNotListed: ['answerLost', 'The server did not answer, and lists no task for this link.'],
+  linkPasswordDropped: [
+    'invalidInput',
+    "Farbay was closed, and never stores a link's password. Add the link again.",
+  ],
+  downloadStationDenied: ['noPermission', 'This account may not use Download Station'],
+  downloadStationUnavailable: ['unavailable', 'Download service unavailable on this server'],
+}
+
+const LEGACY_PREFIX = 'legacy:'
+const DSM_CODE = /^(login|file|task|common):(-?\d+)$/
+
+export const errorCodeSchema = v.custom<ErrorCode>((code) => typeof code === 'string')
+
+/** The error that a code stands for. */
+export function appError(errorCode: ErrorCode): NasError {
+  if (errorCode.startsWith(LEGACY_PREFIX)) {
+    return new NasError('refused', errorCode.slice(LEGACY_PREFIX.length), { errorCode })
+  }
+  const [, area, dsmCode] = DSM_CODE.exec(errorCode) ?? []
+  if (area) return dsmErrorIn(area as DsmArea, Number(dsmCode))
+  const [kind, message] = APP_ERRORS[errorCode as AppErrorCode] ?? APP_ERRORS.unexpected
+  return new NasError(kind, message, { errorCode })
+}
+
+export function describeErrorCode(errorCode: ErrorCode): string {
+  return appError(errorCode).message
+}
+
+export function errorCodeOf(error: unknown): ErrorCode {
+  if (error instanceof UserFacingError && error.errorCode) return error.errorCode
+  return error instanceof NasError ? error.kind : 'unexpected'
+}

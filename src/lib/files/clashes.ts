@@ -1,0 +1,41 @@
+import type { AskAboutClash, ClashAnswer, NameClash, NameClashChoice } from '@/types/clashes'
+import type { BrowseCalls, FileEntry } from '@/types/files'
+
+import { spellingsOf } from './names'
+import { childPath, nameOf, parentOf } from './paths'
+
+/**
+ * For each path, what already has its name, or else a name that looks the same. An accent can be
+ * spelt in two ways, and the NAS takes them for two names.
+ */
+export async function findNamesakes(
+  client: Pick<BrowseCalls, 'lookUp'>,
+  paths: string[],
+): Promise<(FileEntry | null)[]> {
+  const spellings = paths.map(pathsLike)
+  const asked = spellings.flat()
+  const answers = await client.lookUp(asked)
+  const found = new Map(asked.map((path, index) => [path, answers[index]]))
+  return spellings.map((alike) => alike.map((path) => found.get(path)).find(Boolean) ?? null)
+}
+
+function pathsLike(path: string): string[] {
+  return spellingsOf(nameOf(path)).map((name) => childPath(parentOf(path), name))
+}
+
+/** Resolves to one choice for each clash, in order, or to null if the user cancels at any point. */
+export async function decideClashes(
+  clashes: NameClash[],
+  choices: NameClashChoice[],
+  ask: AskAboutClash,
+): Promise<NameClashChoice[] | null> {
+  const decided: NameClashChoice[] = []
+  let answer: ClashAnswer | undefined
+  for (const { existing, incoming } of clashes) {
+    const othersLeft = clashes.length - decided.length - 1
+    if (!answer?.appliesToAll) answer = await ask({ existing, incoming, choices, othersLeft })
+    if (!answer) return null
+    decided.push(answer.choice)
+  }
+  return decided
+}

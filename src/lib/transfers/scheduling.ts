@@ -1,0 +1,94 @@
+import type { FileTransport } from '@/types/localFiles'
+import type { Transfer } from '@/types/transfers'
+
+import { isLarge } from './transfer'
+
+/** The transfers that wait for their turn. */
+export interface Lanes {
+  add: (transfer: Transfer) => void
+  /** Takes out the next one that may start. */
+  take: (mayStart: (transfer: Transfer) => boolean) => Transfer | null
+}
+
+// Four leave one of Android's five requests to a host free. More large ones only slow the NAS.
+const AT_ONCE = 4
+const LARGE_AT_ONCE = 2
+
+const MAX_TRIES_WITHOUT_PROGRESS = 5
+
+/** Keeps a file that always breaks, on a server that otherwise answers, from being tried for ever. */
+export interface RetryBudget {
+  /** Notes a try that broke off after so many bytes, and says whether another is worthwhile. */
+  allowsAnotherTry: (transferId: string, bytesDone: number) => boolean
+  /** After a change of network, earlier tries say nothing about the next. */
+  renew: () => void
+}
+
+/**
+ * Transfers that wait for the same thing share a lane, so only each lane's first is looked at,
+ * however many wait. `findWaiting` gives nothing for one that has since stopped waiting.
+ */
+export function createLanes(findWaiting: (id: string) => Transfer | null): Lanes {
+  const lanes = new Map<string, Set<string>>()
+
+  function firstOf(lane: Set<string>): Transfer | null {
+    for (const id of lane) {
+      const transfer = findWaiting(id)
+      if (transfer) return transfer
+      lane.delete(id)
+    }
+    return null
+  }
+
+  return {
+    add(transfer) {
+      const key = `${transfer.serverId} ${transfer.direction} ${isLarge(transfer)}`
+      lanes.set(key, (lanes.get(key) ?? new Set<string>()).add(transfer.id))
+    },
+
+    take(mayStart) {
+      for (const [key, lane] of lanes) {
+        const first = firstOf(lane)
+        if (!first || !mayStart(first)) continue
+        lane.delete(first.id)
+        // The lane goes to the back, so that a long one does not keep the others waiting.
+        lanes.delete(key)
+        lanes.set(key, lane)
+        return first
+      }
+      return null
+    },
+  }
+}
+
+export function hasSlotFor(
+  transfer: Transfer,
+  running: Transfer[],
+  { copiesUploads }: Pick<FileTransport, 'copiesUploads'>,
+): boolean {
+  if (running.length >= AT_ONCE) return false
+  if (!isLarge(transfer)) return true
+
+  const large = running.filter(isLarge)
+  const isSecondCopy = copiesUploads && isUpload(transfer) && large.some(isUpload)
+  return large.length < LARGE_AT_ONCE && !isSecondCopy
+}
+
+function isUpload({ direction }: Transfer): boolean {
+  return direction === 'up'
+}
+
+export function createRetryBudget(): RetryBudget {
+  const records = new Map<string, { tries: number; mostBytes: number }>()
+  return {
+    allowsAnotherTry(transferId, bytesDone) {
+      const before = records.get(transferId) ?? { tries: 0, mostBytes: 0 }
+      const tries = bytesDone > before.mostBytes ? 1 : before.tries + 1
+      records.set(transferId, { tries, mostBytes: Math.max(bytesDone, before.mostBytes) })
+      if (tries < MAX_TRIES_WITHOUT_PROGRESS) return true
+      records.delete(transferId)
+      return false
+    },
+    renew: () => records.clear(),
+  }
+}

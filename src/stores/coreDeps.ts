@@ -1,0 +1,60 @@
+import { createEmitter, type Emitter } from '@/lib/emitter'
+import { createStorageRegistry, type StorageRegistry } from '@/lib/storage/storageRegistry'
+import type { ServerPath } from '@/types/files'
+import type { Services } from '@/types/services'
+
+import { createLifecycle, type Lifecycle } from './lifecycle'
+import { createPrefs, type Prefs } from './prefsStore'
+import { type CodePrompts, createCodePrompts } from './servers/codePromptsStore'
+import { type Connections, createConnections } from './servers/connectionsStore'
+import { createCredentials, type Credentials } from './servers/credentialsStore'
+import { createServers, type Servers } from './servers/serversStore'
+import { createThumbnails, type Thumbnails } from './thumbnails'
+import { createToasts, type Toasts } from './toastStore'
+
+/** What every feature is built on. */
+export interface CoreDeps {
+  services: Services
+  storageRegistry: StorageRegistry
+  lifecycle: Lifecycle
+  toasts: Toasts
+  prefs: Prefs
+  servers: Servers
+  credentials: Credentials
+  codePrompts: CodePrompts
+  connections: Connections
+  thumbnails: Thumbnails
+  /** Whatever may have changed a folder says so here, and its listing is read again. */
+  folderChanges: Emitter<ServerPath>
+}
+
+export function createCoreDeps(services: Services): CoreDeps {
+  const { clock } = services
+  const storageRegistry = createStorageRegistry(services.storage)
+  const toasts = createToasts()
+  const prefs = createPrefs(storageRegistry, toasts)
+  const servers = createServers(storageRegistry, clock)
+  const credentials = createCredentials(services.keychain)
+  const codePrompts = createCodePrompts()
+  const lifecycle = createLifecycle({
+    storageRegistry,
+    clock,
+    // iOS keeps an app's keychain items after it is uninstalled.
+    onFreshInstall: () => credentials.removeWhere((serverId) => !servers.find(serverId)),
+    onError: toasts.showError,
+  })
+
+  const parts = {
+    services,
+    storageRegistry,
+    lifecycle,
+    toasts,
+    prefs,
+    servers,
+    credentials,
+    codePrompts,
+  }
+  const connections = createConnections(parts)
+  const thumbnails = createThumbnails(services.thumbnailFolder, connections)
+  return { ...parts, connections, thumbnails, folderChanges: createEmitter() }
+}

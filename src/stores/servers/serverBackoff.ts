@@ -1,0 +1,79 @@
+import {
+  cancelledError,
+  hasKind,
+  isConnectionError,
+  isTransient,
+  needsUser,
+} from '@/lib/api/nasError'
+import { afterDelay, JOB_POLL_MS, type Trigger, waitForAny, waitForForeground } from '@/lib/waiting'
+import type { CoreDeps } from '@/stores/coreDeps'
+import type { NasClient } from '@/types/nasClient'
+
+const FIRST_DELAY_MS = 2000
+const LONGEST_DELAY_MS = 60_000
+// Two pieces of work that each get some answers and then fail would otherwise wake each other nonstop.
+const SHORTEST_WAIT_MS = 500
+const REFUSALS_TO_GIVE_UP = 3
+
+/** The one way in which background work waits for a server. Make one for each run of failures. */
+export interface ServerBackoff {
+  /** Resolves when another try is worthwhile after that error, or when the app stops. */
+  wait: (error: unknown) => Promise<void>
+}
+
+/** Each delay is twice the one before. Retry, a new network and a return to the app end any wait. */
+export function createServerBackoff(deps: CoreDeps, serverId: string): ServerBackoff {
+  const { services, lifecycle, servers, connections } = deps
+  const { clock, foreground } = services
+  let delayMs = FIRST_DELAY_MS
+
+  const retried: Trigger = (endWait) => connections.onRetry((id) => id === serverId && endWait())
+  const removed: Trigger = (endWait) => servers.onRemoved((id) => id === serverId && endWait())
+  const reopened: Trigger = (endWait) => foreground.onChange((isActive) => isActive && endWait())
+  const inForegroundAfter =
+    (waitMs: number): Trigger =>
+    (endWait) =>
+      afterDelay(clock, waitMs)(() => foreground.isActive() && endWait())
+  const answered: Trigger = (endWait) => {
+    const shortestWait = clock.wait(SHORTEST_WAIT_MS, lifecycle.signal)
+    return connections.onAnswer((id) => id === serverId && shortestWait.then(endWait))
+  }
+
+  return {
+    async wait(error) {
+      // Signing in takes the user, so trying often is no use. A refused password is not sent again.
+      const waitMs = needsUser(error) ? LONGEST_DELAY_MS : delayMs
+      const triggers = [inForegroundAfter(waitMs), retried, removed, reopened]
+      if (isConnectionError(error) || hasKind(error, 'answerLost')) triggers.push(answered)
+      await waitForAny(triggers, lifecycle.signal)
+      delayMs = Math.min(delayMs * 2, LONGEST_DELAY_MS)
+    },
+  }
+}
+
+/** Waits out the background and every transient error. A refusal is tried a few times. */
+export async function readWithRetry<Answer>(
+  deps: CoreDeps,
+  serverId: string,
+  read: (client: NasClient) => Promise<Answer>,
+): Promise<Answer> {
+  const { services, lifecycle, connections } = deps
+  const backoff = createServerBackoff(deps, serverId)
+  let refusals = 0
+  while (true) {
+    await waitForForeground(services, lifecycle.signal)
+    if (lifecycle.signal.aborted) throw cancelledError()
+    const client = connections.clientFor(serverId)
+    try {
+      return await read(client)
+    } catch (error) {
+      if (isTransient(error)) {
+        await backoff.wait(error)
+        continue
+      }
+      refusals += 1
+      if (refusals === REFUSALS_TO_GIVE_UP) throw error
+      await services.clock.wait(JOB_POLL_MS, lifecycle.signal)
+    }
+  }
+}

@@ -1,0 +1,35 @@
+import { cancelledError } from '@/lib/api/nasError'
+import { waitForNextPoll } from '@/lib/waiting'
+import type { CoreDeps } from '@/stores/coreDeps'
+import type { NasClient } from '@/types/nasClient'
+import type { BackgroundJob } from '@/types/nasJobs'
+import type { Transfer, TransferOptions } from '@/types/transfers'
+
+/** One try at a transfer. It can be cut short anywhere, so the next one looks at what is done. */
+export interface TransferAttempt extends Required<TransferOptions> {
+  deps: CoreDeps
+  /** The row as it was before this try. */
+  transfer: Transfer
+  nas: () => NasClient
+  /** Resolves once the change is stored. */
+  patch: (changes: Partial<Transfer>) => Promise<void>
+}
+
+/** Asked for before each request, so that none follows once the app has stopped. */
+export function clientOf({ lifecycle, connections }: CoreDeps, serverId: string): NasClient {
+  if (lifecycle.signal.aborted) throw cancelledError()
+  return connections.clientFor(serverId)
+}
+
+export async function awaitJob(
+  deps: CoreDeps,
+  serverId: string,
+  id: string,
+): Promise<BackgroundJob> {
+  let job = await clientOf(deps, serverId).jobStatus(id)
+  while (job.state === 'running') {
+    await waitForNextPoll(deps.services, deps.lifecycle.signal)
+    job = await clientOf(deps, serverId).jobStatus(id)
+  }
+  return job
+}

@@ -1,0 +1,115 @@
+import { uniq } from 'es-toolkit'
+import pLimit from 'p-limit'
+
+import { SCRATCH_FOLDER, WORKING_FOLDERS, workingFolderOf } from '@/lib/transfers/localPaths'
+import { downloadedFileOf, isLarge, isPending } from '@/lib/transfers/transfer'
+import type { CoreDeps } from '@/stores/coreDeps'
+import type { Transfer } from '@/types/transfers'
+
+import type { Queue } from './queue'
+import type { TemporaryFolders } from './temporaryFolders'
+import type { TransferList } from './transferList'
+import type { WaitingServers } from './waitingServers'
+
+// iOS writes an upload's whole body here, and leaves it if the app ends meanwhile.
+const IOS_UPLOAD_BODIES = 'cache/uploads'
+
+interface Parts {
+  list: TransferList
+  queue: Queue
+  waitingServers: WaitingServers
+  temporaryFolders: TemporaryFolders
+}
+
+export interface TransferCleanup {
+  /** Removes from the phone and the NAS what these transfers no longer need. */
+  cleanUpAfter: (transfers: { id: string }[]) => void
+}
+
+/** Picks up where the last launch left off, and leaves nothing lying about. */
+export function startTransferCleanup(
+  deps: CoreDeps,
+  { list, queue, waitingServers, temporaryFolders }: Parts,
+): TransferCleanup {
+  const { services, lifecycle, toasts, servers, connections } = deps
+  const { localFiles } = services
+  const idsToClean = new Set<string>()
+  const oneAtATime = pLimit(1)
+
+  /** An upload that failed or was cancelled keeps its copy, for Retry. */
+  function needsWorkingFolder(id: string): boolean {
+    const transfer = list.find(id)
+    if (queue.isRunning(id)) return true
+    if (!transfer) return false
+    return transfer.direction === 'up' ? transfer.state !== 'done' : isPending(transfer)
+  }
+
+  /** Deleting blocks JavaScript, so the screens get a turn after each folder. */
+  async function removeWorkingFolders(): Promise<void> {
+    for (const id of idsToClean) {
+      if (lifecycle.signal.aborted) return
+      idsToClean.delete(id)
+      if (needsWorkingFolder(id)) continue
+      localFiles.remove(workingFolderOf(id))
+      await services.clock.wait(0, lifecycle.signal)
+    }
+  }
+
+  function cleanUpAfter(transfers: { id: string }[]): void {
+    if (lifecycle.signal.aborted) return
+    transfers.forEach(({ id }) => idsToClean.add(id))
+    oneAtATime(removeWorkingFolders).catch(toasts.showError)
+    temporaryFolders.deleteUnused()
+  }
+
+  /** Between small files, tidying would slow the queue and free little, so it waits for a lull. */
+  function afterTry(transfer: Transfer): void {
+    const isBusy = list.store.getState().counts.running > 0
+    if (isBusy && !isLarge(transfer) && !transfer.replacement) idsToClean.add(transfer.id)
+    else cleanUpAfter([transfer])
+  }
+
+  /** A finished download stays, since on Android its row is the only way to its file. */
+  async function purgeDeletedServers(): Promise<void> {
+    const orphans = list
+      .all()
+      .filter((row) => !servers.find(row.serverId) && !downloadedFileOf(row))
+    await list.remove(orphans)
+    cleanUpAfter(orphans)
+  }
+
+  /** The app can end after a download has got its name and before that is stored. */
+  function withTrueState(transfer: Transfer): Transfer {
+    const { direction, localUri } = transfer
+    if (direction === 'up' || !localUri) return transfer
+    return localFiles.exists(localUri)
+      ? { ...transfer, state: 'done' }
+      : { ...transfer, localUri: null }
+  }
+
+  async function resume(): Promise<void> {
+    if (lifecycle.signal.aborted) return
+    const pending = list.all().filter(isPending)
+    // Each server answers once before its rows start, so that a dead one takes no slot.
+    uniq(pending.map(({ serverId }) => serverId)).forEach((serverId) =>
+      waitingServers.add(serverId, null),
+    )
+    const updated = list.update(pending.map(withTrueState))
+
+    cleanUpAfter(localFiles.namesIn(WORKING_FOLDERS).map((id) => ({ id })))
+    queue.onTryEnded(afterTry)
+    connections.onRetry(temporaryFolders.deleteUnused)
+    servers.onRemoved(() => purgeDeletedServers().catch(toasts.showError))
+    await Promise.all([updated, purgeDeletedServers()])
+  }
+
+  async function emptyScratch(): Promise<void> {
+    localFiles.remove(SCRATCH_FOLDER)
+    localFiles.remove(IOS_UPLOAD_BODIES)
+  }
+
+  lifecycle.whenReady(() => emptyScratch().catch(toasts.showError))
+  list.restored.then(resume).catch(toasts.showError)
+
+  return { cleanUpAfter }
+}

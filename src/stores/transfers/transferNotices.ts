@@ -1,0 +1,42 @@
+import { parentOf } from '@/lib/files/paths'
+import { describeEndedTransfers } from '@/lib/transfers/describeTransfer'
+import type { CoreDeps } from '@/stores/coreDeps'
+import type { Transfer } from '@/types/transfers'
+
+import type { TransferList } from './transferList'
+
+// A folder that receives many files is listed again once in this time, not once for each.
+const REFRESH_MS = 1000
+
+/** Refreshes the folders that uploads arrive in, and says how things went when the queue is empty. */
+export function startTransferNotices(deps: CoreDeps, list: TransferList): void {
+  const { services, lifecycle, toasts, folderChanges } = deps
+  const dueForRefresh = new Set<string>()
+  const ended = new Map<string, Transfer>()
+
+  async function refreshSoon({ serverId, remotePath }: Transfer): Promise<void> {
+    const path = parentOf(remotePath)
+    if (dueForRefresh.has(serverId + path)) return
+    dueForRefresh.add(serverId + path)
+    await services.clock.wait(REFRESH_MS, lifecycle.signal)
+    dueForRefresh.delete(serverId + path)
+    if (!lifecycle.signal.aborted) folderChanges.emit({ serverId, path })
+  }
+
+  function note(transfer: Transfer): void {
+    const { id, direction, state } = transfer
+    if (state === 'done' || state === 'failed') ended.set(id, transfer)
+    else ended.delete(id)
+    if (state === 'done' && direction === 'up') refreshSoon(transfer).catch(toasts.showError)
+  }
+
+  list.onChange((transfers) => {
+    transfers.forEach(note)
+    const { queued, running } = list.store.getState().counts
+    if (queued + running > 0 || ended.size === 0) return
+    const rows = [...ended.values()]
+    const show = rows.some(({ state }) => state === 'failed') ? toasts.showFailure : toasts.show
+    show(describeEndedTransfers(rows))
+    ended.clear()
+  })
+}

@@ -1,0 +1,65 @@
+import { createStore, type StoreApi } from 'zustand/vanilla'
+
+import { isTransient, type NasError } from '@/lib/api/nasError'
+import { createEmitter, type Emitter } from '@/lib/emitter'
+import { ROOT } from '@/lib/files/paths'
+import type { CoreDeps } from '@/stores/coreDeps'
+import { createServerBackoff } from '@/stores/servers/serverBackoff'
+
+import { clientOf } from './transferAttempt'
+
+/**
+ * The servers whose transfers stay queued until they answer. Each is tried now and then with one
+ * small request, so it takes no slot from other servers.
+ */
+export interface WaitingServers {
+  /** By server id, why its transfers wait. */
+  reasons: StoreApi<Record<string, NasError | null | undefined>>
+  has: (serverId: string) => boolean
+  /** Without a reason, the server is tried at once. */
+  add: (serverId: string, reason: NasError | null) => void
+  onReady: Emitter<string>['subscribe']
+}
+
+export function createWaitingServers(
+  deps: CoreDeps,
+  hasWork: (serverId: string) => boolean,
+): WaitingServers {
+  const { lifecycle, toasts } = deps
+  const reasons: WaitingServers['reasons'] = createStore(() => ({}))
+  const ready = createEmitter<string>()
+  const waitingIds = new Set<string>()
+
+  async function tryServer(serverId: string): Promise<NasError | null> {
+    try {
+      await clientOf(deps, serverId).listPage(ROOT)
+      return null
+    } catch (error) {
+      // Each transfer will meet any other error itself, and show it on its row.
+      return isTransient(error) ? error : null
+    }
+  }
+
+  async function waitUntilReady(serverId: string, firstReason: NasError | null): Promise<void> {
+    const backoff = createServerBackoff(deps, serverId)
+    waitingIds.add(serverId)
+    let reason = firstReason ?? (await tryServer(serverId))
+    while (reason) {
+      reasons.setState({ [serverId]: reason })
+      await backoff.wait(reason)
+      reason = hasWork(serverId) && !lifecycle.signal.aborted ? await tryServer(serverId) : null
+    }
+    waitingIds.delete(serverId)
+    reasons.setState({ [serverId]: null })
+    ready.emit(serverId)
+  }
+
+  return {
+    reasons,
+    has: (serverId) => waitingIds.has(serverId),
+    add(serverId, reason) {
+      if (!waitingIds.has(serverId)) waitUntilReady(serverId, reason).catch(toasts.showError)
+    },
+    onReady: ready.subscribe,
+  }
+}

@@ -1,5 +1,0 @@
-/** A place for something that saves time when it is remembered, and may be lost. */
-export interface Memory<Value> {
-  read: () => Value | null
-  write: (value: Value) => void
-}

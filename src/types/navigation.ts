@@ -1,0 +1,27 @@
+import type { NavigatorScreenParams } from '@react-navigation/native'
+
+import type { FileEntry, ServerPath } from './files'
+
+export type FilesRoutes = {
+  Folder: ServerPath
+}
+
+export type TabRoutes = {
+  Files: NavigatorScreenParams<FilesRoutes> | undefined
+  Downloads: undefined
+  Sync: undefined
+  Settings: undefined
+}
+
+export type RootRoutes = {
+  Servers: undefined
+  /** Without an id, the form adds a server. */
+  ServerForm: { serverId?: string }
+  Main: NavigatorScreenParams<TabRoutes>
+  Transfers: undefined
+  Player: { serverId: string; entry: FileEntry }
+  Preview: { serverId: string; entry: FileEntry }
+  Search: ServerPath
+  SharedLinks: { serverId: string }
+  About: undefined
+}

@@ -1,0 +1,142 @@
+import { virtualContent } from '../../../dev/fakeNas'
+import { DELETE, startDownloads } from '../../support/downloadStation'
+import { PROFILES } from '../../support/nas'
+
+const FILE = { title: 'debian.iso', size: 1024 }
+const FOLDER = {
+  title: 'Sintel',
+  type: 'bt',
+  size: 5040,
+  files: [
+    { name: 'Sintel.mp4', size: 5000 },
+    { name: 'Subtitles/en.srt', size: 40 },
+  ],
+}
+
+const finished = (nas, details) =>
+  nas.downloadStation.add({ status: 'finished', downloaded: 1024, ...details })
+
+const DOUBTFUL_TASKS = {
+  'a foreign file in its folder'(nas) {
+    const task = nas.downloadStation.addFinished(FOLDER)
+    nas.files.write('/downloads/Sintel/My notes.txt', 'mine')
+    return task
+  },
+  'a file of another size under its title'(nas) {
+    nas.files.write('/downloads/debian.iso', 'mine')
+    return nas.downloadStation.addFinished(FILE)
+  },
+  'a folder under the title of a web download'(nas) {
+    nas.files.write('/downloads/Unknown/mine.bin', virtualContent(1024))
+    return finished(nas, { title: 'Unknown' })
+  },
+  'a second task on the same path'(nas) {
+    nas.downloadStation.addFinished(FILE)
+    return finished(nas, FILE)
+  },
+  'an error, as a duplicate has'(nas) {
+    nas.files.write('/downloads/debian.iso', virtualContent(1024))
+    return finished(nas, { ...FILE, status: 'error', errorDetail: 'torrent_duplicate' })
+  },
+  'data still to come'(nas) {
+    nas.files.write('/downloads/debian.iso', virtualContent(1024))
+    return nas.downloadStation.add({ ...FILE, status: 'paused', downloaded: 10 })
+  },
+  'an unknown size'(nas) {
+    nas.files.write('/downloads/debian.iso', '')
+    return finished(nas, { ...FILE, size: 0 })
+  },
+  'no destination and the name of a shared folder'(nas) {
+    nas.files.write('/video/mine.bin', virtualContent(1024))
+    return finished(nas, { title: 'video', type: 'bt', destination: '' })
+  },
+}
+
+describe.each(PROFILES)('deleting a task on DSM %s', (profile) => {
+  const start = () => startDownloads({}, { profile })
+
+  test('the task leaves the list', async () => {
+    const { nas, client } = await start()
+
+    await client.deleteTask(nas.downloadStation.add().id, false)
+
+    expect(nas.downloadStation.tasks()).toEqual([])
+  })
+
+  test('a task that is already gone counts as deleted', async () => {
+    const { client } = await start()
+
+    await expect(client.deleteTask('dbid_9', true)).resolves.toBe('kept')
+  })
+
+  test('its file stays unless asked for', async () => {
+    const { nas, client } = await start()
+
+    await client.deleteTask(nas.downloadStation.addFinished(FILE).id, false)
+
+    expect(nas.files.names('/downloads')).toEqual(['debian.iso'])
+  })
+
+  test.each([FILE, FOLDER])(
+    'with its files, $title goes and its neighbour stays',
+    async (details) => {
+      const { nas, client } = await start()
+      nas.files.write('/downloads/neighbour.txt', 'mine')
+
+      await client.deleteTask(nas.downloadStation.addFinished(details).id, true)
+
+      expect(nas.files.names('/downloads')).toEqual(['neighbour.txt'])
+    },
+  )
+
+  test.each(Object.keys(DOUBTFUL_TASKS))('nothing is removed for a task with %s', async (name) => {
+    const { nas, client } = await start()
+
+    await client.deleteTask(DOUBTFUL_TASKS[name](nas).id, true)
+
+    expect(nas.callsTo('FileStation.Delete')).toEqual([])
+  })
+
+  test.each(['', '.', '..', 'inner/mine.bin', 'inner\0x', '#recycle'])(
+    'nothing is removed for the title %j',
+    async (title) => {
+      const { nas, client } = await start()
+      const folder = title === '#recycle' ? title : 'inner'
+      nas.files.write(`/downloads/${folder}/mine.bin`, virtualContent(1024))
+
+      await client.deleteTask(finished(nas, { title, type: 'bt' }).id, true)
+
+      expect(nas.callsTo('FileStation.Delete')).toEqual([])
+    },
+  )
+})
+
+test('a folder that gained a file after the user agreed is kept', async () => {
+  const { nas, client } = await startDownloads()
+  const { id } = nas.downloadStation.addFinished(FOLDER)
+  const [{ path }] = await client.findTaskFiles([id])
+  nas.files.write(`${path}/My notes.txt`, 'mine')
+
+  expect(await client.deleteTasks([id], [path])).toEqual([{ id, error: null, files: 'kept' }])
+})
+
+test('only the paths that the user agreed to are removed', async () => {
+  const { nas, client } = await startDownloads()
+  const ids = [FILE, FOLDER].map((details) => nas.downloadStation.addFinished(details).id)
+
+  await client.deleteTasks(ids, ['/downloads/Sintel'])
+
+  expect(nas.files.names('/downloads')).toEqual(['debian.iso'])
+})
+
+test.each([
+  ['the task is deleted unanswered', DELETE, { kind: 'dropAfter' }, 'kept'],
+  ['File Station refuses', { api: 'FileStation.Delete' }, { kind: 'error', code: 407 }, 'kept'],
+  ['File Station does not answer', { api: 'FileStation.Delete' }, { kind: 'dropAfter' }, 'unknown'],
+])('when %s, the fate of the files is told truly', async (_, request, fault, fate) => {
+  const { nas, client } = await startDownloads()
+  const { id } = nas.downloadStation.addFinished(FILE)
+  nas.inject(request, fault)
+
+  expect(await client.deleteTask(id, true)).toBe(fate)
+})

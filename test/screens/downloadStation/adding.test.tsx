@@ -1,0 +1,116 @@
+import { screen, waitFor } from '@testing-library/react-native'
+
+import { ACCOUNTS } from '../../../dev/fakeNas'
+import { LINK, linksOn, numberedLinks, SINTEL_TORRENT } from '../../support/downloadStation'
+import { tap, type } from '../../support/gestures'
+import { startNas } from '../../support/nas'
+import { chooseFolder, openDownloads } from '../../support/openDownloads'
+
+async function openSheet(account) {
+  const nas = await startNas()
+  const { phone } = await openDownloads(nas, account)
+  await tap('Add task')
+  return { nas, phone }
+}
+
+async function add(text) {
+  await type('Links', text)
+  await tap('Add')
+}
+
+test("a fresh install adds to Download Station's own default folder", async () => {
+  const { nas } = await openSheet()
+
+  await add(LINK)
+
+  await screen.findByText('debian.iso')
+  expect(nas.downloadStation.tasks()).toMatchObject([{ destination: 'downloads' }])
+})
+
+test('Paste puts the copied text on a line of its own', async () => {
+  const { phone } = await openSheet()
+  const [typed, copied] = numberedLinks(2)
+  phone.state.pasteboard = copied
+  await type('Links', typed)
+
+  await tap('Paste')
+
+  await waitFor(() =>
+    expect(screen.getByLabelText('Links')).toHaveProp('value', `${typed}\n${copied}`),
+  )
+})
+
+test('a 21st line is refused, and the text is kept', async () => {
+  await openSheet()
+  const text = numberedLinks(21).join('\n')
+
+  await add(text)
+
+  await screen.findByText('Add at most 20 lines at once. There are 21.')
+  expect(screen.getByLabelText('Links')).toHaveProp('value', text)
+})
+
+test('only the line that failed stays in the box', async () => {
+  const { nas } = await openSheet()
+  nas.downloadStation.switches.taskLimit = 1
+  const links = numberedLinks(2)
+
+  await add(links.join('\r\n'))
+
+  await waitFor(() => expect(screen.getByLabelText('Links')).toHaveProp('value', links[1]))
+})
+
+describe('an account with no default folder', () => {
+  test('is asked for a folder', async () => {
+    const { nas } = await openSheet(ACCOUNTS.family)
+    await add(LINK)
+
+    await chooseFolder('video')
+
+    await waitFor(() => expect(linksOn(nas)).toEqual([LINK]))
+  })
+
+  test('is warned, and can make that folder its default', async () => {
+    const { nas } = await openSheet(ACCOUNTS.family)
+    await add(LINK)
+    await chooseFolder('video')
+
+    await tap('Make it the default')
+
+    await waitFor(() => expect(nas.downloadStation.defaultFolders.get('family')).toBe('video'))
+  })
+})
+
+describe('a .torrent file', () => {
+  async function pick(name, content) {
+    const { nas, phone } = await openSheet()
+    phone.files.pickNext({ name, content })
+    await tap('.torrent file')
+    return nas
+  }
+
+  test('starts with the files that were left ticked', async () => {
+    const nas = await pick('Sintel.torrent', SINTEL_TORRENT)
+
+    await tap(/^Sintel\.srt/, 'checkbox')
+    await tap('Start download')
+
+    await screen.findByText('Added')
+    expect(nas.downloadStation.tasks()).toMatchObject([{ files: [{ name: 'Sintel.mp4' }] }])
+  })
+
+  test('leaves nothing on the NAS when its sheet is closed', async () => {
+    const nas = await pick('Sintel.torrent', SINTEL_TORRENT)
+    await screen.findByText('Sintel.mp4')
+
+    await tap('Close')
+
+    await waitFor(() => expect(nas.downloadStation.torrentDrafts.size).toBe(0))
+  })
+
+  test('of the wrong kind gets a message that names it', async () => {
+    await pick('notes.txt', 'Buy milk')
+
+    expect(await screen.findByText('“notes.txt” is not a .torrent file.')).toBeOnTheScreen()
+  })
+})

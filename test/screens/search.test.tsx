@@ -1,0 +1,100 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+
+import { afterTest } from '../support/cleanup'
+import { chooseFromMenu, confirmDelete, openFiles, select } from '../support/fileGestures'
+import { shownNames, tap, type } from '../support/gestures'
+import { untilCleaned } from '../support/search'
+
+const FILES = {
+  '/docs/Trips/Lake plan.txt': 'A',
+  '/docs/Trips/Lake.mp4': 'B',
+  '/docs/Trips/Tickets.pdf': 'C',
+  '/photo/Lake.jpg': 'D',
+}
+
+async function openSearch() {
+  const { nas } = await openFiles(FILES)
+  afterTest(() => untilCleaned(nas))
+  await tap('Search')
+  return nas
+}
+
+async function searchFor(text) {
+  await type('Search by name', text)
+  fireEvent(screen.getByLabelText('Search by name'), 'submitEditing')
+}
+
+async function findLakes() {
+  await openSearch()
+  await searchFor('lake')
+  await screen.findByText('2 results in “docs”')
+}
+
+test('a search lists what it finds below the current folder', async () => {
+  await findLakes()
+
+  expect(shownNames()).toEqual(['Lake plan.txt', 'Lake.mp4'])
+})
+
+test('the kind filter narrows the results', async () => {
+  await findLakes()
+
+  await tap('Videos', 'tab')
+
+  await waitFor(() => expect(shownNames()).toEqual(['Lake.mp4']))
+})
+
+test('changing the filter ends the selection', async () => {
+  await findLakes()
+  await select('Lake plan.txt')
+
+  await tap('Videos', 'tab')
+
+  await waitFor(() => expect(screen.queryByText('1 selected')).toBeNull())
+})
+
+test('a result opens its folder', async () => {
+  await findLakes()
+
+  await chooseFromMenu('Lake.mp4', 'Show in folder')
+
+  await waitFor(() => expect(shownNames()).toContain('Tickets.pdf'))
+})
+
+test('a deleted result leaves the list', async () => {
+  await findLakes()
+
+  await chooseFromMenu('Lake.mp4', 'Delete')
+  await confirmDelete()
+
+  await waitFor(() => expect(shownNames()).toEqual(['Lake plan.txt']))
+})
+
+test('a search with no hits says so', async () => {
+  await openSearch()
+
+  await searchFor('desert')
+
+  expect(await screen.findByText('Nothing found')).toBeOnTheScreen()
+})
+
+test.each(['Stop', 'Back'])('%s ends a running search on the NAS', async (button) => {
+  const nas = await openSearch()
+  nas.finding.search.isPaused = true
+  await searchFor('lake')
+
+  await tap(button)
+
+  await waitFor(() => expect(nas.callsTo('FileStation.Search', 'clean')).toHaveLength(1))
+})
+
+test('a refused search gives the reason and can be tried again', async () => {
+  const nas = await openSearch()
+  nas.inject({ api: 'FileStation.Search', method: 'start' }, { kind: 'error', code: 407 })
+  await searchFor('lake')
+  await screen.findByText('This account does not have permission here.')
+
+  await tap('Try again')
+
+  expect(await screen.findByText('2 results in “docs”')).toBeOnTheScreen()
+})

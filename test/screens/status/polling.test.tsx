@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native'
+
+import { tap } from '../../support/gestures'
+import { startNas } from '../../support/nas'
+import { holdPollTimers } from '../../support/pollTimers'
+import { openSync } from '../../support/statusScreen'
+import { createTestPhone } from '../../support/testPhone'
+
+const passPollInterval = holdPollTimers()
+
+let phone, http
+const countPolls = () => http.mock.calls.filter(([{ body }]) => body.includes('Utilization')).length
+
+beforeEach(async () => {
+  phone = createTestPhone()
+  http = jest.spyOn(phone.services, 'http')
+  await openSync(await startNas(), { phone })
+  await screen.findByLabelText('CPU: 12%')
+  http.mockClear()
+})
+
+test('the load is read again after five seconds', async () => {
+  await passPollInterval(5000)
+
+  expect(countPolls()).toBe(1)
+})
+
+test('a hidden tab polls nothing', async () => {
+  await tap('Settings', 'tab')
+
+  await passPollInterval(5000)
+
+  expect(countPolls()).toBe(0)
+})
+
+test('an app in the background polls nothing', async () => {
+  phone.setActive(false)
+
+  await passPollInterval(5000)
+
+  const pollsInBackground = countPolls()
+  phone.setActive(true)
+  expect(pollsInBackground).toBe(0)
+})

@@ -1,0 +1,250 @@
+import { newAccount } from '@/lib/servers/account'
+
+import {
+  CREATE,
+  LINK,
+  linksOn,
+  LIST,
+  numberedLinks,
+  startDownloads,
+} from '../../support/downloadStation'
+import { eventually } from '../../support/eventually'
+import { startNas } from '../../support/nas'
+import { saveServer } from '../../support/saveServer'
+import { startCore } from '../../support/startCore'
+
+const entriesOf = (outbox) => outbox.store.getState().entries
+const untilEmpty = (outbox) => eventually(() => expect(entriesOf(outbox)).toEqual([]))
+
+async function queueInAirplaneMode(folder = '/') {
+  const started = await startDownloads()
+  // With a session in hand, nothing but the first read stands between the link and the create.
+  await started.client.listTasks()
+  started.phone.setOnline(false)
+  const outcome = await started.outbox.send({ ...started.place, path: folder }, [LINK])
+  return { ...started, outcome }
+}
+
+async function restart({ core, phone }) {
+  core.lifecycle.stop()
+  return (await startCore(phone)).downloadStation.outbox
+}
+
+test('a link that is sent in airplane mode is queued', async () => {
+  const { outcome } = await queueInAirplaneMode()
+
+  expect(outcome.results).toMatchObject([{ outcome: 'queued' }])
+})
+
+test('a queued link becomes exactly one task after a restart and a reconnect', async () => {
+  const { nas, phone, core, serverId } = await queueInAirplaneMode()
+  const outbox = await restart({ core, phone })
+
+  phone.setOnline(true)
+  phone.setOnline(true)
+  await untilEmpty(outbox)
+  await outbox.flush(serverId)
+
+  expect(linksOn(nas)).toEqual([LINK])
+})
+
+test('a queued link goes to its own server, whichever is active by then', async () => {
+  const { nas, phone, core } = await queueInAirplaneMode()
+  core.lifecycle.stop()
+  const office = await startNas()
+  const officeId = await saveServer(phone, office, { name: 'Office' })
+  const restarted = await startCore(phone)
+  restarted.activateServer(officeId)
+
+  phone.setOnline(true)
+  await untilEmpty(restarted.downloadStation.outbox)
+
+  expect({ home: linksOn(nas), office: linksOn(office) }).toEqual({ home: [LINK], office: [] })
+})
+
+test('a queued link goes out when the NAS comes back by itself', async () => {
+  const { nas, outbox, place } = await startDownloads()
+  nas.setReachability('dropping')
+  await outbox.send(place, [LINK])
+
+  nas.setReachability('up')
+
+  await eventually(() => expect(linksOn(nas)).toEqual([LINK]))
+})
+
+test('the user is told when a queued link has been added', async () => {
+  const { phone, core, outbox, serverId } = await queueInAirplaneMode()
+
+  phone.setOnline(true)
+  await outbox.flush(serverId)
+
+  expect(core.toasts.store.getState().current.message).toBe('Added 1 queued link to Home')
+})
+
+test('a link that is queued twice waits once', async () => {
+  const { outbox, place } = await queueInAirplaneMode()
+
+  await outbox.send(place, [LINK])
+
+  expect(entriesOf(outbox)).toHaveLength(1)
+})
+
+test('a link that the user removes is never sent', async () => {
+  const { nas, phone, outbox, serverId } = await queueInAirplaneMode()
+  const held = nas.inject(LIST, { kind: 'holdReply' })
+  phone.setOnline(true)
+  await held.reached
+
+  const fate = await outbox.remove(entriesOf(outbox)[0].id)
+  held.release()
+  await outbox.flush(serverId)
+
+  expect({ fate, links: linksOn(nas) }).toEqual({ fate: 'withdrawn', links: [] })
+})
+
+test('a queued link waits for a Download Station that is still starting', async () => {
+  const { nas, phone, outbox, serverId } = await queueInAirplaneMode()
+  nas.downloadStation.switches.isDaemonDown = true
+
+  phone.setOnline(true)
+  await outbox.flush(serverId)
+
+  expect(entriesOf(outbox)).toMatchObject([{ state: 'queued' }])
+})
+
+test('a queued link outlives a failed try at sending it elsewhere', async () => {
+  const { outbox } = await queueInAirplaneMode()
+  const [entry] = entriesOf(outbox)
+
+  await outbox.resend(entry.id, { serverId: 'deleted', path: '/video' })
+
+  expect(entriesOf(outbox)).toEqual([entry])
+})
+
+test('a queued link that the NAS refuses stays, with the reason', async () => {
+  const { phone, outbox, serverId } = await queueInAirplaneMode('/video/missing')
+
+  phone.setOnline(true)
+  await outbox.flush(serverId)
+
+  expect(entriesOf(outbox)).toMatchObject([{ state: 'failed', error: 'task:403' }])
+})
+
+test('a queued link stays when its server is deleted', async () => {
+  const { phone, core, outbox, serverId } = await queueInAirplaneMode()
+
+  await core.servers.remove(serverId)
+  phone.setOnline(true)
+  await outbox.flush(serverId)
+
+  expect(entriesOf(outbox)).toMatchObject([{ link: LINK }])
+})
+
+describe('a kill while the create is under way', () => {
+  async function killDuring(fault) {
+    const started = await startDownloads()
+    const held = started.nas.inject(CREATE, fault)
+    void Promise.allSettled([started.outbox.send(started.place, [LINK])])
+    await held.reached
+    const outbox = await restart(started)
+    await outbox.flush(started.serverId)
+    return { nas: started.nas, outbox }
+  }
+
+  test('is settled from the list if the NAS had acted', async () => {
+    const { nas, outbox } = await killDuring({ kind: 'holdReply' })
+
+    expect({ links: linksOn(nas), entries: entriesOf(outbox) }).toEqual({
+      links: [LINK],
+      entries: [],
+    })
+  })
+
+  test('leaves the link for the user to decide if no task shows', async () => {
+    const { outbox } = await killDuring({ kind: 'holdRequest' })
+
+    expect(entriesOf(outbox)).toMatchObject([{ link: LINK, state: 'unknown' }])
+  })
+})
+
+describe('after a password change', () => {
+  async function startRefused() {
+    const started = await startDownloads()
+    started.nas.setPassword('owner', 'new password')
+    return started
+  }
+
+  test('five minutes of polls, a restart and a share cost one failed login', async () => {
+    const started = await startRefused()
+    for (let poll = 0; poll < 100; poll += 1) await started.lists.tryRead(started.serverId)
+    const outbox = await restart(started)
+
+    await outbox.send(started.place, [LINK])
+    await outbox.flush(started.serverId)
+
+    expect(started.nas.logins.failedAt).toHaveLength(1)
+  })
+
+  test('a link waits for the new password, and then goes out', async () => {
+    const { nas, core, outbox, place, serverId } = await startRefused()
+    await outbox.send(place, [LINK])
+
+    const credential = { account: newAccount('owner', 'new password'), pins: {} }
+    await core.credentials.write(core.servers.find(serverId), credential)
+    core.connections.retry(serverId)
+
+    await eventually(() => expect(linksOn(nas)).toEqual([LINK]))
+  })
+})
+
+describe('a link with a password in it', () => {
+  const PRIVATE_LINK = 'ftp://reader:marker-secret@mirror.example:2121/a.iso'
+
+  async function queuePrivateLink() {
+    const started = await startDownloads()
+    started.phone.setOnline(false)
+    await started.outbox.send(started.place, [PRIVATE_LINK])
+    return started
+  }
+
+  test('reaches the NAS whole', async () => {
+    const { nas, phone } = await queuePrivateLink()
+
+    phone.setOnline(true)
+
+    await eventually(() => expect(linksOn(nas)).toEqual([PRIVATE_LINK]))
+  })
+
+  test('never has that password stored', async () => {
+    const { phone, outbox } = await queuePrivateLink()
+
+    phone.setOnline(true)
+    await untilEmpty(outbox)
+
+    expect(JSON.stringify(phone.storage.writes)).not.toContain('marker-secret')
+  })
+
+  test('asks to be added again after a restart', async () => {
+    const outbox = await restart(await queuePrivateLink())
+
+    expect(entriesOf(outbox)).toMatchObject([
+      { link: 'ftp://reader@mirror.example:2121/a.iso', state: 'failed' },
+    ])
+  })
+})
+
+describe('the limit of 100 links', () => {
+  test('can be reached', async () => {
+    const { outbox, place } = await queueInAirplaneMode()
+
+    await outbox.send(place, numberedLinks(99))
+
+    expect(entriesOf(outbox)).toHaveLength(100)
+  })
+
+  test('cannot be passed', async () => {
+    const { outbox, place } = await queueInAirplaneMode()
+
+    await expect(outbox.send(place, numberedLinks(100))).rejects.toThrow(/holds up to 100 links/)
+  })
+})

@@ -1,0 +1,103 @@
+import { range } from 'es-toolkit'
+
+import { createCoreDeps } from '@/stores/coreDeps'
+import { createSavedPositions } from '@/stores/player/savedPositions'
+
+import { afterTest } from '../../support/cleanup'
+import { VIDEO_SECONDS } from '../../support/doubles/videoPlayer'
+import { eventually } from '../../support/eventually'
+import { startNas } from '../../support/nas'
+import { filmEntry, openFilm, playFilm, startCoreWithFilm } from '../../support/player'
+import { saveServer } from '../../support/saveServer'
+import { startCore } from '../../support/startCore'
+import { createTestPhone } from '../../support/testPhone'
+
+const storedPositions = (phone) => phone.storage.items.get('videoPositions')
+
+async function leaveFilmAt(position: number) {
+  const app = await startCoreWithFilm()
+  const film = await playFilm(app)
+  film.player.watchUntil(VIDEO_SECONDS / 2)
+  film.player.watchUntil(position)
+  film.close()
+  return app
+}
+
+describe('a video that was left', () => {
+  test.each([
+    [4, null],
+    [5, 5],
+    [VIDEO_SECONDS * 0.95 - 1, VIDEO_SECONDS * 0.95 - 1],
+    [VIDEO_SECONDS * 0.95, null],
+  ])('at second %d offers to go on from %s', async (position, offeredPosition) => {
+    await openFilm(await leaveFilmAt(position)).reaches({ offeredPosition })
+  })
+
+  test('waits at that place for an answer', async () => {
+    const film = openFilm(await leaveFilmAt(90))
+
+    await film.reaches({ phase: 'ready' })
+
+    expect(film.player).toMatchObject({ playing: false, currentTime: 90 })
+  })
+
+  test('takes an answer that comes before it has loaded', async () => {
+    const film = openFilm(await leaveFilmAt(90))
+
+    film.playFrom(0)
+
+    await film.playsAt(0)
+  })
+
+  test('keeps its place when it is closed without an answer', async () => {
+    const app = await leaveFilmAt(90)
+
+    openFilm(app).close()
+
+    await openFilm(app).reaches({ offeredPosition: 90 })
+  })
+
+  test('passes no place on to another file of the same name', async () => {
+    const film = openFilm(await leaveFilmAt(90), filmEntry({ size: 2 }))
+
+    await film.reaches({ offeredPosition: null })
+  })
+
+  test('is forgotten with its server', async () => {
+    const { phone, core, serverId } = await leaveFilmAt(90)
+    await eventually(() => expect(storedPositions(phone)).toContain(serverId))
+
+    await core.servers.remove(serverId)
+
+    await eventually(() => expect(storedPositions(phone)).not.toContain(serverId))
+  })
+})
+
+test('the place in a video survives the app being killed', async () => {
+  const app = await startCoreWithFilm()
+  const film = await playFilm(app)
+  film.player.watchUntil(90)
+  await eventually(() => expect(storedPositions(app.phone)).toContain(app.serverId))
+  app.core.lifecycle.stop()
+
+  const core = await startCore(app.phone)
+
+  await openFilm({ ...app, core }).reaches({ offeredPosition: 90 })
+})
+
+test.each([
+  [200, 90],
+  [201, null],
+])('after %d videos on a server, the place in the first is %s', async (count, expected) => {
+  const phone = createTestPhone()
+  const serverId = await saveServer(phone, await startNas())
+  const deps = createCoreDeps(phone.services)
+  const savedPositionOf = createSavedPositions(deps)
+  afterTest(deps.lifecycle.stop)
+  await deps.lifecycle.start()
+  const bookmarks = range(count).map((size) => savedPositionOf(serverId, filmEntry({ size })))
+
+  bookmarks.forEach((bookmark) => bookmark.write(90, VIDEO_SECONDS))
+
+  expect(bookmarks[0].read()).toBe(expected)
+})

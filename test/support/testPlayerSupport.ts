@@ -1,0 +1,9 @@
+import { UNPLAYABLE_FORMATS } from '@/lib/player/failures'
+import type { PlayerSupport } from '@/types/player'
+
+export const testPlayerSupport: PlayerSupport = {
+  unplayableFormats: UNPLAYABLE_FORMATS.ios,
+  hasPictureInPicture: () => true,
+  videoSource: ({ url, headers }) => ({ uri: url, headers }),
+  pictureUri: (path) => path,
+}
