@@ -1,6 +1,6 @@
 import type { CachedValue } from '@/types/cachedValue'
 
-/** A memory that is never stored. */
+/** A cached value that is kept in memory and never stored. */
 export function createCachedValue<Value>(): CachedValue<Value> {
   let remembered: Value | null = null
   return {

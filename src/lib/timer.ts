@@ -1,6 +1,6 @@
 import type { Clock } from '@/types/device'
 
-/** Goes off once, unless it is cleared first. Setting it again starts its wait afresh. */
+/** Calls back once, unless it is cleared first. Setting it again restarts its delay. */
 export interface Timer {
   set: () => void
   clear: () => void

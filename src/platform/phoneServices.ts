@@ -22,7 +22,7 @@ import { phonePlayerSupport } from './phonePlayerSupport'
 import { phoneShares } from './phoneShares'
 import { phoneThumbnailFolder } from './phoneThumbnailFolder'
 
-export const phonePasteboard: Pasteboard = {
+const phonePasteboard: Pasteboard = {
   read: () => Clipboard.getStringAsync(),
   async write(text) {
     await Clipboard.setStringAsync(text)
@@ -30,8 +30,7 @@ export const phonePasteboard: Pasteboard = {
 }
 
 /** Null in a build without `modules/pinned-tunnel`, which only self-signed servers need. */
-export const pinnedTunnel: PinnedTunnel | null =
-  requireOptionalNativeModule<PinnedTunnel>('PinnedTunnel')
+const pinnedTunnel: PinnedTunnel | null = requireOptionalNativeModule<PinnedTunnel>('PinnedTunnel')
 
 export function createPhoneServices(): Services {
   return {
@@ -55,11 +54,11 @@ export function createPhoneServices(): Services {
   }
 }
 
-export function setPhoneAppearance(choice: AppearanceChoice): void {
+function setPhoneAppearance(choice: AppearanceChoice): void {
   Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice)
 }
 
 /** expo-sharing takes only files, so text goes through React Native's own share sheet. */
-export async function phoneShareText(text: string): Promise<void> {
+async function phoneShareText(text: string): Promise<void> {
   await Share.share({ message: text })
 }

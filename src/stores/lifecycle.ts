@@ -78,7 +78,8 @@ export function createLifecycle({
 
     async continueWithout() {
       await storageRegistry.setAsideUnreadable(clock.now())
-      // Otherwise the next launch could take a marker that was set aside for a fresh install.
+      // The marker may have been set aside. Without one, the next start would count as a fresh
+      // install.
       await installMarker.save(clock.now()).catch(onError)
       becomeReady()
     },

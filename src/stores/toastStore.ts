@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { describeError } from '@/lib/errors'
 
-// More would keep the user reading for half a minute.
+// A longer queue would keep the user reading toasts for half a minute.
 const MAX_WAITING = 3
 
 export interface ToastAction {

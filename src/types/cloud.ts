@@ -6,7 +6,7 @@ export type CloudItems = Record<string, string>
 
 export type CloudEvent = 'itemsChanged' | 'accountChanged'
 
-/** Farbay's corner of the user's own cloud account. */
+/** Farbay's storage in the user's own cloud account. */
 export interface SyncStore {
   /** A backup reaches another device only when the app is installed there. */
   kind: 'iCloud' | 'androidBackup'

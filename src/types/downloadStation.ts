@@ -75,12 +75,12 @@ export interface DownloadStationCalls {
   addTask: (uri: string, dest?: string) => Promise<void>
   pause: (id: string) => Promise<void>
   resume: (id: string) => Promise<void>
-  /** Files go only where they are provably the task's. Resolves to what became of them. */
+  /** Files are removed only if they are provably the task's. Resolves to what became of them. */
   deleteTask: (id: string, withFiles: boolean) => Promise<FileRemoval>
 
   /** One answer for each id, in order. It never rejects. */
   changeTasks: (action: TaskAction, ids: string[]) => Promise<TaskAnswer[]>
-  /** Leaves out the tasks whose files are in any doubt. */
+  /** Leaves out the tasks whose files cannot be identified for certain. */
   findTaskFiles: (ids: string[], signal?: AbortSignal) => Promise<TaskFiles[]>
   /** `paths` are those that the user agreed to remove. If it rejects, nothing was deleted. */
   deleteTasks: (ids: string[], paths: string[], signal?: AbortSignal) => Promise<TaskDeletion[]>

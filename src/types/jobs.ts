@@ -19,7 +19,7 @@ interface Items {
   count: number
 }
 
-/** Items that met the same end. */
+/** Items that ended with the same status and error. */
 export interface ItemsResult extends Items {
   status: ItemStatus
   /** Why they were not done. */
@@ -60,7 +60,7 @@ export interface Plan extends Work {
 
 export interface Job extends Plan {
   id: string
-  /** Of the first batch, from 0 to 1. */
+  /** The progress of the first batch, from 0 to 1. */
   batchProgress: number
   isCancelled: boolean
 }

@@ -36,7 +36,7 @@ export interface FileRequest {
   target: HttpTarget
   /** The request goes through the pinned tunnel, which ends when the app is suspended. */
   tunnelled: boolean
-  /** The errand rejects as soon as this aborts. */
+  /** The request rejects as soon as this aborts. */
   signal: AbortSignal
   onProgress?: (bytesDone: number) => void
 }

@@ -29,7 +29,7 @@ export interface BackgroundJob {
   /** From 0 to 1. It stays at 0 for as long as the NAS cannot tell. */
   progress: number
   failures: JobFailure[]
-  /** DSM does not say which. */
+  /** Some items were skipped. DSM does not say which. */
   skippedSome: boolean
 }
 

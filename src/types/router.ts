@@ -36,7 +36,7 @@ export interface Route {
 /** Chooses among the addresses of one server. Every method rejects with a `NasError`. */
 export interface Router {
   route: () => Promise<Route>
-  /** As `route`, but an address that was chosen earlier proves itself again. Used for a login. */
+  /** As `route`, but an address that was chosen earlier is verified again. Used for a login. */
   verifiedRoute: () => Promise<Route>
   /**
    * A request on `failed` got no DSM reply. Resolves when another try is worthwhile, and
@@ -48,7 +48,7 @@ export interface Router {
 export interface ServerRouter extends Router {
   /** The network changed, so the next request searches again. */
   forget: () => void
-  /** The app is back in the foreground, so the chosen address has to prove itself again. */
+  /** The app is back in the foreground, so the chosen address has to be verified again. */
   markUnverified: () => void
   /** Cancels any search and closes the server's tunnels. The router cannot be used again. */
   close: () => Promise<void>
@@ -62,7 +62,7 @@ export interface DirectoryLocation {
 
 /** What a router keeps between launches. It holds no secret and never syncs. */
 export interface CachedRoute {
-  /** The settings under which this was learnt. After an edit, the memory no longer counts. */
+  /** The settings under which this route was found. After an edit, the cached route is ignored. */
   accessKey: string
   endpoint: (Candidate & { resolvedAt: number }) | null
   /** Every better tier had its chance before `endpoint` was chosen. */
@@ -77,7 +77,7 @@ export interface RouteTimings {
   staggerMs: number
   /** How long the addresses of one tier, or one directory host, have to answer. */
   answerMs: number
-  /** How long a cached address has to prove itself before a new search begins. */
+  /** How long a cached address has to answer before a new search begins. */
   headStartMs: number
   /** Before a relay tunnel is asked for, and between pings while it opens. */
   relayWaitMs: number

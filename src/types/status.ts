@@ -36,7 +36,7 @@ export interface SystemInfo {
   isTooHot: boolean
 }
 
-/** Each is a share from 0 to 1. */
+/** Each is a fraction from 0 to 1. */
 export interface SystemLoad {
   cpu: number
   memory: number

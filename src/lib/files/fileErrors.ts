@@ -7,7 +7,7 @@ export const WRONG_ARCHIVE_PASSWORD = 1403
 
 const ALREADY_EXISTS = 414
 
-// What the app finds out by looking reads the same as DSM's own refusal would.
+// The app's own checks use DSM's errors, so that the message is the same whichever side noticed.
 
 export function alreadyExistsError(): NasError {
   return dsmError('SYNO.FileStation', ALREADY_EXISTS)

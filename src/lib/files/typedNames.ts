@@ -10,7 +10,8 @@ export function pathAfterRename(path: string, text: string): string {
   return text === nameOf(path) ? path : childPath(parentOf(path), parseTypedName(text))
 }
 
-// These two look before they write. If the answer is then lost, a second look proves what happened.
+// Renaming and creating look the name up first. If the answer is lost, a second look-up shows what
+// happened.
 
 export async function renameUnlessTaken(
   client: NasClient,

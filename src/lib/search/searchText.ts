@@ -3,7 +3,7 @@ import { MAX_NAME_BYTES } from '@/lib/files/names'
 import { byteLength } from '@/lib/files/paths'
 import { normalizeForSearch } from '@/lib/typedText'
 
-// Any ASCII sign but . _ and -. A comma can split DSM's pattern, and others are glob syntax.
+// Any ASCII punctuation but . _ and -. A comma can split DSM's pattern, and others are glob syntax.
 // A curly apostrophe is among them, since the name may have a straight one.
 const RISKY_SIGN = /[^\w.\-\u0080-\uffff]|[‘’]/g
 

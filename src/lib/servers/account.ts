@@ -12,7 +12,7 @@ export function newAccount(username: string, password: string): Account {
   }
 }
 
-/** A vault that touches no keychain, for trying a login before anything is saved. */
+/** Keeps the account in memory, for trying a login before anything is saved in the keychain. */
 export function createMemoryAccountStore(initial: Account | null = null): AccountStore {
   let account = initial
   return {

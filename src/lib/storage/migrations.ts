@@ -64,7 +64,10 @@ function toErrorCode(sentence: string): ErrorCode {
   return CODES_OF_SENTENCES.get(sentence) ?? `legacy:${sentence}`
 }
 
-/** The only other note was that of a second try, in a new folder inside the one first tried. */
+/**
+ * Version 1 had two notes. The second meant that a failed extraction left empty files in the parent
+ * folder.
+ */
 function toNote(sentence: string, destination: string): object {
   if (sentence === KEPT_EXISTING) return { kind: 'keptExisting' }
   return { kind: 'emptyFilesLeft', folder: parentOf(destination) }

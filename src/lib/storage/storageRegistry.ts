@@ -2,7 +2,9 @@ import type { KeyValueStore } from '@/types/device'
 
 import { createStoredDocument, type DocumentOptions, type StoredDocument } from './storedDocument'
 
-/** Every document in plain storage. Stores add theirs, and the launch loads them all at once. */
+/**
+ * Every document in plain storage. Stores register theirs, and all are loaded when the app starts.
+ */
 export interface StorageRegistry {
   register: <Data>(options: DocumentOptions<Data>) => StoredDocument<Data>
   /** Resolves to the labels of the documents that could not be read. */

@@ -28,7 +28,7 @@ export function describeStatus(transfer: Transfer): string {
 }
 
 export function fractionDone({ state, direction, bytesDone, bytesTotal }: Transfer): number {
-  // DSM cannot resume an upload, so one that waits again has got nowhere.
+  // DSM cannot resume an upload, so one that is queued again shows no progress.
   if (state === 'queued' && direction === 'up') return 0
   return bytesTotal > 0 ? bytesDone / bytesTotal : 0
 }

@@ -1,6 +1,6 @@
 import type { LocalFiles, LocalPath } from '@/types/localFiles'
 
-/** So much of a file's start is enough to tell DSM's error or a web page. */
+/** This many bytes of a file's start are enough to recognise a DSM error or a web page. */
 export const OPENING_BYTES = 256
 
 const ERROR_PAGE = /^\s*(<!doctype html|<html|\{.*"success"\s*:\s*false)/is

@@ -49,7 +49,8 @@ export async function planUploads(
   const choices = await decide(clashes, ask)
   if (!choices) return null
   for (const [clash, choice] of choices) {
-    // The old file's own spelling is kept, or the two would end up side by side.
+    // The old file's own spelling is kept, so that it is replaced and the two do not end up side by
+    // side.
     if (choice === 'replace') planned.push({ ...clash, name: clash.existing.name })
     if (choice === 'keepBoth') toNumber.push(clash)
   }

@@ -10,7 +10,8 @@ export interface Lanes {
   take: (mayStart: (transfer: Transfer) => boolean) => Transfer | null
 }
 
-// Four leave one of Android's five requests to a host free. More large ones only slow the NAS.
+// Android allows five requests to a host, and one is left for browsing. More large transfers only
+// slow the NAS.
 const AT_ONCE = 4
 const LARGE_AT_ONCE = 2
 

@@ -6,7 +6,7 @@ import type { Transfer } from '@/types/transfers'
 
 import { newTransfer } from './transfer'
 
-// The ids, the numbers and an error code.
+// The room that a row's ids, numbers and error code take in storage.
 const FIXED_BYTES = 240
 const REPLACEMENT_BYTES = 120
 

@@ -40,7 +40,9 @@ export function isLarge({ isFolder, bytesTotal }: Transfer): boolean {
   return isFolder || bytesTotal > LARGE_BYTES
 }
 
-/** The phone sends a file under its name on disk, so an upload waits here under its name to be. */
+/**
+ * The phone sends a file under its name on disk, so an upload is staged under its name for the NAS.
+ */
 export function stagedPathOf({ id, remotePath }: Transfer): LocalPath {
   return `${workingFolderOf(id)}/${nameOf(remotePath)}`
 }
@@ -59,7 +61,7 @@ export function nameOfTransfer(transfer: Transfer): string {
   return nameOf(downloadedFileOf(transfer) ?? (isFolder ? `${remotePath}.zip` : remotePath))
 }
 
-/** Once the NAS may be moving the new file over the old one, it is too late. */
+/** A transfer cannot be cancelled once the NAS may be moving the new file over the old one. */
 export function canCancel(transfer: Transfer): boolean {
   return isPending(transfer) && !transfer.replacement?.isSwapping
 }

@@ -14,7 +14,7 @@ import { withStallTimeout } from './withStallTimeout'
 const KEEP_AWAKE_TAG = 'transfers'
 const isIos = Platform.OS === 'ios'
 
-// iOS takes accents and Hangul apart in a file's name, and spares only the signs in this range.
+// iOS decomposes accents and Hangul in a file's name, except for the characters in this range.
 const DECOMPOSED_ON_IOS = /[^\u2000-\u2fff]+/g
 
 export const phoneFileTransport: FileTransport = {

@@ -14,7 +14,7 @@ interface Steps {
 
 /**
  * Download Station can agree to a pause and undo it a second later, mostly while tasks are
- * starting. So a pause is watched, and sent once more if it did not hold.
+ * starting. So a pause is watched, and sent once more if it was undone.
  */
 export async function confirmPause(
   steps: Steps,
@@ -34,10 +34,10 @@ export async function confirmPause(
     return [...refused, ...answerAll(acceptedIds, new NasError('answerLost', message))]
   }
 
-  const [held, undone] = partition(acceptedIds, (id) => pausedIds.has(id))
+  const [stillPaused, undone] = partition(acceptedIds, (id) => pausedIds.has(id))
   return [
     ...refused,
-    ...answerAll(held, null),
+    ...answerAll(stillPaused, null),
     ...(await confirmPause(steps, undone, triesLeft - 1)),
   ]
 }

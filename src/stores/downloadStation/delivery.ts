@@ -33,7 +33,7 @@ const ADDED: EntryState = { state: 'added', error: null, attempt: null }
 export function createDelivery(deps: CoreDeps, outbox: OutboxEntries, lists: TaskLists): Deliver {
   const { services, lifecycle, toasts, connections } = deps
 
-  /** A write that gets no reply may have arrived. Only a read that fails first shows that none did. */
+  /** Read before any link is sent. If this read fails, the link has not left and can stay queued. */
   async function readSnapshot(serverId: string): Promise<TaskSnapshot> {
     const defaultFolder = await connections.clientFor(serverId).defaultTaskFolder()
     return { defaultFolder, tasks: await lists.read(serverId) }
@@ -79,7 +79,7 @@ export function createDelivery(deps: CoreDeps, outbox: OutboxEntries, lists: Tas
     { state, error, attempt }: EntryState,
   ): Promise<LinkResult> {
     const change = state === 'added' ? outbox.drop(id) : outbox.patch(id, { state, error, attempt })
-    // What the NAS did stands, whether or not the phone can note it.
+    // The result is reported even if it cannot be stored, since the NAS has already acted.
     await change.catch(toasts.showError)
     return { link, outcome: linkOutcomeOf(state), reason: error && describeErrorCode(error) }
   }
@@ -110,7 +110,9 @@ export function createDelivery(deps: CoreDeps, outbox: OutboxEntries, lists: Tas
   }
 }
 
-/** A link that has left before stays as it is, since it may not go back to the queue by itself. */
+/**
+ * A link that was already sent keeps its state, since queueing it again could make a second task.
+ */
 function stateAfterError(
   entry: OutboxEntry,
   state: 'queued' | 'failed',

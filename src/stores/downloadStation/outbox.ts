@@ -18,7 +18,7 @@ export interface Outbox {
   store: StoreApi<OutboxState>
   /** A link that fails leaves the outbox as it was, and is the caller's to show. */
   send: (place: ServerPath, links: string[]) => Promise<SendOutcome>
-  /** The same for an entry's link, which can go to another place this time. */
+  /** As `send`, for the link of an entry. It can go to another server or folder this time. */
   resend: (id: string, place: ServerPath) => Promise<SendOutcome>
   remove: (id: string) => Promise<'withdrawn' | 'mayHaveArrived'>
   /** Tries a server's waiting links now, rather than at the next occasion. */
@@ -33,15 +33,15 @@ export function createOutbox(deps: CoreDeps, lists: TaskLists): Outbox {
   const flush = startOutboxRetries(deps, outbox, deliver)
   const underWay = new Map<string, Promise<SendOutcome>>()
 
-  /** A second tap waits for the first. */
-  function once(request: unknown[], work: () => Promise<SendOutcome>): Promise<SendOutcome> {
+  /** An identical request joins the one under way, so that a double tap sends nothing twice. */
+  function deduplicate(request: unknown[], work: () => Promise<SendOutcome>): Promise<SendOutcome> {
     const key = JSON.stringify(request)
     const outcome = underWay.get(key) ?? work().finally(() => underWay.delete(key))
     underWay.set(key, outcome)
     return outcome
   }
 
-  async function post(
+  async function queueAndSend(
     place: ServerPath,
     links: string[],
     replacedId?: string,
@@ -56,7 +56,7 @@ export function createOutbox(deps: CoreDeps, lists: TaskLists): Outbox {
         withQueued(entries, requests, replacedId),
       )
       const outcome = await deliver(serverId, added, isTransient)
-      await takeBack(failedLinks(outcome), ids, removed).catch(toasts.showError)
+      await undoQueueing(failedLinks(outcome), ids, removed).catch(toasts.showError)
       return outcome
     } finally {
       store.setState(({ sendingIds }) => ({ sendingIds: difference(sendingIds, ids) }))
@@ -64,7 +64,7 @@ export function createOutbox(deps: CoreDeps, lists: TaskLists): Outbox {
   }
 
   /** Drops the new entries for these links, and restores those that they displaced. */
-  async function takeBack(
+  async function undoQueueing(
     links: string[],
     newIds: string[],
     displaced: OutboxEntry[],
@@ -79,13 +79,13 @@ export function createOutbox(deps: CoreDeps, lists: TaskLists): Outbox {
   return {
     store,
     flush,
-    send: (place, links) => once([place, links], () => post(place, uniq(links))),
+    send: (place, links) => deduplicate([place, links], () => queueAndSend(place, uniq(links))),
 
     resend: (id, place) =>
-      once([id], async () => {
+      deduplicate([id], async () => {
         const entry = outbox.find(id)
         if (!entry) throw new UserFacingError('That link has left the outbox in the meantime.')
-        return post(place, [entry.link], id)
+        return queueAndSend(place, [entry.link], id)
       }),
 
     async remove(id) {

@@ -2,25 +2,35 @@ import { countBy, memoize, noop, uniq } from 'es-toolkit'
 import pLimit from 'p-limit'
 
 import { hasKind, isTransient } from '@/lib/api/nasError'
-import { appError } from '@/lib/errorCodes'
+import { appError, errorCodeOf } from '@/lib/errorCodes'
 import { describeCount } from '@/lib/format'
 import type { CoreDeps } from '@/stores/coreDeps'
 import { createServerBackoff } from '@/stores/servers/serverBackoff'
+import type { ErrorCode } from '@/types/errors'
 
 import type { Deliver } from './delivery'
 import { idleEntries, type OutboxEntries } from './outboxStore'
 
-/** Tries the waiting links whenever their server may be within reach. Returns a function that tries them now. */
+const DEVICE_ERRORS: ErrorCode[] = ['keychainLocked', 'storageFailed', 'unexpected']
+
+/**
+ * Flushes a server's links when the app starts or reopens, on Retry, and then with backoff for as
+ * long as any of them waits. Returns the function that flushes them now.
+ */
 export function startOutboxRetries(
   deps: CoreDeps,
   outbox: OutboxEntries,
   deliver: Deliver,
 ): (serverId: string) => Promise<void> {
   const { services, lifecycle, toasts, servers, connections } = deps
-  const retriedServerIds = new Set<string>()
+  const retryingServerIds = new Set<string>()
   const queueFor = memoize((_serverId: string) => pLimit(1))
+  const isFlushing = (serverId: string) => queueFor(serverId).activeCount > 0
+  const hasQueuedFlush = (serverId: string) => queueFor(serverId).pendingCount > 0
+  const waitForFlushes = (serverId: string) => queueFor(serverId)(noop)
 
-  // Those of a deleted server stay too, until the user removes them or sends them elsewhere.
+  // A deleted server's links are not tried. They stay until the user removes them or sends them
+  // elsewhere.
   const openEntries = () =>
     idleEntries(outbox.store.getState()).filter(
       ({ state, serverId }) => state !== 'failed' && servers.find(serverId),
@@ -43,28 +53,30 @@ export function startOutboxRetries(
   }
 
   function flushSoon(serverId: string): void {
-    if (queueFor(serverId).pendingCount === 0) flush(serverId).catch(toasts.showError)
+    if (!hasQueuedFlush(serverId)) flush(serverId).catch(toasts.showError)
   }
 
   const flushAll = () => uniq(openEntries().map(({ serverId }) => serverId)).forEach(flushSoon)
+
+  // An unknown link has been looked for already, so it is no reason to keep asking the server.
   const waitingEntries = () => openEntries().filter(({ state }) => state !== 'unknown')
 
   async function retryUntilSent(serverId: string): Promise<void> {
     const backoff = createServerBackoff(deps, serverId)
     const nextEntry = () => waitingEntries().find((entry) => entry.serverId === serverId)
-    retriedServerIds.add(serverId)
+    retryingServerIds.add(serverId)
     for (let entry = nextEntry(); entry && !lifecycle.signal.aborted; entry = nextEntry()) {
       await backoff.wait(appError(entry.error ?? 'unreachable'))
       // Retry and a return to the app end the wait, and have already started a flush of their own.
-      if (queueFor(serverId).activeCount === 0) flushSoon(serverId)
-      await queueFor(serverId)(noop)
+      if (!isFlushing(serverId)) flushSoon(serverId)
+      await waitForFlushes(serverId)
     }
-    retriedServerIds.delete(serverId)
+    retryingServerIds.delete(serverId)
   }
 
   function startRetries(): void {
     for (const { serverId } of waitingEntries()) {
-      if (!retriedServerIds.has(serverId)) retryUntilSent(serverId).catch(toasts.showError)
+      if (!retryingServerIds.has(serverId)) retryUntilSent(serverId).catch(toasts.showError)
     }
   }
 
@@ -88,7 +100,11 @@ export function startOutboxRetries(
   return flush
 }
 
-/** A NAS that is starting up answers before its Download Station does. */
+/**
+ * A queued link fails only when the NAS refuses it. A NAS that is starting up answers before its
+ * Download Station does, and trouble on this device says nothing about the link.
+ */
 function mayWait(error: unknown): boolean {
+  if (DEVICE_ERRORS.includes(errorCodeOf(error))) return true
   return isTransient(error) || hasKind(error, 'unavailable')
 }

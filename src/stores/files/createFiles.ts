@@ -21,7 +21,7 @@ import { createJobs, type JobsState } from './jobsStore'
  * Resolves when the job has ended, or to null if there was nothing to do or the user backed out.
  * It rejects if the job could not begin, and as `cancelled` if the app stops following it.
  */
-type Ended = Promise<FinishedJob | null>
+type JobCompletion = Promise<FinishedJob | null>
 
 export interface Files {
   clipboard: FileClipboard
@@ -33,11 +33,11 @@ export interface Files {
   /** Resolves to the new path. */
   rename: (item: ServerPath, typedName: string) => Promise<string>
   createFolder: (parent: ServerPath, typedName: string) => Promise<string>
-  paste: (folder: ServerPath, ask: AskAboutClash) => Ended
-  delete: (serverId: string, paths: string[]) => Ended
-  compress: (serverId: string, paths: string[]) => Ended
-  extract: (archive: ServerPath, folder: string, questions: ExtractQuestions) => Ended
-  restore: (serverId: string, paths: string[], ask: AskAboutClash) => Ended
+  paste: (folder: ServerPath, ask: AskAboutClash) => JobCompletion
+  delete: (serverId: string, paths: string[]) => JobCompletion
+  compress: (serverId: string, paths: string[]) => JobCompletion
+  extract: (archive: ServerPath, folder: string, questions: ExtractQuestions) => JobCompletion
+  restore: (serverId: string, paths: string[], ask: AskAboutClash) => JobCompletion
 }
 
 export function createFiles(deps: CoreDeps, transfers: Transfers): Files {
@@ -47,7 +47,10 @@ export function createFiles(deps: CoreDeps, transfers: Transfers): Files {
   const runner = createJobRunner(deps, jobs, transfers)
   const finishedJobs = createEmitter<FinishedJob>()
 
-  async function perform(serverId: string, operation: (context: JobContext) => Ended): Ended {
+  async function perform(
+    serverId: string,
+    operation: (context: JobContext) => JobCompletion,
+  ): JobCompletion {
     const finishedJob = await operation({
       client: connections.clientFor(serverId),
       run: (plan, password) => runner.run({ ...plan, serverId }, password),
@@ -60,7 +63,7 @@ export function createFiles(deps: CoreDeps, transfers: Transfers): Files {
   function planAndRun(
     serverId: string,
     makePlan: (client: NasClient) => Promise<PlanDraft>,
-  ): Ended {
+  ): JobCompletion {
     return perform(serverId, async ({ client, run }) => {
       const plan = await makePlan(client)
       return plan && run(plan)

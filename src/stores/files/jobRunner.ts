@@ -36,7 +36,7 @@ export interface JobRunner {
   assertFree: (serverId: string, affected: AffectedPaths) => void
 }
 
-const MISSES_TO_GIVE_UP = 3
+const UNKNOWN_POLLS_TO_GIVE_UP = 3
 
 export function createJobRunner(deps: CoreDeps, jobs: Jobs, transfers: Transfers): JobRunner {
   const { services, connections, folderChanges } = deps
@@ -82,7 +82,7 @@ export function createJobRunner(deps: CoreDeps, jobs: Jobs, transfers: Transfers
   return { run, follow, cancel, assertFree }
 }
 
-/** For a job that was stored without its paths, that is every folder. */
+/** A job that was stored without its paths may have changed any folder, so it gives the root. */
 function foldersTouchedBy({ batches, results, destination }: Job): string[] {
   const paths = [...batches, ...results].flatMap((items) => items.paths)
   if (paths.length === 0) return [ROOT]
@@ -96,7 +96,7 @@ function foldersTouchedBy({ batches, results, destination }: Job): string[] {
  * It gives up when the NAS stops answering. What is left is never sent later, when the checks that
  * it passed would be stale.
  */
-export async function sendBatches(
+async function sendBatches(
   connections: Connections,
   jobs: Jobs,
   id: string,
@@ -127,13 +127,13 @@ export async function sendBatches(
   }
 }
 
-export function outcomeOfUnsent({ isCancelled }: { isCancelled: boolean }): ItemOutcome {
+function outcomeOfUnsent({ isCancelled }: { isCancelled: boolean }): ItemOutcome {
   if (isCancelled) return { status: 'cancelled', error: 'notStarted' }
   return { status: 'failed', error: 'interrupted' }
 }
 
 /** Polls one batch until it ends, and resolves to what became of its items. */
-export async function followBatch(
+async function followBatch(
   deps: CoreDeps,
   jobs: Jobs,
   id: string,
@@ -157,13 +157,13 @@ export async function followBatch(
   }
 
   async function waitForEnd(): Promise<FinalStatus> {
-    let misses = 0
+    let unknownPolls = 0
     while (true) {
-      const finalStatus = await readWithRetry(deps, serverId, poll)
-      if (finalStatus.state === 'done' || finalStatus.state === 'failed') return finalStatus
-      misses = finalStatus.state === 'unknown' ? misses + 1 : 0
-      const wasStopped = misses > 0 && !!nasJobId && jobs.get(id).isCancelled
-      if (wasStopped || misses === MISSES_TO_GIVE_UP) return finalStatus
+      const status = await readWithRetry(deps, serverId, poll)
+      if (status.state === 'done' || status.state === 'failed') return status
+      unknownPolls = status.state === 'unknown' ? unknownPolls + 1 : 0
+      const wasStopped = unknownPolls > 0 && !!nasJobId && jobs.get(id).isCancelled
+      if (wasStopped || unknownPolls === UNKNOWN_POLLS_TO_GIVE_UP) return status
       await deps.services.clock.wait(JOB_POLL_MS, deps.lifecycle.signal)
     }
   }

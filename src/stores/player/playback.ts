@@ -62,8 +62,8 @@ export function startPlayback(
   const openStream = async () => connections.clientFor(serverId).openStream(entry.path, signal)
 
   /**
-   * Asking for the stream renews the session, finds the route, or fails with the true reason. The
-   * suspicion is shown only if the NAS serves the file and reloading has not helped.
+   * Asking for the stream renews the session, finds the route, or fails with the true reason.
+   * `likelyFailure` is shown only if the NAS serves the file and reloading has not helped.
    */
   async function connect(likelyFailure?: PlaybackFailure): Promise<void> {
     if (isConnecting) return
@@ -110,14 +110,14 @@ export function startPlayback(
 
   function giveUp(failure: PlaybackFailure): void {
     endWaiting({ failure })
-    // Its sound alone may be playable.
+    // The player may be able to play a video's sound and not its picture.
     if (failure.cause === 'format') session.stayPaused()
   }
 
   function followStatus(status: Player['status']): void {
     const { failure } = store.getState()
     if (failure?.cause === 'format') return
-    // A player that has got through by itself outranks a failed check.
+    // A failed check is ignored if the player has recovered by itself in the meantime.
     if (status === 'readyToPlay') return endWaiting({ phase: 'ready', failure: null })
     if (failure) return
     if (status === 'error') void connect(CANNOT_DECODE)

@@ -7,7 +7,7 @@ import type { FileEntry } from '@/types/files'
 
 const MAX_PER_SERVER = 200
 const BARELY_BEGUN_SECONDS = 5
-// What follows is the credits.
+// Past this point a video counts as watched, since the rest is usually the credits.
 const WATCHED_FRACTION = 0.95
 
 const marksSchema = v.array(v.object({ video: v.string(), position: v.number() }))

@@ -24,7 +24,7 @@ export interface Searches {
   within: (folder: ServerPath) => Searcher
 }
 
-/** Starts a search, lends its id to `follow`, and cleans it on the NAS however that ends. */
+/** Starts a search, passes its id to `follow`, and cleans it on the NAS however that ends. */
 export type RunSearch = (
   folder: ServerPath,
   text: string,
@@ -59,7 +59,7 @@ export function createSearches(deps: CoreDeps): Searches {
 }
 
 /** The NAS keeps a search until it is cleaned, so each id is stored until that has worked. */
-export function createSearchRunner(deps: CoreDeps): RunSearch {
+function createSearchRunner(deps: CoreDeps): RunSearch {
   const { lifecycle, servers, connections } = deps
   const uncleaned = createServerCache(deps, 'uncleanedSearches', v.array(v.string()))
   const idsInUse = new Set<string>()
@@ -78,7 +78,7 @@ export function createSearchRunner(deps: CoreDeps): RunSearch {
       await connections.clientFor(serverId).cleanSearch(id)
       forget()
     } catch (error) {
-      // DSM's own no is final. After any other failure the id stays for the next sweep.
+      // A refusal by DSM is final. After any other failure the id is kept, to be cleaned later.
       if (hasKind(error, 'refused', 'notFound', 'noPermission', 'unavailable')) forget()
     }
     idsInUse.delete(id)

@@ -38,18 +38,8 @@ export interface Results {
   isVisible: boolean
 }
 
-export const FIRST_PAGE_SIZE = 100
-export const PAGE_SIZE = 500
-
-interface Options {
-  services: Pick<Services, 'clock' | 'foreground'>
-  store: StoreApi<Results>
-  reader: HitReader
-  /** Picks the hits to keep from those that the NAS gave. */
-  filterHits: (found: FileEntry[]) => Promise<FileEntry[]>
-  signal: AbortSignal
-}
-
+const FIRST_PAGE_SIZE = 100
+const PAGE_SIZE = 500
 const POLL_INTERVAL_MS = 500
 
 export function openSearch(
@@ -67,8 +57,8 @@ export function openSearch(
   const client = () => connections.clientFor(folder.serverId)
 
   async function findGone(hits: FileEntry[], folders: string[]): Promise<Set<string>> {
-    const isInDoubt = (path: string) => folders.some((changed) => isWithin(path, changed))
-    const paths = hits.map(({ path }) => path).filter(isInDoubt)
+    const isInChangedFolder = (path: string) => folders.some((changed) => isWithin(path, changed))
+    const paths = hits.map(({ path }) => path).filter(isInChangedFolder)
     const found = await client().lookUp(paths)
     return new Set(paths.filter((_, index) => !found[index]))
   }
@@ -112,6 +102,18 @@ export function openSearch(
   }
 }
 
+function createResultsStore(): StoreApi<Results> {
+  return createStore<Results>()(() => ({
+    phase: 'searching',
+    error: null,
+    hits: [],
+    hasUnread: false,
+    kind: 'all',
+    wantedCount: FIRST_PAGE_SIZE,
+    isVisible: true,
+  }))
+}
+
 function withNextPageWanted(results: Results): Partial<Results> {
   return { wantedCount: Math.max(results.wantedCount, hitsOfKind(results).length + PAGE_SIZE) }
 }
@@ -128,37 +130,34 @@ function loadAll(store: StoreApi<Results>): Promise<FileEntry[]> {
   })
 }
 
-export function createResultsStore(): StoreApi<Results> {
-  return createStore<Results>()(() => ({
-    phase: 'searching',
-    error: null,
-    hits: [],
-    hasUnread: false,
-    kind: 'all',
-    wantedCount: FIRST_PAGE_SIZE,
-    isVisible: true,
-  }))
-}
-
 export function hitsOfKind({ hits, kind }: Pick<Results, 'hits' | 'kind'>): FileEntry[] {
   return kind === 'all' ? hits : hits.filter((hit) => fileKindOf(hit) === kind)
 }
 
+interface FollowOptions {
+  services: Pick<Services, 'clock' | 'foreground'>
+  store: StoreApi<Results>
+  reader: HitReader
+  /** Picks the hits to keep from those that the NAS gave. */
+  filterHits: (found: FileEntry[]) => Promise<FileEntry[]>
+  signal: AbortSignal
+}
+
 /** Reads hits into the store as they are found and wanted, until none is left or the signal aborts. */
-export async function followSearch({
+async function followSearch({
   services,
   store,
   reader,
   filterHits,
   signal,
-}: Options): Promise<void> {
+}: FollowOptions): Promise<void> {
   const isWatched = () => store.getState().isVisible && services.foreground.isActive()
   const wantsHits = () => hitsOfKind(store.getState()).length < store.getState().wantedCount
   const isPageDue = () => isWatched() && reader.hasUnread() && wantsHits()
   const isStopDue = () => reader.isRunning() && store.getState().phase === 'stopped'
 
   function nextLimit(): number {
-    // Only the news that the search has ended is wanted, but a limit of 0 can mean all.
+    // Only the search's state is needed, but DSM can read a limit of 0 as no limit.
     if (!wantsHits()) return 1
     return store.getState().hits.length === 0 && !reader.hasUnread() ? FIRST_PAGE_SIZE : PAGE_SIZE
   }

@@ -45,7 +45,7 @@ export function createConnectionTest(
   const http: Http = (request) =>
     services.http({ ...request, signal: AbortSignal.any([request.signal, signal]) })
   const routerOptions: RouterOptions = {
-    // An id of its own keeps the trial's tunnels apart from those of the saved server.
+    // An id of its own keeps this test's tunnels apart from those of the saved server.
     serverId: services.createId(),
     access: settings,
     http,
@@ -59,9 +59,9 @@ export function createConnectionTest(
 
   return {
     async gatherPins(known, review) {
-      const survey = await unlessAborted(signal, findCertificates(routerOptions, signal))
-      const pins = pick(known, survey.unseenPinKeys)
-      for (const certificate of survey.untrusted) {
+      const certificates = await unlessAborted(signal, findCertificates(routerOptions, signal))
+      const pins = pick(known, certificates.unseenPinKeys)
+      for (const certificate of certificates.untrusted) {
         const { pinKey, sha256 } = certificate
         const wasReviewed = [...Object.values(known), ...Object.values(pins)].includes(sha256)
         if (!wasReviewed) await review({ ...certificate, replaces: known[pinKey] ?? null })

@@ -8,7 +8,7 @@ import type { ServerAccess } from '@/types/server'
 
 type Owner = ServerAccess & { id: string }
 
-/** It holds no secret, only what screens need to know about them. */
+/** What screens need to know about the credentials. It contains no secret. */
 interface CredentialsState {
   /**
    * By server id, the `accessKey` for which a password may be sent, or null if none may.
@@ -53,7 +53,8 @@ export function createCredentials(secureStore: KeyValueStore): Credentials {
 
   async function write(server: Owner, { account, pins }: Credential): Promise<void> {
     const credential = { boundTo: accessKey(server), account, pins }
-    // Remembered first, so that a refusal holds even if the keychain then fails.
+    // Kept in memory first, so that a refused password is not sent again even if the keychain write
+    // fails.
     remember(server.id, credential)
     await keychain.write(server.id, credential)
   }

@@ -41,7 +41,8 @@ export function createServerBackoff(deps: CoreDeps, serverId: string): ServerBac
 
   return {
     async wait(error) {
-      // Signing in takes the user, so trying often is no use. A refused password is not sent again.
+      // Only the user can fix a failed sign-in, so trying often is no use. A refused password is
+      // not sent again.
       const waitMs = needsUser(error) ? LONGEST_DELAY_MS : delayMs
       const triggers = [inForegroundAfter(waitMs), retried, removed, reopened]
       if (isConnectionError(error) || hasKind(error, 'answerLost')) triggers.push(answered)
@@ -51,7 +52,10 @@ export function createServerBackoff(deps: CoreDeps, serverId: string): ServerBac
   }
 }
 
-/** Waits out the background and every transient error. A refusal is tried a few times. */
+/**
+ * Waits while the app is in the background, and after any transient error. A refusal is tried three
+ * times.
+ */
 export async function readWithRetry<Answer>(
   deps: CoreDeps,
   serverId: string,

@@ -36,7 +36,7 @@ export function createAddUploads(
   // Names are given out for one batch at a time, so that two cannot pick the same one.
   const queueFor = memoize((_serverId: string) => pLimit(1))
 
-  /** Offline, nothing is found. DSM refuses a taken name, so the question then comes later. */
+  /** Finds no clash while offline. DSM refuses a taken name, so the user is then asked later. */
   async function lookUp(serverId: string, paths: string[]): Promise<(FileEntry | null)[]> {
     try {
       return await clientOf(deps, serverId).lookUp(paths)

@@ -28,7 +28,10 @@ import { createTransferList, type TransferList } from './transferList'
 import { startTransferNotices } from './transferNotices'
 import { createWaitingServers, type WaitingServers } from './waitingServers'
 
-/** The one queue of uploads and downloads, for all servers. An action passes over rows it does not fit. */
+/**
+ * The one queue of uploads and downloads, for all servers. An action skips rows that it does not
+ * apply to.
+ */
 export interface Transfers extends Pick<TransferList, 'store' | 'find' | 'all' | 'restored'> {
   waitReasons: WaitingServers['reasons']
   /** The paths on that NAS of the transfers that are queued or running. */
@@ -138,7 +141,7 @@ export function createTransfers(deps: CoreDeps): Transfers {
 
     retry: (ids) => list.update(rowsOf(ids).filter(canRetry).map(requeued)),
 
-    // Shared, so that a double tap does not queue the file twice.
+    // A second call waits for the first, so that a double tap does not queue the file twice.
     decideAgain: singleFlight(decideAgain),
   }
 }

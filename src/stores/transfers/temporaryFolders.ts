@@ -12,7 +12,7 @@ const folderSchema = v.object({ transferId: v.string(), serverId: v.string(), pa
 
 type TemporaryFolder = v.InferOutput<typeof folderSchema>
 
-/** Remembers the folders that Replace makes on a NAS until they are gone, even past their rows. */
+/** Remembers each folder that a replacing upload makes on a NAS, until it has been deleted. */
 export interface TemporaryFolders {
   /** Call it before the folder is made. */
   add: (folder: TemporaryFolder) => Promise<void>
@@ -27,7 +27,7 @@ export function createTemporaryFolders(
   const { storageRegistry, lifecycle, toasts, servers, connections, folderChanges } = deps
   const folders = new Map<string, TemporaryFolder>()
   const beingDeleted = new Set<string>()
-  const givenUp = new Set<string>()
+  const failedToDelete = new Set<string>()
   const stored = storageRegistry.register({
     key: 'transfers.temporaryFolders',
     label: 'list of transfers',
@@ -70,19 +70,19 @@ export function createTemporaryFolders(
         toasts.showFailure(`${path} was left behind. ${describeError(error)}`)
     }
     beingDeleted.delete(path)
-    if (folders.has(path)) givenUp.add(path)
+    if (folders.has(path)) failedToDelete.add(path)
   }
 
   function deleteUnused(): void {
     for (const folder of folders.values()) {
       const { path, transferId } = folder
-      const isDue = !beingDeleted.has(path) && !givenUp.has(path) && !isNeededBy(transferId)
+      const isDue = !beingDeleted.has(path) && !failedToDelete.has(path) && !isNeededBy(transferId)
       if (isDue) void deleteOrReport(folder)
     }
   }
 
-  // What was given up gets another chance on a new network, with a new password, or at launch.
-  connections.onRetry(() => givenUp.clear())
+  // A delete that failed is tried again after Retry, a new network, a new password or a restart.
+  connections.onRetry(() => failedToDelete.clear())
 
   return {
     deleteUnused,

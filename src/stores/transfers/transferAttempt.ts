@@ -15,7 +15,7 @@ export interface TransferAttempt extends Required<TransferOptions> {
   patch: (changes: Partial<Transfer>) => Promise<void>
 }
 
-/** Asked for before each request, so that none follows once the app has stopped. */
+/** Call it before each request. It throws once the app has stopped, so that nothing more is sent. */
 export function clientOf({ lifecycle, connections }: CoreDeps, serverId: string): NasClient {
   if (lifecycle.signal.aborted) throw cancelledError()
   return connections.clientFor(serverId)

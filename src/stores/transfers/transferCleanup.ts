@@ -26,7 +26,10 @@ export interface TransferCleanup {
   cleanUpAfter: (transfers: { id: string }[]) => void
 }
 
-/** Picks up where the last launch left off, and leaves nothing lying about. */
+/**
+ * Resumes the stored transfers when the app starts, and deletes the files that transfers no longer
+ * need.
+ */
 export function startTransferCleanup(
   deps: CoreDeps,
   { list, queue, waitingServers, temporaryFolders }: Parts,
@@ -62,7 +65,9 @@ export function startTransferCleanup(
     temporaryFolders.deleteUnused()
   }
 
-  /** Between small files, tidying would slow the queue and free little, so it waits for a lull. */
+  /**
+   * Cleaning up after each small file would slow the queue, so that waits until nothing is running.
+   */
   function afterTry(transfer: Transfer): void {
     const isBusy = list.store.getState().counts.running > 0
     if (isBusy && !isLarge(transfer) && !transfer.replacement) idsToClean.add(transfer.id)
@@ -79,7 +84,7 @@ export function startTransferCleanup(
   }
 
   /** The app can end after a download has got its name and before that is stored. */
-  function withTrueState(transfer: Transfer): Transfer {
+  function checkedAgainstDisk(transfer: Transfer): Transfer {
     const { direction, localUri } = transfer
     if (direction === 'up' || !localUri) return transfer
     return localFiles.exists(localUri)
@@ -94,7 +99,7 @@ export function startTransferCleanup(
     uniq(pending.map(({ serverId }) => serverId)).forEach((serverId) =>
       waitingServers.add(serverId, null),
     )
-    const updated = list.update(pending.map(withTrueState))
+    const updated = list.update(pending.map(checkedAgainstDisk))
 
     cleanUpAfter(localFiles.namesIn(WORKING_FOLDERS).map((id) => ({ id })))
     queue.onTryEnded(afterTry)

@@ -24,15 +24,15 @@ export interface TransferList {
   find: (id: string) => Transfer | undefined
   /** Oldest first. */
   all: () => Transfer[]
-  /** Resolves when the stored rows are back, a moment after the launch. */
+  /** Resolves once the stored rows have been loaded, shortly after the app starts. */
   restored: Promise<void>
   /** The rows join the list only once they are stored. */
   add: (transfers: Transfer[]) => Promise<void>
   /** Shows at once, and resolves when it is stored. */
   update: (transfers: Transfer[]) => Promise<void>
-  /** The same for one row, if it is still there. */
+  /** As `update`, for one row. Does nothing if the row has been removed. */
   patch: (id: string, changes: Partial<Transfer>) => Promise<void>
-  /** Stores nothing. */
+  /** Progress is shown and never stored. */
   showProgress: (id: string, progress: Progress) => void
   remove: (transfers: Transfer[]) => Promise<void>
   /** Tells of each change but progress, with the rows that were added or updated. */
@@ -106,7 +106,7 @@ export function createTransferList(deps: CoreDeps): TransferList {
       try {
         await pages.save(transfers)
       } catch (error) {
-        // Taking them out again is likely to fail for the same reason, which is thrown below.
+        // Undoes a partial save. If that fails too, the first error is the one to report.
         await pages.remove(transfers).catch(noop)
         throw error
       }

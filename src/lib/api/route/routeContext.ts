@@ -2,7 +2,7 @@ import type { RouterOptions, RouteTimings } from '@/types/router'
 
 import { createRouteCache, type RouteCache } from './routeCache'
 
-/** With these, a search that finds nothing ends within 20 seconds. */
+/** With these timings, a search that finds nothing ends within 20 seconds. */
 const DEFAULT_TIMINGS: RouteTimings = {
   staggerMs: 50,
   answerMs: 5_000,

@@ -85,7 +85,7 @@ export async function searchServer<Found>(
  * Starts the tiers in order without waiting for one to time out, and ends on the tier that trying
  * them one by one would pick.
  */
-export async function raceTiers<Found>(race: Race<Found>): Promise<void> {
+async function raceTiers<Found>(race: Race<Found>): Promise<void> {
   const { searchTier, onFound, timings, signal } = race
   const controllers = TIERS.map(() => new AbortController())
   const stopFrom = (rank: number) => controllers.slice(rank).forEach((each) => each.abort())

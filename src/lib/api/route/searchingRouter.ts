@@ -10,7 +10,7 @@ import { explainFailure } from './searchReport'
 import { searchServer } from './searchServer'
 import { withDeadline } from './withDeadline'
 
-/** For a relay ID or several addresses. None of them is used before it has proved itself. */
+/** For a relay ID or several addresses. No address is used before it has been verified. */
 export function createSearchingRouter(context: RouteContext): ServerRouter {
   const { cache } = context
   let selection: EndpointSelection | null = null
@@ -28,7 +28,7 @@ export function createSearchingRouter(context: RouteContext): ServerRouter {
 
   async function route(): Promise<Route> {
     if (selection?.endpoint && !cache.endpoint()) dropSelection()
-    // A choice that is dropped while requests wait for it sends them round to the next one.
+    // If a selection is dropped while requests wait for it, they wait for the next selection.
     while (!selection?.endpoint) {
       if (isClosed) throw cancelledError()
       if (!selection?.isOpen) selection = new EndpointSelection(context)
@@ -41,7 +41,8 @@ export function createSearchingRouter(context: RouteContext): ServerRouter {
     route,
     forget,
     verifiedRoute() {
-      // While the choice is open its proof is only seconds old, and a better tier may yet answer.
+      // While the search runs, its address was verified only seconds ago, and a better tier may yet
+      // answer.
       if (!selection?.isOpen) dropSelection()
       return route()
     },
@@ -59,8 +60,8 @@ export function createSearchingRouter(context: RouteContext): ServerRouter {
 }
 
 /** One run of choosing an address: the cached one if it still answers, or else a search. */
-export class EndpointSelection {
-  /** The best address that has proved itself so far. */
+class EndpointSelection {
+  /** The best address that has been verified so far. */
   endpoint: Endpoint | null = null
   /** Addresses are still being tried. */
   isOpen = true

@@ -7,7 +7,8 @@ export function typedCandidates(access: ServerAccess): Candidate[] {
   const { connType, host, port, https, furtherAddresses } = access
   if (connType === 'relay' || host === null) return []
 
-  // Without a certificate nothing tells the NAS from a stranger, so plain HTTP never roams.
+  // Without a certificate nothing tells the NAS from a stranger, so plain HTTP uses only the main
+  // address.
   const addresses = [{ host, port }, ...(https ? furtherAddresses : [])]
   return addresses
     .filter((address) => isHost(address.host))

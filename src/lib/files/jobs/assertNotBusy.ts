@@ -30,7 +30,10 @@ export function assertNotBusy(wanted: AffectedPaths, running: Plan[]): void {
   }
 }
 
-/** Or deleting a file just after asking for its download would lose the only copy. */
+/**
+ * Refuses to change a path that a transfer needs. Deleting a file before it has downloaded would
+ * lose it.
+ */
 export function assertNotInTransfer(wanted: AffectedPaths, pathsInTransfer: string[]): void {
   const busy = findOverlap(wanted.changes, pathsInTransfer)
   if (busy)

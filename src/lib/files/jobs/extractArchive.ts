@@ -13,7 +13,9 @@ import { batchOf, isAllDone, type JobContext, placementBatches } from './work'
 interface ExtractTarget {
   destination: string
   targets: string[]
-  /** Nothing had any of the archive's names before, so all that has them now came out of it. */
+  /**
+   * None of the archive's names was taken beforehand, so any file with such a name came out of it.
+   */
   wasClear: boolean
   overwrite?: boolean
   note?: JobNote
@@ -102,7 +104,7 @@ export async function extractArchive(
 }
 
 /** Moves all that was extracted into a temporary folder up over the files beside that folder. */
-export async function replaceWithExtracted(
+async function replaceWithExtracted(
   context: JobContext,
   extraction: FinishedJob,
   temporary: string,

@@ -53,7 +53,8 @@ export async function planPlacements(
   for (const { source } of chosenFor('skip')) ruledOut.push([source, NAME_TAKEN])
   return {
     batches: [
-      // Only what the user chose is sent with leave to overwrite, since a clash can still appear.
+      // Only what the user chose to replace is sent with `overwrite`, since a new clash can still
+      // appear.
       ...placementBatches([...free, ...chosenFor('keepBoth')], { overwrite: false }),
       ...placementBatches(chosenFor('replace'), { overwrite: true }),
     ],

@@ -86,7 +86,7 @@ function isLocked({ code }: JobFailure): boolean {
 }
 
 /** Resolves to one state for each of the batch's paths. */
-export async function observeItems(
+async function observeItems(
   client: NasClient,
   batch: Batch,
   finalStatus: FinalStatus,

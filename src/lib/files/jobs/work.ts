@@ -38,9 +38,9 @@ export function jobKindFor(action: JobAction): JobKind {
 
 export function batchOf(
   paths: string[],
-  aim: Partial<Pick<Batch, 'targets' | 'destination' | 'overwrite'>> = {},
+  options: Partial<Pick<Batch, 'targets' | 'destination' | 'overwrite'>> = {},
 ): Batch {
-  const { targets = [], destination, overwrite = false } = aim
+  const { targets = [], destination, overwrite = false } = options
   const count = paths.length
   return { paths, count, targets, destination, overwrite, stage: 'unsent', nasJobId: null }
 }
@@ -63,16 +63,16 @@ export function outcomeFromError(error: unknown, status: ItemStatus = 'failed'):
   return { status, error: errorCodeOf(error) }
 }
 
-export function resultFor({ paths, count }: Batch, itemOutcome: ItemOutcome): ItemsResult {
-  return { ...itemOutcome, paths, count }
+export function resultFor({ paths, count }: Batch, outcome: ItemOutcome): ItemsResult {
+  return { ...outcome, paths, count }
 }
 
 /** Puts the items that share an outcome into one result. */
-export function toResults(outcomes: [path: string, itemOutcome: ItemOutcome][]): ItemsResult[] {
+export function toResults(outcomes: [path: string, outcome: ItemOutcome][]): ItemsResult[] {
   const groups = groupBy(outcomes, ([, { status, error }]) => `${status} ${error}`)
   return Object.values(groups).map((group) => {
-    const [[, itemOutcome]] = group
-    return { ...itemOutcome, paths: group.map(([path]) => path), count: group.length }
+    const [[, outcome]] = group
+    return { ...outcome, paths: group.map(([path]) => path), count: group.length }
   })
 }
 
@@ -88,7 +88,10 @@ export function isAllDone({ results }: Results): boolean {
   return results.every(({ status }) => status === 'done')
 }
 
-/** What the user neither asked for nor chose. */
+/**
+ * The results that need the user's attention. Skipped and cancelled items were the user's own
+ * choice.
+ */
 export function problemsOf(work: Results): ItemsResult[] {
   return resultsWith(work, 'failed', 'unknown')
 }
@@ -97,7 +100,7 @@ export function isRunning({ batches }: Job): boolean {
   return batches.length > 0
 }
 
-/** Of a running job, from 0 to 1. */
+/** The progress of a running job, from 0 to 1. */
 export function progressOf({ batches, results, batchProgress }: Job): number {
   const ended = countItems(results)
   return (ended + batches[0].count * batchProgress) / (ended + countItems(batches))

@@ -20,7 +20,9 @@ interface Call {
   params?: Params
   /** For a method that needs a lower version than the rest of its API. */
   version?: number
-  /** For a call that this account is known to be refused: 105 then casts no doubt on the session. */
+  /**
+   * For a call that this account may not make, so that error 105 is not taken for an ended session.
+   */
   refusalExpected?: boolean
 }
 

@@ -13,7 +13,7 @@ import type { Transport } from './transport'
 /** Asks the user for the one-time code. Resolves to null if they cancel. */
 export type AskForCode = (question: { lastWasWrong: boolean }) => Promise<string | null>
 
-/** The account with its new session, and all else that the login taught. */
+/** The account with its new session, and anything else that the login's reply changed. */
 type SignedIn = Account & { session: Session }
 
 export type SignIn = (account: Account, code?: string) => Promise<SignedIn>
@@ -98,6 +98,6 @@ function loginParams(account: Account, code?: string): Params {
   if (account.deviceToken) {
     return { ...common, device_id: account.deviceToken, device_name: DEVICE_NAME }
   }
-  // Left out above, because it breaks two-factor logins on DSM 7.0.1.
+  // The first login names no application, because that breaks two-factor logins on DSM 7.0.1.
   return { ...common, format: 'sid' }
 }

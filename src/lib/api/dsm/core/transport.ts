@@ -6,15 +6,18 @@ type Exchange<Result> = (route: Route) => Promise<Result>
 
 /** Decides what may be sent again when no reply comes. */
 export interface Transport {
-  /** A read is tried once more if the router has hope, as it does after leaving the house. */
+  /**
+   * A read is tried once more if the router may find another route, as after leaving the home
+   * network.
+   */
   read: <Result>(exchange: Exchange<Result>) => Promise<Result>
   /** A write is sent once. Without a reply it rejects as `answerLost`. */
   write: <Result>(exchange: Exchange<Result>) => Promise<Result>
-  /** A login is sent once, to an address that has just proved itself. */
+  /** A login is sent once, to an address that has just been verified. */
   login: <Result>(exchange: Exchange<Result>) => Promise<Result>
 }
 
-/** Hears why the NAS cannot be reached, or null each time it answers. */
+/** Called with the reason when the NAS cannot be reached, and with null each time it answers. */
 export type ConnectionListener = (problem: NasError | null) => void
 
 export function createTransport(router: Router, onConnection?: ConnectionListener): Transport {

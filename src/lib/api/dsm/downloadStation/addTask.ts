@@ -25,7 +25,7 @@ export async function addTask(dsm: Dsm, uri: string, dest = ROOT): Promise<void>
   }
 }
 
-/** Nothing is known of the newer family's first version. */
+/** Version 1 of the DownloadStation2 API is undocumented, so it is never used. */
 export async function assertDownloadStation2(dsm: Dsm): Promise<void> {
   const { version } = await dsm.catalog.endpoint(CREATE_CALL.api)
   if (version < 2) throw new NasError('unavailable', 'This needs a newer Download Station.')

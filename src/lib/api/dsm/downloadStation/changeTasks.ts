@@ -54,9 +54,9 @@ export async function checkAgainstList(
   action: TaskAction,
   answers: TaskAnswer[],
 ): Promise<TaskAnswer[]> {
-  const isDoubtful = ({ error }: TaskAnswer) =>
+  const needsCheck = ({ error }: TaskAnswer) =>
     hasCode(error, WRONG_STATE) || hasKind(error, 'answerLost', 'notFound')
-  if (!answers.some(isDoubtful)) return answers
+  if (!answers.some(needsCheck)) return answers
 
   const [, tasks] = await attemptAsync(() => listTasks(dsm))
   if (!tasks) return answers

@@ -33,7 +33,7 @@ export async function deleteTask(
 /** Download Station has no call that removes files, so File Station deletes them afterwards. */
 export async function deleteTasks(dsm: Dsm, request: DeleteRequest): Promise<TaskDeletion[]> {
   const { ids, agreedPaths, betweenPolls, signal } = request
-  // Proved again, since a folder can have changed while the question was on screen.
+  // The files are checked again, since a folder can have changed while the question was on screen.
   const proved = agreedPaths.size > 0 ? await findTaskFiles(dsm, ids, betweenPolls) : []
   if (signal?.aborted) throw cancelledError()
 
@@ -64,7 +64,7 @@ async function removePaths(
 
   try {
     while ((await jobStatus(dsm, jobId)).state === 'running') await betweenPolls()
-    // A job's last status can be lost, while the disk always tells.
+    // A job's last status can be lost, so the files themselves are looked up.
     const entries = await lookUp(dsm, paths)
     return entries.map((entry) => (entry ? 'kept' : 'removed'))
   } catch {

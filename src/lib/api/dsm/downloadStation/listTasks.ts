@@ -9,7 +9,7 @@ import { withAvailabilityErrors } from './availability'
 import { toFolder } from './destination'
 import { readStatus } from './taskStatus'
 
-/** The older family's first version is the one that every release answers alike. */
+/** Version 1 of the older DownloadStation API is the one that every DSM release answers alike. */
 export const TASK_API = { api: 'SYNO.DownloadStation.Task', version: 1 } as const
 
 const ROWS_PER_SLICE = 1500
@@ -45,7 +45,7 @@ const taskSchema = v.object({
 
 const rowsSchema = v.array(v.unknown())
 
-/** It leaves the rows to `readTasks`. */
+/** The rows are not checked here, because `readTasks` checks them in slices. */
 export const taskListSchema = v.pipe(
   v.union([v.object({ tasks: rowsSchema }), v.object({ task: rowsSchema })]),
   v.transform((data) => ('tasks' in data ? data.tasks : data.task)),

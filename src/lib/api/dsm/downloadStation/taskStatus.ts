@@ -63,7 +63,7 @@ const REASONS: [spellings: (string | number)[], words: string][] = [
 ]
 
 /** Why a task failed, by DSM's word or number. */
-export const FAILURE_REASONS = new Map(
+const FAILURE_REASONS = new Map(
   REASONS.flatMap(([spellings, words]) => spellings.map((spelling) => [spelling, words] as const)),
 )
 

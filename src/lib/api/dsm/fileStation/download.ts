@@ -101,7 +101,7 @@ function fetchPart(attempt: Attempt): Promise<void> {
 async function canGoOn({ localFiles, entry, part }: Attempt): Promise<boolean> {
   const size = localFiles.sizeOf(part)
   if (entry.isDir || size === null || size > entry.size) return false
-  // So little could be the start of an error that broke off before it could be told from the file.
+  // A part this short could be the start of an error page, so it is not continued.
   if (size < OPENING_BYTES) return false
   return !(await opensLikeErrorPage(localFiles, part))
 }
@@ -116,7 +116,10 @@ async function holdsTheFile(attempt: Attempt): Promise<boolean> {
   return !isSuspect || reallyOpensLikeErrorPage(attempt)
 }
 
-/** Here the type is visible, and only a real file comes as plain bytes. */
+/**
+ * Unlike a download, this request shows the content type, which tells a real file from an error
+ * page.
+ */
 function reallyOpensLikeErrorPage({ dsm, entry, signal }: Attempt): Promise<boolean> {
   return dsm.invoke('read', callFor(entry), async (invocation) => {
     const request = openingRequest(targetOf(invocation), OPENING_BYTES)

@@ -32,7 +32,9 @@ export async function createFolder(dsm: Dsm, parent: string, name: string): Prom
   return makeFolder(dsm, childPath(parent, name), { withParents: false })
 }
 
-/** With its parents, a folder that is already there passes for a new one. */
+/**
+ * When it is asked to make the parents too, DSM reports success for a folder that already exists.
+ */
 export async function makeFolder(
   dsm: Dsm,
   path: string,

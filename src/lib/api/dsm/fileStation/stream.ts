@@ -22,7 +22,8 @@ export async function openStream(dsm: Dsm, path: string, signal?: AbortSignal): 
       return (await checkFirstByte(dsm, path, stream, signal)) === 'ranges'
     } catch (error) {
       if (hasKind(error, 'unreachable', 'cancelled', 'notFound')) throw error
-      // Only the documented address is believed about the session and the route.
+      // Only a failure of the documented address counts as a sign of an ended session or a lost
+      // route.
       return false
     }
   }

@@ -1,6 +1,6 @@
 import * as v from 'valibot'
 
-// Which fields come, and in which type, varies with the DSM version. An odd one costs one address.
+// Fields and their types vary with the DSM version. An unreadable field only loses its own address.
 const text = v.fallback(v.optional(v.string()), undefined)
 const names = v.fallback(v.array(v.string()), [])
 const port = v.fallback(v.pipe(v.union([v.number(), v.string()]), v.transform(Number)), 0)
