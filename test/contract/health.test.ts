@@ -13,7 +13,7 @@ describe.each(PROFILES)('DSM %s', (profile) => {
     family = await connect(nas.url, ACCOUNTS.family.username, ACCOUNTS.family.password)
   })
 
-  test('any account reads the model and the temperature, and the serial is dropped', async () => {
+  test('any account reads the system information', async () => {
     expect(await family.systemInfo()).toEqual({
       model: nas.system.model,
       dsmVersion: expect.stringContaining(`DSM ${profile}`),
@@ -21,6 +21,10 @@ describe.each(PROFILES)('DSM %s', (profile) => {
       celsius: 41,
       isTooHot: false,
     })
+  })
+
+  test('the serial number is dropped', async () => {
+    expect(await family.systemInfo()).not.toHaveProperty('serial')
   })
 
   test('a NAS without a thermometer has no temperature', async () => {
@@ -33,7 +37,7 @@ describe.each(PROFILES)('DSM %s', (profile) => {
     expect(await owner.systemLoad()).toEqual({ cpu: 0.12, memory: 0.37 })
   })
 
-  test('an ordinary account gets no load reading, and no error', async () => {
+  test('an ordinary account gets no load reading', async () => {
     expect(await family.systemLoad()).toBeNull()
   })
 
@@ -41,8 +45,12 @@ describe.each(PROFILES)('DSM %s', (profile) => {
     expect(await owner.storageHealth()).toMatchObject({ volumes: [VOLUME] })
   })
 
-  test('an ordinary account sees each volume once, and no disks', async () => {
-    expect(await family.storageHealth()).toEqual({ volumes: [VOLUME], disks: null })
+  test('an ordinary account sees each volume once', async () => {
+    expect((await family.storageHealth()).volumes).toEqual([VOLUME])
+  })
+
+  test('an ordinary account sees no disks', async () => {
+    expect((await family.storageHealth()).disks).toBeNull()
   })
 
   test('a volume in any state but normal carries a warning', async () => {

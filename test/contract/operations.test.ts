@@ -30,7 +30,7 @@ describe.each(PROFILES)('on DSM %s', (profile) => {
     expect(await client.jobStatus(id)).toMatchObject({ state: 'running', progress: 0 })
   })
 
-  test('a job that finishes with an error has failed, and names the item', async () => {
+  test('a job that finishes with an error is reported as a failure of that item', async () => {
     const { client } = await connectWith({ '/docs/a.txt': 'A', '/archive/b.txt': 'B' })
 
     expect(await runJob(client, 'delete', ['/docs/a.txt', '/archive/b.txt'])).toMatchObject({
@@ -120,7 +120,7 @@ describe.each(PROFILES)('on DSM %s', (profile) => {
       expect(await write(client)).toBe('/docs/b')
     })
 
-    test('is otherwise unknown, and not sent again', async () => {
+    test('is otherwise left unconfirmed', async () => {
       const { nas, client } = await connectWith()
       nas.inject({ method }, { kind: 'dropBefore' })
 
@@ -128,7 +128,7 @@ describe.each(PROFILES)('on DSM %s', (profile) => {
     })
   })
 
-  test('a name that an encrypted shared folder cannot hold is explained', async () => {
+  test('a name too long for an encrypted shared folder is explained', async () => {
     const { nas, client } = await connectWith()
     nas.inject({ method: 'rename' }, { kind: 'error', code: 1200, errors: [{ code: 413 }] })
 

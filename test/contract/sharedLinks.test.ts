@@ -53,7 +53,7 @@ describe.each(PROFILES)('shared links on DSM %s', (profile) => {
     await expect(client.createSharedLink(FILE)).rejects.toThrow('too many shared links')
   })
 
-  test('a link whose answer was lost is found, and not made twice', async () => {
+  test('a link whose answer was lost is not made twice', async () => {
     const { nas, client } = await withFile()
     nas.inject(CREATE, { kind: 'dropAfter' })
 

@@ -31,7 +31,7 @@ describe.each(PROFILES)('two-factor sign-in on DSM %s', (profile) => {
     expect(nas.callsTo('API.Auth', 'login').at(-1).raw.otp_code).toBe('012345')
   })
 
-  test('a wrong code is asked for again, and called wrong', async () => {
+  test('the prompt after a wrong code says that it was wrong', async () => {
     const { askForCode } = await connectAnswering('999999', ONE_TIME_CODES[0])
 
     expect(askForCode.mock.calls).toEqual([[{ lastWasWrong: false }], [{ lastWasWrong: true }]])

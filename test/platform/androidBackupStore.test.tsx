@@ -62,7 +62,7 @@ test('a restored server needs its password', async () => {
   )
 })
 
-test('the snapshot holds no password', () => {
+test('the snapshot contains no password', () => {
   expect(String(readFile(SNAPSHOT))).not.toContain(PASSWORD)
 })
 

@@ -48,7 +48,7 @@ describe('on iOS', () => {
     expect(await store.readAll()).toEqual({ first: '1', second: '2', third: '3' })
   })
 
-  test('a store that iOS will not synchronise is an error, and not an empty cloud', async () => {
+  test('a store that iOS will not synchronise is not taken for an empty cloud', async () => {
     native.kvSync = async () => false
 
     await expect(store.readAll()).rejects.toThrow('not available')

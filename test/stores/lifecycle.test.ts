@@ -103,3 +103,32 @@ describe('storage that fails to read', () => {
     expect(serverNames(core)).toEqual(['Home'])
   })
 })
+
+describe('a callback for when the app is ready', () => {
+  test('is not called before stored data has been read', () => {
+    const callback = jest.fn()
+
+    createCore(phone.services).lifecycle.whenReady(callback)
+
+    expect(callback).not.toHaveBeenCalled()
+  })
+
+  test('is called at once when it is added late', async () => {
+    const { lifecycle } = await startCore(phone)
+    const callback = jest.fn()
+
+    lifecycle.whenReady(callback)
+
+    expect(callback).toHaveBeenCalledTimes(1)
+  })
+
+  test('is not called after the app has stopped', async () => {
+    const { lifecycle } = await startCore(phone)
+    const callback = jest.fn()
+    lifecycle.stop()
+
+    lifecycle.whenReady(callback)
+
+    expect(callback).not.toHaveBeenCalled()
+  })
+})

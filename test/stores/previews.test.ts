@@ -26,7 +26,7 @@ describe.each(PROFILES)('a text preview on DSM %s', (profile) => {
     ['page.html', '<!DOCTYPE html><html>Bad gateway</html>'],
     ['é 中 [1] #%.txt', 'Grüße, 世界 😀'],
     ['empty.txt', ''],
-  ])('gives what %s holds', async (name, text) => {
+  ])('gives the text of %s', async (name, text) => {
     const { readText } = await startWithFile(name, text, profile)
 
     expect(await readText()).toBe(text)

@@ -66,7 +66,7 @@ describe.each(PROFILES)('adding a task on DSM %s', (profile) => {
     expect(await client.list('/video')).toMatchObject([{ name: task.title, size: task.size }])
   })
 
-  test('a dead link is accepted, and fails later', async () => {
+  test('a dead link fails only after it was added', async () => {
     const { nas, client } = await connectOwner({ profile })
     await client.addTask('https://dead.example/a.iso', '/')
 

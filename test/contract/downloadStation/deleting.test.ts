@@ -16,7 +16,7 @@ const FOLDER = {
 const finished = (nas, details) =>
   nas.downloadStation.add({ status: 'finished', downloaded: 1024, ...details })
 
-const DOUBTFUL_TASKS = {
+const TASKS_WITH_UNPROVEN_FILES = {
   'a foreign file in its folder'(nas) {
     const task = nas.downloadStation.addFinished(FOLDER)
     nas.files.write('/downloads/Sintel/My notes.txt', 'mine')
@@ -89,13 +89,16 @@ describe.each(PROFILES)('deleting a task on DSM %s', (profile) => {
     },
   )
 
-  test.each(Object.keys(DOUBTFUL_TASKS))('nothing is removed for a task with %s', async (name) => {
-    const { nas, client } = await start()
+  test.each(Object.keys(TASKS_WITH_UNPROVEN_FILES))(
+    'nothing is removed for a task with %s',
+    async (name) => {
+      const { nas, client } = await start()
 
-    await client.deleteTask(DOUBTFUL_TASKS[name](nas).id, true)
+      await client.deleteTask(TASKS_WITH_UNPROVEN_FILES[name](nas).id, true)
 
-    expect(nas.callsTo('FileStation.Delete')).toEqual([])
-  })
+      expect(nas.callsTo('FileStation.Delete')).toEqual([])
+    },
+  )
 
   test.each(['', '.', '..', 'inner/mine.bin', 'inner\0x', '#recycle'])(
     'nothing is removed for the title %j',
@@ -133,10 +136,10 @@ test.each([
   ['the task is deleted unanswered', DELETE, { kind: 'dropAfter' }, 'kept'],
   ['File Station refuses', { api: 'FileStation.Delete' }, { kind: 'error', code: 407 }, 'kept'],
   ['File Station does not answer', { api: 'FileStation.Delete' }, { kind: 'dropAfter' }, 'unknown'],
-])('when %s, the fate of the files is told truly', async (_, request, fault, fate) => {
+])('when %s, the result says what happened to the files', async (_, request, fault, removal) => {
   const { nas, client } = await startDownloads()
   const { id } = nas.downloadStation.addFinished(FILE)
   nas.inject(request, fault)
 
-  expect(await client.deleteTask(id, true)).toBe(fate)
+  expect(await client.deleteTask(id, true)).toBe(removal)
 })

@@ -13,13 +13,13 @@ export function operationTests(scratch: Scratch) {
 
   beforeEach(async () => {
     await scratch.client.ensureFolder(at('box/inner'))
-    await scratch.client.createFolder(scratch.folder, 'shelf')
+    await scratch.client.createFolder(scratch.folder, 'target')
   })
 
   test('a new folder can be named like a number', async () => {
-    await scratch.client.createFolder(at('shelf'), '2031')
+    await scratch.client.createFolder(at('target'), '2031')
 
-    expect(await namesIn(at('shelf'))).toEqual(['2031'])
+    expect(await namesIn(at('target'))).toEqual(['2031'])
   })
 
   test('a new folder cannot take a name that is in use', async () => {
@@ -31,24 +31,24 @@ export function operationTests(scratch: Scratch) {
   test('a rename can change only the letter case', async () => {
     await scratch.client.rename(at('box'), 'Box')
 
-    expect(await namesIn(scratch.folder)).toEqual(['Box', 'shelf'])
+    expect(await namesIn(scratch.folder)).toEqual(['Box', 'target'])
   })
 
   test('a rename cannot take a name that is in use', async () => {
-    await expect(scratch.client.rename(at('box'), 'shelf')).rejects.toThrow('Already exists')
+    await expect(scratch.client.rename(at('box'), 'target')).rejects.toThrow('Already exists')
   })
 
-  test.each(['copy', 'move'])('a %s takes along what a folder holds', async (kind) => {
-    await runJob(scratch.client, kind, [at('box')], { destination: at('shelf') })
+  test.each(['copy', 'move'])('a %s includes the contents of a folder', async (kind) => {
+    await runJob(scratch.client, kind, [at('box')], { destination: at('target') })
 
-    expect(await namesIn(at('shelf/box'))).toEqual(['inner'])
+    expect(await namesIn(at('target/box'))).toEqual(['inner'])
   })
 
   test.each([
-    ['copy', ['box', 'shelf']],
-    ['move', ['shelf']],
+    ['copy', ['box', 'target']],
+    ['move', ['target']],
   ])('a %s leaves %j behind', async (kind, names) => {
-    await runJob(scratch.client, kind, [at('box')], { destination: at('shelf') })
+    await runJob(scratch.client, kind, [at('box')], { destination: at('target') })
 
     expect(await namesIn(scratch.folder)).toEqual(names)
   })
@@ -56,7 +56,7 @@ export function operationTests(scratch: Scratch) {
   test('a delete removes a folder with its content', async () => {
     await runJob(scratch.client, 'delete', [at('box')])
 
-    expect(await namesIn(scratch.folder)).toEqual(['shelf'])
+    expect(await namesIn(scratch.folder)).toEqual(['target'])
   })
 
   test('a delete of nothing does not pass for done', async () => {
@@ -72,29 +72,29 @@ export function operationTests(scratch: Scratch) {
   })
 
   test('a job can be found by what it works on', async () => {
-    const job = ['copy', [at('box')], { destination: at('shelf') }]
+    const job = ['copy', [at('box')], { destination: at('target') }]
     const id = await scratch.client.startJob(...job)
 
     expect(await scratch.client.findJobs(...job)).toEqual([id])
   })
 
-  test('a zip is named after the first item and holds them all', async () => {
-    await runJob(scratch.client, 'compress', [at('box'), at('shelf')])
+  test('a zip of several items contains them all', async () => {
+    await runJob(scratch.client, 'compress', [at('box'), at('target')])
 
-    expect(await scratch.client.listArchive(at('box.zip'))).toEqual(['box', 'shelf'])
+    expect(await scratch.client.listArchive(at('box.zip'))).toEqual(['box', 'target'])
   })
 
   test('a zip can be extracted into another folder', async () => {
     await runJob(scratch.client, 'compress', [at('box')])
 
-    await runJob(scratch.client, 'extract', [at('box.zip')], { destination: at('shelf') })
+    await runJob(scratch.client, 'extract', [at('box.zip')], { destination: at('target') })
 
-    expect(await namesIn(at('shelf/box'))).toEqual(['inner'])
+    expect(await namesIn(at('target/box'))).toEqual(['inner'])
   })
 
   test('a copy onto a name that is in use says that it skipped', async () => {
     const copyZip = () =>
-      runJob(scratch.client, 'copy', [at('box.zip')], { destination: at('shelf') })
+      runJob(scratch.client, 'copy', [at('box.zip')], { destination: at('target') })
     await runJob(scratch.client, 'compress', [at('box')])
     await copyZip()
 
@@ -108,7 +108,7 @@ export function operationTests(scratch: Scratch) {
     })
   })
 
-  test('what a folder holds can be counted', async () => {
+  test('the contents of a folder can be counted', async () => {
     const size = await scratch.client.measureFolder(scratch.folder, () => delay(50))
 
     expect(size).toMatchObject({ files: 0, folders: 3 })

@@ -19,7 +19,7 @@ test('a cancelled request is not taken for an unreachable server', async () => {
   await expect(sendToHangingNas({ signal })).rejects.toMatchObject({ kind: 'cancelled' })
 })
 
-test("the transport's own error text, which may hold a session id, is withheld", async () => {
+test("the transport's own error text, which may contain a session id, is withheld", async () => {
   const http = ({ url }) => Promise.reject(new Error(`fetch failed: ${url}`))
 
   const sending = sendRequest(http, { method: 'GET', url: '/?_sid=secret', headers: {} })

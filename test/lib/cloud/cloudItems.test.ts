@@ -20,7 +20,7 @@ describe('what is sent', () => {
     })
   })
 
-  test('a tombstone holds no name, address or username', () => {
+  test('a tombstone contains no name, address or username', () => {
     const items = itemsOf([serverRecord(1, { deleted: true })])
 
     expect(JSON.parse(items[KEY]).data).toEqual({ id: idOf(1), updatedAt: 1000, deleted: true })
@@ -30,7 +30,7 @@ describe('what is sent', () => {
     expect(upload(serverList([])).items).toEqual({})
   })
 
-  test('what the cloud already holds is not sent again', () => {
+  test('what the cloud already has is not sent again', () => {
     const list = serverList([serverRecord(1), serverRecord(2, { deleted: true })], { updatedAt: 5 })
 
     expect(upload(list, upload(list).items).items).toEqual({})

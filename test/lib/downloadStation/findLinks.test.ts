@@ -36,7 +36,7 @@ test('a link that is shared by itself keeps its last mark', () => {
 })
 
 test.each(['', 'hello', 'sftp://mirror.example/a', 'Links begin with https://, as a rule'])(
-  '"%s" is said to hold no link',
+  '"%s" is said to contain no link',
   (text) => {
     expect(() => findLinks(text)).toThrow(/no http, https, ftp or magnet link/)
   },

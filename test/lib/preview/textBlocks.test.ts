@@ -46,7 +46,7 @@ describe('the blocks of a text', () => {
     expect(blocks.filter((block) => HALF_CHARACTER.test(block))).toEqual([])
   })
 
-  test('hold 50 lines each for 1 MiB of line breaks', () => {
+  test('have 50 lines each for 1 MiB of line breaks', () => {
     expect(splitIntoBlocks('\n'.repeat(MAX_TEXT_BYTES))).toHaveLength(
       Math.ceil(MAX_TEXT_BYTES / 50),
     )

@@ -67,11 +67,13 @@ describe('the server form', () => {
     expect(refusedFields({ password: '' }, true)).toEqual([])
   })
 
-  test('trims the name and username, and never the password', () => {
-    expect(submit({ name: ' Home ', username: 'owner ', password: ' secret ' })).toMatchObject({
-      settings: { name: 'Home', username: 'owner' },
-      password: ' secret ',
-    })
+  test('trims the name and username', () => {
+    const { settings } = submit({ name: ' Home ', username: 'owner ' })
+    expect(settings).toMatchObject({ name: 'Home', username: 'owner' })
+  })
+
+  test('never trims the password', () => {
+    expect(submit({ password: ' secret ' }).password).toBe(' secret ')
   })
 
   test('takes the scheme and port from a pasted URL', () => {

@@ -7,7 +7,7 @@ const VOLUME = { name: 'Volume 1', usedBytes: 50, totalBytes: 100, warning: null
 const STOPPED = { state: 'stopped', running: false }
 const FAILING = [{ name: 'Drive 2', warning: 'failing' }]
 
-function glanceAt({ drive = {}, volume = {}, disks = [] }) {
+function summaryWith({ drive = {}, volume = {}, disks = [] }) {
   const storage = { volumes: [{ ...VOLUME, ...volume }], disks }
   return { services: [{ ...DRIVE, ...drive }], storage } as StatusSummary
 }
@@ -22,7 +22,7 @@ test.each([
   ['Volume 1: degraded', 'error', { volume: { warning: 'degraded' } }],
   ['Drive 2: failing · 1 more', 'error', { drive: STOPPED, disks: FAILING }],
 ])('a line that reads "%s" ranks as %s', (text, severity, facts) => {
-  expect(healthOfSummary(glanceAt(facts))).toEqual({ text, severity })
+  expect(healthOfSummary(summaryWith(facts))).toEqual({ text, severity })
 })
 
 test('a server whose storage could not be read does not pass for healthy', () => {
@@ -34,6 +34,6 @@ test.each([
   [0.76, 'caution'],
   [0.9, 'caution'],
   [0.91, 'error'],
-])('the alarm for a usage of %d is %s', (share, alarm) => {
-  expect(usageSeverity(share)).toBe(alarm)
+])('the severity for a usage of %d is %s', (fraction, severity) => {
+  expect(usageSeverity(fraction)).toBe(severity)
 })

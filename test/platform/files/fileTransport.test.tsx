@@ -92,7 +92,7 @@ test("a folder's zip is found whole by its end record", async () => {
   expect(await app.settled()).toEqual(['done'])
 })
 
-test('after an error, Android goes on from its last byte and iOS starts again', async () => {
+test('after an error, only Android resumes from the last byte', async () => {
   const { cutConnection, finish } = await downloadHalf()
   cutConnection()
   const range = Platform.OS === 'android' ? FROM_HALF : FROM_START
@@ -107,7 +107,7 @@ test('a download whose source has changed starts again', async () => {
   expect(await finish()).toEqual({ range: FROM_START, content })
 })
 
-test('a cancelled download gives up its turn, and the screen may sleep', async () => {
+test('a cancelled download lets the screen sleep', async () => {
   const { transfers, ids } = await downloadHalf()
   libraries.deactivateKeepAwake.mockClear()
   await transfers.cancel(ids)
@@ -139,7 +139,7 @@ describe('a task that never settles', () => {
 
 if (Platform.OS === 'ios') {
   describe('on iOS, a download', () => {
-    test('is paused when the network goes, and goes on from that byte', async () => {
+    test('resumes from the byte at which the network went', async () => {
       const { finish } = await downloadHalf()
       reportOffline()
       expect(await finish()).toEqual({ range: FROM_HALF, content: CONTENT })
@@ -167,7 +167,7 @@ if (Platform.OS === 'ios') {
       expect(sessionTypes).toEqual(['foreground'])
     })
 
-    test('through the tunnel is paused in the background, and goes on from that byte', async () => {
+    test('through the tunnel resumes from the byte at which the app went to the background', async () => {
       sendThroughTunnel()
       const { finish } = await downloadHalf()
       const listeners = jest.mocked(AppState.addEventListener).mock.calls

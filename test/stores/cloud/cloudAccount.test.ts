@@ -27,7 +27,7 @@ describe('a cloud that first answers a new device as empty', () => {
     link.answersEmpty = false
   })
 
-  test('is read again, and its records arrive', async () => {
+  test('gives its records on a later read', async () => {
     await eventually(() =>
       expect(core.servers.store.getState()).toMatchObject({
         servers: [SETTINGS],

@@ -34,13 +34,13 @@ test('an export hands the list to the share sheet as a named file', async () => 
   expect([name, String(content)]).toEqual(['farbay-servers.json', fileOf(home)])
 })
 
-test('an export holds no password', async () => {
+test('an export contains no password', async () => {
   await exportServerList(core)
 
   expect(String(phone.files.shared[0].content)).not.toContain(PASSWORD)
 })
 
-test('an import adds to the list, and keeps the servers that the file lacks', async () => {
+test('an import is merged with the servers already saved', async () => {
   await importFile(fileOf(serverRecord(1, { name: 'Office' })))
 
   expect(core.servers.store.getState().servers).toMatchObject([

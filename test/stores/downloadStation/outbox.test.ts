@@ -95,11 +95,11 @@ test('a link that the user removes is never sent', async () => {
   phone.setOnline(true)
   await held.reached
 
-  const fate = await outbox.remove(entriesOf(outbox)[0].id)
+  const removal = await outbox.remove(entriesOf(outbox)[0].id)
   held.release()
   await outbox.flush(serverId)
 
-  expect({ fate, links: linksOn(nas) }).toEqual({ fate: 'withdrawn', links: [] })
+  expect({ removal, links: linksOn(nas) }).toEqual({ removal: 'withdrawn', links: [] })
 })
 
 test('a queued link waits for a Download Station that is still starting', async () => {
@@ -185,7 +185,7 @@ describe('after a password change', () => {
     expect(started.nas.logins.failedAt).toHaveLength(1)
   })
 
-  test('a link waits for the new password, and then goes out', async () => {
+  test('a link is sent once the new password is saved', async () => {
     const { nas, core, outbox, place, serverId } = await startRefused()
     await outbox.send(place, [LINK])
 

@@ -88,6 +88,17 @@ describe('a create that gets no answer', () => {
     expect(outcomes(await outbox.send(place, [LINK]))).toEqual(['unknown'])
   })
 
+  test('is not proved by a new task with the same link in another folder', async () => {
+    const { nas, outbox, place } = await startDownloads()
+    nas.inject(CREATE, { kind: 'dropBefore' })
+    await outbox.send(place, [LINK])
+    nas.downloadStation.add({ uri: LINK, destination: 'video' })
+
+    await outbox.flush(place.serverId)
+
+    expect(outbox.store.getState().entries).toMatchObject([{ link: LINK, state: 'unknown' }])
+  })
+
   test('is never sent again unasked', async () => {
     const { nas, outbox, place } = await startDownloads()
     nas.inject(CREATE, { kind: 'html', status: 502 })

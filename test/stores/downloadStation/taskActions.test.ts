@@ -29,7 +29,7 @@ test('an action that was refused no longer shows', async () => {
   expect(withPendingActions([task], tasks.store.getState().pendingActions)).toEqual([task])
 })
 
-test('an early pause that the NAS undoes is sent again, and then holds', async () => {
+test('an early pause that the NAS undoes is sent again', async () => {
   const { nas, tasks, serverId, task } = await startWithNewTask()
 
   await tasks.pause(serverId, [task.id])
@@ -38,7 +38,7 @@ test('an early pause that the NAS undoes is sent again, and then holds', async (
   expect(task.status).toBe('paused')
 })
 
-test('a pause that holds is sent once', async () => {
+test('a pause that takes effect is sent once', async () => {
   const { nas, tasks, serverId } = await startDownloads()
 
   await tasks.pause(serverId, [nas.downloadStation.add().id])

@@ -81,6 +81,22 @@ describe('extracting onto an edited file', () => {
     )
   })
 
+  test('never deletes a temporary folder that is not empty', async () => {
+    const { nas, extract } = await startWithArchive(EDITED)
+    const move = nas.inject({ api: 'CopyMove', method: 'start' }, { kind: 'holdRequest' })
+    const extracting = extract(answer('replace'))
+    await move.reached
+
+    nas.files.write('/docs/box (extracted)/notes', 'added meanwhile')
+    move.release()
+    await extracting
+
+    expect(textsIn(nas, '/docs')).toEqual({
+      ...CONTENT,
+      'box (extracted)/notes': 'added meanwhile',
+    })
+  })
+
   test('leaves no temporary folder after Replace', async () => {
     const { nas, extract } = await startWithArchive(EDITED)
 

@@ -12,7 +12,7 @@ import { startCoreWith } from '../../support/startCore'
 export const answer = (choice: NameClashChoice) => async () => ({ choice, appliesToAll: true })
 export const cancel = async () => undefined
 
-/** The app without its screens, on a NAS that holds these files. */
+/** The app without its screens, on a NAS that has these files. */
 export async function startFileManager(texts: Texts = {}, options?: NasOptions) {
   const nas = await startNas(options)
   writeTexts(nas, texts)

@@ -93,6 +93,19 @@ describe('without its last status, a copy is not confirmed', () => {
     expect(describeFinishedJob(await copy(['/docs/box'], '/video'))).toMatch(/^1 not confirmed/)
   })
 
+  test('if another file of equal size has taken its name', async () => {
+    const { nas, copy } = await startFileManager({ '/docs/a': 'one' })
+    nas.switches.losesFinalStatus = true
+    const start = nas.inject(START, { kind: 'holdRequest' })
+    const copying = copy(['/docs/a'], '/video')
+    await start.reached
+
+    nas.files.write('/video/a', 'two', { modifiedMs: Date.UTC(2020, 0, 1) })
+    start.release()
+
+    expect(describeFinishedJob(await copying)).toMatch(/^1 not confirmed/)
+  })
+
   test('if it was to replace a file of the same size', async () => {
     const { nas, copy } = await startFileManager({ '/docs/a': 'new', '/video/a': 'old' })
     nas.switches.losesFinalStatus = true

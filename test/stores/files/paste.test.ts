@@ -124,7 +124,7 @@ describe.each([
   })
 })
 
-test('a name that only looks the same is asked about, and both can be kept', async () => {
+test('two names that only look the same can both be kept', async () => {
   const { nas, copy } = await startFileManager({ '/docs/\u00e9': 'one', '/video/e\u0301': 'two' })
 
   await copy(['/docs/\u00e9'], '/video', async ({ choices }) => ({ choice: choices.at(-1) }))
@@ -158,7 +158,7 @@ test.each(['/docs/box', '/docs/box/inner'])('a folder cannot be pasted into %s',
   await expect(move(['/docs/box'], folder)).rejects.toThrow('cannot be pasted into itself')
 })
 
-test('an item does not replace the folder that holds it', async () => {
+test('an item does not replace the folder that contains it', async () => {
   const { nas, move } = await startFileManager({ '/docs/box/box/box/a': 'A' })
 
   await move(['/docs/box/box'], '/docs', answer('replace'))

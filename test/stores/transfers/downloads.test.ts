@@ -42,6 +42,21 @@ describe('downloads', () => {
     expect(app.transfers.all()).toMatchObject([{ state: 'done' }])
   })
 
+  test('that advance each time survive more than five broken connections', async () => {
+    const app = await startTransfers()
+    const content = CONTENT.repeat(2)
+    app.nas.files.write('/docs/a.txt', content)
+    app.nas.inject(DOWNLOAD, { kind: 'holdReply', afterBytes: 300 }, 6)
+    await app.download('/docs/a.txt')
+    for (const bytesDone of [300, 600, 900, 1200, 1500, 1800]) {
+      await eventually(() => expect(app.transfers.all()).toMatchObject([{ bytesDone }]))
+      app.nas.setReachability('dropping')
+      app.nas.setReachability('up')
+    }
+    await app.settled()
+    expect(downloaded(app)).toEqual({ 'a.txt': content })
+  })
+
   test('of a folder are named as zips', async () => {
     const app = await startTransfers()
     app.nas.files.write('/docs/box/a.txt', 'text')

@@ -95,7 +95,15 @@ describe('with transfers queued for a second server', () => {
     return { app: await startTransfers(phone), second, secondId }
   }
 
-  test('a refused password costs one login, and the rows wait', async () => {
+  test('a refused password leaves its transfers queued', async () => {
+    const { app, second, secondId } = await startWithSecondServer()
+    second.setPassword(ACCOUNTS.owner.username, 'changed')
+    await app.transfers.download(secondId, fileEntries(2))
+    await eventually(() => expect(app.transfers.waitReasons.getState()[secondId]).toBeTruthy())
+    expect(app.states()).toEqual(['queued', 'queued'])
+  })
+
+  test('a refused password costs one login', async () => {
     const { app, second, secondId } = await startWithSecondServer()
     second.setPassword(ACCOUNTS.owner.username, 'changed')
     await app.transfers.download(secondId, fileEntries(10))

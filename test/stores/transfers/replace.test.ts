@@ -51,6 +51,18 @@ describe('Replace leaves the old file and nothing else', () => {
     )
   })
 
+  test('when the upload arrives truncated', async () => {
+    const app = await replaceUntil(UPLOAD, { kind: 'holdReply' })
+    const temporaryFolder = app.nas.files.names('/docs').find((name) => name !== 'a.txt')
+    const uploaded = `/docs/${temporaryFolder}/a.txt`
+    await eventually(() => expect(app.nas.files.exists(uploaded)).toBe(true))
+    app.nas.files.write(uploaded, 'ne')
+    app.release()
+    await app.settled()
+    await eventually(() => expect(app.nas.files.names('/docs')).toEqual(['a.txt']))
+    expect(app.onNas()).toEqual({ 'a.txt': 'old' })
+  })
+
   test('when it is cancelled, and the session ends again and again', async () => {
     const app = await replaceUntil(UPLOAD, { kind: 'holdReply' })
     app.nas.inject({ api: 'FileStation.Delete', method: 'start' }, { kind: 'error', code: 106 }, 2)

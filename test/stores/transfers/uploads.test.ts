@@ -149,7 +149,7 @@ describe('when the app is killed during 20 uploads', () => {
     expect(app.nas.callsTo('FileStation.Upload')).toHaveLength(20)
   })
 
-  test('those whose copies the system has removed fail, and say so', async () => {
+  test('those whose copies the system has removed fail with that cause', async () => {
     const killed = await startAndStall()
     killed.phone.services.localFiles.remove(WORKING_FOLDERS)
     const app = await restart(killed)

@@ -155,7 +155,7 @@ describe('the chosen address', () => {
     expect(lookups).toHaveLength(1)
   })
 
-  test('holds up a request for a second at most once it has died', async () => {
+  test('delays a request for a second at most once it has died', async () => {
     const latencies: Latencies = { global: 100, lanName: 100, portal: 100 }
     const { router, outcomeAfter } = simulate(latencies)
     await outcomeAfter(200)
