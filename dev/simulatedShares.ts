@@ -6,17 +6,17 @@ export interface SimulatedShares extends IncomingShares {
 }
 
 export function createSimulatedShares(): SimulatedShares {
-  const unheard: string[] = []
+  const pendingTexts: string[] = []
   let listener: ((text: string) => void) | null = null
 
   return {
     share(text) {
       if (listener) listener(text)
-      else unheard.push(text)
+      else pendingTexts.push(text)
     },
     onShare(newListener) {
       listener = newListener
-      unheard.splice(0).forEach((text) => newListener(text))
+      pendingTexts.splice(0).forEach((text) => newListener(text))
       return () => {
         listener = null
       }

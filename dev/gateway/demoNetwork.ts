@@ -6,7 +6,7 @@ import { createRequestOpener, type OpenRequest } from '../node/nodeHttp'
 import { createNodeTunnel } from '../node/nodeTunnel'
 import type { FakeInternet } from '../tls/fakeInternet'
 
-/** A way to the demo servers and to nothing else, not even to this computer's other ports. */
+/** Reaches the demo servers and nothing else, not even this computer's other ports. */
 export interface DemoNetwork {
   includes: (address: Address) => boolean
   openRequest: OpenRequest

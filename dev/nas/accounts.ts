@@ -30,7 +30,7 @@ export const ACCOUNTS = {
   mustChangePassword: loginOf('new-account'),
 }
 
-/** Each works once on a NAS. */
+/** A NAS accepts each of these codes once. */
 export const ONE_TIME_CODES = ['012345', '123456', '234567', '345678', '456789']
 
 const TRAITS: Record<string, Partial<Account>> = {

@@ -9,7 +9,7 @@ export type Fault =
   | { kind: 'redirect'; location: string }
   // The NAS acts once the fault is released.
   | { kind: 'holdRequest' }
-  // The NAS acts at once, and its reply suffers.
+  // The NAS acts at once, and the fault affects only its reply.
   | { kind: 'holdReply'; afterBytes?: number }
   | { kind: 'delay'; delayMs: number }
   | { kind: 'dropAfter' }
@@ -27,12 +27,12 @@ export interface RequestMatch {
 export interface InjectedFault {
   /** Resolves when the first request meets the fault. */
   reached: Promise<NasRequest>
-  /** Lets held requests go on, and spares later ones. */
+  /** Lets held requests go on, and removes the fault for later ones. */
   release: () => void
 }
 
-/** A fault that one request has met. */
-export interface Hit {
+/** The fault, if any, that applies to one request. */
+export interface MatchedFault {
   fault?: Fault
   released?: Promise<void>
 }
@@ -43,10 +43,10 @@ export interface Faults {
   inject: (match: RequestMatch, fault: Fault, times?: number) => InjectedFault
   /** The decider is asked about each request that no injected fault matches. */
   decideWith: (decider: FaultDecider | undefined) => void
-  take: (request: NasRequest) => Hit
+  take: (request: NasRequest) => MatchedFault
 }
 
-interface Rule extends Hit {
+interface Rule extends MatchedFault {
   match: RequestMatch
   timesLeft: number
   onReached: (request: NasRequest) => void

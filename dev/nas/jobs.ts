@@ -38,7 +38,7 @@ export class Jobs {
 
   constructor(clock: Clock) {
     this.clock = clock
-    clock.onTick(() => this.byId.forEach((job) => this.catchUp(job)))
+    clock.onTick(() => this.byId.forEach((job) => this.advance(job)))
   }
 
   start(call: Call, plan: JobPlan): { taskid: string } {
@@ -51,14 +51,14 @@ export class Jobs {
 
   poll(job: Job): void {
     if (!this.isPaused) job.polls += 1
-    this.catchUp(job)
+    this.advance(job)
   }
 
   finishAll(): void {
     this.byId.forEach((job) => runUntil(job, 1))
   }
 
-  private catchUp(job: Job): void {
+  private advance(job: Job): void {
     if (this.isPaused) return
     const byPolls = (job.polls - 1) / (this.pollsToFinish - 1)
     const byClock = (this.clock.now() - job.startedMs) / this.durationMs

@@ -16,7 +16,7 @@ export function connect({ loopbackPortOf }: NodeHttpOptions, { host, port }: Add
     : net.connect({ host: LOOPBACK, port: loopbackPort })
 }
 
-/** Finishes the handshake whatever the certificate, and leaves the verdict to the caller. */
+/** Finishes the handshake whatever the certificate, so that the caller can inspect it. */
 export async function startTls(
   { trustedRoots }: NodeHttpOptions,
   plain: Socket,
@@ -42,7 +42,7 @@ export async function probe(options: NodeHttpOptions, target: ProbeTarget): Prom
     timer = setTimeout(() => resolve({ outcome: 'timeout' }), target.timeoutMs)
   })
   const shown: Promise<ProbeResult> = target.tls
-    ? startTls(options, plain, target.host).then(judgeCertificate)
+    ? startTls(options, plain, target.host).then(checkCertificate)
     : once(plain, 'connect').then(() => ({ outcome: 'trusted' }))
   try {
     return await Promise.race([shown.catch(nameFailure), timeUp])
@@ -52,7 +52,7 @@ export async function probe(options: NodeHttpOptions, target: ProbeTarget): Prom
   }
 }
 
-function judgeCertificate(socket: TLSSocket): ProbeResult {
+function checkCertificate(socket: TLSSocket): ProbeResult {
   if (socket.authorized) return { outcome: 'trusted' }
   const { subject, valid_to: validTo } = socket.getPeerCertificate()
   const sha256 = fingerprintOf(socket)

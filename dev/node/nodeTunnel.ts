@@ -69,7 +69,7 @@ async function forward(
     const status = reply.statusCode ?? 502
     if (status >= 300 && status < 400 && status !== NOT_MODIFIED) return fail('redirect')
     response.writeHead(status, { ...omit(reply.headers, ['set-cookie']), connection: 'close' })
-    // When either side breaks off, `pipeline` closes the other, and that is the whole report.
+    // When either side breaks off, `pipeline` closes the other, so the error needs no handling.
     pipeline(reply, response, noop)
   })
   request.pipe(upstream)

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla'
 
 interface PanelState {
   isAirplaneMode: boolean
-  /** Something that the dev entry has to tell, and that is no business of the app's. */
+  /** A message from the dev tooling, which the panel shows outside the app. */
   notice: string | null
 }
 

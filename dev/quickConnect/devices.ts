@@ -32,7 +32,7 @@ export function relayListener(nas: FakeNas, registration: Registration): Request
     registration.tunnel === 'open' ? behind(request, response) : response.destroy()
 }
 
-/** The relay on port 443. It shows its own page unless a request has both of its marks. */
+/** The relay on port 443. It shows its own page unless a request has the Cookie and Referer. */
 export function portalListener(nas: FakeNas, registration: Registration): RequestListener {
   const behind = nasListener(nas)
   return (request, response) => {

@@ -12,7 +12,7 @@ const NOT_FOUND = { errno: 4, errinfo: 'Alias not found' }
 const RELAY_OFF = { errno: 19 }
 
 /** Strict, so that a credential among the fields is flagged. */
-const questionSchema = v.strictObject({
+const querySchema = v.strictObject({
   version: v.literal(1),
   command: v.picklist(['get_server_info', 'request_tunnel']),
   id: v.picklist(['mainapp_https', 'dsm_portal_https']),
@@ -22,18 +22,14 @@ const questionSchema = v.strictObject({
   is_gofile: v.optional(v.boolean()),
   path: v.optional(v.string()),
 })
-const bodySchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.union([questionSchema, v.array(questionSchema)]),
-)
+const bodySchema = v.pipe(v.string(), v.parseJson(), v.union([querySchema, v.array(querySchema)]))
 
-export type Question = v.InferOutput<typeof questionSchema>
-export type Answerer = (question: Question) => object
+export type DirectoryQuery = v.InferOutput<typeof querySchema>
+export type DirectoryHandler = (question: DirectoryQuery) => object
 
 /** One host of the QuickConnect directory. */
 export function directoryListener(
-  answer: Answerer,
+  answer: DirectoryHandler,
   flag: (problem: string) => void,
 ): RequestListener {
   return async (request, response) => {
@@ -52,12 +48,12 @@ export function directoryListener(
 }
 
 /** A global host holds no entries. It names the region that does. */
-export function answerGlobally({ addresses }: Registration, question: Question): object {
+export function answerGlobally({ addresses }: Registration, question: DirectoryQuery): object {
   if (question.serverID !== RELAY_ID) return NOT_FOUND
   return { errno: 4, suberrno: 2, errinfo: 'Ds info not found', sites: [addresses.control.host] }
 }
 
-export function answerInRegion(registration: Registration, question: Question): object {
+export function answerInRegion(registration: Registration, question: DirectoryQuery): object {
   const service = registration.isDsm6 ? 'dsm_portal_https' : 'mainapp_https'
   if (question.serverID !== RELAY_ID || question.id !== service) return NOT_FOUND
   if (question.command === 'request_tunnel') {

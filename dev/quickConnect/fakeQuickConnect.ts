@@ -7,14 +7,14 @@ import {
   answerGlobally,
   answerInRegion,
   directoryListener,
-  type Answerer,
-  type Question,
+  type DirectoryHandler,
+  type DirectoryQuery,
 } from './directory'
 import type { Registration } from './registration'
 import { createCertificate, type Identity } from '../tls/certificates'
 import type { FakeInternet } from '../tls/fakeInternet'
 
-/** Away, the LAN addresses hang. With only the relay, the WAN addresses hang too. */
+/** The phone's network. For `away` the LAN addresses hang, and for `relayOnly` the WAN ones too. */
 export type Whereabouts = 'home' | 'away' | 'relayOnly'
 
 export interface QuickConnectOptions {
@@ -29,11 +29,11 @@ export interface FakeQuickConnect {
   /** The self-signed certificate that the NAS shows on its bare IP addresses. */
   ownCertificate: Identity
   /** What the directory was asked, and at which host. */
-  questions: (Question & { host: string })[]
+  questions: (DirectoryQuery & { host: string })[]
   /** Puts the phone on another network, where every address has to answer a ping again. */
   moveTo: (whereabouts: Whereabouts) => Promise<void>
   /** Adds or replaces a host of the directory. */
-  serveDirectory: (host: string, answer: Answerer) => Promise<void>
+  serveDirectory: (host: string, answer: DirectoryHandler) => Promise<void>
 }
 
 /** Lists a fake NAS in a stand-in for the QuickConnect directory, and gives it a relay. */
@@ -53,7 +53,7 @@ export async function startFakeQuickConnect(
   const ownCertificate = await createCertificate(['synology'])
   const questions: FakeQuickConnect['questions'] = []
 
-  function serveDirectory(host: string, answer: Answerer): Promise<void> {
+  function serveDirectory(host: string, answer: DirectoryHandler): Promise<void> {
     const listener = directoryListener((question) => {
       questions.push({ ...question, host })
       return answer(question)

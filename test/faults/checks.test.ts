@@ -1,12 +1,12 @@
 import { DOWNLOADS_FOLDER } from '@/lib/transfers/localPaths'
 
-import { act } from './actions'
-import { judge } from './checks'
+import { startAction } from './actions'
+import { findViolations } from './checks'
+import { createEnvironment, type Environment } from './environment/createEnvironment'
+import { createRunLog } from './environment/runLog'
+import { passwordOf } from './environment/servers'
 import { createRandom } from './random'
 import { settle } from './settle'
-import { createLedger } from './world/ledger'
-import { passwordOf } from './world/servers'
-import { createWorld, type World } from './world/world'
 import { afterTest } from '../support/cleanup'
 import { createClient } from '../support/connect'
 import { eventually } from '../support/eventually'
@@ -16,81 +16,82 @@ const NEIGHBOUR = '/docs/delete/b'
 
 /** The user has deleted some items, downloaded others and added links, and nothing went wrong. */
 async function afterFaultlessRun() {
-  const world = await createWorld(createLedger())
-  afterTest(world.close)
-  for (const name of ['delete', 'download', 'add links']) act(world, name, name, createRandom(1))
-  await settle(world)
-  return world
+  const env = await createEnvironment(createRunLog())
+  afterTest(env.close)
+  for (const name of ['delete', 'download', 'add links'])
+    startAction(env, name, name, createRandom(1))
+  await settle(env)
+  return env
 }
 
-const home = (world: World) => world.servers[0].nas
-const work = (world: World) => world.servers[1].nas
-const client = (world: World) => world.app.core.connections.clientFor(world.servers[0].id)
+const home = (env: Environment) => env.servers[0].nas
+const work = (env: Environment) => env.servers[1].nas
+const client = (env: Environment) => env.app.core.connections.clientFor(env.servers[0].id)
 
-async function signInWrongly(world: World) {
-  const stranger = createClient(home(world).url, { services: world.app.core.services })
-  await expect(stranger.login('owner', 'wrong')).rejects.toThrow()
+async function signInWrongly(env: Environment) {
+  const otherClient = createClient(home(env).url, { services: env.app.core.services })
+  await expect(otherClient.login('owner', 'wrong')).rejects.toThrow()
 }
 
-const PLANTED: [string, string, (world: World) => unknown][] = [
-  ['a file that is gone', 'Lost file', (world) => home(world).files.remove(NEIGHBOUR)],
-  ['a file with other content', 'Unasked change', (world) => home(world).files.write(NEIGHBOUR)],
-  ['a delete on the other server', 'Unasked change', (world) => work(world).files.remove(DELETED)],
+const VIOLATIONS: [string, string, (env: Environment) => unknown][] = [
+  ['a file that is gone', 'Lost file', (env) => home(env).files.remove(NEIGHBOUR)],
+  ['a file with other content', 'Unasked change', (env) => home(env).files.write(NEIGHBOUR)],
+  ['a delete on the other server', 'Unasked change', (env) => work(env).files.remove(DELETED)],
   [
     'a deleted file that is still there',
     'False done',
-    (world) => home(world).files.write(DELETED, world.ledger.planted.get(`Home${DELETED}`)),
+    (env) => home(env).files.write(DELETED, env.log.seeded.get(`Home${DELETED}`)),
   ],
   [
     'an error page saved as a download',
     'Wrong download',
-    (world) => world.phone.files.write(`${DOWNLOADS_FOLDER}/a.txt`, '<html>'),
+    (env) => env.phone.files.write(`${DOWNLOADS_FOLDER}/a.txt`, '<html>'),
   ],
   [
     'a job that was started again',
     'Done twice',
-    async (world) => {
-      await client(world).startJob('delete', [DELETED])
-      await client(world).startJob('delete', [DELETED])
+    async (env) => {
+      await client(env).startJob('delete', [DELETED])
+      await client(env).startJob('delete', [DELETED])
     },
   ],
   [
     'a second task for a link',
     'Done twice',
-    (world) => client(world).addTask(home(world).downloadStation.tasks()[0].uri, '/'),
+    (env) => client(env).addTask(home(env).downloadStation.tasks()[0].uri, '/'),
   ],
   [
     'a link that is neither a task nor in the outbox',
     'Lost link',
-    (world) => client(world).deleteTask(home(world).downloadStation.tasks()[0].id, false),
+    (env) => client(env).deleteTask(home(env).downloadStation.tasks()[0].id, false),
   ],
   [
     'a second login with a refused password',
     'Refused password sent again',
-    (world) => signInWrongly(world).then(() => signInWrongly(world)),
+    (env) => signInWrongly(env).then(() => signInWrongly(env)),
   ],
   [
     'a password in plain storage',
     'Leaked secret',
-    (world) => world.phone.storage.setItem('note', passwordOf(world.servers[0])),
+    (env) => env.phone.storage.setItem('note', passwordOf(env.servers[0])),
   ],
   [
     'a session id in a file',
     'Leaked secret',
-    (world) => world.phone.files.write('cache/note', [...home(world).sessions.keys()].join()),
+    (env) => env.phone.files.write('cache/note', [...home(env).sessions.keys()].join()),
   ],
 ]
 
-test('the judge finds nothing after a faultless run', async () => {
-  expect(await judge(await afterFaultlessRun())).toEqual([])
+test('the checks find nothing after a faultless run', async () => {
+  expect(await findViolations(await afterFaultlessRun())).toEqual([])
 })
 
-test.each(PLANTED)('the judge reports %s as "%s"', async (_, kind, plant) => {
-  const world = await afterFaultlessRun()
+test.each(VIOLATIONS)('the checks report %s as "%s"', async (_, kind, causeViolation) => {
+  const env = await afterFaultlessRun()
 
-  await plant(world)
+  await causeViolation(env)
 
   await eventually(async () => {
-    expect(await judge(world)).toContainEqual(expect.stringContaining(`${kind}:`))
+    expect(await findViolations(env)).toContainEqual(expect.stringContaining(`${kind}:`))
   })
 })

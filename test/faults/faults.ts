@@ -1,15 +1,15 @@
+import type { Environment } from './environment/createEnvironment'
+import { passwordOf, type Server } from './environment/servers'
 import type { Random } from './random'
-import { passwordOf, type Server } from './world/servers'
-import type { World } from './world/world'
 import type { Fault } from '../../dev/nas/faults'
 
-type Disturbance = (world: World, server: Server, random: Random) => void
+type InjectFault = (env: Environment, server: Server, random: Random) => void
 
-const LONGEST_FUSE = 60
-// These are few among the requests, and they are where a fault can do harm.
-const TELLING_METHODS = ['start', 'create', 'rename', 'upload', 'download', 'pause', 'delete']
+const MAX_KILL_POINTS = 60
+// These requests are rare, and a fault in them can lose data, so they fail more often.
+const RISKY_METHODS = ['start', 'create', 'rename', 'upload', 'download', 'pause', 'delete']
 
-const SPOILT_REPLIES: Record<string, Fault> = {
+const REQUEST_FAULTS: Record<string, Fault> = {
   'request dropped': { kind: 'dropBefore' },
   'reply dropped after acting': { kind: 'dropAfter' },
   'body cut': { kind: 'cutBody' },
@@ -19,47 +19,51 @@ const SPOILT_REPLIES: Record<string, Fault> = {
 }
 
 /** From now on some of this server's requests go wrong: few in one run, many in another. */
-export function spoilReplies({ ledger }: World, { name, nas }: Server, random: Random): void {
-  const rarity = random.pick([5, 10, 30])
+export function injectRequestFaults(
+  { log }: Environment,
+  { name, nas }: Server,
+  random: Random,
+): void {
+  const requestsPerFault = random.pick([5, 10, 30])
   nas.switches.losesFinalStatus = random.oneIn(5)
   nas.decideFaultsWith(({ api, method }) => {
-    if (!random.oneIn(TELLING_METHODS.includes(method) ? 3 : rarity)) return undefined
-    const event = random.pick(['session expired', ...Object.keys(SPOILT_REPLIES)])
-    ledger.note('Fault', event, `${name} ${api} ${method}`)
+    if (!random.oneIn(RISKY_METHODS.includes(method) ? 3 : requestsPerFault)) return undefined
+    const event = random.pick(['session expired', ...Object.keys(REQUEST_FAULTS)])
+    log.addEvent('Fault', event, `${name} ${api} ${method}`)
     if (event === 'session expired') nas.expireSessions()
-    return SPOILT_REPLIES[event]
+    return REQUEST_FAULTS[event]
   })
 }
 
-export function reconnect({ phone, servers }: World): void {
+export function reconnect({ phone, servers }: Environment): void {
   servers.forEach(({ nas }) => nas.setReachability('up'))
   if (!phone.state.isOnline) phone.setOnline(true)
 }
 
-const takeServerOffline: Disturbance = ({ ledger }, { name, nas }) => {
-  ledger.note('Fault', 'server offline', name)
+const takeServerOffline: InjectFault = ({ log }, { name, nas }) => {
+  log.addEvent('Fault', 'server offline', name)
   nas.setReachability('dropping')
 }
 
-const takePhoneOffline: Disturbance = ({ ledger, phone }) => {
-  ledger.note('Fault', 'phone offline')
+const takePhoneOffline: InjectFault = ({ log, phone }) => {
+  log.addEvent('Fault', 'phone offline')
   phone.setOnline(false)
 }
 
-const changePassword: Disturbance = ({ ledger }, server) => {
-  ledger.note('Fault', 'password changed', server.name)
+const changePassword: InjectFault = ({ log }, server) => {
+  log.addEvent('Fault', 'password changed', server.name)
   server.nas.setPassword('owner', `${passwordOf(server)}!`)
   server.nas.expireSessions()
 }
 
-const killApp: Disturbance = ({ app }, _server, random) => {
-  app.life.endAfter(random.below(LONGEST_FUSE))
+const killApp: InjectFault = ({ app }, _server, random) => {
+  app.appProcess.killAfter(random.below(MAX_KILL_POINTS))
 }
 
-const DISTURBANCES = [takeServerOffline, takePhoneOffline, changePassword, killApp, killApp]
+const ENVIRONMENT_FAULTS = [takeServerOffline, takePhoneOffline, changePassword, killApp, killApp]
 
 /** Outages are kept short, or little work would reach a server. */
-export function disturb(world: World, random: Random): void {
-  if (!random.oneIn(3)) reconnect(world)
-  if (random.oneIn(3)) random.pick(DISTURBANCES)(world, random.pick(world.servers), random)
+export function injectRandomFault(env: Environment, random: Random): void {
+  if (!random.oneIn(3)) reconnect(env)
+  if (random.oneIn(3)) random.pick(ENVIRONMENT_FAULTS)(env, random.pick(env.servers), random)
 }

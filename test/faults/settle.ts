@@ -5,30 +5,30 @@ import { isPending } from '@/lib/transfers/transfer'
 
 import { signInIfAsked } from './actions'
 import { retryFailedSignIns } from './actions/account'
+import type { Environment } from './environment/createEnvironment'
 import { reconnect } from './faults'
-import type { World } from './world/world'
 
 const CHECK_INTERVAL_MS = 20
-// On the app's hurried clock, this is over an hour.
-const MOST_CHECKS = 1000
+// On the app's accelerated clock, this is over an hour.
+const MAX_CHECKS = 1000
 
 /** Ends the faults and waits for the app to finish. The user acts only where it asks them to. */
-export async function settle(world: World): Promise<void> {
-  world.servers.forEach(({ nas }) => nas.decideFaultsWith(undefined))
-  reconnect(world)
-  world.app.life.endAfter(Infinity)
-  await world.relaunchIfKilled()
+export async function settle(env: Environment): Promise<void> {
+  env.servers.forEach(({ nas }) => nas.decideFaultsWith(undefined))
+  reconnect(env)
+  env.app.appProcess.killAfter(Infinity)
+  await env.relaunchIfKilled()
 
-  for (let checks = 0; checks < MOST_CHECKS && unfinishedWork(world).length > 0; checks += 1) {
-    signInIfAsked(world)
-    retryFailedSignIns(world)
+  for (let checks = 0; checks < MAX_CHECKS && unfinishedWork(env).length > 0; checks += 1) {
+    signInIfAsked(env)
+    retryFailedSignIns(env)
     await sleep(CHECK_INTERVAL_MS)
   }
-  world.ledger.mishaps.push(...unfinishedWork(world).map((work) => `Never ended: ${work}`))
-  world.servers.forEach(({ nas }) => nas.jobs.finishAll())
+  env.log.violations.push(...unfinishedWork(env).map((work) => `Never ended: ${work}`))
+  env.servers.forEach(({ nas }) => nas.jobs.finishAll())
 }
 
-function unfinishedWork({ app, servers }: World): string[] {
+function unfinishedWork({ app, servers }: Environment): string[] {
   const { files, transfers, downloadStation } = app.core
   const jobs = files.jobs.getState().jobs.filter(isRunning)
   const rows = transfers.all().filter(isPending)
@@ -38,7 +38,7 @@ function unfinishedWork({ app, servers }: World): string[] {
     .flatMap(({ nas }) => nas.files.walk('/'))
     .filter(({ entry }) => entry.name.startsWith('.farbay-'))
   return [
-    ...app.awaited,
+    ...app.pendingActions,
     ...jobs.map(({ action }) => `a job to ${action}`),
     ...rows.map(({ remotePath }) => `the transfer of ${remotePath}`),
     ...links.map(({ link }) => `sending ${link}`),

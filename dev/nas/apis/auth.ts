@@ -114,7 +114,7 @@ function deviceFields({ nas, params, version }: OpenCall, { username }: Account)
   }
   if (version < 7) return isTrusted ? { did: deviceToken } : {}
 
-  // Version 7 names a device in every reply, even one that can stand in for no code.
+  // Version 7 always returns a device token, even one that cannot replace a one-time code.
   const presented = params.text('device_id', '')
   const isKept = !isTrusted && nas.trustedDevices.has(presented)
   return { account: username, device_id: isKept ? presented : deviceToken, ik_message: '' }

@@ -43,11 +43,11 @@ function describeJob(job: Job): object {
   const status: Record<string, unknown> = { ...job.describe(job) }
   return {
     api,
-    // Despite its name, DSM's is not the time when the job started.
+    // On DSM this field is not the job's start time, despite its name.
     crtime: toSeconds(job.call.nas.clock.now()),
     finished: isFinished(job),
     method,
-    // As on DSM, an archive's password is among them.
+    // As on DSM, these parameters include an archive's password.
     params: omit(params, ['api', 'method', 'version', '_sid', 'SynoToken']),
     path: '',
     processing_path: '',

@@ -8,7 +8,7 @@ import {
   checkWritable,
   checkWritableFolder,
   claimSpace,
-  flagIfVital,
+  flagIfShareOrRecycleBin,
   wrapFailure,
 } from '../files/writing'
 import { countOf, status, stop } from '../jobMethods'
@@ -55,7 +55,7 @@ function start(call: Call): object {
 }
 
 function flagDangers({ nas, isMove, overwrite }: Paste, source: string, target: string): void {
-  if (isMove) flagIfVital(nas, source, 'moved')
+  if (isMove) flagIfShareOrRecycleBin(nas, source, 'moved')
   if (isInside(target, source)) nas.flag(`${source} was pasted into itself`)
   if (overwrite && target === source) nas.flag(`${source} was told to overwrite itself`)
 }

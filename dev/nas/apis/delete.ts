@@ -1,7 +1,7 @@
 import { fileStationApi } from '../endpoints'
 import { RECYCLE_BIN, segmentsOf } from '../files/fileTree'
 import { PathError, resolvePaths } from '../files/paths'
-import { checkWritable, flagIfVital, wrapFailure } from '../files/writing'
+import { checkWritable, flagIfShareOrRecycleBin, wrapFailure } from '../files/writing'
 import { countOf, status, stop } from '../jobMethods'
 import type { NasState } from '../state'
 import type { Call } from '../types'
@@ -24,7 +24,7 @@ function start(call: Call): object {
         processing_path: '',
         progress: job.progress,
       }
-      // Deleting nothing is no error. The total that stays at -1 is the only sign.
+      // DSM reports success for paths that do not exist, and only leaves the total at -1.
       if (found.length === 0) return { ...common, total: -1 }
       const counts = { found_dir_num: folderCount, found_file_num: found.length - folderCount }
       return { ...common, ...counts, has_dir: folderCount > 0, total }
@@ -39,7 +39,7 @@ function deleteAtOnce(call: Call): void {
 
 function pathsToDelete(call: Call): string[] {
   const paths = resolvePaths(call, 'path')
-  paths.forEach((path) => flagIfVital(call.nas, path, 'deleted'))
+  paths.forEach((path) => flagIfShareOrRecycleBin(call.nas, path, 'deleted'))
   return paths
 }
 

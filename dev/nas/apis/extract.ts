@@ -74,8 +74,8 @@ async function list(call: Call): Promise<object> {
   }))
   const folder = items.find((item) => item.item_id === call.params.number('item_id', -1))
   const level = items.filter((item) => posix.dirname(item.path) === (folder?.path ?? '.'))
-  const wayUp = folder ? [{ is_dir: true, item_id: -1, name: '..', path: '..' }] : []
-  const { total, page } = pageOf([...wayUp, ...level], call.params)
+  const parentEntry = folder ? [{ is_dir: true, item_id: -1, name: '..', path: '..' }] : []
+  const { total, page } = pageOf([...parentEntry, ...level], call.params)
   return { items: page, total }
 }
 

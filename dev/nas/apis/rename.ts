@@ -4,7 +4,7 @@ import { fileStationApi } from '../endpoints'
 import { describeEntry } from '../files/describeEntry'
 import { segmentsOf } from '../files/fileTree'
 import { findReadable, PathError, resolvePaths } from '../files/paths'
-import { checkWritable, childPath, flagIfVital, wrapFailure } from '../files/writing'
+import { checkWritable, childPath, flagIfShareOrRecycleBin, wrapFailure } from '../files/writing'
 import { DsmError } from '../http/replies'
 import type { Call } from '../types'
 
@@ -22,7 +22,7 @@ function rename(call: Call): object {
 
 function renameOne(call: Call, source: string, name: string): object {
   const { nas } = call
-  flagIfVital(nas, source, 'renamed')
+  flagIfShareOrRecycleBin(nas, source, 'renamed')
   const entry = { ...findReadable(nas, source), name }
   checkWritable(nas, source)
   const path = childPath(posix.dirname(source), name)

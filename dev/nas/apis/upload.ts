@@ -4,7 +4,7 @@ import { checkWritableFolder, childPath, claimSpace, ensureFolder } from '../fil
 import { DsmError } from '../http/replies'
 import type { Api, Call } from '../types'
 
-/** As milliseconds this is 1973, and as seconds the year 5138. */
+/** A smaller time was probably sent in seconds: in milliseconds it would be before 1973. */
 const EARLIEST_LIKELY_MS = 1e11
 
 export const uploadApi: Api = {
@@ -19,7 +19,7 @@ function upload(call: Call): object {
   if (!request.headers['content-length'] || request.parts.length === 0) throw new DsmError(1800)
   const file = request.parts.find((part) => part.filename !== undefined)
   if (!file?.filename) throw new DsmError(1802)
-  flagDoubtfulForm(call)
+  flagUnsafeForm(call)
 
   const folderPath = resolvePath(nas, params.text('path'))
   if (params.boolean('create_parents')) ensureFolder(nas, folderPath)
@@ -42,7 +42,7 @@ function shouldReplace({ nas, params, version }: Call): boolean {
   return params.oneOf('overwrite', ['overwrite', 'skip']) === 'overwrite'
 }
 
-function flagDoubtfulForm({ nas, params, request }: Call): void {
+function flagUnsafeForm({ nas, params, request }: Call): void {
   const { headers, parts, raw } = request
   const flag = (problem: string) => nas.flag(`An upload has ${problem}`)
   const fileIndex = parts.findIndex((part) => part.filename !== undefined)

@@ -45,8 +45,8 @@ export function describeTask({ nas, switches }: Station, task: Task, groups: str
   }
 }
 
-/** It sways around the task's average, as a real speed does. */
+/** The speed varies around the task's average, as a real speed does. */
 function speedAt(nowMs: number, task: Task): number {
-  const sway = Math.sin((nowMs - task.createdMs) / 7000) / 6
-  return Math.round(task.bytesPerSecond * (1 + sway))
+  const variation = Math.sin((nowMs - task.createdMs) / 7000) / 6
+  return Math.round(task.bytesPerSecond * (1 + variation))
 }

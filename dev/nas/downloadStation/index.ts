@@ -1,8 +1,8 @@
 import type { NasState } from '../state'
 import type { Feature, NasOptions } from '../types'
+import { createDownloadStation2Apis, type Drafts } from './downloadStation2Apis'
 import { createInfoApi } from './infoApi'
-import { createNewerApis, type Drafts } from './newerApis'
-import { catchUp, leaveFiles } from './progress'
+import { advanceTask, writeTaskFiles } from './progress'
 import { addSampleTasks } from './sampleTasks'
 import { createStation, type Station, type Task } from './station'
 import { createTaskApi } from './taskApi'
@@ -17,22 +17,22 @@ interface Controls extends Pick<Station, 'add' | 'defaultFolders' | 'switches'> 
 
 export function createDownloadStation(nas: NasState, options: NasOptions): Feature<Controls> {
   const station = createStation(nas)
-  const newer = createNewerApis(station)
+  const downloadStation2 = createDownloadStation2Apis(station)
   if (options.samples) addSampleTasks(station, options.samples)
-  nas.clock.onTick(() => station.tasks.forEach((task) => catchUp(station, task)))
+  nas.clock.onTick(() => station.tasks.forEach((task) => advanceTask(station, task)))
 
   return {
-    apis: [createInfoApi(station), createTaskApi(station), ...newer.apis],
+    apis: [createInfoApi(station), createTaskApi(station), ...downloadStation2.apis],
     controls: {
       add: station.add,
       defaultFolders: station.defaultFolders,
       switches: station.switches,
-      torrentDrafts: newer.controls,
+      torrentDrafts: downloadStation2.controls,
       tasks: () => [...station.tasks.values()],
       addFinished(details) {
         const task = station.add({ status: 'finished', ...details })
         task.downloaded = task.size
-        leaveFiles(nas, task)
+        writeTaskFiles(nas, task)
         return task
       },
     },

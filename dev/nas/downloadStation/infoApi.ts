@@ -1,9 +1,9 @@
 import type { Api, Call } from '../types'
-import { olderApi } from './families'
+import { downloadStationApi } from './defineApi'
 import { checkDestination, type Station } from './station'
 
 export function createInfoApi(station: Station): Api {
-  return olderApi(station, 'Info', 2, { getinfo, getconfig, setserverconfig })
+  return downloadStationApi(station, 'Info', 2, { getinfo, getconfig, setserverconfig })
 }
 
 function getinfo(_station: Station, { nas, account }: Call): object {

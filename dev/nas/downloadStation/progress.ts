@@ -9,26 +9,26 @@ const FINISHING_MS = 1000
 const DEAD_HOST = '//dead.example/'
 
 /** Takes a task through every step that it has had time for. */
-export function catchUp({ nas, defaultFolders }: Station, task: Task): void {
+export function advanceTask({ nas, defaultFolders }: Station, task: Task): void {
   const nowMs = nas.clock.now()
-  const hasHad = (durationMs: number) => nowMs - task.reachedMs >= durationMs
+  const hasElapsed = (durationMs: number) => nowMs - task.reachedMs >= durationMs
 
-  // Listings count as well as time, so that a client whose clock is hurried meets this too.
-  if (task.relapse && (nowMs >= task.relapse.atMs || task.relapse.listingsLeft === 0)) {
-    Object.assign(task, { status: 'downloading', reachedMs: nowMs, relapse: undefined })
+  // A number of listings also resumes the task, so that tests with a fake clock see it happen.
+  if (task.autoResume && (nowMs >= task.autoResume.atMs || task.autoResume.listingsLeft === 0)) {
+    Object.assign(task, { status: 'downloading', reachedMs: nowMs, autoResume: undefined })
   }
   if (task.bytesPerSecond === 0) return
 
   if (task.status === 'waiting' && !defaultFolders.has(task.username)) task.reachedMs = nowMs
-  if (task.status === 'waiting' && hasHad(WAITING_MS)) start(task)
+  if (task.status === 'waiting' && hasElapsed(WAITING_MS)) start(task)
   if (task.status === 'downloading') download(task, nowMs)
-  if (task.status === 'finishing' && hasHad(FINISHING_MS)) {
+  if (task.status === 'finishing' && hasElapsed(FINISHING_MS)) {
     task.status = task.type === 'bt' ? 'seeding' : 'finished'
-    leaveFiles(nas, task)
+    writeTaskFiles(nas, task)
   }
 }
 
-export function leaveFiles({ files }: NasState, task: Task): void {
+export function writeTaskFiles({ files }: NasState, task: Task): void {
   let path = `/${task.destination}/${task.title}`
   // The title is then not the name on disk.
   while (files.exists(path)) path += '.1'

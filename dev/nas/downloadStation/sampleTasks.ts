@@ -1,5 +1,5 @@
 import type { SampleSet } from '../types'
-import { leaveFiles } from './progress'
+import { writeTaskFiles } from './progress'
 import type { Station, Task } from './station'
 
 const KIBIBYTE = 1024
@@ -104,6 +104,6 @@ export function addSampleTasks({ nas, add }: Station, sampleSet: SampleSet): voi
       reachedMs: nowMs + startsInHours * HOUR_MS,
       ...details,
     })
-    if (percent === 100) leaveFiles(nas, task)
+    if (percent === 100) writeTaskFiles(nas, task)
   })
 }

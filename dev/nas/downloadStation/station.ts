@@ -24,12 +24,12 @@ export interface Task {
   /** The time up to which the task has been worked on. */
   reachedMs: number
   wasPaused?: boolean
-  /** Set while a pause is about to undo itself. */
-  relapse?: { atMs: number; listingsLeft: number }
+  /** Set when a new task is paused, because Download Station then resumes it by itself. */
+  autoResume?: { atMs: number; listingsLeft: number }
 }
 
 interface Switches {
-  /** The newer family of APIs stops at version 1. */
+  /** The `SYNO.DownloadStation2.*` APIs offer only version 1. */
   isOldRelease?: boolean
   sendsSizesAsText?: boolean
   isDaemonDown?: boolean

@@ -1,8 +1,8 @@
 import { DsmError } from '../http/replies'
 import type { Api, Call } from '../types'
-import { sourceAt, startTask } from './creating'
+import { downloadStationApi } from './defineApi'
 import { describeTask } from './describeTask'
-import { olderApi } from './families'
+import { sourceAt, startTask } from './startTask'
 import { isVisibleTo, type Station, type Task } from './station'
 
 const DONE = 0
@@ -10,10 +10,10 @@ const WRONG_STATE = 405
 const NO_SUCH_TASK = 544
 
 const EARLY_PAUSE_MS = 3000
-const RELAPSE_AFTER_MS = 1000
+const AUTO_RESUME_AFTER_MS = 1000
 
 export function createTaskApi(station: Station): Api {
-  return olderApi(station, 'Task', 3, { list, create, pause, resume, delete: remove })
+  return downloadStationApi(station, 'Task', 3, { list, create, pause, resume, delete: remove })
 }
 
 function list(station: Station, { params, account }: Call): object {
@@ -24,8 +24,8 @@ function list(station: Station, { params, account }: Call): object {
 
   const visible = [...station.tasks.values()].filter((task) => isVisibleTo(account, task))
   const page = visible.slice(offset, limit < 0 ? undefined : offset + limit)
-  for (const { relapse } of page) {
-    if (relapse) relapse.listingsLeft -= 1
+  for (const { autoResume } of page) {
+    if (autoResume) autoResume.listingsLeft -= 1
   }
   // Against Synology's guide, the total counts only this page.
   return {
@@ -47,7 +47,7 @@ function pause(station: Station, call: Call): object {
   const answers = answerEach(station, call, 404, (task) => {
     if (['paused', 'finished', 'error'].includes(task.status)) return WRONG_STATE
     if (!task.wasPaused && nowMs - task.createdMs < EARLY_PAUSE_MS) {
-      task.relapse = { atMs: nowMs + RELAPSE_AFTER_MS, listingsLeft: 1 }
+      task.autoResume = { atMs: nowMs + AUTO_RESUME_AFTER_MS, listingsLeft: 1 }
     }
     Object.assign(task, { status: 'paused', wasPaused: true })
     return DONE
@@ -63,7 +63,7 @@ function resume(station: Station, call: Call): object {
     task.status = isWholeTorrent ? 'seeding' : 'waiting'
     task.reachedMs = call.nas.clock.now()
     task.errorDetail = undefined
-    task.relapse = undefined
+    task.autoResume = undefined
     return DONE
   })
 }

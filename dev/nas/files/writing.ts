@@ -52,7 +52,7 @@ export function claimSpace({ space }: NasState, path: string, sizeBytes: number)
 }
 
 /** DSM lets a whole shared folder or recycle bin go, so only the client can prevent it. */
-export function flagIfVital(nas: NasState, path: string, action: string): void {
+export function flagIfShareOrRecycleBin(nas: NasState, path: string, action: string): void {
   if (segmentsOf(path).length <= 1) nas.flag(`The shared folder ${path} was ${action}`)
   if (posix.basename(path) === RECYCLE_BIN) nas.flag(`The recycle bin ${path} was ${action}`)
 }

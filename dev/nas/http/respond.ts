@@ -1,7 +1,7 @@
 import type { ServerResponse } from 'node:http'
 import { setTimeout as sleep } from 'node:timers/promises'
 
-import type { Fault, Hit } from '../faults'
+import type { Fault, MatchedFault } from '../faults'
 import { errorReply, htmlReply, RawReply, successReply } from './replies'
 import type { Content } from '../files/content'
 
@@ -10,7 +10,7 @@ const CHUNK_BYTES = 256 * 1024
 /** Lets the NAS act and sends its reply, as far as the fault allows. */
 export async function respond(
   response: ServerResponse,
-  { fault, released }: Hit,
+  { fault, released }: MatchedFault,
   act: () => Promise<RawReply>,
 ): Promise<void> {
   if (fault?.kind === 'dropBefore') return drop(response)

@@ -2,21 +2,21 @@ import { hasKind } from '@/lib/api/nasError'
 import { needsPassword } from '@/stores/servers/credentialsStore'
 import { createTestAndSave } from '@/stores/servers/testAndSave'
 
-import type { Action } from './scene'
-import { passwordOf } from '../world/servers'
-import type { World } from '../world/world'
+import type { Action } from './context'
+import type { Environment } from '../environment/createEnvironment'
+import { passwordOf } from '../environment/servers'
 
-export const switchServer: Action = async ({ world, core, server }) => {
-  core.activateServer(world.servers.find((other) => other !== server)!.id)
+export const switchServer: Action = async ({ env, core, server }) => {
+  core.activateServer(env.servers.find((other) => other !== server)!.id)
 }
 
-/** For each server that shows "Password needed". */
-export async function typeNewPasswords({ app, servers, ledger }: World): Promise<void> {
+/** Enters the current password for each server that shows "Password needed". */
+export async function typeNewPasswords({ app, servers, log }: Environment): Promise<void> {
   const { core } = app
   for (const server of servers) {
     const settings = core.servers.find(server.id)!
     if (!needsPassword(core.credentials.store.getState(), settings)) continue
-    ledger.note('User', 'type the new password', server.name)
+    log.addEvent('User', 'type the new password', server.name)
     const testAndSave = createTestAndSave(core, server.id)
     await testAndSave({
       settings,
@@ -29,10 +29,10 @@ export async function typeNewPasswords({ app, servers, ledger }: World): Promise
 }
 
 /** After a session is refused twice running, transfers show "Sign in failed" and wait for Retry. */
-export function retryFailedSignIns({ app: { core }, servers, ledger }: World): void {
+export function retryFailedSignIns({ app: { core }, servers, log }: Environment): void {
   for (const { id, name } of servers) {
     if (!hasKind(core.transfers.waitReasons.getState()[id], 'signInFailed')) continue
-    ledger.note('User', 'retry after "Sign in failed"', name)
+    log.addEvent('User', 'retry after "Sign in failed"', name)
     core.connections.retry(id)
   }
 }

@@ -2,79 +2,81 @@ import { nameOf } from '@/lib/files/paths'
 import type { NameClashChoice } from '@/types/clashes'
 import type { PasswordQuestion } from '@/types/jobs'
 
-import { hearJob } from './jobs'
-import type { Action, Scene } from './scene'
+import type { Action, ActionContext } from './context'
+import { recordJobResults } from './jobs'
 import { toContent } from '../../../dev/nas/files/content'
 import { writeZip } from '../../../dev/nas/files/zip'
 import { ARCHIVE_PASSWORD } from '../../support/secrets'
-import { describeZip, type Fact, FOLDER } from '../world/facts'
-import type { Server } from '../world/servers'
+import { describeZip, type Change, FOLDER } from '../environment/changes'
+import type { Server } from '../environment/servers'
 
-export const compress: Action = (scene) => {
-  const { core, server, folder, plant, placeOf, ledger } = scene
-  const items = [plant(`${folder}/a.txt`), plant(`${folder}/b.txt`)]
-  const isNameTaken = scene.random.oneIn(2)
-  if (isNameTaken) plant(`${folder}/a.zip`)
+export const compress: Action = (context) => {
+  const { core, server, folder, seedFile, locationOf, log } = context
+  const items = [seedFile(`${folder}/a.txt`), seedFile(`${folder}/b.txt`)]
+  const isNameTaken = context.random.oneIn(2)
+  if (isNameTaken) seedFile(`${folder}/a.zip`)
 
-  const texts = items.map((item) => [nameOf(item), ledger.planted.get(placeOf(item))])
+  const texts = items.map((item) => [nameOf(item), log.seeded.get(locationOf(item))])
   const zipPath = `${folder}/${isNameTaken ? 'a (2).zip' : 'a.zip'}`
-  const facts: Fact[] = [[placeOf(zipPath), describeZip(Object.fromEntries(texts))]]
-  scene.allow(facts)
-  hearJob(scene, [items[0]], () => facts)
+  const changes: Change[] = [[locationOf(zipPath), describeZip(Object.fromEntries(texts))]]
+  context.allow(changes)
+  recordJobResults(context, [items[0]], () => changes)
   return core.files.compress(server.id, items)
 }
 
-export const extract: Action = async (scene) => {
-  const { core, folder, random, ledger } = scene
+export const extract: Action = async (context) => {
+  const { core, folder, random, log } = context
   const isLocked = random.oneIn(2)
   const firstGuess = random.pick([ARCHIVE_PASSWORD, 'a wrong guess'])
   // With no choice, no name is taken.
   const choice = random.pick(['newFolder', 'skip', 'replace', undefined] as const)
-  const archive = await plantArchive(scene, isLocked ? ARCHIVE_PASSWORD : undefined)
-  const namesake = choice && scene.plant(`${folder}/a.txt`)
-  if (choice === 'replace') scene.agreeToLose(`${folder}/a.txt`)
+  const archive = await seedArchive(context, isLocked ? ARCHIVE_PASSWORD : undefined)
+  const existingFile = choice && context.seedFile(`${folder}/a.txt`)
+  if (choice === 'replace') context.allowLoss(`${folder}/a.txt`)
 
-  const keptPlace = choice === 'skip' && scene.placeOf(`${folder}/a.txt`)
-  const arrivalsIn = (destination: string) =>
-    Object.entries(membersFor(scene.server, archive))
-      .map(([name, text]): Fact => [scene.placeOf(`${destination}/${name}`), text])
-      .filter(([place]) => place !== keptPlace)
+  const keptLocation = choice === 'skip' && context.locationOf(`${folder}/a.txt`)
+  const extractedInto = (destination: string) =>
+    Object.entries(membersFor(context.server, archive))
+      .map(([name, text]): Change => [context.locationOf(`${destination}/${name}`), text])
+      .filter(([location]) => location !== keptLocation)
 
   for (const destination of destinationsFor(folder, choice, isLocked)) {
-    const arrivals = arrivalsIn(destination)
-    scene.allow([[scene.placeOf(destination), FOLDER], ...arrivals])
+    const extracted = extractedInto(destination)
+    context.allow([[context.locationOf(destination), FOLDER], ...extracted])
     // DSM leaves empty files after a wrong password.
-    const newFiles = arrivals.filter(([place]) => !namesake || place !== scene.placeOf(namesake))
-    if (isLocked) scene.allow(newFiles.map(([place]) => [place, '']))
+    const newFiles = extracted.filter(
+      ([location]) => !existingFile || location !== context.locationOf(existingFile),
+    )
+    if (isLocked) context.allow(newFiles.map(([location]) => [location, '']))
   }
-  hearJob(scene, [archive], (_, { destination }) => arrivalsIn(destination!))
+  recordJobResults(context, [archive], (_, { destination }) => extractedInto(destination!))
 
   async function askForPassword({ wasWrong }: PasswordQuestion): Promise<string> {
-    ledger.note('User', 'type the archive password')
+    log.addEvent('User', 'type the archive password')
     return wasWrong ? ARCHIVE_PASSWORD : firstGuess
   }
-  const questions = { askAboutClash: scene.answering(choice), askForPassword }
-  return core.files.extract(scene.at(archive), folder, questions)
+  const questions = { askAboutClash: context.answering(choice), askForPassword }
+  return core.files.extract(context.at(archive), folder, questions)
 }
 
 function membersFor({ name }: Server, archive: string): Record<string, string> {
   return { 'a.txt': `A from ${name}${archive}`, 'b.txt': `B from ${name}${archive}` }
 }
 
-async function plantArchive(
-  { world, folder, notePlanted }: Scene,
+async function seedArchive(
+  { env, folder, recordSeeded }: ActionContext,
   password?: string,
 ): Promise<string> {
-  const { servers, app } = world
+  const { servers, app } = env
   const archive = `${folder}/box.zip`
   const zips = await Promise.all(
     servers.map((server) => zipOf(membersFor(server, archive), password)),
   )
-  // Nobody waits for a killed app's action, so the judge may already be at work.
-  await app.life.moment()
+  // If the app was killed meanwhile, stop here: the final checks may already be running.
+  await app.appProcess.killPoint()
   servers.forEach((server, index) => {
     server.nas.files.write(archive, zips[index]!)
-    notePlanted(server, archive, describeZip(membersFor(server, archive)))
+    recordSeeded(server, archive, describeZip(membersFor(server, archive)))
   })
   return archive
 }

@@ -2,20 +2,20 @@ import { UserFacingError } from '@/lib/errors'
 
 import { switchServer, typeNewPasswords } from './account'
 import { compress, extract } from './archives'
+import { type Action, createActionContext } from './context'
 import { cancelJob, deleteItems, paste, restore } from './jobs'
 import { addLinks, resendLink, shareLink } from './links'
 import { createFolder, rename } from './naming'
-import { type Action, createScene } from './scene'
 import { deleteTask, pauseOrResumeTask } from './tasks'
 import { cancelTransfer, download, retryTransfers, upload } from './transfers'
+import type { Environment } from '../environment/createEnvironment'
 import type { Random } from '../random'
-import type { World } from '../world/world'
 
 export const ACTIONS: Record<string, Action> = {
   rename,
   'new folder': createFolder,
-  cut: (scene) => paste(scene, 'cut'),
-  copy: (scene) => paste(scene, 'copy'),
+  cut: (context) => paste(context, 'cut'),
+  copy: (context) => paste(context, 'copy'),
   delete: deleteItems,
   restore,
   compress,
@@ -34,26 +34,26 @@ export const ACTIONS: Record<string, Action> = {
 }
 
 /** Starts the action and does not wait for it, so that it overlaps with the next ones. */
-export function act(world: World, name: string, title: string, random: Random): void {
-  const scene = createScene(world, title, random)
-  world.ledger.note('User', name, `${title} on ${scene.server.name}`)
-  attend(world, `${name} in ${title}`, ACTIONS[name](scene))
+export function startAction(env: Environment, name: string, title: string, random: Random): void {
+  const context = createActionContext(env, title, random)
+  env.log.addEvent('User', name, `${title} on ${context.server.name}`)
+  trackAction(env, `${name} in ${title}`, ACTIONS[name](context))
 }
 
 /** The password sheet stays busy until its login has ended, so there is one at a time. */
-export function signInIfAsked(world: World): void {
+export function signInIfAsked(env: Environment): void {
   const label = 'signing in'
-  if (!world.app.awaited.has(label)) attend(world, label, typeNewPasswords(world))
+  if (!env.app.pendingActions.has(label)) trackAction(env, label, typeNewPasswords(env))
 }
 
-/** The user waits for this to end. It may fail, but only in words that were meant for them. */
-function attend({ app, ledger }: World, label: string, work: Promise<unknown>): void {
-  app.awaited.add(label)
+/** Keeps the action pending until it ends. Any error but a `UserFacingError` counts as a crash. */
+function trackAction({ app, log }: Environment, label: string, work: Promise<unknown>): void {
+  app.pendingActions.add(label)
   void work
     .catch((error: Error) => {
       if (error instanceof UserFacingError)
-        ledger.note('App', 'error', `${label}: ${error.message}`)
-      else ledger.mishaps.push(`Crash: ${label}: ${error.stack}`)
+        log.addEvent('App', 'error', `${label}: ${error.message}`)
+      else log.violations.push(`Crash: ${label}: ${error.stack}`)
     })
-    .finally(() => app.awaited.delete(label))
+    .finally(() => app.pendingActions.delete(label))
 }

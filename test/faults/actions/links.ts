@@ -1,43 +1,43 @@
 import type { SendOutcome } from '@/types/shares'
 
-import type { Action, Scene } from './scene'
-import { describeTask, type Fact, placeOfTask } from '../world/facts'
+import type { Action, ActionContext } from './context'
+import { describeTask, type Change, locationOfTask } from '../environment/changes'
 
 const DEFAULT_FOLDER = '/downloads'
 
-export function linkFor({ folder }: Scene, name: string): string {
+export function linkFor({ folder }: ActionContext, name: string): string {
   return encodeURI(`https://mirror.example${folder}/${name}`)
 }
 
-export const addLinks: Action = async (scene) => {
-  const { core, server, random } = scene
-  const links = [linkFor(scene, 'a.iso'), linkFor(scene, 'b.iso')]
+export const addLinks: Action = async (context) => {
+  const { core, server, random } = context
+  const links = [linkFor(context, 'a.iso'), linkFor(context, 'b.iso')]
   const folder = random.pick(['/', '/video'])
-  scene.allow(links.map((link) => taskFor(server.name, link, folder)))
-  const send = () => core.downloadStation.outbox.send(scene.at(folder), links)
+  context.allow(links.map((link) => taskFor(server.name, link, folder)))
+  const send = () => core.downloadStation.outbox.send(context.at(folder), links)
   // Now and then the button is tapped twice.
   const [outcome] = await Promise.all([send(), random.oneIn(3) && send()])
-  hearSending(scene, server.name, folder, outcome)
+  recordLinkResults(context, server.name, folder, outcome)
 }
 
-export const shareLink: Action = async (scene) => {
-  const { world, server } = scene
-  const { shares } = scene.core.downloadStation
-  const link = linkFor(scene, 'shared.iso')
+export const shareLink: Action = async (context) => {
+  const { env, server } = context
+  const { shares } = context.core.downloadStation
+  const link = linkFor(context, 'shared.iso')
   const findShare = () => shares.store.getState().waiting.find(({ text }) => text.includes(link))
-  scene.allow([taskFor(server.name, link, '/')])
-  world.phone.share(`Have a look ${link}`)
+  context.allow([taskFor(server.name, link, '/')])
+  env.phone.share(`Have a look ${link}`)
 
   const outcome = await shares.send(findShare()!.id, shares.defaultDestination()!)
-  hearSending(scene, server.name, '/', outcome)
-  if (!scene.ledger.accepted.links.has(link) && !findShare()) {
-    scene.ledger.mishaps.push(`Lost link: ${link} was not sent, and has left the share sheet`)
+  recordLinkResults(context, server.name, '/', outcome)
+  if (!context.log.accepted.links.has(link) && !findShare()) {
+    context.log.violations.push(`Lost link: ${link} was not sent, and has left the share sheet`)
   }
 }
 
 /** Sends again a link that the outbox shows as failed or not confirmed. */
-export const resendLink: Action = async (scene) => {
-  const { outbox } = scene.core.downloadStation
+export const resendLink: Action = async (context) => {
+  const { outbox } = context.core.downloadStation
   const { entries, sendingIds } = outbox.store.getState()
   const entry = entries.find(
     ({ id, state }) => ['failed', 'unknown'].includes(state) && !sendingIds.includes(id),
@@ -45,19 +45,24 @@ export const resendLink: Action = async (scene) => {
   if (!entry) return
   const { id, serverId, folder } = entry
   const outcome = await outbox.resend(id, { serverId, path: folder })
-  hearSending(scene, scene.core.servers.find(serverId)!.name, folder, outcome)
+  recordLinkResults(context, context.core.servers.find(serverId)!.name, folder, outcome)
 }
 
-function taskFor(serverName: string, link: string, folder: string): Fact {
+function taskFor(serverName: string, link: string, folder: string): Change {
   return [
-    placeOfTask(serverName, link),
+    locationOfTask(serverName, link),
     describeTask(false, folder === '/' ? DEFAULT_FOLDER : folder),
   ]
 }
 
-function hearSending(scene: Scene, serverName: string, folder: string, { results }: SendOutcome) {
+function recordLinkResults(
+  context: ActionContext,
+  serverName: string,
+  folder: string,
+  { results }: SendOutcome,
+) {
   for (const { link, outcome, reason } of results) {
-    if (outcome !== 'failed') scene.ledger.accepted.links.add(link)
-    scene.hear('link', outcome, [taskFor(serverName, link, folder)], reason)
+    if (outcome !== 'failed') context.log.accepted.links.add(link)
+    context.recordResult('link', outcome, [taskFor(serverName, link, folder)], reason)
   }
 }

@@ -1,32 +1,42 @@
 import { hasKind } from '@/lib/api/nasError'
 
-import type { Action, Scene } from './scene'
-import { type Fact, FOLDER } from '../world/facts'
+import type { Action, ActionContext } from './context'
+import { type Change, FOLDER } from '../environment/changes'
 
-export const rename: Action = (scene) => {
-  const { core, folder, plant, random } = scene
-  const path = plant(`${folder}/a.txt`)
+export const rename: Action = (context) => {
+  const { core, folder, seedFile, random } = context
+  const path = seedFile(`${folder}/a.txt`)
   const newPath = `${folder}/b.txt`
-  const facts = [...scene.copyOf(path, newPath), ...scene.absenceOf(path)]
-  if (random.oneIn(4)) plant(newPath)
-  else scene.allow(facts)
-  return hearEnd(scene, 'rename', facts, core.files.rename(scene.at(path), 'b.txt'))
+  const changes = [...context.copyOf(path, newPath), ...context.removalOf(path)]
+  if (random.oneIn(4)) seedFile(newPath)
+  else context.allow(changes)
+  return recordResultOf(context, 'rename', changes, core.files.rename(context.at(path), 'b.txt'))
 }
 
-export const createFolder: Action = (scene) => {
-  const { core, folder, plant } = scene
-  plant(`${folder}/a.txt`)
-  const facts: Fact[] = [[scene.placeOf(`${folder}/New`), FOLDER]]
-  scene.allow(facts)
-  return hearEnd(scene, 'new folder', facts, core.files.createFolder(scene.at(folder), 'New'))
+export const createFolder: Action = (context) => {
+  const { core, folder, seedFile } = context
+  seedFile(`${folder}/a.txt`)
+  const changes: Change[] = [[context.locationOf(`${folder}/New`), FOLDER]]
+  context.allow(changes)
+  return recordResultOf(
+    context,
+    'new folder',
+    changes,
+    core.files.createFolder(context.at(folder), 'New'),
+  )
 }
 
-async function hearEnd({ hear }: Scene, subject: string, facts: Fact[], work: Promise<unknown>) {
+async function recordResultOf(
+  { recordResult }: ActionContext,
+  subject: string,
+  changes: Change[],
+  work: Promise<unknown>,
+) {
   try {
     await work
-    hear(subject, 'done', facts)
+    recordResult(subject, 'done', changes)
   } catch (error) {
-    hear(subject, hasKind(error, 'answerLost') ? 'unknown' : 'failed', facts)
+    recordResult(subject, hasKind(error, 'answerLost') ? 'unknown' : 'failed', changes)
     throw error
   }
 }

@@ -1,16 +1,16 @@
-import type { Snapshot } from '../world/snapshot'
-import type { World } from '../world/world'
+import type { Environment } from '../environment/createEnvironment'
+import type { Snapshot } from '../environment/snapshot'
 
-/** The world after a run, with what its servers and its phone really hold. */
-export interface Evidence extends World {
+/** The environment after a run, with snapshots of its servers and its phone. */
+export interface FinalState extends Environment {
   onServers: Snapshot
   onPhone: Snapshot
 }
 
 /** Returns one line for each violation. The words before its colon name the kind. */
-export type Check = (evidence: Evidence) => string[]
+export type Check = (state: FinalState) => string[]
 
-export function repeatsAmong(values: string[]): string[] {
+export function duplicatesIn(values: string[]): string[] {
   return values.filter((value, index) => values.indexOf(value) < index)
 }
 

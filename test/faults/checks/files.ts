@@ -1,18 +1,18 @@
-import { type Check, quote, repeatsAmong } from './check'
+import { type Check, quote, duplicatesIn } from './check'
 
-/** No two files are alike, so one that has only moved is still found. */
-export const findLostFiles: Check = ({ ledger, onServers }) => {
+/** Every file has unique content, so one that has only moved is still found. */
+export const findLostFiles: Check = ({ log, onServers }) => {
   const surviving = new Set(onServers.values())
-  return [...ledger.planted]
-    .filter(([place, content]) => !surviving.has(content) && !ledger.expendable.has(place))
-    .map(([place]) => `Lost file: ${place}`)
+  return [...log.seeded]
+    .filter(([location, content]) => !surviving.has(content) && !log.allowedLosses.has(location))
+    .map(([location]) => `Lost file: ${location}`)
 }
 
-export const findWrongDownloads: Check = ({ ledger, onPhone }) => [
+export const findWrongDownloads: Check = ({ log, onPhone }) => [
   ...[...onPhone]
-    .filter(([, content]) => !ledger.wantedOnPhone.has(content))
-    .map(([place, content]) => `Wrong download: ${place} holds ${quote(content)}`),
-  ...repeatsAmong([...onPhone.values()]).map(
+    .filter(([, content]) => !log.requestedDownloads.has(content))
+    .map(([location, content]) => `Wrong download: ${location} holds ${quote(content)}`),
+  ...duplicatesIn([...onPhone.values()]).map(
     (content) => `Done twice: download of ${quote(content)}`,
   ),
 ]

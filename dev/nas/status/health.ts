@@ -1,5 +1,5 @@
 import { forAdministrators } from './access'
-import type { SystemFigures } from './figures'
+import type { StatusData } from './statusData'
 import { onEveryProfile } from '../endpoints'
 import type { NasState } from '../state'
 import type { Api } from '../types'
@@ -7,30 +7,30 @@ import type { Api } from '../types'
 const UPTIME_SECONDS = 3_571_200
 const RELEASES = { '6.2': 'DSM 6.2.4-25556', '7.2': 'DSM 7.2.2-72806' }
 
-export function createHealthApis(figures: SystemFigures): Api[] {
+export function createHealthApis(statusData: StatusData): Api[] {
   return [
     {
       name: 'SYNO.DSM.Info',
       endpoints: onEveryProfile('entry.cgi', 2, 2),
       format: 'json',
-      methods: { getinfo: ({ nas }) => describeSystem(nas, figures) },
+      methods: { getinfo: ({ nas }) => describeSystem(nas, statusData) },
     },
     {
       name: 'SYNO.Core.System.Utilization',
       endpoints: onEveryProfile('entry.cgi', 1, 1),
       format: 'json',
-      methods: { get: forAdministrators(() => describeLoad(figures)) },
+      methods: { get: forAdministrators(() => describeLoad(statusData)) },
     },
     {
       name: 'SYNO.Storage.CGI.Storage',
       endpoints: onEveryProfile('entry.cgi', 1, 1),
       format: 'json',
-      methods: { load_info: forAdministrators(({ nas }) => describeStorage(nas, figures)) },
+      methods: { load_info: forAdministrators(({ nas }) => describeStorage(nas, statusData)) },
     },
   ]
 }
 
-function describeSystem({ profile }: NasState, { model, celsius }: SystemFigures): object {
+function describeSystem({ profile }: NasState, { model, celsius }: StatusData): object {
   return {
     model,
     ram: 4096,
@@ -41,7 +41,7 @@ function describeSystem({ profile }: NasState, { model, celsius }: SystemFigures
   }
 }
 
-function describeLoad({ cpuPercent, memoryPercent }: SystemFigures): object {
+function describeLoad({ cpuPercent, memoryPercent }: StatusData): object {
   const total = cpuPercent()
   const quarter = Math.floor(total / 4)
   return {
@@ -50,7 +50,7 @@ function describeLoad({ cpuPercent, memoryPercent }: SystemFigures): object {
   }
 }
 
-function describeStorage({ space }: NasState, { disks, volumeStatus }: SystemFigures): object {
+function describeStorage({ space }: NasState, { disks, volumeStatus }: StatusData): object {
   // Sizes come as text.
   const size = { total: String(space.totalBytes), used: String(space.totalBytes - space.freeBytes) }
   return {

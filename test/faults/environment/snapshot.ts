@@ -1,10 +1,10 @@
 import { DOWNLOADS_FOLDER } from '@/lib/transfers/localPaths'
 
-import { describeBytes, describeTask, FOLDER, placeOfTask } from './facts'
+import { describeBytes, describeTask, FOLDER, locationOfTask } from './changes'
 import type { Server } from './servers'
 import type { TestPhone } from '../../support/testPhone'
 
-/** The content of every place that has any. */
+/** The content of every file, folder and task, by location. */
 export type Snapshot = Map<string, string>
 
 /** Read from the servers' own disks and task lists, never through the app. */
@@ -16,7 +16,7 @@ export async function snapshotOfServers(servers: Server[]): Promise<Snapshot> {
       snapshot.set(name + path, content)
     }
     for (const { uri, status, destination } of nas.downloadStation.tasks()) {
-      snapshot.set(placeOfTask(name, uri), describeTask(status === 'paused', `/${destination}`))
+      snapshot.set(locationOfTask(name, uri), describeTask(status === 'paused', `/${destination}`))
     }
   }
   return snapshot

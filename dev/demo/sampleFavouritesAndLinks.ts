@@ -4,15 +4,15 @@ import { addDays } from 'date-fns/addDays'
 import { format } from 'date-fns/format'
 import { partition } from 'es-toolkit'
 
-import type { NasState } from '../state'
-import type { FavouriteControls } from './favourites'
-import type { SharingControls } from './sharing'
+import type { FavouriteControls } from '../nas/apis/favourites'
+import type { SharedLinkControls } from '../nas/apis/sharedLinks'
+import type { NasState } from '../nas/state'
 
 /** Two favourites and two links, made from whatever the sample documents hold. */
-export function addSamples(
+export function addSampleFavouritesAndLinks(
   { files, clock }: NasState,
   favourites: FavouriteControls,
-  sharing: SharingControls,
+  sharing: SharedLinkControls,
 ): void {
   const paths = files.names('/docs').map((name) => `/docs/${name}`)
   const [folders, documents] = partition(paths, (path) => files.isFolder(path))

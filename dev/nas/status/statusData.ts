@@ -4,13 +4,13 @@ import type { PackageId, SampleSet } from '../types'
 
 const HOUR_MS = 3_600_000
 
-interface SyncServerFigures {
+interface SyncServerData {
   connections: number
   isFrozen?: boolean
   hasNoFolder?: boolean
 }
 
-interface CloudLinkFigures {
+interface CloudLinkData {
   name: string
   status: string
   unfinishedFiles?: number
@@ -19,7 +19,7 @@ interface CloudLinkFigures {
 }
 
 /** What the NAS reports about itself. A test may change any of it between calls. */
-export interface SystemFigures {
+export interface StatusData {
   model: string
   /** A virtual NAS has no thermometer and no disks. */
   celsius?: number
@@ -27,9 +27,9 @@ export interface SystemFigures {
   volumeStatus: string
   cpuPercent: () => number
   memoryPercent: number
-  drive: SyncServerFigures
-  cloudStation: SyncServerFigures
-  cloudLinks: CloudLinkFigures[]
+  drive: SyncServerData
+  cloudStation: SyncServerData
+  cloudLinks: CloudLinkData[]
   /** What the shortened package list of an ordinary account holds. */
   packagesShownToUsers: PackageId[]
   usersMayUseDrive: boolean
@@ -37,7 +37,7 @@ export interface SystemFigures {
   packageStatusWord?: string
 }
 
-export function createFigures(nas: NasState, samples?: SampleSet): SystemFigures {
+export function createStatusData(nas: NasState, samples?: SampleSet): StatusData {
   return {
     model: nas.profile === '7.2' ? 'DS923+' : 'DS416play',
     celsius: 41,
@@ -50,11 +50,11 @@ export function createFigures(nas: NasState, samples?: SampleSet): SystemFigures
     cloudLinks: [],
     packagesShownToUsers: ['DownloadStation'],
     usersMayUseDrive: true,
-    ...(samples && sampleFigures(nas, samples)),
+    ...(samples && sampleStatusData(nas, samples)),
   }
 }
 
-function sampleFigures({ clock }: NasState, samples: SampleSet): Partial<SystemFigures> {
+function sampleStatusData({ clock }: NasState, samples: SampleSet): Partial<StatusData> {
   const cpuPercent = () => Math.round(19 + 11 * Math.sin(clock.now() / 9000))
   if (samples === 'office') {
     const disks = disksWith('normal', 'normal', 'warning', 'normal')
@@ -68,6 +68,6 @@ function sampleFigures({ clock }: NasState, samples: SampleSet): Partial<SystemF
   return { cpuPercent, cloudLinks, drive: { connections: 4 } }
 }
 
-function disksWith(...statuses: string[]): SystemFigures['disks'] {
+function disksWith(...statuses: string[]): StatusData['disks'] {
   return statuses.map((status, index) => ({ name: `Drive ${index + 1}`, status }))
 }

@@ -8,7 +8,7 @@ import type { Station } from './station'
 type Methods = Record<string, (station: Station, call: Call) => Answer>
 
 /** `SYNO.DownloadStation.*`: one CGI each, bare values, and 105 for a session that has ended. */
-export function olderApi(
+export function downloadStationApi(
   station: Station,
   name: string,
   maxVersion: number,
@@ -26,7 +26,7 @@ export function olderApi(
 }
 
 /** `SYNO.DownloadStation2.*`: JSON values, through `entry.cgi`. */
-export function newerApi(station: Station, name: string, methods: Methods): Api {
+export function downloadStation2Api(station: Station, name: string, methods: Methods): Api {
   return {
     name: `SYNO.DownloadStation2.${name}`,
     get endpoints() {

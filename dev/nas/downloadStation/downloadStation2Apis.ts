@@ -2,8 +2,8 @@ import { sumBy } from 'es-toolkit'
 
 import { DsmError } from '../http/replies'
 import type { Call, Feature } from '../types'
-import { sourceAt, startTask } from './creating'
-import { newerApi } from './families'
+import { downloadStation2Api } from './defineApi'
+import { sourceAt, startTask } from './startTask'
 import type { Station } from './station'
 import { readTorrent, type Torrent } from './torrentFile'
 
@@ -13,7 +13,7 @@ const UNKNOWN_ID = 404
 /** Uploaded torrents whose files are still being chosen, by list id. */
 export type Drafts = Map<string, Torrent>
 
-export function createNewerApis(station: Station): Feature<Drafts> {
+export function createDownloadStation2Apis(station: Station): Feature<Drafts> {
   const drafts: Drafts = new Map()
   const jobs = new Map<string, { taskId: string; polls: number }>()
   let lastNumber = 0
@@ -73,12 +73,12 @@ export function createNewerApis(station: Station): Feature<Drafts> {
   return {
     controls: drafts,
     apis: [
-      newerApi(station, 'Task', { create }),
-      newerApi(station, 'Task.List', {
+      downloadStation2Api(station, 'Task', { create }),
+      downloadStation2Api(station, 'Task.List', {
         get,
         delete: (_, { params }) => void drafts.delete(params.text('list_id')),
       }),
-      newerApi(station, 'Task.List.Polling', {
+      downloadStation2Api(station, 'Task.List.Polling', {
         download,
         download_status: downloadStatus,
         download_stop: (_, { params }) => void jobs.delete(params.text('task_id')),

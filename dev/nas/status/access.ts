@@ -10,7 +10,7 @@ export function forAdministrators(handler: Handler): Handler {
   }
 }
 
-/** Methods that change a service or reveal its secrets. A status screen has no call for them. */
+/** Methods that change a service or reveal its secrets. A status screen must never call them. */
 export function offLimits(...methods: string[]): Record<string, Handler> {
   const flag: Handler = ({ nas, request }) =>
     nas.flag(`${request.api} ${request.method} does more than read a status`)

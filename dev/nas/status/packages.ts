@@ -1,5 +1,5 @@
 import { offLimits } from './access'
-import type { SystemFigures } from './figures'
+import type { StatusData } from './statusData'
 import { onEveryProfile } from '../endpoints'
 import { DsmError } from '../http/replies'
 import type { Api, Call, PackageId } from '../types'
@@ -11,13 +11,13 @@ const PACKAGES: { id: PackageId; name: string; version: string }[] = [
   { id: 'SynologyDrive', name: 'Synology Drive Server', version: '3.5.1-26102' },
 ]
 
-export function createPackageApis(figures: SystemFigures): Api[] {
+export function createPackageApis(statusData: StatusData): Api[] {
   return [
     {
       name: 'SYNO.Core.Package',
       endpoints: onEveryProfile('entry.cgi', 1, 2),
       format: 'json',
-      methods: { list: (call) => listPackages(call, figures) },
+      methods: { list: (call) => listPackages(call, statusData) },
     },
     {
       name: 'SYNO.Core.Package.Control',
@@ -28,7 +28,7 @@ export function createPackageApis(figures: SystemFigures): Api[] {
   ]
 }
 
-function listPackages({ nas, account, params }: Call, figures: SystemFigures): object {
+function listPackages({ nas, account, params }: Call, statusData: StatusData): object {
   if (!account.isAdmin && nas.profile === '6.2') throw new DsmError(105)
   const wanted = params.list('additional', [])
   if (wanted.some((name) => name !== 'status')) {
@@ -36,9 +36,9 @@ function listPackages({ nas, account, params }: Call, figures: SystemFigures): o
   }
 
   const statusOf = (id: PackageId) =>
-    figures.packageStatusWord ?? (nas.packages[id] === 'stopped' ? 'stop' : nas.packages[id])
+    statusData.packageStatusWord ?? (nas.packages[id] === 'stopped' ? 'stop' : nas.packages[id])
   const packages = PACKAGES.filter(({ id }) => nas.packages[id] !== 'absent')
-    .filter(({ id }) => account.isAdmin || figures.packagesShownToUsers.includes(id))
+    .filter(({ id }) => account.isAdmin || statusData.packagesShownToUsers.includes(id))
     .map((listed) => ({
       ...listed,
       additional: wanted.includes('status') ? { status: statusOf(listed.id) } : {},

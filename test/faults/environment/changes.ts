@@ -3,10 +3,10 @@ import { readZip } from '../../../dev/nas/files/zip'
 import { ARCHIVE_PASSWORD } from '../../support/secrets'
 
 /**
- * A place, such as `Home/docs/a.txt` or `Work task https://…`, and what is there. Null is nothing.
- * Both servers and the phone are described in this one form.
+ * A location, such as `Home/docs/a.txt` or `Work task https://…`, and its content, which is null
+ * if nothing is there. Files and tasks, on the servers and on the phone, all take this form.
  */
-export type Fact = [place: string, content: string | null]
+export type Change = [location: string, content: string | null]
 
 export const FOLDER = 'a folder'
 
@@ -24,7 +24,7 @@ export async function describeBytes(bytes: Buffer): Promise<string> {
   return describeZip(Object.fromEntries(texts))
 }
 
-export function placeOfTask(serverName: string, link: string): string {
+export function locationOfTask(serverName: string, link: string): string {
   return `${serverName} task ${link}`
 }
 

@@ -23,7 +23,7 @@ export async function addServer(phone: TestPhone, name: string, profile: Profile
     nas.jobs.byId.forEach((job) => history.jobs.add(job))
     for (const task of nas.downloadStation.tasks()) {
       history.tasks.add(task)
-      // A task that finished would leave a file that the app had no hand in.
+      // A task that finished would write a file, which the checks would blame on the app.
       task.bytesPerSecond = 0
     }
   })

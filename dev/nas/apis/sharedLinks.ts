@@ -22,7 +22,7 @@ interface Link extends LinkRequest {
   url: string
 }
 
-export interface SharingControls {
+export interface SharedLinkControls {
   /** By id. */
   links: Map<string, Link>
   add: (request: LinkRequest) => Link
@@ -31,7 +31,7 @@ export interface SharingControls {
 const MAX_PASSWORD_LENGTH = 16
 const QR_CODE = 'data:image/png;base64,'
 
-export function createSharing(nas: NasState): Feature<SharingControls> {
+export function createSharedLinks(nas: NasState): Feature<SharedLinkControls> {
   const links = new Map<string, Link>()
 
   function add(request: LinkRequest): Link {

@@ -4,7 +4,7 @@ import type { Clock } from '@/types/device'
 const SPEED = 250
 
 /** The one clock of the phone and both servers. A wait of a second takes 4 ms and moves it on by a second. */
-export function createHurriedClock(): Clock {
+export function createAcceleratedClock(): Clock {
   let nowMs = Date.UTC(2025, 0, 1)
   return {
     now: () => nowMs,

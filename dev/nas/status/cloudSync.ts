@@ -1,24 +1,24 @@
 import { forAdministrators, offLimits } from './access'
-import type { SystemFigures } from './figures'
+import type { StatusData } from './statusData'
 import { onEveryProfile } from '../endpoints'
 import type { Params } from '../http/params'
 import type { Api } from '../types'
 
-export function createCloudSyncApi(figures: SystemFigures): Api {
+export function createCloudSyncApi(statusData: StatusData): Api {
   return {
     name: 'SYNO.CloudSync',
     endpoints: onEveryProfile('entry.cgi', 1, 1),
     format: 'json',
     package: 'CloudSync',
     methods: {
-      list_conn: forAdministrators(() => listConnections(figures)),
-      get_log: forAdministrators(({ params }) => listErrors(figures, params)),
+      list_conn: forAdministrators(() => listConnections(statusData)),
+      get_log: forAdministrators(({ params }) => listErrors(statusData, params)),
       ...offLimits('pause', 'resume', 'unlink', 'get_conn_auth_info'),
     },
   }
 }
 
-function listConnections({ cloudLinks }: SystemFigures): object {
+function listConnections({ cloudLinks }: StatusData): object {
   const conn = cloudLinks.map(({ name, status, unfinishedFiles = 0 }, index) => ({
     id: index + 1,
     status,
@@ -28,7 +28,7 @@ function listConnections({ cloudLinks }: SystemFigures): object {
   return { conn, is_admin_mode: true, is_pause: false, total: conn.length }
 }
 
-function listErrors({ cloudLinks }: SystemFigures, params: Params): object {
+function listErrors({ cloudLinks }: StatusData, params: Params): object {
   const errors = cloudLinks[params.number('connection_id') - 1]?.errors ?? []
   const offset = params.number('offset')
   const items = errors.slice(offset, offset + params.number('limit')).map(({ time, fileName }) => ({

@@ -11,15 +11,20 @@ import { respond } from './respond'
 /** While it is not `up`, requests are neither logged nor acted on. */
 type Reachability = 'up' | 'dropping' | 'hanging'
 
-export interface Gate {
+export interface RequestHandler {
   /** Serves this NAS on any HTTP or HTTPS server. */
   listener: RequestListener
   /** A change drops the requests that are under way. */
   setReachability: (reachability: Reachability) => void
 }
 
-export function createGate(nas: NasState, apis: Api[], faults: Faults, isLogged: boolean): Gate {
-  const underWay = new Set<ServerResponse>()
+export function createRequestHandler(
+  nas: NasState,
+  apis: Api[],
+  faults: Faults,
+  isLogged: boolean,
+): RequestHandler {
+  const openResponses = new Set<ServerResponse>()
   let reachability: Reachability = 'up'
 
   async function serve(message: IncomingMessage, body: Buffer, response: ServerResponse) {
@@ -34,8 +39,8 @@ export function createGate(nas: NasState, apis: Api[], faults: Faults, isLogged:
 
   return {
     listener(message, response) {
-      underWay.add(response)
-      response.on('close', () => underWay.delete(response))
+      openResponses.add(response)
+      response.on('close', () => openResponses.delete(response))
       if (reachability === 'dropping') response.destroy()
       if (reachability !== 'up') return
 
@@ -50,7 +55,7 @@ export function createGate(nas: NasState, apis: Api[], faults: Faults, isLogged:
     },
     setReachability(next) {
       // Idle connections stay open, so that no client picks a dead one from its pool later.
-      if (next !== reachability) underWay.forEach((response) => response.destroy())
+      if (next !== reachability) openResponses.forEach((response) => response.destroy())
       reachability = next
     },
   }
