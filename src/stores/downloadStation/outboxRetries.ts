@@ -14,8 +14,8 @@ import { idleEntries, type OutboxEntries } from './outboxStore'
 const DEVICE_ERRORS: ErrorCode[] = ['keychainLocked', 'storageFailed', 'unexpected']
 
 /**
- * Flushes a server's links when the app starts or reopens, on Retry, and then with backoff for as
- * long as any of them waits. Returns the function that flushes them now.
+ * Flushes a server's links when the app starts or reopens, on Retry, and then with backoff
+ * while one of them waits. Returns the function that flushes them now.
  */
 export function startOutboxRetries(
   deps: CoreDeps,
