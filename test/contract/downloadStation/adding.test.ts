@@ -56,7 +56,7 @@ describe.each(PROFILES)('adding a task on DSM %s', (profile) => {
     expect(linksOn(nas)).toEqual(['https://mirror.example/a%2Cb.iso'])
   })
 
-  test('a task runs to its end and leaves its file', async () => {
+  test('a finished task leaves its file', async () => {
     const { nas, client } = await connectOwner({ profile })
     await client.addTask(LINK, '/video')
 

@@ -34,7 +34,7 @@ export function taskTests(scratch: Scratch) {
     expect(await task.find()).toMatchObject({ type: 'bt', destination: scratch.folder })
   })
 
-  test('a task can be paused and resumed', async () => {
+  test('a paused task can be resumed', async () => {
     const task = await addOwnTask()
     await pauseForGood(task)
 

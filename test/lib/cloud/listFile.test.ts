@@ -40,14 +40,17 @@ test.each([
   expect(() => readListFile(text)).toThrow(message)
 })
 
-test.each([
+describe.each([
   ['"port": 5001', '"port": 0', 'Server 1: A port is a number from 1 to 65535'],
   ['"https": true', '"https": "yes"', 'Server 1: “https” is missing or not valid'],
   ['"deleted": false', '"deleted": true', 'Server 1: “deleted” is missing or not valid'],
-])('an entry with %s changed to %s is left out and named', (good, bad, problem) => {
-  expect(readListFile(FILE.replace(good, bad))).toMatchObject({
-    records: [RELAY],
-    problems: [problem],
+])('an entry with %s changed to %s', (good, bad, problem) => {
+  test('is left out', () => {
+    expect(readListFile(FILE.replace(good, bad)).records).toMatchObject([RELAY])
+  })
+
+  test('is named among the problems', () => {
+    expect(readListFile(FILE.replace(good, bad)).problems).toEqual([problem])
   })
 })
 

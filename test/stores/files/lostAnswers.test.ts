@@ -172,7 +172,7 @@ describe('a move of 50,000 items', () => {
   })
 })
 
-test('a delete while offline fails at once and leaves no job to run later', async () => {
+test('a delete while offline leaves no job to run later', async () => {
   const { files, phone, serverId } = await startFileManager(TWO)
   phone.setOnline(false)
 

@@ -73,18 +73,20 @@ describe('a video whose session expires', () => {
     expect([player.audioTrack.label, player.subtitleTrack.label]).toEqual(['French', 'German'])
   })
 
-  test('leaves the new session id in the keychain and not in plain storage', async () => {
+  test.each([
+    ['puts the new session id in the keychain', 'keychain', true],
+    ['keeps the new session id out of plain storage', 'storage', false],
+  ])('%s', async (_title, store, isStored) => {
     const { nas, phone, film } = await expireWhilePlaying()
     await film.player.seekTo(240)
     await film.playsAt(240)
 
     film.close()
-    const textOf = (store) => [...store.items.values()].join()
+    const textOf = ({ items }) => [...items.values()].join()
     await eventually(() => expect(textOf(phone.storage)).toContain('"position":240'))
 
     const [sessionId] = nas.sessions.keys()
-    const holdsIt = (store) => textOf(store).includes(sessionId)
-    expect([holdsIt(phone.keychain), holdsIt(phone.storage)]).toEqual([true, false])
+    expect(textOf(phone[store]).includes(sessionId)).toBe(isStored)
   })
 
   test('tries a password that has been changed only once', async () => {
