@@ -4,7 +4,7 @@ import type { Favourite } from '@/types/favourites'
 
 import { useCore } from './useCore'
 
-/** As last read. It asks the NAS nothing. */
+/** The favourites as they were last read. This sends no request. */
 export function useFavourites(serverId: string): Favourite[] {
   return useStore(useCore().favourites.store, (byServer) => byServer[serverId]) ?? []
 }

@@ -6,7 +6,7 @@ import { useContext } from 'react'
 
 import type { RootRoutes } from '@/types/navigation'
 
-/** It works in a sheet, and in a toast that outlives the screen which raised it. */
+/** Unlike `useNavigation`, this also works in a sheet and in a toast that outlives its screen. */
 export function useRootNavigation(): NavigationContainerRef<RootRoutes> {
   return useContext(NavigationContainerRefContext) as NavigationContainerRef<RootRoutes>
 }

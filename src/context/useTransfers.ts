@@ -17,7 +17,7 @@ export function useTransfer(id: string): Transfer | undefined {
   )
 }
 
-/** Whoever reads these is drawn again after any change but progress. */
+/** The caller renders again after every change to the transfers, except for their progress. */
 export function useTransferCounts(): Record<TransferState, number> {
   return useStore(useCore().transfers.store, (state) => state.counts)
 }

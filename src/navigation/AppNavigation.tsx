@@ -14,11 +14,13 @@ export default function AppNavigation() {
   const colors = { ...DefaultTheme.colors, background: palette.page }
   return (
     <NavigationContainer theme={{ ...DefaultTheme, dark: palette.scheme === 'dark', colors }}>
-      {/* A toast from before would cover the middle of a new sheet. */}
-      <SheetHost onOpen={toasts.dismissAllButFailures}>
+      {/* A new sheet means that the user has moved on, so only unread failures stay. */}
+      <SheetHost
+        onOpen={toasts.dismissAllButFailures}
+        renderOverlay={(isSheetOpen) => <ToastHost isSheetOpen={isSheetOpen} />}
+      >
         <RootStack />
       </SheetHost>
-      <ToastHost />
     </NavigationContainer>
   )
 }

@@ -32,11 +32,11 @@ export default function QueryProvider({ children }: Props) {
 }
 
 /** Every query key starts with the id of its server. */
-export function createQueryClient(): QueryClient {
+function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      // The default mode parks work while the phone believes itself offline: a refresh would hang,
-      // and a delete would fire much later. Retries are the client's business.
+      // The default mode pauses work while the phone believes itself offline: a refresh would hang,
+      // and a delete would fire much later. The NAS client does its own retries.
       queries: { networkMode: 'always', retry: false, gcTime: KEEP_UNUSED_MS },
       mutations: { networkMode: 'always' },
     },

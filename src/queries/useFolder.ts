@@ -50,7 +50,7 @@ export function trimClosedListings(client: QueryClient): () => void {
     const data = client.getQueryData<InfiniteData<FolderPage>>(query.queryKey)
     if (!data || data.pages.length === 1) return
     const firstPage = { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
-    // Without an age it would pass for a fresh answer.
+    // `updatedAt: 0` marks the page as stale, so that it is read again when the folder opens.
     client.setQueryData(query.queryKey, firstPage, { updatedAt: 0 })
   })
 }
@@ -80,8 +80,8 @@ export function useFolder(folder: ServerPath, options: Options = {}): FolderList
     if (data?.pages.some((page) => page.shifted)) void refetch()
   }, [data, refetch])
 
-  // The list says once that its end is near. A refresh that is under way must not swallow that,
-  // and it must not carry over to another folder or order.
+  // The list reports only once that its end is near, so that is remembered until any refresh is
+  // over. It is remembered by query and page count, so that it applies to no other listing.
   const end = hashKey([queryKey, data?.pages.length])
   const [reachedEnd, setReachedEnd] = useState<string | null>(null)
   const shouldLoadMore = reachedEnd === end && hasNextPage && !isFetching && !error

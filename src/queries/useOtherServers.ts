@@ -21,7 +21,7 @@ export interface ServerLine extends ServerHealth {
 interface OtherServers {
   /** Worst first. */
   lines: ServerLine[]
-  /** There is nothing to await, so that a dead server holds nothing up. */
+  /** Returns no promise, so that an unreachable server cannot keep the refresh spinner going. */
   refresh: () => void
 }
 
@@ -30,7 +30,7 @@ export function useOtherServers(activeId: string, isVisible: boolean): OtherServ
   const others = useServers().filter(({ id }) => id !== activeId)
   const summaries = useQueries({
     queries: others.map(({ id }) => ({
-      queryKey: [id, 'glance'],
+      queryKey: [id, 'statusSummary'],
       queryFn: () => connections.clientFor(id).statusSummary(),
       staleTime: FRESH_FOR_MS,
       enabled: isVisible,
@@ -38,13 +38,12 @@ export function useOtherServers(activeId: string, isVisible: boolean): OtherServ
   })
 
   return {
-    lines: worstFirst(others.map((server, index) => ({ server, ...judge(summaries[index]) }))),
-    refresh: () =>
-      summaries.forEach((statusSummary) => void statusSummary.refetch({ cancelRefetch: false })),
+    lines: worstFirst(others.map((server, index) => ({ server, ...healthOf(summaries[index]) }))),
+    refresh: () => summaries.forEach((query) => void query.refetch({ cancelRefetch: false })),
   }
 }
 
-function judge({ data, error }: UseQueryResult<StatusSummary>): ServerHealth {
+function healthOf({ data, error }: UseQueryResult<StatusSummary>): ServerHealth {
   if (error) return healthAfterError(error)
   return data ? healthOfSummary(data) : { severity: 'unknown', text: 'Checking…' }
 }

@@ -4,7 +4,7 @@ import { useCore } from '@/context/useCore'
 import { splitIntoBlocks } from '@/lib/preview/textBlocks'
 import type { FileEntry } from '@/types/files'
 
-// Only what failed is fetched again on a new network, and nothing outlives its view.
+// A preview is fetched again only if it failed, and leaves the cache when its view closes.
 const ONCE_WHILE_SHOWN = {
   staleTime: ({ state }: { state: QueryState }) => (state.data === undefined ? 0 : 'static'),
   gcTime: 0,

@@ -7,7 +7,7 @@ import type { StorageHealth, SyncServiceStatus, SystemInfo, SystemLoad } from '@
 
 const POLL_MS = 5000
 
-/** Each reading arrives, and fails, by itself. */
+/** Each reading is a separate query, so that one failure does not hide the others. */
 export interface StatusReadings {
   drive: UseQueryResult<SyncServiceStatus>
   cloudStation: UseQueryResult<SyncServiceStatus>

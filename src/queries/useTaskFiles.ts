@@ -6,14 +6,14 @@ import type { ServerTask, TaskFiles } from '@/types/downloadStation'
 
 export type ServerTaskFiles = TaskFiles & { serverId: string }
 
-interface Proof {
+interface RemovableFiles {
   files: ServerTaskFiles[]
   isChecking: boolean
   error: Error | undefined
 }
 
 /** Asks the servers which of these tasks' files can be removed safely. */
-export function useTaskFiles(tasks: ServerTask[]): Proof {
+export function useTaskFiles(tasks: ServerTask[]): RemovableFiles {
   const { connections } = useCore()
   return useQueries({
     queries: idsByServer(tasks).map(([serverId, ids]) => ({

@@ -24,7 +24,7 @@ interface TaskListings {
   refresh: () => Promise<unknown>
 }
 
-/** Each server is polled by itself, so that a dead one delays no other. */
+/** Each server is polled by itself, so that an unreachable one does not delay the others. */
 export function useTaskLists(serverIds: string[], isVisible: boolean): TaskListings {
   const { connections, downloadStation } = useCore()
   const client = useQueryClient()

@@ -19,7 +19,7 @@ export function useThumbnail(serverId: string, entry: FileEntry): Thumbnail {
     queryKey,
     queryFn: ({ signal }) => thumbnails.load(serverId, entry, signal),
     initialData: () => thumbnails.find(serverId, entry),
-    // The folder on disk is the cache. A second one here would outlive its clearing.
+    // The folder on disk is the cache. A URI kept here would be dead once that folder is cleared.
     gcTime: 0,
   })
 

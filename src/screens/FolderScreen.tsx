@@ -1,18 +1,19 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 import { StyleSheet, View } from 'react-native'
 
+import GlyphButton from '@/components/common/GlyphButton'
 import Screen from '@/components/common/Screen'
 import AddMenuButton from '@/components/files/actions/AddMenuButton'
 import { useOpenFile } from '@/components/files/actions/useOpenFile'
 import FolderBars from '@/components/files/FolderBars'
-import FolderButtons from '@/components/files/FolderButtons'
 import FolderContent from '@/components/files/FolderContent'
 import FolderToolbar from '@/components/files/FolderToolbar'
 import { useSelection } from '@/components/files/selection/useSelection'
 import ServerBar from '@/components/shell/ServerBar'
 import ServerContent from '@/components/shell/ServerContent'
+import { useRootNavigation } from '@/context/useRootNavigation'
 import { ROOT, segmentsOf } from '@/lib/files/paths'
-import type { FileEntry } from '@/types/files'
+import type { FileEntry, ServerPath } from '@/types/files'
 import type { FilesRoutes } from '@/types/navigation'
 
 type Props = NativeStackScreenProps<FilesRoutes, 'Folder'>
@@ -47,6 +48,28 @@ export default function FolderScreen({ route, navigation }: Props) {
         <FolderBars folder={folder} selection={selection} />
       </ServerContent>
     </Screen>
+  )
+}
+
+interface FolderButtonsProps {
+  folder: ServerPath
+}
+
+/** A folder's buttons in the header. Links belong to the whole server, so only its root has them. */
+function FolderButtons({ folder }: FolderButtonsProps) {
+  const navigation = useRootNavigation()
+  const showLinks = () => navigation.navigate('SharedLinks', { serverId: folder.serverId })
+  return (
+    <>
+      {folder.path === ROOT && (
+        <GlyphButton glyph="link" label="Shared links" onPress={showLinks} />
+      )}
+      <GlyphButton
+        glyph="search"
+        label="Search"
+        onPress={() => navigation.navigate('Search', folder)}
+      />
+    </>
   )
 }
 

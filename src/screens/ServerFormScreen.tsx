@@ -47,9 +47,9 @@ export default function ServerFormScreen({ navigation, route }: Props) {
   const leave = useEffectEvent(() => {
     navigation.goBack()
     if (outcome === 'signedIn') showFolder({ serverId, path: ROOT })
-    else toasts.show('Saved, although the test failed')
+    else toasts.showFailure('Saved, although the test failed')
   })
-  // Leaving waits for a render, which lifts the guard above.
+  // Leave only after the next render, when `usePreventRemove` no longer asks about discarding.
   useEffect(() => {
     if (outcome) leave()
   }, [outcome])

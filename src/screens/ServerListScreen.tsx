@@ -20,8 +20,8 @@ import { ADD_BUTTON_CLEARANCE, GUTTER, READABLE_COLUMN } from '@/theme/metrics'
 export default function ServerListScreen() {
   const navigation = useRootNavigation()
   const servers = useServers()
-  const { open, edit, remove, offerMore } = useServerActions()
-  // The screen stays mounted under the others. This redraws its times when it comes back.
+  const { open, edit, remove, openMenu } = useServerActions()
+  // The screen stays mounted under the others. This updates "Last used" when it shows again.
   useIsFocused()
 
   const isFull = servers.length >= MAX_SERVERS
@@ -58,12 +58,12 @@ export default function ServerListScreen() {
                   <ServerCard
                     server={server}
                     onOpen={() => open(server)}
-                    onMore={() => offerMore(server)}
+                    onMore={() => openMenu(server)}
                   />
                 </SwipeActions>
               </View>
             )}
-            // It would hide a server that arrives above the first row.
+            // Keeping the scroll position would hide a server that arrives above the first row.
             maintainVisibleContentPosition={{ disabled: true }}
             ListFooterComponent={isFull ? limitNote : null}
             contentContainerStyle={styles.list}

@@ -106,8 +106,8 @@ export function fillFor(tone: StatusTone, palette: Palette): string {
   return tone === 'caution' ? palette.cautionFill : palette[tone]
 }
 
-/** The pale ground behind a badge or a banner of that tone. */
-export function groundFor(tone: StatusTone, palette: Palette): string {
+/** The pale background behind a badge or a banner of that tone. */
+export function backgroundFor(tone: StatusTone, palette: Palette): string {
   const tenPercent = '1a'
   return tone === 'accent' ? palette.selected : `${fillFor(tone, palette)}${tenPercent}`
 }

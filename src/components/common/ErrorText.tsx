@@ -2,7 +2,7 @@ import AppText from './AppText'
 import { useAnnouncement } from './useAnnouncement'
 
 interface Props {
-  /** Nothing is drawn without one. */
+  /** Nothing is drawn while there is no message. */
   message: string | null | undefined
 }
 

@@ -38,7 +38,7 @@ export default function PromptSheet(props: Props) {
   return (
     <BottomSheet
       title={title}
-      holdsTypedText={formState.isDirty}
+      hasUnsavedText={formState.isDirty}
       onDismiss={onDismiss}
       footer={<Button label={submitLabel} isBusy={formState.isSubmitting} onPress={submit} />}
     >

@@ -76,11 +76,11 @@ function useFittingActions(title: string, actions: Action[]): Action[] {
   const { showMenu } = useDialogs()
   const { fontScale } = useWindowDimensions()
   const barWidth = Math.min(useContentWidth(), READABLE_COLUMN.maxWidth)
-  const places = Math.floor(barWidth / (ACTION_WIDTH * Math.max(fontScale, 1)))
-  if (actions.length <= places) return actions
+  const maxActions = Math.floor(barWidth / (ACTION_WIDTH * Math.max(fontScale, 1)))
+  if (actions.length <= maxActions) return actions
 
-  const showRest = () => showMenu({ title, actions: actions.slice(places - 1) })
-  return [...actions.slice(0, places - 1), { glyph: 'more', label: 'More', onPress: showRest }]
+  const showRest = () => showMenu({ title, actions: actions.slice(maxActions - 1) })
+  return [...actions.slice(0, maxActions - 1), { glyph: 'more', label: 'More', onPress: showRest }]
 }
 
 const styles = StyleSheet.create({

@@ -7,6 +7,8 @@ import { type Sheets, SheetsContext } from '@/context/useSheets'
 
 interface Props {
   onOpen: () => void
+  /** Draws what must stay above every sheet. */
+  renderOverlay: (isSheetOpen: boolean) => ReactNode
   children: ReactNode
 }
 
@@ -22,7 +24,7 @@ const FADE_MS = 150
  * Draws every sheet over the app. They are views and not native modals, because iOS shows only
  * one modal at a time, while a question such as the one-time code can come over any sheet.
  */
-export default function SheetHost({ onOpen, children }: Props) {
+export default function SheetHost({ onOpen, renderOverlay, children }: Props) {
   const [stack, setStack] = useState<OpenSheet[]>([])
   const [sheets] = useState(() => createSheets(setStack, onOpen))
   const top = stack.at(-1)
@@ -45,6 +47,7 @@ export default function SheetHost({ onOpen, children }: Props) {
           </ErrorBoundary>
         </Animated.View>
       ))}
+      {renderOverlay(top !== undefined)}
     </SheetsContext>
   )
 }

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react'
 import { BackHandler, Platform } from 'react-native'
 
-/** Takes Android's Back while enabled. Whoever was enabled last is asked first. */
+/** Handles Android's Back button while enabled. The handler that was enabled last wins. */
 export function useAndroidBack(onBack: () => void, isEnabled = true): void {
   const handleBack = useEffectEvent(onBack)
 

@@ -10,7 +10,7 @@ interface Dialogs {
   showMenu: (menu: Omit<ComponentProps<typeof ActionSheet>, 'onClose'>) => void
 }
 
-/** Opens the two commonest sheets. */
+/** Opens a confirmation or a menu as a bottom sheet. */
 export function useDialogs(): Dialogs {
   const sheets = useSheets()
   return useMemo(

@@ -21,15 +21,17 @@ interface Props {
   onClose: (files?: ServerTaskFiles[]) => void
 }
 
-const IN_DOUBT = 'Farbay cannot be sure that what is there came only from the download.'
+const WHY_FILES_ARE_KEPT = 'Farbay cannot be sure that what is there came only from the download.'
 
 export default function DeleteTasksSheet({ tasks, onClose }: Props) {
   const servers = useServers().filter(({ id }) => tasks.some(({ serverId }) => serverId === id))
   const [removesFiles, setRemovesFiles] = useState(false)
   const { files, isChecking, error } = useTaskFiles(removesFiles ? tasks : [])
 
-  const provedKeys = new Set(files.map(keyOf))
-  const unproved = tasks.filter((task) => isComplete(task) && !provedKeys.has(keyOf(task)))
+  const removableKeys = new Set(files.map(keyOf))
+  const tasksKeepingFiles = tasks.filter(
+    (task) => isComplete(task) && !removableKeys.has(keyOf(task)),
+  )
   const subject = tasks.length === 1 ? `“${titleOf(tasks[0])}”` : 'They'
   const serverNames = servers.map(({ name }) => name).join(', ')
 
@@ -68,10 +70,10 @@ export default function DeleteTasksSheet({ tasks, onClose }: Props) {
           <AppText>{files.map(describeFiles).join('\n')}</AppText>
         </GroupCard>
       )}
-      {removesFiles && !isChecking && unproved.length > 0 && (
+      {removesFiles && !isChecking && tasksKeepingFiles.length > 0 && (
         <Banner
           glyph="info"
-          message={`The files of ${describeCount(unproved.length, 'task')} will be kept in ${describeFolders(unproved)}. ${error ? describeError(error) : IN_DOUBT}`}
+          message={`The files of ${describeCount(tasksKeepingFiles.length, 'task')} will be kept in ${describeFolders(tasksKeepingFiles)}. ${error ? describeError(error) : WHY_FILES_ARE_KEPT}`}
         />
       )}
     </BottomSheet>

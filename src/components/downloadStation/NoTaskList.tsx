@@ -20,7 +20,7 @@ const NOT_ALLOWED = {
   hint: "An administrator can allow it in DSM's Control Panel, under this user's applications.",
 } as const
 
-/** Stands in for a server's tasks until they have been read, and where they cannot be. */
+/** The loading or error state that shows while a server has no task list. */
 export default function NoTaskList({ listing: { serverId, error } }: Props) {
   const { connections } = useCore()
   if (!error) return <LoadingState />

@@ -1,7 +1,13 @@
-import { isConnectionError } from '@/lib/api/nasError'
-import type { TaskListing } from '@/queries/useTaskLists'
+import { StyleSheet } from 'react-native'
 
-import ServerNotice from './ServerNotice'
+import Banner from '@/components/common/Banner'
+import Button from '@/components/common/Button'
+import { useAskForPassword } from '@/components/servers/useAskForPassword'
+import { useCore } from '@/context/useCore'
+import { useNeedsPassword, useServer } from '@/context/useServers'
+import { isConnectionError } from '@/lib/api/nasError'
+import { describeError } from '@/lib/errors'
+import type { TaskListing } from '@/queries/useTaskLists'
 
 interface Props {
   listings: TaskListing[]
@@ -16,3 +22,35 @@ export default function ServerNotices({ listings }: Props) {
     .filter(({ tasks, error }) => error || !tasks)
     .map(({ serverId, error }) => <ServerNotice key={serverId} serverId={serverId} error={error} />)
 }
+
+interface ServerNoticeProps {
+  serverId: string
+  /** Undefined while the server's first answer is still awaited. */
+  error: unknown
+}
+
+function ServerNotice({ serverId, error }: ServerNoticeProps) {
+  const { connections } = useCore()
+  const server = useServer(serverId)
+  const needsPassword = useNeedsPassword(server)
+  const askForPassword = useAskForPassword()
+  if (!server) return null
+
+  if (!error) {
+    const message = `Waiting for ${server.name}…`
+    return <Banner glyph="clock" tone="inkSoft" message={message} style={styles.notice} />
+  }
+  return (
+    <Banner message={`${server.name}: ${describeError(error)}`} style={styles.notice}>
+      {needsPassword ? (
+        <Button look="plain" label="Sign in" onPress={() => askForPassword(server)} />
+      ) : (
+        <Button look="plain" label="Retry" onPress={() => connections.retry(serverId)} />
+      )}
+    </Banner>
+  )
+}
+
+const styles = StyleSheet.create({
+  notice: { marginBottom: 10 },
+})

@@ -48,10 +48,11 @@ export default function TaskBoard({ listings, tasks, view, onChangeView, onRefre
 
   function addTask(): void {
     const { quickShare } = servers.store.getState()
-    const place = only
+    const destination = only
       ? defaultDestinationOn(only.serverId, quickShare)
       : downloadStation.shares.defaultDestination()
-    if (place) void sheets.open((close) => <AddTaskSheet initialPlace={place} onClose={close} />)
+    if (destination)
+      void sheets.open((close) => <AddTaskSheet initialDestination={destination} onClose={close} />)
   }
 
   const addButton = <AddButton label="Add task" onPress={addTask} />

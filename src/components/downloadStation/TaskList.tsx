@@ -54,12 +54,12 @@ export default function TaskList({ tasks, view, selection, header, onRefresh }: 
         renderItem={({ item }) => (
           <DownloadCard
             task={item}
-            namesServer={view.spansServers}
+            showsServerName={view.spansServers}
             isSelected={selection.tasks.length > 0 ? selection.has(item) : undefined}
             onToggle={selection.toggle}
           />
         )}
-        // It would hide a new task, which arrives above the first row.
+        // Keeping the scroll position would hide a new task, which arrives above the first row.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

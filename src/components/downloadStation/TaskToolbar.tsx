@@ -36,7 +36,7 @@ export default function TaskToolbar({ tasks, view, onChangeView }: Props) {
   const goBack = () => onChangeView(isSearching ? { search: null } : { spansServers: false })
   useAndroidBack(goBack, useIsFocused() && (isSearching || view.spansServers))
 
-  function offerOrders(): void {
+  function openSortMenu(): void {
     const actions = ORDERS.map(({ order, ...looks }) => ({
       ...looks,
       isChosen: order === view.order,
@@ -45,11 +45,11 @@ export default function TaskToolbar({ tasks, view, onChangeView }: Props) {
     showMenu({ title: 'Sort by', actions })
   }
 
-  function offerOptions(): void {
+  function openOptionsMenu(): void {
     const finished = tasks.filter(({ status }) => status === 'finished')
     const orderLabel = ORDERS.find(({ order }) => order === view.order)?.label
     const actions: Action[] = [
-      { glyph: 'sort', label: 'Sort by', hint: orderLabel, onPress: offerOrders },
+      { glyph: 'sort', label: 'Sort by', hint: orderLabel, onPress: openSortMenu },
     ]
     if (servers.length > 1) {
       actions.unshift({
@@ -71,7 +71,7 @@ export default function TaskToolbar({ tasks, view, onChangeView }: Props) {
     showMenu({ title: 'Downloads', actions })
   }
 
-  const options = <GlyphButton glyph="more" label="Download options" onPress={offerOptions} />
+  const options = <GlyphButton glyph="more" label="Download options" onPress={openOptionsMenu} />
   if (view.search !== null) {
     const field = (
       <SearchField

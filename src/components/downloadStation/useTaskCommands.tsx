@@ -20,7 +20,7 @@ import { useShowDestination } from './useShowDestination'
 
 interface TaskCommands {
   /** Pause and Resume where any of the tasks allows them, and Delete. */
-  actionsFor: (tasks: ServerTask[], onBegun?: () => void) => Action[]
+  actionsFor: (tasks: ServerTask[], onBegin?: () => void) => Action[]
   clearFinished: (finished: ServerTask[]) => Promise<void>
 }
 
@@ -33,14 +33,14 @@ export function useTaskCommands(): TaskCommands {
   async function change(
     action: 'pause' | 'resume',
     tasks: ServerTask[],
-    onBegun?: () => void,
+    onBegin?: () => void,
   ): Promise<void> {
-    onBegun?.()
-    const trouble = describeTaskFailures(
+    onBegin?.()
+    const failure = describeTaskFailures(
       action,
       await onEachServer(tasks, downloadStation.tasks[action]),
     )
-    if (trouble) toasts.show(trouble)
+    if (failure) toasts.showFailure(failure)
   }
 
   async function remove(tasks: ServerTask[], files: ServerTaskFiles[]): Promise<void> {
@@ -49,39 +49,39 @@ export function useTaskCommands(): TaskCommands {
       return downloadStation.tasks.remove(serverId, ids, paths)
     })
     const kept = tasksWithKeptFiles(reports).at(0)
-    toasts.show(
-      describeTaskFailures('delete', reports) ?? describeDeletion(reports),
-      kept && { label: 'Show', onPress: () => showDestination(kept) },
-    )
+    const showKept = kept && { label: 'Show', onPress: () => showDestination(kept) }
+    const failure = describeTaskFailures('delete', reports)
+    if (failure) toasts.showFailure(failure, showKept)
+    else toasts.show(describeDeletion(reports), showKept)
   }
 
-  async function askAndRemove(tasks: ServerTask[], onBegun?: () => void): Promise<void> {
+  async function askAndRemove(tasks: ServerTask[], onBegin?: () => void): Promise<void> {
     const files = await sheets.open<ServerTaskFiles[]>((close) => (
       <DeleteTasksSheet tasks={tasks} onClose={close} />
     ))
     if (!files) return
-    onBegun?.()
+    onBegin?.()
     await remove(tasks, files)
   }
 
   return {
-    actionsFor: (tasks, onBegun) =>
+    actionsFor: (tasks, onBegin) =>
       compact<Action | false>([
         tasks.some(canPause) && {
           glyph: 'pause',
           label: 'Pause',
-          onPress: () => change('pause', tasks.filter(canPause), onBegun),
+          onPress: () => change('pause', tasks.filter(canPause), onBegin),
         },
         tasks.some(canResume) && {
           glyph: 'play',
           label: 'Resume',
-          onPress: () => change('resume', tasks.filter(canResume), onBegun),
+          onPress: () => change('resume', tasks.filter(canResume), onBegin),
         },
         {
           glyph: 'delete',
           label: 'Delete',
           isDestructive: true,
-          onPress: () => askAndRemove(tasks, onBegun),
+          onPress: () => askAndRemove(tasks, onBegin),
         },
       ]),
 
@@ -96,7 +96,7 @@ export function useTaskCommands(): TaskCommands {
   }
 }
 
-/** The servers work side by side, so that a dead one holds up no other. */
+/** The servers are asked in parallel, so that an unreachable one does not delay the others. */
 async function onEachServer(
   tasks: ServerTask[],
   act: (serverId: string, ids: string[]) => Promise<TaskResult[]>,

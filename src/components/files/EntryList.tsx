@@ -24,7 +24,7 @@ interface Props {
   selection: Selection
   /** The line under a name, where it is not the size and date. */
   describe?: (entry: FileEntry) => string
-  /** Heads a row's menu, before the usual actions. */
+  /** An extra action that comes first in a row's menu. */
   firstActionFor?: (entry: FileEntry) => Action
   header?: ReactElement | null
   isLoadingMore: boolean
@@ -34,7 +34,7 @@ interface Props {
 }
 
 const TILE_WIDTH = 185
-// Any further, and a phone would ask for the second page before anyone had scrolled.
+// With a larger value, a phone would ask for the second page before anyone had scrolled.
 const SCREENS_AHEAD = 3
 
 export default function EntryList(props: Props) {
@@ -69,7 +69,7 @@ export default function EntryList(props: Props) {
         />
       )}
       numColumns={isGrid ? gridColumns : 1}
-      // It would hide an entry that a refresh puts above the first row.
+      // Keeping the scroll position would hide an entry that a refresh puts above the first row.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
       onEndReachedThreshold={SCREENS_AHEAD}

@@ -1,10 +1,12 @@
+import { Image } from 'expo-image'
+import type { ReactNode } from 'react'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 
 import { fileKindOf } from '@/lib/files/fileKinds'
+import { useThumbnail } from '@/queries/useThumbnail'
 import type { FileEntry } from '@/types/files'
 
 import FileGlyph from './FileGlyph'
-import Thumbnail from './Thumbnail'
 
 interface Props {
   serverId: string
@@ -22,6 +24,26 @@ export default function FilePicture({ serverId, entry, glyphSize, style }: Props
     <View aria-hidden style={[styles.frame, style]}>
       {mayHaveThumbnail ? <Thumbnail serverId={serverId} entry={entry} fallback={glyph} /> : glyph}
     </View>
+  )
+}
+
+interface ThumbnailProps {
+  serverId: string
+  entry: FileEntry
+  fallback: ReactNode
+}
+
+function Thumbnail({ serverId, entry, fallback }: ThumbnailProps) {
+  const { uri, discard } = useThumbnail(serverId, entry)
+  if (!uri) return fallback
+  return (
+    <Image
+      source={{ uri }}
+      recyclingKey={uri}
+      cachePolicy="memory"
+      onError={discard}
+      style={StyleSheet.absoluteFill}
+    />
   )
 }
 

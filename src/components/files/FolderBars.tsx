@@ -14,7 +14,7 @@ interface Props {
   selection: Selection
 }
 
-/** What lies under a folder's rows: its server's jobs, then the selection or the clipboard. */
+/** The bars below a folder's rows: its server's jobs, then the selection or the clipboard. */
 export default function FolderBars({ folder, selection }: Props) {
   const { connections } = useCore()
   const isSelecting = useIsSelecting(selection)

@@ -5,9 +5,10 @@ import Banner from '@/components/common/Banner'
 import EmptyState from '@/components/common/EmptyState'
 import LoadingState from '@/components/common/LoadingState'
 import { usePullToRefresh } from '@/components/common/usePullToRefresh'
-import RootFavourites from '@/components/favourites/RootFavourites'
+import FavouritesSection from '@/components/favourites/FavouritesSection'
 import RequestFailed from '@/components/shell/RequestFailed'
 import { usePrefs } from '@/context/usePrefs'
+import { useShowFolder } from '@/context/useShowFolder'
 import { hasKind, isConnectionError } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
 import { ROOT } from '@/lib/files/paths'
@@ -48,13 +49,13 @@ export default function FolderContent({ folder, selection, onOpen }: Props) {
   }
   if (!entries) return <LoadingState />
   if (entries.length === 0) {
-    const words = folder.path === ROOT ? NO_SHARES : NO_ENTRIES
-    return <EmptyState glyph="folderOpen" {...words} refreshControl={refreshControl} />
+    const emptyText = folder.path === ROOT ? NO_SHARES : NO_ENTRIES
+    return <EmptyState glyph="folderOpen" {...emptyText} refreshControl={refreshControl} />
   }
   return (
     <>
       {error && !isConnectionError(error) && (
-        <Banner tone="error" message={describeError(error)} style={styles.refusal} />
+        <Banner tone="error" message={describeError(error)} style={styles.error} />
       )}
       <EntryList
         serverId={folder.serverId}
@@ -70,6 +71,23 @@ export default function FolderContent({ folder, selection, onOpen }: Props) {
   )
 }
 
+interface RootFavouritesProps {
+  serverId: string
+}
+
+/** The favourites on the Files tab, where Back from a favourite leads to its parent folder. */
+function RootFavourites({ serverId }: RootFavouritesProps) {
+  const isFocused = useIsFocused()
+  const showFolder = useShowFolder()
+  return (
+    <FavouritesSection
+      serverId={serverId}
+      isVisible={isFocused}
+      onOpen={(path) => showFolder({ serverId, path })}
+    />
+  )
+}
+
 const styles = StyleSheet.create({
-  refusal: { marginHorizontal: GUTTER, marginVertical: 8 },
+  error: { marginHorizontal: GUTTER, marginVertical: 8 },
 })

@@ -7,7 +7,7 @@ interface Props {
   entry: FileEntry
 }
 
-/** The ways to a file that the app cannot show by itself. */
+/** Download and Open in, for a file that the app cannot show by itself. */
 export default function DownloadOffer({ serverId, entry }: Props) {
   const { download, openIn } = useFileDownloads(serverId)
   return (

@@ -23,7 +23,7 @@ export default function LoadingNote({ isSlow }: Props) {
           size="large"
           color={palette.ink}
         />
-        {isSlow && <AppText style={styles.words}>{SLOW_NOTE}</AppText>}
+        {isSlow && <AppText style={styles.text}>{SLOW_NOTE}</AppText>}
       </View>
     </View>
   )
@@ -32,5 +32,5 @@ export default function LoadingNote({ isSlow }: Props) {
 const styles = StyleSheet.create({
   layer: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   note: { maxWidth: 300, gap: 12, padding: 16, borderRadius: 22 },
-  words: { textAlign: 'center' },
+  text: { textAlign: 'center' },
 })

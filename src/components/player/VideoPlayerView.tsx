@@ -22,7 +22,7 @@ interface Props {
   entry: FileEntry
 }
 
-/** The video, with its bar and its notes. A failure only hides it, so that it can go on. */
+/** The video, with its bar and its notes. It stays mounted after a failure, so that it can resume. */
 export default function VideoPlayerView({ serverId, entry }: Props) {
   const { services, toasts } = useCore()
   const { player, phase, isPlaying, offeredPosition, failure, playFrom } = usePlayback(

@@ -19,11 +19,11 @@ export default function ViewerBackdrop({ hidesStatusBar, children }: Props) {
   return (
     <PaletteContext value={BLACK}>
       {isFocused && <StatusBar style="light" hidden={hidesStatusBar} />}
-      <View style={[styles.stage, { backgroundColor: BLACK.page }]}>{children}</View>
+      <View style={[styles.container, { backgroundColor: BLACK.page }]}>{children}</View>
     </PaletteContext>
   )
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1 },
+  container: { flex: 1 },
 })

@@ -17,7 +17,7 @@ const CANNOT_DECODE = new PreviewUnsupportedError('This device cannot show this 
 interface Props {
   serverId: string
   entry: FileEntry
-  /** Until then only the thumbnail is fetched. */
+  /** While this is false, only the thumbnail is fetched. */
   isWanted: boolean
 }
 

@@ -23,7 +23,7 @@ export default function PhotoStepper({ index, count, hasMore, onStep }: Props) {
         disabled={index === 0}
         onPress={() => onStep(index - 1)}
       />
-      <AppText variant="label" style={styles.place}>
+      <AppText variant="label" style={styles.position}>
         {`${describeNumber(index + 1)} of ${describeNumber(count)}${hasMore ? '+' : ''}`}
       </AppText>
       <GlyphButton
@@ -39,5 +39,5 @@ export default function PhotoStepper({ index, count, hasMore, onStep }: Props) {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  place: { minWidth: 120, textAlign: 'center', fontVariant: ['tabular-nums'] },
+  position: { minWidth: 120, textAlign: 'center', fontVariant: ['tabular-nums'] },
 })

@@ -26,7 +26,7 @@ interface Props {
 
 export default function PhotoViewer({ serverId, opened }: Props) {
   const { previews, connections } = useCore()
-  const { photos, index, shifts, isPlaced, hasMore, setIndex } = useGallery(serverId, opened)
+  const { photos, index, shifts, isInListing, hasMore, setIndex } = useGallery(serverId, opened)
   const shown = photos[index]
   const { isPending, error } = usePhoto(serverId, shown)
   const isWorthRetrying = error !== null && !(error instanceof PreviewUnsupportedError)
@@ -70,7 +70,7 @@ export default function PhotoViewer({ serverId, opened }: Props) {
                 onPress={() => connections.retry(serverId)}
               />
             )}
-            {isPlaced && (
+            {isInListing && (
               <PhotoStepper
                 index={index}
                 count={photos.length}

@@ -9,16 +9,16 @@ import type { FileEntry } from '@/types/files'
 
 const PHOTOS_LISTED_AHEAD = 10
 
-interface ShownReel extends Gallery {
+interface ShownGallery extends Gallery {
   /** False until the folder's listing has reached the photo, as for a search result. */
-  isPlaced: boolean
+  isInListing: boolean
   hasMore: boolean
   /** Never changes, since the gallery keeps the first callback that it is given. */
   setIndex: (index: number) => void
 }
 
 /** The photos in the folder of the opened one, in the folder's order and paged as needed. */
-export function useGallery(serverId: string, opened: FileEntry): ShownReel {
+export function useGallery(serverId: string, opened: FileEntry): ShownGallery {
   const order = usePrefs((prefs) => prefs.sortOrder)
   const folder = { serverId, path: parentOf(opened.path) }
   const { entries, hasMore, loadMore } = useFolder(folder, { order })
@@ -27,12 +27,12 @@ export function useGallery(serverId: string, opened: FileEntry): ShownReel {
     [entries],
   )
 
-  const [lastReel, setGallery] = useState<Gallery>({ photos: [opened], index: 0, shifts: 0 })
-  const gallery = withListing(lastReel, listed)
-  if (gallery !== lastReel) setGallery(gallery)
+  const [lastGallery, setGallery] = useState<Gallery>({ photos: [opened], index: 0, shifts: 0 })
+  const gallery = withListing(lastGallery, listed)
+  if (gallery !== lastGallery) setGallery(gallery)
 
-  const isPlaced = gallery.photos === listed
-  const needsMore = !isPlaced || listed.length - gallery.index <= PHOTOS_LISTED_AHEAD
+  const isInListing = gallery.photos === listed
+  const needsMore = !isInListing || listed.length - gallery.index <= PHOTOS_LISTED_AHEAD
   useEffect(() => {
     if (needsMore && hasMore) loadMore()
   }, [needsMore, hasMore, loadMore])
@@ -42,5 +42,5 @@ export function useGallery(serverId: string, opened: FileEntry): ShownReel {
     setGallery((current) => (index < current.photos.length ? { ...current, index } : current))
   }, [])
 
-  return { ...gallery, isPlaced, hasMore, setIndex }
+  return { ...gallery, isInListing, hasMore, setIndex }
 }

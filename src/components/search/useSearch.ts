@@ -12,7 +12,7 @@ interface LatestSearch {
   start: (text: string) => void
 }
 
-/** A screen's search, which rests while the screen is covered and ends when it is left. */
+/** A screen's search, which pauses while the screen is covered and ends when it is left. */
 export function useSearch(folder: ServerPath): LatestSearch {
   const { searches, connections } = useCore()
   const [searcher] = useState(() => searches.within(folder))

@@ -40,9 +40,9 @@ export default function PasswordSheet({ server, onClose }: Props) {
   )
 }
 
-/** The settings may have come from another device, so the user sees every place the password can go. */
+/** Lists every address that may get the password, since another device may have changed them. */
 function describeDestination(server: Server): string {
-  const places = [describeAddress(server), ...server.furtherAddresses.map(hostAndPort)]
-  const request = `Enter the password of ${server.username} at ${places.join(' or ')}.`
+  const addresses = [describeAddress(server), ...server.furtherAddresses.map(hostAndPort)]
+  const request = `Enter the password of ${server.username} at ${addresses.join(' or ')}.`
   return server.https ? request : `${request} ${PLAIN_HTTP_WARNING}`
 }

@@ -8,7 +8,7 @@ import type { Server } from '@/types/server'
 
 import { useAskForPassword } from './useAskForPassword'
 
-type ServerActions = Record<'open' | 'edit' | 'remove' | 'offerMore', (server: Server) => void>
+type ServerActions = Record<'open' | 'edit' | 'remove' | 'openMenu', (server: Server) => void>
 
 export function useServerActions(): ServerActions {
   const { servers, credentials, toasts } = useCore()
@@ -38,7 +38,7 @@ export function useServerActions(): ServerActions {
     if (isConfirmed) await servers.remove(server.id).catch(toasts.showError)
   }
 
-  function offerMore(server: Server): void {
+  function openMenu(server: Server): void {
     showMenu({
       title: server.name,
       actions: [
@@ -48,5 +48,5 @@ export function useServerActions(): ServerActions {
     })
   }
 
-  return { open, edit, remove, offerMore }
+  return { open, edit, remove, openMenu }
 }

@@ -8,19 +8,19 @@ import { createTestAndSave, type SetupOutcome } from '@/stores/servers/testAndSa
 
 import CertificateSheet from './CertificateSheet'
 
-interface Setup {
+interface TestAndSaveControls {
   testAndSave: (submission: ServerSubmission) => Promise<SetupOutcome>
   cancel: () => void
 }
 
 /** A test that is under way is cancelled when its form closes. */
-export function useTestAndSave(serverId: string): Setup {
+export function useTestAndSave(serverId: string): TestAndSaveControls {
   const core = useCore()
   const sheets = useSheets()
   const [run] = useState(() => createTestAndSave(core, serverId))
-  const underWay = useRef<AbortController>(null)
+  const controller = useRef<AbortController>(null)
 
-  useEffect(() => () => underWay.current?.abort(), [])
+  useEffect(() => () => controller.current?.abort(), [])
 
   async function askToTrust(question: CertificateQuestion): Promise<boolean> {
     const answer = await sheets.open<true>((close) => (
@@ -31,10 +31,10 @@ export function useTestAndSave(serverId: string): Setup {
 
   return {
     testAndSave(submission) {
-      underWay.current?.abort()
-      underWay.current = new AbortController()
-      return run({ ...submission, askToTrust, signal: underWay.current.signal })
+      controller.current?.abort()
+      controller.current = new AbortController()
+      return run({ ...submission, askToTrust, signal: controller.current.signal })
     },
-    cancel: () => underWay.current?.abort(),
+    cancel: () => controller.current?.abort(),
   }
 }

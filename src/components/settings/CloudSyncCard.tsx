@@ -37,9 +37,9 @@ export default function CloudSyncCard() {
         </AppText>
       </View>
       {isOn &&
-        describeSkippedRecords(status).map((shortfall) => (
-          <AppText key={shortfall} variant="hint" tone="caution">
-            {shortfall}
+        describeSkippedRecords(status).map((warning) => (
+          <AppText key={warning} variant="hint" tone="caution">
+            {warning}
           </AppText>
         ))}
       {isOn && status.phase === 'paused' && (

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query'
+import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 
 import ErrorText from '@/components/common/ErrorText'
 import GroupCard from '@/components/common/GroupCard'
@@ -6,11 +6,12 @@ import SettingRow from '@/components/common/SettingRow'
 import { useCore } from '@/context/useCore'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import { useServers } from '@/context/useServers'
+import { useSheets } from '@/context/useSheets'
 import { describeError } from '@/lib/errors'
 import { describeCount } from '@/lib/format'
-import { exportServerList } from '@/stores/cloud/importExport'
+import { exportServerList, importServerList } from '@/stores/cloud/importExport'
 
-import { useImportServerList } from './useImportServerList'
+import ImportReportSheet from './ImportReportSheet'
 
 export default function ServerListCard() {
   const core = useCore()
@@ -45,4 +46,16 @@ export default function ServerListCard() {
       <ErrorText message={importing.error && describeError(importing.error)} />
     </GroupCard>
   )
+}
+
+/** Picks a file, merges it in and shows what became of each server. */
+function useImportServerList(): UseMutationResult<void, Error, void> {
+  const core = useCore()
+  const sheets = useSheets()
+  return useMutation({
+    async mutationFn() {
+      const report = await importServerList(core)
+      if (report) void sheets.open((close) => <ImportReportSheet report={report} onClose={close} />)
+    },
+  })
 }

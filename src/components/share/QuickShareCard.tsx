@@ -21,7 +21,7 @@ export default function QuickShareCard() {
   const list = useStore(servers.store)
   const activeServerId = usePrefs((prefs) => prefs.activeServerId)
   const defaultServer = useServer(list.quickShare.defaultServerId)
-  const place = defaultShareDestination(list, activeServerId)
+  const destination = defaultShareDestination(list, activeServerId)
 
   // A folder belongs to its server, so the two are always saved together.
   function save(defaultServerId: string | null, defaultFolder = ROOT): void {
@@ -49,10 +49,10 @@ export default function QuickShareCard() {
           showMenu({ title: 'Default server', actions: [...serverChoices, noDefault] })
         }
       />
-      {place && (
+      {destination && (
         <TaskFolderRow
           label="Default folder"
-          place={place}
+          destination={destination}
           onChange={({ serverId, path }) => save(serverId, path)}
         />
       )}

@@ -18,19 +18,19 @@ import type { ServerPath } from '@/types/files'
 interface Props {
   title: string
   share: Share
-  initialPlace: ServerPath
+  initialDestination: ServerPath
   onDismiss: () => void
 }
 
 // Only a few lines are shown, and a phone is slow to lay out a whole article.
 const SHOWN_CHARACTERS = 500
 
-export default function ShareForm({ title, share, initialPlace, onDismiss }: Props) {
+export default function ShareForm({ title, share, initialDestination, onDismiss }: Props) {
   const { shares } = useCore().downloadStation
-  const sending = useSending(initialPlace)
+  const sending = useSending(initialDestination)
   const [problem, links] = useMemo(() => attempt(() => findLinks(share.text)), [share.text])
   const hasMoreThanLinks = share.text.trim() !== links?.join('\n')
-  const send = () => sending.submit((place) => shares.send(share.id, place))
+  const send = () => sending.submit((destination) => shares.send(share.id, destination))
 
   return (
     <BottomSheet
@@ -48,9 +48,9 @@ export default function ShareForm({ title, share, initialPlace, onDismiss }: Pro
       <ErrorText message={links ? sending.error : describeError(problem)} />
       {links && (
         <DestinationCard
-          place={sending.place}
+          destination={sending.destination}
           disabled={sending.isBusy}
-          onChange={sending.setPlace}
+          onChange={sending.setDestination}
         />
       )}
     </BottomSheet>

@@ -20,10 +20,17 @@ export default function ShareSheet({ shareId, onDismiss }: Props) {
   const { shares } = useCore().downloadStation
   const navigation = useRootNavigation()
   const share = useStore(shares.store, ({ waiting }) => waiting.find(({ id }) => id === shareId))
-  const [place] = useState(shares.defaultDestination)
+  const [destination] = useState(shares.defaultDestination)
   if (!share) return null
-  if (place)
-    return <ShareForm title={TITLE} share={share} initialPlace={place} onDismiss={onDismiss} />
+  if (destination)
+    return (
+      <ShareForm
+        title={TITLE}
+        share={share}
+        initialDestination={destination}
+        onDismiss={onDismiss}
+      />
+    )
 
   function addServer(): void {
     onDismiss()

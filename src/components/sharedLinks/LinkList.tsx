@@ -40,7 +40,7 @@ export default function LinkList({ serverId }: Props) {
     if (isConfirmed) revoke(id).then(() => toasts.show('Link revoked'), toasts.showError)
   }
 
-  async function copyAndTell(link: SharedLink): Promise<void> {
+  async function copyWithToast(link: SharedLink): Promise<void> {
     if (await copy(link)) toasts.show('Link copied')
   }
 
@@ -49,7 +49,7 @@ export default function LinkList({ serverId }: Props) {
       title: nameOf(link.path),
       message: link.url,
       actions: [
-        { glyph: 'copy', label: 'Copy link', onPress: () => copyAndTell(link) },
+        { glyph: 'copy', label: 'Copy link', onPress: () => copyWithToast(link) },
         { glyph: 'share', label: 'Share…', onPress: () => share(link) },
         {
           glyph: 'delete',

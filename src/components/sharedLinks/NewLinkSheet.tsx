@@ -89,7 +89,7 @@ export default function NewLinkSheet({ serverId, entry, onCreated, onClose }: Pr
   return (
     <BottomSheet
       title={`Share ${quoteName(entry.path)}`}
-      holdsTypedText={hasPassword}
+      hasUnsavedText={hasPassword}
       onDismiss={onClose}
       footer={footer}
     >

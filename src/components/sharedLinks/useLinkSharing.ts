@@ -1,14 +1,14 @@
 import { useCore } from '@/context/useCore'
 import type { SharedLink } from '@/types/sharedLinks'
 
-interface LinkHandover {
+interface LinkSharing {
   /** Resolves to whether it worked. A failure has been shown by then. */
   copy: (link: SharedLink) => Promise<boolean>
   share: (link: SharedLink) => void
 }
 
-/** The two ways to pass a link on. */
-export function useLinkSharing(): LinkHandover {
+/** Copies a link, or opens the system's share sheet with it. */
+export function useLinkSharing(): LinkSharing {
   const { services, toasts } = useCore()
   return {
     async copy({ url }) {

@@ -15,7 +15,7 @@ export default function CrashGuard({ children }: Props) {
   const navigation = useRootNavigation()
   const startOver = () => navigation.resetRoot({ routes: [{ name: 'Servers' }] })
 
-  const renderWayBack = ({ resetErrorBoundary }: FallbackProps) => (
+  const renderFallback = ({ resetErrorBoundary }: FallbackProps) => (
     <Screen>
       <EmptyState
         glyph="alert"
@@ -27,5 +27,5 @@ export default function CrashGuard({ children }: Props) {
       </EmptyState>
     </Screen>
   )
-  return <ErrorBoundary fallbackRender={renderWayBack}>{children}</ErrorBoundary>
+  return <ErrorBoundary fallbackRender={renderFallback}>{children}</ErrorBoundary>
 }

@@ -11,7 +11,7 @@ interface Props {
   children: ReactNode
 }
 
-/** Shows the app once stored data has been read, so that nothing acts on half of it. */
+/** Shows the app once stored data has been read, so that no screen sees it partly loaded. */
 export default function LaunchGate({ children }: Props) {
   const { lifecycle } = useCore()
   const { phase, unreadable } = useStore(lifecycle.store)

@@ -12,7 +12,7 @@ interface Props {
   error: unknown
 }
 
-/** Stands in for content that could not be read at all. */
+/** The error state for content that could not be read at all. */
 export default function RequestFailed({ serverId, title, error }: Props) {
   const { connections } = useCore()
   const reason = describeError(error)

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react'
 
 import Button from '@/components/common/Button'
 import EmptyState from '@/components/common/EmptyState'
-import PasswordNeeded from '@/components/servers/PasswordNeeded'
+import { useAskForPassword } from '@/components/servers/useAskForPassword'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import { useNeedsPassword, useServer } from '@/context/useServers'
+import type { Server } from '@/types/server'
 
 import ConnectionBanner from './ConnectionBanner'
 
@@ -13,7 +14,7 @@ interface Props {
   children?: ReactNode
 }
 
-/** Shows its children under the offline banner, or else what the server needs first. */
+/** Shows its children under the offline banner, or asks for a missing server or password. */
 export default function ServerContent({ serverId, children }: Props) {
   const navigation = useRootNavigation()
   const server = useServer(serverId)
@@ -35,5 +36,22 @@ export default function ServerContent({ serverId, children }: Props) {
       <ConnectionBanner serverId={server.id} />
       {children}
     </>
+  )
+}
+
+interface PasswordNeededProps {
+  server: Server
+}
+
+function PasswordNeeded({ server }: PasswordNeededProps) {
+  const askForPassword = useAskForPassword()
+  return (
+    <EmptyState
+      glyph="key"
+      title="Password needed"
+      hint={`Sign in to ${server.name} as ${server.username}.`}
+    >
+      <Button label="Enter password" onPress={() => askForPassword(server)} />
+    </EmptyState>
   )
 }

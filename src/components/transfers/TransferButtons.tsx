@@ -1,10 +1,14 @@
+import type { Action } from '@/components/common/ActionSheet'
 import GlyphButton from '@/components/common/GlyphButton'
+import { useDialogs } from '@/components/common/useDialogs'
 import { useClashPrompt } from '@/components/files/clash/useClashPrompt'
 import { useCore } from '@/context/useCore'
-import { canCancel, canRetry, nameOfTransfer } from '@/lib/transfers/transfer'
+import { useShowFolder } from '@/context/useShowFolder'
+import { parentOf } from '@/lib/files/paths'
+import { canCancel, canRetry, downloadedFileOf, nameOfTransfer } from '@/lib/transfers/transfer'
 import type { Transfer } from '@/types/transfers'
 
-import FinishedButtons from './FinishedButtons'
+import { useDownloadedFiles } from './useDownloadedFiles'
 
 interface Props {
   transfer: Transfer
@@ -42,6 +46,61 @@ export default function TransferButtons({ transfer }: Props) {
         glyph="close"
         label={`Remove ${name} from the list`}
         onPress={() => transfers.remove([id]).catch(toasts.showError)}
+      />
+    </>
+  )
+}
+
+interface FinishedButtonsProps {
+  transfer: Transfer
+}
+
+function FinishedButtons({ transfer }: FinishedButtonsProps) {
+  const { transfers, toasts } = useCore()
+  const { showMenu } = useDialogs()
+  const showFolder = useShowFolder()
+  const { areOnlyInApp, locationHint, openIn, saveToFolder } = useDownloadedFiles()
+  const { id, serverId, remotePath } = transfer
+  const name = nameOfTransfer(transfer)
+  const file = downloadedFileOf(transfer)
+  const remove = (withFiles: boolean) =>
+    transfers.remove([id], { withFiles }).catch(toasts.showError)
+
+  if (!file) {
+    return (
+      <GlyphButton
+        glyph="folderOpen"
+        label={`Show the folder of ${name}`}
+        tone="accent"
+        onPress={() => showFolder({ serverId, path: parentOf(remotePath) })}
+      />
+    )
+  }
+
+  const actions: Action[] = [
+    { glyph: 'share', label: 'Share or open in…', onPress: () => openIn(file) },
+    areOnlyInApp
+      ? { glyph: 'saveToFolder', label: 'Save to folder…', onPress: () => saveToFolder([file]) }
+      : { glyph: 'close', label: 'Remove from the list', onPress: () => remove(false) },
+    {
+      glyph: 'delete',
+      label: 'Delete from this device',
+      isDestructive: true,
+      onPress: () => remove(true),
+    },
+  ]
+  return (
+    <>
+      <GlyphButton
+        glyph="openIn"
+        label={`Open ${name}`}
+        tone="accent"
+        onPress={() => openIn(file)}
+      />
+      <GlyphButton
+        glyph="more"
+        label={`More for ${name}`}
+        onPress={() => showMenu({ title: name, message: locationHint, actions })}
       />
     </>
   )

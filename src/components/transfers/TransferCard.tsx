@@ -16,7 +16,7 @@ interface Props {
   id: string
 }
 
-/** It reads its own row, so that progress draws no other card again. */
+/** Each card subscribes to its own transfer, so that progress renders no other card again. */
 export default function TransferCard({ id }: Props) {
   const transfer = useTransfer(id)
   const server = useServer(transfer?.serverId)

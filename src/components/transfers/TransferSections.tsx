@@ -11,7 +11,7 @@ import type { Transfer } from '@/types/transfers'
 import TransferCard from './TransferCard'
 
 // The list would otherwise follow a card as it moves from one section to the next.
-const STAYS_PUT = { disabled: true }
+const NO_SCROLL_ANCHOR = { disabled: true }
 
 interface Props {
   transfers: Transfer[]
@@ -25,7 +25,7 @@ export default function TransferSections({ transfers, header }: Props) {
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={(item) => typeof item}
-      maintainVisibleContentPosition={STAYS_PUT}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       contentContainerStyle={styles.content}

@@ -27,11 +27,11 @@ export default function WaitingBanner({ server }: Props) {
       </Banner>
     )
   }
-  const isSilent = hasKind(reason, 'unreachable', 'answerLost', 'cancelled')
-  const explanation = isSilent ? 'Its transfers go on as soon as it answers.' : reason.message
+  const isUnreachable = hasKind(reason, 'unreachable', 'answerLost', 'cancelled')
+  const explanation = isUnreachable ? 'Its transfers go on as soon as it answers.' : reason.message
   return (
     <Banner
-      glyph={isSilent ? 'offline' : 'warning'}
+      glyph={isUnreachable ? 'offline' : 'warning'}
       message={`Waiting for ${server.name}. ${explanation}`}
     >
       <Button look="plain" label="Retry" onPress={() => connections.retry(server.id)} />

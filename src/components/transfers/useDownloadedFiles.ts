@@ -5,7 +5,7 @@ import type { LocalPath } from '@/types/localFiles'
 interface DownloadedFiles {
   /** No other app can see them, so the list of transfers is the only way to them. */
   areOnlyInApp: boolean
-  whereabouts: string
+  locationHint: string
   openIn: (file: LocalPath) => void
   saveToFolder: (files: LocalPath[]) => void
 }
@@ -22,13 +22,13 @@ export function useDownloadedFiles(): DownloadedFiles {
 
   return {
     areOnlyInApp,
-    whereabouts: areOnlyInApp
+    locationHint: areOnlyInApp
       ? 'Downloads stay inside Farbay until you save them to a folder.'
       : "Downloads are in the Files app, in Farbay's own folder.",
 
     openIn(file) {
       if (localFiles.exists(file)) fileDialogs.share(file).catch(toasts.showError)
-      else toasts.show('That file has been moved or deleted. Download it again.')
+      else toasts.showFailure('That file has been moved or deleted. Download it again.')
     },
 
     saveToFolder: (files) => save(files).catch(toasts.showError),

@@ -11,7 +11,7 @@ import { useDownloadedFiles } from './useDownloadedFiles'
 
 const idsOf = (rows: Transfer[]) => rows.map(({ id }) => id)
 
-/** Gives what can be done to the whole list as it is at that moment. */
+/** Returns a function that builds the menu for all transfers from their current states. */
 export function useListActions(): () => Action[] {
   const { transfers, toasts } = useCore()
   const { confirm } = useDialogs()

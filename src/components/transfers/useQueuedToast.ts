@@ -3,7 +3,7 @@ import { useRootNavigation } from '@/context/useRootNavigation'
 import { describeTransfers } from '@/lib/transfers/describeTransfer'
 import type { Transfer } from '@/types/transfers'
 
-/** Says what has joined the queue, with a way there. */
+/** Shows which transfers were queued, with a button that opens the Transfers screen. */
 export function useQueuedToast(): (verb: string, transfers: Transfer[]) => void {
   const { toasts } = useCore()
   const navigation = useRootNavigation()

@@ -25,7 +25,10 @@ export function useUploadActions(folder: ServerPath): Action[] {
   }
 
   function offerDocuments(): void {
-    toasts.show('Photos could not be opened.', { label: 'Pick files', onPress: uploadDocuments })
+    toasts.showFailure('Photos could not be opened.', {
+      label: 'Pick files',
+      onPress: uploadDocuments,
+    })
   }
 
   function uploadPhotos(): void {

@@ -16,13 +16,13 @@ import { useSending } from './useSending'
 import { useTorrentPicker } from './useTorrentPicker'
 
 interface Props {
-  initialPlace: ServerPath
+  initialDestination: ServerPath
   onClose: () => void
 }
 
-export default function AddTaskSheet({ initialPlace, onClose }: Props) {
+export default function AddTaskSheet({ initialDestination, onClose }: Props) {
   const { services, toasts, downloadStation } = useCore()
-  const sending = useSending(initialPlace)
+  const sending = useSending(initialDestination)
   const torrent = useTorrentPicker()
   const [text, setText] = useState('')
   const [skippedLines, setSkippedLines] = useState<SkippedLine[]>([])
@@ -34,8 +34,8 @@ export default function AddTaskSheet({ initialPlace, onClose }: Props) {
   }
 
   async function add(): Promise<void> {
-    const outcome = await sending.submit((place) =>
-      downloadStation.outbox.send(place, readLines(text).links),
+    const outcome = await sending.submit((destination) =>
+      downloadStation.outbox.send(destination, readLines(text).links),
     )
     if (!outcome) return
 
@@ -48,12 +48,12 @@ export default function AddTaskSheet({ initialPlace, onClose }: Props) {
   }
 
   async function addTorrent(): Promise<void> {
-    const wasSent = await torrent.pick(sending.place)
+    const wasSent = await torrent.pick(sending.destination)
     if (wasSent && !text.trim()) onClose()
   }
 
-  const isSettled = sending.results.length > 0 && text === ''
-  const button = isSettled ? (
+  const isDone = sending.results.length > 0 && text === ''
+  const button = isDone ? (
     <Button label="Done" onPress={onClose} />
   ) : (
     <Button label="Add" isBusy={sending.isBusy} onPress={add} />
@@ -61,7 +61,7 @@ export default function AddTaskSheet({ initialPlace, onClose }: Props) {
   return (
     <BottomSheet
       title="Add task"
-      holdsTypedText={text.trim() !== ''}
+      hasUnsavedText={text.trim() !== ''}
       onDismiss={onClose}
       footer={button}
     >
@@ -97,9 +97,9 @@ export default function AddTaskSheet({ initialPlace, onClose }: Props) {
       </View>
       <ErrorText message={torrent.error} />
       <DestinationCard
-        place={sending.place}
+        destination={sending.destination}
         disabled={sending.isBusy}
-        onChange={sending.setPlace}
+        onChange={sending.setDestination}
       />
     </BottomSheet>
   )

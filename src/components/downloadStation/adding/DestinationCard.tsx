@@ -11,18 +11,18 @@ import type { ServerPath } from '@/types/files'
 import TaskFolderRow from './TaskFolderRow'
 
 interface Props {
-  place: ServerPath
+  destination: ServerPath
   disabled: boolean
-  onChange: (place: ServerPath) => void
+  onChange: (destination: ServerPath) => void
 }
 
-/** The server and the folder that links will go to. Another server brings its own folder. */
-export default function DestinationCard({ place, disabled, onChange }: Props) {
+/** The server and the folder that links will go to. Changing the server resets the folder. */
+export default function DestinationCard({ destination, disabled, onChange }: Props) {
   const { servers } = useCore()
   const { showMenu } = useDialogs()
-  const server = useServer(place.serverId)
+  const server = useServer(destination.serverId)
   const needsPassword = useNeedsPassword(server)
-  const serverChoices = useServerChoices(place.serverId, (serverId) =>
+  const serverChoices = useServerChoices(destination.serverId, (serverId) =>
     onChange(defaultDestinationOn(serverId, servers.store.getState().quickShare)),
   )
 
@@ -36,7 +36,11 @@ export default function DestinationCard({ place, disabled, onChange }: Props) {
           disabled={disabled}
           onPress={() => showMenu({ title: 'Server', actions: serverChoices })}
         />
-        <TaskFolderRow place={place} disabled={disabled || !server} onChange={onChange} />
+        <TaskFolderRow
+          destination={destination}
+          disabled={disabled || !server}
+          onChange={onChange}
+        />
       </GroupCard>
       {needsPassword && (
         <Banner

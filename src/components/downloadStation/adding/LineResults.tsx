@@ -13,7 +13,7 @@ interface Props {
   skipped?: SkippedLine[]
 }
 
-/** What became of each line. */
+/** Lists each line that was entered, with whether it was added and why not. */
 export default function LineResults({ results, skipped = [] }: Props) {
   const rows = [
     ...skipped.map(({ line, reason }) => ({

@@ -6,24 +6,29 @@ import { ROOT } from '@/lib/files/paths'
 import type { ServerPath } from '@/types/files'
 
 interface Props {
-  place: ServerPath
+  destination: ServerPath
   label?: string
   disabled?: boolean
-  onChange: (place: ServerPath) => void
+  onChange: (destination: ServerPath) => void
 }
 
 /** Shows where a download will go, and lets the user choose another folder of that server. */
-export default function TaskFolderRow({ place, label = 'Destination', disabled, onChange }: Props) {
+export default function TaskFolderRow({
+  destination,
+  label = 'Destination',
+  disabled,
+  onChange,
+}: Props) {
   const { showMenu } = useDialogs()
   const pickFolder = useDestinationPicker()
-  const { serverId } = place
+  const { serverId } = destination
 
   async function browse(): Promise<void> {
-    const path = await pickFolder({ serverId, startAt: place.path })
+    const path = await pickFolder({ serverId, startAt: destination.path })
     if (path) onChange({ serverId, path })
   }
 
-  function offerDefaultToo(): void {
+  function openMenu(): void {
     showMenu({
       title: label,
       actions: [
@@ -41,9 +46,9 @@ export default function TaskFolderRow({ place, label = 'Destination', disabled, 
     <SettingRow
       glyph="folder"
       label={label}
-      hint={describeTaskFolder(place.path)}
+      hint={describeTaskFolder(destination.path)}
       disabled={disabled}
-      onPress={place.path === ROOT ? browse : offerDefaultToo}
+      onPress={destination.path === ROOT ? browse : openMenu}
     />
   )
 }

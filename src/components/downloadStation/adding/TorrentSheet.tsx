@@ -23,14 +23,14 @@ import { useSending } from './useSending'
 
 interface Props {
   draft: TorrentDraft
-  initialPlace: ServerPath
+  initialDestination: ServerPath
   onClose: (wasSent?: true) => void
 }
 
 /** Lets the user choose among a torrent's files before it starts. */
-export default function TorrentSheet({ draft, initialPlace, onClose }: Props) {
+export default function TorrentSheet({ draft, initialDestination, onClose }: Props) {
   const { torrents } = useCore().downloadStation
-  const sending = useSending(initialPlace)
+  const sending = useSending(initialDestination)
   const everyIndex = () => new Set(draft.files.map(({ index }) => index))
   const [chosen, setChosen] = useState(everyIndex)
 
@@ -41,13 +41,19 @@ export default function TorrentSheet({ draft, initialPlace, onClose }: Props) {
   )
 
   async function start(): Promise<void> {
-    const outcome = await sending.submit((place) => torrents.start(place, draft, [...chosen]))
+    const outcome = await sending.submit((destination) =>
+      torrents.start(destination, draft, [...chosen]),
+    )
     if (outcome && failedLinks(outcome).length === 0) onClose(true)
   }
 
   const footer = (
     <>
-      <TaskFolderRow place={sending.place} disabled={sending.isBusy} onChange={sending.setPlace} />
+      <TaskFolderRow
+        destination={sending.destination}
+        disabled={sending.isBusy}
+        onChange={sending.setDestination}
+      />
       <ErrorText message={sending.results.at(0)?.reason} />
       <Button
         label="Start download"

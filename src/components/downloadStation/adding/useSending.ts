@@ -9,25 +9,25 @@ import { ROOT } from '@/lib/files/paths'
 import type { ServerPath } from '@/types/files'
 import type { LinkResult, SendOutcome } from '@/types/shares'
 
-type Send = (place: ServerPath) => Promise<SendOutcome>
+type Send = (destination: ServerPath) => Promise<SendOutcome>
 
 interface Sending {
-  place: ServerPath
-  setPlace: (place: ServerPath) => void
+  destination: ServerPath
+  setDestination: (destination: ServerPath) => void
   isBusy: boolean
   error: string | null
-  /** Those of the last try. */
+  /** The result for each link of the last attempt. */
   results: LinkResult[]
-  /** Tells the outcome in a toast. Resolves to null, with `error` set, if `send` rejects. */
+  /** Shows the outcome in a toast. Resolves to null, with `error` set, if `send` rejects. */
   submit: (send: Send) => Promise<SendOutcome | null>
 }
 
-/** What the sheets that add tasks have in common. */
-export function useSending(initialPlace: ServerPath): Sending {
+/** The destination and the sending state of a sheet that adds tasks. */
+export function useSending(initialDestination: ServerPath): Sending {
   const { toasts } = useCore()
   const pickFolder = useDestinationPicker()
   const offerAsDefault = useDefaultFolderOffer()
-  const [place, setPlace] = useState(initialPlace)
+  const [destination, setDestination] = useState(initialDestination)
   const [isBusy, setBusy] = useState(false)
   const [error, setError] = useState<string | null>(null)
   const [results, setResults] = useState<LinkResult[]>([])
@@ -42,7 +42,7 @@ export function useSending(initialPlace: ServerPath): Sending {
         title: 'Download to which folder?',
       })
       if (!path) return outcome
-      setPlace({ ...target, path })
+      setDestination({ ...target, path })
       return sendTo({ ...target, path }, send)
     }
     if (outcome.results.some((result) => result.outcome === 'added')) {
@@ -55,9 +55,10 @@ export function useSending(initialPlace: ServerPath): Sending {
     setBusy(true)
     setError(null)
     try {
-      const outcome = await sendTo(place, send)
+      const outcome = await sendTo(destination, send)
       setResults(outcome.results)
-      if (outcome.results.length > 0) toasts.show(describeSending(outcome))
+      if (hasFailure(outcome)) toasts.showFailure(describeSending(outcome))
+      else if (outcome.results.length > 0) toasts.show(describeSending(outcome))
       return outcome
     } catch (failure) {
       setError(describeError(failure))
@@ -67,10 +68,15 @@ export function useSending(initialPlace: ServerPath): Sending {
     }
   }
 
-  return { place, setPlace, isBusy, error, results, submit }
+  return { destination, setDestination, isBusy, error, results, submit }
 }
 
-function useDefaultFolderOffer(): (place: ServerPath) => Promise<void> {
+/** An unknown outcome counts too, because the user has to check that link. */
+function hasFailure({ results }: SendOutcome): boolean {
+  return results.some(({ outcome }) => outcome === 'failed' || outcome === 'unknown')
+}
+
+function useDefaultFolderOffer(): (destination: ServerPath) => Promise<void> {
   const { connections } = useCore()
   const { confirm } = useDialogs()
 

@@ -10,7 +10,7 @@ import TorrentSheet from './TorrentSheet'
 
 interface TorrentPicker {
   /** Asks for a file, and then which of its files to download. Resolves to false if none will be. */
-  pick: (place: ServerPath) => Promise<boolean>
+  pick: (destination: ServerPath) => Promise<boolean>
   isUploading: boolean
   error: string | null
 }
@@ -35,13 +35,14 @@ export function useTorrentPicker(): TorrentPicker {
     }
   }
 
-  async function pick(place: ServerPath): Promise<boolean> {
-    const draft = await upload(place.serverId)
+  async function pick(destination: ServerPath): Promise<boolean> {
+    const draft = await upload(destination.serverId)
     if (!draft) return false
     const wasSent = await sheets.open<true>((close) => (
-      <TorrentSheet draft={draft} initialPlace={place} onClose={close} />
+      <TorrentSheet draft={draft} initialDestination={destination} onClose={close} />
     ))
-    if (!wasSent) downloadStation.torrents.discard(place.serverId, draft).catch(toasts.showError)
+    if (!wasSent)
+      downloadStation.torrents.discard(destination.serverId, draft).catch(toasts.showError)
     return wasSent ?? false
   }
 

@@ -19,7 +19,7 @@ export default function ResendSheet({ entry, onClose }: Props) {
   const sending = useSending({ serverId: entry.serverId, path: entry.folder })
 
   async function send(): Promise<void> {
-    const outcome = await sending.submit((place) => outbox.resend(entry.id, place))
+    const outcome = await sending.submit((destination) => outbox.resend(entry.id, destination))
     if (outcome && failedLinks(outcome).length === 0) onClose()
   }
 
@@ -35,9 +35,9 @@ export default function ResendSheet({ entry, onClose }: Props) {
       )}
       <ErrorText message={sending.error ?? sending.results.at(0)?.reason} />
       <DestinationCard
-        place={sending.place}
+        destination={sending.destination}
         disabled={sending.isBusy}
-        onChange={sending.setPlace}
+        onChange={sending.setDestination}
       />
     </BottomSheet>
   )

@@ -1,13 +1,13 @@
+import PromptSheet from '@/components/common/PromptSheet'
 import { useDialogs } from '@/components/common/useDialogs'
 import { useClashPrompt } from '@/components/files/clash/useClashPrompt'
 import { useDestinationPicker } from '@/components/files/picker/useDestinationPicker'
 import { useCore } from '@/context/useCore'
 import { useSheets } from '@/context/useSheets'
-import { describeItems } from '@/lib/files/describeEntry'
+import { UserFacingError } from '@/lib/errors'
+import { describeItems, quoteName } from '@/lib/files/describeEntry'
 import { parentOf } from '@/lib/files/paths'
 import type { PasswordQuestion } from '@/types/jobs'
-
-import ArchivePasswordSheet from './ArchivePasswordSheet'
 
 /** Asks where to, then extracts the archives in turn. `onBegin` runs unless the user backs out. */
 export function useExtract(serverId: string): (archives: string[], onBegin: () => void) => void {
@@ -34,8 +34,8 @@ export function useExtract(serverId: string): (archives: string[], onBegin: () =
     }
 
     async function beginInChosenFolder(): Promise<void> {
-      const words = { title: 'Extract to', confirmLabel: 'Extract here' }
-      const folder = await pickFolder({ ...words, serverId, startAt: parentOf(archives[0]) })
+      const labels = { title: 'Extract to', confirmLabel: 'Extract here' }
+      const folder = await pickFolder({ ...labels, serverId, startAt: parentOf(archives[0]) })
       if (folder) begin(folder)
     }
 
@@ -47,4 +47,33 @@ export function useExtract(serverId: string): (archives: string[], onBegin: () =
       ],
     })
   }
+}
+
+interface ArchivePasswordSheetProps extends PasswordQuestion {
+  onClose: (password?: string) => void
+}
+
+function ArchivePasswordSheet({ archivePath, wasWrong, onClose }: ArchivePasswordSheetProps) {
+  const name = quoteName(archivePath)
+
+  function submit(password: string): void {
+    if (password === '') throw new UserFacingError('Enter the password.')
+    onClose(password)
+  }
+
+  return (
+    <PromptSheet
+      title={wasWrong ? 'Wrong password' : 'Protected archive'}
+      message={wasWrong ? `That password did not open ${name}.` : `${name} needs a password.`}
+      field={{
+        label: 'Archive password',
+        hint: 'It is not saved.',
+        isSecret: true,
+        autoComplete: 'off',
+      }}
+      submitLabel="Extract"
+      onSubmit={submit}
+      onDismiss={onClose}
+    />
+  )
 }

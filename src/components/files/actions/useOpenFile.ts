@@ -16,7 +16,7 @@ export function useOpenFile(serverId: string): (file: FileEntry) => void {
   const downloadsFor = useDownloadActions(serverId)
   const operationsFor = useOperationActions(serverId)
 
-  function offerWaysToOpen(file: FileEntry): void {
+  function openMenu(file: FileEntry): void {
     const { download, openIn } = downloadsFor([file])
     const extract = fileKindOf(file) === 'archive' && operationsFor([file.path]).extract
     const actions = compact([viewerActionFor(file), download, openIn, extract])
@@ -25,6 +25,6 @@ export function useOpenFile(serverId: string): (file: FileEntry) => void {
 
   return (file) => {
     if (fileKindOf(file) === 'video') viewerActionFor(file)?.onPress()
-    else offerWaysToOpen(file)
+    else openMenu(file)
   }
 }

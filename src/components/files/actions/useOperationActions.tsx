@@ -1,15 +1,17 @@
 import { noop } from 'es-toolkit'
 
 import type { Action } from '@/components/common/ActionSheet'
+import PromptSheet from '@/components/common/PromptSheet'
 import { useDialogs } from '@/components/common/useDialogs'
 import { useClashPrompt } from '@/components/files/clash/useClashPrompt'
 import { useCore } from '@/context/useCore'
 import { useSheets } from '@/context/useSheets'
 import { deleteQuestion } from '@/lib/files/deleteQuestion'
 import { quoteName } from '@/lib/files/describeEntry'
+import { nameOf } from '@/lib/files/paths'
+import type { ServerPath } from '@/types/files'
 import type { Clipboard } from '@/types/jobs'
 
-import RenameSheet from './RenameSheet'
 import { useExtract } from './useExtract'
 
 type Operation = 'cut' | 'copy' | 'rename' | 'delete' | 'compress' | 'extract' | 'restore'
@@ -31,7 +33,7 @@ export function useOperationActions(serverId: string): ActionsFor {
       operation.catch(toasts.showError)
     }
 
-    function hold(mode: Clipboard['mode']): void {
+    function putOnClipboard(mode: Clipboard['mode']): void {
       onBegin()
       files.clipboard.put({ serverId, paths, mode })
     }
@@ -54,8 +56,8 @@ export function useOperationActions(serverId: string): ActionsFor {
     const compress = () => begin(files.compress(serverId, paths))
     const restore = () => begin(files.restore(serverId, paths, askAboutClash))
     return {
-      cut: { glyph: 'cut', label: 'Cut', onPress: () => hold('cut') },
-      copy: { glyph: 'copy', label: 'Copy', onPress: () => hold('copy') },
+      cut: { glyph: 'cut', label: 'Cut', onPress: () => putOnClipboard('cut') },
+      copy: { glyph: 'copy', label: 'Copy', onPress: () => putOnClipboard('copy') },
       rename: { glyph: 'edit', label: 'Rename', onPress: askAndRename },
       delete: { glyph: 'delete', label: 'Delete', isDestructive: true, onPress: askAndDelete },
       compress: { glyph: 'compress', label: 'Compress', onPress: compress },
@@ -63,4 +65,23 @@ export function useOperationActions(serverId: string): ActionsFor {
       restore: { glyph: 'restore', label: 'Restore', onPress: restore },
     }
   }
+}
+
+interface RenameSheetProps {
+  item: ServerPath
+  onClose: (newPath?: string) => void
+}
+
+function RenameSheet({ item, onClose }: RenameSheetProps) {
+  const { files } = useCore()
+  return (
+    <PromptSheet
+      title="Rename"
+      field={{ label: 'Name' }}
+      initialText={nameOf(item.path)}
+      submitLabel="Rename"
+      onSubmit={async (text) => onClose(await files.rename(item, text))}
+      onDismiss={onClose}
+    />
+  )
 }

@@ -12,7 +12,7 @@ interface Props {
   serverId: string
 }
 
-// In a lower window, a second job and the selection bar would leave no room for the rows.
+// In a shorter window, a second job and the selection bar would leave no room for the rows.
 const HEIGHT_FOR_TWO_JOBS = 700
 
 /** The latest jobs of one server. The Transfers screen has them all. */

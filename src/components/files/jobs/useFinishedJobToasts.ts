@@ -5,7 +5,7 @@ import { useCore } from '@/context/useCore'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import { useShowFolder } from '@/context/useShowFolder'
 import { describeFinishedJob } from '@/lib/files/jobs/describeJob'
-import { resultsWith } from '@/lib/files/jobs/work'
+import { problemsOf, resultsWith } from '@/lib/files/jobs/work'
 import { parentOf } from '@/lib/files/paths'
 import type { ToastAction } from '@/stores/toastStore'
 import type { FinishedJob } from '@/types/jobs'
@@ -16,9 +16,9 @@ export function useFinishedJobToasts(): void {
   const navigation = useRootNavigation()
   const showFolder = useShowFolder()
 
-  function wayTo(finishedJob: FinishedJob): ToastAction | undefined {
-    const { serverId, action, destination } = finishedJob
-    if (!destination || resultsWith(finishedJob, 'done', 'unknown').length === 0) return undefined
+  function showResultAction(job: FinishedJob): ToastAction | undefined {
+    const { serverId, action, destination } = job
+    if (!destination || resultsWith(job, 'done', 'unknown').length === 0) return undefined
 
     const folder = { serverId, path: action === 'compress' ? parentOf(destination) : destination }
     const route = navigation.getCurrentRoute()
@@ -26,12 +26,13 @@ export function useFinishedJobToasts(): void {
     return isThere ? undefined : { label: 'Show', onPress: () => showFolder(folder) }
   }
 
-  const tell = useEffectEvent((finishedJob: FinishedJob) => {
-    const isElsewhere = finishedJob.serverId !== prefs.store.getState().activeServerId
-    const server = isElsewhere ? servers.find(finishedJob.serverId) : undefined
-    const message = describeFinishedJob(finishedJob)
-    toasts.show(server ? `${server.name}: ${message}` : message, wayTo(finishedJob))
+  const showToast = useEffectEvent((job: FinishedJob) => {
+    const isElsewhere = job.serverId !== prefs.store.getState().activeServerId
+    const server = isElsewhere ? servers.find(job.serverId) : undefined
+    const message = describeFinishedJob(job)
+    const show = problemsOf(job).length > 0 ? toasts.showFailure : toasts.show
+    show(server ? `${server.name}: ${message}` : message, showResultAction(job))
   })
 
-  useEffect(() => files.onJobFinished((finishedJob) => tell(finishedJob)), [files])
+  useEffect(() => files.onJobFinished((job) => showToast(job)), [files])
 }

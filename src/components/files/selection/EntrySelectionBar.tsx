@@ -29,7 +29,7 @@ export default function EntrySelectionBar({ serverId, selection, loadAll }: Prop
     setSelectingAll(true)
     try {
       const all = await loadAll()
-      // A slow answer must not swell a selection that the user has changed since.
+      // A slow answer must not replace a selection that the user has changed since.
       if (selection.store.getState().entries === entries) selection.selectAll(all)
     } catch (error) {
       toasts.showError(error)

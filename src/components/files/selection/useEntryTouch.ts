@@ -6,7 +6,7 @@ import { useCore } from '@/context/useCore'
 import type { Selection } from '@/stores/files/selectionStore'
 import type { FileEntry } from '@/types/files'
 
-/** What a row and a tile are both given. */
+/** The props of both `FileRow` and `FileTile`. */
 export interface EntryProps {
   serverId: string
   entry: FileEntry
