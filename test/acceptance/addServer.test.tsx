@@ -24,7 +24,7 @@ test('check 2: Test & Save opens Files on the shared folders', async () => {
   expect(shownNames()).toEqual(expect.arrayContaining(['docs', 'photo', 'video']))
 })
 
-test('check 2: the added server is in the list, and active', async () => {
+test('check 2: the added server is listed as active', async () => {
   const nas = await startNas()
   renderApp()
 

@@ -38,7 +38,7 @@ async function restartAndShareLink(phone: TestPhone) {
   await screen.findByText(/^Queued/)
 }
 
-async function carryOnWithOldPassword() {
+async function keepUsingOldPassword() {
   const { nas, phone, serverId } = await changePasswordWhilePolling()
   await restartAndQueueUpload(phone, serverId)
   await restartAndShareLink(phone)
@@ -47,16 +47,16 @@ async function carryOnWithOldPassword() {
 
 describe('after a password change, polls, restarts, a queued upload and a shared link', () => {
   test('the server sees exactly one failed login in five minutes', async () => {
-    const { nas, phone } = await carryOnWithOldPassword()
+    const { nas, phone } = await keepUsingOldPassword()
 
-    // Every retry is timed by this hurried clock.
+    // Retries use the test phone's clock, which runs faster than real time.
     await phone.services.clock.wait(FIVE_MINUTES_MS, new AbortController().signal)
 
     expect(nas.logins.failedAt).toHaveLength(1)
   })
 
   test('the upload and the link go once the new password is typed', async () => {
-    const { nas } = await carryOnWithOldPassword()
+    const { nas } = await keepUsingOldPassword()
 
     await tap(/^Home/)
     await type('Password', NEW_PASSWORD)

@@ -22,7 +22,7 @@ const SCREENS = {
   Settings: { taps: ['Home', 'Settings'], text: 'Appearance' },
 }
 
-/** The controls in reach that have no name or are too small for a thumb. */
+/** The visible controls that have no name or are too small for a thumb. */
 function faultyControls(page: Page) {
   const controls = page.locator('[tabindex="0"][role], input:not([role]), textarea')
   return controls.filter({ visible: true }).evaluateAll(
@@ -44,7 +44,7 @@ test.beforeEach(async ({ page }) => {
 })
 
 for (const [name, { taps, text }] of Object.entries(SCREENS)) {
-  test(`every control of ${name} has a name and fits a thumb`, async ({ page }) => {
+  test(`every control of ${name} is accessible`, async ({ page }) => {
     await tap(page, ...taps)
     await shown(page, text).first().waitFor()
 

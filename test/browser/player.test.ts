@@ -17,7 +17,7 @@ function seekTo(page: Page, position: number) {
     .evaluate((video: HTMLVideoElement, second) => void (video.currentTime = second), position)
 }
 
-/** Holds back all but the film's start, so that a seek has to ask. Gives the ranges asked for. */
+/** Serves only the film's start, so that a seek needs a request. Returns the requested ranges. */
 async function playStartOfFilm(page: Page, nas: FakeNas) {
   const ranges: string[] = []
   nas.files.write('/docs/2026/Film.mp4', FILM)
@@ -33,7 +33,7 @@ async function playStartOfFilm(page: Page, nas: FakeNas) {
   return ranges
 }
 
-test('a real mp4 plays, and seeks by a range request', async ({ page, preview }) => {
+test('a seek in a real mp4 uses a range request', async ({ page, preview }) => {
   const ranges = await playStartOfFilm(page, preview.home)
 
   await seekTo(page, NEAR_THE_END)

@@ -33,7 +33,7 @@ test('an added favourite shows above the shared folders', async () => {
   expect(await screen.findByText('/docs/Trips')).toBeOnTheScreen()
 })
 
-test('a broken favourite is marked, and a tap offers to remove it', async () => {
+test('a favourite marked "Missing" can be removed', async () => {
   const nas = await startNasWithFavourite()
   nas.files.remove('/home/Taxes')
   await openFolder(nas)

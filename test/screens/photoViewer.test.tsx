@@ -36,7 +36,7 @@ describe('the photo viewer', () => {
     expect(await screen.findByRole('heading', { name: '0002.jpg' })).toBeOnTheScreen()
   })
 
-  test('has fetched and mounted the two neighbours, and no more, in a folder of 5,000', async () => {
+  test('preloads only the two neighbours in a folder of 5,000', async () => {
     await openFolder(await startWithPhotos(5000), '/photo')
     await preview('0004.jpg')
 

@@ -13,7 +13,7 @@ async function playFilm(content?: string) {
   return { nas, phone, player: await findPlayingVideo() }
 }
 
-function turnPhoneOnItsSide() {
+function rotateToLandscape() {
   const window = { ...Dimensions.get('window'), width: 844, height: 390 }
   act(() => Dimensions.set({ window }))
 }
@@ -85,7 +85,7 @@ describe('the player', () => {
     const { player } = await playFilm()
     player.watchUntil(90)
 
-    turnPhoneOnItsSide()
+    rotateToLandscape()
 
     expect(await findPlayingVideo()).toMatchObject({
       currentTime: 90,
@@ -93,10 +93,10 @@ describe('the player', () => {
     })
   })
 
-  test('fades its bar on its side, until the screen is touched', async () => {
+  test('hides its bar in landscape until the screen is touched', async () => {
     await playFilm()
     const close = screen.getByRole('button', { name: 'Close' })
-    turnPhoneOnItsSide()
+    rotateToLandscape()
     await waitFor(() => expect(close).not.toBeVisible())
 
     fireEvent(screen.getByTestId('video'), 'touchStart')

@@ -88,11 +88,20 @@ test.each(['Stop', 'Back'])('%s ends a running search on the NAS', async (button
   await waitFor(() => expect(nas.callsTo('FileStation.Search', 'clean')).toHaveLength(1))
 })
 
-test('a refused search gives the reason and can be tried again', async () => {
+async function startRefusedSearch() {
   const nas = await openSearch()
   nas.inject({ api: 'FileStation.Search', method: 'start' }, { kind: 'error', code: 407 })
   await searchFor('lake')
-  await screen.findByText('This account does not have permission here.')
+}
+
+test('a refused search gives the reason', async () => {
+  await startRefusedSearch()
+
+  expect(await screen.findByText('This account does not have permission here.')).toBeOnTheScreen()
+})
+
+test('a refused search can be tried again', async () => {
+  await startRefusedSearch()
 
   await tap('Try again')
 

@@ -69,14 +69,22 @@ test('the typed password protects the link', async () => {
   expect(linksOn(nas)).toMatchObject([{ password: 'sesame' }])
 })
 
-test('the password is in no URL and is not stored', async () => {
-  const { nas, phone } = await openLinkForm()
+test('the password is in no URL', async () => {
+  const { nas } = await openLinkForm()
   await type('Password (optional)', 'sesame')
 
   await createLink()
 
-  const traces = [...nas.requests.map(({ url }) => url), ...phone.storage.items.values()]
-  expect(traces.join()).not.toContain('sesame')
+  expect(nas.requests.map(({ url }) => url).join()).not.toContain('sesame')
+})
+
+test('the password is not stored', async () => {
+  const { phone } = await openLinkForm()
+  await type('Password (optional)', 'sesame')
+
+  await createLink()
+
+  expect([...phone.storage.items.values()].join()).not.toContain('sesame')
 })
 
 test('an account that may not share is told who can allow it', async () => {

@@ -2,10 +2,10 @@ import { timeoutManager } from '@tanstack/react-query'
 import { act } from '@testing-library/react-native'
 
 /**
- * Puts the polls' timers in the hands of a file's tests, so that nothing has to wait for them.
- * Gives a function that fires those of one interval.
+ * Fakes the polling timers in a test file, so that no test has to wait for them.
+ * Returns a function that fires the timers of one interval.
  */
-export function holdPollTimers() {
+export function fakePollTimers() {
   const timers = new Set()
 
   beforeEach(() => {

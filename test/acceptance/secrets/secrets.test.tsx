@@ -8,7 +8,7 @@ const CODE = new RegExp(`\\b${ONE_TIME_CODE}\\b`)
 const TYPED_SECRET = new RegExp(`${PASSWORD_MARK}|${CODE.source}`)
 const ANY_SECRET = new RegExp(`${TYPED_SECRET.source}|${ISSUED_MARK}`)
 
-// The flows take a while, so the first test to ask plays them for all.
+// The flows take a while, so they run once and the tests share the result.
 const traces = once(gatherTraces)
 jest.setTimeout(300_000)
 

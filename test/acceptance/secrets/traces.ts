@@ -21,7 +21,11 @@ export async function gatherTraces() {
   const nas = await startNas()
   await prepareNas(nas)
   const cloud = createMemoryCloud()
-  const phone = createTestPhone({ ...UNHURRIED, http: talkativeHttp(), syncStore: cloud.connect() })
+  const phone = createTestPhone({
+    ...UNHURRIED,
+    http: httpWithVerboseErrors(),
+    syncStore: cloud.connect(),
+  })
   const consoleSpies = CONSOLE_METHODS.map((method) => jest.spyOn(console, method))
   afterTest(() => consoleSpies.forEach((spy) => spy.mockRestore()))
 
@@ -29,7 +33,7 @@ export async function gatherTraces() {
   const screens: string[] = []
   for (const flow of FLOWS) {
     await flow(nas, phone)
-    screens.push(...wordsIn(screen.toJSON()))
+    screens.push(...textsIn(screen.toJSON()))
   }
 
   return {
@@ -46,15 +50,15 @@ export async function gatherTraces() {
 }
 
 /** A phone's own errors can quote a URL. These quote the whole request. */
-function talkativeHttp(): Http {
+function httpWithVerboseErrors(): Http {
   const http = createNodeHttp()
   return (request) => http(request).catch(() => Promise.reject(new Error(JSON.stringify(request))))
 }
 
 /** All that is shown or read aloud, which leaves out what the user has typed into a field. */
-function wordsIn(node): string[] {
+function textsIn(node): string[] {
   if (!node) return []
   if (typeof node === 'string') return [node]
-  if (Array.isArray(node)) return node.flatMap(wordsIn)
-  return wordsIn([node.props.accessibilityLabel, node.props['aria-label'], node.children])
+  if (Array.isArray(node)) return node.flatMap(textsIn)
+  return textsIn([node.props.accessibilityLabel, node.props['aria-label'], node.children])
 }

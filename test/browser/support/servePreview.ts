@@ -16,15 +16,15 @@ export interface Preview {
 
 /** Serves the exported dev entry, with fresh demo servers behind it. */
 export async function servePreview(): Promise<Preview> {
-  const backing = await startPreviewServers()
+  const fakes = await startPreviewServers()
   const site = await listen(createServer(sirv(PREVIEW_FOLDER)))
-  const [home, office] = backing.servers.map((server) => server.nas)
+  const [home, office] = fakes.servers.map((server) => server.nas)
   return {
     url: `http://${LOOPBACK}:${site.port}`,
     home,
     office,
     async close() {
-      await Promise.all([site.close(), backing.close()])
+      await Promise.all([site.close(), fakes.close()])
     },
   }
 }

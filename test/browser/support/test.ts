@@ -3,7 +3,7 @@ import { test as base, expect } from '@playwright/test'
 import { type Preview, servePreview } from './servePreview'
 import { watchErrors } from './watchErrors'
 
-/** Each test gets a fresh install and fresh demo servers, and fails if either side complained. */
+/** Each test gets a fresh install and fresh demo servers, and fails on an error in either. */
 export const test = base.extend<{ preview: Preview }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from the pattern.
   async preview({}, provide) {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
 
-/** Tells of uncaught errors, and of errors that the app's code logs. */
+/** Reports uncaught errors, and errors that the app's code logs. */
 export function watchErrors(page: Page, onError: (message: string) => void): void {
   page.on('pageerror', (error) => onError(error.stack ?? error.message))
   page.on('console', (message) => {

@@ -70,7 +70,7 @@ describe('an account with no default folder', () => {
     await waitFor(() => expect(linksOn(nas)).toEqual([LINK]))
   })
 
-  test('is warned, and can make that folder its default', async () => {
+  test('can make the chosen folder its default', async () => {
     const { nas } = await openSheet(ACCOUNTS.family)
     await add(LINK)
     await chooseFolder('video')

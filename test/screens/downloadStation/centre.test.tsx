@@ -147,7 +147,7 @@ describe('deleting', () => {
     expect(nas.files.names('/downloads')).toEqual([])
   })
 
-  test('files that are in doubt are kept, and the user is told where', async () => {
+  test("files that may not be the task's are reported as kept", async () => {
     const { nas } = await openWith(FINISHED)
     nas.files.write('/downloads/a.iso', 'something else')
     await tap('Delete a.iso')

@@ -6,16 +6,16 @@ import { LIST } from '../../support/downloadStation'
 import { tap } from '../../support/gestures'
 import { startNas } from '../../support/nas'
 import { openDownloads, shownTitles } from '../../support/openDownloads'
-import { holdPollTimers } from '../../support/pollTimers'
+import { fakePollTimers } from '../../support/pollTimers'
 import { createTestPhone } from '../../support/testPhone'
 
-// Every render of a card words its percentage once, which makes the renders countable.
+// A card formats its percentage once per render, so those calls count the renders.
 jest.mock('@/lib/downloadStation/describeTask', () => {
   const actual = jest.requireActual('@/lib/downloadStation/describeTask')
   return { ...actual, describePercent: jest.fn(actual.describePercent) }
 })
 
-const passPollInterval = holdPollTimers()
+const passPollInterval = fakePollTimers()
 const passThreeSeconds = () => passPollInterval(3000)
 
 async function openList(nas) {
@@ -69,7 +69,7 @@ test('an app in the background polls nothing', async () => {
   expect(pollsInBackground).toBe(0)
 })
 
-test('with 1,200 tasks of which 5 are moving, a poll draws only those 5 again', async () => {
+test('with 1,200 tasks of which 5 are moving, a poll renders only those 5 again', async () => {
   const nas = await startNas({ now: () => 0 })
   const tasks = Array.from({ length: 1200 }, (_, index) =>
     nas.downloadStation.add({ size: 1000, bytesPerSecond: index < 5 ? 10 : 0 }),

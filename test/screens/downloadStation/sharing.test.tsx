@@ -9,7 +9,7 @@ import { saveServer } from '../../support/saveServer'
 import { startCore } from '../../support/startCore'
 import { createTestPhone } from '../../support/testPhone'
 
-async function singleFlight(text) {
+async function shareWhileRunning(text) {
   const nas = await startNas()
   const { phone } = await openDownloads(nas)
   share(phone, text)
@@ -26,24 +26,24 @@ test('with no servers, the sheet says to add one', async () => {
   expect(await screen.findByText('Add a server in the app first')).toBeOnTheScreen()
 })
 
-test('a share that launches the app waits for slow storage, and then has its server', async () => {
+test('a share that launches the app waits for the saved servers to load', async () => {
   const phone = createTestPhone()
   await saveServer(phone, await startNas())
   const { getItem } = phone.storage
-  let wake
-  const awake = new Promise((resolve) => (wake = resolve))
-  phone.storage.getItem = (key) => awake.then(() => getItem(key))
+  let releaseStorage
+  const storageReady = new Promise((resolve) => (releaseStorage = resolve))
+  phone.storage.getItem = (key) => storageReady.then(() => getItem(key))
   phone.share(LINK)
   renderApp(phone)
   await screen.findByLabelText('Loading')
 
-  wake()
+  releaseStorage()
 
   expect(await screen.findByRole('button', { name: 'Server' })).toHaveTextContent(/Home/)
 })
 
 test('nothing is sent without a tap', async () => {
-  const { nas } = await singleFlight(LINK)
+  const { nas } = await shareWhileRunning(LINK)
 
   await tap('Close')
 
@@ -52,7 +52,7 @@ test('nothing is sent without a tap', async () => {
 })
 
 test('titled text, a trip to another app and two taps on Send make one task', async () => {
-  const { nas, phone } = await singleFlight(`Debian 13 is out: ${LINK}.`)
+  const { nas, phone } = await shareWhileRunning(`Debian 13 is out: ${LINK}.`)
   phone.setActive(false)
   phone.setActive(true)
 
@@ -65,7 +65,7 @@ test('titled text, a trip to another app and two taps on Send make one task', as
 })
 
 test('"Added" waits until the NAS has agreed', async () => {
-  const { nas } = await singleFlight(LINK)
+  const { nas } = await shareWhileRunning(LINK)
   const held = nas.inject(CREATE, { kind: 'holdRequest' })
 
   await tap('Send')
@@ -74,10 +74,21 @@ test('"Added" waits until the NAS has agreed', async () => {
   expect(screen.queryByText('Added')).toBeNull()
 })
 
-test('a refusal is shown, and the link can be sent again', async () => {
-  const { nas } = await singleFlight(LINK)
+async function sendRefusedLink() {
+  const { nas } = await shareWhileRunning(LINK)
   nas.inject(CREATE, { kind: 'error', code: 401 })
   await tap('Send')
+  return nas
+}
+
+test('a refused link shows the reason', async () => {
+  await sendRefusedLink()
+
+  expect(await screen.findByRole('listitem', { name: /too many tasks/ })).toBeOnTheScreen()
+})
+
+test('a refused link can be sent again', async () => {
+  const nas = await sendRefusedLink()
   await screen.findByRole('listitem', { name: /too many tasks/ })
 
   await tap('Send')
@@ -86,14 +97,14 @@ test('a refusal is shown, and the link can be sent again', async () => {
 })
 
 test('text with no link cannot be sent', async () => {
-  await singleFlight('hello')
+  await shareWhileRunning('hello')
 
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled()
 })
 
 test('a second share gets its own sheet after the first', async () => {
   const links = numberedLinks(2)
-  const { nas, phone } = await singleFlight(links[0])
+  const { nas, phone } = await shareWhileRunning(links[0])
   share(phone, links[1])
 
   await tap('Send')
@@ -140,7 +151,7 @@ describe('a folder belongs to its server', () => {
 
 describe('in airplane mode', () => {
   async function queue() {
-    const shared = await singleFlight(LINK)
+    const shared = await shareWhileRunning(LINK)
     shared.phone.setOnline(false)
     await tap('Send')
     await screen.findByText('Queued')

@@ -86,7 +86,7 @@ test('a running job can be cancelled from its strip', async () => {
   expect(await screen.findByText(/^1 cancelled/)).toBeOnTheScreen()
 })
 
-test('a failed job stays in the strip and opens to show why', async () => {
+test('a tap on a failed job in the strip shows the reason', async () => {
   const { nas } = await openFiles(TWO)
   nas.files.setAccess('/docs/b.txt', 'read')
   await select('a.txt', 'b.txt')

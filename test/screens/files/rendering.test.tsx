@@ -29,7 +29,7 @@ async function openWithAllRowsLoaded() {
   return nas
 }
 
-/** Gives the names of the rows that render from now on. Each render calls this hook once. */
+/** Returns the names of the rows that render from now on. Each render calls this hook once. */
 function watchRowRenders() {
   const hook = jest.spyOn(entryTouch, 'useEntryTouch')
   return () => hook.mock.calls.map(([{ entry }]) => entry.name)

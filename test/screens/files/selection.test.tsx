@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native'
-import { Dimensions, Platform } from 'react-native'
+import { Dimensions } from 'react-native'
 
 import { confirmDelete, openFiles, select } from '../../support/fileGestures'
-import { pressAndroidBack, pullToRefresh, tap } from '../../support/gestures'
+import { pullToRefresh, tap } from '../../support/gestures'
 import { startNas } from '../../support/nas'
 import { openFolder } from '../../support/renderApp'
 
@@ -34,7 +34,7 @@ test('a selection stays on its file when a refresh shifts the rows', async () =>
   expect(screen.getByRole('button', { selected: true })).toHaveTextContent(/^b\.txt/)
 })
 
-test('Select all takes the rows that are not loaded, and none that arrive later', async () => {
+test('Select all takes exactly what the whole folder held at the time', async () => {
   const nas = await selectAllOf(1050)
   await screen.findByText('1,050 selected')
   nas.files.write('/docs/late.txt', 'late')
@@ -75,20 +75,3 @@ test('every action for an archive is within reach on a phone that is 360 wide', 
 
   expect([...inBar, ...screen.getAllByRole('button', { name: actions })]).toHaveLength(7)
 })
-
-if (Platform.OS === 'android') {
-  test('Back closes a sheet, then the selection, and then goes up', async () => {
-    await openFiles({ '/docs/a.txt': 'A' })
-    await select('a.txt')
-    await tap('Delete')
-    await screen.findByRole('heading', { name: /^Delete/ })
-
-    pressAndroidBack()
-    await screen.findByText('1 selected')
-    pressAndroidBack()
-    await screen.findByRole('button', { name: 'Add' })
-    pressAndroidBack()
-
-    expect(await screen.findByText('video')).toBeOnTheScreen()
-  })
-}

@@ -49,7 +49,7 @@ test('a delete that failed offline runs on neither server once the network is ba
   expect([...home.callsTo('Delete'), ...office.callsTo('Delete')]).toEqual([])
 })
 
-test("a job outlives a switch of server, and ends under its own server's name", async () => {
+test('a job that ends after a switch of server names its own server', async () => {
   const { home } = await openHomeBesideOffice()
   home.jobs.isPaused = true
   await chooseFromMenu('a.txt', 'Delete')

@@ -47,7 +47,7 @@ describe.each([
   })
 })
 
-test('another device on the cached LAN address gets no secret, and browsing goes on', async () => {
+test('another device on the cached LAN address gets nothing but the identity check', async () => {
   const { internet, addresses, phone } = await addRelayServer('home')
   await switchServer('Manage servers')
   await screen.findByText('Via the home network')

@@ -61,7 +61,7 @@ test('Settings opens without any server', async () => {
   expect(await screen.findByRole('tab', { name: 'Settings', selected: true })).toBeOnTheScreen()
 })
 
-test('a server marked "Password needed" asks for it on a tap, and then opens', async () => {
+test('a server marked "Password needed" opens once the password is typed', async () => {
   await openFolder(await startNas(), '/', { password: 'an old password' })
   await screen.findByText('Password needed')
   await switchServer('Manage servers')

@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native'
 
 import { tap } from '../../support/gestures'
 import { startNas } from '../../support/nas'
-import { holdPollTimers } from '../../support/pollTimers'
+import { fakePollTimers } from '../../support/pollTimers'
 import { openSync } from '../../support/statusScreen'
 import { createTestPhone } from '../../support/testPhone'
 
-const passPollInterval = holdPollTimers()
+const passPollInterval = fakePollTimers()
 
 let phone, http
 const countPolls = () => http.mock.calls.filter(([{ body }]) => body.includes('Utilization')).length

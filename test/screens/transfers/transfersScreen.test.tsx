@@ -36,24 +36,47 @@ async function openWithDownloadedFile({ hasFilesApp = false } = {}) {
   return app
 }
 
-test('a running transfer shows how far it is, and can be cancelled', async () => {
+async function openWithRunningDownload() {
   const app = await startWithFile()
   app.nas.inject(DOWNLOAD, { kind: 'holdReply', afterBytes: 1 })
   await app.download('/docs/a.txt')
   await openTransfersAfter(app)
-  await screen.findByRole('progressbar', { name: 'a.txt', value: { now: 25 } })
+}
+
+test('a running transfer shows its progress', async () => {
+  await openWithRunningDownload()
+
+  expect(
+    await screen.findByRole('progressbar', { name: 'a.txt', value: { now: 25 } }),
+  ).toBeVisible()
+})
+
+test('a running transfer can be cancelled', async () => {
+  await openWithRunningDownload()
+  await screen.findByRole('progressbar', { name: 'a.txt' })
+
   await tap('Cancel a.txt')
 
   expect(await screen.findByRole('heading', { name: 'Cancelled' })).toBeVisible()
 })
 
-test('a failed transfer shows its cause, and can be retried', async () => {
+async function openWithFailedUpload() {
   const app = await startTransfers()
   app.nas.inject(UPLOAD, { kind: 'error', code: 415 })
   await app.upload({ 'a.txt': 'text' })
   await app.settled()
   await openTransfersAfter(app)
-  await screen.findByText(/quota is used up/)
+}
+
+test('a failed transfer shows its cause', async () => {
+  await openWithFailedUpload()
+
+  expect(await screen.findByText(/quota is used up/)).toBeVisible()
+})
+
+test('a failed transfer can be retried', async () => {
+  await openWithFailedUpload()
+
   await tap('Retry a.txt')
 
   expect(await screen.findByText('Uploaded · 4 B')).toBeVisible()
@@ -136,23 +159,23 @@ describe('with 1,000 transfers queued, a progress event', () => {
     const app = await startTransfers()
     const entries = fileEntries(1000)
     entries.forEach(({ path }) => app.nas.files.write(path, 'text'))
-    const errands: DownloadRequest[] = []
+    const requests: DownloadRequest[] = []
     app.phone.services.fileTransport.download = (fileRequest) =>
-      new Promise(() => errands.push(fileRequest))
+      new Promise(() => requests.push(fileRequest))
     await app.transfers.download(app.serverId, entries)
     await openTransfersAfter(app)
     await screen.findByRole('heading', { name: 'In progress' })
-    await waitFor(() => expect(errands).toHaveLength(4))
-    return { phone: app.phone, reportProgress: () => act(async () => errands[0].onProgress?.(2)) }
+    await waitFor(() => expect(requests).toHaveLength(4))
+    return { phone: app.phone, reportProgress: () => act(async () => requests[0].onProgress?.(2)) }
   }
 
   test('draws one row again', async () => {
     const { reportProgress } = await openLongQueue()
-    // Every row words its status once each time that it is drawn.
-    const drawings = jest.spyOn(wording, 'describeStatus')
+    // A row calls this once per render, so its calls count the renders.
+    const rowRenders = jest.spyOn(wording, 'describeStatus')
     await reportProgress()
 
-    expect(drawings).toHaveBeenCalledTimes(1)
+    expect(rowRenders).toHaveBeenCalledTimes(1)
   })
 
   test('writes nothing to storage', async () => {

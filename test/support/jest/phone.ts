@@ -5,6 +5,9 @@ import { setUpTests } from 'react-native-reanimated'
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 }
 
+// React records a stack for every element that it creates, and Jest sets the depth to 100 frames.
+Error.stackTraceLimit = 10
+
 setUpTests()
 configure({ asyncUtilTimeout: 20_000 })
 

@@ -26,12 +26,13 @@ const nodeProject = {
   transformIgnorePatterns: [allPackagesExcept(ES_MODULE_PACKAGES)],
 }
 
-function phoneProject(platform) {
+/** Runs the `.tsx` tests of some folders of `test` under one platform's preset. */
+function phoneProject(platform, folderGlob) {
   return {
     rootDir,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/{acceptance,screens,platform}/**/*.test.tsx'],
+    testMatch: [`<rootDir>/test/${folderGlob}/**/*.test.tsx`],
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: {
       ...alias,

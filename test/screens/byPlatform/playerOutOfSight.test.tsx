@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 
-import { startNasWithFilm } from '../support/player'
-import { findPlayingVideo, tapVideo } from '../support/playerScreen'
+import { startNasWithFilm } from '../../support/player'
+import { findPlayingVideo, tapVideo } from '../../support/playerScreen'
 
 // The iOS player pauses by itself, so the app leaves it alone there.
 const IS_LEFT_PLAYING = Platform.OS === 'ios'
