@@ -1,4 +1,4 @@
-import type { IncomingShares } from '@/types/shares'
+import type { IncomingShares } from '@/types/incomingShares'
 
 export interface SimulatedShares extends IncomingShares {
   /** Shares the text as another app would. It waits for the app if that has not started yet. */

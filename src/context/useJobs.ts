@@ -1,6 +1,6 @@
 import { useStore } from 'zustand'
 
-import { isRunning, problemsOf } from '@/lib/files/jobs/work'
+import { isRunning, problemsOf } from '@/lib/files/jobs/batches'
 import type { Job } from '@/types/jobs'
 
 import { useCore } from './useCore'

@@ -7,7 +7,7 @@ import {
 } from 'expo-share-intent'
 import { AppState, Linking, Platform } from 'react-native'
 
-import type { IncomingShares } from '@/types/shares'
+import type { IncomingShares } from '@/types/incomingShares'
 
 export const phoneShares: IncomingShares = {
   onShare(listener) {

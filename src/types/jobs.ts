@@ -37,7 +37,7 @@ export interface Batch extends Items {
   nasJobId: string | null
 }
 
-export interface Work {
+export interface JobItems {
   /** What has not ended yet. */
   batches: Batch[]
   results: ItemsResult[]
@@ -50,7 +50,7 @@ export type JobNote =
   | { kind: 'nothingReplaced'; error: ErrorCode }
 
 /** One thing that the user asked for, checked against the NAS and ready to be sent. */
-export interface Plan extends Work {
+export interface Plan extends JobItems {
   serverId: string
   action: JobAction
   /** The folder that the items go to, or the zip. Null if there is not exactly one. */

@@ -2,11 +2,11 @@ import type { PinnedTunnel } from './certificates'
 import type { SyncStore } from './cloud'
 import type { Clock, Foreground, Haptics, KeyValueStore, Network, Pasteboard } from './device'
 import type { Http } from './http'
+import type { IncomingShares } from './incomingShares'
 import type { FileServices } from './localFiles'
 import type { PlayerSupport } from './player'
 import type { AppearanceChoice } from './prefs'
 import type { RouteTimings } from './router'
-import type { IncomingShares } from './shares'
 import type { ThumbnailFolder } from './thumbnails'
 
 /** All that the app needs from the phone. An entry point builds it and hands it to `App`. */

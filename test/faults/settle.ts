@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 
-import { isRunning } from '@/lib/files/jobs/work'
+import { isRunning } from '@/lib/files/jobs/batches'
 import { isPending } from '@/lib/transfers/transfer'
 
 import { signInIfAsked } from './actions'

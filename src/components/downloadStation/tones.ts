@@ -1,6 +1,6 @@
 import type { StatusTone } from '@/theme/palettes'
 import type { TaskStatus } from '@/types/downloadStation'
-import type { LinkResult } from '@/types/shares'
+import type { LinkResult } from '@/types/outbox'
 
 export const STATUS_TONES: Record<TaskStatus, StatusTone> = {
   waiting: 'inkSoft',

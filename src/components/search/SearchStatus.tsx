@@ -4,12 +4,12 @@ import AppText from '@/components/common/AppText'
 import Button from '@/components/common/Button'
 import { useAnnouncement } from '@/components/common/useAnnouncement'
 import { joinDetails } from '@/lib/format'
-import type { Results } from '@/stores/search/openSearch'
+import type { SearchState } from '@/stores/search/openSearch'
 import { GUTTER, TOUCH_TARGET } from '@/theme/metrics'
 import { usePalette } from '@/theme/usePalette'
 
 interface Props {
-  phase: Results['phase']
+  phase: SearchState['phase']
   /** How much was found, and where. */
   summary: string
   onStop: () => void

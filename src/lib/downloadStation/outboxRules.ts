@@ -3,7 +3,7 @@ import { partition } from 'es-toolkit'
 import { UserFacingError } from '@/lib/errors'
 import { joinDetails } from '@/lib/format'
 import type { DownloadTask } from '@/types/downloadStation'
-import type { LinkResult, OutboxEntry, SendAttempt, SendOutcome } from '@/types/shares'
+import type { LinkResult, OutboxEntry, SendAttempt, SendOutcome } from '@/types/outbox'
 
 import { withEncodedCommas, withoutPassword } from './links'
 

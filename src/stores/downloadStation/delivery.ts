@@ -5,7 +5,7 @@ import { describeErrorCode, errorCodeOf } from '@/lib/errorCodes'
 import { ROOT } from '@/lib/files/paths'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { DownloadTask } from '@/types/downloadStation'
-import type { LinkResult, OutboxEntry, SendAttempt, SendOutcome } from '@/types/shares'
+import type { LinkResult, OutboxEntry, SendAttempt, SendOutcome } from '@/types/outbox'
 
 import type { OutboxEntries } from './outboxStore'
 import type { TaskLists } from './taskLists'

@@ -6,7 +6,7 @@ import { failedLinks, withQueued } from '@/lib/downloadStation/outboxRules'
 import { UserFacingError } from '@/lib/errors'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { ServerPath } from '@/types/files'
-import type { OutboxEntry, SendOutcome } from '@/types/shares'
+import type { OutboxEntry, SendOutcome } from '@/types/outbox'
 
 import { createDelivery } from './delivery'
 import { startOutboxRetries } from './outboxRetries'

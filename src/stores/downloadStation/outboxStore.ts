@@ -8,7 +8,7 @@ import { toStoredEntry } from '@/lib/downloadStation/outboxRules'
 import { errorCodeSchema } from '@/lib/errorCodes'
 import { outboxFromVersion1 } from '@/lib/storage/migrations'
 import type { CoreDeps } from '@/stores/coreDeps'
-import type { OutboxEntry } from '@/types/shares'
+import type { OutboxEntry } from '@/types/outbox'
 
 export interface OutboxState {
   entries: OutboxEntry[]

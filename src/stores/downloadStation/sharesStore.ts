@@ -5,7 +5,7 @@ import { failedLinks } from '@/lib/downloadStation/outboxRules'
 import { defaultShareDestination } from '@/lib/downloadStation/quickShare'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { ServerPath } from '@/types/files'
-import type { SendOutcome } from '@/types/shares'
+import type { SendOutcome } from '@/types/outbox'
 
 import type { Outbox } from './outbox'
 

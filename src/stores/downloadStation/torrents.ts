@@ -9,7 +9,7 @@ import type { CoreDeps } from '@/stores/coreDeps'
 import type { DownloadTask, TorrentDraft } from '@/types/downloadStation'
 import type { ServerPath } from '@/types/files'
 import type { LocalPath, PickedFile } from '@/types/localFiles'
-import type { SendOutcome } from '@/types/shares'
+import type { SendOutcome } from '@/types/outbox'
 
 import type { TaskLists } from './taskLists'
 

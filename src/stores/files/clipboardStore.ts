@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { NO_SUCH_PATH } from '@/lib/files/fileErrors'
+import type { JobContext } from '@/lib/files/jobs/batches'
 import { planPaste } from '@/lib/files/jobs/plans'
-import type { JobContext } from '@/lib/files/jobs/work'
 import type { AskAboutClash } from '@/types/clashes'
 import type { ServerPath } from '@/types/files'
 import type { Clipboard, FinishedJob } from '@/types/jobs'

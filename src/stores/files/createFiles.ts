@@ -1,9 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla'
 
 import { createEmitter, type Emitter } from '@/lib/emitter'
+import { isRunning, type JobContext, problemsOf } from '@/lib/files/jobs/batches'
 import { extractArchive } from '@/lib/files/jobs/extractArchive'
 import { planCompress, planDelete, type PlanDraft, planRestore } from '@/lib/files/jobs/plans'
-import { isRunning, type JobContext, problemsOf } from '@/lib/files/jobs/work'
 import { parentOf } from '@/lib/files/paths'
 import { createFolderAsTyped, pathAfterRename, renameUnlessTaken } from '@/lib/files/typedNames'
 import type { CoreDeps } from '@/stores/coreDeps'

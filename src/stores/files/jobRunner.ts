@@ -7,7 +7,6 @@ import {
   assertNotBusy,
   assertNotInTransfer,
 } from '@/lib/files/jobs/assertNotBusy'
-import { type FinalStatus, verifyBatch } from '@/lib/files/jobs/verifyBatch'
 import {
   isRunning,
   type ItemOutcome,
@@ -15,7 +14,8 @@ import {
   outcomeFromError,
   problemsOf,
   resultFor,
-} from '@/lib/files/jobs/work'
+} from '@/lib/files/jobs/batches'
+import { type FinalStatus, verifyBatch } from '@/lib/files/jobs/verifyBatch'
 import { parentOf, ROOT } from '@/lib/files/paths'
 import { JOB_POLL_MS } from '@/lib/waiting'
 import type { CoreDeps } from '@/stores/coreDeps'

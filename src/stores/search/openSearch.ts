@@ -14,7 +14,7 @@ import type { RunSearch } from './createSearches'
 
 export interface Search {
   text: string
-  store: StoreApi<Results>
+  store: StoreApi<SearchState>
   showKind: (kind: KindFilter) => void
   setVisible: (isVisible: boolean) => void
   loadMore: () => void
@@ -25,7 +25,7 @@ export interface Search {
   close: () => void
 }
 
-export interface Results {
+export interface SearchState {
   phase: 'searching' | 'stopped' | 'finished' | 'failed'
   error: unknown
   /** What has been read so far, of every kind. */
@@ -102,8 +102,8 @@ export function openSearch(
   }
 }
 
-function createResultsStore(): StoreApi<Results> {
-  return createStore<Results>()(() => ({
+function createResultsStore(): StoreApi<SearchState> {
+  return createStore<SearchState>()(() => ({
     phase: 'searching',
     error: null,
     hits: [],
@@ -114,11 +114,11 @@ function createResultsStore(): StoreApi<Results> {
   }))
 }
 
-function withNextPageWanted(results: Results): Partial<Results> {
+function withNextPageWanted(results: SearchState): Partial<SearchState> {
   return { wantedCount: Math.max(results.wantedCount, hitsOfKind(results).length + PAGE_SIZE) }
 }
 
-function loadAll(store: StoreApi<Results>): Promise<FileEntry[]> {
+function loadAll(store: StoreApi<SearchState>): Promise<FileEntry[]> {
   return new Promise((resolve, reject) => {
     const unsubscribe = store.subscribe((results) => {
       if (results.hasUnread && results.phase !== 'failed') return
@@ -130,13 +130,13 @@ function loadAll(store: StoreApi<Results>): Promise<FileEntry[]> {
   })
 }
 
-export function hitsOfKind({ hits, kind }: Pick<Results, 'hits' | 'kind'>): FileEntry[] {
+export function hitsOfKind({ hits, kind }: Pick<SearchState, 'hits' | 'kind'>): FileEntry[] {
   return kind === 'all' ? hits : hits.filter((hit) => fileKindOf(hit) === kind)
 }
 
 interface FollowOptions {
   services: Pick<Services, 'clock' | 'foreground'>
-  store: StoreApi<Results>
+  store: StoreApi<SearchState>
   reader: HitReader
   /** Picks the hits to keep from those that the NAS gave. */
   filterHits: (found: FileEntry[]) => Promise<FileEntry[]>

@@ -16,7 +16,7 @@ import type { FileEntry, ServerPath } from '@/types/files'
 import type { PickedFile } from '@/types/localFiles'
 import type { Transfer } from '@/types/transfers'
 
-import { clientOf } from './transferAttempt'
+import { clientUnlessStopped } from './transferAttempt'
 import type { TransferList } from './transferList'
 import type { WaitingServers } from './waitingServers'
 
@@ -39,7 +39,7 @@ export function createAddUploads(
   /** Finds no clash while offline. DSM refuses a taken name, so the user is then asked later. */
   async function lookUp(serverId: string, paths: string[]): Promise<(FileEntry | null)[]> {
     try {
-      return await clientOf(deps, serverId).lookUp(paths)
+      return await clientUnlessStopped(deps, serverId).lookUp(paths)
     } catch (error) {
       if (!isTransient(error)) throw error
       waitingServers.add(serverId, error)

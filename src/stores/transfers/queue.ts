@@ -6,7 +6,7 @@ import { createSpeedMeter } from '@/lib/transfers/speedMeter'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { Transfer } from '@/types/transfers'
 
-import { clientOf, type TransferAttempt } from './transferAttempt'
+import { clientUnlessStopped, type TransferAttempt } from './transferAttempt'
 import type { TransferList } from './transferList'
 import type { WaitingServers } from './waitingServers'
 
@@ -15,7 +15,7 @@ export interface Queue {
   /** True until a try has ended, which can be a moment after its row was cancelled. */
   isRunning: (id: string) => boolean
   /** Tells of each try that has ended, once its outcome is stored. */
-  onTryEnded: Emitter<Transfer>['subscribe']
+  onAttemptEnded: Emitter<Transfer>['subscribe']
 }
 
 export function createQueue(
@@ -26,7 +26,7 @@ export function createQueue(
 ): Queue {
   const { services, lifecycle, toasts, connections } = deps
   const running = new Map<string, { transfer: Transfer; controller: AbortController }>()
-  const endedTries = createEmitter<Transfer>()
+  const endedAttempts = createEmitter<Transfer>()
   const retryBudget = createRetryBudget()
   const lanes = createLanes((id) => {
     const transfer = list.find(id)
@@ -71,7 +71,7 @@ export function createQueue(
     const stored = list.patch(id, outcome).catch(toasts.showError)
     fillSlots()
     await stored
-    if (!lifecycle.signal.aborted) endedTries.emit(transfer)
+    if (!lifecycle.signal.aborted) endedAttempts.emit(transfer)
   }
 
   function changesAfterError({ id, serverId }: Transfer, error: unknown): Partial<Transfer> {
@@ -98,7 +98,7 @@ export function createQueue(
   lifecycle.whenStopped(stopUnwanted)
   lifecycle.whenStopped(() => keepAwake(false))
 
-  return { isRunning: (id) => running.has(id), onTryEnded: endedTries.subscribe }
+  return { isRunning: (id) => running.has(id), onAttemptEnded: endedAttempts.subscribe }
 }
 
 function createAttempt(
@@ -113,7 +113,7 @@ function createAttempt(
     deps,
     transfer,
     signal,
-    nas: () => clientOf(deps, serverId),
+    nas: () => clientUnlessStopped(deps, serverId),
     patch: (changes) => list.patch(id, changes),
     onProgress: (bytesDone, bytesTotal) =>
       list.showProgress(id, { bytesDone, bytesTotal, bytesPerSecond: measureSpeed(bytesDone) }),

@@ -6,7 +6,7 @@ import { parentOf } from '@/lib/files/paths'
 import type { CoreDeps } from '@/stores/coreDeps'
 import { readWithRetry } from '@/stores/servers/serverBackoff'
 
-import { awaitJob, clientOf } from './transferAttempt'
+import { awaitJob, clientUnlessStopped } from './transferAttempt'
 
 const folderSchema = v.object({ transferId: v.string(), serverId: v.string(), path: v.string() })
 
@@ -39,7 +39,7 @@ export function createTemporaryFolders(
   const save = () => stored.save([...folders.values()])
 
   async function exists({ serverId, path }: TemporaryFolder): Promise<boolean> {
-    const [entry] = await clientOf(deps, serverId).lookUp([path])
+    const [entry] = await clientUnlessStopped(deps, serverId).lookUp([path])
     return entry !== null
   }
 
@@ -47,8 +47,9 @@ export function createTemporaryFolders(
   async function deleteFolder(folder: TemporaryFolder): Promise<void> {
     const { serverId, path } = folder
     if (!(await exists(folder))) return
-    const [earlierJob] = await clientOf(deps, serverId).findJobs('delete', [path])
-    const jobId = earlierJob ?? (await clientOf(deps, serverId).startJob('delete', [path]))
+    const [earlierJob] = await clientUnlessStopped(deps, serverId).findJobs('delete', [path])
+    const jobId =
+      earlierJob ?? (await clientUnlessStopped(deps, serverId).startJob('delete', [path]))
     await awaitJob(deps, serverId, jobId)
     if (await exists(folder)) throw appError('notFinished')
   }

@@ -16,7 +16,10 @@ export interface TransferAttempt extends Required<TransferOptions> {
 }
 
 /** Call it before each request. It throws once the app has stopped, so that nothing more is sent. */
-export function clientOf({ lifecycle, connections }: CoreDeps, serverId: string): NasClient {
+export function clientUnlessStopped(
+  { lifecycle, connections }: CoreDeps,
+  serverId: string,
+): NasClient {
   if (lifecycle.signal.aborted) throw cancelledError()
   return connections.clientFor(serverId)
 }
@@ -26,10 +29,10 @@ export async function awaitJob(
   serverId: string,
   id: string,
 ): Promise<BackgroundJob> {
-  let job = await clientOf(deps, serverId).jobStatus(id)
+  let job = await clientUnlessStopped(deps, serverId).jobStatus(id)
   while (job.state === 'running') {
     await waitForNextPoll(deps.services, deps.lifecycle.signal)
-    job = await clientOf(deps, serverId).jobStatus(id)
+    job = await clientUnlessStopped(deps, serverId).jobStatus(id)
   }
   return job
 }

@@ -102,7 +102,7 @@ export function startTransferCleanup(
     const updated = list.update(pending.map(checkedAgainstDisk))
 
     cleanUpAfter(localFiles.namesIn(WORKING_FOLDERS).map((id) => ({ id })))
-    queue.onTryEnded(afterTry)
+    queue.onAttemptEnded(afterTry)
     connections.onRetry(temporaryFolders.deleteUnused)
     servers.onRemoved(() => purgeDeletedServers().catch(toasts.showError))
     await Promise.all([updated, purgeDeletedServers()])

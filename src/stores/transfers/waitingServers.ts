@@ -6,7 +6,7 @@ import { ROOT } from '@/lib/files/paths'
 import type { CoreDeps } from '@/stores/coreDeps'
 import { createServerBackoff } from '@/stores/servers/serverBackoff'
 
-import { clientOf } from './transferAttempt'
+import { clientUnlessStopped } from './transferAttempt'
 
 /**
  * The servers whose transfers stay queued until they answer. Each is tried now and then with one
@@ -32,7 +32,7 @@ export function createWaitingServers(
 
   async function tryServer(serverId: string): Promise<NasError | null> {
     try {
-      await clientOf(deps, serverId).listPage(ROOT)
+      await clientUnlessStopped(deps, serverId).listPage(ROOT)
       return null
     } catch (error) {
       // Each transfer will meet any other error itself, and show it on its row.

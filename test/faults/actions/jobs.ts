@@ -1,5 +1,5 @@
 import { describeErrorCode } from '@/lib/errorCodes'
-import { isRunning } from '@/lib/files/jobs/work'
+import { isRunning } from '@/lib/files/jobs/batches'
 import { nameOf } from '@/lib/files/paths'
 import type { AskAboutClash } from '@/types/clashes'
 import type { Clipboard, FinishedJob } from '@/types/jobs'

@@ -1,7 +1,7 @@
-import type { SendOutcome } from '@/types/shares'
+import type { SendOutcome } from '@/types/outbox'
 
 import type { Action, ActionContext } from './context'
-import { describeTask, type Change, locationOfTask } from '../environment/changes'
+import { type Change, describeTask, locationOfTask } from '../environment/changes'
 
 const DEFAULT_FOLDER = '/downloads'
 

@@ -1,5 +1,5 @@
+import { progressOf } from '@/lib/files/jobs/batches'
 import { describeFinishedJob } from '@/lib/files/jobs/describeJob'
-import { progressOf } from '@/lib/files/jobs/work'
 
 import { startFileManager } from './fileManager'
 import { ACCOUNTS } from '../../../dev/fakeNas'

@@ -6,7 +6,7 @@ import GroupCard from '@/components/common/GroupCard'
 import { OUTCOME_TONES } from '@/components/downloadStation/tones'
 import type { SkippedLine } from '@/lib/downloadStation/links'
 import { OUTCOME_LABELS } from '@/lib/downloadStation/outboxRules'
-import type { LinkResult } from '@/types/shares'
+import type { LinkResult } from '@/types/outbox'
 
 interface Props {
   results: LinkResult[]

@@ -7,7 +7,7 @@ import { describeSending } from '@/lib/downloadStation/outboxRules'
 import { describeError } from '@/lib/errors'
 import { ROOT } from '@/lib/files/paths'
 import type { ServerPath } from '@/types/files'
-import type { LinkResult, SendOutcome } from '@/types/shares'
+import type { LinkResult, SendOutcome } from '@/types/outbox'
 
 type Send = (destination: ServerPath) => Promise<SendOutcome>
 

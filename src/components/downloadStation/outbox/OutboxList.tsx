@@ -15,7 +15,7 @@ import { describeErrorCode } from '@/lib/errorCodes'
 import { idleEntries } from '@/stores/downloadStation/outboxStore'
 import { GUTTER, READABLE_COLUMN } from '@/theme/metrics'
 import { usePalette } from '@/theme/usePalette'
-import type { OutboxEntry } from '@/types/shares'
+import type { OutboxEntry } from '@/types/outbox'
 
 import ResendSheet from './ResendSheet'
 

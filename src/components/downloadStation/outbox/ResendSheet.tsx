@@ -7,7 +7,7 @@ import LinkLine from '@/components/downloadStation/adding/LinkLine'
 import { useSending } from '@/components/downloadStation/adding/useSending'
 import { useCore } from '@/context/useCore'
 import { failedLinks } from '@/lib/downloadStation/outboxRules'
-import type { OutboxEntry } from '@/types/shares'
+import type { OutboxEntry } from '@/types/outbox'
 
 interface Props {
   entry: OutboxEntry

@@ -3,7 +3,7 @@ import { quoteName } from '@/lib/files/describeEntry'
 import { pathsWithAncestors } from '@/lib/files/paths'
 import type { Plan } from '@/types/jobs'
 
-import { jobKindFor } from './work'
+import { jobKindFor } from './batches'
 
 export interface AffectedPaths {
   reads: string[]

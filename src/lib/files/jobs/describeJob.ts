@@ -13,7 +13,7 @@ import type {
   JobNote,
 } from '@/types/jobs'
 
-import { countItems, isAllDone, problemsOf, resultsWith } from './work'
+import { countItems, isAllDone, problemsOf, resultsWith } from './batches'
 
 const VERBS: Record<JobAction, { running: string; done: string }> = {
   copy: { running: 'Copying', done: 'copied' },

@@ -7,7 +7,7 @@ import { childPath, parentOf } from '@/lib/files/paths'
 import type { NameClashChoice } from '@/types/clashes'
 import type { ExtractQuestions, FinishedJob, JobNote } from '@/types/jobs'
 
-import { batchOf, isAllDone, type JobContext, placementBatches } from './work'
+import { batchOf, isAllDone, type JobContext, placementBatches } from './batches'
 
 /** Where one try puts the archive's content. */
 interface ExtractTarget {

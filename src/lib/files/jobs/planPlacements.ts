@@ -4,7 +4,7 @@ import { decideClashes, findNamesakes } from '@/lib/files/clashes'
 import { notFoundError } from '@/lib/files/fileErrors'
 import { pathsWithAncestors } from '@/lib/files/paths'
 import type { AskAboutClash, NameClash, NameClashChoice } from '@/types/clashes'
-import type { Work } from '@/types/jobs'
+import type { JobItems } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
 import {
@@ -13,7 +13,7 @@ import {
   type Placement,
   placementBatches,
   toResults,
-} from './work'
+} from './batches'
 
 type Clash = Placement & NameClash
 
@@ -37,7 +37,7 @@ export async function planPlacements(
   client: NasClient,
   placements: Placement[],
   ask: AskAboutClash,
-): Promise<Work | null> {
+): Promise<JobItems | null> {
   const { free, clashes, ruledOut } = await sortPlacements(client, placements)
   // The NAS would not replace a name that only looks the same. It would keep both.
   const [same, alike] = partition(clashes, ({ existing, target }) =>

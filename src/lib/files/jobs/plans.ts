@@ -11,8 +11,8 @@ import type { AskAboutClash } from '@/types/clashes'
 import type { Clipboard, Plan } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
+import { batchOf, outcomeFromError, toResults } from './batches'
 import { planPlacements } from './planPlacements'
-import { batchOf, outcomeFromError, toResults } from './work'
 
 /** Null means that there is nothing to do, or that the user cancelled. */
 export type PlanDraft = Omit<Plan, 'serverId'> | null

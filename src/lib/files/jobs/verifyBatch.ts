@@ -5,8 +5,8 @@ import type { Batch, ItemsResult } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 import type { BackgroundJob, JobFailure } from '@/types/nasJobs'
 
+import { type ItemOutcome, resultFor, toResults } from './batches'
 import { NAME_TAKEN } from './planPlacements'
-import { type ItemOutcome, resultFor, toResults } from './work'
 
 const DONE: ItemOutcome = { status: 'done' }
 const CANCELLED: ItemOutcome = { status: 'cancelled', error: 'mayBePartlyDone' }

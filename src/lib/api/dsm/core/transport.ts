@@ -2,7 +2,7 @@ import { hasKind, isConnectionError, NasError } from '@/lib/api/nasError'
 import type { Route, Router } from '@/types/router'
 
 /** Sends a request along a route and reads its reply. */
-type Exchange<Result> = (route: Route) => Promise<Result>
+type RouteRequest<Result> = (route: Route) => Promise<Result>
 
 /** Decides what may be sent again when no reply comes. */
 export interface Transport {
@@ -10,11 +10,11 @@ export interface Transport {
    * A read is tried once more if the router may find another route, as after leaving the home
    * network.
    */
-  read: <Result>(exchange: Exchange<Result>) => Promise<Result>
+  read: <Result>(send: RouteRequest<Result>) => Promise<Result>
   /** A write is sent once. Without a reply it rejects as `answerLost`. */
-  write: <Result>(exchange: Exchange<Result>) => Promise<Result>
+  write: <Result>(send: RouteRequest<Result>) => Promise<Result>
   /** A login is sent once, to an address that has just been verified. */
-  login: <Result>(exchange: Exchange<Result>) => Promise<Result>
+  login: <Result>(send: RouteRequest<Result>) => Promise<Result>
 }
 
 /** Called with the reason when the NAS cannot be reached, and with null each time it answers. */
@@ -46,21 +46,21 @@ export function createTransport(router: Router, onConnection?: ConnectionListene
     )
   }
 
-  async function read<Result>(exchange: Exchange<Result>): Promise<Result> {
+  async function read<Result>(send: RouteRequest<Result>): Promise<Result> {
     const route = await router.route()
     try {
-      return await exchange(route)
+      return await send(route)
     } catch (error) {
       if (!gotNoReply(error)) throw error
       await router.recover(route, error)
-      return exchange(await router.route())
+      return send(await router.route())
     }
   }
 
-  async function write<Result>(exchange: Exchange<Result>): Promise<Result> {
+  async function write<Result>(send: RouteRequest<Result>): Promise<Result> {
     const route = await router.route()
     try {
-      return await exchange(route)
+      return await send(route)
     } catch (error) {
       if (!gotNoReply(error)) throw error
       report(await explain(route, error))
@@ -69,19 +69,19 @@ export function createTransport(router: Router, onConnection?: ConnectionListene
     }
   }
 
-  async function login<Result>(exchange: Exchange<Result>): Promise<Result> {
+  async function login<Result>(send: RouteRequest<Result>): Promise<Result> {
     const route = await router.verifiedRoute()
     try {
-      return await exchange(route)
+      return await send(route)
     } catch (error) {
       throw gotNoReply(error) ? await explain(route, error) : error
     }
   }
 
   return {
-    read: (exchange) => reported(() => read(exchange)),
-    write: (exchange) => reported(() => write(exchange)),
-    login: (exchange) => reported(() => login(exchange)),
+    read: (send) => reported(() => read(send)),
+    write: (send) => reported(() => write(send)),
+    login: (send) => reported(() => login(send)),
   }
 }
 

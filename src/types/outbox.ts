@@ -1,11 +1,4 @@
-import type { Unsubscribe } from './device'
 import type { ErrorCode } from './errors'
-
-/** Text that another app shared to this one, and magnet links that were tapped. */
-export interface IncomingShares {
-  /** The listener also hears the share that launched the app. */
-  onShare: (listener: (text: string) => void) => Unsubscribe
-}
 
 export interface LinkResult {
   link: string

@@ -11,7 +11,7 @@ import type {
   Job,
   JobAction,
   Plan,
-  Work,
+  JobItems,
 } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 import type { JobKind } from '@/types/nasJobs'
@@ -30,7 +30,7 @@ export interface JobContext {
   dismiss: (jobId: string) => void
 }
 
-type Results = Pick<Work, 'results'>
+type Results = Pick<JobItems, 'results'>
 
 export function jobKindFor(action: JobAction): JobKind {
   return action === 'restore' ? 'move' : action
