@@ -4,7 +4,14 @@ const rootDir = path.resolve(__dirname, '../../..')
 const alias = { '^@/(.*)$': '<rootDir>/src/$1' }
 
 /** Packages that ship no CommonJS build, by the start of their names. Babel compiles them. */
-const ES_MODULE_PACKAGES = ['@noble/hashes', 'p-limit', 'yocto-queue']
+const ES_MODULE_PACKAGES = [
+  '@noble/hashes',
+  'p-limit',
+  'yocto-queue',
+  'srt-parser-2',
+  'ass-compiler',
+  '@ctrl/video-filename-parser',
+]
 const NATIVE_PACKAGES = [
   '@?expo',
   '@?react-native',
