@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit'
 
+import { portableServices } from '@/platform/portableServices'
 import type { Services } from '@/types/services'
 
 import { browserHttp } from './browserHttp'
@@ -11,9 +12,10 @@ import { createBrowserThumbnailFolder } from './browserThumbnailFolder'
 import { browserTunnel } from './browserTunnel'
 import { browserFileServices } from './files/browserFileServices'
 
-/** What a browser lacks. The phone's other services work there as they are. */
-export function createBrowserStandIns(): Partial<Services> {
+/** The phone's services that work in a browser, and a stand-in for each of the others. */
+export function createBrowserServices(): Services {
   return {
+    ...portableServices,
     ...browserFileServices,
     http: browserHttp,
     tunnel: browserTunnel,

@@ -7,6 +7,7 @@ import type { FileServices } from './localFiles'
 import type { PlayerSupport } from './player'
 import type { AppearanceChoice } from './prefs'
 import type { RouteTimings } from './router'
+import type { DecodeText } from './text'
 import type { ThumbnailFolder } from './thumbnails'
 
 /** All that the app needs from the phone. An entry point builds it and hands it to `App`. */
@@ -22,6 +23,7 @@ export interface Services extends FileServices {
   foreground: Foreground
   clock: Clock
   createId: () => string
+  decodeText: DecodeText
   thumbnailFolder: ThumbnailFolder
   playerSupport: PlayerSupport
   haptics: Haptics

@@ -10,6 +10,7 @@ import { createNodeFiles } from './files/nodeFiles'
 import { createMemoryCloud } from './memoryCloud'
 import { createMemoryStore } from './memoryStore'
 import { createMemoryThumbnailFolder } from './memoryThumbnailFolder'
+import { nodeDecodeText } from './nodeDecodeText'
 import { testPlayerSupport } from './testPlayerSupport'
 import { createNodeHttp, type NodeHttpOptions } from '../../dev/node/nodeHttp'
 import { createSimulatedShares } from '../../dev/simulatedShares'
@@ -68,6 +69,7 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
     foreground: { isActive: () => state.isActive, onChange: foregroundChanges.subscribe },
     clock: hurriedClock,
     createId: () => randomUUID(),
+    decodeText: nodeDecodeText,
     haptics: { tick: () => (state.hapticTicks += 1) },
     setAppearance: (choice) => void (state.appearance = choice),
     pasteboard: {
