@@ -35,6 +35,7 @@ const APP_ERRORS: Record<AppErrorCode, [kind: NasErrorKind, message: string]> = 
   unexpected: ['refused', 'Something went wrong. Try again.'],
   serverDeleted: ['invalidInput', 'That server has been deleted.'],
   pathTooLong: ['invalidInput', 'The path is longer than 4,095 bytes.'],
+  pathInUse: ['invalidInput', 'Other work is still using it. Try again when that has ended.'],
   replyTooLarge: ['refused', "The server's reply is over the limit of 16 MiB."],
   storageFailed: [
     'invalidInput',
@@ -86,6 +87,8 @@ const APP_ERRORS: Record<AppErrorCode, [kind: NasErrorKind, message: string]> = 
   ],
   mayBePartlyDone: ['cancelled', 'It may have been done in part.'],
   notFinished: ['refused', 'The server did not finish it.'],
+  passwordNotKept: ['cancelled', "Farbay was closed, and never stores an archive's password."],
+  arrivedMeanwhile: ['alreadyExists', 'Another item took its name meanwhile, and was kept.'],
   notReported: ['answerLost', 'The server did not report the result. Check the destination.'],
   archiveLocked: [
     'refused',

@@ -4,6 +4,7 @@ import type { ServerPath } from '@/types/files'
 import type { Services } from '@/types/services'
 
 import { createLifecycle, type Lifecycle } from './lifecycle'
+import { createPathGuard, type PathGuard } from './pathGuard'
 import { createPrefs, type Prefs } from './prefsStore'
 import { type CodePrompts, createCodePrompts } from './servers/codePromptsStore'
 import { type Connections, createConnections } from './servers/connectionsStore'
@@ -24,6 +25,7 @@ export interface CoreDeps {
   codePrompts: CodePrompts
   connections: Connections
   thumbnails: Thumbnails
+  pathGuard: PathGuard
   /** Whatever may have changed a folder says so here, and its listing is read again. */
   folderChanges: Emitter<ServerPath>
 }
@@ -56,5 +58,6 @@ export function createCoreDeps(services: Services): CoreDeps {
   }
   const connections = createConnections(parts)
   const thumbnails = createThumbnails(services.thumbnailFolder, connections)
-  return { ...parts, connections, thumbnails, folderChanges: createEmitter() }
+  const pathGuard = createPathGuard(servers)
+  return { ...parts, connections, thumbnails, pathGuard, folderChanges: createEmitter() }
 }

@@ -22,6 +22,7 @@ export type AppErrorCode =
   | 'unexpected'
   | 'serverDeleted'
   | 'pathTooLong'
+  | 'pathInUse'
   | 'replyTooLarge'
   | 'storageFailed'
   | 'keychainLocked'
@@ -46,6 +47,8 @@ export type AppErrorCode =
   | 'interrupted'
   | 'mayBePartlyDone'
   | 'notFinished'
+  | 'passwordNotKept'
+  | 'arrivedMeanwhile'
   | 'notReported'
   | 'archiveLocked'
   // The outbox.

@@ -54,6 +54,15 @@ export function isWithin(path: string, folder: string): boolean {
   return folder === ROOT || path === folder || path.startsWith(`${folder}/`)
 }
 
+/**
+ * The same text for all the ways in which DSM may spell one path: in either letter case, with its
+ * accents composed or not, and with the user's own folder as `/home`. It is never sent.
+ */
+export function comparablePath(path: string, username?: string): string {
+  const inHomes = username ? path.replace(/^\/home(?=\/|$)/i, () => `/homes/${username}`) : path
+  return inHomes.normalize('NFC').toLowerCase()
+}
+
 export function byteLength(text: string): number {
   return utf8.encode(text).length
 }
