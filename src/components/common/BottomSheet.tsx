@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react'
+import { type ReactNode, useState } from 'react'
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller'
@@ -12,6 +12,7 @@ import AppText from './AppText'
 import Banner from './Banner'
 import Button from './Button'
 import GlyphButton from './GlyphButton'
+import { ignoreDoubleTap } from './ignoreDoubleTap'
 import SheetScroller from './SheetScroller'
 import { useAndroidBack } from './useAndroidBack'
 import { useAnnouncement } from './useAnnouncement'
@@ -32,8 +33,6 @@ interface Props {
   footer?: ReactNode
   children?: ReactNode
 }
-
-const DOUBLE_TAP_MS = 400
 
 export default function BottomSheet(props: Props) {
   const { title, onDismiss, hasUnsavedText, isTall, footer, children } = props
@@ -66,7 +65,7 @@ export default function BottomSheet(props: Props) {
     >
       <Pressable
         aria-hidden
-        onPress={dismiss}
+        onPress={ignoreDoubleTap(dismiss)}
         style={[StyleSheet.absoluteFill, { backgroundColor: palette.backdrop }]}
       />
       <View style={[styles.container, clearOfInsets]}>
@@ -100,21 +99,8 @@ export default function BottomSheet(props: Props) {
           {isFooterFixed && footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </View>
-      <DoubleTapGuard />
     </KeyboardAvoidingView>
   )
-}
-
-/** Covers a new sheet for a moment, so that a double tap cannot press Delete or Replace unseen. */
-function DoubleTapGuard() {
-  const [isGuarding, setGuarding] = useState(true)
-
-  useEffect(() => {
-    const timer = setTimeout(() => setGuarding(false), DOUBLE_TAP_MS)
-    return () => clearTimeout(timer)
-  }, [])
-
-  return isGuarding ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null
 }
 
 const styles = StyleSheet.create({

@@ -8,16 +8,22 @@ import {
 
 import { TOUCH_TARGET } from '@/theme/metrics'
 
+import { ignoreDoubleTap } from './ignoreDoubleTap'
+
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>
+  /** Counts every tap of a quick series. Otherwise the second tap of a double tap is ignored. */
+  isRepeatable?: boolean
 }
 
 /** Everything that can be tapped: it has a role, fits a thumb and shows that it is pressed. */
-export default function Touchable({ role = 'button', style, disabled, ...pressableProps }: Props) {
+export default function Touchable(props: Props) {
+  const { role = 'button', style, disabled, onPress, isRepeatable, ...pressableProps } = props
   return (
     <Pressable
       {...pressableProps}
       role={role}
+      onPress={onPress && ignoreDoubleTap(onPress, isRepeatable)}
       // Android enables a view again only for a plain false.
       disabled={!!disabled}
       style={({ pressed }) => [

@@ -20,6 +20,7 @@ export default function PhotoStepper({ index, count, hasMore, onStep }: Props) {
         glyph="back"
         label="Previous photo"
         tone="ink"
+        isRepeatable
         disabled={index === 0}
         onPress={() => onStep(index - 1)}
       />
@@ -30,6 +31,7 @@ export default function PhotoStepper({ index, count, hasMore, onStep }: Props) {
         glyph="chevronRight"
         label="Next photo"
         tone="ink"
+        isRepeatable
         disabled={index === count - 1}
         onPress={() => onStep(index + 1)}
       />

@@ -37,6 +37,8 @@ async function upload(fileRequest: UploadRequest): Promise<HttpResponse> {
       ...controls,
       uploadType: UploadType.MULTIPART,
       fieldName: fileRequest.fieldName,
+      // Left to guess the type, Android throws on a name with '#'. DSM goes by the name alone.
+      mimeType: 'application/octet-stream',
       parameters: fileRequest.fields,
       onProgress: ({ bytesSent }) => report(bytesSent),
     }),

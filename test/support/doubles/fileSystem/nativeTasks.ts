@@ -17,6 +17,7 @@ interface Options {
   sessionType?: string
   uploadType?: number
   fieldName?: string
+  mimeType?: string
   parameters?: Record<string, string>
 }
 
@@ -63,6 +64,9 @@ export class NativeUploadTask extends NativeTask {
     const path = realPathOf(file.uri)
     // Foundation gives a file URL's name in its decomposed form.
     const name = Platform.OS === 'ios' ? basename(path).normalize('NFD') : basename(path)
+    if (Platform.OS === 'android' && !options.mimeType && name.includes('#')) {
+      throw new Error('StringIndexOutOfBoundsException in guessContentTypeFromName')
+    }
     return streamUp(openRequest, path, form, name)
   }
 }
