@@ -19,6 +19,10 @@ const APP_ERRORS: Record<AppErrorCode, [kind: NasErrorKind, message: string]> = 
     "The server's certificate has changed, so nothing was sent.",
   ],
   localNetworkDenied: ['localNetworkDenied', 'Allow Local Network for Farbay in Settings.'],
+  unreadableReply: [
+    'unreadableReply',
+    'The server answered in a form that Farbay cannot read. About, in Settings, has the details.',
+  ],
   answerLost: ['answerLost', 'The server did not answer, so the outcome is unknown.'],
   passwordNeeded: ['passwordNeeded', 'Password needed'],
   loginRefused: ['loginRefused', 'Sign in failed'],

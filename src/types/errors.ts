@@ -6,6 +6,7 @@ export type AppErrorCode =
   | 'certificateInvalid'
   | 'certificateChanged'
   | 'localNetworkDenied'
+  | 'unreadableReply'
   | 'answerLost'
   | 'passwordNeeded'
   | 'loginRefused'

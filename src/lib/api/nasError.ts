@@ -9,7 +9,9 @@ export type NasErrorKind =
   | 'certificateInvalid'
   | 'certificateChanged'
   | 'localNetworkDenied'
-  // A write went out and no reply came back, so it may or may not have happened.
+  // DSM reported success, in a form that the app does not know.
+  | 'unreadableReply'
+  // A write went out and no readable reply came back, so it may or may not have happened.
   | 'answerLost'
   // There is no session.
   | 'passwordNeeded'
@@ -31,6 +33,8 @@ interface Details {
   code?: number
   httpStatus?: number
   errorCode?: ErrorCode
+  /** For the diagnostics, so it holds no host, name or path. */
+  diagnosis?: string
 }
 
 /** Its message is built from codes, never from a request, so it holds no secret. */
@@ -38,6 +42,7 @@ export class NasError extends UserFacingError {
   readonly kind: NasErrorKind
   readonly code?: number
   readonly httpStatus?: number
+  readonly diagnosis?: string
 
   constructor(kind: NasErrorKind, message: string, details: Details = {}) {
     super(message, details.errorCode)
@@ -45,6 +50,7 @@ export class NasError extends UserFacingError {
     this.kind = kind
     this.code = details.code
     this.httpStatus = details.httpStatus
+    this.diagnosis = details.diagnosis
   }
 }
 

@@ -1,6 +1,7 @@
 import * as v from 'valibot'
 
 import { readReply } from '@/lib/api/dsm/core/reply'
+import { rowsOf } from '@/lib/api/dsm/core/rows'
 
 const FILES = 'SYNO.FileStation.List'
 
@@ -39,10 +40,23 @@ test.each(['<html></html>', '{"success":true,"da', '', '{"ok":true}'])(
   },
 )
 
-test('data of the wrong shape is no DSM reply', () => {
+test('data of the wrong shape is an error of its own, which names the field', () => {
   const schema = v.object({ total: v.number() })
 
-  expect(() => read(FILES, '{"success":true,"data":{}}', schema)).toThrow('did not come from DSM')
+  expect(() => read(FILES, '{"success":true,"data":{}}', schema)).toThrow(
+    expect.objectContaining({ kind: 'unreadableReply', diagnosis: 'field total' }),
+  )
+})
+
+test('an odd row is counted, and the others are read', () => {
+  const body = JSON.stringify({ success: true, data: [{ size: 1 }, { size: null }, { size: 3 }] })
+
+  expect(read(FILES, body, rowsOf(v.object({ size: v.number() })))).toEqual({
+    rows: [{ size: 1 }, { size: 3 }],
+    withGaps: [{ size: 1 }, null, { size: 3 }],
+    unreadableCount: 1,
+    oddField: 'size',
+  })
 })
 
 describe('the limit of 16 MiB', () => {

@@ -37,7 +37,7 @@ type Send<Result> = (invocation: Invocation & { session: Session }) => Promise<R
 /** Signed-in calls to one NAS. The modules for each DSM API are written on this. */
 export interface Dsm {
   read: <Data>(call: JsonCall<Data>) => Promise<Data>
-  /** Sent again only after DSM refused the session. Rejects as `answerLost` when no reply came. */
+  /** Sent again only after DSM refused the session. Rejects as `answerLost` without a readable reply. */
   write: <Data>(call: JsonCall<Data>) => Promise<Data>
   /** For a request that is no JSON form POST. `send` gets the same retries as the two above. */
   invoke: <Result>(effect: Effect, call: Call, send: Send<Result>) => Promise<Result>

@@ -1,10 +1,11 @@
 import * as v from 'valibot'
 
 import { NasError } from '@/lib/api/nasError'
-import { appError } from '@/lib/errorCodes'
+import { appError, describeErrorCode } from '@/lib/errorCodes'
 import type { HttpResponse } from '@/types/http'
 
 import { dsmError } from './dsmError'
+import { fieldOf } from './rows'
 
 export type ReplySchema<Data> = v.GenericSchema<unknown, Data>
 
@@ -43,8 +44,9 @@ export function readReply<Data>(
   }
 
   const data = v.safeParse(schema, envelope.output.data)
-  if (!data.success) throw notDsmError(response.status)
-  return data.output
+  if (data.success) return data.output
+  const diagnosis = `field ${fieldOf(data.issues[0])}`
+  throw new NasError('unreadableReply', describeErrorCode('unreadableReply'), { diagnosis })
 }
 
 function notDsmError(httpStatus: number): NasError {

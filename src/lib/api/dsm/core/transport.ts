@@ -11,7 +11,7 @@ export interface Transport {
    * network.
    */
   read: <Result>(send: RouteRequest<Result>) => Promise<Result>
-  /** A write is sent once. Without a reply it rejects as `answerLost`. */
+  /** A write is sent once. Without a readable reply it rejects as `answerLost`. */
   write: <Result>(send: RouteRequest<Result>) => Promise<Result>
   /** A login is sent once, to an address that has just been verified. */
   login: <Result>(send: RouteRequest<Result>) => Promise<Result>
@@ -33,7 +33,7 @@ export function createTransport(router: Router, onConnection?: ConnectionListene
   }
 
   function report(error: NasError): void {
-    const wasAnswered = error.code !== undefined
+    const wasAnswered = error.code !== undefined || hasKind(error, 'unreadableReply')
     if (isConnectionError(error)) onConnection?.(error)
     else if (wasAnswered) onConnection?.(null)
   }
@@ -62,6 +62,12 @@ export function createTransport(router: Router, onConnection?: ConnectionListene
     try {
       return await send(route)
     } catch (error) {
+      if (isUnreadable(error)) {
+        report(error)
+        // DSM has acted, so the caller has to look at the result, just as after a lost reply.
+        const message = 'The server accepted the request, but Farbay cannot read its answer.'
+        throw new NasError('answerLost', message, { diagnosis: error.diagnosis })
+      }
       if (!gotNoReply(error)) throw error
       report(await explain(route, error))
       const message = 'The server did not answer, so the outcome is unknown.'
@@ -87,4 +93,8 @@ export function createTransport(router: Router, onConnection?: ConnectionListene
 
 function gotNoReply(error: unknown): error is NasError {
   return hasKind(error, 'unreachable', 'notDsm', 'redirected')
+}
+
+function isUnreadable(error: unknown): error is NasError {
+  return hasKind(error, 'unreadableReply')
 }
