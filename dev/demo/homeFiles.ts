@@ -1,4 +1,5 @@
 import { readMedia, readPhotos } from './sampleMedia'
+import { addSeries } from './sampleSeries'
 import { virtualContent } from '../nas/files/content'
 import type { FileTree } from '../nas/files/fileTree'
 
@@ -35,6 +36,7 @@ const SIZES_IN_MIB = {
 export function addHomeFiles(files: FileTree): void {
   addPhotos(files)
   addVideos(files)
+  addSeries(files)
   DOCUMENTS.forEach((path) => files.write(path, readMedia('document.pdf')))
   Object.entries(TEXTS).forEach(([path, text]) => files.write(path, text))
   for (const [path, size] of Object.entries(SIZES_IN_MIB)) {

@@ -19,6 +19,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
 import ExternalLink from 'lucide-react-native/icons/external-link'
 import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
+import FastForward from 'lucide-react-native/icons/fast-forward'
 import File from 'lucide-react-native/icons/file'
 import FileArchive from 'lucide-react-native/icons/file-archive'
 import FileImage from 'lucide-react-native/icons/file-image'
@@ -30,6 +31,7 @@ import Folder from 'lucide-react-native/icons/folder'
 import FolderDown from 'lucide-react-native/icons/folder-down'
 import FolderOpen from 'lucide-react-native/icons/folder-open'
 import FolderPlus from 'lucide-react-native/icons/folder-plus'
+import Gauge from 'lucide-react-native/icons/gauge'
 import HardDrive from 'lucide-react-native/icons/hard-drive'
 import Images from 'lucide-react-native/icons/images'
 import Info from 'lucide-react-native/icons/info'
@@ -39,6 +41,7 @@ import Link from 'lucide-react-native/icons/link'
 import List from 'lucide-react-native/icons/list'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import Lock from 'lucide-react-native/icons/lock'
+import Minus from 'lucide-react-native/icons/minus'
 import Package from 'lucide-react-native/icons/package'
 import PackageOpen from 'lucide-react-native/icons/package-open'
 import Pause from 'lucide-react-native/icons/pause'
@@ -47,6 +50,7 @@ import PictureInPicture2 from 'lucide-react-native/icons/picture-in-picture-2'
 import Play from 'lucide-react-native/icons/play'
 import Plus from 'lucide-react-native/icons/plus'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import Rewind from 'lucide-react-native/icons/rewind'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import Scissors from 'lucide-react-native/icons/scissors'
 import Search from 'lucide-react-native/icons/search'
@@ -54,6 +58,7 @@ import Server from 'lucide-react-native/icons/server'
 import Settings from 'lucide-react-native/icons/settings'
 import Share from 'lucide-react-native/icons/share'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
+import SkipForward from 'lucide-react-native/icons/skip-forward'
 import Star from 'lucide-react-native/icons/star'
 import StarOff from 'lucide-react-native/icons/star-off'
 import Trash from 'lucide-react-native/icons/trash'
@@ -101,6 +106,7 @@ export const GLYPHS = {
   lock: Lock,
   more: EllipsisVertical,
   newFolder: FolderPlus,
+  next: SkipForward,
   offline: WifiOff,
   openIn: ExternalLink,
   paste: ClipboardPaste,
@@ -118,9 +124,13 @@ export const GLYPHS = {
   share: Share,
   shield: ShieldCheck,
   show: Eye,
+  skipAhead: FastForward,
+  skipBack: Rewind,
   sort: ArrowUpDown,
+  speed: Gauge,
   star: Star,
   starOff: StarOff,
+  subtract: Minus,
   sync: RefreshCw,
   text: FileText,
   tracks: Captions,

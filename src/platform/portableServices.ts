@@ -8,6 +8,7 @@ import type { Services } from '@/types/services'
 import type { TextEncoding } from '@/types/text'
 
 import { phoneForeground } from './phoneForeground'
+import { phoneLocale } from './phoneLocale'
 
 const phonePasteboard: Pasteboard = {
   read: () => Clipboard.getStringAsync(),
@@ -21,6 +22,7 @@ export const portableServices = {
   storage: AsyncStorage,
   foreground: phoneForeground,
   clock: systemClock,
+  locale: phoneLocale,
   createId: randomUUID,
   pasteboard: phonePasteboard,
   decodeText,

@@ -24,6 +24,15 @@ export interface Clock {
   wait: (durationMs: number, signal: AbortSignal) => Promise<void>
 }
 
+/** The user's language, region and clock settings. */
+export interface Locale {
+  /** BCP 47, such as 'de-AT'. */
+  languageTag: string
+  /** The Region setting, such as 'CH', which need not be that of the language. */
+  region: string | null
+  uses24HourClock: boolean
+}
+
 export interface Haptics {
   tick: () => void
 }

@@ -1,6 +1,14 @@
 import type { PinnedTunnel } from './certificates'
 import type { SyncStore } from './cloud'
-import type { Clock, Foreground, Haptics, KeyValueStore, Network, Pasteboard } from './device'
+import type {
+  Clock,
+  Foreground,
+  Haptics,
+  KeyValueStore,
+  Locale,
+  Network,
+  Pasteboard,
+} from './device'
 import type { Http } from './http'
 import type { IncomingShares } from './incomingShares'
 import type { FileServices } from './localFiles'
@@ -22,6 +30,7 @@ export interface Services extends FileServices {
   network: Network
   foreground: Foreground
   clock: Clock
+  locale: () => Locale
   createId: () => string
   decodeText: DecodeText
   thumbnailFolder: ThumbnailFolder

@@ -68,6 +68,7 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
     network: { onChange: networkChanges.subscribe },
     foreground: { isActive: () => state.isActive, onChange: foregroundChanges.subscribe },
     clock: hurriedClock,
+    locale: () => ({ languageTag: 'en-GB', region: 'GB', uses24HourClock: true }),
     createId: () => randomUUID(),
     decodeText: nodeDecodeText,
     haptics: { tick: () => (state.hapticTicks += 1) },
