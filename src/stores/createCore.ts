@@ -9,6 +9,8 @@ import {
 import { createFavourites, type Favourites } from './favourites'
 import { createFiles, type Files } from './files/createFiles'
 import { createPlayerStore, type PlayerStore } from './player/playerStore'
+import { createFileCache, type FileCache } from './preview/fileCache'
+import { createFolderEncodings, type FolderEncodings } from './preview/folderEncodings'
 import { createPreviews, type Previews } from './previews'
 import { createSearches, type Searches } from './search/createSearches'
 import { startServerCleanup } from './servers/serverCleanup'
@@ -20,6 +22,8 @@ export interface Core extends CoreDeps {
   downloadStation: DownloadStation
   cloudSync: CloudSync
   transfers: Transfers
+  fileCache: FileCache
+  encodings: FolderEncodings
   player: PlayerStore
   previews: Previews
   searches: Searches
@@ -36,6 +40,8 @@ export function createCore(services: Services): Core {
   const files = createFiles(deps, transfers)
   const cloudSync = createCloudSync(deps)
   const downloadStation = createDownloadStation(deps)
+  const fileCache = createFileCache(deps)
+  const encodings = createFolderEncodings(deps)
   const player = createPlayerStore(deps)
   const previews = createPreviews(deps)
   const searches = createSearches(deps)
@@ -47,6 +53,8 @@ export function createCore(services: Services): Core {
     files,
     cloudSync,
     downloadStation,
+    fileCache,
+    encodings,
     player,
     previews,
     searches,

@@ -1,0 +1,22 @@
+import type { Unsubscribe } from './device'
+import type { FileEntry } from './files'
+import type { LocalPath } from './localFiles'
+
+export interface LocalCopy {
+  /** It ends in the file's own name, which another app shows and takes the type from. */
+  path: LocalPath
+}
+
+/** Where a viewer gets its files, so that it need not know of servers. */
+export interface FileSource {
+  /** For a NAS, the id of its server. */
+  id: string
+  /** The file as it is now, since a listing may be old. */
+  refresh: (entry: FileEntry) => Promise<FileEntry>
+  fetch: (entry: FileEntry, signal?: AbortSignal) => Promise<LocalCopy>
+  onProgress: (path: string, listener: (bytesDone: number) => void) => Unsubscribe
+  /** Resolves to a local URI, or to null where there is no picture. */
+  fetchThumbnail: (entry: FileEntry, signal: AbortSignal) => Promise<string | null>
+  /** Makes whatever has failed to load try again. */
+  retry: () => void
+}
