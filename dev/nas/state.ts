@@ -27,6 +27,8 @@ interface Switches {
 export interface NasState {
   profile: Profile
   hostname: string
+  /** Each fake has its own. They count up, so the demo servers keep theirs from run to run. */
+  serial: string
   clock: Clock
   files: FileTree
   /** Writes through the API use up the free bytes and the quota. */
@@ -47,12 +49,16 @@ export interface NasState {
   flag: (message: string) => void
 }
 
+let fakesStarted = 0
+
 export function createState(options: NasOptions): NasState {
+  fakesStarted += 1
   const clock = createClock(options.now)
   const violations: string[] = []
   return {
     profile: options.profile ?? '7.2',
     hostname: options.hostname ?? 'DiskStation',
+    serial: `FAKE${String(fakesStarted).padStart(9, '0')}`,
     clock,
     files: createSharedFolders(clock),
     space: { totalBytes: 7.25 * TEBIBYTE, freeBytes: 2.75 * TEBIBYTE, quotaLeftBytes: Infinity },

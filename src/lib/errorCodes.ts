@@ -38,6 +38,10 @@ const APP_ERRORS: Record<AppErrorCode, [kind: NasErrorKind, message: string]> = 
 
   unexpected: ['refused', 'Something went wrong. Try again.'],
   serverDeleted: ['invalidInput', 'That server has been deleted.'],
+  serverChanged: [
+    'signInFailed',
+    'This server may be another NAS or account now. Open it to go on.',
+  ],
   pathTooLong: ['invalidInput', 'The path is longer than 4,095 bytes.'],
   pathInUse: ['invalidInput', 'Other work is still using it. Try again when that has ended.'],
   replyTooLarge: ['refused', "The server's reply is over the limit of 16 MiB."],

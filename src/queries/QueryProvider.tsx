@@ -14,7 +14,7 @@ const KEEP_UNUSED_MS = 30 * 60_000
 
 /** Holds what the servers answered, and reads it again when the core says that it may be stale. */
 export default function QueryProvider({ children }: Props) {
-  const { services, servers, connections, folderChanges } = useCore()
+  const { services, servers, identities, connections, folderChanges } = useCore()
   const [client] = useState(createQueryClient)
 
   useEffect(() => {
@@ -23,10 +23,11 @@ export default function QueryProvider({ children }: Props) {
       connections.onRetry((serverId) => client.invalidateQueries({ queryKey: [serverId] })),
       folderChanges.subscribe((folder) => client.invalidateQueries(listingsWithin(folder))),
       servers.onRemoved((serverId) => client.removeQueries({ queryKey: [serverId] })),
+      identities.onChanged((serverId) => client.resetQueries({ queryKey: [serverId] })),
       trimClosedListings(client),
     ]
     return () => subscriptions.forEach((unsubscribe) => unsubscribe())
-  }, [client, services, servers, connections, folderChanges])
+  }, [client, services, servers, identities, connections, folderChanges])
 
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>
 }

@@ -9,6 +9,7 @@ import { createPrefs, type Prefs } from './prefsStore'
 import { type CodePrompts, createCodePrompts } from './servers/codePromptsStore'
 import { type Connections, createConnections } from './servers/connectionsStore'
 import { createCredentials, type Credentials } from './servers/credentialsStore'
+import { createIdentities, type Identities } from './servers/identitiesStore'
 import { createServers, type Servers } from './servers/serversStore'
 import { createThumbnails, type Thumbnails } from './thumbnails'
 import { createToasts, type Toasts } from './toastStore'
@@ -21,6 +22,7 @@ export interface CoreDeps {
   toasts: Toasts
   prefs: Prefs
   servers: Servers
+  identities: Identities
   credentials: Credentials
   codePrompts: CodePrompts
   connections: Connections
@@ -45,6 +47,7 @@ export function createCoreDeps(services: Services): CoreDeps {
     onFreshInstall: () => credentials.removeWhere((serverId) => !servers.find(serverId)),
     onError: toasts.showError,
   })
+  const identities = createIdentities({ storageRegistry, lifecycle, toasts, servers })
 
   const parts = {
     services,
@@ -53,6 +56,7 @@ export function createCoreDeps(services: Services): CoreDeps {
     toasts,
     prefs,
     servers,
+    identities,
     credentials,
     codePrompts,
   }

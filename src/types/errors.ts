@@ -22,6 +22,7 @@ export type AppErrorCode =
   // Any work.
   | 'unexpected'
   | 'serverDeleted'
+  | 'serverChanged'
   | 'pathTooLong'
   | 'pathInUse'
   | 'replyTooLarge'

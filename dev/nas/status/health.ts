@@ -30,11 +30,11 @@ export function createHealthApis(statusData: StatusData): Api[] {
   ]
 }
 
-function describeSystem({ profile }: NasState, { model, celsius }: StatusData): object {
+function describeSystem({ profile, serial }: NasState, { model, celsius }: StatusData): object {
   return {
     model,
     ram: 4096,
-    serial: 'FAKE000000001',
+    serial,
     uptime: UPTIME_SECONDS,
     version_string: RELEASES[profile],
     ...(celsius !== undefined && { temperature: celsius, temperature_warn: false }),

@@ -18,7 +18,9 @@ import type { Services } from '@/types/services'
 
 import type { CodePrompts } from './codePromptsStore'
 import type { Credentials } from './credentialsStore'
-import { createServerCache, type ServerCache } from './serverCacheStore'
+import type { Identities } from './identitiesStore'
+import { createIdentityCheck } from './identityCheck'
+import { createUnguardedCache, type ServerCache } from './serverCacheStore'
 import type { Servers } from './serversStore'
 
 /** By server id, why its last request got no reply. Any reply clears it. */
@@ -44,6 +46,7 @@ interface Parts {
   lifecycle: Lifecycle
   toasts: Toasts
   servers: Servers
+  identities: Identities
   credentials: Credentials
   codePrompts: CodePrompts
 }
@@ -55,10 +58,10 @@ interface Connection {
 }
 
 export function createConnections(parts: Parts): Connections {
-  const { services, lifecycle, toasts, servers, credentials, codePrompts } = parts
+  const { services, lifecycle, toasts, servers, identities, credentials, codePrompts } = parts
   const problems = createStore<Problems>()(() => ({}))
-  const routes = createServerCache(parts, 'routes', cachedRouteSchema)
-  const apis = createServerCache(parts, 'apis', apiListSchema)
+  const routes = createUnguardedCache(parts, 'routes', cachedRouteSchema)
+  const apis = createUnguardedCache(parts, 'apis', apiListSchema)
   const retries = createEmitter<string>()
   const answers = createEmitter<string>()
   const open = new Map<string, Connection>()
@@ -74,7 +77,8 @@ export function createConnections(parts: Parts): Connections {
       now: services.clock.now,
       timings: services.routeTimings,
     })
-    const client = createNasClient({
+    const client: NasClient = createNasClient({
+      ...createIdentityCheck(identities, server, () => client.readNasId()),
       services,
       router,
       accountStore: credentials.accountStoreFor(server),

@@ -5,6 +5,7 @@ import {
   isTransient,
   needsUser,
 } from '@/lib/api/nasError'
+import { appError } from '@/lib/errorCodes'
 import { afterDelay, JOB_POLL_MS, type Trigger, waitForAny, waitForForeground } from '@/lib/waiting'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { NasClient } from '@/types/nasClient'
@@ -54,20 +55,35 @@ export function createServerBackoff(deps: CoreDeps, serverId: string): ServerBac
 
 /**
  * Waits while the app is in the background, and after any transient error. A refusal is tried three
- * times.
+ * times. It rejects once the server's work has been discarded.
  */
 export async function readWithRetry<Answer>(
   deps: CoreDeps,
   serverId: string,
   read: (client: NasClient) => Promise<Answer>,
 ): Promise<Answer> {
-  const { services, lifecycle, connections } = deps
+  let isDiscarded = false
+  const unsubscribe = deps.servers.onRemoved((id) => (isDiscarded ||= id === serverId))
+  const clientUnlessDiscarded = () => {
+    if (isDiscarded) throw appError('serverDeleted')
+    return deps.connections.clientFor(serverId)
+  }
+  return keepReading(deps, serverId, clientUnlessDiscarded, read).finally(unsubscribe)
+}
+
+async function keepReading<Answer>(
+  deps: CoreDeps,
+  serverId: string,
+  currentClient: () => NasClient,
+  read: (client: NasClient) => Promise<Answer>,
+): Promise<Answer> {
+  const { services, lifecycle } = deps
   const backoff = createServerBackoff(deps, serverId)
   let refusals = 0
   while (true) {
     await waitForForeground(services, lifecycle.signal)
     if (lifecycle.signal.aborted) throw cancelledError()
-    const client = connections.clientFor(serverId)
+    const client = currentClient()
     try {
       return await read(client)
     } catch (error) {

@@ -6,6 +6,7 @@ import type { StorageRegistry } from '@/lib/storage/storageRegistry'
 import type { Toasts } from '@/stores/toastStore'
 import type { CachedValue } from '@/types/cachedValue'
 
+import type { Identities } from './identitiesStore'
 import type { Servers } from './serversStore'
 
 type ByServer<Value> = Record<string, Value | undefined>
@@ -19,14 +20,46 @@ export interface ServerCache<Value> {
 interface Parts {
   storageRegistry: StorageRegistry
   servers: Servers
+  identities: Identities
   toasts: Toasts
 }
 
+/** Hides a server's value for as long as that server may be another NAS or account. */
 export function createServerCache<Value>(
-  { storageRegistry, servers, toasts }: Parts,
+  parts: Parts,
   key: string,
   schema: v.GenericSchema<unknown, Value>,
 ): ServerCache<Value> {
+  const { identities } = parts
+  const all = createUnguardedCache(parts, key, schema)
+  const store = createStore<ByServer<Value>>()(() => ({}))
+
+  function show(): void {
+    const changedIds = Object.keys(identities.store.getState().changes)
+    store.setState(omit(all.store.getState(), changedIds), true)
+  }
+
+  all.store.subscribe(show)
+  identities.store.subscribe(show)
+  identities.onAccepted(all.remove)
+
+  return {
+    store,
+    valueFor: (serverId) => ({
+      read: () => store.getState()[serverId] ?? null,
+      write(value) {
+        if (!identities.changeOf(serverId)) all.valueFor(serverId).write(value)
+      },
+    }),
+  }
+}
+
+/** Only for what it takes to reach a server and ask which NAS it is. */
+export function createUnguardedCache<Value>(
+  { storageRegistry, servers, toasts }: Parts,
+  key: string,
+  schema: v.GenericSchema<unknown, Value>,
+): ServerCache<Value> & { remove: (serverId: string) => Promise<void> } {
   const store = createStore<ByServer<Value>>()(() => ({}))
   const stored = storageRegistry.register<ByServer<Value>>({
     key,
@@ -37,18 +70,20 @@ export function createServerCache<Value>(
     onLoad: (values) => store.setState(values),
   })
 
-  function replaceAll(values: ByServer<Value>): void {
+  function replaceAll(values: ByServer<Value>): Promise<void> {
     store.setState(values, true)
-    stored.save(values).catch(toasts.showError)
+    return stored.save(values).catch(toasts.showError)
   }
 
-  servers.onRemoved((serverId) => replaceAll(omit(store.getState(), [serverId])))
+  const remove = (serverId: string) => replaceAll(omit(store.getState(), [serverId]))
+  servers.onRemoved(remove)
 
   return {
     store,
+    remove,
     valueFor: (serverId) => ({
       read: () => store.getState()[serverId] ?? null,
-      write: (value) => replaceAll({ ...store.getState(), [serverId]: value }),
+      write: (value) => void replaceAll({ ...store.getState(), [serverId]: value }),
     }),
   }
 }

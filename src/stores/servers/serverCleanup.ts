@@ -5,7 +5,7 @@ const TRIM_DELAY_MS = 5000
 
 /** Keeps the keychain and the thumbnail cache in step with the server list. */
 export function startServerCleanup(deps: CoreDeps): void {
-  const { services, lifecycle, toasts, servers, credentials, thumbnails } = deps
+  const { services, lifecycle, toasts, servers, identities, credentials, thumbnails } = deps
 
   async function reviewKeychain(): Promise<void> {
     const { records, servers: live } = servers.store.getState()
@@ -27,5 +27,6 @@ export function startServerCleanup(deps: CoreDeps): void {
     trimThumbnails().catch(toasts.showError)
     servers.store.subscribe(() => reviewKeychain().catch(toasts.showError))
     servers.onRemoved(thumbnails.discardServer)
+    identities.onAccepted(thumbnails.discardServer)
   })
 }

@@ -2,11 +2,10 @@ import pLimit from 'p-limit'
 import * as v from 'valibot'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-import { createEmitter, type Emitter } from '@/lib/emitter'
 import { UserFacingError } from '@/lib/errors'
 import { MAX_SERVERS, quickShareSchema, serverSchema, stampAfter } from '@/lib/servers/serverRecord'
 import type { StorageRegistry } from '@/lib/storage/storageRegistry'
-import type { Clock } from '@/types/device'
+import type { Clock, Unsubscribe } from '@/types/device'
 import type { QuickShareSettings, Server, ServerList, ServerSettings } from '@/types/server'
 
 interface ServersState extends ServerList {
@@ -25,9 +24,16 @@ export interface Servers {
   setQuickShare: (choice: Omit<QuickShareSettings, 'updatedAt'>) => Promise<void>
   /** Any other change, such as a merge. Returning the list as it came changes nothing. */
   update: (change: (list: ServerList) => ServerList) => Promise<void>
-  /** Tells the id of each server that is deleted, here or on another device. */
-  onRemoved: Emitter<string>['subscribe']
+  /**
+   * Tells of a server whose work and caches have to go. Either it was deleted, here or on another
+   * device, or it is still in the list and `discardWork` was called.
+   */
+  onRemoved: (listener: RemovalListener) => Unsubscribe
+  /** Resolves when every `onRemoved` listener has finished. */
+  discardWork: (serverId: string) => Promise<void>
 }
+
+type RemovalListener = (serverId: string) => unknown
 
 const EMPTY_LIST: ServerList = {
   records: [],
@@ -36,7 +42,7 @@ const EMPTY_LIST: ServerList = {
 
 export function createServers(storageRegistry: StorageRegistry, clock: Clock): Servers {
   const store = createStore<ServersState>()(() => toState(EMPTY_LIST))
-  const removals = createEmitter<string>()
+  const removalListeners = new Set<RemovalListener>()
   const oneAtATime = pLimit(1)
   const stored = storageRegistry.register({
     key: 'servers',
@@ -50,6 +56,10 @@ export function createServers(storageRegistry: StorageRegistry, clock: Clock): S
   const find: Servers['find'] = (serverId) =>
     store.getState().servers.find((server) => server.id === serverId)
 
+  async function discardWork(serverId: string): Promise<void> {
+    await Promise.all([...removalListeners].map((listener) => listener(serverId)))
+  }
+
   const update: Servers['update'] = (change) =>
     oneAtATime(async () => {
       const { servers, ...before } = store.getState()
@@ -57,7 +67,7 @@ export function createServers(storageRegistry: StorageRegistry, clock: Clock): S
       if (after === before) return
       await stored.save(after)
       store.setState(toState(after))
-      servers.filter(({ id }) => !find(id)).forEach(({ id }) => removals.emit(id))
+      servers.filter(({ id }) => !find(id)).forEach(({ id }) => void discardWork(id))
     })
 
   function patch(serverId: string, changes: (server: Server) => Partial<Server>): Promise<void> {
@@ -87,7 +97,11 @@ export function createServers(storageRegistry: StorageRegistry, clock: Clock): S
     store,
     find,
     update,
-    onRemoved: removals.subscribe,
+    discardWork,
+    onRemoved(listener) {
+      removalListeners.add(listener)
+      return () => removalListeners.delete(listener)
+    },
     save: (serverId, settings) =>
       find(serverId)
         ? patch(serverId, (server) => ({ ...settings, updatedAt: restamp(server) }))

@@ -7,6 +7,7 @@ import type { Services } from '@/types/services'
 
 import { type ApiList, createCatalog } from './core/catalog'
 import { createDsm } from './core/dsm'
+import { type CallGuard, guardDsm, readNasId } from './core/identity'
 import { createSessions } from './core/sessions'
 import { type AskForCode, createSignIn } from './core/signIn'
 import { type ConnectionListener, createTransport } from './core/transport'
@@ -43,6 +44,8 @@ interface Options {
   apiCache: CachedValue<ApiList>
   askForCode: AskForCode
   onConnection?: ConnectionListener
+  onSignIn?: () => void
+  guardCall?: CallGuard
 }
 
 export function createNasClient({
@@ -52,6 +55,8 @@ export function createNasClient({
   apiCache,
   askForCode,
   onConnection,
+  onSignIn,
+  guardCall = (call) => call(),
 }: Options): NasClient {
   const { http } = services
   const transport = createTransport(router, onConnection)
@@ -59,8 +64,10 @@ export function createNasClient({
   const sessions = createSessions(
     accountStore,
     createSignIn({ http, transport, catalog, askForCode }),
+    onSignIn,
   )
-  const dsm = createDsm({ http, transport, catalog, sessions })
+  const unguardedDsm = createDsm({ http, transport, catalog, sessions })
+  const dsm = guardDsm(unguardedDsm, guardCall)
   const serviceStatus = createServiceReader(dsm)
 
   function betweenPolls(signal = new AbortController().signal): () => Promise<void> {
@@ -69,6 +76,7 @@ export function createNasClient({
 
   return {
     login: async (username, password, code) => (await sessions.login(username, password, code)).id,
+    readNasId: () => readNasId(unguardedDsm),
 
     list: (path, options) => listFolder(dsm, path, options),
     listPage: (path, options) => listPage(dsm, path, options),

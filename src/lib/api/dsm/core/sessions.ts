@@ -16,7 +16,11 @@ export interface Sessions {
   preferParameter: () => Promise<void>
 }
 
-export function createSessions(accountStore: AccountStore, signIn: SignIn): Sessions {
+export function createSessions(
+  accountStore: AccountStore,
+  signIn: SignIn,
+  onSignIn?: () => void,
+): Sessions {
   async function usableAccount(): Promise<Account> {
     const account = await accountStore.read()
     if (!account || account.refused) throw new NasError('passwordNeeded', 'Password needed')
@@ -26,6 +30,7 @@ export function createSessions(accountStore: AccountStore, signIn: SignIn): Sess
   async function signInAndStore(account: Account, code?: string): Promise<Session> {
     const signedIn = await signIn(account, code)
     await accountStore.write(signedIn)
+    onSignIn?.()
     return signedIn.session
   }
 
