@@ -19,6 +19,9 @@ const config: ExpoConfig = {
     infoPlist: {
       NSLocalNetworkUsageDescription:
         'Farbay connects directly to your NAS when it is on the same network.',
+      // "Save Image" in the share sheet ends an app that lacks this text.
+      NSPhotoLibraryAddUsageDescription:
+        'Farbay saves the photos and videos that you choose from your NAS to your library.',
       // A server may be plain HTTP under any name. A second key in here would cancel this one.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
     },
@@ -34,6 +37,7 @@ const config: ExpoConfig = {
     // The template and the libraries ask for these. The system's pickers need none of them.
     blockedPermissions: [
       'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.CAMERA',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -41,6 +45,11 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/withAndroidBackup.ts',
+    './plugins/withAndroidHooks.ts',
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true },
+    ],
     [
       'expo-build-properties',
       {
@@ -55,7 +64,8 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         photosPermission: 'Farbay uploads the photos and videos that you choose to your NAS.',
-        cameraPermission: false,
+        // The picker's code refers to the camera, and the App Store then requires a text.
+        cameraPermission: 'Farbay does not take photos. It only uploads those that you choose.',
         microphonePermission: false,
       },
     ],

@@ -27,7 +27,8 @@ export default function App({ services }: Props) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <KeyboardProvider>
+        {/* Preloading would flash the keyboard at launch on iOS. */}
+        <KeyboardProvider preload={false}>
           <CoreContext value={core}>
             <QueryProvider>
               <PaletteProvider>

@@ -68,7 +68,17 @@ const bannedImports = {
       importNames: ['Clipboard', 'InteractionManager', 'SafeAreaView'],
       message: 'React Native has deprecated this.',
     },
-    { name: 'expo-file-system/legacy', message: 'Use the File and Directory classes.' },
+    {
+      name: 'expo-file-system/legacy',
+      // The classes have these only in a form that blocks the JavaScript thread, or counts less space.
+      allowImportNames: [
+        'deleteAsync',
+        'getFreeDiskStorageAsync',
+        'getInfoAsync',
+        'readDirectoryAsync',
+      ],
+      message: 'Use the File and Directory classes.',
+    },
   ],
   patterns: [{ regex: '^node:', message: MISSING }],
 }

@@ -25,8 +25,9 @@ export function createBrowserThumbnailFolder(): ThumbnailFolder {
       return uri
     },
     remove,
-    list,
-    totalBytes: () => sumBy(list(), (file) => file.size),
-    clear: () => list().forEach((file) => remove(file.name)),
+    removeMany: async (names) => names.forEach(remove),
+    list: async () => list(),
+    totalBytes: async () => sumBy(list(), (file) => file.size),
+    clear: async () => list().forEach((file) => remove(file.name)),
   }
 }

@@ -9,6 +9,9 @@ import { AppState, Linking, Platform } from 'react-native'
 
 import type { IncomingShares } from '@/types/incomingShares'
 
+// plugins/android/LaunchIntent.kt keeps a share that came before the app had started as such a URL.
+const SHARED_TEXT = 'shared-text:'
+
 export const phoneShares: IncomingShares = {
   onShare(listener) {
     function handleShare({ value }: { value: string }): void {
@@ -24,6 +27,7 @@ export const phoneShares: IncomingShares = {
       if (url && isExtensionUrl(url)) ShareIntentModule?.getShareIntent(url)
       // A tapped link bypasses expo-share-intent, which ignores an intent with no type.
       else if (url?.toLowerCase().startsWith('magnet:')) listener(url)
+      else if (url?.startsWith(SHARED_TEXT)) listener(sharedTextIn(url))
     }
 
     const subscriptions = [
@@ -42,6 +46,11 @@ export const phoneShares: IncomingShares = {
 function isExtensionUrl(url: string): boolean {
   // Any web page can open one too, and the library crashes on one that has no fragment.
   return url.startsWith(`${getScheme()}://dataUrl=`) && /#\w+$/.test(url)
+}
+
+function sharedTextIn(url: string): string {
+  const [, text] = attempt(() => decodeURIComponent(url.slice(SHARED_TEXT.length)))
+  return text ?? ''
 }
 
 /** Android holds the share that created the activity until it is asked for, and gives it once. */

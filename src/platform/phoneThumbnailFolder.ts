@@ -1,7 +1,8 @@
 import { randomUUID } from 'expo-crypto'
 import { Directory, File, Paths } from 'expo-file-system'
+import { deleteAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy'
 
-import type { ThumbnailFolder } from '@/types/thumbnails'
+import type { ThumbnailFile, ThumbnailFolder } from '@/types/thumbnails'
 
 export const phoneThumbnailFolder: ThumbnailFolder = {
   find(name) {
@@ -25,15 +26,28 @@ export const phoneThumbnailFolder: ThumbnailFolder = {
 
   remove,
 
-  list: () =>
-    folder()
-      .list()
-      .filter((item) => item instanceof File)
-      .map(({ name, size, lastModified }) => ({ name, size, savedAt: lastModified ?? 0 })),
+  // One call at a time, since all of Expo's modules share the queue that these run on.
+  async removeMany(names) {
+    const { uri } = folder()
+    for (const name of names) await deleteAsync(Paths.join(uri, name), { idempotent: true })
+  },
 
-  totalBytes: () => folder().size ?? 0,
+  async list() {
+    const { uri } = folder()
+    const files: ThumbnailFile[] = []
+    for (const name of await readDirectoryAsync(uri)) {
+      const info = await getInfoAsync(Paths.join(uri, name))
+      if (info.exists) files.push({ name, size: info.size, savedAt: info.modificationTime * 1000 })
+    }
+    return files
+  },
 
-  clear: () => folder().delete(),
+  async totalBytes() {
+    const info = await getInfoAsync(folder().uri)
+    return info.exists ? info.size : 0
+  },
+
+  clear: async () => deleteAsync(folder().uri, { idempotent: true }),
 }
 
 /** Made on demand, since the system may empty the cache at any time. */

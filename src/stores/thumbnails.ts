@@ -18,9 +18,9 @@ export interface Thumbnails {
   load: (serverId: string, entry: FileEntry, signal: AbortSignal) => Promise<string | null>
   /** For a file that turned out not to be a picture, such as DSM's reply to a dead session. */
   discard: (serverId: string, entry: FileEntry) => void
-  discardServer: (serverId: string) => void
+  discardServer: (serverId: string) => Promise<void>
   /** Removes the oldest pictures until the cache is within its limit. */
-  trim: () => void
+  trim: () => Promise<void>
 }
 
 export function createThumbnails(folder: ThumbnailFolder, connections: Connections): Thumbnails {
@@ -43,19 +43,21 @@ export function createThumbnails(folder: ThumbnailFolder, connections: Connectio
 
     discard: (serverId, entry) => folder.remove(fileName(serverId, entry)),
 
-    discardServer(serverId) {
-      const files = folder.list().filter(({ name }) => name.startsWith(`${serverId}.`))
-      files.forEach(({ name }) => folder.remove(name))
+    async discardServer(serverId) {
+      const names = (await folder.list()).map(({ name }) => name)
+      await folder.removeMany(names.filter((name) => name.startsWith(`${serverId}.`)))
     },
 
-    trim() {
-      let excess = folder.totalBytes() - MAX_CACHE_BYTES
+    async trim() {
+      let excess = (await folder.totalBytes()) - MAX_CACHE_BYTES
       if (excess <= 0) return
-      for (const file of sortBy(folder.list(), ['savedAt'])) {
-        if (excess <= 0) return
-        folder.remove(file.name)
+      const oldest: string[] = []
+      for (const file of sortBy(await folder.list(), ['savedAt'])) {
+        if (excess <= 0) break
+        oldest.push(file.name)
         excess -= file.size
       }
+      await folder.removeMany(oldest)
     },
   }
 }

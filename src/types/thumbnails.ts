@@ -13,7 +13,9 @@ export interface ThumbnailFolder {
   /** Resolves to the local URI. A failure leaves no file under that name. */
   download: (name: string, source: HttpTarget, signal: AbortSignal) => Promise<string>
   remove: (name: string) => void
-  list: () => ThumbnailFile[]
-  totalBytes: () => number
-  clear: () => void
+  // The folder can hold tens of thousands of files, so these four work off the JavaScript thread.
+  removeMany: (names: string[]) => Promise<void>
+  list: () => Promise<ThumbnailFile[]>
+  totalBytes: () => Promise<number>
+  clear: () => Promise<void>
 }

@@ -51,7 +51,10 @@ describe('the app', () => {
   test('holds only the permissions that it uses', async () => {
     expect(await mergedPermissions()).toEqual([
       'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
       'android.permission.INTERNET',
+      'android.permission.MODIFY_AUDIO_SETTINGS',
       'android.permission.VIBRATE',
     ])
   })
@@ -99,6 +102,27 @@ describe('the app', () => {
     expect(modules.find(({ packageName }) => packageName === 'pinned-tunnel')).toMatchObject({
       projects: [{ modules: [{ classifier: 'app.farbay.pinnedtunnel.PinnedTunnelModule' }] }],
     })
+  })
+})
+
+describe("the app's own Kotlin", () => {
+  const readSource = (name: string) =>
+    readFileSync(join(project, `app/src/main/java/app/farbay/${name}.kt`), 'utf8')
+
+  test('sets up OkHttp before React Native makes a client', () => {
+    expect(readSource('MainApplication')).toMatch(/sendEachPostOnce\(\).*loadReactNative\(this\)/s)
+  })
+
+  test('forgets an old share before expo-share-intent can read it', () => {
+    expect(readSource('MainActivity')).toMatch(/forgetHandledIntent\(.*super\.onCreate/s)
+  })
+
+  test('keeps a share that restores the activity', () => {
+    expect(readSource('MainActivity')).toMatch(/fun onNewIntent\([^}]*keepAsInitialUrl/)
+  })
+
+  test.each(['SendOnce', 'LaunchIntent'])('includes %s.kt', (name) => {
+    expect(readSource(`hooks/${name}`)).toContain('package app.farbay.hooks')
   })
 })
 

@@ -26,7 +26,11 @@ describe('Info.plist', () => {
     ['allows plain HTTP to any name', 'NSAppTransportSecurity', { NSAllowsArbitraryLoads: true }],
     ['shares the downloads', 'UIFileSharingEnabled', true],
     ['lets the Files app open the downloads', 'LSSupportsOpeningDocumentsInPlace', true],
-    ['runs in the background only for picture-in-picture', 'UIBackgroundModes', ['audio']],
+    [
+      'runs in the background only for music and picture-in-picture',
+      'UIBackgroundModes',
+      ['audio'],
+    ],
   ])('%s', (_purpose, key, value) => {
     expect(info()[key]).toEqual(value)
   })
@@ -34,6 +38,8 @@ describe('Info.plist', () => {
   test('asks only for the local network and photos, in its own words', () => {
     const texts = Object.entries(info()).filter(([key]) => key.endsWith('UsageDescription'))
     expect(Object.fromEntries(texts)).toEqual({
+      NSCameraUsageDescription: expect.stringContaining('Farbay'),
+      NSPhotoLibraryAddUsageDescription: expect.stringContaining('your NAS'),
       NSLocalNetworkUsageDescription: expect.stringContaining('your NAS'),
       NSPhotoLibraryUsageDescription: expect.stringContaining('your NAS'),
     })

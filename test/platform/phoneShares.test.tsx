@@ -58,6 +58,12 @@ test('a page that launched the app is heard whole', async () => {
   expect(heard).toEqual([PAGE])
 })
 
+test('a page that made Android restore the app is heard whole', async () => {
+  const { heard } = await launch(`shared-text:${encodeURIComponent(PAGE)}`)
+
+  expect(heard).toEqual([PAGE])
+})
+
 test('a page that is shared to the running app is heard', async () => {
   const { heard } = await launch()
 

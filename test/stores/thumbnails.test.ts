@@ -1,3 +1,4 @@
+import { eventually } from '../support/eventually'
 import { startNas } from '../support/nas'
 import { startCoreWith } from '../support/startCore'
 
@@ -59,7 +60,7 @@ test('deleting a server removes its thumbnails', async () => {
 
   await core.servers.remove(serverId)
 
-  expect(files.size).toBe(0)
+  await eventually(() => expect(files.size).toBe(0))
 })
 
 test.each([
@@ -70,7 +71,7 @@ test.each([
   files.set('new', { name: 'new', size: 100 * MIB, savedAt: 2 })
   files.set('old', { name: 'old', size, savedAt: 1 })
 
-  core.thumbnails.trim()
+  await core.thumbnails.trim()
 
   expect([...files.keys()]).toEqual(kept)
 })

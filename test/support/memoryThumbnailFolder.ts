@@ -17,9 +17,10 @@ export function createMemoryThumbnailFolder(http: Http) {
       return uriOf(name)
     },
     remove: (name) => files.delete(name),
-    list: () => [...files.values()],
-    totalBytes: () => sumBy(folder.list(), (file) => file.size),
-    clear: () => files.clear(),
+    removeMany: async (names) => names.forEach((name) => files.delete(name)),
+    list: async () => [...files.values()],
+    totalBytes: async () => sumBy([...files.values()], (file) => file.size),
+    clear: async () => files.clear(),
   }
   return { ...folder, files }
 }

@@ -9,17 +9,16 @@ export default function ThumbnailCacheRow() {
   const { services, toasts } = useCore()
   const { thumbnailFolder } = services
   const [bytes, setBytes] = useState(0)
-  const measure = useCallback(() => setBytes(thumbnailFolder.totalBytes()), [thumbnailFolder])
+  const measure = useCallback(() => {
+    thumbnailFolder.totalBytes().then(setBytes, toasts.showError)
+  }, [thumbnailFolder, toasts])
   useFocusEffect(measure)
 
   function clear(): void {
-    try {
-      thumbnailFolder.clear()
-      toasts.show('Thumbnail cache cleared')
-    } catch (error) {
-      toasts.showError(error)
-    }
-    measure()
+    void thumbnailFolder
+      .clear()
+      .then(() => toasts.show('Thumbnail cache cleared'), toasts.showError)
+      .then(measure)
   }
 
   return (

@@ -28,6 +28,7 @@ export const phoneFileDialogs: FileDialogs = {
       mediaTypes: ['images', 'videos'],
       allowsMultipleSelection: true,
       quality: 1,
+      exif: true,
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
       shouldDownloadFromNetwork: true,
     })
@@ -47,9 +48,17 @@ async function fromDocument(document: DocumentPickerAsset): Promise<PickedFile> 
   return { name, mtime, uri, size }
 }
 
-async function fromPhoto({ uri, fileName }: ImagePickerAsset): Promise<PickedFile> {
+async function fromPhoto({ uri, fileName, exif }: ImagePickerAsset): Promise<PickedFile> {
   const { name, lastModified } = new File(uri)
-  return { name: fileName ?? name, mtime: lastModified ?? Date.now(), ...(await keep(uri, 'move')) }
+  // The file is the picker's fresh copy, so its own date is only that of the copying.
+  const mtime = timeTaken(exif) || lastModified || Date.now()
+  return { name: fileName ?? name, mtime, ...(await keep(uri, 'move')) }
+}
+
+/** NaN without a valid date. EXIF writes '2021:07:04 18:30:05', and only iOS passes its zone on. */
+function timeTaken(exif: ImagePickerAsset['exif']): number {
+  const [day, time] = String(exif?.DateTimeOriginal).split(' ')
+  return Date.parse(`${day.replaceAll(':', '-')}T${time}${exif?.OffsetTimeOriginal ?? ''}`)
 }
 
 async function keep(uri: string, how: 'move' | 'copy'): Promise<Pick<PickedFile, 'uri' | 'size'>> {

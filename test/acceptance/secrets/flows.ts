@@ -49,7 +49,7 @@ export const FLOWS: ((nas: FakeNas, phone: TestPhone) => Promise<unknown>)[] = [
   async function seeThumbnailOnNewSession(nas, phone) {
     nas.expireSessions()
     await tap('docs')
-    await waitFor(() => expect(phone.thumbnailFolder.list()).not.toEqual([]))
+    await waitFor(() => expect(phone.thumbnailFolder.files.size).toBeGreaterThan(0))
   },
 
   async function mistypeArchivePassword() {

@@ -27,6 +27,30 @@ test.each([
   expect(app.onNas()).toEqual({ [name]: 'photo' })
 })
 
+async function pickPhotoWith(exif: object | null) {
+  const uri = placeFile('file:///app/cache/ImagePicker/0F3A.heic', 'photo')
+  libraries.launchImageLibraryAsync.mockImplementationOnce(async (options) => ({
+    assets: [{ uri, exif: options.exif ? exif : null }],
+  }))
+  const [photo] = await fileDialogs.pickPhotos()
+  return photo
+}
+
+test.each([
+  ['in its own time zone', '+09:00', Date.UTC(2021, 6, 4, 9, 30, 5)],
+  ["in the phone's time zone if it names none", undefined, +new Date(2021, 6, 4, 18, 30, 5)],
+])('a photo keeps the time at which it was taken, %s', async (_case, zone, mtime) => {
+  const exif = { DateTimeOriginal: '2021:07:04 18:30:05', OffsetTimeOriginal: zone }
+  expect(await pickPhotoWith(exif)).toMatchObject({ mtime })
+})
+
+test.each([null, { DateTimeOriginal: '0000:00:00 00:00:00' }])(
+  'a photo whose EXIF is %j gets the date of its copy',
+  async (exif) => {
+    expect((await pickPhotoWith(exif)).mtime).toBeGreaterThan(Date.UTC(2025, 0, 1))
+  },
+)
+
 test('a cancelled picker gives no files', async () => {
   libraries.getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null })
   expect(await fileDialogs.pickDocuments({ multiple: false })).toEqual([])
