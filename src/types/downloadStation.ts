@@ -89,8 +89,8 @@ export interface DownloadStationCalls {
   defaultTaskFolder: () => Promise<string | null>
   setDefaultTaskFolder: (folder: string) => Promise<void>
 
-  /** DSM refuses a file whose name is not plain ASCII. */
-  uploadTorrent: (path: LocalPath) => Promise<TorrentDraft>
+  /** DSM refuses a file whose name is not plain ASCII. Null means that it started at once. */
+  uploadTorrent: (path: LocalPath, folder: string) => Promise<TorrentDraft | null>
   /** Resolves once the task exists. */
   startTorrent: (draftId: string, folder: string, fileIndexes: number[]) => Promise<void>
   discardTorrent: (draftId: string) => Promise<void>

@@ -3,8 +3,8 @@ import type { ErrorCode } from './errors'
 export interface LinkResult {
   link: string
   /**
-   * A queued link never left the phone, and goes when it can. An unknown one left and got no
-   * answer. Both stay in the outbox.
+   * A queued link has not reached the NAS, and goes when it can. An unknown one may have reached
+   * it. Both stay in the outbox.
    */
   outcome: 'added' | 'queued' | 'unknown' | 'failed'
   reason: string | null
@@ -21,6 +21,8 @@ export interface SendAttempt {
   destination: string
   /** Tasks that had the same link beforehand, and so prove nothing. */
   olderTaskIds: string[]
+  /** How many unanswered requests came before this one. */
+  repeats?: number
 }
 
 export interface OutboxEntry {
@@ -29,8 +31,8 @@ export interface OutboxEntry {
   folder: string
   link: string
   /**
-   * Only a queued link is sent unasked. A sent one is still to be looked for among the tasks, and
-   * becomes unknown if it is not there.
+   * Only a queued link is sent unasked. A sent one is still to be looked for among the tasks. If it
+   * is not there it is queued again, and after a few such tries it becomes unknown.
    */
   state: 'queued' | 'sent' | 'unknown' | 'failed'
   error: ErrorCode | null

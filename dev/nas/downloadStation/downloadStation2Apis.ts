@@ -35,7 +35,8 @@ export function createDownloadStation2Apis(station: Station): Feature<Drafts> {
       return { list_id: [], task_id: tasks.map(({ id }) => id) }
     }
     const torrent = uploadedTorrent(call)
-    if (!params.boolean('create_list')) {
+    // A torrent of one file leaves nothing to choose, so it starts at once.
+    if (!params.boolean('create_list') || !torrent.isFolder) {
       return { list_id: [], task_id: [startTorrent(station, call, torrent)] }
     }
     const listId = nextId('btdl')

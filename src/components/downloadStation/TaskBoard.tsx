@@ -19,7 +19,6 @@ import type { ServerTask } from '@/types/downloadStation'
 
 import AddTaskSheet from './adding/AddTaskSheet'
 import NoTaskList from './NoTaskList'
-import ServerNotices from './ServerNotices'
 import TaskList from './TaskList'
 import TotalSpeeds from './TotalSpeeds'
 import { useTaskCommands } from './useTaskCommands'
@@ -45,6 +44,7 @@ export default function TaskBoard({ listings, tasks, view, onChangeView, onRefre
   const selection = useTaskSelection(shown)
 
   const only = listings.length === 1 ? listings[0] : null
+  const isAnyRead = listings.some((listing) => listing.tasks)
 
   function addTask(): void {
     const { quickShare } = servers.store.getState()
@@ -68,7 +68,11 @@ export default function TaskBoard({ listings, tasks, view, onChangeView, onRefre
     <>
       <TotalSpeeds listings={listings} />
       <TabStrip
-        tabs={TASK_FILTERS.map((name) => ({ value: name, label: name, count: counts[name] ?? 0 }))}
+        tabs={TASK_FILTERS.map((name) => ({
+          value: name,
+          label: name,
+          count: isAnyRead ? (counts[name] ?? 0) : undefined,
+        }))}
         value={filter}
         onChange={(chosen) => {
           selection.clear()
@@ -80,7 +84,7 @@ export default function TaskBoard({ listings, tasks, view, onChangeView, onRefre
         tasks={shown}
         view={view}
         selection={selection}
-        header={<ServerNotices listings={listings} />}
+        listings={listings}
         onRefresh={onRefresh}
       />
       {selection.tasks.length > 0 ? (

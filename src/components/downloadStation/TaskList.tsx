@@ -1,51 +1,28 @@
 import { FlashList } from '@shopify/flash-list'
-import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import EmptyState from '@/components/common/EmptyState'
 import { usePullToRefresh } from '@/components/common/usePullToRefresh'
 import { keyOf } from '@/lib/downloadStation/taskRules'
-import type { TaskFilter, TaskView } from '@/lib/downloadStation/taskView'
+import type { TaskView } from '@/lib/downloadStation/taskView'
+import type { TaskListing } from '@/queries/useTaskLists'
 import { ADD_BUTTON_CLEARANCE, GUTTER, READABLE_COLUMN } from '@/theme/metrics'
 import type { ServerTask } from '@/types/downloadStation'
 
 import DownloadCard from './DownloadCard'
+import NoTasks from './NoTasks'
+import ServerNotices from './ServerNotices'
 import type { TaskSelection } from './useTaskSelection'
 
 interface Props {
   tasks: ServerTask[]
+  listings: TaskListing[]
   view: TaskView
   selection: TaskSelection
-  header: ReactElement
   onRefresh: () => Promise<unknown>
 }
 
-const NO_MATCH = {
-  glyph: 'search',
-  title: 'No task matches',
-  hint: 'Try fewer words, or another filter.',
-} as const
-
-const EMPTY_TITLES: Record<TaskFilter, string> = {
-  All: 'No downloads yet',
-  Active: 'Nothing is downloading',
-  Paused: 'Nothing is paused',
-  Finished: 'Nothing has finished',
-  Error: 'Nothing has failed',
-}
-
-export default function TaskList({ tasks, view, selection, header, onRefresh }: Props) {
+export default function TaskList({ tasks, listings, view, selection, onRefresh }: Props) {
   const refreshControl = usePullToRefresh(onRefresh)
-  const emptyState = view.search ? (
-    <EmptyState {...NO_MATCH} />
-  ) : (
-    <EmptyState
-      glyph="download"
-      title={EMPTY_TITLES[view.filter]}
-      hint="Tap + to add a link, or share one to Farbay from another app."
-    />
-  )
-
   return (
     <View style={styles.column}>
       <FlashList
@@ -64,8 +41,12 @@ export default function TaskList({ tasks, view, selection, header, onRefresh }: 
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        ListHeaderComponent={header}
-        ListEmptyComponent={<View style={styles.empty}>{emptyState}</View>}
+        ListHeaderComponent={<ServerNotices listings={listings} />}
+        ListEmptyComponent={
+          <View style={styles.empty}>
+            <NoTasks listings={listings} view={view} />
+          </View>
+        }
         contentContainerStyle={styles.list}
       />
     </View>

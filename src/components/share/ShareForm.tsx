@@ -8,6 +8,7 @@ import ErrorText from '@/components/common/ErrorText'
 import DestinationCard from '@/components/downloadStation/adding/DestinationCard'
 import LineResults from '@/components/downloadStation/adding/LineResults'
 import LinkLine from '@/components/downloadStation/adding/LinkLine'
+import SlowSendingNote from '@/components/downloadStation/adding/SlowSendingNote'
 import { useSending } from '@/components/downloadStation/adding/useSending'
 import { useCore } from '@/context/useCore'
 import { findLinks } from '@/lib/downloadStation/findLinks'
@@ -38,6 +39,7 @@ export default function ShareForm({ title, share, initialDestination, onDismiss 
       onDismiss={onDismiss}
       footer={<Button label="Send" disabled={!links} isBusy={sending.isBusy} onPress={send} />}
     >
+      {sending.isBusy && <SlowSendingNote />}
       {hasMoreThanLinks && (
         <AppText tone="inkSoft" numberOfLines={4}>
           {share.text.slice(0, SHOWN_CHARACTERS)}

@@ -9,6 +9,8 @@ import { withEncodedCommas, withoutPassword } from './links'
 
 // At 8 KiB a link, this stays well within the 2 MB that Android can read back.
 const MAX_ENTRIES = 100
+// A NAS that lists a link in a spelling of its own would otherwise be sent it without end.
+const MAX_REPEATS = 2
 
 type Request = Pick<OutboxEntry, 'id' | 'serverId' | 'folder' | 'link'>
 
@@ -45,17 +47,39 @@ export function withQueued(
 /** No password goes into plain storage, so a link that holds one waits only while the app runs. */
 export function toStoredEntry(entry: OutboxEntry): OutboxEntry {
   const link = withoutPassword(entry.link)
-  if (link === entry.link || entry.state !== 'queued') return { ...entry, link }
-  return { ...entry, link, state: 'failed', error: 'linkPasswordDropped' }
+  if (link === entry.link) return entry
+  return { ...entry, link, state: entry.attempt ? 'sent' : 'failed', error: 'linkPasswordDropped' }
+}
+
+/** Such a link can still be looked for among the tasks, but never be sent. */
+export function hasLostPassword({ error }: OutboxEntry): boolean {
+  return error === 'linkPasswordDropped'
+}
+
+/** Two requests with the same key ask for the same task. */
+export function requestKeyOf({ serverId, folder, link }: Omit<Request, 'id'>): string {
+  return JSON.stringify([serverId, folder, withoutPassword(link)])
 }
 
 function isSame(one: Request, other: Request): boolean {
-  return one.serverId === other.serverId && one.folder === other.folder && one.link === other.link
+  return requestKeyOf(one) === requestKeyOf(other)
 }
 
 /** `tasks` must have been listed before the link is sent. */
-export function planAttempt(tasks: DownloadTask[], link: string, destination: string): SendAttempt {
-  return { destination, olderTaskIds: tasksFor(tasks, link).map(({ id }) => id) }
+export function planAttempt(
+  tasks: DownloadTask[],
+  { link, attempt }: OutboxEntry,
+  destination: string,
+): SendAttempt {
+  const olderTaskIds = tasksFor(tasks, link).map(({ id }) => id)
+  return { destination, olderTaskIds, repeats: attempt ? (attempt.repeats ?? 0) + 1 : 0 }
+}
+
+/** What becomes of a link that got no answer, once the NAS is seen to have no task for it. */
+export function asNotListed(entry: OutboxEntry): OutboxEntry {
+  if (hasLostPassword(entry)) return { ...entry, state: 'failed' }
+  const mayRepeat = entry.state === 'sent' && (entry.attempt?.repeats ?? 0) < MAX_REPEATS
+  return { ...entry, state: mayRepeat ? 'queued' : 'unknown', error: 'linkNotListed' }
 }
 
 export function hasArrived(tasks: DownloadTask[], link: string, attempt: SendAttempt): boolean {
@@ -70,7 +94,7 @@ function tasksFor(tasks: DownloadTask[], link: string): DownloadTask[] {
   return tasks.filter(({ uri }) => spellings.includes(withoutPassword(uri)))
 }
 
-export function linkOutcomeOf(state: OutboxEntry['state'] | 'added'): LinkResult['outcome'] {
+export function linkOutcomeOf({ state }: OutboxEntry): LinkResult['outcome'] {
   return state === 'sent' ? 'unknown' : state
 }
 

@@ -1,10 +1,14 @@
 import { noDefaultFolderError } from '@/lib/api/dsm/downloadStation/destination'
-import { cancelledError, hasKind } from '@/lib/api/nasError'
-import { hasArrived, linkOutcomeOf, planAttempt } from '@/lib/downloadStation/outboxRules'
-import { describeErrorCode, errorCodeOf } from '@/lib/errorCodes'
+import { cancelledError, hasKind, isTransient } from '@/lib/api/nasError'
+import {
+  asNotListed,
+  hasArrived,
+  linkOutcomeOf,
+  planAttempt,
+} from '@/lib/downloadStation/outboxRules'
+import { appError, describeErrorCode, errorCodeOf } from '@/lib/errorCodes'
 import { ROOT } from '@/lib/files/paths'
 import type { CoreDeps } from '@/stores/coreDeps'
-import type { DownloadTask } from '@/types/downloadStation'
 import type { LinkResult, OutboxEntry, SendAttempt, SendOutcome } from '@/types/outbox'
 
 import type { OutboxEntries } from './outboxStore'
@@ -20,103 +24,104 @@ export type Deliver = (
   mayWait: (error: unknown) => boolean,
 ) => Promise<SendOutcome>
 
-interface TaskSnapshot {
-  tasks: DownloadTask[]
-  defaultFolder: string | null
-}
+type SentEntry = OutboxEntry & { attempt: SendAttempt }
 
-type EntryState = Pick<OutboxEntry, 'error' | 'attempt'> & { state: OutboxEntry['state'] | 'added' }
-
-const ADDED: EntryState = { state: 'added', error: null, attempt: null }
-
-/** Makes each entry a task at most once, and notes in the outbox how far it got. */
+/**
+ * Makes each entry a task at most once. The outbox is written twice, however many links there are:
+ * before the first leaves, and after the last.
+ */
 export function createDelivery(deps: CoreDeps, outbox: OutboxEntries, lists: TaskLists): Deliver {
   const { services, lifecycle, toasts, connections } = deps
 
-  /** Read before any link is sent. If this read fails, the link has not left and can stay queued. */
-  async function readSnapshot(serverId: string): Promise<TaskSnapshot> {
-    const defaultFolder = await connections.clientFor(serverId).defaultTaskFolder()
-    return { defaultFolder, tasks: await lists.read(serverId) }
-  }
-
-  async function advance(
-    entry: OutboxEntry,
-    { tasks, defaultFolder }: TaskSnapshot,
-  ): Promise<EntryState> {
-    const { link, folder, state, attempt } = entry
-    if (attempt && hasArrived(tasks, link, attempt)) return ADDED
-    if (state !== 'queued') return { state: 'unknown', error: 'linkNotListed', attempt }
-
-    const destination = folder === ROOT ? defaultFolder : folder
-    if (destination === null) throw noDefaultFolderError()
-    return send(entry, planAttempt(tasks, link, destination))
-  }
-
-  async function send(
-    { id, serverId, link }: OutboxEntry,
-    attempt: SendAttempt,
-  ): Promise<EntryState> {
-    // Stored first, so that after a kill the link is looked for rather than sent again.
-    await outbox.patch(id, { state: 'sent', error: 'linkNotConfirmed', attempt })
-    if (lifecycle.signal.aborted || !outbox.find(id)) throw cancelledError()
+  /** Resolves to null once the link is a task, and otherwise to what stays in the outbox. */
+  async function send(entry: SentEntry): Promise<OutboxEntry | null> {
+    const { id, serverId, link, attempt } = entry
+    if (lifecycle.signal.aborted) throw cancelledError()
+    if (!outbox.find(id)) return { ...entry, state: 'failed', error: 'cancelled' }
     try {
       await connections.clientFor(serverId).addTask(link, attempt.destination)
-      return ADDED
+      return null
     } catch (error) {
       if (!hasKind(error, 'answerLost')) throw error
     }
 
     await services.clock.wait(SETTLING_MS, lifecycle.signal)
     const tasks = await lists.tryRead(serverId)
-    if (!tasks) return { state: 'sent', error: 'linkNotConfirmed', attempt }
-    return hasArrived(tasks, link, attempt)
-      ? ADDED
-      : { state: 'unknown', error: 'linkNotListed', attempt }
-  }
-
-  async function record(
-    { id, link }: OutboxEntry,
-    { state, error, attempt }: EntryState,
-  ): Promise<LinkResult> {
-    const change = state === 'added' ? outbox.drop(id) : outbox.patch(id, { state, error, attempt })
-    // The result is reported even if it cannot be stored, since the NAS has already acted.
-    await change.catch(toasts.showError)
-    return { link, outcome: linkOutcomeOf(state), reason: error && describeErrorCode(error) }
+    if (!tasks) return { ...entry, error: 'linkNotConfirmed' }
+    return hasArrived(tasks, link, attempt) ? null : asNotListed(entry)
   }
 
   return async (serverId, entries, mayWait) => {
-    const outcome: SendOutcome = { results: [], lacksDefaultFolder: false }
-    let loadingSnapshot: Promise<TaskSnapshot> | null = null
+    // By id, what has become of each entry. Null stands for a task.
+    const settled = new Map<string, OutboxEntry | null>()
+    const unsettled = () => entries.filter(({ id }) => !settled.has(id))
+    const fail = (entry: OutboxEntry, error: unknown) =>
+      settled.set(entry.id, afterError(entry, mayWait(error) ? 'queued' : 'failed', error))
+    let lacksDefaultFolder = false
 
-    for (const entry of entries) {
-      let entryState: EntryState
-      try {
-        loadingSnapshot ??= readSnapshot(serverId)
-        const snapshot: TaskSnapshot = await loadingSnapshot
-        outcome.lacksDefaultFolder = snapshot.defaultFolder === null
-        entryState = await advance(entry, snapshot)
-      } catch (error) {
-        entryState = stateAfterError(entry, mayWait(error) ? 'queued' : 'failed', error)
+    /** Settles the entries that need no request. If its reads fail, no link has left. */
+    async function plan(): Promise<Map<string, SentEntry>> {
+      const defaultFolder = await connections.clientFor(serverId).defaultTaskFolder()
+      const tasks = await lists.read(serverId)
+      lacksDefaultFolder = defaultFolder === null
+
+      const planned = new Map<string, SentEntry>()
+      for (const entry of entries) {
+        const { id, link, folder, state } = entry
+        const destination = folder === ROOT ? defaultFolder : folder
+        if (entry.attempt && hasArrived(tasks, link, entry.attempt)) settled.set(id, null)
+        else if (state !== 'queued') settled.set(id, asNotListed(entry))
+        else if (destination === null) fail(entry, noDefaultFolderError())
+        else {
+          const attempt = planAttempt(tasks, entry, destination)
+          planned.set(id, { ...entry, state: 'sent', error: null, attempt })
+        }
       }
-      if (lifecycle.signal.aborted) throw cancelledError()
-      // This link got no answer, so the server may be gone. Reading its tasks again then fails before
-      // the next link is sent, which keeps that link queued instead of unconfirmed.
-      if (entryState.state === 'sent' && entry.state === 'queued') loadingSnapshot = null
-      outcome.results.push(await record(entry, entryState))
+      return planned
     }
 
-    if (outcome.results.some((result) => result.outcome === 'added')) void lists.tryRead(serverId)
-    return outcome
+    async function sendAll(planned: Map<string, SentEntry>): Promise<void> {
+      // Stored first, so that after a kill each link is looked for before it is sent again.
+      await outbox.replace(planned)
+      for (const entry of entries) {
+        const sent = planned.get(entry.id)
+        if (!sent) continue
+        try {
+          settled.set(entry.id, await send(sent))
+        } catch (error) {
+          if (isTransient(error)) throw error
+          fail(entry, error)
+        }
+        // The server has gone. The other links stay queued, rather than become unconfirmed too.
+        if (settled.get(entry.id)?.state === 'sent') throw appError('unreachable')
+      }
+    }
+
+    try {
+      if (entries.length > 0) await sendAll(await plan())
+    } catch (error) {
+      unsettled().forEach((entry) => fail(entry, error))
+    }
+    if (lifecycle.signal.aborted) throw cancelledError()
+
+    // A link that the user has removed meanwhile gets a result only if it became a task.
+    const results = entries
+      .filter(({ id }) => outbox.find(id) || !settled.get(id))
+      .map(({ id, link }) => toResult(link, settled.get(id)))
+    // The results are reported even if they cannot be stored, since the NAS has already acted.
+    await outbox.replace(settled).catch(toasts.showError)
+    if (results.some(({ outcome }) => outcome === 'added')) void lists.tryRead(serverId)
+    return { results, lacksDefaultFolder }
   }
 }
 
-/**
- * A link that was already sent keeps its state, since queueing it again could make a second task.
- */
-function stateAfterError(
-  entry: OutboxEntry,
-  state: 'queued' | 'failed',
-  error: unknown,
-): EntryState {
-  return entry.state === 'queued' ? { ...entry, state, error: errorCodeOf(error) } : entry
+/** A link that was already sent keeps its state, since it has yet to be looked for. */
+function afterError(entry: OutboxEntry, state: 'queued' | 'failed', error: unknown): OutboxEntry {
+  if (entry.state === 'queued') return { ...entry, state, error: errorCodeOf(error) }
+  return { ...entry, error: entry.error ?? 'linkNotConfirmed' }
+}
+
+function toResult(link: string, left?: OutboxEntry | null): LinkResult {
+  if (!left) return { link, outcome: 'added', reason: null }
+  return { link, outcome: linkOutcomeOf(left), reason: left.error && describeErrorCode(left.error) }
 }

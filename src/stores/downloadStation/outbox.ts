@@ -1,14 +1,17 @@
-import { difference, uniq } from 'es-toolkit'
+import { compact, difference, uniq } from 'es-toolkit'
 import type { StoreApi } from 'zustand/vanilla'
 
 import { isTransient } from '@/lib/api/nasError'
-import { failedLinks, withQueued } from '@/lib/downloadStation/outboxRules'
+import { withoutPassword } from '@/lib/downloadStation/links'
+import { failedLinks, hasLostPassword, withQueued } from '@/lib/downloadStation/outboxRules'
+import { appError } from '@/lib/errorCodes'
 import { UserFacingError } from '@/lib/errors'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { ServerPath } from '@/types/files'
 import type { OutboxEntry, SendOutcome } from '@/types/outbox'
 
 import { createDelivery } from './delivery'
+import { createLinksUnderWay } from './linksUnderWay'
 import { startOutboxRetries } from './outboxRetries'
 import { createOutboxEntries, type OutboxState } from './outboxStore'
 import type { TaskLists } from './taskLists'
@@ -30,15 +33,43 @@ export function createOutbox(deps: CoreDeps, lists: TaskLists): Outbox {
   const outbox = createOutboxEntries(deps)
   const { store } = outbox
   const deliver = createDelivery(deps, outbox, lists)
-  const flush = startOutboxRetries(deps, outbox, deliver)
-  const underWay = new Map<string, Promise<SendOutcome>>()
+  const underWay = createLinksUnderWay()
+  const flush = startOutboxRetries(deps, outbox, underWay, deliver)
 
-  /** An identical request joins the one under way, so that a double tap sends nothing twice. */
-  function deduplicate(request: unknown[], work: () => Promise<SendOutcome>): Promise<SendOutcome> {
-    const key = JSON.stringify(request)
-    const outcome = underWay.get(key) ?? work().finally(() => underWay.delete(key))
-    underWay.set(key, outcome)
-    return outcome
+  /** A link that is already on its way to that place is not sent again, and shares that result. */
+  async function send(
+    place: ServerPath,
+    links: string[],
+    replaced?: OutboxEntry,
+  ): Promise<SendOutcome> {
+    const requestFor = (link: string) => ({ serverId: place.serverId, folder: place.path, link })
+    const newLinks = links.filter((link) => !underWay.find(requestFor(link)))
+    const sendings = uniq(compact(links.map((link) => underWay.find(requestFor(link)))))
+    if (newLinks.length > 0) {
+      const requests = compact([...newLinks.map(requestFor), replaced])
+      sendings.push(underWay.during(requests, () => queueAndSend(place, newLinks, replaced?.id)))
+    }
+
+    const outcomes = await Promise.all(sendings)
+    const asked = links.map(withoutPassword)
+    return {
+      results: outcomes
+        .flatMap(({ results }) => results)
+        .filter(({ link }) => asked.includes(withoutPassword(link))),
+      lacksDefaultFolder: outcomes.some((outcome) => outcome.lacksDefaultFolder),
+    }
+  }
+
+  async function resend(id: string, place: ServerPath): Promise<SendOutcome> {
+    const entry = outbox.find(id)
+    if (!entry) throw new UserFacingError('That link has left the outbox in the meantime.')
+    if (hasLostPassword(entry)) throw appError('linkPasswordDropped')
+
+    const goesElsewhere = entry.serverId !== place.serverId || entry.folder !== place.path
+    const toOldPlace = goesElsewhere && underWay.find(entry)
+    if (!toOldPlace) return send(place, [entry.link], entry)
+    await toOldPlace
+    return resend(id, place)
   }
 
   async function queueAndSend(
@@ -79,17 +110,11 @@ export function createOutbox(deps: CoreDeps, lists: TaskLists): Outbox {
   return {
     store,
     flush,
-    send: (place, links) => deduplicate([place, links], () => queueAndSend(place, uniq(links))),
-
-    resend: (id, place) =>
-      deduplicate([id], async () => {
-        const entry = outbox.find(id)
-        if (!entry) throw new UserFacingError('That link has left the outbox in the meantime.')
-        return queueAndSend(place, [entry.link], id)
-      }),
+    send: (place, links) => send(place, uniq(links)),
+    resend,
 
     async remove(id) {
-      const { removed } = await outbox.drop(id)
+      const { removed } = await outbox.replace(new Map([[id, null]]))
       return removed.at(0)?.attempt === null ? 'withdrawn' : 'mayHaveArrived'
     },
   }

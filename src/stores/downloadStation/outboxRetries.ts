@@ -9,6 +9,7 @@ import { createServerBackoff } from '@/stores/servers/serverBackoff'
 import type { ErrorCode } from '@/types/errors'
 
 import type { Deliver } from './delivery'
+import type { LinksUnderWay } from './linksUnderWay'
 import { idleEntries, type OutboxEntries } from './outboxStore'
 
 const DEVICE_ERRORS: ErrorCode[] = ['keychainLocked', 'storageFailed', 'unexpected']
@@ -20,6 +21,7 @@ const DEVICE_ERRORS: ErrorCode[] = ['keychainLocked', 'storageFailed', 'unexpect
 export function startOutboxRetries(
   deps: CoreDeps,
   outbox: OutboxEntries,
+  underWay: LinksUnderWay,
   deliver: Deliver,
 ): (serverId: string) => Promise<void> {
   const { services, lifecycle, toasts, servers, connections } = deps
@@ -39,8 +41,10 @@ export function startOutboxRetries(
   function flush(serverId: string): Promise<void> {
     return queueFor(serverId)(async () => {
       if (lifecycle.signal.aborted) return
-      const entries = openEntries().filter((entry) => entry.serverId === serverId)
-      const { results } = await deliver(serverId, entries, mayWait)
+      const entries = openEntries().filter(
+        (entry) => entry.serverId === serverId && !underWay.find(entry),
+      )
+      const { results } = await underWay.during(entries, () => deliver(serverId, entries, mayWait))
       const serverName = servers.find(serverId)?.name ?? 'the server'
       const { failed, added } = countBy(results, ({ outcome }) => outcome)
       if (added) toasts.show(`Added ${describeCount(added, 'queued link')} to ${serverName}`)

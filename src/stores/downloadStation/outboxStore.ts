@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit'
+import { difference, isEqual } from 'es-toolkit'
 import pLimit from 'p-limit'
 import * as v from 'valibot'
 import { createStore, type StoreApi } from 'zustand/vanilla'
@@ -26,8 +26,8 @@ export interface OutboxEntries {
   store: StoreApi<OutboxState>
   find: (id: string) => OutboxEntry | undefined
   update: (change: (entries: OutboxEntry[]) => OutboxEntry[]) => Promise<Difference>
-  patch: (id: string, changes: Partial<OutboxEntry>) => Promise<Difference>
-  drop: (id: string) => Promise<Difference>
+  /** Replaces entries by id, in one write. Null drops one, and one that has gone stays gone. */
+  replace: (changes: Map<string, OutboxEntry | null>) => Promise<Difference>
 }
 
 const entrySchema = v.object({
@@ -37,7 +37,13 @@ const entrySchema = v.object({
   link: v.string(),
   state: v.picklist(['queued', 'sent', 'unknown', 'failed']),
   error: v.nullable(errorCodeSchema),
-  attempt: v.nullable(v.object({ destination: v.string(), olderTaskIds: v.array(v.string()) })),
+  attempt: v.nullable(
+    v.object({
+      destination: v.string(),
+      olderTaskIds: v.array(v.string()),
+      repeats: v.optional(v.number()),
+    }),
+  ),
 })
 
 export function idleEntries({ entries, sendingIds }: OutboxState): OutboxEntry[] {
@@ -61,6 +67,7 @@ export function createOutboxEntries({ storageRegistry, lifecycle }: CoreDeps): O
       if (lifecycle.signal.aborted) throw cancelledError()
       const before = store.getState().entries
       const entries = change(before)
+      if (isEqual(entries, before)) return { added: [], removed: [] }
       await stored.save(entries.map(toStoredEntry))
       store.setState({ entries })
       return { added: difference(entries, before), removed: difference(before, entries) }
@@ -70,10 +77,9 @@ export function createOutboxEntries({ storageRegistry, lifecycle }: CoreDeps): O
     store,
     update,
     find: (id) => store.getState().entries.find((entry) => entry.id === id),
-    patch: (id, changes) =>
+    replace: (changes) =>
       update((entries) =>
-        entries.map((entry) => (entry.id === id ? { ...entry, ...changes } : entry)),
+        entries.flatMap((entry) => (changes.has(entry.id) ? (changes.get(entry.id) ?? []) : entry)),
       ),
-    drop: (id) => update((entries) => entries.filter((entry) => entry.id !== id)),
   }
 }

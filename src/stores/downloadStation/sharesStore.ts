@@ -17,6 +17,8 @@ export interface Share {
 export interface Shares {
   /** Oldest first. A new share waits its turn, so it never changes what a tap is about to send. */
   store: StoreApi<{ waiting: Share[] }>
+  /** Opens the share sheet for this text, as if another app had shared it. */
+  receive: (text: string) => void
   /** Null with no servers. */
   defaultDestination: () => ServerPath | null
   /** Links that fail stay behind as the share's text. A share that is gone sends nothing. */
@@ -41,6 +43,7 @@ export function createShares(
 
   return {
     store,
+    receive,
     defaultDestination: () =>
       defaultShareDestination(servers.store.getState(), prefs.store.getState().activeServerId),
     dismiss: (id) => store.setState({ waiting: allBut(id) }),

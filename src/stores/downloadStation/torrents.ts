@@ -2,6 +2,7 @@ import { attemptAsync } from 'es-toolkit'
 
 import { noDefaultFolderError } from '@/lib/api/dsm/downloadStation/destination'
 import { hasKind } from '@/lib/api/nasError'
+import { linkProblem } from '@/lib/downloadStation/links'
 import { describeError, UserFacingError } from '@/lib/errors'
 import { ROOT } from '@/lib/files/paths'
 import { SCRATCH_FOLDER } from '@/lib/transfers/localPaths'
@@ -19,9 +20,15 @@ const MAX_TORRENT_BYTES = 10 * 1024 * 1024
 const TORRENT_OPENING = /^d\d{1,3}:/
 const OPENING_BYTES = 5
 
+/** It has either a draft whose files are still to be chosen, or a result. */
+export interface TorrentUpload extends SendOutcome {
+  place: ServerPath
+  draft: TorrentDraft | null
+}
+
 export interface Torrents {
-  /** Uploads the file, so that its content can be chosen from. Nothing starts yet. */
-  inspect: (serverId: string, file: PickedFile) => Promise<TorrentDraft>
+  /** Download Station may start a torrent of one file at once, so the upload needs a folder. */
+  upload: (place: ServerPath, file: PickedFile) => Promise<TorrentUpload>
   /** It never rejects. The one result names the torrent by its title. */
   start: (place: ServerPath, draft: TorrentDraft, fileIndexes: number[]) => Promise<SendOutcome>
   discard: (serverId: string, draft: TorrentDraft) => Promise<void>
@@ -35,7 +42,7 @@ export function createTorrents({ services, connections }: CoreDeps, lists: TaskL
     return TORRENT_OPENING.test(new TextDecoder().decode(opening))
   }
 
-  async function inspect(serverId: string, file: PickedFile): Promise<TorrentDraft> {
+  async function upload(place: ServerPath, file: PickedFile): Promise<TorrentUpload> {
     if (file.size > MAX_TORRENT_BYTES) {
       throw new UserFacingError(`“${file.name}” is too big. A .torrent file can have up to 10 MiB.`)
     }
@@ -46,43 +53,66 @@ export function createTorrents({ services, connections }: CoreDeps, lists: TaskL
       if (file.size < OPENING_BYTES || !(await opensAsTorrent(path))) {
         throw new UserFacingError(`“${file.name}” is not a .torrent file.`)
       }
-      const client = connections.clientFor(serverId)
-      // A read says why a server cannot be used, where an upload would only lose its answer.
-      await client.defaultTaskFolder()
-      return await client.uploadTorrent(path)
+      return await sendCopy(place, path, file.name)
     } finally {
       localFiles.remove(folder)
     }
   }
 
-  async function startIn(
-    { serverId, path }: ServerPath,
-    draft: TorrentDraft,
-    fileIndexes: number[],
-  ): Promise<void> {
-    const olderIds = new Set((await lists.read(serverId)).map(({ id }) => id))
-    const isItsTask = ({ id, title }: DownloadTask) => title === draft.title && !olderIds.has(id)
+  async function sendCopy(
+    place: ServerPath,
+    copy: LocalPath,
+    link: string,
+  ): Promise<TorrentUpload> {
+    const client = connections.clientFor(place.serverId)
+    const defaultFolder = await client.defaultTaskFolder()
+    const folder = place.path === ROOT ? defaultFolder : place.path
+    const sent = { place, draft: null, lacksDefaultFolder: defaultFolder === null }
+    if (folder === null) {
+      const reason = describeError(noDefaultFolderError())
+      return { ...sent, results: [{ link, outcome: 'failed', reason }] }
+    }
 
-    const client = connections.clientFor(serverId)
-    const [error] = await attemptAsync(() => client.startTorrent(draft.id, path, fileIndexes))
+    // An uploaded torrent's task has a plain name where others have their link.
+    const isItsTask = ({ uri, destination }: DownloadTask) =>
+      destination === folder && linkProblem(uri) !== null
+    const draft = await makeTask(place.serverId, isItsTask, () =>
+      client.uploadTorrent(copy, folder),
+    )
+    return { ...sent, draft, results: draft ? [] : [{ link, outcome: 'added', reason: null }] }
+  }
+
+  /** Resolves to null if the answer was lost and the new task shows in the list all the same. */
+  async function makeTask<Answer>(
+    serverId: string,
+    isItsTask: (task: DownloadTask) => boolean,
+    request: () => Promise<Answer>,
+  ): Promise<Answer | null> {
+    const olderIds = new Set((await lists.read(serverId)).map(({ id }) => id))
+    const [error, answer] = await attemptAsync(request)
     const tasks = await lists.tryRead(serverId)
-    const hasArrivedUnanswered = hasKind(error, 'answerLost') && tasks?.some(isItsTask)
-    if (error && !hasArrivedUnanswered) throw error
+    const hasArrived = tasks?.some((task) => !olderIds.has(task.id) && isItsTask(task))
+    if (error && !(hasKind(error, 'answerLost') && hasArrived)) throw error
+    return answer
   }
 
   return {
-    inspect,
+    upload,
 
     async start({ serverId, path }, draft, fileIndexes) {
       const link = draft.title
       let lacksDefaultFolder = false
       try {
-        const defaultFolder = await connections.clientFor(serverId).defaultTaskFolder()
+        const client = connections.clientFor(serverId)
+        const defaultFolder = await client.defaultTaskFolder()
         lacksDefaultFolder = defaultFolder === null
         const folder = path === ROOT ? defaultFolder : path
         if (folder === null) throw noDefaultFolderError()
 
-        await startIn({ serverId, path: folder }, draft, fileIndexes)
+        const isItsTask = ({ title }: DownloadTask) => title === draft.title
+        await makeTask(serverId, isItsTask, () =>
+          client.startTorrent(draft.id, folder, fileIndexes),
+        )
         return { results: [{ link, outcome: 'added', reason: null }], lacksDefaultFolder }
       } catch (error) {
         const outcome = hasKind(error, 'answerLost') ? 'unknown' : 'failed'

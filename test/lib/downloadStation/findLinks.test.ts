@@ -26,6 +26,14 @@ test.each([
   ],
   ['a link inside a magnet', `Sintel ${MAGNET}`, [MAGNET]],
   ['several links', `${WEB} and ${MAGNET}\r\n${OTHER}`, [WEB, MAGNET, OTHER]],
+  ['a semicolon between links', `${WEB};${OTHER}`, [WEB, OTHER]],
+  ['a file named after it', `Get ${WEB}, and see notes.txt`, [WEB]],
+  ['a remark in wide brackets', `下载${WEB}【推荐】`, [WEB]],
+  [
+    'a site named after it',
+    'https://news.example/story via example.com',
+    ['https://news.example/story'],
+  ],
   ['links that iOS joined', `${WEB},${OTHER}`, [WEB, OTHER]],
 ])('links are found in text with %s', (_, text, links) => {
   expect(findLinks(text)).toEqual(links)
@@ -66,4 +74,23 @@ test('a magnet with spaces in its name keeps its trackers', () => {
   expect(findLinks('magnet:?xt=urn:btih:aaaa&dn=Big Buck Bunny&tr=udp://t.example:80')).toEqual([
     'magnet:?xt=urn:btih:aaaa&dn=Big%20Buck%20Bunny&tr=udp://t.example:80',
   ])
+})
+
+test.each([
+  ['https://mirror.example/My File.zip', 'https://mirror.example/My%20File.zip'],
+  [
+    'Title\nhttps://mirror.example/A b/v1.2 c.7z?x=1',
+    'https://mirror.example/A%20b/v1.2%20c.7z?x=1',
+  ],
+  ['看 https://mirror.example/【字幕】ep1.mkv。', 'https://mirror.example/【字幕】ep1.mkv'],
+  ['magnet:?xt=urn:btih:aaaa&dn=Big Buck', 'magnet:?xt=urn:btih:aaaa&dn=Big%20Buck'],
+])('the name in %j stays whole', (text, link) => {
+  expect(findLinks(text)).toEqual([link])
+})
+
+test.each([
+  'Get https://mirror.example/My File.zip today',
+  'https://mirror.example/The.Big Film.mkv',
+])('"%s" is refused rather than cut at its space', (text) => {
+  expect(() => findLinks(text)).toThrow(/cannot tell where the link ends/)
 })

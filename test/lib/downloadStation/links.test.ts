@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 
-import { readLines, withoutTitles } from '@/lib/downloadStation/links'
+import { readLines, withoutPassword, withoutTitles } from '@/lib/downloadStation/links'
 
 const WEB = 'https://mirror.example/a.iso'
 const MAGNET = 'magnet:?xt=urn:btih:abc&dn=Sintel&tr=udp://tracker.example:80'
@@ -15,6 +15,8 @@ test.each([
   ['stray spaces', `  ${WEB}\u00a0\n\t${MAGNET} `],
   ['invisible marks', `\ufeff${WEB}\u200b\n\u200e${MAGNET}`],
   ['capital schemes', `${WEB.replace('https', 'HTTPS')}\n${MAGNET.replace('m', 'M')}`],
+  ['a comma between links', `${WEB},${MAGNET}`],
+  ['a semicolon between links', `${WEB}; ${MAGNET}`],
   ['a repeat', `${WEB}\n${MAGNET}\n${WEB}`],
 ])('text with %s reads as clean text does', (_, text) => {
   expect(readLines(text)).toEqual({ links: [WEB, MAGNET], skipped: [] })
@@ -51,8 +53,12 @@ test('20 lines are accepted, however many blank ones lie between', () => {
   expect(readLines(lines(20).replaceAll('\n', '\n\n')).links).toHaveLength(20)
 })
 
-test('21 lines are refused', () => {
-  expect(() => readLines(lines(21))).toThrow('Add at most 20 lines at once. There are 21.')
+test('a title above 20 links does not count as one', () => {
+  expect(readLines(`Season 1\n${lines(20)}`).links).toHaveLength(20)
+})
+
+test('21 links are refused', () => {
+  expect(() => readLines(lines(21))).toThrow('Add at most 20 links at once. There are 21.')
 })
 
 test('a link of 8 KiB is accepted', () => {
@@ -85,5 +91,21 @@ test.each(['https://a.example/1 https://a.example/2', 'hello\nhttps://a.example/
   'pasting %j loses nothing',
   (pasted) => {
     expect(withoutTitles(pasted)).toBe(pasted)
+  },
+)
+
+test.each(['secret', 'pass#7', 'what?', 'a/b', 'p@ss', '12#34', 'a:b'])(
+  'the password %s is taken out of a link',
+  (password) => {
+    expect(withoutPassword(`ftp://me:${password}@host:21/a@2x.iso`)).toBe(
+      'ftp://me@host:21/a@2x.iso',
+    )
+  },
+)
+
+test.each(['https://host:8443/a@2x.png', 'http://[2001:db8::1]/a@b', `${MAGNET}&x=a@b`])(
+  '%s has no password to take out',
+  (link) => {
+    expect(withoutPassword(link)).toBe(link)
   },
 )

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
 import { ACCOUNTS } from '../../../dev/fakeNas'
-import { LINK, linksOn, numberedLinks, SINTEL_TORRENT } from '../../support/downloadStation'
+import { CREATE, LINK, linksOn, numberedLinks, SINTEL_TORRENT } from '../../support/downloadStation'
 import { tap, type } from '../../support/gestures'
 import { startNas } from '../../support/nas'
 import { chooseFolder, openDownloads } from '../../support/openDownloads'
@@ -40,13 +40,13 @@ test('Paste puts the copied text on a line of its own', async () => {
   )
 })
 
-test('a 21st line is refused, and the text is kept', async () => {
+test('a 21st link is refused, and the text is kept', async () => {
   await openSheet()
   const text = numberedLinks(21).join('\n')
 
   await add(text)
 
-  await screen.findByText('Add at most 20 lines at once. There are 21.')
+  await screen.findByText('Add at most 20 links at once. There are 21.')
   expect(screen.getByLabelText('Links')).toHaveProp('value', text)
 })
 
@@ -58,6 +58,52 @@ test('only the line that failed stays in the box', async () => {
   await add(links.join('\r\n'))
 
   await waitFor(() => expect(screen.getByLabelText('Links')).toHaveProp('value', links[1]))
+})
+
+test('a skipped line stays in the box, to be corrected', async () => {
+  await openSheet()
+
+  await add(`${LINK}\nhtp://mirror.example/b.iso`)
+
+  await screen.findByRole('button', { name: 'Done' })
+  expect(screen.getByLabelText('Links')).toHaveProp('value', 'htp://mirror.example/b.iso')
+})
+
+test('the report lists a failure above the successes', async () => {
+  const { nas } = await openSheet()
+  nas.downloadStation.switches.taskLimit = 2
+
+  await add(numberedLinks(3).join('\n'))
+
+  expect((await screen.findAllByRole('listitem'))[0]).toHaveTextContent(/Failed/)
+})
+
+describe('closing the sheet while the NAS is slow', () => {
+  async function closeWhileSending() {
+    const { nas } = await openSheet()
+    const held = nas.inject(CREATE, { kind: 'holdRequest' })
+    await add(LINK)
+    await screen.findByText('Sending', { includeHiddenElements: true })
+    await tap('Close')
+    return { nas, held }
+  }
+
+  test('offers no Discard, and shows that the link is being sent', async () => {
+    await closeWhileSending()
+
+    expect(screen.queryByText('Discard')).toBeNull()
+    expect(await screen.findByText('Sending')).toBeOnTheScreen()
+  })
+
+  test('brings the link back if it is then refused', async () => {
+    const { nas, held } = await closeWhileSending()
+    nas.downloadStation.switches.taskLimit = 0
+
+    held.release()
+
+    await screen.findByRole('button', { name: 'Send' })
+    expect(screen.getByText(LINK)).toBeOnTheScreen()
+  })
 })
 
 describe('an account with no default folder', () => {

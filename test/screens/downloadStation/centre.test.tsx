@@ -185,6 +185,18 @@ describe('all servers', () => {
     expect(await screen.findByText('later.iso')).toBeOnTheScreen()
   })
 
+  test('with no list from any server, it does not say that there are no downloads', async () => {
+    const stopped = { packages: { DownloadStation: 'stopped' } }
+    const phone = createTestPhone()
+    await saveServer(phone, await startNas(stopped), { name: 'Office' })
+    await openDownloads(await startNas(stopped), { phone })
+
+    await tap('Download options')
+    await tap(/^All servers/)
+
+    expect(await screen.findByText('Could not list the downloads')).toBeOnTheScreen()
+  })
+
   test("an action goes to the task's own server, although the ids are the same", async () => {
     const office = await startNas()
     office.downloadStation.add({ title: 'office.iso' })

@@ -2,6 +2,7 @@ import { failedLinks } from '@/lib/downloadStation/outboxRules'
 
 import { ACCOUNTS } from '../../../dev/fakeNas'
 import { CREATE, LINK, linksOn, numberedLinks, startDownloads } from '../../support/downloadStation'
+import { eventually } from '../../support/eventually'
 
 const outcomes = ({ results }) => results.map(({ outcome }) => outcome)
 
@@ -85,7 +86,7 @@ describe('a create that gets no answer', () => {
     nas.downloadStation.add({ uri: LINK })
     nas.inject(CREATE, { kind: 'dropBefore' })
 
-    expect(outcomes(await outbox.send(place, [LINK]))).toEqual(['unknown'])
+    expect(outcomes(await outbox.send(place, [LINK]))).toEqual(['queued'])
   })
 
   test('is not proved by a new task with the same link in another folder', async () => {
@@ -96,17 +97,32 @@ describe('a create that gets no answer', () => {
 
     await outbox.flush(place.serverId)
 
-    expect(outbox.store.getState().entries).toMatchObject([{ link: LINK, state: 'unknown' }])
+    await eventually(() =>
+      expect(nas.downloadStation.tasks()).toMatchObject([
+        { destination: 'video' },
+        { destination: 'downloads' },
+      ]),
+    )
   })
 
-  test('is never sent again unasked', async () => {
+  test('is sent again once the NAS is seen to have no task for it', async () => {
     const { nas, outbox, place } = await startDownloads()
-    nas.inject(CREATE, { kind: 'html', status: 502 })
+    nas.inject(CREATE, { kind: 'dropBefore' })
+
     await outbox.send(place, [LINK])
+
+    await eventually(() => expect(linksOn(nas)).toEqual([LINK]))
+  })
+
+  test('is left to the user after three tries', async () => {
+    const { nas, outbox, place } = await startDownloads()
+    nas.inject(CREATE, { kind: 'html', status: 502 }, Infinity)
+    await outbox.send(place, [LINK])
+    await eventually(() => expect(outbox.store.getState().entries[0].state).toBe('unknown'))
 
     await outbox.flush(place.serverId)
 
-    expect(nas.callsTo(CREATE.api)).toHaveLength(1)
+    expect(nas.callsTo(CREATE.api)).toHaveLength(3)
   })
 
   test('is sent again when the user asks', async () => {

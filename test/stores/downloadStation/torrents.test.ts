@@ -1,4 +1,5 @@
-import { SINTEL_TORRENT, startDownloads } from '../../support/downloadStation'
+import { ACCOUNTS } from '../../../dev/fakeNas'
+import { CREATE, SINTEL_TORRENT, startDownloads } from '../../support/downloadStation'
 import { PROFILES } from '../../support/nas'
 
 const TEN_MIB = 10 * 1024 * 1024
@@ -6,7 +7,7 @@ const TEN_MIB = 10 * 1024 * 1024
 async function inspect(content = SINTEL_TORRENT, profile) {
   const started = await startDownloads({}, { profile })
   const file = started.phone.files.picked('シンテル.torrent', content)
-  return { ...started, draft: await started.torrents.inspect(started.serverId, file) }
+  return { ...started, ...(await started.torrents.upload(started.place, file)) }
 }
 
 describe.each(PROFILES)('a torrent file on DSM %s', (profile) => {
@@ -73,10 +74,41 @@ test.each([
 })
 
 test('an account without the right is told so before anything is uploaded', async () => {
-  const { nas, phone, torrents, serverId } = await startDownloads()
+  const { nas, phone, torrents, place } = await startDownloads()
   nas.downloadStation.switches.barsEveryAccount = true
 
-  const inspecting = torrents.inspect(serverId, phone.files.picked('a.torrent', SINTEL_TORRENT))
+  const inspecting = torrents.upload(place, phone.files.picked('a.torrent', SINTEL_TORRENT))
 
   await expect(inspecting).rejects.toThrow('This account may not use Download Station')
+})
+
+describe('a torrent of one file, which starts at once', () => {
+  async function uploadTo(path, { account, fault } = {}) {
+    const { nas, phone, torrents, serverId } = await startDownloads(account)
+    if (fault) nas.inject(CREATE, fault)
+    const file = phone.files.picked('a.torrent', 'd4:infod6:lengthi5000e4:name5:a.isoee')
+    return { nas, ...(await torrents.upload({ serverId, path }, file)) }
+  }
+
+  test('is reported as added', async () => {
+    expect(await uploadTo('/video')).toMatchObject({ draft: null, results: [{ outcome: 'added' }] })
+  })
+
+  test('goes to the chosen folder', async () => {
+    const { nas } = await uploadTo('/video')
+
+    expect(nas.downloadStation.tasks()).toMatchObject([{ destination: 'video' }])
+  })
+
+  test('is found in the list when its answer is lost', async () => {
+    const { results } = await uploadTo('/video', { fault: { kind: 'dropAfter' } })
+
+    expect(results).toMatchObject([{ outcome: 'added' }])
+  })
+
+  test('is not uploaded until there is a folder for it', async () => {
+    const { nas } = await uploadTo('/', { account: ACCOUNTS.family })
+
+    expect(nas.callsTo(CREATE.api)).toEqual([])
+  })
 })

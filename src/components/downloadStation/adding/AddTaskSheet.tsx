@@ -1,9 +1,9 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import Banner from '@/components/common/Banner'
 import BottomSheet from '@/components/common/BottomSheet'
 import Button from '@/components/common/Button'
-import ErrorText from '@/components/common/ErrorText'
 import TextField from '@/components/common/TextField'
 import { useCore } from '@/context/useCore'
 import { MAX_LINKS, readLines, type SkippedLine, withoutTitles } from '@/lib/downloadStation/links'
@@ -12,20 +12,27 @@ import type { ServerPath } from '@/types/files'
 
 import DestinationCard from './DestinationCard'
 import LineResults from './LineResults'
+import SlowSendingNote from './SlowSendingNote'
 import { useSending } from './useSending'
 import { useTorrentPicker } from './useTorrentPicker'
 
 interface Props {
   initialDestination: ServerPath
+  initialText?: string
+  /** What the user has to do with the initial text. */
+  notice?: string
   onClose: () => void
 }
 
-export default function AddTaskSheet({ initialDestination, onClose }: Props) {
+export default function AddTaskSheet(props: Props) {
+  const { initialDestination, initialText = '', notice, onClose } = props
   const { services, toasts, downloadStation } = useCore()
   const sending = useSending(initialDestination)
-  const torrent = useTorrentPicker()
-  const [text, setText] = useState('')
+  const torrent = useTorrentPicker(sending)
+  const [text, setText] = useState(initialText)
   const [skippedLines, setSkippedLines] = useState<SkippedLine[]>([])
+  const wasDismissed = useRef(false)
+  const isAdding = sending.isBusy && !torrent.isUploading
 
   async function paste(): Promise<void> {
     const pasted = withoutTitles(await services.pasteboard.read())
@@ -39,32 +46,43 @@ export default function AddTaskSheet({ initialDestination, onClose }: Props) {
     )
     if (!outcome) return
 
-    const { links, skipped } = readLines(text)
+    const { skipped } = readLines(text)
     const failed = failedLinks(outcome)
+    // The box has gone, so the share sheet takes over the links that would otherwise be lost.
+    if (wasDismissed.current && failed.length > 0) downloadStation.shares.receive(failed.join('\n'))
     if (failed.length === 0 && skipped.length === 0) return onClose()
     setSkippedLines(skipped)
-    // Only failed links stay, so that trying again repeats nothing that went through.
-    if (links.length > 0) setText(failed.join('\n'))
+    // What went through leaves the box, so that trying again repeats none of it.
+    setText([...failed, ...skipped.map(({ line }) => line)].join('\n'))
   }
 
   async function addTorrent(): Promise<void> {
-    const wasSent = await torrent.pick(sending.destination)
+    const wasSent = await torrent.pick()
     if (wasSent && !text.trim()) onClose()
   }
 
-  const isDone = sending.results.length > 0 && text === ''
+  function dismiss(): void {
+    wasDismissed.current = true
+    onClose()
+  }
+
+  const isOnlySkippedLeft = text === skippedLines.map(({ line }) => line).join('\n')
+  const isDone = sending.results.length > 0 && isOnlySkippedLeft
   const button = isDone ? (
     <Button label="Done" onPress={onClose} />
   ) : (
-    <Button label="Add" isBusy={sending.isBusy} onPress={add} />
+    <Button label="Add" isBusy={isAdding} disabled={sending.isBusy} onPress={add} />
   )
   return (
     <BottomSheet
       title="Add task"
-      hasUnsavedText={text.trim() !== ''}
-      onDismiss={onClose}
+      // Links that are being sent are in the outbox, so closing would not discard them.
+      hasUnsavedText={text.trim() !== initialText && !isAdding && !isDone}
+      onDismiss={dismiss}
       footer={button}
     >
+      {!!notice && <Banner glyph="key" message={notice} />}
+      {isAdding && <SlowSendingNote />}
       <LineResults results={sending.results} skipped={skippedLines} />
       <TextField
         multiline
@@ -91,11 +109,11 @@ export default function AddTaskSheet({ initialDestination, onClose }: Props) {
           glyph="file"
           label=".torrent file"
           isBusy={torrent.isUploading}
-          onPress={addTorrent}
+          disabled={sending.isBusy}
+          onPress={() => addTorrent().catch(toasts.showError)}
           style={styles.source}
         />
       </View>
-      <ErrorText message={torrent.error} />
       <DestinationCard
         destination={sending.destination}
         disabled={sending.isBusy}

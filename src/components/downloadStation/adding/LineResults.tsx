@@ -13,21 +13,29 @@ interface Props {
   skipped?: SkippedLine[]
 }
 
-/** Lists each line that was entered, with whether it was added and why not. */
+// A whole article can be pasted by mistake. Its lines all stay in the box.
+const MAX_SKIPPED_ROWS = 20
+
+/** Lists each line that was entered, with whether it was added and why not. Trouble comes first. */
 export default function LineResults({ results, skipped = [] }: Props) {
+  const rowsFor = (wanted: LinkResult['outcome']) =>
+    results
+      .filter(({ outcome }) => outcome === wanted)
+      .map(({ link, reason }) => ({
+        line: link,
+        reason,
+        label: OUTCOME_LABELS[wanted],
+        tone: OUTCOME_TONES[wanted],
+      }))
+  const skippedRows = skipped
+    .slice(0, MAX_SKIPPED_ROWS)
+    .map((row) => ({ ...row, label: 'Skipped', tone: 'caution' as const }))
   const rows = [
-    ...skipped.map(({ line, reason }) => ({
-      line,
-      reason,
-      label: 'Skipped',
-      tone: 'caution' as const,
-    })),
-    ...results.map(({ link, reason, outcome }) => ({
-      line: link,
-      reason,
-      label: OUTCOME_LABELS[outcome],
-      tone: OUTCOME_TONES[outcome],
-    })),
+    ...rowsFor('failed'),
+    ...rowsFor('unknown'),
+    ...skippedRows,
+    ...rowsFor('queued'),
+    ...rowsFor('added'),
   ]
   if (rows.length === 0) return null
 

@@ -9,9 +9,9 @@ import { ROOT } from '@/lib/files/paths'
 import type { ServerPath } from '@/types/files'
 import type { LinkResult, SendOutcome } from '@/types/outbox'
 
-type Send = (destination: ServerPath) => Promise<SendOutcome>
+type Send<Outcome> = (destination: ServerPath) => Promise<Outcome>
 
-interface Sending {
+export interface Sending {
   destination: ServerPath
   setDestination: (destination: ServerPath) => void
   isBusy: boolean
@@ -19,7 +19,7 @@ interface Sending {
   /** The result for each link of the last attempt. */
   results: LinkResult[]
   /** Shows the outcome in a toast. Resolves to null, with `error` set, if `send` rejects. */
-  submit: (send: Send) => Promise<SendOutcome | null>
+  submit: <Outcome extends SendOutcome>(send: Send<Outcome>) => Promise<Outcome | null>
 }
 
 /** The destination and the sending state of a sheet that adds tasks. */
@@ -32,7 +32,10 @@ export function useSending(initialDestination: ServerPath): Sending {
   const [error, setError] = useState<string | null>(null)
   const [results, setResults] = useState<LinkResult[]>([])
 
-  async function sendTo(target: ServerPath, send: Send): Promise<SendOutcome> {
+  async function sendTo<Outcome extends SendOutcome>(
+    target: ServerPath,
+    send: Send<Outcome>,
+  ): Promise<Outcome> {
     const outcome = await send(target)
     if (!outcome.lacksDefaultFolder) return outcome
 
@@ -51,7 +54,7 @@ export function useSending(initialDestination: ServerPath): Sending {
     return outcome
   }
 
-  async function submit(send: Send): Promise<SendOutcome | null> {
+  async function submit<Outcome extends SendOutcome>(send: Send<Outcome>): Promise<Outcome | null> {
     setBusy(true)
     setError(null)
     try {

@@ -2,49 +2,46 @@ import { useState } from 'react'
 
 import { useCore } from '@/context/useCore'
 import { useSheets } from '@/context/useSheets'
-import { describeError } from '@/lib/errors'
-import type { TorrentDraft } from '@/types/downloadStation'
-import type { ServerPath } from '@/types/files'
+import { failedLinks } from '@/lib/downloadStation/outboxRules'
+import type { TorrentUpload } from '@/stores/downloadStation/torrents'
 
 import TorrentSheet from './TorrentSheet'
+import type { Sending } from './useSending'
 
 interface TorrentPicker {
   /** Asks for a file, and then which of its files to download. Resolves to false if none will be. */
-  pick: (destination: ServerPath) => Promise<boolean>
+  pick: () => Promise<boolean>
   isUploading: boolean
-  error: string | null
 }
 
-export function useTorrentPicker(): TorrentPicker {
-  const { services, toasts, downloadStation } = useCore()
+export function useTorrentPicker(sending: Sending): TorrentPicker {
+  const { services, downloadStation } = useCore()
+  const { torrents } = downloadStation
   const sheets = useSheets()
   const [isUploading, setUploading] = useState(false)
-  const [error, setError] = useState<string | null>(null)
 
-  async function upload(serverId: string): Promise<TorrentDraft | null> {
-    setError(null)
+  async function upload(): Promise<TorrentUpload | null> {
     setUploading(true)
     try {
       const file = (await services.fileDialogs.pickDocuments({ multiple: false })).at(0)
-      return file ? await downloadStation.torrents.inspect(serverId, file) : null
-    } catch (failure) {
-      setError(describeError(failure))
-      return null
+      return file ? await sending.submit((destination) => torrents.upload(destination, file)) : null
     } finally {
       setUploading(false)
     }
   }
 
-  async function pick(destination: ServerPath): Promise<boolean> {
-    const draft = await upload(destination.serverId)
-    if (!draft) return false
+  async function pick(): Promise<boolean> {
+    const uploaded = await upload()
+    if (!uploaded) return false
+    const { draft, place } = uploaded
+    if (!draft) return failedLinks(uploaded).length === 0
+
     const wasSent = await sheets.open<true>((close) => (
-      <TorrentSheet draft={draft} initialDestination={destination} onClose={close} />
+      <TorrentSheet draft={draft} initialDestination={place} onClose={close} />
     ))
-    if (!wasSent)
-      downloadStation.torrents.discard(destination.serverId, draft).catch(toasts.showError)
+    if (!wasSent) await torrents.discard(place.serverId, draft)
     return wasSent ?? false
   }
 
-  return { pick, isUploading, error }
+  return { pick, isUploading }
 }

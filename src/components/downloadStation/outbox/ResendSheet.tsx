@@ -2,11 +2,13 @@ import Banner from '@/components/common/Banner'
 import BottomSheet from '@/components/common/BottomSheet'
 import Button from '@/components/common/Button'
 import ErrorText from '@/components/common/ErrorText'
+import AddTaskSheet from '@/components/downloadStation/adding/AddTaskSheet'
 import DestinationCard from '@/components/downloadStation/adding/DestinationCard'
 import LinkLine from '@/components/downloadStation/adding/LinkLine'
+import SlowSendingNote from '@/components/downloadStation/adding/SlowSendingNote'
 import { useSending } from '@/components/downloadStation/adding/useSending'
 import { useCore } from '@/context/useCore'
-import { failedLinks } from '@/lib/downloadStation/outboxRules'
+import { failedLinks, hasLostPassword } from '@/lib/downloadStation/outboxRules'
 import type { OutboxEntry } from '@/types/outbox'
 
 interface Props {
@@ -23,6 +25,16 @@ export default function ResendSheet({ entry, onClose }: Props) {
     if (outcome && failedLinks(outcome).length === 0) onClose()
   }
 
+  if (hasLostPassword(entry)) {
+    return (
+      <AddTaskSheet
+        initialDestination={sending.destination}
+        initialText={entry.link}
+        notice="Put the password back after the username, as in name:password@host."
+        onClose={onClose}
+      />
+    )
+  }
   return (
     <BottomSheet
       title="Link in the outbox"
@@ -30,10 +42,11 @@ export default function ResendSheet({ entry, onClose }: Props) {
       footer={<Button label="Send now" isBusy={sending.isBusy} onPress={send} />}
     >
       <LinkLine link={entry.link} />
-      {entry.attempt && (
+      {entry.attempt && entry.error && (
         <Banner message="This link was sent once and got no answer. It could end up being downloaded twice." />
       )}
       <ErrorText message={sending.error ?? sending.results.at(0)?.reason} />
+      {sending.isBusy && <SlowSendingNote />}
       <DestinationCard
         destination={sending.destination}
         disabled={sending.isBusy}

@@ -128,7 +128,7 @@ export function createNasClient({
       }),
     defaultTaskFolder: () => readDefaultFolder(dsm),
     setDefaultTaskFolder: (folder) => setDefaultFolder(dsm, folder),
-    uploadTorrent: (path) => uploadTorrent(dsm, services.fileTransport, path),
+    uploadTorrent: (path, folder) => uploadTorrent(dsm, services.fileTransport, path, folder),
     startTorrent: (draftId, folder, fileIndexes) =>
       startTorrent(dsm, { draftId, folder, fileIndexes, betweenPolls: betweenPolls() }),
     discardTorrent: (draftId) => discardTorrent(dsm, draftId),

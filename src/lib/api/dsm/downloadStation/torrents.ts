@@ -16,13 +16,11 @@ const DRAFT_API = 'SYNO.DownloadStation2.Task.List'
 const START_API = 'SYNO.DownloadStation2.Task.List.Polling'
 const FILE_PART = 'torrent'
 
-// Unlike those of File Station, these parts are JSON. The folder is chosen at the start.
-const UPLOAD_PARTS = mapValues(
-  { type: 'file', file: [FILE_PART], destination: '', create_list: true },
-  (value) => JSON.stringify(value),
-)
-
-const uploadSchema = v.object({ list_id: v.tuple([v.string()]) })
+// A torrent of one file leaves nothing to choose, and can become a task at once.
+const uploadSchema = v.union([
+  v.object({ list_id: v.tuple([v.string()]) }),
+  v.object({ task_id: v.tuple([v.string()]) }),
+])
 
 const draftSchema = v.object({
   title: v.string(),
@@ -45,7 +43,13 @@ export async function uploadTorrent(
   dsm: Dsm,
   fileTransport: FileTransport,
   path: LocalPath,
-): Promise<TorrentDraft> {
+  folder: string,
+): Promise<TorrentDraft | null> {
+  // Unlike those of File Station, these parts are JSON.
+  const parts = mapValues(
+    { type: 'file', file: [FILE_PART], destination: toDestination(folder), create_list: true },
+    (value) => JSON.stringify(value),
+  )
   await assertDownloadStation2(dsm)
   const upload = await dsm.invoke('write', CREATE_CALL, async (invocation) => {
     const response = await sendFile(fileTransport, {
@@ -53,11 +57,12 @@ export async function uploadTorrent(
       tunnelled: invocation.route.tunnelled,
       uri: path,
       fieldName: FILE_PART,
-      fields: { ...CREATE_CALL, version: String(invocation.endpoint.version), ...UPLOAD_PARTS },
+      fields: { ...CREATE_CALL, version: String(invocation.endpoint.version), ...parts },
     })
     return readReply(CREATE_CALL.api, response, uploadSchema)
   })
 
+  if (!('list_id' in upload)) return null
   const [id] = upload.list_id
   const params = { list_id: id }
   return { id, ...(await dsm.read({ api: DRAFT_API, method: 'get', params, schema: draftSchema })) }

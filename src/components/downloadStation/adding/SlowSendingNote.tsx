@@ -1,0 +1,23 @@
+import { useEffect, useState } from 'react'
+
+import Banner from '@/components/common/Banner'
+
+const SLOW_AFTER_MS = 4000
+
+/** Render it while links are being sent. It shows once that has taken a few seconds. */
+export default function SlowSendingNote() {
+  const [isSlow, setSlow] = useState(false)
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), SLOW_AFTER_MS)
+    return () => clearTimeout(timer)
+  }, [])
+
+  if (!isSlow) return null
+  return (
+    <Banner
+      glyph="clock"
+      message="The server is slow to answer. You can close this, and sending goes on in Downloads."
+    />
+  )
+}
