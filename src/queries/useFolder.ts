@@ -57,14 +57,15 @@ export function trimClosedListings(client: QueryClient): () => void {
 
 export function useFolder(folder: ServerPath, options: Options = {}): FolderListing {
   const { order, foldersOnly, isVisible = true } = options
-  const { connections } = useCore()
+  const { connections, hiddenFolders } = useCore()
   const queryKey = [folder.serverId, 'folder', folder.path, { order, foldersOnly }]
   const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam: cursor, signal }) =>
-      connections
-        .clientFor(folder.serverId)
-        .listPage(folder.path, { order, foldersOnly, cursor, signal }),
+    async queryFn({ pageParam: cursor, signal }) {
+      const client = connections.clientFor(folder.serverId)
+      const page = await client.listPage(folder.path, { order, foldersOnly, cursor, signal })
+      return { ...page, entries: hiddenFolders.leaveOut(page.entries) }
+    },
     initialPageParam: null as PageCursor | null,
     getNextPageParam: (page) => page.next,
     staleTime: FRESH_FOR_MS,

@@ -3,6 +3,7 @@ import { createStorageRegistry, type StorageRegistry } from '@/lib/storage/stora
 import type { ServerPath } from '@/types/files'
 import type { Services } from '@/types/services'
 
+import { createHiddenFolders, type HiddenFolders } from './hiddenFolders'
 import { createLifecycle, type Lifecycle } from './lifecycle'
 import { createPathGuard, type PathGuard } from './pathGuard'
 import { createPrefs, type Prefs } from './prefsStore'
@@ -28,6 +29,7 @@ export interface CoreDeps {
   connections: Connections
   thumbnails: Thumbnails
   pathGuard: PathGuard
+  hiddenFolders: HiddenFolders
   /** Whatever may have changed a folder says so here, and its listing is read again. */
   folderChanges: Emitter<ServerPath>
 }
@@ -63,5 +65,12 @@ export function createCoreDeps(services: Services): CoreDeps {
   const connections = createConnections(parts)
   const thumbnails = createThumbnails(services.thumbnailFolder, connections)
   const pathGuard = createPathGuard(servers)
-  return { ...parts, connections, thumbnails, pathGuard, folderChanges: createEmitter() }
+  return {
+    ...parts,
+    connections,
+    thumbnails,
+    pathGuard,
+    hiddenFolders: createHiddenFolders(),
+    folderChanges: createEmitter(),
+  }
 }

@@ -12,6 +12,11 @@ export interface UploadOptions extends TransferOptions {
   mtime?: number
 }
 
+export interface DownloadResult {
+  /** The file kept growing on the NAS, as a log does. The copy is what it held when it was fetched. */
+  wasChanging: boolean
+}
+
 export interface TransferCalls {
   /** Stores the file under the name that it has on the phone. It never replaces another. */
   upload: (source: LocalUri, folder: string, options?: UploadOptions) => Promise<void>
@@ -19,7 +24,11 @@ export interface TransferCalls {
    * Fetches a file, or a folder as a zip. Nothing is at `destination` until it has been checked.
    * Another call for the same destination goes on from where this one broke off.
    */
-  download: (path: string, destination: LocalPath, options?: TransferOptions) => Promise<void>
+  download: (
+    path: string,
+    destination: LocalPath,
+    options?: TransferOptions,
+  ) => Promise<DownloadResult>
 }
 
 export type TransferState = 'queued' | 'running' | 'done' | 'failed' | 'cancelled'

@@ -24,7 +24,7 @@ describe.each(PROFILES)('a download from DSM %s', (profile) => {
         .callsTo(DOWNLOAD.api)
         .filter(DOWNLOAD.when)
         .map(({ headers }) => headers.range)
-    return { nas, phone, download, rangesAsked }
+    return { nas, phone, client, download, rangesAsked }
   }
 
   test('signs in again when the first byte shows that the session has ended', async () => {
@@ -114,6 +114,34 @@ describe.each(PROFILES)('a download from DSM %s', (profile) => {
     nas.files.write(PATH, 'n'.repeat(CONTENT.length))
     secondHalf.release()
     expect(await downloading).toBe('n'.repeat(CONTENT.length))
+  })
+
+  describe('of a log that gains a line with every request', () => {
+    async function startWithLog() {
+      const app = await start()
+      app.nas.decideFaultsWith(() => {
+        app.nas.files.write(PATH, `${app.nas.files.readText(PATH)}line\n`)
+        return undefined
+      })
+      return app
+    }
+
+    test('gives the text as it was when it was fetched', async () => {
+      const { download } = await startWithLog()
+      expect(await download()).toMatch(new RegExp(`^${CONTENT}(line\n)+$`))
+    })
+
+    test('says that the file was changing', async () => {
+      const { client } = await startWithLog()
+      expect(await client.download(PATH, DESTINATION)).toEqual({ wasChanging: true })
+    })
+
+    test('never takes an error for the text', async () => {
+      const { nas, download } = await startWithLog()
+      nas.files.write(PATH, 'x'.repeat(DEAD_SESSION_REPLY.length - 35))
+      nas.inject(DOWNLOAD, { kind: 'error', code: 119 }, Infinity)
+      await expect(download()).rejects.toThrow('does not arrive whole')
+    })
   })
 
   test("refuses a folder's zip that has no end record", async () => {

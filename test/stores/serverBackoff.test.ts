@@ -80,3 +80,9 @@ test('a wait does not end while the app is in the background', async () => {
 
   expect(await measureWait()).toBe(90_000)
 })
+
+test('a Retry that came during the try spares one wait', async () => {
+  core.connections.retry(SERVER_ID)
+
+  expect(await measureWaits(2)).toEqual([0, 4000])
+})

@@ -16,14 +16,14 @@ interface Props {
 
 /** The bars below a folder's rows: its server's jobs, then the selection or the clipboard. */
 export default function FolderBars({ folder, selection }: Props) {
-  const { connections } = useCore()
+  const { connections, hiddenFolders } = useCore()
   const isSelecting = useIsSelecting(selection)
 
   /** The recycle bin is left out, since it would rule out Cut and Delete for all the rest. */
   async function loadAll(): Promise<FileEntry[]> {
     const client = connections.clientFor(folder.serverId)
     const entries = await client.list(folder.path, { atMost: MAX_SELECTED_ITEMS })
-    return entries.filter(({ path }) => !isRecycleBin(path))
+    return hiddenFolders.leaveOut(entries).filter(({ path }) => !isRecycleBin(path))
   }
 
   return (

@@ -28,6 +28,8 @@ export type NasErrorKind =
   | 'invalidInput'
   | 'cancelled'
 
+const BUSY_CODES = [109, 110, 111, 117, 118]
+
 interface Details {
   /** DSM's error code. Where one code wraps another, this is the inner one. */
   code?: number
@@ -86,6 +88,18 @@ export function needsUser(error: unknown): boolean {
  */
 export function isTransient(error: unknown): error is NasError {
   return isConnectionError(error) || needsUser(error) || hasKind(error, 'answerLost', 'cancelled')
+}
+
+/** DSM has done nothing, and asks to be tried again later. */
+export function isServerBusy(error: unknown): error is NasError {
+  return (
+    error instanceof NasError && (hasCode(error, ...BUSY_CODES) || error.errorCode === 'file:402')
+  )
+}
+
+/** The volume is full, or the account's quota is used up. */
+export function isServerFull(error: unknown): error is NasError {
+  return error instanceof NasError && ['file:415', 'file:416'].includes(error.errorCode ?? '')
 }
 
 /** Stops an action before any request is sent. */

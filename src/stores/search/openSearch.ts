@@ -65,7 +65,7 @@ export function openSearch(
 
   /** The NAS goes on listing a hit that was deleted or moved after it was found. */
   async function filterHits(found: FileEntry[]): Promise<FileEntry[]> {
-    const matches = found.filter(({ name }) => isMatch(name))
+    const matches = deps.hiddenFolders.leaveOut(found).filter(({ name }) => isMatch(name))
     const gone = await findGone(matches, [...changedFolders])
     return matches.filter(({ path }) => !gone.has(path))
   }

@@ -36,6 +36,8 @@ export interface Connections {
   retry: (serverId: string) => void
   /** Tells of a server that is worth another try: after Retry, a new password or a new network. */
   onRetry: Emitter<string>['subscribe']
+  /** How often `onRetry` has told of that server. */
+  retryCountOf: (serverId: string) => number
   /** Tells of a server each time it answers a request. */
   onAnswer: Emitter<string>['subscribe']
 }
@@ -63,6 +65,8 @@ export function createConnections(parts: Parts): Connections {
   const routes = createUnguardedCache(parts, 'routes', cachedRouteSchema)
   const apis = createUnguardedCache(parts, 'apis', apiListSchema)
   const retries = createEmitter<string>()
+  const retryCounts = new Map<string, number>()
+  const retryCountOf = (serverId: string) => retryCounts.get(serverId) ?? 0
   const answers = createEmitter<string>()
   const open = new Map<string, Connection>()
 
@@ -108,6 +112,7 @@ export function createConnections(parts: Parts): Connections {
 
   function retry(serverId: string): void {
     open.get(serverId)?.router.forget()
+    retryCounts.set(serverId, retryCountOf(serverId) + 1)
     retries.emit(serverId)
   }
 
@@ -133,6 +138,7 @@ export function createConnections(parts: Parts): Connections {
     clientFor,
     retry,
     onRetry: retries.subscribe,
+    retryCountOf,
     onAnswer: answers.subscribe,
   }
 }

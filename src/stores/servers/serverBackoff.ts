@@ -27,6 +27,7 @@ export function createServerBackoff(deps: CoreDeps, serverId: string): ServerBac
   const { services, lifecycle, servers, connections } = deps
   const { clock, foreground } = services
   let delayMs = FIRST_DELAY_MS
+  let retriesSeen = connections.retryCountOf(serverId)
 
   const retried: Trigger = (endWait) => connections.onRetry((id) => id === serverId && endWait())
   const removed: Trigger = (endWait) => servers.onRemoved((id) => id === serverId && endWait())
@@ -47,7 +48,10 @@ export function createServerBackoff(deps: CoreDeps, serverId: string): ServerBac
       const waitMs = needsUser(error) ? LONGEST_DELAY_MS : delayMs
       const triggers = [inForegroundAfter(waitMs), retried, removed, reopened]
       if (isConnectionError(error) || hasKind(error, 'answerLost')) triggers.push(answered)
-      await waitForAny(triggers, lifecycle.signal)
+      // A try that began before a Retry or a new network says nothing about the next one.
+      const wasRetriedMeanwhile = connections.retryCountOf(serverId) > retriesSeen
+      if (!wasRetriedMeanwhile) await waitForAny(triggers, lifecycle.signal)
+      retriesSeen = connections.retryCountOf(serverId)
       delayMs = Math.min(delayMs * 2, LONGEST_DELAY_MS)
     },
   }

@@ -2,7 +2,7 @@ import * as v from 'valibot'
 
 import { appError } from '@/lib/errorCodes'
 import { describeError } from '@/lib/errors'
-import { parentOf } from '@/lib/files/paths'
+import { nameOf, parentOf } from '@/lib/files/paths'
 import type { CoreDeps } from '@/stores/coreDeps'
 import { readWithRetry } from '@/stores/servers/serverBackoff'
 
@@ -82,6 +82,9 @@ export function createTemporaryFolders(
     }
   }
 
+  deps.hiddenFolders.addSource(() =>
+    [...folders.keys()].filter((path) => !failedToDelete.has(path)).map(nameOf),
+  )
   // A delete that failed is tried again after Retry, a new network, a new password or a restart.
   connections.onRetry(() => failedToDelete.clear())
 

@@ -16,7 +16,7 @@ import { assertFreeSpace } from '@/lib/transfers/limits'
 import type { FileEntry } from '@/types/files'
 import type { HttpTarget } from '@/types/http'
 import type { FileServices, LocalPath } from '@/types/localFiles'
-import type { TransferOptions } from '@/types/transfers'
+import type { DownloadResult, TransferOptions } from '@/types/transfers'
 
 import { checkFirstByte, findEntry, openingRequest } from './firstByte'
 
@@ -38,7 +38,7 @@ export async function download(
   path: string,
   destination: LocalPath,
   options: TransferOptions = {},
-): Promise<void> {
+): Promise<DownloadResult> {
   assertDownloadable(path)
   const partsFolder = `${destination}.parts`
   let entry = await findEntry(dsm, path)
@@ -47,15 +47,18 @@ export async function download(
     // Named after the version that it holds, so that two versions can never be joined.
     const part = `${partsFolder}/${versionOf(entry)}`
     const attempt = { ...options, dsm, localFiles, fileTransport, entry, part }
-    await fetchPart(attempt)
+    const wasContinued = await fetchPart(attempt)
 
     const isWhole = await holdsTheFile(attempt)
     if (!isWhole) localFiles.remove(part)
     entry = await findEntry(dsm, path)
     if (options.signal?.aborted) throw cancelledError()
-    if (isWhole && versionOf(entry) === versionOf(attempt.entry)) {
+    // A file that has changed once may just have been saved, so it gets a second try.
+    const wasChanging = tries > 0 && !wasContinued && hasGrown(attempt, entry)
+    if (isWhole && (wasChanging || isUnchanged(attempt, entry))) {
       await localFiles.move(part, destination)
-      return localFiles.remove(partsFolder)
+      localFiles.remove(partsFolder)
+      return { wasChanging }
     }
   }
   localFiles.remove(partsFolder)
@@ -69,7 +72,18 @@ export function assertDownloadable(path: string): void {
   }
 }
 
-function fetchPart(attempt: Attempt): Promise<void> {
+function isUnchanged({ localFiles, entry, part }: Attempt, now: FileEntry): boolean {
+  return (
+    versionOf(now) === versionOf(entry) && (entry.isDir || localFiles.sizeOf(part) === now.size)
+  )
+}
+
+function hasGrown({ localFiles, entry, part }: Attempt, now: FileEntry): boolean {
+  return !entry.isDir && now.size > entry.size && now.size >= (localFiles.sizeOf(part) ?? 0)
+}
+
+/** Resolves to true if it went on from the bytes of an earlier request. */
+function fetchPart(attempt: Attempt): Promise<boolean> {
   const { dsm, localFiles, fileTransport, entry, part, signal, onProgress } = attempt
   return dsm.invoke('read', callFor(entry), async (invocation) => {
     const target = targetOf(invocation)
@@ -78,7 +92,7 @@ function fetchPart(attempt: Attempt): Promise<void> {
 
     if (!(await canGoOn(attempt))) localFiles.remove(parentOf(part))
     const bytesKept = localFiles.sizeOf(part)
-    if (bytesKept === entry.size) return
+    if (bytesKept === entry.size) return true
     assertFreeSpace(localFiles, entry.size - (bytesKept ?? 0))
 
     try {
@@ -89,6 +103,7 @@ function fetchPart(attempt: Attempt): Promise<void> {
         signal,
         onProgress: (bytesDone) => onProgress?.(bytesDone, entry.size),
       })
+      return bytesKept !== null
     } catch (error) {
       // The phone reports a disk that has filled up just as it does a broken connection.
       assertFreeSpace(localFiles, 0)
@@ -109,7 +124,8 @@ async function canGoOn({ localFiles, entry, part }: Attempt): Promise<boolean> {
 async function holdsTheFile(attempt: Attempt): Promise<boolean> {
   const { localFiles, entry, part } = attempt
   if (entry.isDir) return hasZipEnd(localFiles, part)
-  if (localFiles.sizeOf(part) !== entry.size) return false
+  const size = localFiles.sizeOf(part)
+  if (size === null || size < entry.size) return false
   // An error that came after the first byte was checked can happen to be as long as the file.
   const isSuspect =
     entry.size <= MAX_ERROR_PAGE_BYTES && (await opensLikeErrorPage(localFiles, part))
