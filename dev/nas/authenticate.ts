@@ -25,6 +25,7 @@ export function findSession(
     nas.flag(`${request.api} ${request.method}: the cookie and _sid differ`)
   }
   if (cookie && !nas.switches.refusesCookies) return nas.sessions.get(cookie)
+  if (nas.switches.needsCookie) return undefined
 
   // DSM's JSON parser takes the leading digits of a bare id for a number and drops the rest.
   const isMisread = format === 'json' && /^-?\d/.test(parameter ?? '')

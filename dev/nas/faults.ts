@@ -15,6 +15,8 @@ export type Fault =
   | { kind: 'dropAfter' }
   | { kind: 'cutBody'; afterBytes?: number }
   | { kind: 'textPlain' }
+  /** Sets a field of the reply's data, such as `files.2.name`. Without a value it is left out. */
+  | { kind: 'oddField'; field: string; value?: unknown }
 
 /** An empty match fits every request. */
 export interface RequestMatch {

@@ -15,6 +15,9 @@ interface Switches {
   /** Replaces each API's own answer to a dead session. */
   deadSessionCode?: number
   refusesCookies?: boolean
+  /** `_sid` alone is answered like a dead session. */
+  needsCookie?: boolean
+  dropsLinkExpiry?: boolean
   issuesNoToken?: boolean
   hidesStoppedApis?: boolean
   ignoresRange?: boolean

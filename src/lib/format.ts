@@ -15,6 +15,11 @@ export function describeCount(count: number, noun: string): string {
   return `${describeNumber(count)} ${count === 1 ? noun : `${noun}s`}`
 }
 
+/** '2 items could not be read', or null when every row could. */
+export function describeUnreadable(count: number, noun: string): string | null {
+  return count > 0 ? `${describeCount(count, noun)} could not be read` : null
+}
+
 export function describeSize(bytes: number): string {
   let value = Math.round(bytes)
   let unit = 0

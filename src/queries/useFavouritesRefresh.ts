@@ -1,14 +1,20 @@
 import { useQuery } from '@tanstack/react-query'
 
 import { useCore } from '@/context/useCore'
+import { isConnectionError } from '@/lib/api/nasError'
+import { describeError } from '@/lib/errors'
+import { describeUnreadable } from '@/lib/format'
 
-/** Reads the favourites again whenever they come into view. Returns why that failed. */
-export function useFavouritesRefresh(serverId: string, isVisible: boolean): Error | null {
+/** Reads the favourites again whenever they come into view. Returns what went wrong, in words. */
+export function useFavouritesRefresh(serverId: string, isVisible: boolean): string | null {
   const { favourites } = useCore()
-  const { error } = useQuery({
+  const { data, error } = useQuery({
     queryKey: [serverId, 'favourites'],
     queryFn: () => favourites.refresh(serverId),
     enabled: isVisible,
   })
-  return error
+  // The banner already explains a server that cannot be reached.
+  if (isConnectionError(error)) return null
+  if (error) return `Could not read the favourites. ${describeError(error)}`
+  return describeUnreadable(data?.unreadableCount ?? 0, 'favourite')
 }

@@ -5,7 +5,7 @@ import {
   type QueryFilters,
   useInfiniteQuery,
 } from '@tanstack/react-query'
-import { uniqBy } from 'es-toolkit'
+import { sumBy, uniqBy } from 'es-toolkit'
 import { useEffect, useMemo, useState } from 'react'
 
 import { useCore } from '@/context/useCore'
@@ -22,6 +22,7 @@ interface Options {
 export interface FolderListing {
   /** The rows loaded so far. Undefined until the first page has come. */
   entries: FileEntry[] | undefined
+  unreadableCount: number
   error: Error | null
   hasMore: boolean
   loadMore: () => void
@@ -92,6 +93,7 @@ export function useFolder(folder: ServerPath, options: Options = {}): FolderList
 
   return {
     entries,
+    unreadableCount: sumBy(data?.pages ?? [], (page) => page.unreadableCount),
     error,
     hasMore: hasNextPage,
     loadMore: () => setReachedEnd(end),

@@ -1,11 +1,11 @@
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
 
 import { useCore } from '@/context/useCore'
-import type { SharedLink } from '@/types/sharedLinks'
+import type { SharedLinkList } from '@/types/sharedLinks'
 
 const linksKey = (serverId: string) => [serverId, 'sharedLinks']
 
-export function useSharedLinks(serverId: string): UseQueryResult<SharedLink[]> {
+export function useSharedLinks(serverId: string): UseQueryResult<SharedLinkList> {
   const { connections } = useCore()
   return useQuery({
     queryKey: linksKey(serverId),

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit'
 import * as v from 'valibot'
 
-import type { Favourite } from '@/types/favourites'
+import type { Favourite, FavouriteList } from '@/types/favourites'
 import type { ServerPath } from '@/types/files'
 
 import type { CoreDeps } from './coreDeps'
@@ -10,7 +10,7 @@ import { createServerCache, type ServerCache } from './servers/serverCacheStore'
 /** DSM's favourites as last read. Kept on the phone, so that they do not push the first rows down. */
 export interface Favourites {
   store: ServerCache<Favourite[]>['store']
-  refresh: (serverId: string) => Promise<Favourite[]>
+  refresh: (serverId: string) => Promise<FavouriteList>
   add: (folder: ServerPath) => Promise<Favourite>
   remove: (folder: ServerPath) => Promise<void>
 }
@@ -34,9 +34,9 @@ export function createFavourites(deps: CoreDeps): Favourites {
   return {
     store,
     async refresh(serverId) {
-      const favourites = await connections.clientFor(serverId).listFavourites()
-      remember(serverId, favourites)
-      return favourites
+      const list = await connections.clientFor(serverId).listFavourites()
+      remember(serverId, list.favourites)
+      return list
     },
     async add(folder) {
       const favourite = await connections.clientFor(folder.serverId).addFavourite(folder.path)

@@ -5,8 +5,13 @@ export interface Favourite {
   isBroken: boolean
 }
 
+export interface FavouriteList {
+  favourites: Favourite[]
+  unreadableCount: number
+}
+
 export interface FavouriteCalls {
-  listFavourites: () => Promise<Favourite[]>
+  listFavourites: () => Promise<FavouriteList>
   /** Named after the folder, with a number if another favourite has that name. */
   addFavourite: (path: string) => Promise<Favourite>
   removeFavourite: (path: string) => Promise<void>

@@ -27,11 +27,13 @@ export interface PageCursor {
   part: 'all' | 'dir' | 'file'
   offset: number
   /** What the page before saw, to notice a folder that changed in between. */
-  previous: { lastPath: string; total: number } | null
+  previous: { lastPath: string | undefined; total: number | null } | null
 }
 
 export interface FolderPage {
   entries: FileEntry[]
+  /** Rows that came in a form that the app does not know, and are left out. */
+  unreadableCount: number
   next: PageCursor | null
   /** The folder changed after the page before, so the pages so far may miss or repeat entries. */
   shifted: boolean
@@ -54,7 +56,7 @@ export interface ListOptions {
 }
 
 export interface BrowseCalls {
-  /** Every entry of a folder. The path '/' lists the shared folders. */
+  /** Every entry of a folder, so it rejects if one is unreadable. The path '/' lists the shared folders. */
   list: (path: string, options?: ListOptions) => Promise<FileEntry[]>
   listPage: (path: string, options?: PageOptions) => Promise<FolderPage>
   /** One answer for each path, in order: its entry, or null where nothing exists. */

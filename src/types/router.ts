@@ -1,5 +1,6 @@
 import type { CachedValue } from './cachedValue'
 import type { PinnedTunnel, Pins } from './certificates'
+import type { Foreground } from './device'
 import type { Http } from './http'
 import type { Address, ServerAccess } from './server'
 
@@ -75,8 +76,10 @@ export interface CachedRoute {
 export interface RouteTimings {
   /** Between the starts of two tiers. */
   staggerMs: number
-  /** How long the addresses of one tier, or one directory host, have to answer. */
+  /** How long an address or a directory host has to answer. */
   answerMs: number
+  /** How long a relay address has instead, after a search that found nothing. */
+  slowRelayMs: number
   /** How long a cached address has to answer before a new search begins. */
   headStartMs: number
   /** Before a relay tunnel is asked for, and between pings while it opens. */
@@ -94,5 +97,7 @@ export interface RouterOptions {
   readPins: () => Promise<Pins>
   cache: CachedValue<CachedRoute>
   now: () => number
+  /** Without it the app counts as being in the foreground. */
+  foreground?: Pick<Foreground, 'isActive'>
   timings?: Partial<RouteTimings>
 }

@@ -4,6 +4,7 @@ export type KindFilter = FileKind | 'all'
 
 export interface SearchPage {
   entries: FileEntry[]
+  unreadableCount: number
   /** How many hits the NAS has so far. */
   total: number
   isFinished: boolean

@@ -9,6 +9,11 @@ export interface SharedLink {
   status: 'valid' | 'invalid' | 'expired' | 'broken'
 }
 
+export interface SharedLinkList {
+  links: SharedLink[]
+  unreadableCount: number
+}
+
 export interface LinkOptions {
   password?: string
   /** The last day on which the link works, as YYYY-MM-DD. */
@@ -16,7 +21,7 @@ export interface LinkOptions {
 }
 
 export interface SharedLinkCalls {
-  listSharedLinks: () => Promise<SharedLink[]>
+  listSharedLinks: () => Promise<SharedLinkList>
   /** Resolves to the link as the NAS stored it. After `answerLost` a link may exist. */
   createSharedLink: (path: string, options?: LinkOptions) => Promise<SharedLink>
   revokeSharedLink: (id: string) => Promise<void>

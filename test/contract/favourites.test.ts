@@ -12,7 +12,7 @@ describe.each(PROFILES)('favourites on DSM %s', (profile) => {
   test('a favourite is listed under the name of its folder', async () => {
     const { client } = await withFavourite()
 
-    expect(await client.listFavourites()).toEqual([
+    expect((await client.listFavourites()).favourites).toEqual([
       { path: '/docs/2024', name: '2024', isBroken: false },
     ])
   })
@@ -29,7 +29,7 @@ describe.each(PROFILES)('favourites on DSM %s', (profile) => {
 
     await client.addFavourite('/docs/2024')
 
-    expect(await client.listFavourites()).toHaveLength(1)
+    expect((await client.listFavourites()).favourites).toHaveLength(1)
   })
 
   test('a favourite whose folder is gone is broken', async () => {
@@ -37,7 +37,7 @@ describe.each(PROFILES)('favourites on DSM %s', (profile) => {
 
     nas.files.remove('/docs/2024')
 
-    expect(await client.listFavourites()).toMatchObject([{ isBroken: true }])
+    expect((await client.listFavourites()).favourites).toMatchObject([{ isBroken: true }])
   })
 
   test('a removed favourite is no longer listed', async () => {
@@ -45,6 +45,6 @@ describe.each(PROFILES)('favourites on DSM %s', (profile) => {
 
     await client.removeFavourite('/docs/a,b')
 
-    expect(await client.listFavourites()).toEqual([])
+    expect((await client.listFavourites()).favourites).toEqual([])
   })
 })

@@ -38,6 +38,36 @@ describe.each(PROFILES)('shared links on DSM %s', (profile) => {
     },
   )
 
+  test('a link whose expiry the NAS dropped is revoked, and the user is told', async () => {
+    const { nas, client } = await withFile()
+    nas.switches.dropsLinkExpiry = true
+
+    const creating = client.createSharedLink(FILE, { expiresOn: '2099-01-31' })
+
+    await expect(creating).rejects.toThrow('ignored the expiry date')
+    expect(nas.finding.sharing.links.size).toBe(0)
+  })
+
+  test('such a link that cannot be revoked is pointed out', async () => {
+    const { nas, client } = await withFile()
+    nas.switches.dropsLinkExpiry = true
+    nas.inject({ api: 'FileStation.Sharing', method: 'delete' }, { kind: 'dropBefore' })
+
+    const creating = client.createSharedLink(FILE, { expiresOn: '2099-01-31' })
+
+    await expect(creating).rejects.toThrow('with no expiry date')
+  })
+
+  test('an older link that the NAS hands back is never revoked', async () => {
+    const { nas, client } = await withFile()
+    const { id } = nas.finding.sharing.add({ path: FILE })
+    nas.inject(CREATE, { kind: 'data', data: { links: [{ id }] } })
+
+    await expect(client.createSharedLink(FILE, { password: 'x' })).rejects.toThrow('no password')
+
+    expect(nas.finding.sharing.links.has(id)).toBe(true)
+  })
+
   test('a password of 17 characters is refused', async () => {
     const { client } = await withFile()
 
@@ -59,7 +89,7 @@ describe.each(PROFILES)('shared links on DSM %s', (profile) => {
 
     const link = await client.createSharedLink(FILE)
 
-    expect(await client.listSharedLinks()).toEqual([link])
+    expect((await client.listSharedLinks()).links).toEqual([link])
   })
 
   test('an older link to the same file does not pass for a lost one', async () => {
@@ -77,7 +107,7 @@ describe.each(PROFILES)('shared links on DSM %s', (profile) => {
 
     await client.revokeSharedLink(revoked.id)
 
-    expect(await client.listSharedLinks()).toEqual([kept])
+    expect((await client.listSharedLinks()).links).toEqual([kept])
   })
 
   test('revoking a link that is already gone succeeds', async () => {

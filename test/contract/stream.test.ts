@@ -7,8 +7,8 @@ import { PROFILES } from '../support/nas'
 const FILM = '/video/a+b & c.mp4'
 const NAMED_ADDRESS = { when: (request) => request.pathname.startsWith('/fbdownload/') }
 
-async function contentAt(url: string) {
-  return (await sendRequest(createNodeHttp(), { method: 'GET', url, headers: {} })).body
+async function contentAt(url: string, headers = {}) {
+  return (await sendRequest(createNodeHttp(), { method: 'GET', url, headers })).body
 }
 
 describe.each(PROFILES)('a stream URL on DSM %s', (profile) => {
@@ -42,6 +42,16 @@ describe.each(PROFILES)('a stream URL on DSM %s', (profile) => {
     nas.inject(NAMED_ADDRESS, fault, Infinity)
 
     expect(await contentAt(await client.streamUrl(FILM))).toBe('frames')
+  })
+
+  test('comes with the cookie where the NAS wants it, and costs no new login', async () => {
+    const { nas, client } = await connectWithFilm()
+    nas.switches.needsCookie = true
+
+    const { url, headers } = await client.openStream(FILM)
+
+    expect(await contentAt(url, headers)).toBe('frames')
+    expect(nas.callsTo('API.Auth', 'login')).toHaveLength(1)
   })
 
   test('works behind a proxy that ignores ranges', async () => {

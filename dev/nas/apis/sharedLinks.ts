@@ -49,7 +49,11 @@ export function createSharedLinks(nas: NasState): Feature<SharedLinkControls> {
 
     const created = resolvePaths(call, 'path').map((path) => {
       findReadable(nas, path)
-      const { id, url } = add({ path, password, expiresOn })
+      const { id, url } = add({
+        path,
+        password,
+        expiresOn: nas.switches.dropsLinkExpiry ? '' : expiresOn,
+      })
       return { error: 0, id, path, qrcode: QR_CODE, url }
     })
     return { links: created }

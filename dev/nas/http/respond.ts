@@ -1,9 +1,11 @@
 import type { ServerResponse } from 'node:http'
 import { setTimeout as sleep } from 'node:timers/promises'
 
+import { set } from 'es-toolkit/compat'
+
 import type { Fault, MatchedFault } from '../faults'
 import { errorReply, htmlReply, RawReply, successReply } from './replies'
-import type { Content } from '../files/content'
+import { type Content, readAll } from '../files/content'
 
 const CHUNK_BYTES = 256 * 1024
 
@@ -16,7 +18,7 @@ export async function respond(
   if (fault?.kind === 'dropBefore') return drop(response)
   if (fault?.kind === 'holdRequest') await released
 
-  const { status, headers, body } = substituteReply(fault) ?? (await act())
+  const { status, headers, body } = substituteReply(fault) ?? withOddField(await act(), fault)
   if (fault?.kind === 'dropAfter') return drop(response)
   if (fault?.kind === 'delay') await sleep(fault.delayMs, undefined, { ref: false })
 
@@ -48,6 +50,13 @@ function substituteReply(fault?: Fault): RawReply | undefined {
     default:
       return undefined
   }
+}
+
+function withOddField(reply: RawReply, fault?: Fault): RawReply {
+  if (fault?.kind !== 'oddField') return reply
+  const envelope = JSON.parse(readAll(reply.body).toString())
+  set(envelope, `data.${fault.field}`, fault.value)
+  return new RawReply(reply.status, reply.headers, JSON.stringify(envelope))
 }
 
 function bytesBeforePause(body: Content, fault?: Fault): number {

@@ -9,8 +9,6 @@ import GlyphButton from '@/components/common/GlyphButton'
 import Touchable from '@/components/common/Touchable'
 import { useDialogs } from '@/components/common/useDialogs'
 import { useFavourites } from '@/context/useFavourites'
-import { isConnectionError } from '@/lib/api/nasError'
-import { describeError } from '@/lib/errors'
 import { describeNumber } from '@/lib/format'
 import { useFavouritesRefresh } from '@/queries/useFavouritesRefresh'
 import { GUTTER } from '@/theme/metrics'
@@ -32,26 +30,25 @@ const SHOWN_AT_FIRST = 5
 export default function FavouritesSection({ serverId, isVisible = true, onOpen }: Props) {
   const { showMenu } = useDialogs()
   const favourites = useFavourites(serverId)
-  const error = useFavouritesRefresh(serverId, isVisible)
+  const problem = useFavouritesRefresh(serverId, isVisible)
   const actionFor = useFavouriteAction(serverId)
   const [showsAll, setShowsAll] = useState(false)
   const shown = showsAll ? favourites : favourites.slice(0, SHOWN_AT_FIRST)
-  const wasRefused = !!error && !isConnectionError(error)
 
   function openMenu({ name, path, isBroken }: Favourite): void {
     const message = isBroken ? `${path} was moved, renamed or deleted.` : path
     showMenu({ title: name, message, actions: [actionFor(path)] })
   }
 
-  if (favourites.length === 0 && !wasRefused) return null
+  if (favourites.length === 0 && !problem) return null
   return (
     <View>
       <AppText role="heading" variant="note" tone="inkSoft" style={styles.line}>
         Favourites
       </AppText>
-      {wasRefused && (
+      {problem && (
         <AppText variant="hint" tone="inkSoft" style={styles.line}>
-          Could not read the favourites. {describeError(error)}
+          {problem}
         </AppText>
       )}
       {shown.map((favourite) => (

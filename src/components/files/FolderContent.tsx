@@ -12,6 +12,7 @@ import { useShowFolder } from '@/context/useShowFolder'
 import { hasKind, isConnectionError } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
 import { ROOT } from '@/lib/files/paths'
+import { describeUnreadable } from '@/lib/format'
 import { useFolder } from '@/queries/useFolder'
 import type { Selection } from '@/stores/files/selectionStore'
 import { GUTTER } from '@/theme/metrics'
@@ -38,7 +39,10 @@ const NO_ENTRIES = {
 export default function FolderContent({ folder, selection, onOpen }: Props) {
   const order = usePrefs((prefs) => prefs.sortOrder)
   const isVisible = useIsFocused()
-  const { entries, error, hasMore, loadMore, refresh } = useFolder(folder, { order, isVisible })
+  const { entries, unreadableCount, error, hasMore, loadMore, refresh } = useFolder(folder, {
+    order,
+    isVisible,
+  })
   const refreshControl = usePullToRefresh(refresh)
 
   const hasUsableRows = !!entries?.length && !hasKind(error, 'notFound', 'noPermission')
@@ -48,7 +52,8 @@ export default function FolderContent({ folder, selection, onOpen }: Props) {
     )
   }
   if (!entries) return <LoadingState />
-  if (entries.length === 0) {
+  const gap = describeUnreadable(unreadableCount, 'item')
+  if (entries.length === 0 && !gap) {
     const emptyText = folder.path === ROOT ? NO_SHARES : NO_ENTRIES
     return <EmptyState glyph="folderOpen" {...emptyText} refreshControl={refreshControl} />
   }
@@ -57,6 +62,7 @@ export default function FolderContent({ folder, selection, onOpen }: Props) {
       {error && !isConnectionError(error) && (
         <Banner tone="error" message={describeError(error)} style={styles.error} />
       )}
+      {gap && <Banner message={gap} style={styles.error} />}
       <EntryList
         serverId={folder.serverId}
         entries={entries}

@@ -17,6 +17,7 @@ import { useShowFolder } from '@/context/useShowFolder'
 import { isConnectionError } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
 import { parentOf, ROOT } from '@/lib/files/paths'
+import { describeUnreadable, joinDetails } from '@/lib/format'
 import {
   describeHit,
   describeHitCount,
@@ -36,7 +37,7 @@ interface Props {
 
 export default function SearchResults({ folder, search }: Props) {
   const { serverId } = folder
-  const { phase, error, hits, hasUnread, kind } = useStore(search.store)
+  const { phase, error, hits, hasUnread, unreadableCount, kind } = useStore(search.store)
   const entries = useMemo(() => hitsOfKind({ hits, kind }), [hits, kind])
   const selection = useSelection()
   const isSelecting = useIsSelecting(selection)
@@ -50,7 +51,10 @@ export default function SearchResults({ folder, search }: Props) {
 
   const isLoadingMore = hasUnread && phase !== 'failed'
   const isEmpty = entries.length === 0 && phase !== 'searching' && !isLoadingMore
-  const summary = `${describeHitCount(entries.length, hasUnread)} in ${describeScope(folder.path)}`
+  const summary = joinDetails(
+    `${describeHitCount(entries.length, hasUnread)} in ${describeScope(folder.path)}`,
+    describeUnreadable(unreadableCount, 'result'),
+  )
   return (
     <>
       <TabStrip tabs={KIND_FILTERS} value={kind} onChange={search.showKind} />

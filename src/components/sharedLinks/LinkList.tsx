@@ -1,5 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
+import { StyleSheet } from 'react-native'
 
+import Banner from '@/components/common/Banner'
 import EmptyState from '@/components/common/EmptyState'
 import LoadingState from '@/components/common/LoadingState'
 import { useDialogs } from '@/components/common/useDialogs'
@@ -9,7 +11,9 @@ import { useCore } from '@/context/useCore'
 import { useSheets } from '@/context/useSheets'
 import { quoteName } from '@/lib/files/describeEntry'
 import { nameOf } from '@/lib/files/paths'
+import { describeUnreadable } from '@/lib/format'
 import { useRevokeLink, useSharedLinks } from '@/queries/useSharedLinks'
+import { GUTTER } from '@/theme/metrics'
 import type { SharedLink } from '@/types/sharedLinks'
 
 import LinkRow from './LinkRow'
@@ -26,7 +30,7 @@ export default function LinkList({ serverId }: Props) {
   const sheets = useSheets()
   const { confirm, showMenu } = useDialogs()
   const { copy, share } = useLinkSharing()
-  const { data: links, error, refetch } = useSharedLinks(serverId)
+  const { data, error, refetch } = useSharedLinks(serverId)
   const revoke = useRevokeLink(serverId)
   const refreshControl = usePullToRefresh(refetch)
 
@@ -69,8 +73,9 @@ export default function LinkList({ serverId }: Props) {
     return (
       <RequestFailed serverId={serverId} title="Could not read the shared links" error={error} />
     )
-  if (!links) return <LoadingState />
-  if (links.length === 0) {
+  if (!data) return <LoadingState />
+  const gap = describeUnreadable(data.unreadableCount, 'link')
+  if (data.links.length === 0 && !gap) {
     const hint = 'To make one, choose Share link in the menu of a file or folder.'
     return (
       <EmptyState
@@ -83,10 +88,19 @@ export default function LinkList({ serverId }: Props) {
   }
   return (
     <FlashList
-      data={links}
+      data={data.links}
+      ListHeaderComponent={
+        gap ? (
+          <Banner message={`${gap}. File Station in DSM lists them all.`} style={styles.gap} />
+        ) : null
+      }
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <LinkRow link={item} onOpen={showLink} onMore={openMenu} />}
       refreshControl={refreshControl}
     />
   )
 }
+
+const styles = StyleSheet.create({
+  gap: { marginHorizontal: GUTTER, marginVertical: 8 },
+})

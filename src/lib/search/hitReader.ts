@@ -8,6 +8,8 @@ import type { SearchCalls } from '@/types/search'
 export interface HitReader {
   isRunning: () => boolean
   hasUnread: () => boolean
+  /** Hits that came in a form that the app does not know. */
+  unreadableCount: () => number
   /** Resolves to hits that it has not given before. */
   read: (limit: number) => Promise<FileEntry[]>
   stop: () => Promise<void>
@@ -22,6 +24,7 @@ export function createHitReader(
 ): HitReader {
   const seenPaths = new Set<string>()
   let offset = 0
+  let unreadableCount = 0
   let isRunning = true
   let hasUnread = false
   let hasStartedOver = false
@@ -36,16 +39,19 @@ export function createHitReader(
       )
     }
 
-    offset += page.entries.length
+    const rowCount = page.entries.length + page.unreadableCount
+    offset += rowCount
+    unreadableCount += page.unreadableCount
     if (page.isFinished) isRunning = false
-    hasUnread = page.entries.length > 0 && offset < page.total
+    hasUnread = rowCount > 0 && offset < page.total
 
     // A NAS that sorts its hits as they come can put new ones before the place reached.
-    const hasMissedSome = !isRunning && !hasUnread && seenPaths.size < page.total
+    const hasMissedSome = !isRunning && !hasUnread && seenPaths.size + unreadableCount < page.total
     if (hasMissedSome && !hasStartedOver) {
       hasStartedOver = true
       hasUnread = true
       offset = 0
+      unreadableCount = 0
     }
     return fresh
   }
@@ -57,5 +63,11 @@ export function createHitReader(
     hasUnread = true
   }
 
-  return { isRunning: () => isRunning, hasUnread: () => hasUnread, read, stop }
+  return {
+    isRunning: () => isRunning,
+    hasUnread: () => hasUnread,
+    unreadableCount: () => unreadableCount,
+    read,
+    stop,
+  }
 }

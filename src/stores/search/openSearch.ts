@@ -32,6 +32,7 @@ export interface SearchState {
   hits: FileEntry[]
   /** The NAS holds hits that have not been read. */
   hasUnread: boolean
+  unreadableCount: number
   kind: KindFilter
   /** Hits are read until this many of the chosen kind are here. */
   wantedCount: number
@@ -108,6 +109,7 @@ function createResultsStore(): StoreApi<SearchState> {
     error: null,
     hits: [],
     hasUnread: false,
+    unreadableCount: 0,
     kind: 'all',
     wantedCount: FIRST_PAGE_SIZE,
     isVisible: true,
@@ -167,6 +169,7 @@ async function followSearch({
     store.setState(({ hits, phase }) => ({
       hits: fresh.length > 0 ? [...hits, ...fresh] : hits,
       hasUnread: reader.hasUnread(),
+      unreadableCount: reader.unreadableCount(),
       phase: phase === 'searching' && !reader.isRunning() ? 'finished' : phase,
     }))
   }

@@ -1,9 +1,9 @@
 import { delay } from 'es-toolkit'
 
-import type { Candidate, RouteTimings, Tier } from '@/types/router'
+import type { Candidate, Tier } from '@/types/router'
 
 import { planRelaySearch } from './quickConnect/planRelaySearch'
-import type { RouteContext } from './routeContext'
+import { answerMsFor, canWaitOnTimers, type RouteContext } from './routeContext'
 import type { Attempt, OpenRelay, SearchPlan, SearchReport } from './searchReport'
 import { hostAndPort } from './serverOrigin'
 import { typedCandidates } from './typedCandidates'
@@ -18,13 +18,14 @@ interface Search<Found> {
 }
 
 const TIERS: Tier[] = ['lan', 'wan', 'relay']
+/** Ends the pings to a new tunnel where no timer can. */
+const MAX_TUNNEL_PINGS = 50
 
 interface Race<Found> {
   /** Rejects when no address of that tier works. */
   searchTier: (tier: Tier, signal: AbortSignal) => Promise<Found>
   /** Called for the first tier that works, and again for each better one that follows. */
   onFound: (found: Found) => void
-  timings: RouteTimings
   signal: AbortSignal
 }
 
@@ -52,31 +53,46 @@ export async function searchServer<Found>(
     }
   }
 
-  /** A new tunnel takes a while to answer. The tier's deadline ends the repeats. */
-  function keepTrying(candidate: Candidate, signal: AbortSignal): Promise<Found> {
-    return attempt(candidate, signal).catch(async () => {
-      await delay(timings.relayWaitMs, { signal })
-      return keepTrying(candidate, signal)
+  /** A new tunnel takes a while to answer. The address's deadline ends the repeats. */
+  function keepTrying(candidate: Candidate, signal: AbortSignal, pings = 1): Promise<Found> {
+    return attempt(candidate, signal).catch(async (error: unknown) => {
+      if (signal.aborted || pings === MAX_TUNNEL_PINGS) throw error
+      await pause(context, timings.relayWaitMs, signal)
+      return keepTrying(candidate, signal, pings + 1)
     })
   }
 
+  /** Each address's time starts when it is first tried. */
+  function firstToAnswer(
+    candidates: Candidate[],
+    tryAddress: Search<Found>['check'],
+    signal: AbortSignal,
+  ): Promise<Found> {
+    return Promise.any(
+      candidates.map((candidate) =>
+        withDeadline(answerMsFor(context, candidate), signal, (open) =>
+          tryAddress(candidate, open),
+        ),
+      ),
+    )
+  }
+
   async function throughNewRelay(openRelay: OpenRelay, signal: AbortSignal): Promise<Found> {
-    await delay(timings.relayWaitMs, { signal })
+    await pause(context, timings.relayWaitMs, signal)
     const candidates = await openRelay(signal)
     wasRelayRefused = candidates.length === 0
-    return Promise.any(candidates.map((candidate) => keepTrying(candidate, signal)))
+    return firstToAnswer(candidates, keepTrying, signal)
   }
 
   function searchTier(tier: Tier, signal: AbortSignal): Promise<Found> {
-    const ways = plan.candidates
-      .filter((candidate) => candidate.tier === tier)
-      .map((candidate) => attempt(candidate, signal))
+    const listed = plan.candidates.filter((candidate) => candidate.tier === tier)
+    const ways = [firstToAnswer(listed, attempt, signal)]
     if (tier === 'relay' && plan.openRelay) ways.push(throughNewRelay(plan.openRelay, signal))
     return Promise.any(ways)
   }
 
   const { onFound, signal } = search
-  await raceTiers({ searchTier, onFound, timings, signal })
+  await raceTiers(context, { searchTier, onFound, signal })
   if (signal.aborted) throw cancelledError()
   return { attempts: [...attempts.values()], wasRelayRefused, lookupError: plan.lookupError }
 }
@@ -85,8 +101,8 @@ export async function searchServer<Found>(
  * Starts the tiers in order without waiting for one to time out, and ends on the tier that trying
  * them one by one would pick.
  */
-async function raceTiers<Found>(race: Race<Found>): Promise<void> {
-  const { searchTier, onFound, timings, signal } = race
+async function raceTiers<Found>(context: RouteContext, race: Race<Found>): Promise<void> {
+  const { searchTier, onFound, signal } = race
   const controllers = TIERS.map(() => new AbortController())
   const stopFrom = (rank: number) => controllers.slice(rank).forEach((each) => each.abort())
   signal.addEventListener('abort', () => stopFrom(0))
@@ -94,12 +110,21 @@ async function raceTiers<Found>(race: Race<Found>): Promise<void> {
 
   async function run(tier: Tier, rank: number): Promise<void> {
     const stopped = controllers[rank].signal
-    if (rank > 0) await delay(rank * timings.staggerMs, { signal: stopped })
-    const found = await withDeadline(timings.answerMs, stopped, (open) => searchTier(tier, open))
+    if (rank > 0) await pause(context, rank * context.timings.staggerMs, stopped)
+    const found = await searchTier(tier, stopped)
     if (stopped.aborted) return
     stopFrom(rank)
     onFound(found)
   }
 
   await Promise.allSettled(TIERS.map(run))
+}
+
+/** The pauses only save requests, so they are left out where they might never end. */
+async function pause(
+  context: RouteContext,
+  durationMs: number,
+  signal: AbortSignal,
+): Promise<void> {
+  if (canWaitOnTimers(context)) await delay(durationMs, { signal })
 }

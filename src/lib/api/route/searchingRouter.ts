@@ -5,7 +5,7 @@ import type { Endpoint, Route, ServerRouter } from '@/types/router'
 
 import { checkAddress } from './checkAddress'
 import { openRoute } from './openRoute'
-import type { RouteContext } from './routeContext'
+import { canWaitOnTimers, type RouteContext } from './routeContext'
 import { explainFailure } from './searchReport'
 import { searchServer } from './searchServer'
 import { withDeadline } from './withDeadline'
@@ -96,7 +96,7 @@ class EndpointSelection {
   private async verifyCached(): Promise<Endpoint | null> {
     const { cache, timings } = this.context
     const cached = cache.endpoint()
-    if (!cached || !cache.read().isSettled) return null
+    if (!cached || !cache.read().isSettled || !canWaitOnTimers(this.context)) return null
     return withDeadline(timings.headStartMs, this.controller.signal, (signal) =>
       checkAddress(this.context, cached, signal),
     ).catch(() => null)
@@ -114,6 +114,8 @@ class EndpointSelection {
       },
       signal: this.controller.signal,
     })
+    // A relay that needed the longer wait needs it again when it is verified for the login.
+    if (this.endpoint?.tier !== 'relay') this.context.expectsSlowRelay = !this.endpoint
     if (!this.endpoint) throw explainFailure(report)
 
     // iOS also denies the local network while it is still asking the user about it.

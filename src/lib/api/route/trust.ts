@@ -3,7 +3,7 @@ import type { Candidate, Endpoint } from '@/types/router'
 import type { Address, ServerAccess } from '@/types/server'
 
 import { certificateError, connectionError } from './addressErrors'
-import type { RouteContext } from './routeContext'
+import { answerMsFor, type RouteContext } from './routeContext'
 import { hostAndPort } from './serverOrigin'
 
 /** A relay ID has one pin, because its addresses come and go. */
@@ -24,11 +24,13 @@ export async function readPin(context: RouteContext, candidate: Candidate): Prom
 
 /** Null when the native module is absent or fails, which must not stop the direct path. */
 export async function probe(
-  { tunnel, timings }: RouteContext,
-  { host, port, https }: Candidate,
+  context: RouteContext,
+  candidate: Candidate,
 ): Promise<ProbeResult | null> {
-  if (tunnel === null) return null
-  return tunnel.probe({ host, port, tls: https, timeoutMs: timings.answerMs }).catch(() => null)
+  if (context.tunnel === null) return null
+  const { host, port, https } = candidate
+  const timeoutMs = answerMsFor(context, candidate)
+  return context.tunnel.probe({ host, port, tls: https, timeoutMs }).catch(() => null)
 }
 
 /**

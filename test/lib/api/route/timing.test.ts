@@ -19,27 +19,29 @@ type Latencies = Partial<Record<keyof Addresses, number>>
 const MINUTE_MS = 60_000
 const NEVER_MS = 60 * MINUTE_MS
 const addresses = addressesUnder('quickconnect.to')
-const entry = describeServer({
+const registration = {
   addresses,
   controlHost: addresses.control.host,
   isDsm6: false,
   externalPort: addresses.wanName.port,
-  tunnel: 'open',
-})
+}
 const pong = { success: true, ezid: createHash('md5').update(SERVER_ID).digest('hex') }
 
-function simulate(latencies: Latencies) {
+function simulate(latencies: Latencies, { hasTunnel = true, foreground = undefined } = {}) {
   const lookups: string[] = []
   const http: Http = async ({ url, method, signal }) => {
     const place = (Object.keys(addresses) as (keyof Addresses)[]).find((each) =>
       url.startsWith(`${serverOrigin({ ...addresses[each], https: true })}/`),
     )
     if (place === 'global') lookups.push(url)
-    await delay((place && latencies[place]) ?? NEVER_MS, { signal })
+    const latency = (place && latencies[place]) ?? NEVER_MS
+    if (latency > 0) await delay(latency, { signal })
+    const tunnel = hasTunnel || place === 'control' ? 'open' : 'closed'
+    const entry = describeServer({ ...registration, tunnel })
     return { status: 200, headers: {}, body: JSON.stringify(method === 'POST' ? entry : pong) }
   }
   const cache = createCachedValue<CachedRoute>()
-  const router = createUnpinnedRouter({ access: relayAccess(), http, cache })
+  const router = createUnpinnedRouter({ access: relayAccess(), http, cache, foreground })
 
   /** What a request that asks for a route now has been told after `elapsedMs`. */
   async function outcomeAfter(elapsedMs: number) {
@@ -131,6 +133,50 @@ describe('the search', () => {
       await jest.advanceTimersByTimeAsync(50)
     }
     expect(lookups).toHaveLength(2)
+  })
+})
+
+describe('a slow relay', () => {
+  test('has its own 5 seconds after the tunnel was asked for', async () => {
+    const { outcomeAfter } = simulate(
+      { global: 100, control: 3_800, portal: 4_900 },
+      { hasTunnel: false },
+    )
+    expect(await outcomeAfter(10_000)).toBe('relay')
+  })
+
+  test.each([
+    [14_900, 'relay'],
+    [15_100, 'unreachable'],
+  ])('that takes %i ms fails the first search, and the next ends as %s', async (portal, second) => {
+    const { outcomeAfter } = simulate({ global: 100, control: 100, portal })
+    expect([await outcomeAfter(6_000), await outcomeAfter(16_000)]).toEqual(['unreachable', second])
+  })
+
+  test('keeps the longer wait while it is the only way', async () => {
+    const { router, outcomeAfter } = simulate({ global: 100, control: 100, portal: 8_000 })
+    await outcomeAfter(6_000)
+    await outcomeAfter(9_000)
+    router.markUnverified()
+    expect(await outcomeAfter(10_000)).toBe('relay')
+  })
+})
+
+describe('in picture in picture, where no timer fires', () => {
+  test.each<[Tier, Latencies]>([
+    ['wan', { wanName: 0 }],
+    ['relay', { control: 0, portal: 0 }],
+  ])('the %s takes over from a home address that went silent', async (tier, others) => {
+    const latencies: Latencies = { global: 0, lanName: 0, ...others }
+    const foreground = { isActive: () => true }
+    const { router } = simulate(latencies, { hasTunnel: false, foreground })
+    await router.route()
+
+    delete latencies.lanName
+    foreground.isActive = () => false
+    router.markUnverified()
+
+    expect((await router.route()).endpoint.tier).toBe(tier)
   })
 })
 

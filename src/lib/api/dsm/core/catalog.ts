@@ -11,10 +11,14 @@ import { queryTarget } from './encode'
 import { readReply } from './reply'
 import type { Transport } from './transport'
 
-export const apiListSchema = v.record(
-  v.string(),
-  v.object({ path: v.string(), maxVersion: v.number(), requestFormat: v.optional(v.string()) }),
-)
+const apiSchema = v.object({
+  path: v.string(),
+  maxVersion: v.number(),
+  requestFormat: v.nullish(v.string()),
+})
+
+/** An unreadable entry loses only its own API. */
+export const apiListSchema = v.record(v.string(), v.fallback(v.optional(apiSchema), undefined))
 
 /** The APIs that a NAS advertises, by name. */
 export type ApiList = v.InferOutput<typeof apiListSchema>

@@ -53,7 +53,7 @@ interface Options {
 }
 
 const NO_PERMISSION = 105
-const SESSION_UNKNOWN = 119
+export const SESSION_UNKNOWN = 119
 const APPLICATION_DENIED = 160
 const SESSION_ENDED = [106, 107, SESSION_UNKNOWN, 150]
 

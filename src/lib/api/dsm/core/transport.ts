@@ -66,7 +66,10 @@ export function createTransport(router: Router, onConnection?: ConnectionListene
         report(error)
         // DSM has acted, so the caller has to look at the result, just as after a lost reply.
         const message = 'The server accepted the request, but Farbay cannot read its answer.'
-        throw new NasError('answerLost', message, { diagnosis: error.diagnosis })
+        throw new NasError('answerLost', message, {
+          errorCode: 'unreadableReply',
+          diagnosis: error.diagnosis,
+        })
       }
       if (!gotNoReply(error)) throw error
       report(await explain(route, error))

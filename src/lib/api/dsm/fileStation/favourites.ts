@@ -1,28 +1,38 @@
 import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
+import { rowsOf } from '@/lib/api/dsm/core/rows'
 import { freeName } from '@/lib/files/freeName'
 import { assertItems } from '@/lib/files/guards'
 import { nameOf } from '@/lib/files/paths'
-import type { Favourite } from '@/types/favourites'
+import type { Favourite, FavouriteList } from '@/types/favourites'
 
 const api = 'SYNO.FileStation.Favorite'
 
-const favouriteSchema = v.object({ path: v.string(), name: v.string(), status: v.string() })
+const favouriteSchema = v.object({
+  path: v.string(),
+  name: v.string(),
+  status: v.fallback(v.string(), 'valid'),
+})
 
-export async function listFavourites(dsm: Dsm): Promise<Favourite[]> {
+export async function listFavourites(dsm: Dsm): Promise<FavouriteList> {
   const { favorites } = await dsm.read({
     api,
     method: 'list',
-    schema: v.object({ favorites: v.array(favouriteSchema) }),
+    schema: v.object({ favorites: rowsOf(favouriteSchema) }),
   })
-  return favorites.map(({ path, name, status }) => ({ path, name, isBroken: status === 'broken' }))
+  const favourites = favorites.rows.map(({ path, name, status }) => ({
+    path,
+    name,
+    isBroken: status === 'broken',
+  }))
+  return { favourites, unreadableCount: favorites.unreadableCount }
 }
 
 /** DSM refuses both a path and a name that it already lists. */
 export async function addFavourite(dsm: Dsm, path: string): Promise<Favourite> {
   assertItems([path])
-  const favourites = await listFavourites(dsm)
+  const { favourites } = await listFavourites(dsm)
   const existing = favourites.find((favourite) => favourite.path === path)
   if (existing) return existing
 

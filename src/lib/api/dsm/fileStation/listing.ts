@@ -1,10 +1,11 @@
-import { clamp, uniqBy } from 'es-toolkit'
+import { clamp, compact, uniqBy } from 'es-toolkit'
 import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
+import { rowsOf } from '@/lib/api/dsm/core/rows'
 import { NasError, throwInvalidInput } from '@/lib/api/nasError'
 import { assertValidPath, ROOT } from '@/lib/files/paths'
-import { describeNumber } from '@/lib/format'
+import { describeNumber, describeUnreadable } from '@/lib/format'
 import type {
   FileEntry,
   FolderPage,
@@ -28,8 +29,11 @@ const WHOLE_FOLDER_TRIES = 3
 const BY_NAME: SortOrder = { key: 'name', direction: 'asc' }
 const SORT_FIELDS: Record<SortKey, string> = { name: 'name', date: 'mtime', size: 'size' }
 
-const sharesSchema = v.object({ shares: v.array(entrySchema) })
-const filesSchema = v.object({ total: v.number(), files: v.array(entrySchema) })
+const sharesSchema = v.object({ shares: rowsOf(entrySchema) })
+const filesSchema = v.object({
+  total: v.fallback(v.nullable(v.number()), null),
+  files: rowsOf(entrySchema),
+})
 
 export async function listPage(
   dsm: Dsm,
@@ -48,8 +52,12 @@ export async function listPage(
     readPage(dsm, path, startOf('dir'), options),
     readPage(dsm, path, startOf('file'), options),
   ])
-  const hasMoreFolders = folders.next?.part === 'dir'
-  return hasMoreFolders ? folders : { ...files, entries: [...folders.entries, ...files.entries] }
+  if (folders.next?.part === 'dir') return folders
+  return {
+    ...files,
+    entries: [...folders.entries, ...files.entries],
+    unreadableCount: folders.unreadableCount + files.unreadableCount,
+  }
 }
 
 export async function listFolder(
@@ -75,6 +83,9 @@ async function readEveryPage(
   do {
     const page = await listPage(dsm, path, { cursor, signal, size: WHOLE_FOLDER_PAGE_SIZE })
     if (page.shifted) return null
+    const gap = describeUnreadable(page.unreadableCount, 'item')
+    if (gap)
+      throw new NasError('unreadableReply', `${gap}, so Farbay cannot act on the whole folder.`)
     entries.push(...page.entries)
     cursor = page.next
 
@@ -97,7 +108,8 @@ async function listShares(dsm: Dsm, { order = BY_NAME, signal }: PageOptions): P
     schema: sharesSchema,
     signal,
   })
-  return { entries: shares.map(toFileEntry), next: null, shifted: false }
+  const { rows, unreadableCount } = shares
+  return { entries: rows.map(toFileEntry), unreadableCount, next: null, shifted: false }
 }
 
 async function readPage(
@@ -127,16 +139,20 @@ async function readPage(
     signal,
   })
 
-  const entries = files.slice(overlap).map(toFileEntry)
-  const shifted = !!previous && (previous.total !== total || previous.lastPath !== files[0]?.path)
-  const last = entries.at(-1)
-  const nextOffset = offset + entries.length
-  if (last && nextOffset < total) {
-    const next = { part, offset: nextOffset, previous: { lastPath: last.path, total } }
-    return { entries, shifted, next }
+  const rows = files.withGaps.slice(overlap)
+  const entries = compact(rows).map(toFileEntry)
+  const firstPath = files.withGaps[0]?.path
+  const shifted = !!previous && (previous.total !== total || previous.lastPath !== firstPath)
+  const page = { entries, unreadableCount: rows.length - entries.length, shifted }
+
+  const nextOffset = offset + rows.length
+  const hasMore = total === null ? rows.length === pageSize : rows.length > 0 && nextOffset < total
+  if (hasMore) {
+    const lastPath = rows.at(-1)?.path
+    return { ...page, next: { part, offset: nextOffset, previous: { lastPath, total } } }
   }
   const filesFollow = part === 'dir' && !foldersOnly
-  return { entries, shifted, next: filesFollow ? startOf('file') : null }
+  return { ...page, next: filesFollow ? startOf('file') : null }
 }
 
 function startOf(part: PageCursor['part']): PageCursor {

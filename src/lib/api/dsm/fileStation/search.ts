@@ -1,20 +1,22 @@
 import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
+import { rowsOf } from '@/lib/api/dsm/core/rows'
 import { hasKind, NasError, throwInvalidInput } from '@/lib/api/nasError'
+import { appError, errorCodeOf } from '@/lib/errorCodes'
 import { assertValidPath, ROOT } from '@/lib/files/paths'
 import { toPattern } from '@/lib/search/searchText'
 import type { SearchPage, SearchRange } from '@/types/search'
 
 import { ENTRY_FIELDS, entrySchema, toFileEntry } from './entry'
-import { listFolder } from './listing'
+import { listPage } from './listing'
 
 const api = 'SYNO.FileStation.Search'
 
 const pageSchema = v.object({
   finished: v.boolean(),
   total: v.optional(v.number()),
-  files: v.optional(v.array(entrySchema), []),
+  files: v.nullish(rowsOf(entrySchema), []),
 })
 
 /** A write, because a second try would leave a search on the NAS whose id nobody knows. */
@@ -46,7 +48,8 @@ export async function readSearch(dsm: Dsm, id: string, range: SearchRange): Prom
   if (total === undefined) {
     throw new NasError('notFound', 'The server has dropped this search. Search again.')
   }
-  return { entries: files.map(toFileEntry), total, isFinished: finished }
+  const { rows, unreadableCount } = files
+  return { entries: rows.map(toFileEntry), unreadableCount, total, isFinished: finished }
 }
 
 export async function stopSearch(dsm: Dsm, id: string): Promise<void> {
@@ -65,7 +68,7 @@ export async function cleanSearch(dsm: Dsm, id: string): Promise<void> {
 
 /** DSM cannot search the root itself. */
 async function listShares(dsm: Dsm): Promise<string[]> {
-  const shares = await listFolder(dsm, ROOT)
+  const { entries: shares } = await listPage(dsm, ROOT)
   if (shares.length === 0) throwInvalidInput('This account has no shared folders to search.')
   return shares.map(({ path }) => path)
 }
@@ -73,5 +76,6 @@ async function listShares(dsm: Dsm): Promise<string[]> {
 /** A search changes nothing, so its user need not hear of an unknown outcome. */
 function rethrowAsRead(error: unknown): never {
   if (!hasKind(error, 'answerLost')) throw error
+  if (errorCodeOf(error) === 'unreadableReply') throw appError('unreadableReply')
   throw new NasError('unreachable', 'The server did not answer.')
 }

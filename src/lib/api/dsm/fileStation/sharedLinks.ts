@@ -2,10 +2,11 @@ import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { dsmError } from '@/lib/api/dsm/core/dsmError'
+import { rowsOf } from '@/lib/api/dsm/core/rows'
 import { hasCode, hasKind, NasError, throwInvalidInput } from '@/lib/api/nasError'
 import { assertItems } from '@/lib/files/guards'
 import { findPasswordProblem } from '@/lib/sharedLinks/linkOptions'
-import type { LinkOptions, SharedLink } from '@/types/sharedLinks'
+import type { LinkOptions, SharedLink, SharedLinkList } from '@/types/sharedLinks'
 
 const api = 'SYNO.FileStation.Sharing'
 
@@ -29,10 +30,10 @@ const createdSchema = v.object({
   links: v.tuple([v.object({ id: v.optional(v.string()), error: v.optional(v.number(), 0) })]),
 })
 
-export async function listLinks(dsm: Dsm): Promise<SharedLink[]> {
-  const schema = v.object({ links: v.array(linkSchema) })
+export async function listLinks(dsm: Dsm): Promise<SharedLinkList> {
+  const schema = v.object({ links: rowsOf(linkSchema) })
   const { links } = await dsm.read({ api, method: 'list', schema })
-  return links.map(toSharedLink)
+  return { links: links.rows.map(toSharedLink), unreadableCount: links.unreadableCount }
 }
 
 /** The answer lacks the stored expiry and can get lost, so the link is always read from the list. */
@@ -45,11 +46,21 @@ export async function createLink(
   const problem = findPasswordProblem(options.password ?? '')
   if (problem) throwInvalidInput(problem)
 
-  const earlierIds = new Set((await listLinks(dsm)).map((link) => link.id))
+  const earlierIds = new Set((await listLinks(dsm)).links.map((link) => link.id))
   const id = await sendCreate(dsm, path, options)
-  const links = await listLinks(dsm).catch(failAsUnconfirmed)
+  const { links } = await listLinks(dsm).catch(failAsUnconfirmed)
   const isNew = (link: SharedLink) => link.path === path && !earlierIds.has(link.id)
-  return links.find((link) => (id ? link.id === id : isNew(link))) ?? failAsUnconfirmed()
+  const link = links.find((each) => (id ? each.id === id : isNew(each))) ?? failAsUnconfirmed()
+
+  const dropped = findDroppedTerm(link, options)
+  if (!dropped) return link
+  // Only a link that this call is known to have made may be taken back.
+  if (!id || !isNew(link)) failAsLacking(dropped)
+  await revokeLink(dsm, id).catch(() => failAsLacking(dropped))
+  throw new NasError(
+    'refused',
+    `The server ignored the ${dropped}, so Farbay revoked the link. Make one without it, or use DSM.`,
+  )
 }
 
 export async function revokeLink(dsm: Dsm, id: string): Promise<void> {
@@ -57,8 +68,9 @@ export async function revokeLink(dsm: Dsm, id: string): Promise<void> {
     await dsm.write({ api, method: 'delete', params: { id }, schema: v.unknown() })
   } catch (error) {
     const mayBeGone = hasKind(error, 'answerLost') || hasCode(error, ...MAYBE_UNKNOWN_LINK)
-    const isGone = mayBeGone && (await listLinks(dsm)).every((link) => link.id !== id)
-    if (!isGone) throw error
+    if (!mayBeGone) throw error
+    const { links, unreadableCount } = await listLinks(dsm)
+    if (unreadableCount > 0 || links.some((link) => link.id === id)) throw error
   }
 }
 
@@ -81,6 +93,18 @@ async function sendCreate(
       'This account may not share this item. An administrator can allow it in File Station’s settings.',
     )
   }
+}
+
+function findDroppedTerm(link: SharedLink, { password, expiresOn }: LinkOptions): string | null {
+  if (password && !link.hasPassword) return 'password'
+  return expiresOn && !link.expiry ? 'expiry date' : null
+}
+
+function failAsLacking(term: string): never {
+  throw new NasError(
+    'answerLost',
+    `The server has a link to this item with no ${term}. Check your shared links.`,
+  )
 }
 
 function failAsUnconfirmed(): never {

@@ -1,8 +1,8 @@
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js'
 
-import type { Dsm } from '@/lib/api/dsm/core/dsm'
+import { type Dsm, SESSION_UNKNOWN } from '@/lib/api/dsm/core/dsm'
 import { encodeParams, headersFor, type Invocation, queryTarget } from '@/lib/api/dsm/core/encode'
-import { hasKind } from '@/lib/api/nasError'
+import { hasCode, hasKind } from '@/lib/api/nasError'
 import { appError } from '@/lib/errorCodes'
 import { assertValidPath, nameOf } from '@/lib/files/paths'
 import type { Session } from '@/types/credential'
@@ -11,6 +11,12 @@ import type { Stream } from '@/types/player'
 import { checkFirstByte } from './firstByte'
 
 type SignedIn = Invocation & { session: Session }
+
+interface Addresses {
+  /** Undocumented, but it ends in the file's name, and iOS can fail on a URL without an extension. */
+  named: Stream
+  documented: Stream
+}
 
 export async function openStream(dsm: Dsm, path: string, signal?: AbortSignal): Promise<Stream> {
   assertValidPath(path)
@@ -28,34 +34,41 @@ export async function openStream(dsm: Dsm, path: string, signal?: AbortSignal): 
     }
   }
 
-  return dsm.invoke('read', call, async (invocation) => {
-    const named = namedStream(invocation, path)
+  async function choose({ named, documented }: Addresses): Promise<Stream> {
     if (await servesRanges(named)) return named
-
-    const documented = documentedStream(invocation)
     if ((await checkFirstByte(dsm, path, documented, signal)) !== 'errorPage') return documented
     throw appError('errorPage')
+  }
+
+  return dsm.invoke('read', call, async (invocation) => {
+    try {
+      return await choose(withSessionInUrl(invocation, path))
+    } catch (error) {
+      // Some DSM 7 releases refuse a live session that comes without its cookie and header.
+      if (!hasCode(error, SESSION_UNKNOWN)) throw error
+      return choose(addressesOf(invocation, path))
+    }
   })
 }
 
-/** Undocumented, but it ends in the file's name, and iOS can fail on a URL without an extension. */
-function namedStream(invocation: SignedIn, path: string): Stream {
+/** They carry the session as every other call does. */
+function addressesOf(invocation: SignedIn, path: string): Addresses {
   const { route, session } = invocation
-  const name = encodeURIComponent(nameOf(path))
-  const query = encodeParams({ dlink: bytesToHex(utf8ToBytes(path)), _sid: session.id }, 'json')
-  return streamAt(`${route.baseUrl}/fbdownload/${name}?${query}&mode=open`, invocation)
+  const documented = { ...queryTarget(invocation), tunnelled: route.tunnelled }
+  const sessionId = session.carrier === 'parameter' ? session.id : undefined
+  const query = encodeParams({ dlink: bytesToHex(utf8ToBytes(path)), _sid: sessionId }, 'json')
+  const url = `${route.baseUrl}/fbdownload/${encodeURIComponent(nameOf(path))}?${query}&mode=open`
+  return { named: { ...documented, url }, documented }
 }
 
-function documentedStream(invocation: SignedIn): Stream {
+/** The first choice, because iOS has no official way to give a player headers. */
+function withSessionInUrl(invocation: SignedIn, path: string): Addresses {
   const session: Session = { ...invocation.session, carrier: 'parameter' }
-  return streamAt(queryTarget({ ...invocation, session }).url, invocation)
-}
-
-/** The whole session goes in the URL, because iOS has no official way to give a player headers. */
-function streamAt(url: string, { route, session }: SignedIn): Stream {
+  const { named, documented } = addressesOf({ ...invocation, session }, path)
+  const token = session.token ? `&${encodeParams({ SynoToken: session.token }, 'bare')}` : ''
+  const headers = headersFor(invocation.route, null)
   return {
-    url: session.token ? `${url}&${encodeParams({ SynoToken: session.token }, 'bare')}` : url,
-    headers: headersFor(route, null),
-    tunnelled: route.tunnelled,
+    named: { ...named, url: named.url + token, headers },
+    documented: { ...documented, url: documented.url + token, headers },
   }
 }

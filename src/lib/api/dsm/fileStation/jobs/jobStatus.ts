@@ -3,7 +3,7 @@ import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { dsmError } from '@/lib/api/dsm/core/dsmError'
-import { hasCode } from '@/lib/api/nasError'
+import { hasCode, hasKind } from '@/lib/api/nasError'
 import { NO_SUCH_PATH } from '@/lib/files/fileErrors'
 import type { BackgroundJob } from '@/types/nasJobs'
 
@@ -12,16 +12,16 @@ import { JOB_APIS, parseJobId } from './jobId'
 const UNKNOWN_FAILURE = 401
 const NO_SUCH_TASK = 599
 
-const causeSchema = v.object({ code: v.number(), path: v.optional(v.string(), '') })
+const causeSchema = v.object({ code: v.number(), path: v.nullish(v.string(), '') })
 const statusSchema = v.object({
   finished: v.boolean(),
-  progress: v.optional(v.number(), 0),
-  status: v.optional(v.string()),
-  errors: v.optional(v.array(causeSchema), []),
+  progress: v.fallback(v.number(), 0),
+  status: v.nullish(v.string()),
+  errors: v.nullish(v.array(causeSchema), []),
   error: v.optional(v.unknown()),
-  skipstatus: v.optional(v.object({ status: v.optional(v.string()) })),
-  total: v.optional(v.number()),
-  processed_num: v.optional(v.number()),
+  skipstatus: v.nullish(v.object({ status: v.nullish(v.string()) })),
+  total: v.nullish(v.number()),
+  processed_num: v.nullish(v.number()),
 })
 
 type Status = v.InferOutput<typeof statusSchema>
@@ -36,7 +36,8 @@ export async function jobStatus(dsm: Dsm, id: string): Promise<BackgroundJob> {
     const params = { taskid: taskId }
     status = await dsm.read({ api, method: 'status', params, schema: statusSchema })
   } catch (error) {
-    if (hasCode(error, NO_SUCH_TASK)) return { ...job, state: 'unknown' }
+    const isUnknown = hasCode(error, NO_SUCH_TASK) || hasKind(error, 'unreadableReply')
+    if (isUnknown) return { ...job, state: 'unknown' }
     throw error
   }
   if (!status.finished) return { ...job, state: 'running', progress: clamp(status.progress, 0, 1) }

@@ -3,6 +3,7 @@ import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import type { Params } from '@/lib/api/dsm/core/encode'
+import { rowsOf } from '@/lib/api/dsm/core/rows'
 import { readFileStationInfo } from '@/lib/api/dsm/fileStation/info'
 import { listArchive } from '@/lib/api/dsm/fileStation/listArchive'
 import { lookUp } from '@/lib/api/dsm/fileStation/lookUp'
@@ -24,7 +25,7 @@ import { JOB_APIS, toJobId } from './jobId'
 
 const taskSchema = v.object({ taskid: v.string() })
 const taskListSchema = v.object({
-  tasks: v.array(
+  tasks: rowsOf(
     v.object({
       api: v.string(),
       taskid: v.string(),
@@ -67,7 +68,7 @@ export async function findJobs(
     schema: taskListSchema,
   })
   const subject = Object.entries(subjectOf(kind, paths, options))
-  return tasks
+  return tasks.rows
     .filter(({ api }) => api === JOB_APIS[kind])
     .filter(({ params }) => subject.every(([name, value]) => isEqual(params[name], value)))
     .map(({ taskid }) => toJobId(kind, taskid))
