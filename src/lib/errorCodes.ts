@@ -95,13 +95,13 @@ const APP_ERRORS: Record<AppErrorCode, [kind: NasErrorKind, message: string]> = 
   ],
   mayBePartlyDone: ['cancelled', 'It may have been done in part.'],
   notFinished: ['refused', 'The server did not finish it.'],
-  passwordNotKept: ['cancelled', "Farbay was closed, and never stores an archive's password."],
-  arrivedMeanwhile: ['alreadyExists', 'Another item took its name meanwhile, and was kept.'],
-  notReported: ['answerLost', 'The server did not report the result. Check the destination.'],
-  archiveLocked: [
-    'refused',
-    'The archive needs its password. The try without it may have left empty files.',
+  cancelledHalfWay: ['cancelled', 'It was cancelled half way.'],
+  arrivedMeanwhile: [
+    'alreadyExists',
+    'A file that you were not asked about is in the way, and was kept.',
   ],
+  notReported: ['answerLost', 'The server did not report the result. Check the destination.'],
+  archiveLocked: ['refused', 'The archive needs its password.'],
 
   linkNotConfirmed: [
     'answerLost',

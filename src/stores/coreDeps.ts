@@ -1,4 +1,5 @@
 import { createEmitter, type Emitter } from '@/lib/emitter'
+import type { PathChange } from '@/lib/files/pathChanges'
 import { createStorageRegistry, type StorageRegistry } from '@/lib/storage/storageRegistry'
 import type { ServerPath } from '@/types/files'
 import type { Services } from '@/types/services'
@@ -32,6 +33,8 @@ export interface CoreDeps {
   hiddenFolders: HiddenFolders
   /** Whatever may have changed a folder says so here, and its listing is read again. */
   folderChanges: Emitter<ServerPath>
+  /** Whatever renames, moves or deletes items says so here, and the lists that name them follow. */
+  pathChanges: Emitter<PathChange>
 }
 
 export function createCoreDeps(services: Services): CoreDeps {
@@ -64,7 +67,7 @@ export function createCoreDeps(services: Services): CoreDeps {
   }
   const connections = createConnections(parts)
   const thumbnails = createThumbnails(services.thumbnailFolder, connections)
-  const pathGuard = createPathGuard(servers)
+  const pathGuard = createPathGuard(servers, identities)
   return {
     ...parts,
     connections,
@@ -72,5 +75,6 @@ export function createCoreDeps(services: Services): CoreDeps {
     pathGuard,
     hiddenFolders: createHiddenFolders(),
     folderChanges: createEmitter(),
+    pathChanges: createEmitter(),
   }
 }

@@ -37,7 +37,7 @@ export function createCore(services: Services): Core {
   startServerCleanup(deps)
   const transfers = createTransfers(deps)
 
-  const files = createFiles(deps, transfers)
+  const files = createFiles(deps)
   const cloudSync = createCloudSync(deps)
   const downloadStation = createDownloadStation(deps)
   const fileCache = createFileCache(deps)

@@ -4,6 +4,7 @@ import { createPathIndex, type PathIndex } from '@/lib/files/pathIndex'
 import { comparablePath } from '@/lib/files/paths'
 import type { PathConflict, PathUse, WorkKind } from '@/types/pathGuard'
 
+import type { Identities } from './servers/identitiesStore'
 import type { Servers } from './servers/serversStore'
 
 /**
@@ -29,7 +30,7 @@ const REFUSALS: Record<WorkKind, (name: string) => string> = {
   taskRemoval: (name) => `A download task's files are being removed from ${name}. Wait for that.`,
 }
 
-export function createPathGuard(servers: Servers): PathGuard {
+export function createPathGuard(servers: Servers, identities: Identities): PathGuard {
   const held = new Map<string, PathUse>()
   const indexes = new Map<string, ServerIndex>()
 
@@ -47,7 +48,9 @@ export function createPathGuard(servers: Servers): PathGuard {
 
   function findConflict(use: PathUse, workId?: string): PathConflict | null {
     const wanted = toComparable(use)
-    const onSameNas = [...indexes.keys()].filter((id) => id === use.serverId).map(indexOf)
+    const onSameNas = [...indexes.keys()]
+      .filter((id) => id === use.serverId || identities.compareNas(id, use.serverId) === 'same')
+      .map(indexOf)
     const changed = onSameNas.map(({ changes }) => changes)
     const read = onSameNas.map(({ reads }) => reads)
 

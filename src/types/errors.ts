@@ -49,7 +49,7 @@ export type AppErrorCode =
   | 'interrupted'
   | 'mayBePartlyDone'
   | 'notFinished'
-  | 'passwordNotKept'
+  | 'cancelledHalfWay'
   | 'arrivedMeanwhile'
   | 'notReported'
   | 'archiveLocked'

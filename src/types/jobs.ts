@@ -11,9 +11,9 @@ export interface Clipboard {
 export type JobAction = JobKind | 'restore'
 
 /** Unknown means that neither the NAS's answers nor its files show what happened. */
-export type ItemStatus = 'done' | 'skipped' | 'failed' | 'cancelled' | 'unknown'
+export type ItemStatus = 'done' | 'partial' | 'skipped' | 'failed' | 'cancelled' | 'unknown'
 
-interface Items {
+export interface Items {
   /** Empty after a restart if there were too many to store. */
   paths: string[]
   count: number
@@ -26,50 +26,108 @@ export interface ItemsResult extends Items {
   error?: ErrorCode
 }
 
-/** Items that go in one request, and so make one job on the NAS. */
-export interface Batch extends Items {
-  /** What it creates or replaces. For a copy or a move, there is one target for each path. */
-  targets: string[]
-  destination?: string
-  overwrite: boolean
-  /** A batch stays at 'sent' if no answer to its start was stored. */
-  stage: 'unsent' | 'sent' | 'answered'
-  nasJobId: string | null
+/**
+ * Marks a step as one of several that one item takes. They stand together in the list and run in
+ * turn, also after a restart. Once one fails or is cancelled, only the item's cleanup still runs.
+ */
+export interface StepPurpose {
+  item: string
+  role: 'first' | 'later' | 'cleanup'
 }
 
+interface StepBase extends Items {
+  /** What it creates or replaces. For a copy, a move or a rename, there is one for each path. */
+  targets: string[]
+  /** A step stays at 'sent' if no answer to it was stored. */
+  stage: 'unsent' | 'sent' | 'answered'
+  nasJobId: string | null
+  /** Without it, the step's paths are the user's items, and it is their only step. */
+  purpose?: StepPurpose
+  /** The folders around the paths and targets, where those were too many to store. */
+  folders?: { paths: string[]; targets: string[] }
+}
+
+/** Paths that go in one request, and so make one job on the NAS. */
+export interface Batch extends StepBase {
+  kind: JobKind
+  destination?: string
+  /** The destination and its parents are created first. */
+  makesDestination?: boolean
+  overwrite: boolean
+  /** It is sent only if each target is still of this version, or gone. */
+  replacedVersions?: string[]
+  /** It is sent only if its one path is still an empty folder. */
+  onlyIfEmpty?: boolean
+}
+
+export interface RenameStep extends StepBase {
+  kind: 'rename'
+}
+
+/** Turns into the moves that take the content of its folder to the destination. */
+export interface MoveContentStep extends StepBase {
+  kind: 'moveContent'
+  destination: string
+  /** What the user agreed to replace: its version then, by its path. */
+  replaceable: Record<string, string>
+  /** Adds only what is missing, at any depth, and leaves the rest behind. */
+  merges: boolean
+}
+
+/** Turns into the delete of a temporary folder, or into a rename if its content is worth keeping. */
+export interface RemoveFolderStep extends StepBase {
+  kind: 'removeFolder'
+  nameIfKept: string
+  /** What is left after a success was skipped at the user's wish. */
+  holdsSkipped: boolean
+}
+
+export type Step = Batch | RenameStep | MoveContentStep | RemoveFolderStep
+
 export interface JobItems {
-  /** What has not ended yet. */
-  batches: Batch[]
+  /** What has not ended yet, in order. */
+  steps: Step[]
   results: ItemsResult[]
 }
 
 /** A remark that is shown with a job's result. */
 export type JobNote =
   | { kind: 'keptExisting' }
-  | { kind: 'emptyFilesLeft' | 'restIsIn' | 'folderLeft'; folder: string }
-  | { kind: 'nothingReplaced'; error: ErrorCode }
+  | { kind: 'emptyFilesLeft' | 'restIsIn' | 'folderLeft' | 'ownFolder'; folder: string }
+
+/** What became of a step's paths, or the steps that take its place. */
+export interface StepEnd {
+  results: ItemsResult[]
+  next?: Step[]
+  note?: JobNote
+}
+
+/** `index` is a place in the job's steps at that time. An end takes `count` steps off the list. */
+export type JobChange =
+  | { kind: 'sent'; index: number; nasJobId: string | null }
+  | ({ kind: 'ended'; index: number; count: number } & StepEnd)
+  | { kind: 'cancelled' }
 
 /** One thing that the user asked for, checked against the NAS and ready to be sent. */
 export interface Plan extends JobItems {
-  serverId: string
-  action: JobAction
   /** The folder that the items go to, or the zip. Null if there is not exactly one. */
   destination: string | null
-  note?: JobNote
+  notes?: JobNote[]
 }
 
 export interface Job extends Plan {
   id: string
-  /** The progress of the first batch, from 0 to 1. */
-  batchProgress: number
+  serverId: string
+  action: JobAction
+  /** The progress of the first step, from 0 to 1. */
+  stepProgress: number
   isCancelled: boolean
+  /** It began before the app last closed. */
+  isResumed?: boolean
 }
 
 /** A job that has ended. Each of its items is in exactly one result. */
-export type FinishedJob = Pick<
-  Job,
-  'id' | 'serverId' | 'action' | 'destination' | 'note' | 'results'
->
+export type FinishedJob = Omit<Job, 'steps' | 'stepProgress' | 'isCancelled'>
 
 export interface ExtractQuestions {
   askAboutClash: AskAboutClash

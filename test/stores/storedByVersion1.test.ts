@@ -34,7 +34,7 @@ describe('with pending work', () => {
 
   test('a running job is kept', () => {
     expect(core.files.jobs.getState().jobs).toMatchObject([
-      { batches: [{ paths: ['/docs/b.txt'] }] },
+      { steps: [{ kind: 'delete', stage: 'answered', paths: ['/docs/b.txt'] }] },
     ])
   })
 

@@ -41,7 +41,7 @@ export function stemOf(archive: string): string {
 }
 
 /** Makes a new, empty folder, numbered if the name is taken, and resolves to its path. */
-export async function createFreeFolder(
+async function createFreeFolder(
   client: ArchiveClient,
   parent: string,
   name: string,

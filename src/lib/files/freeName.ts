@@ -2,6 +2,7 @@ import { range } from 'es-toolkit'
 
 import type { BrowseCalls } from '@/types/files'
 
+import { findNamesakes } from './clashes'
 import { MAX_NAME_BYTES } from './names'
 import { byteLength, childPath } from './paths'
 
@@ -10,7 +11,7 @@ interface Kind {
   isDir?: boolean
 }
 
-const NAMES_PER_LOOKUP = 20
+const NAMES_IN_FIRST_LOOKUP = 20
 const STEM_AND_EXTENSION = /^(.+?)((?:\.tar)?\.\w{1,16})$/is
 
 /** 'a.tar.gz' is 'a' and '.tar.gz'. '.profile' is all stem. */
@@ -34,11 +35,11 @@ export async function findFreePath(
   name: string,
   { isDir, isReserved }: Kind & { isReserved?: (path: string) => boolean } = {},
 ): Promise<string> {
-  for (let first = 1; ; first += NAMES_PER_LOOKUP) {
-    const paths = range(first, first + NAMES_PER_LOOKUP).map((number) =>
+  for (let first = 1, count = NAMES_IN_FIRST_LOOKUP; ; first += count, count *= 2) {
+    const paths = range(first, first + count).map((number) =>
       childPath(folder, numberedName(name, number, { isDir })),
     )
-    const found = await client.lookUp(paths)
+    const found = await findNamesakes(client, paths)
     const free = paths.find((path, index) => !found[index] && !isReserved?.(path))
     if (free) return free
   }

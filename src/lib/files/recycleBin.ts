@@ -1,4 +1,4 @@
-import { nameOf } from './paths'
+import { childPath, nameOf, pathWithAncestors } from './paths'
 
 const BIN_NAME = '#recycle'
 
@@ -16,4 +16,11 @@ export function isInRecycleBin(path: string): boolean {
 /** Where an item was before it was deleted. A bin mirrors the folders around it. */
 export function originalPathOf(path: string): string {
   return path.replace(ITEM_IN_BIN, '$1$2')
+}
+
+/** The bins that may take what is deleted from a folder. */
+export function recycleBinsFor(folder: string): string[] {
+  const [, share, userFolder] = pathWithAncestors(folder)
+  const tops = share === '/homes' && userFolder ? [share, userFolder] : [share]
+  return tops.map((top) => childPath(top, BIN_NAME))
 }

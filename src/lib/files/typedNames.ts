@@ -28,13 +28,8 @@ export async function renameUnlessTaken(
   return client.rename(path, nameOf(newPath))
 }
 
-export async function createFolderAsTyped(
-  client: NasClient,
-  parent: string,
-  text: string,
-): Promise<string> {
-  const name = parseTypedName(text)
-  const [namesake] = await findNamesakes(client, [childPath(parent, name)])
+export async function createFolderUnlessTaken(client: NasClient, path: string): Promise<string> {
+  const [namesake] = await findNamesakes(client, [path])
   if (namesake) throw alreadyExistsError()
-  return client.createFolder(parent, name)
+  return client.createFolder(parentOf(path), nameOf(path))
 }

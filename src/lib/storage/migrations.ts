@@ -17,7 +17,10 @@ const TRANSFER_ERROR_INDEX = 9
 
 const version1Jobs = v.array(
   v.looseObject({
+    action: v.string(),
     destination: v.nullable(v.string()),
+    batches: v.array(v.looseObject({})),
+    batchProgress: v.number(),
     note: v.optional(v.string()),
     results: v.array(
       v.object({
@@ -33,9 +36,14 @@ const version1Outbox = v.array(v.looseObject({ reason: v.nullable(v.string()) })
 const version1Transfers = v.array(v.array(v.unknown()))
 
 export function jobsFromVersion1(data: unknown): unknown {
-  return v.parse(version1Jobs, data).map(({ note, results, ...job }) => ({
+  return v.parse(version1Jobs, data).map(({ note, batches, batchProgress, results, ...job }) => ({
     ...job,
-    note: note && toNote(note, job.destination ?? ''),
+    notes: note ? [toNote(note, job.destination ?? '')] : [],
+    steps: batches.map((batch) => ({
+      ...batch,
+      kind: job.action === 'restore' ? 'move' : job.action,
+    })),
+    stepProgress: batchProgress,
     results: results.map(({ verdict, reason, ...items }) => ({
       ...items,
       status: verdict,

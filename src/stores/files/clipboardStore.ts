@@ -1,10 +1,9 @@
+import { isEqual } from 'es-toolkit'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { NO_SUCH_PATH } from '@/lib/files/fileErrors'
-import type { JobContext } from '@/lib/files/jobs/batches'
-import { planPaste } from '@/lib/files/jobs/plans'
-import type { AskAboutClash } from '@/types/clashes'
-import type { ServerPath } from '@/types/files'
+import { followPath } from '@/lib/files/pathChanges'
+import type { CoreDeps } from '@/stores/coreDeps'
 import type { Clipboard, FinishedJob } from '@/types/jobs'
 
 interface ClipboardState {
@@ -19,8 +18,23 @@ export interface FileClipboard {
   clear: () => void
 }
 
-export function createClipboard(): FileClipboard {
+export function createClipboard({ servers, identities, pathChanges }: CoreDeps): FileClipboard {
   const store = createStore<ClipboardState>()(() => ({ content: null, isPasting: false }))
+
+  function clearIfFrom(serverId: string): void {
+    if (store.getState().content?.serverId === serverId) store.setState({ content: null })
+  }
+
+  servers.onRemoved(clearIfFrom)
+  identities.onChanged(clearIfFrom)
+  pathChanges.subscribe((change) => {
+    const { content } = store.getState()
+    if (content?.serverId !== change.serverId) return
+    const paths = content.paths.flatMap((path) => followPath(change, path) ?? [])
+    if (isEqual(paths, content.paths)) return
+    store.setState({ content: paths.length > 0 ? { ...content, paths } : null })
+  })
+
   return {
     store,
     put: (content) => store.setState({ content }),
@@ -28,33 +42,38 @@ export function createClipboard(): FileClipboard {
   }
 }
 
-/** A copy stays on the clipboard. A cut leaves it, and what was not moved comes back. */
+/**
+ * A copy stays on the clipboard. A cut leaves it, and what was not moved comes back. `runJob` calls
+ * `onPlanned` once every question is answered and there is something to do.
+ */
 export async function paste(
-  { client, run }: JobContext,
   { store, put, clear }: FileClipboard,
-  folder: ServerPath,
-  ask: AskAboutClash,
+  serverId: string,
+  runJob: (content: Clipboard, onPlanned: () => void) => Promise<FinishedJob | null>,
 ): Promise<FinishedJob | null> {
   const { content, isPasting } = store.getState()
-  if (content?.serverId !== folder.serverId || isPasting) return null
+  if (content?.serverId !== serverId || isPasting) return null
 
-  store.setState({ isPasting: true })
-  const plan = await planPaste(client, content, folder.path, ask).finally(() =>
-    store.setState({ isPasting: false }),
-  )
-  if (!plan) return null
-  if (content.mode === 'copy') return run(plan)
-
-  if (store.getState().content === content) clear()
+  let isPlanned = false
   let unmoved = content.paths
+  store.setState({ isPasting: true })
   try {
-    const finishedJob = await run(plan)
-    unmoved = finishedJob.results
-      .filter(({ status, error }) => status !== 'done' && error !== `file:${NO_SUCH_PATH}`)
-      .flatMap(({ paths }) => paths)
+    const finishedJob = await runJob(content, () => {
+      isPlanned = true
+      store.setState({ isPasting: false })
+      if (content.mode === 'cut' && store.getState().content === content) clear()
+    })
+    if (finishedJob) unmoved = unmovedBy(finishedJob)
     return finishedJob
   } finally {
-    const holdsSomethingNewer = store.getState().content !== null
-    if (unmoved.length > 0 && !holdsSomethingNewer) put({ ...content, paths: unmoved })
+    const comesBack = content.mode === 'cut' && unmoved.length > 0 && !store.getState().content
+    if (!isPlanned) store.setState({ isPasting: false })
+    else if (comesBack) put({ ...content, paths: unmoved })
   }
+}
+
+function unmovedBy({ results }: FinishedJob): string[] {
+  return results
+    .filter(({ status, error }) => status !== 'done' && error !== `file:${NO_SUCH_PATH}`)
+    .flatMap(({ paths }) => paths)
 }

@@ -1,20 +1,22 @@
 import type { StoreApi } from 'zustand/vanilla'
 
 import { createEmitter, type Emitter } from '@/lib/emitter'
-import { isRunning, type JobContext, problemsOf } from '@/lib/files/jobs/batches'
-import { extractArchive } from '@/lib/files/jobs/extractArchive'
-import { planCompress, planDelete, type PlanDraft, planRestore } from '@/lib/files/jobs/plans'
-import { parentOf } from '@/lib/files/paths'
-import { createFolderAsTyped, pathAfterRename, renameUnlessTaken } from '@/lib/files/typedNames'
+import { createArchivePasswords } from '@/lib/files/jobs/archivePasswords'
+import { isRunning, problemsOf } from '@/lib/files/jobs/batches'
+import { planExtract } from '@/lib/files/jobs/planExtract'
+import { planCompress, planDelete, planPaste, planRestore } from '@/lib/files/jobs/plans'
+import { temporaryFolderNamesOf } from '@/lib/files/jobs/steps'
+import { parseTypedName } from '@/lib/files/names'
+import { childPath, parentOf } from '@/lib/files/paths'
+import { createFolderUnlessTaken, pathAfterRename, renameUnlessTaken } from '@/lib/files/typedNames'
 import type { CoreDeps } from '@/stores/coreDeps'
-import type { Transfers } from '@/stores/transfers/createTransfers'
 import type { AskAboutClash } from '@/types/clashes'
 import type { ServerPath } from '@/types/files'
 import type { ExtractQuestions, FinishedJob } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
 import { createClipboard, type FileClipboard, paste } from './clipboardStore'
-import { createJobRunner } from './jobRunner'
+import { createJobRunner, type JobRequest } from './jobRunner'
 import { createJobs, type JobsState } from './jobsStore'
 
 /**
@@ -36,53 +38,55 @@ export interface Files {
   paste: (folder: ServerPath, ask: AskAboutClash) => JobCompletion
   delete: (serverId: string, paths: string[]) => JobCompletion
   compress: (serverId: string, paths: string[]) => JobCompletion
-  extract: (archive: ServerPath, folder: string, questions: ExtractQuestions) => JobCompletion
+  /** Without a folder, each archive goes into the one where it lies. */
+  extract: (
+    serverId: string,
+    archives: string[],
+    questions: ExtractQuestions,
+    folder?: string,
+  ) => JobCompletion
   restore: (serverId: string, paths: string[], ask: AskAboutClash) => JobCompletion
 }
 
-export function createFiles(deps: CoreDeps, transfers: Transfers): Files {
-  const { lifecycle, toasts, connections, folderChanges } = deps
-  const clipboard = createClipboard()
+export function createFiles(deps: CoreDeps): Files {
+  const { services, lifecycle, toasts, servers, connections } = deps
+  const { pathGuard, hiddenFolders, folderChanges, pathChanges } = deps
+  const { createId } = services
+  const clipboard = createClipboard(deps)
   const jobs = createJobs(deps)
-  const runner = createJobRunner(deps, jobs, transfers)
+  const runner = createJobRunner(deps, jobs)
   const finishedJobs = createEmitter<FinishedJob>()
+  const usernameOn = (serverId: string) => servers.find(serverId)?.username
 
-  async function perform(
-    serverId: string,
-    operation: (context: JobContext) => JobCompletion,
-  ): JobCompletion {
-    const finishedJob = await operation({
-      client: connections.clientFor(serverId),
-      run: (plan, password) => runner.run({ ...plan, serverId }, password),
-      dismiss: jobs.remove,
-    })
+  async function run(request: JobRequest): JobCompletion {
+    const finishedJob = await runner.run(request)
     if (finishedJob) finishedJobs.emit(finishedJob)
     return finishedJob
   }
 
-  function planAndRun(
+  /** Their folder is read again after a failure too, since that may mean that its rows are stale. */
+  async function changeNames(
     serverId: string,
-    makePlan: (client: NasClient) => Promise<PlanDraft>,
-  ): JobCompletion {
-    return perform(serverId, async ({ client, run }) => {
-      const plan = await makePlan(client)
-      return plan && run(plan)
-    })
-  }
-
-  /** The folder is read again after a failure too, since that may mean that its rows are stale. */
-  async function changeFolder(
-    folder: ServerPath,
+    paths: string[],
     change: (client: NasClient) => Promise<string>,
   ): Promise<string> {
-    return change(connections.clientFor(folder.serverId)).finally(() => folderChanges.emit(folder))
+    const workId = createId()
+    pathGuard.claim(workId, { serverId, kind: 'rename', reads: [], changes: paths })
+    try {
+      return await change(connections.clientFor(serverId))
+    } finally {
+      pathGuard.release(workId)
+      folderChanges.emit({ serverId, path: parentOf(paths[0]) })
+    }
   }
 
+  hiddenFolders.addSource(() => jobs.store.getState().jobs.flatMap(temporaryFolderNamesOf))
+
   lifecycle.whenReady(() => {
-    const unreported = jobs.store
-      .getState()
-      .jobs.filter((job) => isRunning(job) || problemsOf(job).length === 0)
-    unreported.forEach((job) => runner.follow(job).then(finishedJobs.emit, toasts.showError))
+    for (const job of jobs.store.getState().jobs) {
+      const isUnreported = isRunning(job) || problemsOf(job).length === 0
+      runner.resume(job).then((ended) => isUnreported && finishedJobs.emit(ended), toasts.showError)
+    }
   })
 
   return {
@@ -94,20 +98,60 @@ export function createFiles(deps: CoreDeps, transfers: Transfers): Files {
 
     async rename({ serverId, path }, typedName) {
       const newPath = pathAfterRename(path, typedName)
-      runner.assertFree(serverId, { reads: [], changes: [path, newPath] })
-      const folder = { serverId, path: parentOf(path) }
-      return changeFolder(folder, (client) => renameUnlessTaken(client, path, newPath))
+      return changeNames(serverId, [path, newPath], async (client) => {
+        await renameUnlessTaken(client, path, newPath)
+        pathChanges.emit({ serverId, newPaths: new Map([[path, newPath]]) })
+        return newPath
+      })
     },
-    createFolder: (parent, typedName) =>
-      changeFolder(parent, (client) => createFolderAsTyped(client, parent.path, typedName)),
 
-    paste: (folder, ask) =>
-      perform(folder.serverId, (context) => paste(context, clipboard, folder, ask)),
-    extract: ({ serverId, path }, folder, questions) =>
-      perform(serverId, (context) => extractArchive(context, path, folder, questions)),
-    delete: (serverId, paths) => planAndRun(serverId, (client) => planDelete(client, paths)),
-    compress: (serverId, paths) => planAndRun(serverId, (client) => planCompress(client, paths)),
-    restore: (serverId, paths, ask) =>
-      planAndRun(serverId, (client) => planRestore(client, paths, ask)),
+    async createFolder({ serverId, path: parent }, typedName) {
+      const path = childPath(parent, parseTypedName(typedName))
+      return changeNames(serverId, [path], (client) => createFolderUnlessTaken(client, path))
+    },
+
+    paste: ({ serverId, path: destination }, ask) =>
+      paste(clipboard, serverId, (content, onPlanned) =>
+        run({
+          serverId,
+          action: content.mode === 'cut' ? 'move' : 'copy',
+          paths: content.paths,
+          destination,
+          async plan(client, signal) {
+            const context = { client, username: usernameOn(serverId), ask: until(signal, ask) }
+            const plan = await planPaste(context, content, destination)
+            if (plan && !signal.aborted) onPlanned()
+            return plan
+          },
+        }),
+      ),
+
+    extract(serverId, paths, { askAboutClash, askForPassword }, folder) {
+      const passwords = createArchivePasswords(askForPassword)
+      const plan: JobRequest['plan'] = (client, signal) =>
+        planExtract(client, paths, {
+          folder,
+          passwords,
+          createId,
+          askAboutClash: until(signal, askAboutClash),
+        })
+      return run({ serverId, action: 'extract', paths, destination: folder, passwords, plan })
+    },
+
+    restore(serverId, paths, ask) {
+      const plan: JobRequest['plan'] = (client, signal) =>
+        planRestore({ client, username: usernameOn(serverId), ask: until(signal, ask) }, paths)
+      return run({ serverId, action: 'restore', paths, plan })
+    },
+
+    delete: (serverId, paths) =>
+      run({ serverId, action: 'delete', paths, plan: (client) => planDelete(client, paths) }),
+    compress: (serverId, paths) =>
+      run({ serverId, action: 'compress', paths, plan: (client) => planCompress(client, paths) }),
   }
+}
+
+/** A job that was cancelled asks nothing more. */
+function until(signal: AbortSignal, ask: AskAboutClash): AskAboutClash {
+  return async (question) => (signal.aborted ? undefined : ask(question))
 }

@@ -1,180 +1,124 @@
-import { uniq } from 'es-toolkit'
-
-import { hasKind } from '@/lib/api/nasError'
-import {
-  type AffectedPaths,
-  affectedPathsOf,
-  assertNotBusy,
-  assertNotInTransfer,
-} from '@/lib/files/jobs/assertNotBusy'
-import {
-  isRunning,
-  type ItemOutcome,
-  jobKindFor,
-  outcomeFromError,
-  problemsOf,
-  resultFor,
-} from '@/lib/files/jobs/batches'
-import { type FinalStatus, verifyBatch } from '@/lib/files/jobs/verifyBatch'
-import { parentOf, ROOT } from '@/lib/files/paths'
-import { JOB_POLL_MS } from '@/lib/waiting'
+import type { ArchivePasswords } from '@/lib/files/jobs/archivePasswords'
+import { batchOf, isRunning, problemsOf } from '@/lib/files/jobs/batches'
+import { foldersTouchedBy, isCleanup, newPathsAfter } from '@/lib/files/jobs/steps'
+import { outermost, ROOT } from '@/lib/files/paths'
 import type { CoreDeps } from '@/stores/coreDeps'
-import type { Connections } from '@/stores/servers/connectionsStore'
-import { readWithRetry } from '@/stores/servers/serverBackoff'
-import type { Transfers } from '@/stores/transfers/createTransfers'
-import type { Batch, FinishedJob, ItemsResult, Job, Plan } from '@/types/jobs'
+import type { FinishedJob, Job, Plan } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
 import type { Jobs } from './jobsStore'
+import { type JobRun, sendIndependentBatches } from './nasBatches'
+import { takeStep } from './takeStep'
 
-export interface JobRunner {
-  /** The password goes into the request and is kept nowhere. */
-  run: (plan: Plan, password?: string) => Promise<FinishedJob>
-  /** Takes up a job that was sent before the app last closed. */
-  follow: (job: Job) => Promise<FinishedJob>
-  cancel: (id: string) => Promise<void>
-  assertFree: (serverId: string, affected: AffectedPaths) => void
+export interface JobRequest extends Pick<Job, 'serverId' | 'action'> {
+  paths: string[]
+  destination?: string
+  passwords?: ArchivePasswords
+  /** Resolves to null if there is nothing to do. The signal aborts when the job is cancelled. */
+  plan: (client: NasClient, signal: AbortSignal) => Promise<Plan | null>
 }
 
-const UNKNOWN_POLLS_TO_GIVE_UP = 3
+export interface JobRunner {
+  /** The job is listed at once. Resolves to null if it came to nothing before anything was sent. */
+  run: (request: JobRequest) => Promise<FinishedJob | null>
+  /** Takes up a job that began before the app last closed. */
+  resume: (job: Job) => Promise<FinishedJob>
+  cancel: (id: string) => Promise<void>
+}
 
-export function createJobRunner(deps: CoreDeps, jobs: Jobs, transfers: Transfers): JobRunner {
-  const { services, connections, folderChanges } = deps
+export function createJobRunner(deps: CoreDeps, jobs: Jobs): JobRunner {
+  const { services, connections, folderChanges, pathChanges } = deps
+  const beingPlanned = new Map<string, AbortController>()
 
-  function assertFree(serverId: string, affected: AffectedPaths): void {
-    const running = jobs.store.getState().jobs.filter(isRunning)
-    assertNotBusy(
-      affected,
-      running.filter((job) => job.serverId === serverId),
+  async function run(request: JobRequest): Promise<FinishedJob | null> {
+    const { serverId, passwords } = request
+    const id = services.createId()
+    jobs.show(unplannedJob(id, request))
+    let hasBegun = false
+    try {
+      const plan = await makePlan(id, request)
+      if (!plan) return null
+      await jobs.begin({ ...jobs.get(id), ...plan })
+      hasBegun = true
+    } finally {
+      if (!hasBegun) void jobs.remove(id)
+    }
+
+    const jobRun = { deps, jobs, id, serverId, passwords }
+    await sendIndependentBatches(jobRun)
+    return takeSteps(jobRun)
+  }
+
+  async function makePlan(id: string, { serverId, plan }: JobRequest): Promise<Plan | null> {
+    const planning = new AbortController()
+    beingPlanned.set(id, planning)
+    const cancelled = new Promise<null>((resolve) =>
+      planning.signal.addEventListener('abort', () => resolve(null)),
     )
-    assertNotInTransfer(affected, transfers.pendingPathsOn(serverId))
+    try {
+      return await Promise.race([cancelled, plan(connections.clientFor(serverId), planning.signal)])
+    } finally {
+      beingPlanned.delete(id)
+    }
   }
 
-  async function run(plan: Plan, password?: string): Promise<FinishedJob> {
-    assertFree(plan.serverId, affectedPathsOf(plan))
-    const job = { ...plan, id: services.createId(), batchProgress: 0, isCancelled: false }
-    jobs.add(job)
-    await sendBatches(connections, jobs, job.id, password)
-    return follow(job)
-  }
-
-  async function follow(job: Job): Promise<FinishedJob> {
-    const { id, serverId } = job
-    // DSM keeps a final status until it is read, so the batches can be asked about in turn.
-    for (const batch of jobs.get(id).batches) {
-      await jobs.endBatch(id, batch, await followBatch(deps, jobs, id, batch))
+  async function takeSteps(jobRun: JobRun): Promise<FinishedJob> {
+    const { id, serverId } = jobRun
+    const touched = new Set<string>()
+    while (isRunning(jobs.get(id))) {
+      const [step] = jobs.get(id).steps
+      const end = await takeStep(jobRun, step)
+      await jobs.endStep(id, 0, end)
+      const newPaths = newPathsAfter(step, end.results)
+      if (newPaths.size > 0) pathChanges.emit({ serverId, newPaths })
+      foldersTouchedBy(step).forEach((folder) => touched.add(folder))
+      if (step.kind === 'removeFolder') announceChanges(serverId, touched)
     }
     const finishedJob = jobs.get(id)
+    announceChanges(serverId, touched)
+    await jobs.end(id)
     if (problemsOf(finishedJob).length === 0) void jobs.remove(id)
-    foldersTouchedBy(job).forEach((path) => folderChanges.emit({ serverId, path }))
     return finishedJob
   }
 
+  function announceChanges(serverId: string, folders: Set<string>): void {
+    const widest = folders.has(ROOT) ? [ROOT] : outermost([...folders])
+    widest.forEach((path) => folderChanges.emit({ serverId, path }))
+    folders.clear()
+  }
+
+  async function resume({ id, serverId }: Job): Promise<FinishedJob> {
+    await jobs.catchUp(id)
+    return takeSteps({ deps, jobs, id, serverId })
+  }
+
   async function cancel(id: string): Promise<void> {
-    const { serverId, batches } = jobs.get(id)
+    const planning = beingPlanned.get(id)
+    if (planning) {
+      planning.abort()
+      return jobs.remove(id)
+    }
+    const { serverId, steps } = jobs.get(id)
     const client = connections.clientFor(serverId)
-    const nasJobIds = batches.flatMap(({ nasJobId }) => nasJobId ?? [])
+    const nasJobIds = steps.flatMap((step) => (isCleanup(step) ? [] : (step.nasJobId ?? [])))
     await jobs.markCancelled(id)
     // Where a stop does not get through, the next poll finds the job running and stops it.
     await Promise.allSettled(nasJobIds.map(client.stopJob))
   }
 
-  return { run, follow, cancel, assertFree }
+  return { run, resume, cancel }
 }
 
-/** A job that was stored without its paths may have changed any folder, so it gives the root. */
-function foldersTouchedBy({ batches, results, destination }: Job): string[] {
-  const paths = [...batches, ...results].flatMap((items) => items.paths)
-  if (paths.length === 0) return [ROOT]
-  const targets = batches.flatMap((batch) => batch.targets)
-  const parents = [...paths, ...targets].map(parentOf)
-  return uniq(destination ? [...parents, destination] : parents)
-}
-
-/**
- * Starts all of a job's batches before any is polled, so that the NAS carries on without the phone.
- * It gives up when the NAS stops answering. What is left is never sent later, when the checks that
- * it passed would be stale.
- */
-async function sendBatches(
-  connections: Connections,
-  jobs: Jobs,
-  id: string,
-  password?: string,
-): Promise<void> {
-  /** Resolves to whether the next batch is worth sending. */
-  async function send(unsent: Batch): Promise<boolean> {
-    // Stored first, so that after a crash the app knows that the NAS may have this batch.
-    const batch = await jobs.changeBatch(id, unsent, { stage: 'sent' })
-    const { serverId, action } = jobs.get(id)
-    const { paths, destination, overwrite } = batch
-    try {
-      const nasJobId = await connections
-        .clientFor(serverId)
-        .startJob(jobKindFor(action), paths, { destination, overwrite, password })
-      await jobs.changeBatch(id, batch, { stage: 'answered', nasJobId })
-      return true
-    } catch (error) {
-      if (hasKind(error, 'answerLost')) return false
-      await jobs.endBatch(id, batch, [resultFor(batch, outcomeFromError(error))])
-      return hasKind(error, 'refused', 'noPermission', 'notFound')
-    }
-  }
-
-  for (const batch of jobs.get(id).batches) {
-    const mayGoOn = !jobs.get(id).isCancelled && (await send(batch))
-    if (!mayGoOn) return
-  }
-}
-
-function outcomeOfUnsent({ isCancelled }: { isCancelled: boolean }): ItemOutcome {
-  if (isCancelled) return { status: 'cancelled', error: 'notStarted' }
-  return { status: 'failed', error: 'interrupted' }
-}
-
-/** Polls one batch until it ends, and resolves to what became of its items. */
-async function followBatch(
-  deps: CoreDeps,
-  jobs: Jobs,
-  id: string,
-  batch: Batch,
-): Promise<ItemsResult[]> {
-  const { serverId, action } = jobs.get(id)
-  const kind = jobKindFor(action)
-
-  let nasJobId = batch.nasJobId ?? undefined
-
-  async function poll(client: NasClient): Promise<FinalStatus> {
-    // A start whose answer was lost is looked for. Sending it again could do it twice.
-    nasJobId ??= (await client.findJobs(kind, batch.paths, batch)).at(-1)
-    if (!nasJobId) return { kind, state: 'unknown', failures: [], skippedSome: false }
-
-    const status = await client.jobStatus(nasJobId)
-    if (status.state !== 'running') return status
-    jobs.setProgress(id, status.progress)
-    if (jobs.get(id).isCancelled) await client.stopJob(nasJobId)
-    return status
-  }
-
-  async function waitForEnd(): Promise<FinalStatus> {
-    let unknownPolls = 0
-    while (true) {
-      const status = await readWithRetry(deps, serverId, poll)
-      if (status.state === 'done' || status.state === 'failed') return status
-      unknownPolls = status.state === 'unknown' ? unknownPolls + 1 : 0
-      const wasStopped = unknownPolls > 0 && !!nasJobId && jobs.get(id).isCancelled
-      if (wasStopped || unknownPolls === UNKNOWN_POLLS_TO_GIVE_UP) return status
-      await deps.services.clock.wait(JOB_POLL_MS, deps.lifecycle.signal)
-    }
-  }
-
-  if (batch.stage === 'unsent') return [resultFor(batch, outcomeOfUnsent(jobs.get(id)))]
-  try {
-    const finalStatus = await waitForEnd()
-    return await readWithRetry(deps, serverId, (client) =>
-      verifyBatch(client, batch, finalStatus, jobs.get(id)),
-    )
-  } catch (error) {
-    return [resultFor(batch, outcomeFromError(error, 'unknown'))]
+/** Stands in the list from the tap on, while the NAS and the user are still being asked. */
+function unplannedJob(id: string, { serverId, action, paths, destination }: JobRequest): Job {
+  return {
+    id,
+    serverId,
+    action,
+    destination: destination ?? null,
+    steps: [batchOf(action === 'restore' ? 'move' : action, paths)],
+    results: [],
+    stepProgress: 0,
+    isCancelled: false,
   }
 }

@@ -1,41 +1,50 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { NasError } from '@/lib/api/nasError'
-import { storedJobsSchema, toStoredJobs } from '@/lib/files/jobs/storedJobs'
-import { jobsFromVersion1 } from '@/lib/storage/migrations'
+import { isRunning, resultFor, UNCONFIRMED } from '@/lib/files/jobs/batches'
+import { applyChange, changeAtEnd, pathUseOf, pendingItemsOf } from '@/lib/files/jobs/steps'
 import type { CoreDeps } from '@/stores/coreDeps'
-import type { Batch, ItemsResult, Job } from '@/types/jobs'
+import type { Job, JobChange, Step, StepEnd } from '@/types/jobs'
+
+import { createJobStorage } from './jobStorage'
 
 /** The running jobs, and those that ended badly until the user dismisses them. Oldest first. */
 export type JobsState = { jobs: Job[] }
 
-/** Each change resolves once it is stored. */
+/**
+ * Each change resolves once it is stored. `begin` and `markSent` reject if they could not be, so
+ * that the NAS is sent nothing of which a later launch would not know.
+ */
 export interface Jobs {
   store: StoreApi<JobsState>
   /** Throws once the app has stopped or the job's server is deleted, which ends all work on it. */
   get: (id: string) => Job
-  add: (job: Job) => void
-  setProgress: (id: string, batchProgress: number) => void
+  /** Lists a job that is still being planned. It is not stored, and holds no paths. */
+  show: (job: Job) => void
+  /** Puts the planned job in its place. It holds its paths from now until it ends. */
+  begin: (job: Job) => Promise<void>
+  /** Brings a job of an earlier launch to where it had got. */
+  catchUp: (id: string) => Promise<void>
+  setProgress: (id: string, stepProgress: number) => void
   markCancelled: (id: string) => Promise<void>
-  changeBatch: (id: string, batch: Batch, changes: Partial<Batch>) => Promise<Batch>
-  endBatch: (id: string, batch: Batch, results: ItemsResult[]) => Promise<void>
+  markSent: (id: string, index: number) => Promise<void>
+  markAnswered: (id: string, index: number, nasJobId: string) => Promise<void>
+  endStep: (id: string, index: number, end: StepEnd) => Promise<void>
+  /** Holds the paths of steps that are about to be added. Throws if other work has them. */
+  claimPaths: (id: string, steps: Step[]) => void
+  end: (id: string) => Promise<void>
   remove: (id: string) => Promise<void>
 }
 
-export function createJobs({ storageRegistry, lifecycle, servers, toasts }: CoreDeps): Jobs {
+export function createJobs(deps: CoreDeps): Jobs {
+  const { lifecycle, servers, toasts, pathGuard } = deps
   const store = createStore<JobsState>()(() => ({ jobs: [] }))
-  const stored = storageRegistry.register({
-    key: 'jobs',
-    label: 'list of running jobs',
-    version: 2,
-    migrations: { 1: jobsFromVersion1 },
-    schema: storedJobsSchema,
-    onLoad: (jobs) => store.setState({ jobs }),
-  })
+  const storage = createJobStorage(deps, (jobs) =>
+    store.setState({ jobs: jobs.map((job) => ({ ...job, isResumed: true })) }),
+  )
 
-  async function save(): Promise<void> {
-    if (lifecycle.signal.aborted) return
-    await stored.save(toStoredJobs(store.getState().jobs)).catch(toasts.showError)
+  function report(error: unknown): void {
+    if (!lifecycle.signal.aborted) toasts.showError(error)
   }
 
   function get(id: string): Job {
@@ -44,43 +53,66 @@ export function createJobs({ storageRegistry, lifecycle, servers, toasts }: Core
     throw new NasError('cancelled', 'This job is no longer being followed.')
   }
 
-  function change(id: string, changes: Partial<Job>): void {
-    store.setState(({ jobs }) => ({
-      jobs: jobs.map((job) => (job.id === id ? { ...job, ...changes } : job)),
-    }))
+  function put(job: Job): void {
+    store.setState(({ jobs }) => ({ jobs: jobs.map((old) => (old.id === job.id ? job : old)) }))
   }
 
-  function removeWhere(isGone: (job: Job) => boolean): Promise<void> {
-    store.setState(({ jobs }) => ({ jobs: jobs.filter((job) => !isGone(job)) }))
-    return save()
+  function record(id: string, change: JobChange): Promise<void> {
+    put(applyChange(get(id), change))
+    return storage.addChange(id, change)
   }
 
-  servers.onRemoved((serverId) => removeWhere((job) => job.serverId === serverId))
+  function remove(id: string): Promise<void> {
+    pathGuard.release(id)
+    store.setState(({ jobs }) => ({ jobs: jobs.filter((job) => job.id !== id) }))
+    return storage.remove(id).catch(report)
+  }
+
+  servers.onRemoved(async (serverId) => {
+    const gone = store.getState().jobs.filter((job) => job.serverId === serverId)
+    await Promise.all(gone.map(({ id }) => remove(id)))
+  })
 
   return {
     store,
     get,
-    add: (job) => store.setState(({ jobs }) => ({ jobs: [...jobs, job] })),
-    setProgress: (id, batchProgress) => change(id, { batchProgress }),
-    remove: (id) => removeWhere((job) => job.id === id),
+    remove,
+    show: (job) => store.setState(({ jobs }) => ({ jobs: [...jobs, job] })),
 
-    markCancelled(id) {
-      change(id, { isCancelled: true })
-      return save()
+    async begin(job) {
+      pathGuard.claim(job.id, pathUseOf(job.serverId, job.steps))
+      put(job)
+      await storage.begin(job)
     },
 
-    async changeBatch(id, batch, changes) {
-      const changed = { ...batch, ...changes }
-      change(id, { batches: get(id).batches.map((other) => (other === batch ? changed : other)) })
-      await save()
-      return changed
-    },
-
-    endBatch(id, batch, results) {
+    async catchUp(id) {
+      pathGuard.hold(id, pathUseOf(get(id).serverId, get(id).steps))
+      const changes = await storage.readChanges(id).catch(() => null)
       const job = get(id)
-      const batches = job.batches.filter((other) => other !== batch)
-      change(id, { batches, results: [...job.results, ...results], batchProgress: 0 })
-      return save()
+      if (isRunning(job)) put(changes ? changes.reduce(applyChange, job) : asUnconfirmed(job))
+    },
+
+    setProgress: (id, stepProgress) => put({ ...get(id), stepProgress }),
+    markCancelled: (id) => record(id, { kind: 'cancelled' }).catch(report),
+    markSent: (id, index) => record(id, { kind: 'sent', index, nasJobId: null }),
+    markAnswered: (id, index, nasJobId) =>
+      record(id, { kind: 'sent', index, nasJobId }).catch(report),
+    endStep: (id, index, end) => record(id, changeAtEnd(get(id), index, end)).catch(report),
+
+    claimPaths(id, added) {
+      const { serverId, steps } = get(id)
+      pathGuard.claim(id, pathUseOf(serverId, [...steps, ...added]))
+    },
+
+    end(id) {
+      pathGuard.release(id)
+      return storage.end(get(id)).catch(report)
     },
   }
+}
+
+/** Without its changes, nothing tells which of a job's steps were sent. So none is sent. */
+function asUnconfirmed(job: Job): Job {
+  const unconfirmed = pendingItemsOf(job).map((items) => resultFor(items, UNCONFIRMED))
+  return { ...job, steps: [], results: [...job.results, ...unconfirmed] }
 }

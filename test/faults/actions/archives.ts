@@ -1,5 +1,4 @@
 import { nameOf } from '@/lib/files/paths'
-import type { NameClashChoice } from '@/types/clashes'
 import type { PasswordQuestion } from '@/types/jobs'
 
 import type { Action, ActionContext } from './context'
@@ -31,7 +30,7 @@ export const extract: Action = async (context) => {
   // With no choice, no name is taken.
   const choice = random.pick(['newFolder', 'skip', 'replace', undefined] as const)
   const archive = await seedArchive(context, isLocked ? ARCHIVE_PASSWORD : undefined)
-  const existingFile = choice && context.seedFile(`${folder}/a.txt`)
+  if (choice) context.seedFile(`${folder}/a.txt`)
   if (choice === 'replace') context.allowLoss(`${folder}/a.txt`)
 
   const keptLocation = choice === 'skip' && context.locationOf(`${folder}/a.txt`)
@@ -40,23 +39,20 @@ export const extract: Action = async (context) => {
       .map(([name, text]): Change => [context.locationOf(`${destination}/${name}`), text])
       .filter(([location]) => location !== keptLocation)
 
-  for (const destination of destinationsFor(folder, choice, isLocked)) {
-    const extracted = extractedInto(destination)
-    context.allow([[context.locationOf(destination), FOLDER], ...extracted])
-    // DSM leaves empty files after a wrong password.
-    const newFiles = extracted.filter(
-      ([location]) => !existingFile || location !== context.locationOf(existingFile),
-    )
-    if (isLocked) context.allow(newFiles.map(([location]) => [location, '']))
-  }
-  recordJobResults(context, [archive], (_, { destination }) => extractedInto(destination!))
+  const destination = choice === 'newFolder' ? `${folder}/box` : folder
+  context.allow([[context.locationOf(destination), FOLDER], ...extractedInto(destination)])
+  // What was not put in place is kept here. DSM leaves empty files after a wrong password.
+  const leftovers = extractedInto(`${folder}/box (extracted)`)
+  context.allow([[context.locationOf(`${folder}/box (extracted)`), FOLDER], ...leftovers])
+  if (isLocked) context.allow(leftovers.map(([location]) => [location, '']))
+  recordJobResults(context, [archive], (_, job) => extractedInto(job.destination!))
 
   async function askForPassword({ wasWrong }: PasswordQuestion): Promise<string> {
     log.addEvent('User', 'type the archive password')
     return wasWrong ? ARCHIVE_PASSWORD : firstGuess
   }
   const questions = { askAboutClash: context.answering(choice), askForPassword }
-  return core.files.extract(context.at(archive), folder, questions)
+  return core.files.extract(context.server.id, [archive], questions)
 }
 
 function membersFor({ name }: Server, archive: string): Record<string, string> {
@@ -84,11 +80,4 @@ async function seedArchive(
 function zipOf(texts: Record<string, string>, password?: string) {
   const members = Object.entries(texts).map(([path, text]) => ({ path, content: toContent(text) }))
   return writeZip(members, password)
-}
-
-/** Replace unpacks beside the old files first. So does Skip, after a wrong password. */
-function destinationsFor(folder: string, choice: NameClashChoice | undefined, isLocked: boolean) {
-  if (choice === 'newFolder') return [`${folder}/box`]
-  if (choice === 'replace') return [folder, `${folder}/box (extracted)`]
-  return choice === 'skip' && isLocked ? [folder, `${folder}/box`] : [folder]
 }

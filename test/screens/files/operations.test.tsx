@@ -83,7 +83,7 @@ test('a running job can be cancelled from its strip', async () => {
 
   await tap('Cancel: Compressing “a.txt” to “a.zip”')
 
-  expect(await screen.findByText(/^1 cancelled/)).toBeOnTheScreen()
+  expect(await screen.findByText(/: cancelled/)).toBeOnTheScreen()
 })
 
 test('a tap on a failed job in the strip shows the reason', async () => {
@@ -93,7 +93,7 @@ test('a tap on a failed job in the strip shows the reason', async () => {
   await tap('Delete')
   await confirmDelete()
 
-  await tap('1 deleted, 1 failed')
+  await tap('1 deleted from “docs”, 1 failed')
 
   expect(await screen.findByText('This account does not have permission here.')).toBeOnTheScreen()
 })

@@ -12,6 +12,11 @@ import { startCoreWith } from '../../support/startCore'
 export const answer = (choice: NameClashChoice) => async () => ({ choice, appliesToAll: true })
 export const cancel = async () => undefined
 
+/** The app is about to be killed, so nobody is left to hear how this ends. */
+export function abandon(operation: Promise<unknown>) {
+  void Promise.allSettled([operation])
+}
+
 /** The app without its screens, on a NAS that has these files. */
 export async function startFileManager(texts: Texts = {}, options?: NasOptions) {
   const nas = await startNas(options)

@@ -16,7 +16,7 @@ describe('a cut of three items with one clash that is skipped', () => {
     const { move } = await startFileManager(ONE_CLASH)
 
     expect(describeFinishedJob(await move(ALL, '/video', answer('skip')))).toBe(
-      '2 moved, 1 skipped',
+      '2 moved to “video”, 1 skipped',
     )
   })
 
@@ -120,7 +120,7 @@ describe.each([
   test('is told as a skip', async () => {
     const { outcome } = await pasteOntoLateClash()
 
-    expect(describeFinishedJob(outcome)).toBe(`2 ${done}, 1 skipped`)
+    expect(describeFinishedJob(outcome)).toBe(`2 ${done} to “video”, 1 skipped`)
   })
 })
 
@@ -136,7 +136,7 @@ test('a name that only looks the same can be skipped', async () => {
   const { copy } = await startFileManager({ '/docs/\u00e9': 'one', '/video/e\u0301': 'two' })
 
   expect(describeFinishedJob(await copy(['/docs/\u00e9'], '/video', answer('skip')))).toBe(
-    '1 skipped',
+    'Copying “\u00e9” to “video”: skipped',
   )
 })
 

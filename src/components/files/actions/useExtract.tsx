@@ -9,7 +9,7 @@ import { describeItems, quoteName } from '@/lib/files/describeEntry'
 import { parentOf } from '@/lib/files/paths'
 import type { PasswordQuestion } from '@/types/jobs'
 
-/** Asks where to, then extracts the archives in turn. `onBegin` runs unless the user backs out. */
+/** Asks where to, then extracts the archives as one job. `onBegin` runs unless the user backs out. */
 export function useExtract(serverId: string): (archives: string[], onBegin: () => void) => void {
   const { files, toasts } = useCore()
   const sheets = useSheets()
@@ -19,18 +19,12 @@ export function useExtract(serverId: string): (archives: string[], onBegin: () =
   const askForPassword = (question: PasswordQuestion) =>
     sheets.open<string>((close) => <ArchivePasswordSheet {...question} onClose={close} />)
 
-  async function extractEach(archives: string[], folder?: string): Promise<void> {
-    const dialogs = { askAboutClash, askForPassword }
-    for (const path of archives) {
-      const finishedJob = await files.extract({ serverId, path }, folder ?? parentOf(path), dialogs)
-      if (!finishedJob) return
-    }
-  }
-
   return (archives, onBegin) => {
     function begin(folder?: string): void {
       onBegin()
-      extractEach(archives, folder).catch(toasts.showError)
+      files
+        .extract(serverId, archives, { askAboutClash, askForPassword }, folder)
+        .catch(toasts.showError)
     }
 
     async function beginInChosenFolder(): Promise<void> {

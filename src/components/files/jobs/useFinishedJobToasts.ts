@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit'
-import { useEffect, useEffectEvent } from 'react'
+import { useEffect, useEffectEvent, useRef } from 'react'
 
 import { useCore } from '@/context/useCore'
 import { useRootNavigation } from '@/context/useRootNavigation'
@@ -15,10 +15,12 @@ export function useFinishedJobToasts(): void {
   const { files, prefs, servers, toasts } = useCore()
   const navigation = useRootNavigation()
   const showFolder = useShowFolder()
+  const lastResumedMessage = useRef<string>(undefined)
 
   function showResultAction(job: FinishedJob): ToastAction | undefined {
     const { serverId, action, destination } = job
-    if (!destination || resultsWith(job, 'done', 'unknown').length === 0) return undefined
+    if (!destination || resultsWith(job, 'done', 'partial', 'unknown').length === 0)
+      return undefined
 
     const folder = { serverId, path: action === 'compress' ? parentOf(destination) : destination }
     const route = navigation.getCurrentRoute()
@@ -29,9 +31,15 @@ export function useFinishedJobToasts(): void {
   const showToast = useEffectEvent((job: FinishedJob) => {
     const isElsewhere = job.serverId !== prefs.store.getState().activeServerId
     const server = isElsewhere ? servers.find(job.serverId) : undefined
-    const message = describeFinishedJob(job)
-    const show = problemsOf(job).length > 0 ? toasts.showFailure : toasts.show
-    show(server ? `${server.name}: ${message}` : message, showResultAction(job))
+    const message = `${server ? `${server.name}: ` : ''}${describeFinishedJob(job)}`
+    if (problemsOf(job).length > 0) return toasts.showFailure(message, showResultAction(job))
+
+    // Jobs that ended while the app was closed report together, and one would replace the other.
+    const shown = toasts.store.getState().current?.message
+    const joinsShown = job.isResumed && !!shown && shown === lastResumedMessage.current
+    const text = joinsShown ? `${shown}\n${message}` : message
+    if (job.isResumed) lastResumedMessage.current = text
+    toasts.show(text, joinsShown ? undefined : showResultAction(job))
   })
 
   useEffect(() => files.onJobFinished((job) => showToast(job)), [files])

@@ -3,17 +3,9 @@ import { chunk, groupBy, sumBy } from 'es-toolkit'
 import { PATHS_PER_REQUEST } from '@/lib/api/dsm/fileStation/lookUp'
 import { errorCodeOf } from '@/lib/errorCodes'
 import { parentOf } from '@/lib/files/paths'
-import type {
-  Batch,
-  FinishedJob,
-  ItemsResult,
-  ItemStatus,
-  Job,
-  JobAction,
-  Plan,
-  JobItems,
-} from '@/types/jobs'
-import type { NasClient } from '@/types/nasClient'
+import { versionOf } from '@/lib/transfers/fileChecks'
+import type { FileEntry } from '@/types/files'
+import type { Batch, Items, ItemsResult, ItemStatus, Job, JobItems, Step } from '@/types/jobs'
 import type { JobKind } from '@/types/nasJobs'
 
 export type ItemOutcome = Pick<ItemsResult, 'status' | 'error'>
@@ -23,30 +15,31 @@ export interface Placement {
   target: string
 }
 
-/** What an operation of several jobs needs, bound to one server. */
-export interface JobContext {
-  client: NasClient
-  run: (plan: Omit<Plan, 'serverId'>, password?: string) => Promise<FinishedJob>
-  dismiss: (jobId: string) => void
-}
-
 type Results = Pick<JobItems, 'results'>
 
-export function jobKindFor(action: JobAction): JobKind {
-  return action === 'restore' ? 'move' : action
+export const UNCONFIRMED: ItemOutcome = { status: 'unknown', error: 'notReported' }
+
+/** What every kind of step begins with. */
+export function stepOn(paths: string[], targets: string[] = []): Omit<Step, 'kind'> {
+  return { paths, count: paths.length, targets, stage: 'unsent', nasJobId: null }
 }
 
-export function batchOf(
-  paths: string[],
-  options: Partial<Pick<Batch, 'targets' | 'destination' | 'overwrite'>> = {},
-): Batch {
-  const { targets = [], destination, overwrite = false } = options
-  const count = paths.length
-  return { paths, count, targets, destination, overwrite, stage: 'unsent', nasJobId: null }
+export function batchOf(kind: JobKind, paths: string[], options: Partial<Batch> = {}): Batch {
+  return { kind, ...stepOn(paths), overwrite: false, ...options }
+}
+
+export function isBatch(step: Step): step is Batch {
+  return 'overwrite' in step
+}
+
+/** A folder's time counts too, since it changes when something arrives in the folder. */
+export function contentVersionOf({ size, mtime }: FileEntry): string {
+  return versionOf({ size, mtime })
 }
 
 /** One request takes one destination and a limited number of paths. */
 export function placementBatches(
+  kind: 'copy' | 'move',
   placements: Placement[],
   { overwrite }: { overwrite: boolean },
 ): Batch[] {
@@ -54,7 +47,8 @@ export function placementBatches(
   return Object.entries(byFolder).flatMap(([destination, arrivals]) =>
     chunk(arrivals, PATHS_PER_REQUEST).map((part) => {
       const sources = part.map(({ source }) => source)
-      return batchOf(sources, { targets: part.map(({ target }) => target), destination, overwrite })
+      const targets = part.map(({ target }) => target)
+      return batchOf(kind, sources, { targets, destination, overwrite })
     }),
   )
 }
@@ -63,7 +57,7 @@ export function outcomeFromError(error: unknown, status: ItemStatus = 'failed'):
   return { status, error: errorCodeOf(error) }
 }
 
-export function resultFor({ paths, count }: Batch, outcome: ItemOutcome): ItemsResult {
+export function resultFor({ paths, count }: Items, outcome: ItemOutcome): ItemsResult {
   return { ...outcome, paths, count }
 }
 
@@ -80,7 +74,7 @@ export function resultsWith({ results }: Results, ...statuses: ItemStatus[]): It
   return results.filter(({ status }) => statuses.includes(status))
 }
 
-export function countItems(groups: (Batch | ItemsResult)[]): number {
+export function countItems(groups: Items[]): number {
   return sumBy(groups, ({ count }) => count)
 }
 
@@ -93,15 +87,9 @@ export function isAllDone({ results }: Results): boolean {
  * choice.
  */
 export function problemsOf(work: Results): ItemsResult[] {
-  return resultsWith(work, 'failed', 'unknown')
+  return resultsWith(work, 'partial', 'failed', 'unknown')
 }
 
-export function isRunning({ batches }: Job): boolean {
-  return batches.length > 0
-}
-
-/** The progress of a running job, from 0 to 1. */
-export function progressOf({ batches, results, batchProgress }: Job): number {
-  const ended = countItems(results)
-  return (ended + batches[0].count * batchProgress) / (ended + countItems(batches))
+export function isRunning({ steps }: Job): boolean {
+  return steps.length > 0
 }

@@ -1,11 +1,13 @@
-import { capitalize } from 'es-toolkit'
+import { capitalize, uniq } from 'es-toolkit'
 
 import { describeErrorCode } from '@/lib/errorCodes'
 import { describeItems, quoteName } from '@/lib/files/describeEntry'
+import { parentOf } from '@/lib/files/paths'
+import { originalPathOf } from '@/lib/files/recycleBin'
 import { describeNumber } from '@/lib/format'
 import type {
-  Batch,
   FinishedJob,
+  Items,
   ItemsResult,
   ItemStatus,
   Job,
@@ -13,7 +15,8 @@ import type {
   JobNote,
 } from '@/types/jobs'
 
-import { countItems, isAllDone, problemsOf, resultsWith } from './batches'
+import { countItems, problemsOf, resultsWith } from './batches'
+import { pendingItemsOf } from './steps'
 
 const VERBS: Record<JobAction, { running: string; done: string }> = {
   copy: { running: 'Copying', done: 'copied' },
@@ -24,63 +27,89 @@ const VERBS: Record<JobAction, { running: string; done: string }> = {
   restore: { running: 'Restoring', done: 'restored' },
 }
 
-const OTHER_ENDS: [ItemStatus, string][] = [
-  ['skipped', 'skipped'],
-  ['cancelled', 'cancelled'],
-  ['failed', 'failed'],
-  ['unknown', 'not confirmed'],
-]
+const STATUSES: ItemStatus[] = ['done', 'partial', 'skipped', 'cancelled', 'failed', 'unknown']
 
 /** 'Moving 3 items to “Taxes”'. */
-export function describeJob({ action, batches, results, destination }: Job): string {
-  return `${VERBS[action].running} ${describeSubject([...batches, ...results], destination)}`
+export function describeJob(job: Job): string {
+  const items = [...pendingItemsOf(job), ...job.results]
+  return `${VERBS[job.action].running} ${describeSubject(items, job.destination)}`
 }
 
-/** 'Moved 3 items to “Taxes”', or '2 moved, 1 failed' followed by the item and the reason. */
-export function describeFinishedJob(finishedJob: FinishedJob): string {
-  const [problem] = [...problemsOf(finishedJob), ...resultsWith(finishedJob, 'cancelled')]
-  const isAboutAll = finishedJob.results.length === 1
-  const path = isAboutAll ? undefined : problem?.paths[0]
-  const cause = problem?.error && describeErrorCode(problem.error)
-  const reason = path && cause ? `${quoteName(path)}: ${cause}` : cause
-  const explanation = [reason, finishedJob.note && describeNote(finishedJob.note)]
-    .filter(Boolean)
-    .join(' ')
-  return explanation ? `${summarise(finishedJob)}. ${explanation}` : summarise(finishedJob)
+/** The summary, followed by the first item that went wrong and the reason. */
+export function describeFinishedJob(job: FinishedJob): string {
+  const [problem] = [...problemsOf(job), ...resultsWith(job, 'cancelled')]
+  const path = problem?.paths.at(0)
+  const cause = problem && explainResult(job, problem, path)
+  const isAboutAll = job.results.length === 1
+  const reason = path && cause && !isAboutAll ? `${quoteName(path)}: ${cause}` : cause
+  const explanation = [reason, describeNotes(job)].filter(Boolean).join(' ')
+  return explanation ? `${summarise(job)}. ${explanation}` : summarise(job)
 }
 
-export function summarise(finishedJob: FinishedJob): string {
-  const { action, results, destination } = finishedJob
-  const { done } = VERBS[action]
-  if (isAllDone(finishedJob)) return `${capitalize(done)} ${describeSubject(results, destination)}`
-  if (results.every(({ status }) => status === 'failed')) {
-    return `Could not ${action} ${describeSubject(results, null)}`
+/** 'Moved 3 items to “Taxes”', or '2 moved to “Taxes”, 1 failed'. */
+export function summarise(job: FinishedJob): string {
+  const { action, results, destination } = job
+  const { running, done } = VERBS[action]
+  const subject = describeSubject(results, destination)
+  const statuses = STATUSES.filter((status) => resultsWith(job, status).length > 0)
+  const words: Record<ItemStatus, string> = {
+    done: `${done}${describePlace(job)}`,
+    partial: `${done} in part`,
+    skipped: 'skipped',
+    cancelled: 'cancelled',
+    failed: 'failed',
+    unknown: 'not confirmed',
   }
 
-  const ends: [ItemStatus, string][] = [['done', done], ...OTHER_ENDS]
-  return ends
-    .map(([status, word]) => ({ word, count: countItems(resultsWith(finishedJob, status)) }))
-    .filter(({ count }) => count > 0)
-    .map(({ word, count }) => `${describeNumber(count)} ${word}`)
+  if (statuses.length === 1) {
+    const [status] = statuses
+    if (status === 'done') return `${capitalize(done)} ${subject}`
+    if (status === 'failed') return `Could not ${action} ${describeSubject(results, null)}`
+    return `${running} ${subject}: ${words[status]}`
+  }
+  const counts = statuses
+    .map((status) => `${describeNumber(countItems(resultsWith(job, status)))} ${words[status]}`)
     .join(', ')
+  return statuses.includes('done') ? counts : `${running} ${subject}: ${counts}`
 }
 
-export function describeNote(note: JobNote): string {
+/** Why an item was not done and, for a folder that arrived in part, where its files are. */
+export function explainResult(job: FinishedJob, result: ItemsResult, path?: string): string {
+  const cause = result.error ? describeErrorCode(result.error) : ''
+  if (result.status !== 'partial' || job.action === 'extract' || !path) return cause
+  const destination = quoteName(job.destination ?? parentOf(originalPathOf(path)))
+  return job.action === 'copy'
+    ? `${cause} The copy in ${destination} is incomplete.`
+    : `${cause} Some files are now in ${destination}, and the rest still in ${quoteName(parentOf(path))}.`
+}
+
+export function describeNotes({ notes = [] }: FinishedJob): string {
+  return uniq(notes.map(describeNote)).join(' ')
+}
+
+/** Where the items went or, failing that, the one folder that they were in. */
+function describePlace({ destination, results }: FinishedJob): string {
+  if (destination) return ` to ${quoteName(destination)}`
+  const folders = uniq(results.flatMap(({ paths }) => paths.map(parentOf)))
+  return folders.length === 1 ? ` from ${quoteName(folders[0])}` : ''
+}
+
+function describeNote(note: JobNote): string {
   switch (note.kind) {
     case 'keptExisting':
       return 'Any files that were already there were kept.'
     case 'emptyFilesLeft':
       return `The try without the password may have left empty files in ${quoteName(note.folder)}.`
     case 'restIsIn':
-      return `The rest is in ${quoteName(note.folder)}.`
+      return `What was not put in place is in ${quoteName(note.folder)}.`
     case 'folderLeft':
       return `The folder ${quoteName(note.folder)} was left behind.`
-    case 'nothingReplaced':
-      return `Nothing was replaced. ${describeErrorCode(note.error)}`
+    case 'ownFolder':
+      return `One went into ${quoteName(note.folder)}, since another holds the same names.`
   }
 }
 
-function describeSubject(groups: (Batch | ItemsResult)[], destination: string | null): string {
+function describeSubject(groups: Items[], destination: string | null): string {
   const items = describeItems(groups[0].paths, countItems(groups))
   return destination ? `${items} to ${quoteName(destination)}` : items
 }

@@ -2,9 +2,9 @@ import { partition } from 'es-toolkit'
 
 import { decideClashes, findNamesakes } from '@/lib/files/clashes'
 import { notFoundError } from '@/lib/files/fileErrors'
-import { pathsWithAncestors } from '@/lib/files/paths'
+import { comparablePath, pathsWithAncestors } from '@/lib/files/paths'
 import type { AskAboutClash, NameClash, NameClashChoice } from '@/types/clashes'
-import type { JobItems } from '@/types/jobs'
+import type { Batch, ItemsResult } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
 import {
@@ -14,6 +14,14 @@ import {
   placementBatches,
   toResults,
 } from './batches'
+
+/** A server, and the user who is asked about its clashes. */
+export interface PlanContext {
+  client: NasClient
+  /** Whose folder in `/homes` is also `/home`. */
+  username: string | undefined
+  ask: AskAboutClash
+}
 
 type Clash = Placement & NameClash
 
@@ -34,11 +42,12 @@ const REPLACES_A_SOURCE: ItemOutcome = {
 
 /** Checks a copy or a move and asks about each clash. Resolves to null if the user cancels. */
 export async function planPlacements(
-  client: NasClient,
+  context: PlanContext,
+  kind: 'copy' | 'move',
   placements: Placement[],
-  ask: AskAboutClash,
-): Promise<JobItems | null> {
-  const { free, clashes, ruledOut } = await sortPlacements(client, placements)
+): Promise<{ steps: Batch[]; results: ItemsResult[] } | null> {
+  const { ask } = context
+  const { free, clashes, ruledOut } = await sortPlacements(context, placements)
   // The NAS would not replace a name that only looks the same. It would keep both.
   const [same, alike] = partition(clashes, ({ existing, target }) =>
     isSameName(existing.name, target),
@@ -52,18 +61,18 @@ export async function planPlacements(
     [...same, ...alike].filter((_, index) => choices[index] === choice)
   for (const { source } of chosenFor('skip')) ruledOut.push([source, NAME_TAKEN])
   return {
-    batches: [
+    steps: [
       // Only what the user chose to replace is sent with `overwrite`, since a new clash can still
       // appear.
-      ...placementBatches([...free, ...chosenFor('keepBoth')], { overwrite: false }),
-      ...placementBatches(chosenFor('replace'), { overwrite: true }),
+      ...placementBatches(kind, [...free, ...chosenFor('keepBoth')], { overwrite: false }),
+      ...placementBatches(kind, chosenFor('replace'), { overwrite: true }),
     ],
     results: toResults(ruledOut),
   }
 }
 
 async function sortPlacements(
-  client: NasClient,
+  { client, username }: PlanContext,
   placements: Placement[],
 ): Promise<SortedPlacements> {
   const sources = placements.map(({ source }) => source)
@@ -72,7 +81,8 @@ async function sortPlacements(
     client.lookUp(sources),
     findNamesakes(client, targets),
   ])
-  const needed = pathsWithAncestors(sources)
+  const comparable = (path: string) => comparablePath(path, username)
+  const needed = pathsWithAncestors(sources.map(comparable))
   const claimed = new Set<string>()
   const missing = outcomeFromError(notFoundError())
 
@@ -80,13 +90,15 @@ async function sortPlacements(
   placements.forEach(({ source, target }, index) => {
     const incoming = arrivals[index]
     const existing = namesakes[index]
+    // Only a replacement can destroy a file, so only there does another spelling count as the same.
+    const place = existing ? comparable(target) : target
     if (!incoming) ruledOut.push([source, missing])
-    else if (source === target) ruledOut.push([source, ALREADY_HERE])
-    else if (claimed.has(target)) ruledOut.push([source, DUPLICATE_NAME])
-    else if (needed.has(target)) ruledOut.push([source, REPLACES_A_SOURCE])
+    else if (comparable(source) === comparable(target)) ruledOut.push([source, ALREADY_HERE])
+    else if (claimed.has(place)) ruledOut.push([source, DUPLICATE_NAME])
+    else if (existing && needed.has(place)) ruledOut.push([source, REPLACES_A_SOURCE])
     else if (existing) clashes.push({ source, target, existing, incoming })
     else free.push({ source, target })
-    claimed.add(target)
+    if (incoming) claimed.add(place)
   })
   return { free, clashes, ruledOut }
 }

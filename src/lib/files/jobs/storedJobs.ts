@@ -1,33 +1,69 @@
-import { sumBy } from 'es-toolkit'
+import { sumBy, uniq } from 'es-toolkit'
 import * as v from 'valibot'
 
 import { errorCodeSchema } from '@/lib/errorCodes'
-import type { Job } from '@/types/jobs'
+import { parentOf } from '@/lib/files/paths'
+import type { Items, Job, JobChange, JobItems, Step } from '@/types/jobs'
 
-// Android cannot read back a stored value over 2 MB, and a character takes up to three bytes.
+/** Android cannot read back a larger value. */
+export const MAX_STORED_BYTES = 2_000_000
+
+// A character takes up to three bytes.
 const MAX_STORED_PATH_CHARACTERS = 400_000
+const MAX_FOLDER_CHARACTERS = 2000
 
-const items = { paths: v.array(v.string()), count: v.number() }
+const paths = v.array(v.string())
+const items = { paths, count: v.number() }
 
-const batchSchema = v.object({
+const step = {
   ...items,
-  targets: v.array(v.string()),
-  destination: v.optional(v.string()),
-  overwrite: v.boolean(),
+  targets: paths,
   stage: v.picklist(['unsent', 'sent', 'answered']),
   nasJobId: v.nullable(v.string()),
-})
+  purpose: v.optional(
+    v.object({ item: v.string(), role: v.picklist(['first', 'later', 'cleanup']) }),
+  ),
+  folders: v.optional(v.object({ paths, targets: paths })),
+}
+
+const stepSchema = v.variant('kind', [
+  v.object({
+    ...step,
+    kind: v.picklist(['copy', 'move', 'delete', 'compress', 'extract']),
+    destination: v.optional(v.string()),
+    makesDestination: v.optional(v.boolean()),
+    overwrite: v.boolean(),
+    replacedVersions: v.optional(v.array(v.string())),
+    onlyIfEmpty: v.optional(v.boolean()),
+  }),
+  v.object({ ...step, kind: v.literal('rename') }),
+  v.object({
+    ...step,
+    kind: v.literal('moveContent'),
+    destination: v.string(),
+    replaceable: v.record(v.string(), v.string()),
+    merges: v.boolean(),
+  }),
+  v.object({
+    ...step,
+    kind: v.literal('removeFolder'),
+    nameIfKept: v.string(),
+    holdsSkipped: v.boolean(),
+  }),
+])
 
 const resultSchema = v.object({
   ...items,
-  status: v.picklist(['done', 'skipped', 'failed', 'cancelled', 'unknown']),
+  status: v.picklist(['done', 'partial', 'skipped', 'failed', 'cancelled', 'unknown']),
   error: v.optional(errorCodeSchema),
 })
 
 const noteSchema = v.variant('kind', [
   v.object({ kind: v.literal('keptExisting') }),
-  v.object({ kind: v.picklist(['emptyFilesLeft', 'restIsIn', 'folderLeft']), folder: v.string() }),
-  v.object({ kind: v.literal('nothingReplaced'), error: errorCodeSchema }),
+  v.object({
+    kind: v.picklist(['emptyFilesLeft', 'restIsIn', 'folderLeft', 'ownFolder']),
+    folder: v.string(),
+  }),
 ])
 
 export const storedJobsSchema = v.array(
@@ -36,37 +72,70 @@ export const storedJobsSchema = v.array(
     serverId: v.string(),
     action: v.picklist(['copy', 'move', 'delete', 'compress', 'extract', 'restore']),
     destination: v.nullable(v.string()),
-    note: v.optional(noteSchema),
-    batches: v.array(batchSchema),
+    notes: v.optional(v.array(noteSchema)),
+    steps: v.array(stepSchema),
     results: v.array(resultSchema),
-    batchProgress: v.number(),
+    stepProgress: v.number(),
     isCancelled: v.boolean(),
   }),
 )
+
+export const storedChangeSchema = v.variant('kind', [
+  v.object({ kind: v.literal('sent'), index: v.number(), nasJobId: v.nullable(v.string()) }),
+  v.object({
+    kind: v.literal('ended'),
+    index: v.number(),
+    count: v.number(),
+    results: v.array(resultSchema),
+    next: v.optional(v.array(stepSchema)),
+    note: v.optional(noteSchema),
+  }),
+  v.object({ kind: v.literal('cancelled') }),
+])
 
 /** A job whose paths do not fit is stored without them. It can still be followed by its ids. */
 export function toStoredJobs(jobs: Job[]): Job[] {
   let room = MAX_STORED_PATH_CHARACTERS
   return jobs.map((job) => {
     const size = countPathCharacters(job)
-    if (size > room) return withoutPaths(job)
+    if (size > room) return { ...job, ...withoutLongLists(job) }
     room -= size
     return job
   })
 }
 
-function countPathCharacters({ batches, results }: Job): number {
-  const lists = [
-    ...batches.flatMap(({ paths, targets }) => [paths, targets]),
-    ...results.map(({ paths }) => paths),
-  ]
-  return sumBy(lists, (paths) => paths.join('').length)
+export function toStoredChange(change: JobChange): JobChange {
+  if (change.kind !== 'ended') return change
+  const work = { steps: change.next ?? [], results: change.results }
+  if (countPathCharacters(work) <= MAX_STORED_PATH_CHARACTERS) return change
+  const { steps, results } = withoutLongLists(work)
+  return { ...change, next: steps, results }
 }
 
-function withoutPaths(job: Job): Job {
+/** The paths themselves or, if they are many, the nearest folders around them that are few. */
+export function fewPathsAround(list: string[]): string[] {
+  const isFew = list.length <= 1 || countCharacters(list) <= MAX_FOLDER_CHARACTERS
+  return isFew ? list : fewPathsAround(uniq(list.map(parentOf)))
+}
+
+function countCharacters(list: string[]): number {
+  return sumBy(list, (path) => path.length)
+}
+
+function countPathCharacters({ steps, results }: JobItems): number {
+  const sources = [...steps, ...results].map((group) => group.paths)
+  return sumBy([...sources, ...steps.map(({ targets }) => targets)], countCharacters)
+}
+
+function withoutLongLists({ steps, results }: JobItems): JobItems {
+  const isLong = (group: Items) => group.paths.length > 1
   return {
-    ...job,
-    batches: job.batches.map((batch) => ({ ...batch, paths: [], targets: [] })),
-    results: job.results.map((result) => ({ ...result, paths: [] })),
+    steps: steps.map((full) => (isLong(full) ? withFoldersOnly(full) : full)),
+    results: results.map((result) => (isLong(result) ? { ...result, paths: [] } : result)),
   }
+}
+
+function withFoldersOnly(full: Step): Step {
+  const folders = { paths: fewPathsAround(full.paths), targets: fewPathsAround(full.targets) }
+  return { ...full, paths: [], targets: [], folders }
 }

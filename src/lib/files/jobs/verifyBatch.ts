@@ -5,22 +5,23 @@ import type { Batch, ItemsResult } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 import type { BackgroundJob, JobFailure } from '@/types/nasJobs'
 
-import { type ItemOutcome, resultFor, toResults } from './batches'
+import { type ItemOutcome, resultFor, toResults, UNCONFIRMED } from './batches'
+import { isEmptyFolder } from './folderSteps'
 import { NAME_TAKEN } from './planPlacements'
 
 const DONE: ItemOutcome = { status: 'done' }
 const CANCELLED: ItemOutcome = { status: 'cancelled', error: 'mayBePartlyDone' }
 const UNFINISHED: ItemOutcome = { status: 'failed', error: 'notFinished' }
-const UNCONFIRMED: ItemOutcome = {
-  status: 'unknown',
-  error: 'notReported',
-}
+const MOVED_IN_PART: ItemOutcome = { status: 'partial', error: 'cancelledHalfWay' }
 
 /** The last that the NAS said of a job. */
 export type FinalStatus = Omit<BackgroundJob, 'id' | 'progress'>
 
-/** What the files show of one item. 'nameTaken' is not done, with something else in its place. */
-export type ObservedState = 'done' | 'notDone' | 'nameTaken' | 'unclear'
+/**
+ * What the files show of one item. 'nameTaken' is not done, with something else in its place.
+ * 'inBothPlaces' is a folder that has content at its destination, and is at its source too.
+ */
+type ObservedState = 'done' | 'notDone' | 'nameTaken' | 'inBothPlaces' | 'unclear'
 
 type Found = FileEntry | null
 
@@ -44,12 +45,22 @@ export async function verifyBatch(
   const failures = failuresByItem(batch, finalStatus)
   const wasStopped = isCancelled && finalStatus.state === 'unknown'
 
+  // The cleanup after a step takes away what that step had begun.
+  const cancelled: ItemOutcome = batch.purpose ? { status: 'cancelled' } : CANCELLED
+
   function outcomeOfItem(state: ObservedState, failure: JobFailure | undefined): ItemOutcome {
-    if (failure) return failedWith(failure)
+    if (failure) {
+      // A folder that was to be replaced had content before, which shows nothing.
+      const wasRefusedWhole = batch.overwrite && batch.paths.includes(failure.path)
+      const isPartial = state === 'inBothPlaces' && !wasRefusedWhole
+      return isPartial ? { ...failedWith(failure), status: 'partial' } : failedWith(failure)
+    }
     if (state === 'done') return DONE
-    if (state === 'unclear') return UNCONFIRMED
-    if (wasStopped) return CANCELLED
-    if (state === 'nameTaken' && finalStatus.skippedSome) return NAME_TAKEN
+    if (wasStopped)
+      return state === 'inBothPlaces' && batch.kind === 'move' ? MOVED_IN_PART : cancelled
+    const isInTheWay = state === 'nameTaken' || (state === 'inBothPlaces' && batch.kind === 'move')
+    if (isInTheWay && finalStatus.skippedSome) return NAME_TAKEN
+    if (state === 'unclear' || state === 'inBothPlaces') return UNCONFIRMED
     const isUnexplained = finalStatus.failures.length > 0 && !failures.some(Boolean)
     return isUnexplained ? failedWith(finalStatus.failures[0]) : UNFINISHED
   }
@@ -101,11 +112,17 @@ async function observeItems(
     case 'delete':
       return sources.map((source) => (source ? 'notDone' : 'done'))
     case 'move':
-      return sources.map((source, index) => stateAfterMove(source, targets[index]))
-    case 'copy':
-      return sources.map((source, index) =>
-        stateAfterCopy(source, targets[index], batch, endedCleanly),
-      )
+    case 'copy': {
+      const states: ObservedState[] = []
+      for (const [index, source] of sources.entries()) {
+        const target = targets[index]
+        const isInDoubt = !endedCleanly && source?.isDir && target?.isDir
+        if (isInDoubt && !(await isEmptyFolder(client, target.path))) states.push('inBothPlaces')
+        else if (batch.kind === 'move') states.push(stateAfterMove(source, target))
+        else states.push(stateAfterCopy(source, target, batch, endedCleanly))
+      }
+      return states
+    }
     case 'compress': {
       const state = await stateAfterCompress(client, targets[0])
       return sources.map(() => state)
