@@ -26,11 +26,11 @@ const TEXTS = {
   '/home/#recycle/Notes/Shopping.txt': 'Coffee\nApples\nBatteries\n',
 }
 
-const SIZES_IN_MIB = {
-  '/music/Field recordings/01 Rain on the roof.flac': 31,
-  '/music/Field recordings/02 Harbour at dawn.flac': 44,
-  '/music/Field recordings/03 Night train.flac': 27,
-  '/archive/Backups/Laptop.img': 5200,
+const MUSIC = {
+  '01 First light.mp3': 'first-light.mp3',
+  '02 Still water.mp3': 'still-water.mp3',
+  '03 Last ferry.mp3': 'last-ferry.mp3',
+  'cover.jpg': 'cover.jpg',
 }
 
 export function addHomeFiles(files: FileTree): void {
@@ -39,9 +39,10 @@ export function addHomeFiles(files: FileTree): void {
   addSeries(files)
   DOCUMENTS.forEach((path) => files.write(path, readMedia('document.pdf')))
   Object.entries(TEXTS).forEach(([path, text]) => files.write(path, text))
-  for (const [path, size] of Object.entries(SIZES_IN_MIB)) {
-    files.write(path, virtualContent(size * MIB))
+  for (const [name, media] of Object.entries(MUSIC)) {
+    files.write(`/music/Evening by the lake/${name}`, readMedia(`album/${media}`))
   }
+  files.write('/archive/Backups/Laptop.img', virtualContent(5200 * MIB))
 }
 
 function addPhotos(files: FileTree): void {

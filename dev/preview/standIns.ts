@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit'
 import { portableServices } from '@/platform/portableServices'
 import type { Services } from '@/types/services'
 
+import { createBrowserAudio } from './browserAudio'
 import { browserHttp } from './browserHttp'
 import { browserKeychain } from './browserKeychain'
 import { browserPlayerSupport } from './browserPlayerSupport'
@@ -23,6 +24,7 @@ export function createBrowserServices(): Services {
     shareText: browserShareText,
     syncStore: browserSyncStore,
     thumbnailFolder: createBrowserThumbnailFolder(),
+    audio: createBrowserAudio(),
     playerSupport: browserPlayerSupport,
     // The demo servers are on this computer, so its own connection does not matter.
     network: { onChange: () => noop },

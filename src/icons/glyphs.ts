@@ -40,8 +40,10 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid'
 import Link from 'lucide-react-native/icons/link'
 import List from 'lucide-react-native/icons/list'
 import ListChecks from 'lucide-react-native/icons/list-checks'
+import ListMusic from 'lucide-react-native/icons/list-music'
 import Lock from 'lucide-react-native/icons/lock'
 import Minus from 'lucide-react-native/icons/minus'
+import Music from 'lucide-react-native/icons/music'
 import Package from 'lucide-react-native/icons/package'
 import PackageOpen from 'lucide-react-native/icons/package-open'
 import Pause from 'lucide-react-native/icons/pause'
@@ -58,6 +60,8 @@ import Server from 'lucide-react-native/icons/server'
 import Settings from 'lucide-react-native/icons/settings'
 import Share from 'lucide-react-native/icons/share'
 import ShieldCheck from 'lucide-react-native/icons/shield-check'
+import Shuffle from 'lucide-react-native/icons/shuffle'
+import SkipBack from 'lucide-react-native/icons/skip-back'
 import SkipForward from 'lucide-react-native/icons/skip-forward'
 import Star from 'lucide-react-native/icons/star'
 import StarOff from 'lucide-react-native/icons/star-off'
@@ -105,6 +109,7 @@ export const GLYPHS = {
   list: List,
   lock: Lock,
   more: EllipsisVertical,
+  music: Music,
   newFolder: FolderPlus,
   next: SkipForward,
   offline: WifiOff,
@@ -114,6 +119,8 @@ export const GLYPHS = {
   photos: Images,
   pictureInPicture: PictureInPicture2,
   play: Play,
+  previous: SkipBack,
+  queue: ListMusic,
   restore: Undo2,
   retry: RotateCw,
   saveToFolder: FolderDown,
@@ -124,6 +131,7 @@ export const GLYPHS = {
   share: Share,
   shield: ShieldCheck,
   show: Eye,
+  shuffle: Shuffle,
   skipAhead: FastForward,
   skipBack: Rewind,
   sort: ArrowUpDown,

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 
+import MiniPlayerLayout from '@/components/music/MiniPlayerLayout'
 import DownloadsScreen from '@/screens/DownloadsScreen'
 import PreferencesScreen from '@/screens/PreferencesScreen'
 import SyncStatusScreen from '@/screens/SyncStatusScreen'
@@ -18,7 +19,7 @@ export default function MainTabs() {
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition }}
-      screenLayout={guardScreen}
+      screenLayout={(props) => <MiniPlayerLayout>{guardScreen(props)}</MiniPlayerLayout>}
     >
       <Tabs.Screen name="Files" component={FilesStack} />
       <Tabs.Screen name="Downloads" component={DownloadsScreen} />

@@ -19,6 +19,9 @@ import MainTabs from './MainTabs'
 
 const Stack = createNativeStackNavigator<RootRoutes>()
 
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would load the slider at launch.
+const loadMusicScreen = () => require('@/screens/MusicScreen').default
+
 /** No route is a native modal, which would cover the sheets and the toast. */
 export default function RootStack() {
   useCodePrompts()
@@ -35,6 +38,11 @@ export default function RootStack() {
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="SharedLinks" component={SharedLinksScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen
+        name="Music"
+        getComponent={loadMusicScreen}
+        options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+      />
       <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
         <Stack.Screen name="Preview" component={PreviewScreen} />
         <Stack.Screen

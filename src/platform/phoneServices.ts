@@ -9,6 +9,7 @@ import type { Services } from '@/types/services'
 import { androidBackupStore } from './androidBackupStore'
 import { phoneFileServices } from './files/phoneFileServices'
 import { iCloudStore } from './iCloudStore'
+import { createPhoneAudio } from './phoneAudio'
 import { phoneHttp } from './phoneHttp'
 import { phoneKeychain } from './phoneKeychain'
 import { phoneNetwork } from './phoneNetwork'
@@ -31,6 +32,7 @@ export function createPhoneServices(): Services {
     network: phoneNetwork,
     thumbnailFolder: phoneThumbnailFolder,
     playerSupport: phonePlayerSupport,
+    audio: createPhoneAudio(),
     haptics: { tick: () => void selectionAsync() },
     setAppearance: setPhoneAppearance,
     shareText: phoneShareText,

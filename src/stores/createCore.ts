@@ -8,6 +8,7 @@ import {
 } from './downloadStation/createDownloadStation'
 import { createFavourites, type Favourites } from './favourites'
 import { createFiles, type Files } from './files/createFiles'
+import { createMusic, type Music } from './music/createMusic'
 import { createPlayerStore, type PlayerStore } from './player/playerStore'
 import { createFileCache, type FileCache } from './preview/fileCache'
 import { createFolderEncodings, type FolderEncodings } from './preview/folderEncodings'
@@ -25,6 +26,7 @@ export interface Core extends CoreDeps {
   fileCache: FileCache
   encodings: FolderEncodings
   player: PlayerStore
+  music: Music
   previews: Previews
   searches: Searches
   favourites: Favourites
@@ -44,6 +46,7 @@ export function createCore(services: Services): Core {
   const encodings = createFolderEncodings(deps)
   const player = createPlayerStore(deps)
   const previews = createPreviews(deps)
+  const music = createMusic(deps, fileCache)
   const searches = createSearches(deps)
   const favourites = createFavourites(deps)
 
@@ -56,6 +59,7 @@ export function createCore(services: Services): Core {
     fileCache,
     encodings,
     player,
+    music,
     previews,
     searches,
     favourites,

@@ -6,6 +6,7 @@ export const GUTTER = 16
 export const TOUCH_TARGET = 48
 
 export const TAB_BAR_HEIGHT = 72
+export const MINI_PLAYER_HEIGHT = 60
 export const RAIL_WIDTH = 176
 
 /** The room that a list leaves at its end for the round add button. */

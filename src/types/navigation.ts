@@ -21,6 +21,7 @@ export type RootRoutes = {
   Transfers: undefined
   Player: { serverId: string; entry: FileEntry }
   Preview: { serverId: string; entry: FileEntry }
+  Music: undefined
   Search: ServerPath
   SharedLinks: { serverId: string }
   About: undefined

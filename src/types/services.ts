@@ -12,6 +12,7 @@ import type {
 import type { Http } from './http'
 import type { IncomingShares } from './incomingShares'
 import type { FileServices } from './localFiles'
+import type { Audio } from './music'
 import type { PlayerSupport } from './player'
 import type { AppearanceChoice } from './prefs'
 import type { RouteTimings } from './router'
@@ -35,6 +36,7 @@ export interface Services extends FileServices {
   decodeText: DecodeText
   thumbnailFolder: ThumbnailFolder
   playerSupport: PlayerSupport
+  audio: Audio
   haptics: Haptics
   /** Makes what the system draws, such as pickers and scroll bars, match the app. */
   setAppearance: (choice: AppearanceChoice) => void

@@ -6,6 +6,7 @@ import type { Clock } from '@/types/device'
 import type { Http } from '@/types/http'
 import type { Services } from '@/types/services'
 
+import { createAudioPlayer } from './doubles/audioPlayer'
 import { createNodeFiles } from './files/nodeFiles'
 import { createMemoryCloud } from './memoryCloud'
 import { createMemoryStore } from './memoryStore'
@@ -51,6 +52,7 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
   }
 
   const files = createNodeFiles(transport)
+  const audio = createAudioPlayer(http)
   const incomingShares = createSimulatedShares()
   const storage = createMemoryStore()
   const keychain = createMemoryStore(KEYCHAIN_KEYS)
@@ -63,6 +65,7 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
     storage,
     keychain,
     thumbnailFolder,
+    audio: audio.service,
     playerSupport: testPlayerSupport,
     syncStore: createMemoryCloud().connect(),
     network: { onChange: networkChanges.subscribe },
@@ -85,6 +88,7 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
   return {
     services,
     state,
+    audio,
     files,
     storage,
     keychain,

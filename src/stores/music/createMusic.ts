@@ -1,0 +1,218 @@
+import { memoize, noop, shuffle, uniqBy } from 'es-toolkit'
+import { createStore, type StoreApi } from 'zustand/vanilla'
+
+import { describeError } from '@/lib/errors'
+import { parentOf } from '@/lib/files/paths'
+import { coverIn, describeTrack, trackBeside, tracksIn } from '@/lib/music/album'
+import type { CoreDeps } from '@/stores/coreDeps'
+import type { FileCache } from '@/stores/preview/fileCache'
+import type { FileEntry } from '@/types/files'
+import type { HttpTarget } from '@/types/http'
+import type { MusicQueue, TrackState, MusicSource } from '@/types/music'
+
+import { createTrackPlayback, type TrackPlayback } from './trackPlayback'
+
+const RESTART_AFTER_SECONDS = 3
+const PREPARE_WITHIN_SECONDS = 15
+
+// Any later, and music would start in the pocket of someone who has long stopped listening.
+const RESUME_WITHIN_MS = 2 * 60_000
+
+export interface Music {
+  sourceFor: (serverId: string) => MusicSource
+  /** Null while nothing is queued. */
+  queue: StoreApi<MusicQueue | null>
+  track: StoreApi<TrackState>
+  /** Plays the file at once, and queues the rest of its folder. */
+  playFolder: (source: MusicSource, entry: FileEntry) => void
+  playTrack: (entry: FileEntry) => void
+  play: () => void
+  pause: () => void
+  seek: (position: number) => void
+  next: () => void
+  /** Goes to the start of the track, or from there to the track before. */
+  previous: () => void
+  toggleShuffle: () => void
+  stop: () => void
+}
+
+export function createMusic(deps: CoreDeps, fileCache: FileCache): Music {
+  const { services, toasts } = deps
+  const { audio, clock, playerSupport } = services
+  const queue = createStore<MusicQueue | null>()(() => null)
+  const track = createStore<TrackState>()(() => ({
+    phase: 'paused',
+    position: 0,
+    duration: 0,
+    failure: null,
+  }))
+  let playback: TrackPlayback | null = null
+  let folderRead = new AbortController()
+  let listed = Promise.resolve()
+  let upcoming: { entry: FileEntry; stream?: HttpTarget } | null = null
+  let failedAt = 0
+
+  function change(changes: Partial<MusicQueue>): void {
+    queue.setState((state) => state && { ...state, ...changes })
+    showOnLockScreen()
+  }
+
+  function showOnLockScreen(): void {
+    const state = queue.getState()
+    if (state) audio.showOnLockScreen({ ...describeTrack(state.current), coverUri: state.coverUri })
+  }
+
+  function beside(step: 1 | -1): FileEntry | undefined {
+    const state = queue.getState()
+    return state ? trackBeside(state, step) : undefined
+  }
+
+  function select(entry: FileEntry): void {
+    const source = queue.getState()?.source
+    if (!source) return
+    playback?.close()
+    change({ current: entry })
+    playback = createTrackPlayback(services, {
+      source,
+      entry,
+      store: track,
+      preparedStream: upcoming?.entry === entry ? upcoming.stream : undefined,
+      onEnded: () => (beside(1) ? next() : rewind()),
+      onUnplayable: () => void skip(entry),
+    })
+    upcoming = null
+  }
+
+  function playTrack(entry: FileEntry): void {
+    select(entry)
+    playback?.play()
+  }
+
+  function next(): void {
+    const entry = beside(1)
+    if (entry) playTrack(entry)
+  }
+
+  async function skip(entry: FileEntry): Promise<void> {
+    toasts.showFailure(`Could not play “${entry.name}”`)
+    await listed
+    if (queue.getState()?.current === entry) next()
+  }
+
+  function rewind(): void {
+    const first = queue.getState()?.tracks[0]
+    if (first) select(first)
+    audio.stop()
+  }
+
+  function arrange(entries: FileEntry[], isShuffled: boolean): void {
+    const current = queue.getState()?.current
+    if (!current) return
+    const tracks = uniqBy([current, ...shuffle(entries)], ({ path }) => path)
+    change({ tracks: isShuffled ? tracks : tracksIn(tracks), isShuffled })
+  }
+
+  /** iOS may suspend a locked app during a silence, so the next track must start without one. */
+  function prepareNext({ phase, position, duration }: TrackState): void {
+    const isEnding =
+      phase === 'playing' && duration > 0 && duration - position < PREPARE_WITHIN_SECONDS
+    const entry = isEnding && beside(1)
+    if (!entry || upcoming?.entry === entry) return
+    const prepared: typeof upcoming = { entry }
+    upcoming = prepared
+    // If this fails, the track opens its own stream when its turn comes, and reports the reason.
+    queue
+      .getState()
+      ?.source.openStream(entry.path)
+      .then((stream) => (prepared.stream = stream), noop)
+  }
+
+  function stop(): void {
+    if (!queue.getState()) return
+    folderRead.abort()
+    playback?.close()
+    playback = null
+    audio.stop()
+    queue.setState(null)
+  }
+
+  async function queueFolder(
+    source: MusicSource,
+    folder: string,
+    signal: AbortSignal,
+  ): Promise<void> {
+    try {
+      const entries = await source.list(folder, signal)
+      if (signal.aborted) return
+      arrange(tracksIn(entries), !!queue.getState()?.isShuffled)
+      const cover = coverIn(entries)
+      // The players show an icon where there is no cover.
+      if (cover) showCover(source, cover, signal).catch(noop)
+    } catch (error) {
+      if (signal.aborted) return
+      toasts.showFailure(`Could not queue the rest of the folder. ${describeError(error)}`)
+    }
+  }
+
+  async function showCover(
+    source: MusicSource,
+    cover: FileEntry,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const { path } = await source.fetch(cover, signal)
+    if (!signal.aborted) change({ coverUri: playerSupport.pictureUri(path) })
+  }
+
+  const isFrom = (serverId: string) => queue.getState()?.source.id === serverId
+  const stopIfFrom = (serverId: string) => (isFrom(serverId) ? stop() : undefined)
+
+  track.subscribe(prepareNext)
+  track.subscribe(({ failure }) => failure && (failedAt = clock.now()))
+  deps.connections.onRetry((serverId) => {
+    const hasJustFailed = track.getState().failure && clock.now() - failedAt < RESUME_WITHIN_MS
+    if (hasJustFailed && isFrom(serverId)) playback?.play()
+  })
+  deps.servers.onRemoved(stopIfFrom)
+  deps.identities.onChanged(stopIfFrom)
+  deps.lifecycle.whenStopped(stop)
+
+  return {
+    sourceFor: memoize((id: string): MusicSource => ({
+      id,
+      fetch: (entry, signal) => fileCache.fetch(id, entry, signal),
+      list: async (path, signal) => deps.connections.clientFor(id).list(path, { signal }),
+      openStream: async (path, signal) => deps.connections.clientFor(id).openStream(path, signal),
+    })),
+    queue,
+    track,
+    playTrack,
+    next,
+    stop,
+    pause: () => playback?.pause(),
+    seek: (position) => playback?.seek(position),
+
+    playFolder(source, entry) {
+      folderRead.abort()
+      folderRead = new AbortController()
+      queue.setState({ source, tracks: [entry], current: entry, isShuffled: false, coverUri: null })
+      listed = queueFolder(source, parentOf(entry.path), folderRead.signal)
+      playTrack(entry)
+    },
+
+    play() {
+      showOnLockScreen()
+      playback?.play()
+    },
+
+    previous() {
+      const entry = beside(-1)
+      if (entry && track.getState().position < RESTART_AFTER_SECONDS) playTrack(entry)
+      else playback?.seek(0)
+    },
+
+    toggleShuffle() {
+      const state = queue.getState()
+      if (state) arrange(state.tracks, !state.isShuffled)
+    },
+  }
+}
