@@ -16,6 +16,8 @@ export interface ClashQuestion extends NameClash {
   othersLeft: number
   /** The answer covers the others too, so "Apply to all" is not offered. */
   isOneDecision?: boolean
+  /** What has the name is an upload that has yet to arrive. */
+  isOnItsWay?: boolean
 }
 
 export interface ClashAnswer {

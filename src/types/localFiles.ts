@@ -22,7 +22,7 @@ export interface LocalFiles {
   /** Null where there is no file. */
   sizeOf: (uri: LocalUri) => number | null
   namesIn: (folder: LocalPath) => string[]
-  freeBytes: () => number
+  freeBytes: () => Promise<number>
   readText: (uri: LocalUri) => Promise<string>
   readBytes: (path: LocalPath, offset: number, length: number) => Promise<Uint8Array>
   writeText: (path: LocalPath, text: string) => void
@@ -42,8 +42,10 @@ export interface FileRequest {
 }
 
 export interface UploadRequest extends FileRequest {
-  /** It is sent as the last part of a multipart form, under the name that it has on disk. */
+  /** It is sent as the last part of a multipart form. */
   uri: LocalUri
+  /** A transport that `copiesUploads` sends this name. Otherwise it is the file's name on disk. */
+  fileName?: string
   fieldName: string
   fields: Record<string, string>
 }
@@ -58,10 +60,8 @@ export interface FileTransport {
   upload: (fileRequest: UploadRequest) => Promise<HttpResponse>
   /** Saves any 2xx reply. Where the phone can, it goes on from an earlier try at the same path. */
   download: (fileRequest: DownloadRequest) => Promise<void>
-  /** The spelling in which a file's name reaches the server. */
-  sentName: (name: string) => string
   keepAwake: (isOn: boolean) => void
-  /** iOS writes a second copy of a file before it sends it. */
+  /** iOS writes the whole form, with a second copy of the file, before it sends it. */
   copiesUploads: boolean
   /** iOS finishes a running transfer while the app is suspended, unless it is tunnelled. */
   runsInBackground: boolean

@@ -1,5 +1,5 @@
 import type { ErrorCode } from './errors'
-import type { LocalPath, LocalUri } from './localFiles'
+import type { LocalPath, LocalUri, UploadRequest } from './localFiles'
 
 export interface TransferOptions {
   signal?: AbortSignal
@@ -7,9 +7,16 @@ export interface TransferOptions {
   onProgress?: (bytesDone: number, bytesTotal: number) => void
 }
 
-export interface UploadOptions extends TransferOptions {
+export interface UploadOptions extends TransferOptions, Pick<UploadRequest, 'fileName'> {
   /** The modified time that the file gets on the NAS. */
   mtime?: number
+}
+
+export interface DownloadOptions extends TransferOptions {
+  /** The file as a listing gave it. With this, small files share the requests that check them. */
+  listed?: { size: number; mtime: number }
+  /** Such a file has all its bytes, and only waits for the shared check. */
+  onFetched?: () => void
 }
 
 export interface DownloadResult {
@@ -18,7 +25,7 @@ export interface DownloadResult {
 }
 
 export interface TransferCalls {
-  /** Stores the file under the name that it has on the phone. It never replaces another. */
+  /** It never replaces another file. */
   upload: (source: LocalUri, folder: string, options?: UploadOptions) => Promise<void>
   /**
    * Fetches a file, or a folder as a zip. Nothing is at `destination` until it has been checked.
@@ -27,7 +34,7 @@ export interface TransferCalls {
   download: (
     path: string,
     destination: LocalPath,
-    options?: TransferOptions,
+    options?: DownloadOptions,
   ) => Promise<DownloadResult>
 }
 
@@ -57,11 +64,18 @@ export interface Transfer {
   bytesDone: number
   bytesTotal: number
   bytesPerSecond: number
-  /** With the size, this tells an uploaded file from another of the same name. */
+  /** With the size, this tells a file from another of the same name. */
   mtime: number
   state: TransferState
   error: ErrorCode | null
   /** An earlier try may have done some or all of the work. */
   wasStarted: boolean
   replacement: Replacement | null
+  /** A downloaded file was still growing on the NAS. */
+  wasChanging: boolean
+  /**
+   * A queued upload does not start until its name has been checked. This is not stored: after a
+   * restart DSM refuses a taken name, and Retry then asks.
+   */
+  isCheckingName: boolean
 }

@@ -18,7 +18,7 @@ export const browserLocalFiles: LocalFiles = {
   namesIn: (folder) =>
     uniq(pathsWithin(folder).map((path) => path.slice(folder.length + 1).split('/')[0])),
   // About as much as a tab can hold.
-  freeBytes: () => 1024 ** 3,
+  freeBytes: async () => 1024 ** 3,
   readText: (path) => blobAt(path).text(),
   async readBytes(path, offset, length) {
     const slice = blobAt(path).slice(offset, offset + length)

@@ -34,7 +34,6 @@ export const browserFileTransport: FileTransport = {
     blobs.set(path, await new Response(response.body?.pipeThrough(counter)).blob())
   },
 
-  sentName: (name) => name,
   keepAwake: noop,
   copiesUploads: false,
   runsInBackground: false,

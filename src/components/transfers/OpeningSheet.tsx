@@ -2,6 +2,7 @@ import { useEffect } from 'react'
 
 import BottomSheet from '@/components/common/BottomSheet'
 import Button from '@/components/common/Button'
+import { useClashPrompt } from '@/components/files/clash/useClashPrompt'
 import { useCore } from '@/context/useCore'
 import { useServer } from '@/context/useServers'
 import { useTransfer } from '@/context/useTransfers'
@@ -21,6 +22,7 @@ interface Props {
 /** Shows a download that the user is waiting for. If it is dismissed, the download goes on. */
 export default function OpeningSheet({ title, transferId, onClose }: Props) {
   const { transfers, toasts } = useCore()
+  const askAboutClash = useClashPrompt()
   const transfer = useTransfer(transferId)
   const server = useServer(transfer?.serverId)
   const file = transfer && downloadedFileOf(transfer)
@@ -39,7 +41,7 @@ export default function OpeningSheet({ title, transferId, onClose }: Props) {
       {transfer?.state === 'failed' ? (
         <Button
           label="Retry"
-          onPress={() => transfers.retry([transferId]).catch(toasts.showError)}
+          onPress={() => transfers.retry([transferId], askAboutClash).catch(toasts.showError)}
         />
       ) : (
         <Button label="Continue in Transfers" look="tinted" onPress={onClose} />

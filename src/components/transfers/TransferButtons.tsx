@@ -5,7 +5,7 @@ import { useClashPrompt } from '@/components/files/clash/useClashPrompt'
 import { useCore } from '@/context/useCore'
 import { useShowFolder } from '@/context/useShowFolder'
 import { parentOf } from '@/lib/files/paths'
-import { canCancel, canRetry, downloadedFileOf, nameOfTransfer } from '@/lib/transfers/transfer'
+import { canRetry, downloadedFileOf, isPending, nameOfTransfer } from '@/lib/transfers/transfer'
 import type { Transfer } from '@/types/transfers'
 
 import { useDownloadedFiles } from './useDownloadedFiles'
@@ -17,11 +17,8 @@ interface Props {
 export default function TransferButtons({ transfer }: Props) {
   const { transfers, toasts } = useCore()
   const askAboutClash = useClashPrompt()
-  const { id, state, error } = transfer
+  const { id, state } = transfer
   const name = nameOfTransfer(transfer)
-
-  const retry = () =>
-    error === 'uploadNameTaken' ? transfers.decideAgain(id, askAboutClash) : transfers.retry([id])
 
   if (state === 'done') return <FinishedButtons transfer={transfer} />
   if (!canRetry(transfer)) {
@@ -29,7 +26,7 @@ export default function TransferButtons({ transfer }: Props) {
       <GlyphButton
         glyph="close"
         label={`Cancel ${name}`}
-        disabled={!canCancel(transfer)}
+        disabled={!isPending(transfer)}
         onPress={() => transfers.cancel([id]).catch(toasts.showError)}
       />
     )
@@ -40,7 +37,7 @@ export default function TransferButtons({ transfer }: Props) {
         glyph="retry"
         label={`Retry ${name}`}
         tone="accent"
-        onPress={() => retry().catch(toasts.showError)}
+        onPress={() => transfers.retry([id], askAboutClash).catch(toasts.showError)}
       />
       <GlyphButton
         glyph="close"

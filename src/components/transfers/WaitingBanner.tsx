@@ -15,7 +15,9 @@ interface Props {
 /** Says why a server's transfers are waiting, if they are. */
 export default function WaitingBanner({ server }: Props) {
   const { transfers, connections } = useCore()
-  const reason = useStore(transfers.waitReasons, (reasons) => reasons[server.id])
+  const waitReason = useStore(transfers.waitReasons, (reasons) => reasons[server.id])
+  const noRoomReason = useStore(transfers.noRoomReasons, (reasons) => reasons[server.id])
+  const reason = waitReason ?? noRoomReason
   const needsPassword = useNeedsPassword(server)
   const askForPassword = useAskForPassword()
   if (!reason) return null

@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit'
 
 import type { Action } from '@/components/common/ActionSheet'
 import { useDialogs } from '@/components/common/useDialogs'
+import { useClashPrompt } from '@/components/files/clash/useClashPrompt'
 import { useCore } from '@/context/useCore'
 import { describeCount } from '@/lib/format'
 import { downloadedFileOf, isFinished, isPending } from '@/lib/transfers/transfer'
@@ -15,6 +16,7 @@ const idsOf = (rows: Transfer[]) => rows.map(({ id }) => id)
 export function useListActions(): () => Action[] {
   const { transfers, toasts } = useCore()
   const { confirm } = useDialogs()
+  const askAboutClash = useClashPrompt()
   const { areOnlyInApp, saveToFolder } = useDownloadedFiles()
 
   async function clear(finished: Transfer[], fileCount: number): Promise<void> {
@@ -51,7 +53,7 @@ export function useListActions(): () => Action[] {
       failed.length > 0 && {
         glyph: 'retry',
         label: 'Retry failed',
-        onPress: () => transfers.retry(idsOf(failed)).catch(toasts.showError),
+        onPress: () => transfers.retry(idsOf(failed), askAboutClash).catch(toasts.showError),
       },
       failed.length > 0 && {
         glyph: 'alert',

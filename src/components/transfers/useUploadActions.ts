@@ -1,4 +1,5 @@
 import type { Action } from '@/components/common/ActionSheet'
+import { useBusySheet } from '@/components/common/useBusySheet'
 import { useClashPrompt } from '@/components/files/clash/useClashPrompt'
 import { useCore } from '@/context/useCore'
 import { describeCount } from '@/lib/format'
@@ -11,13 +12,14 @@ import { useQueuedToast } from './useQueuedToast'
 export function useUploadActions(folder: ServerPath): Action[] {
   const { services, transfers, toasts } = useCore()
   const askAboutClash = useClashPrompt()
+  const showWhile = useBusySheet()
   const showQueued = useQueuedToast()
 
   async function upload(files: PickedFile[]): Promise<void> {
     if (files.length === 0) return
     toasts.show(`Preparing ${describeCount(files.length, 'item')}`)
     const queued = await transfers.upload(folder, files, askAboutClash)
-    if (queued?.length) showQueued('Uploading', queued)
+    if (queued.length > 0) showQueued('Uploading', queued)
   }
 
   function uploadDocuments(): void {
@@ -32,7 +34,9 @@ export function useUploadActions(folder: ServerPath): Action[] {
   }
 
   function uploadPhotos(): void {
-    services.fileDialogs.pickPhotos().then(upload, offerDocuments).catch(toasts.showError)
+    showWhile('Getting photos and videos', services.fileDialogs.pickPhotos())
+      .then(upload, offerDocuments)
+      .catch(toasts.showError)
   }
 
   return [

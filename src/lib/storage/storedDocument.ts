@@ -25,7 +25,11 @@ export interface StoredDocument<Data> {
   load: () => Promise<void>
   /** Resolves once this value, or a later one, is stored. */
   save: (data: Data) => Promise<void>
-  /** Moves unreadable text to a key of its own, and goes on from the last good copy. */
+  remove: () => Promise<void>
+  /**
+   * Moves damaged text to a key of its own, and goes on from the last good copy. Text that can be
+   * read by now is loaded instead.
+   */
   setAside: (now: number) => Promise<void>
 }
 
@@ -48,7 +52,9 @@ export function createStoredDocument<Data>(
   }
 
   async function load(): Promise<void> {
-    const found = await storage.getItem(key).then(apply, (): Condition => 'unreadable')
+    // A read error can pass, and a cache would be started afresh for it.
+    const text = storage.getItem(key).catch(() => storage.getItem(key))
+    const found = await text.then(apply, (): Condition => 'unreadable')
     condition = found === 'unreadable' && isCache ? 'missing' : found
   }
 
@@ -79,13 +85,22 @@ export function createStoredDocument<Data>(
     }
   }
 
+  async function remove(): Promise<void> {
+    await oneAtATime(() => storage.removeItem(key))
+    condition = 'missing'
+  }
+
   async function setAside(now: number): Promise<void> {
     const [text, copy] = await Promise.all([storage.getItem(key), storage.getItem(copyKey)])
+    if (apply(text) === 'loaded') {
+      condition = 'loaded'
+      return
+    }
     if (text !== null) await storage.setItem(`${key}.unreadable.${now}`, text)
     if (copy !== null && readJson(options, copy) !== null) await storage.setItem(key, copy)
     else await storage.removeItem(key)
     await load()
   }
 
-  return { label, condition: () => condition, load, save, setAside }
+  return { label, condition: () => condition, load, save, remove, setAside }
 }

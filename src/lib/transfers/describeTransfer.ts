@@ -5,7 +5,7 @@ import { describeItems } from '@/lib/files/describeEntry'
 import { describeSize, describeSpeed, describeTimeLeft, joinDetails } from '@/lib/format'
 import type { Transfer } from '@/types/transfers'
 
-import { nameOfTransfer } from './transfer'
+import { isCancelUnconfirmed, nameOfTransfer } from './transfer'
 
 const DONE_LABELS = { up: 'Uploaded', down: 'Downloaded' }
 
@@ -15,15 +15,19 @@ export function describeStatus(transfer: Transfer): string {
   const size = (!isFolder || state === 'done') && describeSize(bytesTotal)
   switch (state) {
     case 'queued':
-      return joinDetails('Waiting', size)
+      return joinDetails(transfer.isCheckingName ? 'Checking the name' : 'Waiting', size)
     case 'running':
       return transfer.bytesDone > 0 ? describeProgress(transfer) : joinDetails('Preparing', size)
     case 'done':
-      return joinDetails(DONE_LABELS[direction], size)
+      return joinDetails(
+        DONE_LABELS[direction],
+        size,
+        transfer.wasChanging && 'It was still changing on the server',
+      )
     case 'failed':
       return error ? describeErrorCode(error) : 'Failed'
     case 'cancelled':
-      return 'Cancelled'
+      return isCancelUnconfirmed(transfer) ? 'Checking whether it had already arrived' : 'Cancelled'
   }
 }
 

@@ -33,8 +33,8 @@ export function assertFitsInStorage(transfers: Transfer[]): void {
   }
 }
 
-export function assertFreeSpace(localFiles: LocalFiles, bytesNeeded: number): void {
-  if (localFiles.freeBytes() < bytesNeeded + RESERVE_BYTES) {
+export async function assertFreeSpace(localFiles: LocalFiles, bytesNeeded: number): Promise<void> {
+  if ((await localFiles.freeBytes()) < bytesNeeded + RESERVE_BYTES) {
     throw appError('phoneFull')
   }
 }

@@ -1,106 +1,131 @@
-import { partition } from 'es-toolkit'
+import { groupBy, partition } from 'es-toolkit'
 
 import { decideClashes } from '@/lib/files/clashes'
 import { numberedName } from '@/lib/files/freeName'
+import { childPath, comparablePath, nameOf, parentOf } from '@/lib/files/paths'
 import type { AskAboutClash, NameClashChoice } from '@/types/clashes'
-import type { FileEntry } from '@/types/files'
-import type { PickedFile } from '@/types/localFiles'
+import type { FileEntry, ServerPath } from '@/types/files'
+import type { Transfer } from '@/types/transfers'
 
-import { uploadName } from './uploadName'
+export interface WantedUpload {
+  row: Transfer
+  /** Where the user asked for it to go. */
+  place: ServerPath
+  /** Another upload that is already on its way there. */
+  rival?: Transfer
+}
 
 export interface PlannedUpload {
-  file: PickedFile
-  name: string
-  /** What has that name on the NAS. Once the plan is made, the user has agreed to replace it. */
-  existing?: FileEntry
+  row: Transfer
+  path: string
+  /** The file that the user has agreed to replace. */
+  replaces?: FileEntry
 }
 
 interface Destination {
-  /** What the folder holds under any of these names. */
-  find: (names: string[]) => Promise<Map<string, FileEntry>>
-  /** The names of uploads that are still on their way there. */
-  reservedNames: string[]
+  /** What the NAS holds at each of these places. */
+  find: (places: ServerPath[]) => Promise<(FileEntry | null)[]>
+  /** Work other than these uploads needs that place. */
+  isReserved: (place: ServerPath) => boolean
 }
 
-type Clash = Required<PlannedUpload>
+type Clash = WantedUpload & { existing: FileEntry }
 
-/** Gives each file its name on the NAS, and leaves out those skipped. Null if the user cancels. */
+const FIRST_SPARE_NAMES = 4
+
+export function keyOfPlace({ serverId, path }: ServerPath): string {
+  return `${serverId} ${comparablePath(path)}`
+}
+
+export function numberedPlace({ serverId, path }: ServerPath, number: number): ServerPath {
+  return { serverId, path: childPath(parentOf(path), numberedName(nameOf(path), number)) }
+}
+
+/** Gives each upload its path on the NAS, and leaves out those skipped. Null if the user cancels. */
 export async function planUploads(
-  files: PickedFile[],
-  { find, reservedNames }: Destination,
+  uploads: WantedUpload[],
+  destination: Destination,
   ask: AskAboutClash,
 ): Promise<PlannedUpload[] | null> {
-  const requested = files.map((file) => ({ file, name: uploadName(file.name) }))
-  const found = await find(requested.map(({ name }) => name))
-  const taken = new Set(reservedNames)
+  const found = await destination.find(uploads.map(({ place }) => place))
   const planned: PlannedUpload[] = []
   const clashes: Clash[] = []
-  // Two files that are both on their way were both asked for, so the later one needs no question.
-  const toNumber: PlannedUpload[] = []
+  const toNumber: WantedUpload[] = []
 
-  for (const upload of requested) {
-    const existing = found.get(upload.name)
-    if (taken.has(upload.name)) toNumber.push(upload)
+  for (const [index, upload] of uploads.entries()) {
+    const { row, place, rival } = upload
+    const existing = rival ? entryOf(rival) : found[index]
+    // Two different files that are both on their way were both asked for, which needs no question.
+    if (rival && rival.bytesTotal !== row.bytesTotal) toNumber.push(upload)
     else if (existing) clashes.push({ ...upload, existing })
-    else planned.push(upload)
-    taken.add(upload.name)
+    else planned.push({ row, path: place.path })
   }
 
   const choices = await decide(clashes, ask)
   if (!choices) return null
   for (const [clash, choice] of choices) {
-    // The old file's own spelling is kept, so that it is replaced and the two do not end up side by
-    // side.
-    if (choice === 'replace') planned.push({ ...clash, name: clash.existing.name })
+    const { row, existing } = clash
+    // The old file's own spelling is kept, so that the two do not end up side by side.
+    if (choice === 'replace') planned.push({ row, path: existing.path, replaces: existing })
     if (choice === 'keepBoth') toNumber.push(clash)
   }
-  return [...planned, ...(await giveFreeNames(toNumber, taken, find))]
+  const taken = new Set(uploads.map(({ place }) => keyOfPlace(place)))
+  return [...planned, ...(await giveFreeNames(toNumber, taken, destination))]
 }
 
-/** A file cannot replace a folder, so those clashes are asked about by themselves. */
+function entryOf({ remotePath: path, bytesTotal: size, mtime }: Transfer): FileEntry {
+  return { path, name: nameOf(path), ext: '', isDir: false, size, mtime }
+}
+
+/** Neither a folder nor a file that has yet to arrive can be replaced, so each kind is asked apart. */
 async function decide(
   clashes: Clash[],
   ask: AskAboutClash,
 ): Promise<Map<Clash, NameClashChoice> | null> {
-  const [withFolders, withFiles] = partition(clashes, ({ existing }) => existing.isDir)
-  const toQuestion = ({ existing, file }: Clash) => ({
-    existing,
-    incoming: { isDir: false, size: file.size, mtime: file.mtime },
-  })
+  const [withUploads, onNas] = partition(clashes, ({ rival }) => rival !== undefined)
+  const [withFolders, withFiles] = partition(onNas, ({ existing }) => existing.isDir)
+  const kinds: [Clash[], NameClashChoice[], AskAboutClash][] = [
+    [withUploads, ['skip', 'keepBoth'], (question) => ask({ ...question, isOnItsWay: true })],
+    [withFiles, ['keepBoth', 'skip', 'replace'], ask],
+    [withFolders, ['keepBoth', 'skip'], ask],
+  ]
 
-  const first = await decideClashes(withFiles.map(toQuestion), ['keepBoth', 'skip', 'replace'], ask)
-  if (!first) return null
-  const rest = await decideClashes(withFolders.map(toQuestion), ['keepBoth', 'skip'], ask)
-  if (!rest) return null
-
-  const choices = [...first, ...rest]
-  return new Map([...withFiles, ...withFolders].map((clash, index) => [clash, choices[index]]))
+  const decided = new Map<Clash, NameClashChoice>()
+  for (const [ofKind, choices, askAboutKind] of kinds) {
+    const questions = ofKind.map(({ existing, row }) => ({ existing, incoming: entryOf(row) }))
+    const answers = await decideClashes(questions, choices, askAboutKind)
+    if (!answers) return null
+    ofKind.forEach((clash, index) => decided.set(clash, answers[index]))
+  }
+  return decided
 }
 
-/** Each round tries the next number for every file that is left, in one look-up. */
+/** Each round is one look-up, and tries twice as many spare numbers as the one before. */
 async function giveFreeNames(
-  uploads: PlannedUpload[],
+  uploads: WantedUpload[],
   taken: Set<string>,
-  find: Destination['find'],
+  { find, isReserved }: Destination,
 ): Promise<PlannedUpload[]> {
-  const lastNumbers = new Map<string, number>()
-  const freeNames = new Map<PlannedUpload, string>()
+  const planned: PlannedUpload[] = []
+  const namesakes = Object.values(groupBy(uploads, ({ place }) => keyOfPlace(place)))
+  let groups = namesakes.map((waiting) => ({ waiting, nextNumber: 2 }))
 
-  function reserveNextName(name: string): string {
-    let number = lastNumbers.get(name) ?? 1
-    while (taken.has(numberedName(name, number))) number += 1
-    lastNumbers.set(name, number)
-    taken.add(numberedName(name, number))
-    return numberedName(name, number)
-  }
-
-  while (freeNames.size < uploads.length) {
-    const left = uploads.filter((upload) => !freeNames.has(upload))
-    const names = left.map(({ name }) => reserveNextName(name))
-    const found = await find(names)
-    for (const [index, name] of names.entries()) {
-      if (!found.has(name)) freeNames.set(left[index], name)
+  for (let spare = FIRST_SPARE_NAMES; groups.length > 0; spare *= 2) {
+    const candidates = groups.flatMap((group) =>
+      Array.from({ length: group.waiting.length + spare }, () => ({
+        waiting: group.waiting,
+        place: numberedPlace(group.waiting[0].place, group.nextNumber++),
+      })),
+    )
+    const found = await find(candidates.map(({ place }) => place))
+    for (const [index, { waiting, place }] of candidates.entries()) {
+      const isFree = !found[index] && !taken.has(keyOfPlace(place)) && !isReserved(place)
+      const upload = isFree && waiting.shift()
+      if (!upload) continue
+      taken.add(keyOfPlace(place))
+      planned.push({ row: upload.row, path: place.path })
     }
+    groups = groups.filter(({ waiting }) => waiting.length > 0)
   }
-  return [...freeNames].map(([{ file }, name]) => ({ file, name }))
+  return planned
 }

@@ -1,3 +1,4 @@
+import { segmentsOf } from '@/lib/files/paths'
 import type { FileTransport } from '@/types/localFiles'
 import type { Transfer } from '@/types/transfers'
 
@@ -6,12 +7,13 @@ import { isLarge } from './transfer'
 /** The transfers that wait for their turn. */
 export interface Lanes {
   add: (transfer: Transfer) => void
+  hasOthersWaiting: (transfer: Transfer) => boolean
   /** Takes out the next one that may start. */
   take: (mayStart: (transfer: Transfer) => boolean) => Transfer | null
 }
 
-// Android allows five requests to a host, and one is left for browsing. More large transfers only
-// slow the NAS.
+// For each server. Android allows five requests to a host, and one is left for browsing. More large
+// transfers only slow the NAS.
 const AT_ONCE = 4
 const LARGE_AT_ONCE = 2
 
@@ -23,6 +25,12 @@ export interface RetryBudget {
   allowsAnotherTry: (transferId: string, bytesDone: number) => boolean
   /** After a change of network, earlier tries say nothing about the next. */
   renew: () => void
+}
+
+/** Shared folders can lie on different volumes, of which one may be full. */
+export function laneOf(transfer: Transfer): string {
+  const [sharedFolder] = segmentsOf(transfer.remotePath)
+  return `${transfer.serverId} ${transfer.direction} ${isLarge(transfer)} ${sharedFolder}`
 }
 
 /**
@@ -43,9 +51,11 @@ export function createLanes(findWaiting: (id: string) => Transfer | null): Lanes
 
   return {
     add(transfer) {
-      const key = `${transfer.serverId} ${transfer.direction} ${isLarge(transfer)}`
+      const key = laneOf(transfer)
       lanes.set(key, (lanes.get(key) ?? new Set<string>()).add(transfer.id))
     },
+
+    hasOthersWaiting: (transfer) => firstOf(lanes.get(laneOf(transfer)) ?? new Set()) !== null,
 
     take(mayStart) {
       for (const [key, lane] of lanes) {
@@ -67,16 +77,16 @@ export function hasSlotFor(
   running: Transfer[],
   { copiesUploads }: Pick<FileTransport, 'copiesUploads'>,
 ): boolean {
-  if (running.length >= AT_ONCE) return false
+  const onServer = running.filter(({ serverId }) => serverId === transfer.serverId)
+  if (onServer.length >= AT_ONCE) return false
   if (!isLarge(transfer)) return true
 
-  const large = running.filter(isLarge)
-  const isSecondCopy = copiesUploads && isUpload(transfer) && large.some(isUpload)
-  return large.length < LARGE_AT_ONCE && !isSecondCopy
+  const isSecondCopy = copiesUploads && sendsLargeFile(transfer) && running.some(sendsLargeFile)
+  return onServer.filter(isLarge).length < LARGE_AT_ONCE && !isSecondCopy
 }
 
-function isUpload({ direction }: Transfer): boolean {
-  return direction === 'up'
+function sendsLargeFile(transfer: Transfer): boolean {
+  return transfer.direction === 'up' && isLarge(transfer) && !transfer.replacement?.isSwapping
 }
 
 export function createRetryBudget(): RetryBudget {

@@ -6,6 +6,8 @@ import type { Transfer } from '@/types/transfers'
 
 import { newTransfer } from './transfer'
 
+export const LIST_LABEL = 'list of transfers'
+
 // The room that a row's ids, numbers and error code take in storage.
 const FIXED_BYTES = 240
 const REPLACEMENT_BYTES = 120
@@ -24,6 +26,7 @@ export const storedTransferSchema = v.tuple([
   v.nullable(errorCodeSchema),
   v.boolean(),
   v.nullable(v.object({ oldVersion: v.string(), folderName: v.string(), isSwapping: v.boolean() })),
+  v.optional(v.boolean(), false),
 ])
 
 export type StoredTransfer = v.InferOutput<typeof storedTransferSchema>
@@ -42,6 +45,7 @@ export function toStored(transfer: Transfer): StoredTransfer {
     transfer.error,
     transfer.wasStarted,
     transfer.replacement,
+    transfer.wasChanging,
   ]
 }
 
@@ -59,6 +63,7 @@ export function fromStored([
   error,
   wasStarted,
   replacement,
+  wasChanging,
 ]: StoredTransfer): Transfer {
   return newTransfer({
     id,
@@ -73,6 +78,7 @@ export function fromStored([
     error,
     wasStarted,
     replacement,
+    wasChanging,
   })
 }
 

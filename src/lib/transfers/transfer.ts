@@ -1,8 +1,6 @@
 import { nameOf } from '@/lib/files/paths'
-import type { LocalPath, LocalUri } from '@/types/localFiles'
+import type { LocalPath } from '@/types/localFiles'
 import type { Replacement, Transfer } from '@/types/transfers'
-
-import { workingFolderOf } from './localPaths'
 
 const LARGE_BYTES = 16 * 1024 * 1024
 
@@ -19,6 +17,8 @@ export function newTransfer(fields: Essentials & Partial<Transfer>): Transfer {
     error: null,
     wasStarted: false,
     replacement: null,
+    wasChanging: false,
+    isCheckingName: false,
     ...fields,
   }
 }
@@ -40,17 +40,6 @@ export function isLarge({ isFolder, bytesTotal }: Transfer): boolean {
   return isFolder || bytesTotal > LARGE_BYTES
 }
 
-/**
- * The phone sends a file under its name on disk, so an upload is staged under its name for the NAS.
- */
-export function stagedPathOf({ id, remotePath }: Transfer): LocalPath {
-  return `${workingFolderOf(id)}/${nameOf(remotePath)}`
-}
-
-export function sourceOf(upload: Transfer): LocalUri {
-  return upload.localUri ?? stagedPathOf(upload)
-}
-
 export function downloadedFileOf({ direction, state, localUri }: Transfer): LocalPath | null {
   return direction === 'down' && state === 'done' ? localUri : null
 }
@@ -61,11 +50,22 @@ export function nameOfTransfer(transfer: Transfer): string {
   return nameOf(downloadedFileOf(transfer) ?? (isFolder ? `${remotePath}.zip` : remotePath))
 }
 
-/** A transfer cannot be cancelled once the NAS may be moving the new file over the old one. */
-export function canCancel(transfer: Transfer): boolean {
-  return isPending(transfer) && !transfer.replacement?.isSwapping
+/** A Replace was cancelled while the NAS may be moving the new file over the old one. */
+export function isStoppingSwap({ state, replacement }: Transfer): boolean {
+  return state === 'cancelled' && !!replacement?.isSwapping
 }
 
-export function canRetry({ state }: Transfer): boolean {
-  return state === 'failed' || state === 'cancelled'
+/** An upload was cancelled, and the NAS has yet to show whether that came in time. */
+export function isCancelUnconfirmed(transfer: Transfer): boolean {
+  const { state, direction, wasStarted, replacement } = transfer
+  if (replacement) return isStoppingSwap(transfer)
+  return state === 'cancelled' && direction === 'up' && wasStarted
+}
+
+export function canRetry(transfer: Transfer): boolean {
+  return transfer.state !== 'done' && canRemove(transfer)
+}
+
+export function canRemove(transfer: Transfer): boolean {
+  return !isPending(transfer) && !isStoppingSwap(transfer)
 }

@@ -1,27 +1,25 @@
 import { mapKeys, noop } from 'es-toolkit'
-import { UploadType } from 'expo-file-system'
+import { type UploadResult, UploadType } from 'expo-file-system'
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
 import { Platform } from 'react-native'
 
-import type { HttpResponse } from '@/types/http'
 import type { FileTransport, UploadRequest } from '@/types/localFiles'
 
 import { downloadOnAndroid } from './androidDownload'
 import { fileToRead } from './fileUris'
 import { downloadOnIos } from './iosDownload'
+import { uploadOnIos } from './iosUpload'
 import { withStallTimeout } from './withStallTimeout'
 
 const KEEP_AWAKE_TAG = 'transfers'
 const isIos = Platform.OS === 'ios'
 
-// iOS decomposes accents and Hangul in a file's name, except for the characters in this range.
-const DECOMPOSED_ON_IOS = /[^\u2000-\u2fff]+/g
-
 export const phoneFileTransport: FileTransport = {
-  upload,
+  async upload(fileRequest) {
+    const response = await (isIos ? uploadOnIos : uploadOnAndroid)(fileRequest)
+    return { ...response, headers: mapKeys(response.headers, (_value, name) => name.toLowerCase()) }
+  },
   download: isIos ? downloadOnIos : downloadOnAndroid,
-  sentName: (name) =>
-    isIos ? name.replace(DECOMPOSED_ON_IOS, (run) => run.normalize('NFD')) : name,
   keepAwake(isOn) {
     const change = isOn ? activateKeepAwakeAsync : deactivateKeepAwake
     // Android refuses while the app has no window, and then there is no screen to keep awake.
@@ -31,8 +29,8 @@ export const phoneFileTransport: FileTransport = {
   runsInBackground: isIos,
 }
 
-async function upload(fileRequest: UploadRequest): Promise<HttpResponse> {
-  const response = await withStallTimeout(fileRequest, ({ report, ...controls }) =>
+function uploadOnAndroid(fileRequest: UploadRequest): Promise<UploadResult> {
+  return withStallTimeout(fileRequest, ({ report, ...controls }) =>
     fileToRead(fileRequest.uri).upload(fileRequest.target.url, {
       ...controls,
       uploadType: UploadType.MULTIPART,
@@ -43,5 +41,4 @@ async function upload(fileRequest: UploadRequest): Promise<HttpResponse> {
       onProgress: ({ bytesSent }) => report(bytesSent),
     }),
   )
-  return { ...response, headers: mapKeys(response.headers, (_value, name) => name.toLowerCase()) }
 }

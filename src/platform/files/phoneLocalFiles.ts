@@ -1,4 +1,5 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system'
+import { Directory, File, FileMode } from 'expo-file-system'
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy'
 
 import type { LocalFiles, LocalPath } from '@/types/localFiles'
 
@@ -17,7 +18,8 @@ export const phoneLocalFiles: LocalFiles = {
     return folder.exists ? folder.list().map((item) => item.name) : []
   },
 
-  freeBytes: () => Paths.availableDiskSpace,
+  // `Paths.availableDiskSpace` leaves out what iOS would free on demand, which can be most of it.
+  freeBytes: () => getFreeDiskStorageAsync(),
 
   readText: (uri) => fileToRead(uri).text(),
 

@@ -1,125 +1,115 @@
-import { memoize } from 'es-toolkit'
 import pLimit from 'p-limit'
 
-import { isTransient } from '@/lib/api/nasError'
 import { assertDestination } from '@/lib/files/guards'
-import { spellingsOf } from '@/lib/files/names'
-import { childPath, isWithin, nameOf, parentOf } from '@/lib/files/paths'
-import { versionOf } from '@/lib/transfers/fileChecks'
-import { assertCountAllowed, assertFreeSpace } from '@/lib/transfers/limits'
+import { childPath, isWithin, nameOf } from '@/lib/files/paths'
+import { assertCountAllowed } from '@/lib/transfers/limits'
 import { isLocalPath, SCRATCH_FOLDER, workingFolderOf } from '@/lib/transfers/localPaths'
-import { type PlannedUpload, planUploads } from '@/lib/transfers/planUploads'
-import { isPending, newReplacement, newTransfer, stagedPathOf } from '@/lib/transfers/transfer'
+import { keyOfPlace, numberedPlace, type WantedUpload } from '@/lib/transfers/planUploads'
+import { newTransfer } from '@/lib/transfers/transfer'
+import { uploadName } from '@/lib/transfers/uploadName'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { AskAboutClash } from '@/types/clashes'
-import type { FileEntry, ServerPath } from '@/types/files'
+import type { ServerPath } from '@/types/files'
 import type { PickedFile } from '@/types/localFiles'
 import type { Transfer } from '@/types/transfers'
 
-import { clientUnlessStopped } from './transferAttempt'
+import type { CheckNames } from './nameCheck'
+import { stageFile } from './stagedFiles'
 import type { TransferList } from './transferList'
-import type { WaitingServers } from './waitingServers'
+import type { TransferPaths } from './transferPaths'
 
-/** Resolves to the rows that were queued, without those skipped, or to null if the user cancels. */
+/**
+ * The rows are stored and shown before the NAS is asked about their names. It resolves to those that
+ * were queued in the end, so to none if the user cancels.
+ */
 export type AddUploads = (
   folder: ServerPath,
   files: PickedFile[],
   ask: AskAboutClash,
-) => Promise<Transfer[] | null>
+) => Promise<Transfer[]>
 
-export function createAddUploads(
-  deps: CoreDeps,
-  list: TransferList,
-  waitingServers: WaitingServers,
-): AddUploads {
-  const { localFiles, createId } = deps.services
-  // Names are given out for one batch at a time, so that two cannot pick the same one.
-  const queueFor = memoize((_serverId: string) => pLimit(1))
+interface Parts {
+  list: TransferList
+  paths: TransferPaths
+  checkNames: CheckNames
+}
 
-  /** Finds no clash while offline. DSM refuses a taken name, so the user is then asked later. */
-  async function lookUp(serverId: string, paths: string[]): Promise<(FileEntry | null)[]> {
-    try {
-      return await clientUnlessStopped(deps, serverId).lookUp(paths)
-    } catch (error) {
-      if (!isTransient(error)) throw error
-      waitingServers.add(serverId, error)
-      return []
-    }
-  }
+export function createAddUploads(deps: CoreDeps, { list, paths, checkNames }: Parts): AddUploads {
+  const { localFiles, clock, createId } = deps.services
+  // Rows are added for one pick at a time, so that two cannot be given the same name.
+  const oneAtATime = pLimit(1)
 
-  async function find(
-    { serverId, path }: ServerPath,
-    names: string[],
-  ): Promise<Map<string, FileEntry>> {
-    const asked = names.flatMap((name) => spellingsOf(name).map((spelling) => ({ name, spelling })))
-    const paths = asked.map(({ spelling }) => childPath(path, spelling))
-    const entries = await lookUp(serverId, paths)
-
-    const found = new Map<string, FileEntry>()
-    for (const [index, entry] of entries.entries()) {
-      if (entry && !found.has(asked[index].name)) found.set(asked[index].name, entry)
-    }
-    return found
-  }
-
-  function reservedNamesIn({ serverId, path }: ServerPath): string[] {
-    return list
-      .all()
-      .filter((row) => row.direction === 'up' && row.serverId === serverId && isPending(row))
-      .filter(({ remotePath }) => parentOf(remotePath) === path)
-      .map(({ remotePath }) => nameOf(remotePath))
-  }
-
-  function toRow(
-    { serverId, path }: ServerPath,
-    { file, name, existing }: PlannedUpload,
-  ): Transfer {
-    const isSentInPlace = !isLocalPath(file.uri) && name === file.name
+  function toRow({ serverId, path }: ServerPath, file: PickedFile): Transfer {
+    const isSentInPlace = !isLocalPath(file.uri) && nameOf(path) === file.name
     return newTransfer({
       id: createId(),
       serverId,
       direction: 'up',
-      remotePath: childPath(path, name),
+      remotePath: path,
       localUri: isSentInPlace ? file.uri : null,
       bytesTotal: file.size,
-      mtime: file.mtime || deps.services.clock.now(),
-      replacement: existing ? newReplacement(versionOf(existing), createId()) : null,
+      mtime: file.mtime || clock.now(),
+      isCheckingName: true,
     })
   }
 
-  async function stage({ uri, size }: PickedFile, row: Transfer): Promise<void> {
-    if (row.localUri) return
-    if (isLocalPath(uri)) return localFiles.move(uri, stagedPathOf(row))
-    assertFreeSpace(localFiles, size)
-    await localFiles.copy(uri, stagedPathOf(row))
+  /** A file whose name another upload has is listed under a number, until its check has ended. */
+  function toUploads(folder: ServerPath, files: PickedFile[]): WantedUpload[] {
+    const rowsByPlace = new Map<string, Transfer>()
+    const lastNumbers = new Map<string, number>()
+
+    function uploadAt(place: ServerPath): Transfer | undefined {
+      const holder = paths.holderOf(place)
+      const pending = holder === undefined ? undefined : list.find(holder)
+      return pending?.direction === 'up' ? pending : rowsByPlace.get(keyOfPlace(place))
+    }
+
+    return files.map((file) => {
+      const place = { ...folder, path: childPath(folder.path, uploadName(file.name)) }
+      // This throws the guard's refusal, which names the file.
+      if (paths.isFolderInUse(folder)) paths.claim(toRow(place, file))
+
+      const rival = uploadAt(place)
+      let number = lastNumbers.get(place.path) ?? 1
+      while (rival && uploadAt(numberedPlace(place, number))) number += 1
+      lastNumbers.set(place.path, number)
+      const listedPlace = numberedPlace(place, number)
+      const row = toRow(listedPlace, file)
+      rowsByPlace.set(keyOfPlace(listedPlace), row)
+      return { row, place, rival }
+    })
   }
 
-  const add: AddUploads = async (folder, files, ask) => {
+  async function addRows(folder: ServerPath, files: PickedFile[]): Promise<WantedUpload[]> {
     assertDestination(folder.path)
     assertCountAllowed(list.all().length + files.length)
-    const reservedNames = reservedNamesIn(folder)
-    const destination = { reservedNames, find: (names: string[]) => find(folder, names) }
-    const planned = await planUploads(files, destination, ask)
-    if (!planned) return null
-
-    const rows = planned.map((upload) => toRow(folder, upload))
+    const uploads = toUploads(folder, files)
+    const rows = uploads.map(({ row }) => row)
     try {
-      for (const [index, row] of rows.entries()) await stage(planned[index].file, row)
+      for (const [index, row] of rows.entries())
+        await stageFile(deps.services, files[index].uri, row)
       await list.add(rows)
-      return rows
+      return uploads
     } catch (error) {
       rows.forEach(({ id }) => localFiles.remove(workingFolderOf(id)))
       throw error
     }
   }
 
+  function removePickersCopies(files: PickedFile[]): void {
+    const copies = files.filter(({ uri }) => isWithin(uri, SCRATCH_FOLDER))
+    copies.forEach(({ uri }) => localFiles.remove(uri))
+  }
+
   return async (folder, files, ask) => {
     await list.restored
     try {
-      return await queueFor(folder.serverId)(add, folder, files, ask)
+      const uploads = await oneAtATime(addRows, folder, files)
+      await checkNames(uploads, ask, list.remove)
+      const rows = uploads.flatMap(({ row }) => list.find(row.id) ?? [])
+      return rows.filter(({ state }) => state !== 'cancelled')
     } finally {
-      const copies = files.filter(({ uri }) => isWithin(uri, SCRATCH_FOLDER))
-      copies.forEach(({ uri }) => localFiles.remove(uri))
+      removePickersCopies(files)
     }
   }
 }

@@ -1,4 +1,4 @@
-import { isTransient } from '@/lib/api/nasError'
+import { isServerBusy, isServerFull, isTransient, NasError } from '@/lib/api/nasError'
 import { createEmitter, type Emitter } from '@/lib/emitter'
 import { errorCodeOf } from '@/lib/errorCodes'
 import { createLanes, createRetryBudget, hasSlotFor } from '@/lib/transfers/scheduling'
@@ -6,6 +6,7 @@ import { createSpeedMeter } from '@/lib/transfers/speedMeter'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { Transfer } from '@/types/transfers'
 
+import type { FullServers } from './fullServers'
 import { clientUnlessStopped, type TransferAttempt } from './transferAttempt'
 import type { TransferList } from './transferList'
 import type { WaitingServers } from './waitingServers'
@@ -18,25 +19,40 @@ export interface Queue {
   onAttemptEnded: Emitter<Transfer>['subscribe']
 }
 
+interface Parts {
+  list: TransferList
+  waitingServers: WaitingServers
+  fullServers: FullServers
+}
+
 export function createQueue(
   deps: CoreDeps,
-  list: TransferList,
-  waitingServers: WaitingServers,
+  { list, waitingServers, fullServers }: Parts,
   perform: (attempt: TransferAttempt) => Promise<void>,
 ): Queue {
   const { services, lifecycle, toasts, connections } = deps
-  const running = new Map<string, { transfer: Transfer; controller: AbortController }>()
+  const running = new Map<string, AbortController>()
+  const idsWithSlot = new Set<string>()
   const endedAttempts = createEmitter<Transfer>()
   const retryBudget = createRetryBudget()
   const lanes = createLanes((id) => {
     const transfer = list.find(id)
-    return transfer?.state === 'queued' && !running.has(id) ? transfer : null
+    return transfer?.state === 'queued' && !transfer.isCheckingName && !running.has(id)
+      ? transfer
+      : null
   })
   let isKeptAwake = false
 
   function mayStart(transfer: Transfer): boolean {
-    if (lifecycle.signal.aborted || waitingServers.has(transfer.serverId)) return false
-    const others = [...running.values()].map((other) => other.transfer)
+    const { serverId } = transfer
+    if (lifecycle.signal.aborted || waitingServers.has(serverId)) return false
+    const others = [...idsWithSlot]
+      .flatMap((id) => list.find(id) ?? [])
+      .filter(({ state }) => state === 'running')
+    // A server that was busy gets one file at a time, until it has taken one.
+    const isOnTrial =
+      waitingServers.wasBusy(serverId) && others.some((other) => other.serverId === serverId)
+    if (isOnTrial || fullServers.holds(transfer)) return false
     return hasSlotFor(transfer, others, services.fileTransport)
   }
 
@@ -52,20 +68,42 @@ export function createQueue(
     isKeptAwake = isOn
   }
 
+  async function start(attempt: TransferAttempt): Promise<void> {
+    const { direction, serverId } = attempt.transfer
+    const stored = attempt.patch({
+      state: 'running',
+      wasStarted: true,
+      bytesDone: 0,
+      bytesPerSecond: 0,
+    })
+    // After a crash, only the stored start tells that the file may already be on the NAS.
+    if (direction === 'up') await stored
+    else stored.catch(toasts.showError)
+    await perform(attempt)
+    waitingServers.noteSuccess(serverId)
+  }
+
   async function tryOnce(transfer: Transfer): Promise<void> {
     const { id } = transfer
     const controller = new AbortController()
-    running.set(id, { transfer, controller })
-    const start = { state: 'running', wasStarted: true, bytesDone: 0, bytesPerSecond: 0 } as const
-    list.patch(id, start).catch(toasts.showError)
+    running.set(id, controller)
+    idsWithSlot.add(id)
+    const attempt = {
+      ...createAttempt(deps, list, transfer, controller.signal),
+      releaseSlot() {
+        idsWithSlot.delete(id)
+        fillSlots()
+      },
+    }
 
-    const outcome = await perform(createAttempt(deps, list, transfer, controller.signal)).then(
+    const outcome = await start(attempt).then(
       (): Partial<Transfer> => ({ state: 'done' }),
-      (error) => (controller.signal.aborted ? {} : changesAfterError(transfer, error)),
+      (error) => (controller.signal.aborted ? {} : changesAfterError(id, error)),
     )
     // Rows can fail with no request, and thousands of them in a row would freeze the screen.
     if (outcome.state === 'failed') await services.clock.wait(0, lifecycle.signal)
     running.delete(id)
+    idsWithSlot.delete(id)
     if (lifecycle.signal.aborted) return
 
     const stored = list.patch(id, outcome).catch(toasts.showError)
@@ -74,17 +112,32 @@ export function createQueue(
     if (!lifecycle.signal.aborted) endedAttempts.emit(transfer)
   }
 
-  function changesAfterError({ id, serverId }: Transfer, error: unknown): Partial<Transfer> {
-    if (isTransient(error) && retryBudget.allowsAnotherTry(id, list.find(id)?.bytesDone ?? 0)) {
+  function changesAfterError(id: string, error: unknown): Partial<Transfer> {
+    const transfer = list.find(id)
+    if (transfer?.state !== 'running') return {}
+    const { serverId, bytesDone } = transfer
+    if (isServerBusy(error)) {
       waitingServers.add(serverId, error)
       return { state: 'queued' }
     }
-    return { state: 'failed', error: errorCodeOf(error) }
+    // With nothing behind it there is nothing to hold back, and the row itself gives the reason.
+    if (isServerFull(error) && (fullServers.holds(transfer) || lanes.hasOthersWaiting(transfer))) {
+      fullServers.add(transfer, error)
+      return { state: 'queued' }
+    }
+    // The NAS may have replaced the file whatever the error was, so the next try has to look.
+    const mayBeDone = !!transfer.replacement?.isSwapping
+    if ((isTransient(error) || mayBeDone) && retryBudget.allowsAnotherTry(id, bytesDone)) {
+      waitingServers.add(serverId, error instanceof NasError ? error : null)
+      return { state: 'queued' }
+    }
+    return { state: 'failed', error: mayBeDone ? 'notReported' : errorCodeOf(error) }
   }
 
   function stopUnwanted(): void {
-    for (const [id, { controller }] of running) {
-      if (lifecycle.signal.aborted || list.find(id)?.state !== 'running') controller.abort()
+    for (const [id, controller] of running) {
+      const transfer = list.find(id)
+      if (lifecycle.signal.aborted || !transfer || !needsItsRequest(transfer)) controller.abort()
     }
   }
 
@@ -94,6 +147,7 @@ export function createQueue(
     fillSlots()
   })
   waitingServers.onReady(fillSlots)
+  fullServers.reasons.subscribe(fillSlots)
   connections.onRetry(retryBudget.renew)
   lifecycle.whenStopped(stopUnwanted)
   lifecycle.whenStopped(() => keepAwake(false))
@@ -101,12 +155,20 @@ export function createQueue(
   return { isRunning: (id) => running.has(id), onAttemptEnded: endedAttempts.subscribe }
 }
 
+/** After its last byte an upload cannot be taken back, so a cancel still waits for DSM's answer. */
+function needsItsRequest(transfer: Transfer): boolean {
+  const { state, direction, replacement, bytesDone, bytesTotal } = transfer
+  const isSentWhole =
+    direction === 'up' && !replacement && bytesDone > 0 && bytesDone === bytesTotal
+  return state === 'running' || (state === 'cancelled' && isSentWhole)
+}
+
 function createAttempt(
   deps: CoreDeps,
   list: TransferList,
   transfer: Transfer,
   signal: AbortSignal,
-): TransferAttempt {
+): Omit<TransferAttempt, 'releaseSlot'> {
   const { id, serverId } = transfer
   const measureSpeed = createSpeedMeter(deps.services.clock.now)
   return {

@@ -1,43 +1,55 @@
-import pLimit from 'p-limit'
-
 import { cancelledError } from '@/lib/api/nasError'
-import { freeName } from '@/lib/files/freeName'
+import { numberedName } from '@/lib/files/freeName'
+import { comparablePath } from '@/lib/files/paths'
 import { DOWNLOADS_FOLDER, workingFolderOf } from '@/lib/transfers/localPaths'
 import { nameOfTransfer } from '@/lib/transfers/transfer'
-import type { LocalPath } from '@/types/localFiles'
+import type { LocalFiles, LocalPath } from '@/types/localFiles'
+import type { DownloadResult } from '@/types/transfers'
 
 import type { TransferAttempt } from './transferAttempt'
 
-export function createDownloadRunner(): (attempt: TransferAttempt) => Promise<void> {
-  // Names are given one at a time, so that two downloads cannot both pick the same free name.
-  const oneAtATime = pLimit(1)
+export function createDownloadRunner(
+  localFiles: LocalFiles,
+): (attempt: TransferAttempt) => Promise<void> {
+  const reserved = new Set<string>()
+  const lastNumbers = new Map<string, number>()
+  const isTaken = (path: LocalPath) => reserved.has(comparablePath(path)) || localFiles.exists(path)
+
+  /** It counts on from the last number given, so many namesakes do not each check all the others. */
+  function freePathFor(name: string): LocalPath {
+    const pathOf = (number: number) => `${DOWNLOADS_FOLDER}/${numberedName(name, number)}`
+    if (!isTaken(pathOf(1))) return pathOf(1)
+    const last = lastNumbers.get(name)
+    let number = last && isTaken(pathOf(last)) ? last + 1 : 2
+    while (isTaken(pathOf(number))) number += 1
+    lastNumbers.set(name, number)
+    return pathOf(number)
+  }
 
   return async (attempt) => {
-    const { deps, transfer, nas, signal, onProgress } = attempt
-    const checkedFile = `${workingFolderOf(transfer.id)}/file`
-    if (!deps.services.localFiles.exists(checkedFile)) {
-      await nas().download(transfer.remotePath, checkedFile, { signal, onProgress })
+    const { transfer, signal, patch } = attempt
+    const file = `${workingFolderOf(transfer.id)}/file`
+    const { wasChanging } = localFiles.exists(file) ? transfer : await fetchTo(file, attempt)
+
+    const localUri = freePathFor(nameOfTransfer(transfer))
+    reserved.add(comparablePath(localUri))
+    try {
+      // The name is stored first, so that the next launch can tell whether the move took place.
+      await patch({ localUri, bytesTotal: localFiles.sizeOf(file) ?? 0, wasChanging })
+      if (signal.aborted) throw cancelledError()
+      await localFiles.move(file, localUri)
+    } catch (error) {
+      await patch({ localUri: null })
+      throw error
+    } finally {
+      reserved.delete(comparablePath(localUri))
     }
-    await oneAtATime(giveName, attempt, checkedFile)
   }
 }
 
-/** The name is stored first, so that the next launch can tell whether the move took place. */
-async function giveName(
-  { deps, transfer, signal, patch }: TransferAttempt,
-  file: LocalPath,
-): Promise<void> {
-  const { localFiles } = deps.services
-  const pathOf = (name: string) => `${DOWNLOADS_FOLDER}/${name}`
-  const preferredName = nameOfTransfer(transfer)
-  const localUri = pathOf(freeName(preferredName, (name) => localFiles.exists(pathOf(name))))
-
-  await patch({ localUri, bytesTotal: localFiles.sizeOf(file) ?? 0 })
-  try {
-    if (signal.aborted) throw cancelledError()
-    await localFiles.move(file, localUri)
-  } catch (error) {
-    await patch({ localUri: null })
-    throw error
-  }
+function fetchTo(file: LocalPath, attempt: TransferAttempt): Promise<DownloadResult> {
+  const { transfer, nas, signal, onProgress, releaseSlot } = attempt
+  const { remotePath, isFolder, wasStarted, bytesTotal: size, mtime } = transfer
+  const listed = isFolder || wasStarted || !mtime ? undefined : { size, mtime }
+  return nas().download(remotePath, file, { signal, onProgress, listed, onFetched: releaseSlot })
 }

@@ -1,12 +1,13 @@
-import { cancelledError, hasKind } from '@/lib/api/nasError'
+import { cancelledError, hasKind, isTransient } from '@/lib/api/nasError'
 import { appError } from '@/lib/errorCodes'
 import { childPath, nameOf, parentOf } from '@/lib/files/paths'
 import { versionOf } from '@/lib/transfers/fileChecks'
-import type { Replacement } from '@/types/transfers'
+import type { CoreDeps } from '@/stores/coreDeps'
+import type { Replacement, Transfer } from '@/types/transfers'
 
 import { isSameFile, runUpload } from './runUpload'
 import type { TemporaryFolders } from './temporaryFolders'
-import { awaitJob, type TransferAttempt } from './transferAttempt'
+import { awaitJob, clientUnlessStopped, type TransferAttempt } from './transferAttempt'
 
 /** The old file is not touched until the new one lies whole in a temporary folder beside it. */
 export async function runReplacement(
@@ -17,14 +18,12 @@ export async function runReplacement(
   const { deps, transfer, nas, signal } = attempt
   const { id, serverId, remotePath } = transfer
   const folder = parentOf(remotePath)
-  const temporaryFolder = childPath(folder, replacement.folderName)
-  const temporaryFile = childPath(temporaryFolder, nameOf(remotePath))
-  const overOldFile = { destination: folder, overwrite: true }
+  const { temporaryFile, overOldFile } = swapOf(transfer, replacement)
   const setSwapping = (isSwapping: boolean) =>
     attempt.patch({ replacement: { ...replacement, isSwapping } })
 
   async function makeTemporaryFolder(): Promise<void> {
-    await temporaryFolders.add({ transferId: id, serverId, path: temporaryFolder })
+    await temporaryFolders.add({ transferId: id, serverId, path: parentOf(temporaryFile) })
     try {
       await nas().createFolder(folder, replacement.folderName)
     } catch (error) {
@@ -50,10 +49,21 @@ export async function runReplacement(
     throw appError('changedOnServer')
   }
 
+  async function startSwap(): Promise<string> {
+    await setSwapping(true)
+    if (signal.aborted) throw cancelledError()
+    try {
+      return await nas().startJob('move', [temporaryFile], overOldFile)
+    } catch (error) {
+      if (!isTransient(error)) await setSwapping(false)
+      throw error
+    }
+  }
+
   if (replacement.isSwapping) {
     // A second move beside the first could remove the very file that the first has put in place.
     const earlierJobs = await nas().findJobs('move', [temporaryFile], overOldFile)
-    for (const jobId of earlierJobs) await awaitJob(deps, serverId, jobId)
+    for (const jobId of earlierJobs) await awaitJob(deps, serverId, jobId, signal)
     if (await hasSwapped()) return
   }
 
@@ -61,9 +71,36 @@ export async function runReplacement(
   await runUpload(attempt, temporaryFile)
   await assertReadyToSwap()
 
-  await setSwapping(true)
-  const jobId = await nas().startJob('move', [temporaryFile], overOldFile)
-  const { state, failures } = await awaitJob(deps, serverId, jobId)
+  const { state, failures } = await awaitJob(deps, serverId, await startSwap(), signal)
   if (state === 'done' || (await hasSwapped())) return
   throw appError(failures.length > 0 ? `file:${failures[0].code}` : 'notReplaced')
+}
+
+/** Stops the move of a cancelled Replace, and resolves to what its row then has to say. */
+export async function stopSwap(
+  deps: CoreDeps,
+  transfer: Transfer,
+  replacement: Replacement,
+): Promise<Partial<Transfer>> {
+  const { serverId, remotePath } = transfer
+  const { temporaryFile, overOldFile } = swapOf(transfer, replacement)
+  const nas = () => clientUnlessStopped(deps, serverId)
+
+  for (const jobId of await nas().findJobs('move', [temporaryFile], overOldFile)) {
+    await nas().stopJob(jobId)
+    await awaitJob(deps, serverId, jobId)
+  }
+  const [waiting, present] = await nas().lookUp([temporaryFile, remotePath])
+  if (!waiting && isSameFile(present, transfer)) return { state: 'done' }
+  // The move had already removed the old file, so stopping here would leave neither.
+  if (waiting && !present) return { state: 'queued' }
+  return { replacement: { ...replacement, isSwapping: false } }
+}
+
+function swapOf({ remotePath }: Transfer, { folderName }: Replacement) {
+  const folder = parentOf(remotePath)
+  return {
+    temporaryFile: childPath(childPath(folder, folderName), nameOf(remotePath)),
+    overOldFile: { destination: folder, overwrite: true },
+  }
 }

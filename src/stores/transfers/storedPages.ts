@@ -1,57 +1,58 @@
-import { range, uniq } from 'es-toolkit'
+import { isEqual, range } from 'es-toolkit'
 import * as v from 'valibot'
 
-import { cancelledError } from '@/lib/api/nasError'
 import { transfersFromVersion1 } from '@/lib/storage/migrations'
-import type { StoredDocument } from '@/lib/storage/storedDocument'
+import type { StorageRegistry } from '@/lib/storage/storageRegistry'
 import {
-  fromStored,
+  LIST_LABEL,
   type StoredTransfer,
   storedTransferSchema,
-  toStored,
 } from '@/lib/transfers/storedTransfer'
-import type { CoreDeps } from '@/stores/coreDeps'
-import type { Transfer } from '@/types/transfers'
+
+import type { RowsDocument } from './changeLog'
 
 const ROWS_PER_PAGE = 100
-const LABEL = 'list of transfers'
 
 interface Page {
-  document: StoredDocument<StoredTransfer[]>
+  document: RowsDocument
   rows: Map<string, StoredTransfer>
 }
 
-/** The list is stored in pages, so that a change to one row costs the same however many there are. */
+/** All the rows, in pages with a key each. Changes stay in memory until `write`. */
 export interface StoredPages {
-  load: () => Promise<Transfer[]>
-  /** Stores rows that are new or have changed. */
-  save: (transfers: Transfer[]) => Promise<void>
-  remove: (transfers: Transfer[]) => Promise<void>
+  load: (read: (document: RowsDocument) => Promise<void>) => Promise<void>
+  rows: () => StoredTransfer[]
+  hasUnread: () => boolean
+  add: (row: StoredTransfer) => void
+  /** Returns false for a row that is unchanged, or on no page. */
+  update: (row: StoredTransfer) => boolean
+  remove: (id: string) => void
+  /** Writes the pages that have changed. */
+  write: () => Promise<void>
 }
 
-export function createStoredPages({
-  services,
-  storageRegistry,
-  lifecycle,
-  toasts,
-}: CoreDeps): StoredPages {
+export function createStoredPages(storageRegistry: StorageRegistry): StoredPages {
   const pages: Page[] = []
   const pageOfRow = new Map<string, Page>()
+  const changedPages = new Set<Page>()
   let storedCount = 0
   const pageCount = storageRegistry.register({
     key: 'transfers.pages',
-    label: LABEL,
+    label: LIST_LABEL,
     version: 1,
     schema: v.number(),
     onLoad: (count) => (storedCount = count),
   })
+
+  const isUnread = ({ document }: Page) => document.condition() === 'unreadable'
+  const countInUse = () => pages.findLastIndex((page) => page.rows.size > 0 || isUnread(page)) + 1
 
   function pageAt(index: number): Page {
     pages[index] ??= {
       rows: new Map(),
       document: storageRegistry.register({
         key: `transfers.${index}`,
-        label: LABEL,
+        label: LIST_LABEL,
         version: 2,
         migrations: { 1: transfersFromVersion1 },
         schema: v.array(storedTransferSchema),
@@ -73,51 +74,54 @@ export function createStoredPages({
     return page
   }
 
-  const countInUse = () => pages.findLastIndex((page) => page.rows.size > 0) + 1
-
   function pageWithRoom(): Page {
     const count = countInUse()
     const last = pages[count - 1]
-    return last && last.rows.size < ROWS_PER_PAGE ? last : pageAt(count)
+    return last && last.rows.size < ROWS_PER_PAGE && !isUnread(last) ? last : pageAt(count)
   }
 
-  async function loadPage({ document }: Page): Promise<void> {
-    await document.load()
-    if (document.condition() !== 'unreadable') return
-    toasts.showFailure('Some saved transfers could not be read, and have left the list.')
-    await document.setAside(services.clock.now()).catch(toasts.showError)
-  }
-
-  async function writePage({ document, rows }: Page): Promise<void> {
-    if (document.condition() === 'notLoaded') await document.load()
-    if (lifecycle.signal.aborted) throw cancelledError()
-    await document.save([...rows.values()])
-  }
-
-  async function write(changed: Page[]): Promise<void> {
-    await Promise.all(uniq(changed).map(writePage))
-    const count = countInUse()
-    if (count === storedCount || lifecycle.signal.aborted) return
-    await pageCount.save(count)
-    storedCount = count
+  async function writePage(page: Page): Promise<void> {
+    changedPages.delete(page)
+    try {
+      if (page.document.condition() === 'notLoaded') await page.document.load()
+      await page.document.save([...page.rows.values()])
+    } catch (error) {
+      changedPages.add(page)
+      throw error
+    }
   }
 
   return {
-    async load() {
-      await Promise.all(range(storedCount).map(pageAt).map(loadPage))
-      return pages.flatMap((page) => [...page.rows.values()].map(fromStored))
+    async load(read) {
+      await Promise.all(range(storedCount).map((index) => read(pageAt(index).document)))
+    },
+    rows: () => pages.flatMap((page) => [...page.rows.values()]),
+    hasUnread: () => pages.some(isUnread),
+    add: (row) => void changedPages.add(put(pageWithRoom(), row)),
+
+    update(row) {
+      const [id] = row
+      const page = pageOfRow.get(id)
+      if (!page || isEqual(page.rows.get(id), row)) return false
+      changedPages.add(put(page, row))
+      return true
     },
 
-    save: (transfers) =>
-      write(transfers.map((row) => put(pageOfRow.get(row.id) ?? pageWithRoom(), toStored(row)))),
+    remove(id) {
+      const page = pageOfRow.get(id)
+      if (!page) return
+      page.rows.delete(id)
+      pageOfRow.delete(id)
+      // A page that cannot be read was never written, so there is nothing to take out of it.
+      if (isUnread(page)) changedPages.delete(page)
+      else changedPages.add(page)
+    },
 
-    remove(transfers) {
-      const changed = transfers.flatMap(({ id }) => pageOfRow.get(id) ?? [])
-      for (const { id } of transfers) {
-        pageOfRow.get(id)?.rows.delete(id)
-        pageOfRow.delete(id)
-      }
-      return write(changed)
+    async write() {
+      const count = countInUse()
+      await Promise.all([...changedPages].map(writePage))
+      if (count !== storedCount) await pageCount.save(count)
+      storedCount = count
     },
   }
 }

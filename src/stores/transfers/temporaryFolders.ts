@@ -54,34 +54,40 @@ export function createTemporaryFolders(
     if (await exists(folder)) throw appError('notFinished')
   }
 
-  function forget({ serverId, path }: TemporaryFolder): Promise<void> {
-    folders.delete(path)
-    folderChanges.emit({ serverId, path: parentOf(path) })
-    return save()
-  }
-
   async function deleteOrReport(folder: TemporaryFolder): Promise<void> {
     const { serverId, path } = folder
     beingDeleted.add(path)
     try {
       if (servers.find(serverId)) await readWithRetry(deps, serverId, () => deleteFolder(folder))
-      if (!lifecycle.signal.aborted) await forget(folder)
+      folders.delete(path)
     } catch (error) {
-      if (!lifecycle.signal.aborted)
-        toasts.showFailure(`${path} was left behind. ${describeError(error)}`)
+      // A folder that has been forgotten meanwhile belonged to a server that was deleted.
+      if (lifecycle.signal.aborted || !folders.has(path)) return
+      failedToDelete.add(path)
+      toasts.showFailure(`${path} was left behind. ${describeError(error)}`)
+    } finally {
+      beingDeleted.delete(path)
     }
-    beingDeleted.delete(path)
-    if (folders.has(path)) failedToDelete.add(path)
+    if (lifecycle.signal.aborted) return
+    folderChanges.emit({ serverId, path: parentOf(path) })
+    await save()
+  }
+
+  async function forgetServer(serverId: string): Promise<void> {
+    const itsFolders = [...folders.values()].filter((folder) => folder.serverId === serverId)
+    itsFolders.forEach(({ path }) => folders.delete(path))
+    if (itsFolders.length > 0) await save()
   }
 
   function deleteUnused(): void {
     for (const folder of folders.values()) {
       const { path, transferId } = folder
       const isDue = !beingDeleted.has(path) && !failedToDelete.has(path) && !isNeededBy(transferId)
-      if (isDue) void deleteOrReport(folder)
+      if (isDue) deleteOrReport(folder).catch(toasts.showError)
     }
   }
 
+  servers.onRemoved((serverId) => forgetServer(serverId).catch(toasts.showError))
   deps.hiddenFolders.addSource(() =>
     [...folders.keys()].filter((path) => !failedToDelete.has(path)).map(nameOf),
   )

@@ -13,6 +13,8 @@ export interface TransferAttempt extends Required<TransferOptions> {
   nas: () => NasClient
   /** Resolves once the change is stored. */
   patch: (changes: Partial<Transfer>) => Promise<void>
+  /** Lets the next transfer start, when this one has no more bytes to move. */
+  releaseSlot: () => void
 }
 
 /** Call it before each request. It throws once the app has stopped, so that nothing more is sent. */
@@ -28,10 +30,11 @@ export async function awaitJob(
   deps: CoreDeps,
   serverId: string,
   id: string,
+  signal: AbortSignal = deps.lifecycle.signal,
 ): Promise<BackgroundJob> {
   let job = await clientUnlessStopped(deps, serverId).jobStatus(id)
   while (job.state === 'running') {
-    await waitForNextPoll(deps.services, deps.lifecycle.signal)
+    await waitForNextPoll(deps.services, signal)
     job = await clientUnlessStopped(deps, serverId).jobStatus(id)
   }
   return job

@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit'
 import pLimit from 'p-limit'
 
 import { SCRATCH_FOLDER, WORKING_FOLDERS, workingFolderOf } from '@/lib/transfers/localPaths'
-import { downloadedFileOf, isLarge, isPending } from '@/lib/transfers/transfer'
+import { downloadedFileOf, isCancelUnconfirmed, isLarge, isPending } from '@/lib/transfers/transfer'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { Transfer } from '@/types/transfers'
 
@@ -10,9 +10,6 @@ import type { Queue } from './queue'
 import type { TemporaryFolders } from './temporaryFolders'
 import type { TransferList } from './transferList'
 import type { WaitingServers } from './waitingServers'
-
-// iOS writes an upload's whole body here, and leaves it if the app ends meanwhile.
-const IOS_UPLOAD_BODIES = 'cache/uploads'
 
 interface Parts {
   list: TransferList
@@ -75,12 +72,9 @@ export function startTransferCleanup(
   }
 
   /** A finished download stays, since on Android its row is the only way to its file. */
-  async function purgeDeletedServers(): Promise<void> {
-    const orphans = list
-      .all()
-      .filter((row) => !servers.find(row.serverId) && !downloadedFileOf(row))
-    await list.remove(orphans)
-    cleanUpAfter(orphans)
+  async function purge(isGone: (serverId: string) => boolean): Promise<void> {
+    const orphans = list.all().filter((row) => isGone(row.serverId) && !downloadedFileOf(row))
+    if (orphans.length > 0) await list.remove(orphans)
   }
 
   /** The app can end after a download has got its name and before that is stored. */
@@ -99,18 +93,23 @@ export function startTransferCleanup(
     uniq(pending.map(({ serverId }) => serverId)).forEach((serverId) =>
       waitingServers.add(serverId, null),
     )
-    const updated = list.update(pending.map(checkedAgainstDisk))
+    const updated = list.update([
+      ...pending.map(checkedAgainstDisk),
+      ...list.all().filter(isCancelUnconfirmed),
+    ])
 
-    cleanUpAfter(localFiles.namesIn(WORKING_FOLDERS).map((id) => ({ id })))
+    // The working folder of a row that could not be read may hold the only copy of its file.
+    const folderIds = list.hasUnreadRows() ? [] : localFiles.namesIn(WORKING_FOLDERS)
+    cleanUpAfter(folderIds.map((id) => ({ id })))
+    list.onRemove(cleanUpAfter)
     queue.onAttemptEnded(afterTry)
     connections.onRetry(temporaryFolders.deleteUnused)
-    servers.onRemoved(() => purgeDeletedServers().catch(toasts.showError))
-    await Promise.all([updated, purgeDeletedServers()])
+    servers.onRemoved((removedId) => purge((id) => id === removedId).catch(toasts.showError))
+    await Promise.all([updated, purge((id) => !servers.find(id))])
   }
 
   async function emptyScratch(): Promise<void> {
     localFiles.remove(SCRATCH_FOLDER)
-    localFiles.remove(IOS_UPLOAD_BODIES)
   }
 
   lifecycle.whenReady(() => emptyScratch().catch(toasts.showError))

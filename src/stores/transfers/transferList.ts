@@ -7,7 +7,7 @@ import { assertFitsInStorage } from '@/lib/transfers/limits'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { Transfer, TransferState } from '@/types/transfers'
 
-import { createStoredPages } from './storedPages'
+import { createStoredTransfers, type StoredTransfers } from './storedTransfers'
 
 type Progress = Pick<Transfer, 'bytesDone' | 'bytesTotal' | 'bytesPerSecond'>
 
@@ -19,7 +19,7 @@ interface TransferListState {
 }
 
 /** The rows are kept in a Map beside the store, since copying 10,000 for each change is slow. */
-export interface TransferList {
+export interface TransferList extends Pick<StoredTransfers, 'hasUnreadRows'> {
   store: StoreApi<TransferListState>
   find: (id: string) => Transfer | undefined
   /** Oldest first. */
@@ -37,12 +37,15 @@ export interface TransferList {
   remove: (transfers: Transfer[]) => Promise<void>
   /** Tells of each change but progress, with the rows that were added or updated. */
   onChange: Emitter<Transfer[]>['subscribe']
+  /** Tells of the rows that have left the list. */
+  onRemove: Emitter<Transfer[]>['subscribe']
 }
 
 export function createTransferList(deps: CoreDeps): TransferList {
   const rows = new Map<string, Transfer>()
-  const pages = createStoredPages(deps)
+  const storage = createStoredTransfers(deps)
   const changes = createEmitter<Transfer[]>()
+  const removals = createEmitter<Transfer[]>()
   const counts = { queued: 0, running: 0, done: 0, failed: 0, cancelled: 0 }
   const store = createStore<TransferListState>()(() => ({ counts: { ...counts }, progress: {} }))
 
@@ -77,7 +80,7 @@ export function createTransferList(deps: CoreDeps): TransferList {
   }
 
   function update(transfers: Transfer[]): Promise<void> {
-    const stored = pages.save(transfers)
+    const stored = storage.update(transfers)
     show(transfers)
     changes.emit(transfers)
     return stored
@@ -85,7 +88,7 @@ export function createTransferList(deps: CoreDeps): TransferList {
 
   async function restore(): Promise<void> {
     await new Promise<void>((resolve) => deps.lifecycle.whenReady(resolve))
-    show(await pages.load())
+    show(await storage.load())
   }
 
   const restored = restore()
@@ -96,7 +99,9 @@ export function createTransferList(deps: CoreDeps): TransferList {
     find,
     restored,
     all: () => [...rows.values()].map(withProgress),
+    hasUnreadRows: storage.hasUnreadRows,
     onChange: changes.subscribe,
+    onRemove: removals.subscribe,
 
     async add(transfers) {
       if (transfers.some(({ serverId }) => !deps.servers.find(serverId))) {
@@ -104,10 +109,10 @@ export function createTransferList(deps: CoreDeps): TransferList {
       }
       assertFitsInStorage([...rows.values(), ...transfers])
       try {
-        await pages.save(transfers)
+        await storage.add(transfers)
       } catch (error) {
         // Undoes a partial save. If that fails too, the first error is the one to report.
-        await pages.remove(transfers).catch(noop)
+        await storage.remove(transfers).catch(noop)
         throw error
       }
       show(transfers)
@@ -131,7 +136,7 @@ export function createTransferList(deps: CoreDeps): TransferList {
       }
       publish(transfers)
       changes.emit([])
-      return pages.remove(transfers)
+      return storage.remove(transfers).finally(() => removals.emit(transfers))
     },
   }
 }

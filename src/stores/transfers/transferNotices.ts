@@ -1,5 +1,6 @@
 import { parentOf } from '@/lib/files/paths'
 import { describeEndedTransfers } from '@/lib/transfers/describeTransfer'
+import { isPending } from '@/lib/transfers/transfer'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { Transfer } from '@/types/transfers'
 
@@ -12,6 +13,7 @@ const REFRESH_MS = 1000
 export function startTransferNotices(deps: CoreDeps, list: TransferList): void {
   const { services, lifecycle, toasts, folderChanges } = deps
   const dueForRefresh = new Set<string>()
+  const runningIds = new Set<string>()
   const ended = new Map<string, Transfer>()
 
   async function refreshSoon({ serverId, remotePath }: Transfer): Promise<void> {
@@ -25,7 +27,10 @@ export function startTransferNotices(deps: CoreDeps, list: TransferList): void {
 
   function note(transfer: Transfer): void {
     const { id, direction, state } = transfer
-    if (state === 'done' || state === 'failed') ended.set(id, transfer)
+    // A row that fails without having run was refused at a tap, which has had its own answer.
+    const hasRun = !isPending(transfer) && runningIds.delete(id)
+    if (state === 'running') runningIds.add(id)
+    if (state === 'done' || (state === 'failed' && hasRun)) ended.set(id, transfer)
     else ended.delete(id)
     if (state === 'done' && direction === 'up') refreshSoon(transfer).catch(toasts.showError)
   }

@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-import { isTransient, type NasError } from '@/lib/api/nasError'
+import { isServerBusy, isTransient, type NasError } from '@/lib/api/nasError'
 import { createEmitter, type Emitter } from '@/lib/emitter'
 import { ROOT } from '@/lib/files/paths'
 import type { CoreDeps } from '@/stores/coreDeps'
-import { createServerBackoff } from '@/stores/servers/serverBackoff'
+import { createServerBackoff, type ServerBackoff } from '@/stores/servers/serverBackoff'
 
 import { clientUnlessStopped } from './transferAttempt'
 
@@ -19,6 +19,9 @@ export interface WaitingServers {
   /** Without a reason, the server is tried at once. */
   add: (serverId: string, reason: NasError | null) => void
   onReady: Emitter<string>['subscribe']
+  /** It has answered "busy", and no transfer to it has finished since. */
+  wasBusy: (serverId: string) => boolean
+  noteSuccess: (serverId: string) => void
 }
 
 export function createWaitingServers(
@@ -29,6 +32,8 @@ export function createWaitingServers(
   const reasons: WaitingServers['reasons'] = createStore(() => ({}))
   const ready = createEmitter<string>()
   const waitingIds = new Set<string>()
+  // A busy server may answer the small request and still refuse files, so its delay keeps growing.
+  const busyBackoffs = new Map<string, ServerBackoff>()
 
   async function tryServer(serverId: string): Promise<NasError | null> {
     try {
@@ -36,12 +41,13 @@ export function createWaitingServers(
       return null
     } catch (error) {
       // Each transfer will meet any other error itself, and show it on its row.
-      return isTransient(error) ? error : null
+      return isTransient(error) || isServerBusy(error) ? error : null
     }
   }
 
   async function waitUntilReady(serverId: string, firstReason: NasError | null): Promise<void> {
-    const backoff = createServerBackoff(deps, serverId)
+    const backoff = busyBackoffs.get(serverId) ?? createServerBackoff(deps, serverId)
+    if (isServerBusy(firstReason)) busyBackoffs.set(serverId, backoff)
     waitingIds.add(serverId)
     let reason = firstReason ?? (await tryServer(serverId))
     while (reason) {
@@ -61,5 +67,7 @@ export function createWaitingServers(
       if (!waitingIds.has(serverId)) waitUntilReady(serverId, reason).catch(toasts.showError)
     },
     onReady: ready.subscribe,
+    wasBusy: (serverId) => busyBackoffs.has(serverId),
+    noteSuccess: (serverId) => void busyBackoffs.delete(serverId),
   }
 }

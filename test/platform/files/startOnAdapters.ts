@@ -20,6 +20,7 @@ jest.mock('expo-file-system', () => {
   jest.spyOn(modules, 'requireNativeModule').mockReturnValueOnce(nativeFileSystem)
   return jest.requireActual('expo-file-system')
 })
+jest.mock('expo-file-system/legacy', () => ({ getFreeDiskStorageAsync: async () => Infinity }))
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'))
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
 jest.mock('expo-image-picker', () => ({

@@ -51,7 +51,7 @@ describe('an upload whose name is taken', () => {
     app.phone.setOnline(true)
     await app.settled()
 
-    await app.transfers.decideAgain(id, answering('keepBoth'))
+    await app.transfers.retry([id], answering('keepBoth'))
     await app.settled()
     expect(app.onNas()).toEqual({ 'a.txt': 'old', 'a (2).txt': 'new' })
   })

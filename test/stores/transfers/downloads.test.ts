@@ -141,7 +141,7 @@ describe('a download that is half done', () => {
 
   test('can be cancelled and retried at once', async () => {
     const app = await downloadHalf()
-    await Promise.all([app.transfers.cancel(app.ids), app.transfers.retry(app.ids)])
+    await Promise.all([app.transfers.cancel(app.ids), app.retry(app.ids)])
     await app.settled()
     expect(downloaded(app)).toEqual({ 'a.txt': CONTENT })
   })

@@ -5,11 +5,13 @@ import { UPLOAD } from '../../support/transferFaults'
 
 const MOVE = { api: 'FileStation.CopyMove', method: 'start' }
 
+const MOVE_STATUS = { api: 'FileStation.CopyMove', method: 'status' }
+
 const STEPS: [string, RequestMatch][] = [
   ['making the temporary folder', { api: 'FileStation.CreateFolder' }],
   ['the upload', UPLOAD],
   ['the start of the move', MOVE],
-  ['the wait for the move', { api: 'FileStation.CopyMove', method: 'status' }],
+  ['the wait for the move', MOVE_STATUS],
   ['deleting the temporary folder', { api: 'FileStation.Delete', method: 'start' }],
 ]
 
@@ -101,13 +103,109 @@ describe('Replace', () => {
   test('can be retried after a failure', async () => {
     const app = await replaceUntil(UPLOAD, { kind: 'error', code: 416 })
     await app.settled()
-    await app.transfers.retry(app.ids)
+    await app.retry(app.ids)
     await expectReplacedOnce(app)
   })
 
-  test('cannot be cancelled once the move has been asked for', async () => {
+  test.each([402, 117, 100])(
+    'is done although one poll of the move is answered with %i',
+    async (code) => {
+      await expectReplacedOnce(await replaceUntil(MOVE_STATUS, { kind: 'error', code }))
+    },
+  )
+
+  test('is called unconfirmed if the end of the move can never be learnt', async () => {
     const app = await replaceUntil(MOVE, { kind: 'holdReply' })
+    app.nas.inject({}, { kind: 'error', code: 100 }, Infinity)
+    app.release()
+    await app.settled()
+    expect(app.transfers.all()[0].error).toBe('notReported')
+  })
+})
+
+describe('Replace, cancelled during the move,', () => {
+  async function stallTheMove() {
+    const app = await replaceUntil(MOVE, { kind: 'holdRequest' })
+    app.nas.jobs.isPaused = true
+    app.release()
+    await eventually(() => expect(app.nas.callsTo(MOVE.api, 'status')).not.toEqual([]))
+    return app
+  }
+
+  async function cancelAndUnpause(app: Awaited<ReturnType<typeof stallTheMove>>) {
     await app.transfers.cancel(app.ids)
-    expect(app.states()).toEqual(['running'])
+    await eventually(() => expect(app.nas.callsTo(MOVE.api, 'stop')).not.toEqual([]))
+    app.nas.jobs.isPaused = false
+  }
+
+  test('leaves the old file and nothing else if the move had stalled', async () => {
+    const app = await stallTheMove()
+    await cancelAndUnpause(app)
+    await eventually(() =>
+      expect([app.statuses(), app.onNas()]).toEqual([['Cancelled'], { 'a.txt': 'old' }]),
+    )
+  })
+
+  test('is completed if the move had already removed the old file', async () => {
+    const app = await stallTheMove()
+    app.nas.files.remove('/docs/a.txt')
+    await cancelAndUnpause(app)
+    await eventually(() => expect(app.onNas()).toEqual({ 'a.txt': 'new' }))
+  })
+
+  test('reads as done if the move had ended', async () => {
+    const app = await replaceUntil(MOVE, { kind: 'holdReply' })
+    await eventually(() => {
+      app.nas.jobs.finishAll()
+      expect(app.onNas()['a.txt']).toBe('new')
+    })
+    await app.transfers.cancel(app.ids)
+    app.release()
+    await eventually(() => expect(app.states()).toEqual(['done']))
+  })
+})
+
+describe('the temporary folder of a Replace', () => {
+  async function namesShown({ core, serverId }: Awaited<ReturnType<typeof startTransfers>>) {
+    const entries = await core.connections.clientFor(serverId).list('/docs')
+    return core.hiddenFolders.leaveOut(entries).map(({ name }) => name)
+  }
+
+  test('is hidden while the Replace runs', async () => {
+    expect(await namesShown(await replaceUntil(UPLOAD, { kind: 'holdReply' }))).toEqual(['a.txt'])
+  })
+
+  test('gives a search no hit', async () => {
+    const app = await replaceUntil(MOVE, { kind: 'holdRequest' })
+    const searcher = app.core.searches.within(app.docs)
+    searcher.start('a.txt')
+    await eventually(() =>
+      expect(searcher.store.getState().search?.store.getState()).toMatchObject({
+        phase: 'finished',
+        hits: [{ path: '/docs/a.txt' }],
+      }),
+    )
+    searcher.close()
+    await eventually(() => expect(app.nas.callsTo('FileStation.Search', 'clean')).toHaveLength(1))
+  })
+
+  test('shows once it has been left behind', async () => {
+    const app = await replaceUntil(UPLOAD, { kind: 'holdReply' })
+    app.nas.inject({ api: 'FileStation.Delete' }, { kind: 'error', code: 407 }, Infinity)
+    app.release()
+    await eventually(() =>
+      expect(app.failureToasts()).toEqual([expect.stringContaining('left behind')]),
+    )
+    expect(await namesShown(app)).toContainEqual(expect.stringMatching(/^\.farbay-/))
+  })
+
+  test('is forgotten without a word when its server is deleted', async () => {
+    const app = await replaceUntil(UPLOAD, { kind: 'holdRequest' })
+    app.phone.setOnline(false)
+    await app.waitsForServer()
+    await app.transfers.cancel(app.ids)
+    await app.core.servers.remove(app.serverId)
+    await app.phone.services.clock.wait(10_000, app.core.lifecycle.signal)
+    expect(app.failureToasts()).toEqual([])
   })
 })

@@ -1,3 +1,4 @@
+import { describeStatus } from '@/lib/transfers/describeTransfer'
 import type { NameClashChoice } from '@/types/clashes'
 
 import type { FakeNas } from '../../../dev/fakeNas'
@@ -45,12 +46,19 @@ async function launch({
     transfers,
     docs,
     states,
+    statuses: () => transfers.all().map(describeStatus),
+    retry: (ids: string[], choice?: NameClashChoice) => transfers.retry(ids, answering(choice)),
+
+    failureToasts() {
+      const { current, waiting } = core.toasts.store.getState()
+      return [current, ...waiting].flatMap((toast) => (toast?.isFailure ? toast.message : []))
+    },
 
     /** Takes contents by name. Without a choice, the user cancels at a clash. */
     async upload(files: Record<string, string>, choice?: NameClashChoice) {
       const picked = Object.entries(files).map(([name, text]) => phone.files.picked(name, text))
       const rows = await transfers.upload(docs, picked, answering(choice))
-      return (rows ?? []).map(({ id }) => id)
+      return rows.map(({ id }) => id)
     },
 
     async download(...paths: string[]) {

@@ -17,25 +17,37 @@ type Request = Omit<FileRequest, 'tunnelled'>
 type Form = Pick<UploadRequest, 'fields' | 'fieldName'>
 
 /** Streams a file of this computer as the last part of a form, as both phones do. */
-export async function streamUp(
+export function streamUp(
   openRequest: OpenRequest,
   file: string,
-  { target, signal, onProgress, fields, fieldName }: Request & Form,
-  fileName = basename(file),
+  { target, fields, fieldName, ...request }: Request & Form,
 ): Promise<HttpResponse> {
   const boundary = randomUUID()
   const startPart = (name: string) =>
     `--${boundary}\r\nContent-Disposition: form-data; name="${name}"`
   const opening = [
     ...Object.entries(fields).map(([name, value]) => `${startPart(name)}\r\n\r\n${value}\r\n`),
-    `${startPart(fieldName)}; filename="${fileName}"\r\n`,
+    `${startPart(fieldName)}; filename="${basename(file)}"\r\n`,
     'Content-Type: application/octet-stream\r\n\r\n',
   ].join('')
   const closing = `\r\n--${boundary}--\r\n`
 
+  const headers = { ...target.headers, 'Content-Type': `multipart/form-data; boundary=${boundary}` }
+  return postFile(openRequest, file, { ...request, target: { ...target, headers } }, [
+    opening,
+    closing,
+  ])
+}
+
+/** Streams a file as a request's body, with any text that goes before and after it. */
+export async function postFile(
+  openRequest: OpenRequest,
+  file: string,
+  { target, signal, onProgress }: Request,
+  [opening, closing] = ['', ''],
+): Promise<HttpResponse> {
   const headers = {
     ...target.headers,
-    'Content-Type': `multipart/form-data; boundary=${boundary}`,
     'Content-Length': String(Buffer.byteLength(opening + closing) + fs.statSync(file).size),
   }
   const { request, response } = openRequest({ url: target.url, method: 'POST', headers, signal })

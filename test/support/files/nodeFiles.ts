@@ -67,7 +67,6 @@ export function createNodeFiles(transport?: NodeHttpOptions) {
         localFiles.sizeOf(path) ?? 0,
         fileRequest,
       ),
-    sentName: (name) => name,
     keepAwake: (isOn) => void (state.isKeptAwake = isOn),
     copiesUploads: false,
     runsInBackground: false,

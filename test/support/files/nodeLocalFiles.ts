@@ -35,7 +35,7 @@ export function createNodeLocalFiles(freeBytes: () => number): NodeLocalFiles {
     writablePath,
     dispose: () => fs.rmSync(root, { recursive: true, force: true }),
     exists,
-    freeBytes,
+    freeBytes: async () => freeBytes(),
     sizeOf(uri) {
       const stats = fs.statSync(realPath(uri), { throwIfNoEntry: false })
       return stats?.isFile() ? stats.size : null

@@ -69,7 +69,8 @@ export default function ClashSheet({ question, onClose }: Props) {
   )
 }
 
-function describeClash({ existing, othersLeft, isOneDecision }: ClashQuestion): string {
+function describeClash({ existing, othersLeft, isOneDecision, isOnItsWay }: ClashQuestion): string {
+  if (isOnItsWay) return `${quoteName(existing.path)} is already on its way to this folder.`
   const clash = `${quoteName(parentOf(existing.path))} already holds ${quoteName(existing.path)}`
   const namesOthers = isOneDecision && othersLeft > 0
   return namesOthers

@@ -19,7 +19,7 @@ import { findTaskFiles } from './downloadStation/findTaskFiles'
 import { listTasks } from './downloadStation/listTasks'
 import { discardTorrent, startTorrent, uploadTorrent } from './downloadStation/torrents'
 import { measureFolder, readDetails } from './fileStation/details'
-import { download } from './fileStation/download'
+import { createDownloader } from './fileStation/download'
 import { addFavourite, listFavourites, removeFavourite } from './fileStation/favourites'
 import { jobStatus, stopJob } from './fileStation/jobs/jobStatus'
 import { findJobs, startJob } from './fileStation/jobs/startJob'
@@ -95,7 +95,7 @@ export function createNasClient({
     findJobs: (kind, paths, options = {}) => findJobs(dsm, kind, paths, options),
 
     upload: (source, folder, options) => upload(dsm, services, source, folder, options),
-    download: (path, destination, options) => download(dsm, services, path, destination, options),
+    download: createDownloader(dsm, services),
     openStream: (path, signal) => openStream(dsm, path, signal),
     streamUrl: async (path) => (await openStream(dsm, path)).url,
 

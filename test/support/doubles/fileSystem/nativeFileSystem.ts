@@ -10,7 +10,6 @@ import { AndroidDownloadTask, IosDownloadTask, NativeUploadTask, sessionTypes } 
 export const nativeFileSystem = {
   cacheDirectory: 'file:///app/cache/',
   documentDirectory: 'file:///app/documents/',
-  availableDiskSpace: Number.MAX_SAFE_INTEGER,
   FileSystemDirectory: NativeDirectory,
   FileSystemFile: NativeFile,
   FileSystemUploadTask: NativeUploadTask,

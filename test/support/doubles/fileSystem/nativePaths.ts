@@ -80,15 +80,23 @@ export class NativeFile extends NativePath {
     return fs.readFileSync(realPathOf(this.uri), 'utf8')
   }
 
-  write(text: string) {
-    fs.writeFileSync(realPathOf(this.uri), text)
+  write(content: string | Uint8Array) {
+    fs.writeFileSync(realPathOf(this.uri), content)
   }
 
-  open() {
+  open(mode: string) {
     const bytes = fs.readFileSync(realPathOf(this.uri))
     const handle = {
       offset: 0,
-      readBytes: (length: number) => new Uint8Array(bytes).slice(handle.offset).slice(0, length),
+      readBytes(length: number) {
+        const chunk = new Uint8Array(bytes.subarray(handle.offset, handle.offset + length))
+        handle.offset += chunk.length
+        return chunk
+      },
+      writeBytes: (chunk: Uint8Array) => {
+        if (mode !== 'wa') throw new Error('The file was not opened for appending')
+        fs.appendFileSync(realPathOf(this.uri), chunk)
+      },
       close() {},
     }
     return handle

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit'
+
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { type Invocation, queryTarget } from '@/lib/api/dsm/core/encode'
 import { cancelledError, throwInvalidInput } from '@/lib/api/nasError'
@@ -13,56 +15,106 @@ import {
   versionOf,
 } from '@/lib/transfers/fileChecks'
 import { assertFreeSpace } from '@/lib/transfers/limits'
+import type { Clock } from '@/types/device'
 import type { FileEntry } from '@/types/files'
 import type { HttpTarget } from '@/types/http'
 import type { FileServices, LocalPath } from '@/types/localFiles'
-import type { DownloadResult, TransferOptions } from '@/types/transfers'
+import type { DownloadOptions, DownloadResult, TransferCalls } from '@/types/transfers'
 
+import { createDownloadBatch, type DownloadBatch } from './downloadBatch'
 import { checkFirstByte, findEntry, openingRequest } from './firstByte'
 
 const MAX_TRIES = 3
+const MAX_BATCHED_BYTES = 1024 * 1024
 const MAX_ERROR_PAGE_BYTES = 1024 * 1024
 
 type Phone = Pick<FileServices, 'localFiles' | 'fileTransport'>
 
-/** One try at one version of a file. */
-interface Attempt extends Phone, TransferOptions {
+type Version = Parameters<typeof versionOf>[0]
+
+interface Download extends Phone, DownloadOptions {
   dsm: Dsm
-  entry: FileEntry
+  path: string
+  destination: LocalPath
+}
+
+/** One try at one version of a file. */
+interface Attempt extends Download {
+  entry: Version
   part: LocalPath
 }
 
-export async function download(
+export function createDownloader(
   dsm: Dsm,
-  { localFiles, fileTransport }: Phone,
-  path: string,
-  destination: LocalPath,
-  options: TransferOptions = {},
-): Promise<DownloadResult> {
-  assertDownloadable(path)
-  const partsFolder = `${destination}.parts`
-  let entry = await findEntry(dsm, path)
+  services: Phone & { clock: Clock },
+): TransferCalls['download'] {
+  const { localFiles, fileTransport, clock } = services
+  const batch = createDownloadBatch(dsm, clock)
+  // The caller has moved on to other files, so a batch that is out of date must not crowd them.
+  const oneAtATime = pLimit(1)
+
+  async function downloadInBatch(download: Download, listed: Version): Promise<DownloadResult> {
+    const attempt = attemptAt(download, listed)
+    const now = await batch.fetchAndLookUp(download.path, async () => {
+      await fetchPart(attempt, batch)
+      const isWhole = await keepIfWhole(attempt)
+      if (isWhole) download.onFetched?.()
+      return isWhole
+    })
+    if (!now) return downloadAlone(download)
+    if (!isUnchanged(attempt, now)) return oneAtATime(downloadAlone, download)
+    await moveToDestination(attempt)
+    return { wasChanging: false }
+  }
+
+  return async (path, destination, { listed, ...options } = {}) => {
+    assertDownloadable(path)
+    const download = { ...options, dsm, localFiles, fileTransport, path, destination }
+    const isSmall = listed && listed.size <= MAX_BATCHED_BYTES
+    return isSmall ? downloadInBatch(download, listed) : downloadAlone(download)
+  }
+}
+
+async function downloadAlone(download: Download): Promise<DownloadResult> {
+  const { dsm, localFiles, path, destination } = download
+  let now = await findEntry(dsm, path)
 
   for (let tries = 0; tries < MAX_TRIES; tries += 1) {
-    // Named after the version that it holds, so that two versions can never be joined.
-    const part = `${partsFolder}/${versionOf(entry)}`
-    const attempt = { ...options, dsm, localFiles, fileTransport, entry, part }
+    const attempt = attemptAt(download, now)
     const wasContinued = await fetchPart(attempt)
-
-    const isWhole = await holdsTheFile(attempt)
-    if (!isWhole) localFiles.remove(part)
-    entry = await findEntry(dsm, path)
-    if (options.signal?.aborted) throw cancelledError()
+    const isWhole = await keepIfWhole(attempt)
+    now = await findEntry(dsm, path)
     // A file that has changed once may just have been saved, so it gets a second try.
-    const wasChanging = tries > 0 && !wasContinued && hasGrown(attempt, entry)
-    if (isWhole && (wasChanging || isUnchanged(attempt, entry))) {
-      await localFiles.move(part, destination)
-      localFiles.remove(partsFolder)
+    const wasChanging = tries > 0 && !wasContinued && hasGrown(attempt, now)
+    if (isWhole && (wasChanging || isUnchanged(attempt, now))) {
+      await moveToDestination(attempt)
       return { wasChanging }
     }
   }
-  localFiles.remove(partsFolder)
+  localFiles.remove(`${destination}.parts`)
   throw appError('fileKeepsChanging')
+}
+
+/** The part is named after the version that it holds, so that two versions can never be joined. */
+function attemptAt(download: Download, entry: Version): Attempt {
+  return { ...download, entry, part: `${download.destination}.parts/${versionOf(entry)}` }
+}
+
+async function moveToDestination({
+  localFiles,
+  part,
+  destination,
+  signal,
+}: Attempt): Promise<void> {
+  if (signal?.aborted) throw cancelledError()
+  await localFiles.move(part, destination)
+  localFiles.remove(parentOf(part))
+}
+
+async function keepIfWhole(attempt: Attempt): Promise<boolean> {
+  const isWhole = await holdsTheFile(attempt)
+  if (!isWhole) attempt.localFiles.remove(attempt.part)
+  return isWhole
 }
 
 export function assertDownloadable(path: string): void {
@@ -83,17 +135,20 @@ function hasGrown({ localFiles, entry, part }: Attempt, now: FileEntry): boolean
 }
 
 /** Resolves to true if it went on from the bytes of an earlier request. */
-function fetchPart(attempt: Attempt): Promise<boolean> {
-  const { dsm, localFiles, fileTransport, entry, part, signal, onProgress } = attempt
-  return dsm.invoke('read', callFor(entry), async (invocation) => {
+function fetchPart(attempt: Attempt, batch?: DownloadBatch): Promise<boolean> {
+  const { dsm, localFiles, fileTransport, path, entry, part, signal, onProgress } = attempt
+  return dsm.invoke('read', callFor(path), async (invocation) => {
     const target = targetOf(invocation)
-    const answer = await checkFirstByte(dsm, entry.path, target, signal)
-    if (answer === 'errorPage') throw appError('errorPage')
+    async function probe(): Promise<void> {
+      const answer = await checkFirstByte(dsm, path, target, signal)
+      if (answer === 'errorPage') throw appError('errorPage')
+    }
+    await (batch ? batch.probeOnce(probe) : probe())
 
     if (!(await canGoOn(attempt))) localFiles.remove(parentOf(part))
     const bytesKept = localFiles.sizeOf(part)
     if (bytesKept === entry.size) return true
-    assertFreeSpace(localFiles, entry.size - (bytesKept ?? 0))
+    await assertFreeSpace(localFiles, entry.size - (bytesKept ?? 0))
 
     try {
       await fetchFile(fileTransport, {
@@ -106,7 +161,9 @@ function fetchPart(attempt: Attempt): Promise<boolean> {
       return bytesKept !== null
     } catch (error) {
       // The phone reports a disk that has filled up just as it does a broken connection.
-      assertFreeSpace(localFiles, 0)
+      await assertFreeSpace(localFiles, 0)
+      // The same goes for a file that is missing, which another file's probe could not show.
+      if (batch) await probe()
       throw error
     }
   })
@@ -136,15 +193,15 @@ async function holdsTheFile(attempt: Attempt): Promise<boolean> {
  * Unlike a download, this request shows the content type, which tells a real file from an error
  * page.
  */
-function reallyOpensLikeErrorPage({ dsm, entry, signal }: Attempt): Promise<boolean> {
-  return dsm.invoke('read', callFor(entry), async (invocation) => {
+function reallyOpensLikeErrorPage({ dsm, path, signal }: Attempt): Promise<boolean> {
+  return dsm.invoke('read', callFor(path), async (invocation) => {
     const request = openingRequest(targetOf(invocation), OPENING_BYTES)
     const { headers, body } = await sendRequest(dsm.http, { ...request, signal })
     return /octet-stream/.test(headers['content-type'] ?? '') && readsLikeErrorPage(body)
   })
 }
 
-function callFor({ path }: FileEntry) {
+function callFor(path: string) {
   const params = { path: [path], mode: 'download' }
   return { api: 'SYNO.FileStation.Download', method: 'download', params } as const
 }

@@ -21,20 +21,21 @@ export async function upload(
   { localFiles, fileTransport }: Pick<FileServices, 'localFiles' | 'fileTransport'>,
   source: LocalUri,
   folder: string,
-  { mtime, signal, onProgress }: UploadOptions = {},
+  { fileName, mtime, signal, onProgress }: UploadOptions = {},
 ): Promise<void> {
   assertDestination(folder)
   const size = localFiles.sizeOf(source)
   if (size === null) {
     throw appError('sourceUnreadable')
   }
-  if (fileTransport.copiesUploads) assertFreeSpace(localFiles, size)
+  if (fileTransport.copiesUploads) await assertFreeSpace(localFiles, size)
 
   const reply = await dsm.invoke('write', CALL, async (invocation) => {
     const response = await sendFile(fileTransport, {
       target: queryTarget(invocation),
       tunnelled: invocation.route.tunnelled,
       uri: source,
+      fileName,
       fieldName: 'file',
       fields: formFields(folder, mtime),
       signal,

@@ -1,0 +1,50 @@
+import { childPath } from '@/lib/files/paths'
+import { isPending, isStoppingSwap } from '@/lib/transfers/transfer'
+import type { CoreDeps } from '@/stores/coreDeps'
+import type { ServerPath } from '@/types/files'
+import type { PathUse } from '@/types/pathGuard'
+import type { Transfer } from '@/types/transfers'
+
+import type { TransferList } from './transferList'
+
+// No file can have this name, so only work on a folder around it can be in its way.
+const IMPOSSIBLE_NAME = '\0'
+
+/** Keeps the guard for paths in use in step with the list. */
+export interface TransferPaths {
+  /** Call it before a row is queued. Throws if other work needs its path. */
+  claim: (transfer: Transfer) => void
+  release: (transfer: Transfer) => void
+  /** The id of the work, if any, that keeps an upload from that path. */
+  holderOf: (place: ServerPath) => string | undefined
+  /** Other work needs the whole folder, so no name in it is free. */
+  isFolderInUse: (folder: ServerPath) => boolean
+}
+
+export function createTransferPaths({ pathGuard }: CoreDeps, list: TransferList): TransferPaths {
+  const release = ({ id }: Transfer) => pathGuard.release(id)
+  const holderOf = ({ serverId, path }: ServerPath) =>
+    pathGuard.findConflict({ serverId, kind: 'transfer', reads: [], changes: [path] })?.workId
+
+  list.onChange((transfers) => {
+    for (const row of transfers) {
+      if (isPending(row) || isStoppingSwap(row)) pathGuard.hold(row.id, pathUseOf(row))
+      else release(row)
+    }
+  })
+  list.onRemove((transfers) => transfers.forEach(release))
+
+  return {
+    claim: (transfer) => pathGuard.claim(transfer.id, pathUseOf(transfer)),
+    release,
+    holderOf,
+    isFolderInUse: ({ serverId, path }) =>
+      holderOf({ serverId, path: childPath(path, IMPOSSIBLE_NAME) }) !== undefined,
+  }
+}
+
+function pathUseOf({ serverId, direction, remotePath }: Transfer): PathUse {
+  return direction === 'down'
+    ? { serverId, kind: 'transfer', reads: [remotePath], changes: [] }
+    : { serverId, kind: 'transfer', reads: [], changes: [remotePath] }
+}
