@@ -6,7 +6,7 @@ import {
   useInfiniteQuery,
 } from '@tanstack/react-query'
 import { sumBy, uniqBy } from 'es-toolkit'
-import { useEffect, useMemo, useState } from 'react'
+import { useEffect, useMemo, useRef, useState } from 'react'
 
 import { useCore } from '@/context/useCore'
 import { isWithin } from '@/lib/files/paths'
@@ -31,6 +31,8 @@ export interface FolderListing {
 
 // Stepping into a folder and straight back out does not read every loaded page again.
 const FRESH_FOR_MS = 15_000
+// A folder that is being filled changes between any two pages, however often it is read.
+const MAX_REREADS = 3
 
 /** A folder's listings and those below it, since a change can move or merge whole subfolders. */
 export function listingsWithin({ serverId, path }: ServerPath): QueryFilters {
@@ -78,8 +80,11 @@ export function useFolder(folder: ServerPath, options: Options = {}): FolderList
     return loaded && uniqBy(loaded, (entry) => entry.path)
   }, [data])
 
+  const rereads = useRef(0)
   useEffect(() => {
-    if (data?.pages.some((page) => page.shifted)) void refetch()
+    const hasShifted = data?.pages.some((page) => page.shifted)
+    rereads.current = hasShifted ? rereads.current + 1 : 0
+    if (hasShifted && rereads.current <= MAX_REREADS) void refetch()
   }, [data, refetch])
 
   // The list reports only once that its end is near, so that is remembered until any refresh is

@@ -21,7 +21,7 @@ type Props = NativeStackScreenProps<FilesRoutes, 'Folder'>
 /** One folder. Its parents lie under it in the stack, each at its own scroll position. */
 export default function FolderScreen({ route, navigation }: Props) {
   const folder = route.params
-  const selection = useSelection()
+  const selection = useSelection(folder.serverId)
   const openFile = useOpenFile(folder.serverId)
 
   function open(entry: FileEntry): void {

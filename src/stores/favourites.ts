@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit'
 import * as v from 'valibot'
 
+import { followPath, type PathChange } from '@/lib/files/pathChanges'
 import type { Favourite, FavouriteList } from '@/types/favourites'
 import type { ServerPath } from '@/types/files'
 
@@ -20,7 +21,7 @@ const storedSchema = v.array(
 )
 
 export function createFavourites(deps: CoreDeps): Favourites {
-  const { lifecycle, servers, connections } = deps
+  const { lifecycle, toasts, servers, connections, pathChanges } = deps
   const { store, valueFor } = createServerCache(deps, 'favourites', storedSchema)
   const knownOn = (serverId: string) => valueFor(serverId).read() ?? []
   const allBut = (folder: ServerPath) =>
@@ -31,21 +32,39 @@ export function createFavourites(deps: CoreDeps): Favourites {
     if (!isEqual(favourites, knownOn(serverId))) valueFor(serverId).write(favourites)
   }
 
+  async function add(folder: ServerPath): Promise<Favourite> {
+    const favourite = await connections.clientFor(folder.serverId).addFavourite(folder.path)
+    remember(folder.serverId, [...allBut(folder), favourite])
+    return favourite
+  }
+
+  async function remove(folder: ServerPath): Promise<void> {
+    await connections.clientFor(folder.serverId).removeFavourite(folder.path)
+    remember(folder.serverId, allBut(folder))
+  }
+
+  /** DSM leaves a favourite at its old path, and only marks it as broken. */
+  async function follow(change: PathChange): Promise<void> {
+    const { serverId } = change
+    for (const { path } of knownOn(serverId)) {
+      const newPath = followPath(change, path)
+      if (newPath === path) continue
+      // The old one goes first, so that its name is free for the new one.
+      await remove({ serverId, path })
+      if (newPath) await add({ serverId, path: newPath })
+    }
+  }
+
+  pathChanges.subscribe((change) => void follow(change).catch(toasts.showError))
+
   return {
     store,
+    add,
+    remove,
     async refresh(serverId) {
       const list = await connections.clientFor(serverId).listFavourites()
       remember(serverId, list.favourites)
       return list
-    },
-    async add(folder) {
-      const favourite = await connections.clientFor(folder.serverId).addFavourite(folder.path)
-      remember(folder.serverId, [...allBut(folder), favourite])
-      return favourite
-    },
-    async remove(folder) {
-      await connections.clientFor(folder.serverId).removeFavourite(folder.path)
-      remember(folder.serverId, allBut(folder))
     },
   }
 }

@@ -188,6 +188,20 @@ describe('a large folder', () => {
     await waitFor(() => expect(loadedNames()).toEqual(nas.files.names('/photo')))
   })
 
+  test('is read again only a few times when it keeps changing', async () => {
+    let arrivals = 0
+    nas.decideFaultsWith(({ method }) => {
+      if (method === 'list') nas.files.write(`/photo/new ${(arrivals += 1)}.jpg`, '')
+    })
+
+    scrollToEnd()
+    await waitFor(() => expect(arrivals).toBeGreaterThanOrEqual(7))
+    await untilIdle()
+
+    // The second page, and then both pages three times.
+    expect(arrivals).toBe(7)
+  })
+
   test('fetches thumbnails only for the rows that are drawn', async () => {
     const fetched = () => nas.callsTo('FileStation.Thumb', 'get').map(({ params }) => params.path)
 

@@ -1,6 +1,7 @@
-import type { ComponentProps } from 'react'
+import { type ComponentProps, useRef } from 'react'
 import { useController, useForm } from 'react-hook-form'
 
+import { useCore } from '@/context/useCore'
 import { describeError } from '@/lib/errors'
 
 import AppText from './AppText'
@@ -27,19 +28,31 @@ export default function PromptSheet(props: Props) {
   })
   const text = useController({ control, name: 'text' })
 
-  const submit = handleSubmit(async (values) => {
+  const { toasts } = useCore()
+  const isDismissed = useRef(false)
+
+  async function send(values: { text: string }): Promise<void> {
     try {
       await onSubmit(values.text)
     } catch (error) {
-      setError('text', { message: describeError(error) })
+      if (isDismissed.current) toasts.showFailure(`${title}: ${describeError(error)}`)
+      else setError('text', { message: describeError(error) })
     }
-  })
+  }
+
+  const submit = () => handleSubmit(send)()
+
+  function dismiss(): void {
+    isDismissed.current = true
+    onDismiss()
+  }
 
   return (
     <BottomSheet
       title={title}
-      hasUnsavedText={formState.isDirty}
-      onDismiss={onDismiss}
+      // What has been submitted can no longer be discarded. It goes on without the sheet.
+      hasUnsavedText={formState.isDirty && !formState.isSubmitting}
+      onDismiss={dismiss}
       footer={<Button label={submitLabel} isBusy={formState.isSubmitting} onPress={submit} />}
     >
       {!!message && <AppText tone="inkSoft">{message}</AppText>}
@@ -50,7 +63,7 @@ export default function PromptSheet(props: Props) {
         value={text.field.value}
         error={text.fieldState.error?.message}
         onChangeText={text.field.onChange}
-        onSubmitEditing={formState.isSubmitting ? undefined : () => submit()}
+        onSubmitEditing={formState.isSubmitting ? undefined : submit}
       />
     </BottomSheet>
   )

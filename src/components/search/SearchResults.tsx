@@ -39,7 +39,7 @@ export default function SearchResults({ folder, search }: Props) {
   const { serverId } = folder
   const { phase, error, hits, hasUnread, unreadableCount, kind } = useStore(search.store)
   const entries = useMemo(() => hitsOfKind({ hits, kind }), [hits, kind])
-  const selection = useSelection()
+  const selection = useSelection(serverId)
   const isSelecting = useIsSelecting(selection)
 
   // A new search or filter clears the selection, so that no action applies to hidden rows.

@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
+import { followEntry, type PathChange } from '@/lib/files/pathChanges'
+import { parentOf } from '@/lib/files/paths'
 import type { FileEntry } from '@/types/files'
 
 interface SelectionState {
@@ -14,6 +16,8 @@ export interface Selection {
   toggle: (entry: FileEntry) => void
   selectAll: (entries: FileEntry[]) => void
   clear: () => void
+  /** A renamed item stays selected. One that has left its folder does not. */
+  follow: (change: PathChange) => void
 }
 
 export function createSelection(): Selection {
@@ -26,6 +30,13 @@ export function createSelection(): Selection {
     isActive: () => store.getState().entries.size > 0,
     selectAll: select,
     clear: () => select([]),
+    follow(change) {
+      const staying = [...store.getState().entries.values()].flatMap((entry) => {
+        const followed = followEntry(change, entry)
+        return followed && parentOf(followed.path) === parentOf(entry.path) ? followed : []
+      })
+      if (store.getState().entries.size > 0) select(staying)
+    },
     toggle(entry) {
       const entries = new Map(store.getState().entries)
       if (entries.has(entry.path)) entries.delete(entry.path)

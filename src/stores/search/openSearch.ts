@@ -1,6 +1,8 @@
+import { uniqBy } from 'es-toolkit'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { fileKindOf } from '@/lib/files/fileKinds'
+import { followEntry } from '@/lib/files/pathChanges'
 import { isWithin } from '@/lib/files/paths'
 import { createHitReader, type HitReader } from '@/lib/search/hitReader'
 import { matcherFor } from '@/lib/search/searchText'
@@ -49,7 +51,7 @@ export function openSearch(
   folder: ServerPath,
   text: string,
 ): Search {
-  const { services, lifecycle, toasts, connections, folderChanges } = deps
+  const { services, lifecycle, toasts, connections, folderChanges, pathChanges } = deps
   const store = createResultsStore()
   const closing = new AbortController()
   const signal = AbortSignal.any([lifecycle.signal, closing.signal])
@@ -81,6 +83,13 @@ export function openSearch(
     if (serverId === folder.serverId) dropGoneFrom(path).catch(toasts.showError)
   })
 
+  const stopFollowing = pathChanges.subscribe((change) => {
+    if (change.serverId !== folder.serverId) return
+    const followed = store.getState().hits.flatMap((hit) => followEntry(change, hit) ?? [])
+    const inFolder = followed.filter(({ path }) => isWithin(path, folder.path))
+    store.setState({ hits: uniqBy(inFolder, ({ path }) => path) })
+  })
+
   runSearch(folder, text, (id) => {
     const reader = createHitReader(client(), id, signal)
     return followSearch({ services, store, reader, filterHits, signal })
@@ -98,6 +107,7 @@ export function openSearch(
     stop: () => store.setState({ phase: 'stopped' }),
     close() {
       stopWatching()
+      stopFollowing()
       closing.abort()
     },
   }
@@ -167,7 +177,7 @@ async function followSearch({
   async function poll(): Promise<void> {
     const fresh = await filterHits(await reader.read(nextLimit()))
     store.setState(({ hits, phase }) => ({
-      hits: fresh.length > 0 ? [...hits, ...fresh] : hits,
+      hits: fresh.length > 0 ? uniqBy([...hits, ...fresh], ({ path }) => path) : hits,
       hasUnread: reader.hasUnread(),
       unreadableCount: reader.unreadableCount(),
       phase: phase === 'searching' && !reader.isRunning() ? 'finished' : phase,

@@ -4,7 +4,7 @@ import { chooseFromMenu, confirmDelete, openFiles, select } from '../../support/
 import { shownNames, tap, type } from '../../support/gestures'
 import { startNas } from '../../support/nas'
 import { textsIn, writeArchive } from '../../support/nasFiles'
-import { openFolder } from '../../support/renderApp'
+import { openFolder, renderApp } from '../../support/renderApp'
 
 const TWO = { '/docs/a.txt': 'A', '/docs/b.txt': 'B' }
 const IN_BIN = { '/home/#recycle/Taxes/a.txt': 'A' }
@@ -40,6 +40,50 @@ test('a bad name stays in its field, above the reason', async () => {
   await screen.findByRole('alert', { name: 'A name cannot contain “/”.' })
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('2030/31')
+})
+
+describe('closing the sheet of a slow rename', () => {
+  async function closeWhileRenamingTo(name) {
+    const { nas } = await openFiles(TWO)
+    const check = nas.inject({ api: 'List', method: 'getinfo' }, { kind: 'holdRequest' })
+    await chooseFromMenu('a.txt', 'Rename')
+    await type('Name', name)
+    await tap('Rename')
+    await waitFor(() => expect(nas.callsTo('List', 'getinfo')).not.toEqual([]))
+    await tap('Close')
+    return check
+  }
+
+  test('does not offer to discard it', async () => {
+    await closeWhileRenamingTo('c.txt')
+
+    expect(screen.queryByText('Discard')).not.toBeOnTheScreen()
+  })
+
+  test.each([
+    ['c.txt', 'Renamed to “c.txt”'],
+    ['b.txt', 'Rename: Already exists'],
+  ])('to %s still tells how it ended', async (name, toast) => {
+    const check = await closeWhileRenamingTo(name)
+
+    check.release()
+
+    expect(await screen.findByText(toast)).toBeOnTheScreen()
+  })
+})
+
+test('two jobs that ended while the app was closed are both told', async () => {
+  const { nas, phone } = await openFiles(TWO)
+  nas.jobs.isPaused = true
+  await chooseFromMenu('a.txt', 'Compress')
+  await chooseFromMenu('b.txt', 'Compress')
+  await waitFor(() => expect(nas.jobs.byId.size).toBe(2))
+  screen.unmount()
+  nas.jobs.finishAll()
+
+  renderApp(phone)
+
+  expect(await screen.findByText(/Compressed “.\.txt”.*Compressed “.\.txt”/s)).toBeOnTheScreen()
 })
 
 test("Delete asks first, with the count and the server's name", async () => {

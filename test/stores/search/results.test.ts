@@ -115,14 +115,24 @@ test('a kind filter finds a hit that lies pages ahead', async () => {
   await eventually(() => expect(pathsOf(search).at(-1)).toBe('/docs/Box/last file.mp4'))
 })
 
-test('the hits inside a renamed folder go', async () => {
+test('the hits inside a renamed folder follow it', async () => {
   const { core, serverId, searcher } = await startSearcher(3)
   const search = searcher.start('file')
   await untilHitCount(search, 3)
 
   await core.files.rename({ serverId, path: '/docs/Box' }, 'Crate')
 
-  await eventually(() => expect(pathsOf(search)).toEqual([]))
+  expect(pathsOf(search)).toEqual([0, 1, 2].map((index) => `/docs/Crate/file-00000${index}.txt`))
+})
+
+test('a renamed hit stays in its place, under its new name', async () => {
+  const { core, serverId, searcher } = await startSearcher(3)
+  const search = searcher.start('file')
+  await untilHitCount(search, 3)
+
+  await core.files.rename({ serverId, path: pathsOf(search)[1] }, 'clip.mp4')
+
+  expect(search.store.getState().hits[1]).toMatchObject({ name: 'clip.mp4', ext: 'mp4' })
 })
 
 test('a search that the NAS has dropped fails rather than reading as finished', async () => {

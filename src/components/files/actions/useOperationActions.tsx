@@ -42,9 +42,7 @@ export function useOperationActions(serverId: string): ActionsFor {
       const newPath = await sheets.open<string>((close) => (
         <RenameSheet item={{ serverId, path: paths[0] }} onClose={close} />
       ))
-      if (!newPath) return
-      onBegin()
-      toasts.show(`Renamed to ${quoteName(newPath)}`)
+      if (newPath) onBegin()
     }
 
     async function askAndDelete(): Promise<void> {
@@ -73,14 +71,21 @@ interface RenameSheetProps {
 }
 
 function RenameSheet({ item, onClose }: RenameSheetProps) {
-  const { files } = useCore()
+  const { files, toasts } = useCore()
+
+  async function rename(text: string): Promise<void> {
+    const newPath = await files.rename(item, text)
+    onClose(newPath)
+    toasts.show(`Renamed to ${quoteName(newPath)}`)
+  }
+
   return (
     <PromptSheet
       title="Rename"
       field={{ label: 'Name' }}
       initialText={nameOf(item.path)}
       submitLabel="Rename"
-      onSubmit={async (text) => onClose(await files.rename(item, text))}
+      onSubmit={rename}
       onDismiss={onClose}
     />
   )

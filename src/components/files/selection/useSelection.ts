@@ -2,13 +2,24 @@ import { useEffect, useState } from 'react'
 import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated'
 import { useStore } from 'zustand'
 
+import { useCore } from '@/context/useCore'
 import { createSelection, type Selection } from '@/stores/files/selectionStore'
 
 const MOTION = { duration: 160 }
 
 /** A selection that lives as long as its screen. Its changes do not render that screen again. */
-export function useSelection(): Selection {
+export function useSelection(serverId: string): Selection {
+  const { pathChanges, identities } = useCore()
   const [selection] = useState(createSelection)
+
+  useEffect(() => {
+    const subscriptions = [
+      pathChanges.subscribe((change) => change.serverId === serverId && selection.follow(change)),
+      identities.onChanged((id) => id === serverId && selection.clear()),
+    ]
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe())
+  }, [pathChanges, identities, selection, serverId])
+
   return selection
 }
 
