@@ -86,8 +86,9 @@ export function createAddUploads(deps: CoreDeps, { list, paths, checkNames }: Pa
     const uploads = toUploads(folder, files)
     const rows = uploads.map(({ row }) => row)
     try {
-      for (const [index, row] of rows.entries())
-        await stageFile(deps.services, files[index].uri, row)
+      for (const [index, row] of rows.entries()) {
+        if (!row.localUri) await stageFile(deps.services, files[index].uri, row)
+      }
       await list.add(rows)
       return uploads
     } catch (error) {

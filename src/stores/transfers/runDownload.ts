@@ -13,7 +13,7 @@ export function createDownloadRunner(
 ): (attempt: TransferAttempt) => Promise<void> {
   const reserved = new Set<string>()
   const lastNumbers = new Map<string, number>()
-  const isTaken = (path: LocalPath) => reserved.has(comparablePath(path)) || localFiles.exists(path)
+  const isTaken = (path: LocalPath) => localFiles.exists(path) || reserved.has(comparablePath(path))
 
   /** It counts on from the last number given, so many namesakes do not each check all the others. */
   function freePathFor(name: string): LocalPath {

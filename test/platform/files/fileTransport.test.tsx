@@ -63,7 +63,7 @@ function sendThroughTunnel() {
 
 test.each([
   ['empty.bin', Buffer.alloc(0)],
-  ['é 中 [1] #%.mkv', randomBytes(700_000)],
+  ['é 中 [1] #%.mkv', randomBytes(2_200_000)],
   ['%2e%2e?|.txt', Buffer.from('text')],
   ['error.json', Buffer.from(DEAD_SESSION_REPLY)],
 ])('%s goes up and comes back byte for byte', async (name, content) => {
@@ -74,6 +74,15 @@ test.each([
   await app.download(`/docs/${name}`)
   await app.settled()
   expect(content.equals(readDownloaded(name))).toBe(true)
+})
+
+test('a Korean name of 253 bytes arrives exactly', async () => {
+  const name = `${'한'.repeat(83)}.txt`
+  const app = await startOnAdapters()
+  const { picked } = await pickDocument(name, 'text')
+  await app.transfers.upload(app.docs, [picked], answering())
+  await app.settled()
+  expect(app.onNas()).toEqual({ [name]: 'text' })
 })
 
 test('a file with an accent in its name is replaced, even after a lost answer', async () => {

@@ -61,10 +61,59 @@ describe('the stored list', () => {
     expect(after.transfers.all().map(({ id }) => id)).toEqual(before.ids.slice(100))
   })
 
+  test('keeps changes that no page holds yet', async () => {
+    const before = await queueOffline(150)
+    for (const id of before.ids.slice(0, 130)) await before.transfers.cancel([id])
+    expect((await restart(before)).states()).toEqual(before.states())
+  })
+
+  test('keeps no path of a row that was cleared', async () => {
+    const { transfers, ids, phone } = await queueOffline(1)
+    await transfers.cancel(ids)
+    await transfers.remove(ids)
+    expect([...phone.storage.items.values()].join()).not.toContain(USUAL_FOLDER)
+  })
+
   test('does not bring back rows that were cleared', async () => {
     const before = await queueOffline(150)
     await before.transfers.cancel(before.ids)
     await before.transfers.remove(before.ids)
     expect((await restart(before)).transfers.all()).toEqual([])
+  })
+})
+
+describe('a queued upload whose page cannot be read at launch', () => {
+  async function launchWithReadErrors(count: number) {
+    const before = await startTransfers()
+    before.phone.setOnline(false)
+    await before.upload({ 'a.txt': 'text' })
+
+    const { storage } = before.phone
+    const { getItem } = storage
+    const errors = { left: count }
+    storage.getItem = async (key) => {
+      if (key !== 'transfers.0' || errors.left === 0) return getItem(key)
+      errors.left -= 1
+      throw new Error('The store is not available')
+    }
+    return { ...(await restart(before)), errors }
+  }
+
+  test.each([1, 2])('arrives after %i passing errors', async (count) => {
+    const app = await launchWithReadErrors(count)
+    app.phone.setOnline(true)
+    await app.settled()
+    expect(app.onNas()).toEqual({ 'a.txt': 'text' })
+  })
+
+  test('arrives after the next launch, with what was queued meanwhile', async () => {
+    const unread = await launchWithReadErrors(Infinity)
+    await unread.upload({ 'b.txt': 'other' })
+    unread.errors.left = 0
+
+    const app = await restart(unread)
+    app.phone.setOnline(true)
+    await app.settled()
+    expect(app.onNas()).toEqual({ 'a.txt': 'text', 'b.txt': 'other' })
   })
 })
