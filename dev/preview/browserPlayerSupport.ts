@@ -1,12 +1,14 @@
 import { UNPLAYABLE_FORMATS } from '@/lib/player/failures'
 import type { PlayerSupport } from '@/types/player'
 
+import BrowserVlcView from './BrowserVlcView'
 import { blobAt } from './files/browserDisk'
 import { gatewayUrl } from './gateway'
 
-/** The preview plays only what an iPhone would, so that the offer to download can be seen. */
+/** The preview divides the formats between its two players as an iPhone would. */
 export const browserPlayerSupport: PlayerSupport = {
   unplayableFormats: UNPLAYABLE_FORMATS.ios,
+  VlcView: BrowserVlcView,
   hasPictureInPicture: () => document.pictureInPictureEnabled,
   videoSource: (target) => ({ uri: gatewayUrl(target) }),
   pictureUri: (path) => URL.createObjectURL(blobAt(path)),

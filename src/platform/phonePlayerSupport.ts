@@ -1,4 +1,6 @@
+import { requireOptionalNativeModule } from 'expo'
 import { isPictureInPictureSupported } from 'expo-video'
+import { lazy } from 'react'
 import { Platform } from 'react-native'
 
 import { UNPLAYABLE_FORMATS } from '@/lib/player/failures'
@@ -6,8 +8,11 @@ import type { PlayerSupport } from '@/types/player'
 
 import { uriOf } from './files/fileUris'
 
+const hasVlc = Platform.OS === 'ios' && requireOptionalNativeModule('ExpoLibVlcPlayer') !== null
+
 export const phonePlayerSupport: PlayerSupport = {
   unplayableFormats: UNPLAYABLE_FORMATS[Platform.OS === 'ios' ? 'ios' : 'android'],
+  VlcView: hasVlc ? lazy(() => import('./PhoneVlcView')) : null,
   hasPictureInPicture: isPictureInPictureSupported,
   videoSource: ({ url, headers }) => ({ uri: url, headers }),
   pictureUri: uriOf,

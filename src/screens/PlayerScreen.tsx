@@ -1,23 +1,42 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+import { useMemo, useState } from 'react'
 
 import PlaybackFailed from '@/components/player/PlaybackFailed'
-import VideoPlayerView from '@/components/player/VideoPlayerView'
+import SystemVideo from '@/components/player/SystemVideo'
 import ViewerBackdrop from '@/components/player/ViewerBackdrop'
+import VlcVideo from '@/components/player/VlcVideo'
 import { useCore } from '@/context/useCore'
 import { failureBeforeLoading } from '@/lib/player/failures'
+import { nasVideoSource } from '@/stores/player/nasVideoSource'
+import { DEFAULT_CHOICES } from '@/stores/player/playback'
+import type { FileEntry } from '@/types/files'
 import type { RootRoutes } from '@/types/navigation'
+import type { VideoChoices } from '@/types/player'
 
 type Props = NativeStackScreenProps<RootRoutes, 'Player'>
 
 export default function PlayerScreen({ route }: Props) {
-  const { serverId, entry } = route.params
-  const { playerSupport } = useCore().services
-  const failure = failureBeforeLoading(entry, playerSupport.unplayableFormats)
+  const { serverId } = route.params
+  const core = useCore()
+  const { unplayableFormats, VlcView } = core.services.playerSupport
+  const source = useMemo(() => nasVideoSource(core, serverId), [core, serverId])
+  const [video, setVideo] = useState({ entry: route.params.entry, choices: DEFAULT_CHOICES })
+  const { entry, choices } = video
 
-  if (!failure) return <VideoPlayerView serverId={serverId} entry={entry} />
-  return (
-    <ViewerBackdrop>
-      <PlaybackFailed serverId={serverId} entry={entry} failure={failure} />
-    </ViewerBackdrop>
-  )
+  const failure = failureBeforeLoading(entry, VlcView ? [] : unplayableFormats)
+  if (failure) {
+    return (
+      <ViewerBackdrop>
+        <PlaybackFailed serverId={serverId} entry={entry} failure={failure} />
+      </ViewerBackdrop>
+    )
+  }
+
+  const onReplace = (next: FileEntry, kept: VideoChoices) =>
+    setVideo({ entry: next, choices: kept })
+  const props = { source, entry, choices, onReplace }
+  if (VlcView && (choices.prefersVlc || unplayableFormats.includes(entry.ext))) {
+    return <VlcVideo key={entry.path} {...props} VlcView={VlcView} />
+  }
+  return <SystemVideo key={entry.path} {...props} />
 }

@@ -15,3 +15,11 @@ export interface SubtitleFile {
   /** In English, if the suffix names one. */
   language: string | null
 }
+
+export type SubtitleSize = 'small' | 'medium' | 'large'
+
+export interface LoadedSubtitles {
+  cues: Cue[]
+  /** Why there are none. */
+  problem: 'tooLarge' | 'wrongEncoding' | 'unreadable' | null
+}

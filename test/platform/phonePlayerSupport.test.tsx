@@ -2,7 +2,7 @@ import { Platform } from 'react-native'
 
 import { phonePlayerSupport } from '@/platform/phonePlayerSupport'
 
-test('MKV is refused beforehand on iOS alone', () => {
+test('the system’s player lacks MKV on iOS alone', () => {
   expect(phonePlayerSupport.unplayableFormats.includes('mkv')).toBe(Platform.OS === 'ios')
 })
 
@@ -13,4 +13,8 @@ test('the player is given the headers of the route', () => {
     uri: target.url,
     headers: target.headers,
   })
+})
+
+test('a build without the native module of VLC has no second player', () => {
+  expect(phonePlayerSupport.VlcView).toBeNull()
 })

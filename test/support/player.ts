@@ -1,5 +1,6 @@
 import { systemClock } from '@/lib/clock'
 import type { Core } from '@/stores/createCore'
+import { nasVideoSource } from '@/stores/player/nasVideoSource'
 import { createPlaybackStore } from '@/stores/player/playback'
 
 import { afterTest } from './cleanup'
@@ -40,12 +41,17 @@ export async function startCoreWithFilm(content?: string, phone = createTestPhon
 export function openFilm(
   { core, serverId }: { core: Core; serverId: string },
   entry = filmEntry(),
+  player = createVideoPlayer(core.services.http),
 ) {
-  const player = createVideoPlayer(core.services.http)
   const store = createPlaybackStore()
-  const playback = core.player.play({ serverId, entry, player, store })
+  const playback = core.player.play({
+    source: nasVideoSource(core, serverId),
+    entry,
+    player,
+    store,
+  })
   function close() {
-    player.release()
+    player.release?.()
     playback.close()
   }
   afterTest(close)

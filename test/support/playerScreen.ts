@@ -5,8 +5,10 @@ import { UNHURRIED } from './player'
 import { openFolder } from './renderApp'
 import { createTestPhone } from './testPhone'
 
-export async function tapVideo(nas: { url: string }, name = 'Film.mp4') {
-  const { phone } = await openFolder(nas, '/video', { phone: createTestPhone(UNHURRIED) })
+export async function tapVideo(nas: { url: string }, name = 'Film.mp4', services = {}) {
+  const { phone } = await openFolder(nas, '/video', {
+    phone: createTestPhone({ ...UNHURRIED, ...services }),
+  })
   await tap(name)
   return phone
 }

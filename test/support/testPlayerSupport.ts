@@ -3,6 +3,7 @@ import type { PlayerSupport } from '@/types/player'
 
 export const testPlayerSupport: PlayerSupport = {
   unplayableFormats: UNPLAYABLE_FORMATS.ios,
+  VlcView: null,
   hasPictureInPicture: () => true,
   videoSource: ({ url, headers }) => ({ uri: url, headers }),
   pictureUri: (path) => path,

@@ -5,6 +5,8 @@ import AppText from '@/components/common/AppText'
 import CheckMark from '@/components/common/CheckMark'
 import GlyphButton from '@/components/common/GlyphButton'
 import Touchable from '@/components/common/Touchable'
+import WatchedMark from '@/components/player/WatchedMark'
+import { fileKindOf } from '@/lib/files/fileKinds'
 import { usePalette } from '@/theme/usePalette'
 
 import FilePicture from './FilePicture'
@@ -35,6 +37,7 @@ export default function FileRow(props: EntryProps) {
           <AppText variant="detail" tone="inkFaint">
             {detail}
           </AppText>
+          {fileKindOf(entry) === 'video' && <WatchedMark serverId={serverId} video={entry} />}
         </View>
       </Touchable>
       <GlyphButton glyph="more" label={`More for ${entry.name}`} onPress={() => onMore(entry)} />

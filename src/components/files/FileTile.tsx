@@ -5,6 +5,8 @@ import AppText from '@/components/common/AppText'
 import CheckMark from '@/components/common/CheckMark'
 import GlyphButton from '@/components/common/GlyphButton'
 import Touchable from '@/components/common/Touchable'
+import WatchedMark from '@/components/player/WatchedMark'
+import { fileKindOf } from '@/lib/files/fileKinds'
 import { usePalette } from '@/theme/usePalette'
 
 import FilePicture from './FilePicture'
@@ -29,6 +31,7 @@ export default function FileTile(props: EntryProps) {
           <AppText variant="detail" tone="inkFaint">
             {detail}
           </AppText>
+          {fileKindOf(entry) === 'video' && <WatchedMark serverId={serverId} video={entry} />}
         </View>
         <Animated.View style={[styles.checkbox, checkboxMotion]}>
           <CheckMark isChecked={isSelected} />

@@ -24,9 +24,10 @@ interface Props {
   serverId: string
   entry: FileEntry
   failure: PlaybackFailure
+  onTryOtherPlayer?: () => void
 }
 
-export default function PlaybackFailed({ serverId, entry, failure }: Props) {
+export default function PlaybackFailed({ serverId, entry, failure, onTryOtherPlayer }: Props) {
   const { connections } = useCore()
   const { download } = useFileDownloads(serverId)
   const { cause, title, hint } = failure
@@ -37,6 +38,9 @@ export default function PlaybackFailed({ serverId, entry, failure }: Props) {
       <ViewerBar serverId={serverId} entry={entry} />
       <EmptyState glyph={GLYPHS[cause]} title={title} hint={hint}>
         {cause === 'format' && <DownloadOffer serverId={serverId} entry={entry} />}
+        {cause === 'format' && onTryOtherPlayer && (
+          <Button look="plain" label="Try the other player" onPress={onTryOtherPlayer} />
+        )}
         {isWorthRetrying && (
           <Button label="Try again" onPress={() => connections.retry(serverId)} />
         )}

@@ -1,70 +1,91 @@
-import type { VideoView } from 'expo-video'
-import { useRef, useState } from 'react'
+import { pick } from 'es-toolkit'
+import { type ReactNode, useMemo } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useStore } from 'zustand'
+import { useShallow } from 'zustand/react/shallow'
 
-import GlyphButton from '@/components/common/GlyphButton'
-import { useCore } from '@/context/useCore'
-import type { FileEntry } from '@/types/files'
+import { findNextEpisode } from '@/lib/player/nextEpisode'
+import { useNeighbours } from '@/queries/useVideoFiles'
 
+import ControlsLayer from './ControlsLayer'
 import LoadingNote from './LoadingNote'
+import NextEpisodeOffer from './NextEpisodeOffer'
+import PlaybackButtons from './PlaybackButtons'
 import PlaybackFailed from './PlaybackFailed'
-import PlayerFrame from './PlayerFrame'
 import ResumeOffer from './ResumeOffer'
-import TracksButton from './TracksButton'
-import { usePauseOutOfSight } from './usePauseOutOfSight'
-import { usePlayback } from './usePlayback'
-import VideoSurface from './VideoSurface'
+import SubtitleProblem from './SubtitleProblem'
+import SubtitleText from './SubtitleText'
+import TapLayer from './TapLayer'
+import { useControlsVisibility } from './useControlsVisibility'
+import type { ShownPlayback, VideoProps } from './usePlayback'
+import { useSubtitles } from './useSubtitles'
+import { useTracksMenu } from './useTracksMenu'
 import ViewerBackdrop from './ViewerBackdrop'
-import ViewerBar from './ViewerBar'
 
 interface Props {
-  serverId: string
-  entry: FileEntry
+  video: VideoProps
+  playback: ShownPlayback
+  barButton?: ReactNode
+  onTryOtherPlayer?: () => void
+  /** The picture. It stays mounted after a failure, so that the video can resume. */
+  children: ReactNode
 }
 
-/** The video, with its bar and its notes. It stays mounted after a failure, so that it can resume. */
-export default function VideoPlayerView({ serverId, entry }: Props) {
-  const { services, toasts } = useCore()
-  const { player, phase, isPlaying, offeredPosition, failure, playFrom } = usePlayback(
-    serverId,
-    entry,
+/** All that is drawn over the picture of either player. */
+export default function VideoPlayerView(props: Props) {
+  const { video, playback, barButton, onTryOtherPlayer, children } = props
+  const { source, entry, onReplace } = video
+  // The position is left out, or all of this would render four times a second.
+  const { phase, isPlaying, hasEnded, offeredPosition, failure, choices } = useStore(
+    playback.store,
+    useShallow((state) =>
+      pick(state, ['phase', 'isPlaying', 'hasEnded', 'offeredPosition', 'failure', 'choices']),
+    ),
   )
   const { width, height } = useWindowDimensions()
-  const view = useRef<VideoView>(null)
-  const [isFloating, setFloating] = useState(false)
-  usePauseOutOfSight(player, isFloating)
   const isLandscape = width > height
+  // Upright, the controls have room above and below the picture.
+  const controls = useControlsVisibility(isLandscape && isPlaying)
+  const neighbours = useNeighbours(source, entry)
+  const subtitles = useSubtitles(video, playback, neighbours)
+  const showTracks = useTracksMenu(playback, subtitles, onTryOtherPlayer)
+  const next = useMemo(() => findNextEpisode(entry, neighbours), [entry, neighbours])
+  const playNext = () => next && onReplace(next, choices)
   const isOffering = offeredPosition !== null
-
-  const bar = (
-    <ViewerBar serverId={serverId} entry={entry}>
-      <TracksButton player={player} />
-      {services.playerSupport.hasPictureInPicture() && (
-        <GlyphButton
-          glyph="pictureInPicture"
-          label="Picture in picture"
-          tone="ink"
-          disabled={isOffering || phase !== 'ready'}
-          onPress={() => view.current?.startPictureInPicture().catch(toasts.showError)}
-        />
-      )}
-    </ViewerBar>
-  )
 
   return (
     <ViewerBackdrop hidesStatusBar={isLandscape}>
-      {failure && <PlaybackFailed serverId={serverId} entry={entry} failure={failure} />}
-      <View style={failure ? styles.hidden : styles.fill}>
-        <PlayerFrame bar={bar} isLandscape={isLandscape} isPlaying={isPlaying}>
-          <VideoSurface
-            ref={view}
-            player={player}
-            floatsOnLeaving={!failure}
-            onFloatingChange={setFloating}
+      {failure && (
+        <PlaybackFailed
+          serverId={source.id}
+          entry={entry}
+          failure={failure}
+          onTryOtherPlayer={onTryOtherPlayer}
+        />
+      )}
+      <View onTouchStart={controls.putOffFading} style={failure ? styles.hidden : styles.fill}>
+        {children}
+        <TapLayer controls={controls} onSkip={playback.skip} />
+        <SubtitleText cues={subtitles.cues} store={playback.store} isRaised={controls.isShown} />
+        {isOffering && <ResumeOffer position={offeredPosition} onChoose={playback.playFrom} />}
+        {!isOffering && phase !== 'ready' && <LoadingNote isSlow={phase === 'slow'} />}
+        {hasEnded && next && <NextEpisodeOffer name={next.name} onPlay={playNext} />}
+        <ControlsLayer
+          video={video}
+          isShown={controls.isShown || hasEnded}
+          isLandscape={isLandscape}
+          barButton={barButton}
+          notice={
+            <SubtitleProblem subtitles={subtitles} playback={playback} onRetry={source.retry} />
+          }
+        >
+          <PlaybackButtons
+            playback={playback}
+            controls={controls}
+            onShowTracks={showTracks}
+            onNext={next ? playNext : undefined}
           />
-          {isOffering && <ResumeOffer position={offeredPosition} onChoose={playFrom} />}
-          {!isOffering && phase !== 'ready' && <LoadingNote isSlow={phase === 'slow'} />}
-        </PlayerFrame>
+        </ControlsLayer>
       </View>
     </ViewerBackdrop>
   )

@@ -1,24 +1,23 @@
-import { VideoView } from 'expo-video'
+import { type VideoPlayer, VideoView } from 'expo-video'
 import { memo, type Ref } from 'react'
 import { StyleSheet } from 'react-native'
 
-import type { Player } from '@/types/player'
-
 interface Props {
   ref: Ref<VideoView>
-  player: Player
+  player: VideoPlayer
   /** Leaving the app then puts the video into picture in picture. */
   floatsOnLeaving: boolean
   onFloatingChange: (isFloating: boolean) => void
 }
 
-/** The phone's own video view, which has the controls and keeps the screen awake. */
+/** The phone's own video view, which keeps the screen awake. */
 function VideoSurface({ ref, player, floatsOnLeaving, onFloatingChange }: Props) {
   return (
     <VideoView
       ref={ref}
       player={player}
-      nativeControls
+      nativeControls={false}
+      allowsVideoFrameAnalysis={false}
       contentFit="contain"
       // On Android the library's own full screen pauses JavaScript, which has to renew the session.
       fullscreenOptions={{ enable: false }}

@@ -1,38 +1,55 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useVideoPlayer } from 'expo-video'
-import { useEffect, useRef, useState } from 'react'
-import { useStore } from 'zustand'
+import { useEffect, useMemo, useRef, useState } from 'react'
+import type { StoreApi } from 'zustand'
 
 import { useCore } from '@/context/useCore'
 import { createPlaybackStore, type Playback } from '@/stores/player/playback'
+import type { PlayerControls } from '@/stores/player/playerSession'
 import type { FileEntry } from '@/types/files'
-import type { PlaybackState, Player } from '@/types/player'
+import type { PlaybackState, Player, VideoChoices, VideoSource } from '@/types/player'
 
-interface ShownPlayback extends PlaybackState, Pick<Playback, 'playFrom'> {
+/** The props of both `SystemVideo` and `VlcVideo`. */
+export interface VideoProps {
+  source: VideoSource
+  entry: FileEntry
+  choices: VideoChoices
+  /** Puts another video in this one's place, or the same video in the other player. */
+  onReplace: (entry: FileEntry, choices: VideoChoices) => void
+}
+
+export interface ShownPlayback extends PlayerControls {
   player: Player
+  store: StoreApi<PlaybackState>
 }
 
 /** Plays the video for as long as the component is mounted. */
-export function usePlayback(serverId: string, entry: FileEntry): ShownPlayback {
-  const { player: playerStore } = useCore()
+export function usePlayback(player: Player, { source, entry, choices }: VideoProps): ShownPlayback {
+  const { player: playerStore, music } = useCore()
   const isFocused = useIsFocused()
-  // A source given here would build a new player each time that it changed.
-  const player = useVideoPlayer(null)
-  const [store] = useState(createPlaybackStore)
+  const [store] = useState(() => createPlaybackStore(choices))
   const playback = useRef<Playback>(null)
 
   useEffect(() => {
-    playback.current = playerStore.play({ serverId, entry, player, store })
+    music.stop()
+    playback.current = playerStore.play({ source, entry, player, store })
     return playback.current.close
-  }, [playerStore, serverId, entry, player, store])
+  }, [playerStore, music, source, entry, player, store])
 
   useEffect(() => {
     if (!isFocused) playback.current?.pause()
   }, [isFocused])
 
-  return {
-    ...useStore(store),
-    player,
-    playFrom: (position) => playback.current?.playFrom(position),
-  }
+  return useMemo(
+    () => ({
+      player,
+      store,
+      play: () => playback.current?.play(),
+      pause: () => playback.current?.pause(),
+      seekTo: (position) => playback.current?.seekTo(position),
+      skip: (seconds) => playback.current?.skip(seconds),
+      playFrom: (position) => playback.current?.playFrom(position),
+      choose: (changes) => playback.current?.choose(changes),
+    }),
+    [player, store],
+  )
 }

@@ -11,6 +11,12 @@ export const CANNOT_DECODE: PlaybackFailure = {
   hint: `Its codec is not supported, or the file is damaged. ${USE_ANOTHER_APP}`,
 }
 
+export const NEEDS_COOKIE: PlaybackFailure = {
+  cause: 'format',
+  title: 'This video cannot stream over this connection',
+  hint: 'The player for its format cannot send the cookie that this address asks for. Download it instead.',
+}
+
 export const TOO_SLOW: PlaybackFailure = {
   cause: 'network',
   title: 'The connection is too slow for this video',

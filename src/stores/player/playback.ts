@@ -5,38 +5,58 @@ import {
   createReloadBudget,
   failureOf,
   KEEPS_BREAKING,
+  NEEDS_COOKIE,
   TOO_SLOW,
 } from '@/lib/player/failures'
 import { createTimer } from '@/lib/timer'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { FileEntry } from '@/types/files'
-import type { PlaybackFailure, PlaybackState, Player } from '@/types/player'
+import type {
+  PlaybackFailure,
+  PlaybackState,
+  Player,
+  Stream,
+  VideoChoices,
+  VideoSource,
+} from '@/types/player'
 
-import { createPlayerSession } from './playerSession'
+import { createPlayerSession, type PlayerControls } from './playerSession'
 import type { SavedPosition } from './savedPositions'
 
 const SLOW_AFTER_MS = 2000
 const STALLED_AFTER_MS = 20_000
 
 /** One video on the screen. It keeps the player fed through new sessions and new routes. */
-export interface Playback {
-  /** Answers the offer to go on from where the video was left. */
-  playFrom: (position: number) => void
-  pause: () => void
+export interface Playback extends PlayerControls {
   close: () => void
 }
 
 export interface PlaybackOptions {
-  serverId: string
+  source: VideoSource
   entry: FileEntry
   player: Player
   store: StoreApi<PlaybackState>
 }
 
-export function createPlaybackStore(): StoreApi<PlaybackState> {
+export const DEFAULT_CHOICES: VideoChoices = {
+  speed: 1,
+  audioTrack: null,
+  subtitleTrack: null,
+  prefersVlc: false,
+}
+
+export function createPlaybackStore(
+  choices: VideoChoices = DEFAULT_CHOICES,
+): StoreApi<PlaybackState> {
   return createStore<PlaybackState>()(() => ({
     phase: 'loading',
     isPlaying: false,
+    isPaused: false,
+    hasEnded: false,
+    position: 0,
+    duration: 0,
+    choices,
+    subtitleDelay: 0,
     offeredPosition: null,
     failure: null,
   }))
@@ -49,17 +69,17 @@ export function startPlayback(
 ): Playback {
   const { connections } = deps
   const { foreground, clock, playerSupport } = deps.services
-  const { serverId, entry, player, store } = options
+  const { source, entry, player, store } = options
   const lifetime = new AbortController()
   const { signal } = lifetime
-  const session = createPlayerSession({ player, playerSupport, savedPosition, signal })
+  const session = createPlayerSession({ player, playerSupport, savedPosition, store, signal })
   const slow = createTimer(clock, SLOW_AFTER_MS, () => void checkSlowStream())
   const stalled = createTimer(clock, STALLED_AFTER_MS, () => void connect(TOO_SLOW))
   let mayReload = createReloadBudget()
-  let loadedUrl: string | null = null
+  let loaded: Stream | null = null
   let isConnecting = false
 
-  const openStream = async () => connections.clientFor(serverId).openStream(entry.path, signal)
+  const openStream = () => source.openStream(entry.path, signal)
 
   /**
    * Asking for the stream renews the session, finds the route, or fails with the true reason.
@@ -75,12 +95,12 @@ export function startPlayback(
       const stream = await openStream().finally(() => (isConnecting = false))
       if (isObsolete()) return
       const position = session.capturePosition()
-      const isNewAddress = stream.url !== loadedUrl
+      const isNewAddress = stream.url !== loaded?.url
       if (likelyFailure && !mayReload(position, isNewAddress)) {
         return giveUp(isNewAddress ? KEEPS_BREAKING : likelyFailure)
       }
 
-      loadedUrl = stream.url
+      loaded = stream
       stalled.set()
       await session.load(stream)
     } catch (error) {
@@ -94,7 +114,7 @@ export function startPlayback(
     if (isConnecting) return
     // A NAS that does not answer may yet come back. If it does not, the stall will say why.
     const stream = await openStream().catch(() => null)
-    if (stream && stream.url !== loadedUrl && !signal.aborted) await connect(TOO_SLOW)
+    if (stream && stream.url !== loaded?.url && !signal.aborted) await connect(TOO_SLOW)
   }
 
   function beginWaiting(): void {
@@ -111,7 +131,7 @@ export function startPlayback(
   function giveUp(failure: PlaybackFailure): void {
     endWaiting({ failure })
     // The player may be able to play a video's sound and not its picture.
-    if (failure.cause === 'format') session.stayPaused()
+    if (failure.cause === 'format') session.controls.pause()
   }
 
   function followStatus(status: Player['status']): void {
@@ -120,7 +140,10 @@ export function startPlayback(
     // A failed check is ignored if the player has recovered by itself in the meantime.
     if (status === 'readyToPlay') return endWaiting({ phase: 'ready', failure: null })
     if (failure) return
-    if (status === 'error') void connect(CANNOT_DECODE)
+    if (status === 'error') {
+      const lacksCookie = player.sendsNoCookies && loaded?.headers.Cookie
+      void connect(lacksCookie ? NEEDS_COOKIE : CANNOT_DECODE)
+    }
     if (status === 'loading') {
       beginWaiting()
       stalled.set()
@@ -129,9 +152,9 @@ export function startPlayback(
 
   function retry(retriedServerId: string): void {
     const { failure } = store.getState()
-    if (retriedServerId !== serverId || !failure || failure.cause === 'format') return
+    if (retriedServerId !== source.id || !failure || failure.cause === 'format') return
     // A network that returns must not start a video in somebody's pocket.
-    if (!foreground.isActive()) session.stayPaused()
+    if (!foreground.isActive()) session.controls.pause()
     mayReload = createReloadBudget()
     void connect()
   }
@@ -140,21 +163,16 @@ export function startPlayback(
   const subscriptions = [
     player.addListener('statusChange', ({ status }) => followStatus(status)),
     // After a seek to the very end, Android goes from loading to this without ever being ready.
-    player.addListener('playToEnd', () => loadedUrl && followStatus('readyToPlay')),
+    player.addListener('playToEnd', () => loaded && followStatus('readyToPlay')),
     player.addListener('playingChange', ({ isPlaying }) => store.setState({ isPlaying })),
     player.addListener('sourceLoad', ({ availableVideoTracks: tracks }) => {
       if (tracks.length > 0 && !tracks.some((track) => track.isSupported)) giveUp(CANNOT_DECODE)
     }),
   ]
-  store.setState({ offeredPosition: savedPosition.read() })
   void connect()
 
   return {
-    pause: session.stayPaused,
-    playFrom(position) {
-      store.setState({ offeredPosition: null })
-      session.playFrom(position)
-    },
+    ...session.controls,
     close() {
       lifetime.abort()
       endWaiting()

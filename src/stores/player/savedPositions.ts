@@ -1,22 +1,30 @@
+import { round } from 'es-toolkit'
 import * as v from 'valibot'
 
 import { md5Hex } from '@/lib/md5'
 import type { CoreDeps } from '@/stores/coreDeps'
 import { createServerCache } from '@/stores/servers/serverCacheStore'
+import type { Unsubscribe } from '@/types/device'
 import type { FileEntry } from '@/types/files'
 
-const MAX_PER_SERVER = 200
+const MAX_PER_SERVER = 1000
 const BARELY_BEGUN_SECONDS = 5
 // Past this point a video counts as watched, since the rest is usually the credits.
 const WATCHED_FRACTION = 0.95
 
-const marksSchema = v.array(v.object({ video: v.string(), position: v.number() }))
+const marksSchema = v.array(
+  // A mark has no fraction if the video's length was not known.
+  v.object({ video: v.string(), position: v.number(), fraction: v.optional(v.number()) }),
+)
 
-/** Where one video was left, in seconds. */
+/** How far one video has been watched. */
 export interface SavedPosition {
+  /** The second from which to go on. Null for a video that has not been begun, or is over. */
   read: () => number | null
-  /** Forgets the video instead if it has barely begun or is as good as over. */
+  /** From 0 to 1, where 1 means watched. */
+  readFraction: () => number | null
   write: (position: number, duration: number) => void
+  onChange: (listener: () => void) => Unsubscribe
 }
 
 export type SavedPositionOf = (serverId: string, entry: FileEntry) => SavedPosition
@@ -28,18 +36,28 @@ export function createSavedPositions(deps: CoreDeps): SavedPositionOf {
     const marks = cache.valueFor(serverId)
     // A hash keeps each mark small, and keeps what was watched out of plain storage.
     const video = md5Hex(`${size}${path}`)
+    const findMark = () => marks.read()?.find((mark) => mark.video === video)
+    const isWatched = () => findMark()?.fraction === 1
+
     return {
-      read: () => marks.read()?.find((mark) => mark.video === video)?.position ?? null,
+      read: () => (isWatched() ? null : (findMark()?.position ?? null)),
+      readFraction: () => findMark()?.fraction ?? null,
+      onChange: cache.store.subscribe,
 
       write(position, duration) {
         if (deps.lifecycle.signal.aborted || !deps.servers.find(serverId)) return
+        const fraction = duration > 0 ? fractionOf(position, duration) : undefined
+        const hasBegun = position >= BARELY_BEGUN_SECONDS || fraction === 1
+        // Opening a watched video by mistake leaves it watched.
+        if (!hasBegun && isWatched()) return
         const kept = marks.read()?.filter((mark) => mark.video !== video) ?? []
-        const isOver = duration > 0 && position >= duration * WATCHED_FRACTION
-        if (position >= BARELY_BEGUN_SECONDS && !isOver) {
-          kept.push({ video, position: Math.floor(position) })
-        }
+        if (hasBegun) kept.push({ video, position: Math.floor(position), fraction })
         marks.write(kept.slice(-MAX_PER_SERVER))
       },
     }
   }
+}
+
+function fractionOf(position: number, duration: number): number {
+  return position >= duration * WATCHED_FRACTION ? 1 : round(position / duration, 2)
 }

@@ -8,6 +8,7 @@ import { accessAt, HOME_ADDRESS, PUBLIC_ADDRESS, relayAccess } from '../../suppo
 import { createPhoneOn, placeStranger, startInternet } from '../../support/internet'
 import { playFilm, startNasWithFilm, UNHURRIED } from '../../support/player'
 import { startCore } from '../../support/startCore'
+import { openFilmInVlc } from '../../support/vlcPlayer'
 
 async function startCoreOn(internet, access, pins = {}) {
   const phone = createPhoneOn(internet, UNHURRIED)
@@ -80,13 +81,24 @@ test('a video goes on at the same position by another address when the user leav
   await film.playsAt(240)
 })
 
-test('a video plays through the relay on port 443, with the headers that it wants', async () => {
-  const internet = await startInternet()
-  const nas = await startNasWithFilm()
-  const { addresses } = await startFakeQuickConnect(internet, nas, { whereabouts: 'relayOnly' })
-  await internet.hang(addresses.relayName)
+describe('through the relay on port 443', () => {
+  async function startBehindRelay() {
+    const internet = await startInternet()
+    const nas = await startNasWithFilm()
+    const { addresses } = await startFakeQuickConnect(internet, nas, { whereabouts: 'relayOnly' })
+    await internet.hang(addresses.relayName)
+    return startCoreOn(internet, relayAccess())
+  }
 
-  const film = await playFilm(await startCoreOn(internet, relayAccess()))
+  test('a video plays with the headers that the relay wants', async () => {
+    const film = await playFilm(await startBehindRelay())
 
-  expect(film.player.sources).toMatchObject([{ headers: { Referer: expect.any(String) } }])
+    expect(film.player.sources).toMatchObject([{ headers: { Referer: expect.any(String) } }])
+  })
+
+  test('a video that fails in VLC blames the connection', async () => {
+    const film = openFilmInVlc(await startBehindRelay())
+
+    await film.reaches({ failure: { title: 'This video cannot stream over this connection' } })
+  })
 })

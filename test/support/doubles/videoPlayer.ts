@@ -11,6 +11,14 @@ export function videoFile({ audio = ['English'], subtitles = [], isSupported = t
   return `video:${JSON.stringify({ audio, subtitles, isSupported })}`
 }
 
+/** Resolves to what `videoFile` wrote, or to undefined if anything else comes. */
+export async function requestVideo(http, { uri, headers = {} }, signal: AbortSignal) {
+  const request = { method: 'GET', url: uri, headers: { ...headers, Range: 'bytes=0-' }, signal }
+  const response = await http(request).catch(() => null)
+  const [, description] = /^video:(.*)/.exec(response?.body ?? '') ?? []
+  return description && JSON.parse(description)
+}
+
 /**
  * Stands in for expo-video's player. It really requests its source, when it loads and when the user
  * seeks, and any failure is an error with no cause. A new source forgets the position and tracks.
@@ -19,6 +27,7 @@ export function createVideoPlayer(http = createNodeHttp()) {
   const events = new EventEmitter()
   const lifetime = new AbortController()
   let wantsToPlay = false
+  let rate = 1
 
   function setStatus(status: string) {
     if (lifetime.signal.aborted) return
@@ -36,17 +45,9 @@ export function createVideoPlayer(http = createNodeHttp()) {
     setStatus(player.status)
   }
 
-  async function request() {
+  function request() {
     setStatus('loading')
-    const { uri, headers } = player.sources.at(-1)
-    const response = await http({
-      method: 'GET',
-      url: uri,
-      headers: { ...headers, Range: 'bytes=0-' },
-      signal: lifetime.signal,
-    }).catch(() => null)
-    const [, description] = /^video:(.*)/.exec(response?.body ?? '') ?? []
-    return description && JSON.parse(description)
+    return requestVideo(http, player.sources.at(-1), lifetime.signal)
   }
 
   async function load() {
@@ -73,6 +74,14 @@ export function createVideoPlayer(http = createNodeHttp()) {
     availableSubtitleTracks: [],
     allowsExternalPlayback: true,
     timeUpdateEventInterval: 0,
+    get playbackRate() {
+      return rate
+    },
+    /** As on iOS, where this also starts a paused video. */
+    set playbackRate(next: number) {
+      rate = next
+      setWantsToPlay(true)
+    },
     play: () => setWantsToPlay(true),
     pause: () => setWantsToPlay(false),
     release: () => lifetime.abort(),
@@ -91,6 +100,10 @@ export function createVideoPlayer(http = createNodeHttp()) {
     watchUntil(position: number) {
       player.currentTime = position
       if (player.timeUpdateEventInterval > 0) events.emit('timeUpdate', { currentTime: position })
+    },
+    watchToEnd() {
+      player.watchUntil(VIDEO_SECONDS)
+      events.emit('playToEnd')
     },
     /** As on Android, where the player is never ready in between. */
     seekToEnd() {

@@ -1,11 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { Dimensions } from 'react-native'
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
-import { videoFile } from '../support/doubles/videoPlayer'
-import { tap } from '../support/gestures'
-import { FILM, startNasWithFilm } from '../support/player'
-import { findPlayingVideo, tapVideo } from '../support/playerScreen'
-import { DOWNLOAD } from '../support/transferFaults'
+import { videoFile } from '../../support/doubles/videoPlayer'
+import { tap } from '../../support/gestures'
+import { FILM, startNasWithFilm } from '../../support/player'
+import { findPlayingVideo, tapVideo } from '../../support/playerScreen'
+import { DOWNLOAD } from '../../support/transferFaults'
 
 async function playFilm(content?: string) {
   const nas = await startNasWithFilm(content)
@@ -30,7 +31,7 @@ describe('the player', () => {
   test('downloads the video that is playing', async () => {
     const { phone } = await playFilm()
 
-    await tap('Download Film.mp4')
+    await tap('Download')
 
     await waitFor(() => expect(phone.files.downloadedNames()).toEqual(['Film.mp4']))
   })
@@ -39,7 +40,7 @@ describe('the player', () => {
     const { nas, player } = await playFilm()
     nas.inject(DOWNLOAD, { kind: 'holdReply' })
 
-    await tap('Download Film.mp4')
+    await tap('Download')
     await tap('View')
 
     await waitFor(() => expect(player.playing).toBe(false))
@@ -93,15 +94,14 @@ describe('the player', () => {
     })
   })
 
-  test('hides its bar in landscape until the screen is touched', async () => {
+  test('hides its controls on its side until the picture is tapped', async () => {
     await playFilm()
-    const close = screen.getByRole('button', { name: 'Close' })
     rotateToLandscape()
-    await waitFor(() => expect(close).not.toBeVisible())
+    await waitFor(() => expect(screen.queryByLabelText('Pause')).toBeNull())
 
-    fireEvent(screen.getByTestId('video'), 'touchStart')
+    act(() => fireGestureHandler(getByGestureTestId('video-tap')))
 
-    expect(close).toBeVisible()
+    expect(screen.getByLabelText('Pause')).toBeOnTheScreen()
   })
 
   test('says so when loading is slow', async () => {
