@@ -87,7 +87,7 @@ test('a double tap on Pause does not resume', async ({ page, preview }) => {
 
 test('a double tap on Add does not close its report', async ({ page }) => {
   await tap(page, 'Downloads', 'Add task')
-  await page.getByLabel('Links', { exact: true }).fill('https://mirror.example/new.iso')
+  await page.getByLabel('Links', { exact: true }).fill('https://mirror.example/new.iso\nhello')
 
   await doubleTap(page, control(page, 'Add'), control(page, 'Done'))
 

@@ -18,6 +18,7 @@ import {
   TOUCH_TARGET,
 } from '@/theme/metrics'
 import { usePalette } from '@/theme/usePalette'
+import { useWindowClass } from '@/theme/useWindowClass'
 
 const SHORTEST_MS = 2000
 const MS_PER_CHARACTER = 50
@@ -34,7 +35,9 @@ export default function ToastHost({ isSheetOpen }: Props) {
   const insets = useSafeAreaInsets()
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height)
   const { toasts, music } = useCore()
-  const miniPlayerHeight = useStore(music.queue, (queue) => (queue ? MINI_PLAYER_HEIGHT : 0))
+  const hasMusic = useStore(music.queue, (queue) => queue !== null)
+  // Beside the rail, the mini player takes the room of the tab bar.
+  const miniPlayerHeight = useWindowClass() === 'narrow' && hasMusic ? MINI_PLAYER_HEIGHT : 0
   const bottom = Math.max(
     insets.bottom + TAB_BAR_HEIGHT + miniPlayerHeight + ADD_BUTTON_CLEARANCE,
     keyboardHeight + GUTTER,

@@ -94,9 +94,11 @@ export function createMusic(deps: CoreDeps, fileCache: FileCache): Music {
   }
 
   async function skip(entry: FileEntry): Promise<void> {
-    toasts.showFailure(`Could not play “${entry.name}”`)
     await listed
-    if (queue.getState()?.current === entry) next()
+    // The last track stays in the player, which shows why it cannot play.
+    if (queue.getState()?.current !== entry || !beside(1)) return
+    toasts.showFailure(`Skipped “${entry.name}”, which cannot be played`)
+    next()
   }
 
   function rewind(): void {

@@ -43,7 +43,17 @@ test.each([
   spoil(nas.files)
   audio.finishTrack()
   await hears('ten')
-  expect(core.toasts.store.getState().current.message).toBe('Could not play “2.mp3”')
+  expect(core.toasts.store.getState().current.message).toBe(
+    'Skipped “2.mp3”, which cannot be played',
+  )
+})
+
+test('a last track that cannot play stays in the player, with the reason', async () => {
+  const { nas, music, play, audio } = await startMusic()
+  nas.files.write(`${ALBUM}/10.mp3`, 'noise')
+  await play('2.mp3')
+  audio.finishTrack()
+  await eventually(() => expect(music.track.getState().failure).toMatch('file is damaged'))
 })
 
 test('an empty track is skipped even if the folder has not been listed yet', async () => {
