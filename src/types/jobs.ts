@@ -58,6 +58,8 @@ export interface Batch extends StepBase {
   replacedVersions?: string[]
   /** It is sent only if its one path is still an empty folder. */
   onlyIfEmpty?: boolean
+  /** It is sent only if the user gives a password for its archive. */
+  needsPassword?: boolean
 }
 
 export interface RenameStep extends StepBase {

@@ -10,6 +10,7 @@ import type { NasClient } from '@/types/nasClient'
 import { followBatch, isCalledOff, type JobRun, prepareBatch, sendBatch } from './nasBatches'
 
 const NOT_STARTED: ItemOutcome = { status: 'cancelled', error: 'notStarted' }
+const LOCKED: ItemOutcome = { status: 'failed', error: 'archiveLocked' }
 const INTERRUPTED: ItemOutcome = { status: 'failed', error: 'interrupted' }
 
 /** Takes a job's first step to its end from whatever stage it is at, and waits out an absent NAS. */
@@ -63,12 +64,15 @@ async function rename({ deps, jobs, id, serverId }: JobRun, step: RenameStep): P
 }
 
 async function runBatch(run: JobRun, batch: Batch): Promise<StepEnd> {
+  const mustAsk = batch.needsPassword && batch.stage === 'unsent'
+  if (mustAsk && !(await run.passwords?.ask(batch.paths[0]))) return endWith(batch, LOCKED)
+
   const results =
     batch.stage === 'unsent' ? await sendInTurn(run, batch) : await followBatch(run, batch)
-  const needsPassword = results.some(isLocked) && !isCalledOff(run, batch)
-  if (!needsPassword || !(await run.passwords?.ask(batch.paths[0]))) return { results }
+  if (!results.some(isLocked)) return { results }
   // The failed try left empty files in the temporary folder, which the next would skip.
-  return { results: [], next: [{ ...batch, stage: 'unsent', nasJobId: null, overwrite: true }] }
+  const again: Batch = { ...batch, stage: 'unsent', nasJobId: null, overwrite: true }
+  return { results: [], next: [{ ...again, needsPassword: true }] }
 }
 
 function isLocked({ error }: ItemsResult): boolean {

@@ -60,3 +60,16 @@ test('a job that ends after a switch of server names its own server', async () =
 
   expect(await screen.findByText('Home: Deleted “a.txt”')).toBeOnTheScreen()
 })
+
+test('a job that fails on another server sets the badge', async () => {
+  const { home } = await openHomeBesideOffice()
+  home.jobs.isPaused = true
+  home.files.setAccess('/docs/a.txt', 'read')
+  await chooseFromMenu('a.txt', 'Delete')
+  await confirmDelete()
+  await openOfficeDocs()
+
+  home.jobs.isPaused = false
+
+  expect(await screen.findByRole('button', { name: 'Transfers, 1 failed' })).toBeOnTheScreen()
+})

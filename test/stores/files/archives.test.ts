@@ -1,6 +1,6 @@
 import { describeFinishedJob } from '@/lib/files/jobs/describeJob'
 
-import { answer, cancel, startFileManager } from './fileManager'
+import { abandon, answer, cancel, startFileManager } from './fileManager'
 import { textsIn, writeArchive } from '../../support/nasFiles'
 
 const CONTENT = { a: 'A', b: 'B' }
@@ -140,6 +140,17 @@ describe('a protected archive', () => {
 
     await extract()
 
+    expect(nas.files.names('/docs')).toEqual(['box.zip'])
+  })
+
+  test('leaves nothing behind when the app is closed at the question', async () => {
+    const { nas, files, serverId, restart } = await startWithArchive({}, PASSWORD)
+    await new Promise((onAsked) => {
+      const askForPassword = () => new Promise(() => onAsked())
+      abandon(files.extract(serverId, ['/docs/box.zip'], { askForPassword }))
+    })
+
+    expect(await restart()).toBe('Could not extract “box.zip”. The archive needs its password.')
     expect(nas.files.names('/docs')).toEqual(['box.zip'])
   })
 

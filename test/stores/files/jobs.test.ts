@@ -42,7 +42,7 @@ test('a failure deep inside a folder is told of that folder', async () => {
   nas.space.quotaLeftBytes = 1
 
   expect(describeFinishedJob(await copy(['/docs/box'], '/video'))).toMatch(
-    /“box”.*copied in part.*quota.*The copy in “video” is incomplete/,
+    /copied in part: “box”.*quota.*The copy in “video” is incomplete/,
   )
 })
 

@@ -124,6 +124,17 @@ describe.each([
   })
 })
 
+test('Replace keeps a file that changed while the question was open', async () => {
+  const { nas, move } = await startFileManager(ONE_CLASH)
+
+  await move(ALL, '/video', async () => {
+    nas.files.write('/video/b', 'edited meanwhile')
+    return { choice: 'replace' }
+  })
+
+  expect(textsIn(nas, '/video')).toEqual({ a: 'A', b: 'edited meanwhile', c: 'C' })
+})
+
 test('two names that only look the same can both be kept', async () => {
   const { nas, copy } = await startFileManager({ '/docs/\u00e9': 'one', '/video/e\u0301': 'two' })
 

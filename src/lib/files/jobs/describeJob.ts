@@ -65,6 +65,7 @@ export function summarise(job: FinishedJob): string {
     const [status] = statuses
     if (status === 'done') return `${capitalize(done)} ${subject}`
     if (status === 'failed') return `Could not ${action} ${describeSubject(results, null)}`
+    if (status === 'partial') return `Only ${words.partial}: ${describeSubject(results, null)}`
     return `${running} ${subject}: ${words[status]}`
   }
   const counts = statuses

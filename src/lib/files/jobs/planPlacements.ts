@@ -3,6 +3,7 @@ import { partition } from 'es-toolkit'
 import { decideClashes, findNamesakes } from '@/lib/files/clashes'
 import { notFoundError } from '@/lib/files/fileErrors'
 import { comparablePath, pathsWithAncestors } from '@/lib/files/paths'
+import { versionOf } from '@/lib/transfers/fileChecks'
 import type { AskAboutClash, NameClash, NameClashChoice } from '@/types/clashes'
 import type { Batch, ItemsResult } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
@@ -35,6 +36,7 @@ export const NAME_TAKEN: ItemOutcome = { status: 'skipped', error: 'nameInUse' }
 
 const ALREADY_HERE: ItemOutcome = { status: 'skipped', error: 'alreadyInFolder' }
 const DUPLICATE_NAME: ItemOutcome = { status: 'skipped', error: 'duplicateName' }
+const CHANGED_MEANWHILE: ItemOutcome = { status: 'failed', error: 'arrivedMeanwhile' }
 const REPLACES_A_SOURCE: ItemOutcome = {
   status: 'failed',
   error: 'replacesSource',
@@ -60,15 +62,29 @@ export async function planPlacements(
   const chosenFor = (choice: NameClashChoice) =>
     [...same, ...alike].filter((_, index) => choices[index] === choice)
   for (const { source } of chosenFor('skip')) ruledOut.push([source, NAME_TAKEN])
+  const [replacing, changed] = await splitByUnchanged(context.client, chosenFor('replace'))
+  for (const { source } of changed) ruledOut.push([source, CHANGED_MEANWHILE])
   return {
     steps: [
       // Only what the user chose to replace is sent with `overwrite`, since a new clash can still
       // appear.
       ...placementBatches(kind, [...free, ...chosenFor('keepBoth')], { overwrite: false }),
-      ...placementBatches(kind, chosenFor('replace'), { overwrite: true }),
+      ...placementBatches(kind, replacing, { overwrite: true }),
     ],
     results: toResults(ruledOut),
   }
+}
+
+/** A question can stay open for long, and Replace covers only the file that it showed. */
+async function splitByUnchanged(
+  client: NasClient,
+  clashes: Clash[],
+): Promise<[unchanged: Clash[], changed: Clash[]]> {
+  const found = await client.lookUp(clashes.map(({ target }) => target))
+  return partition(
+    clashes,
+    ({ existing }, index) => versionOf(found[index] ?? existing) === versionOf(existing),
+  )
 }
 
 async function sortPlacements(

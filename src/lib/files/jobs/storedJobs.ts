@@ -34,6 +34,7 @@ const stepSchema = v.variant('kind', [
     makesDestination: v.optional(v.boolean()),
     overwrite: v.boolean(),
     replacedVersions: v.optional(v.array(v.string())),
+    needsPassword: v.optional(v.boolean()),
     onlyIfEmpty: v.optional(v.boolean()),
   }),
   v.object({ ...step, kind: v.literal('rename') }),
