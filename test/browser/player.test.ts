@@ -54,3 +54,12 @@ test('a seek after the session has expired plays on from there', async ({ page, 
     .evaluate((video: HTMLVideoElement) => video.played.start(0))
   expect(firstPlayed).toBeCloseTo(NEAR_THE_END, 0)
 })
+
+test('the demo series goes on from an MP4 to an MKV with its subtitles', async ({ page }) => {
+  await addDemoServers(page)
+  await tap(page, 'Home', 'video', 'The Crossing', 'The Crossing S01E02 Evening.mp4')
+
+  await tap(page, 'Next episode')
+
+  await expect(page.getByText('The moon is up.')).toBeVisible()
+})

@@ -97,6 +97,11 @@ describe('the app', () => {
     })
   })
 
+  test('leaves VLC out', async () => {
+    const { modules } = await autolinking('resolve', 'android')
+    expect(modules.map(({ packageName }) => packageName)).not.toContain('expo-libvlc-player')
+  })
+
   test('links the pinned tunnel', async () => {
     const { modules } = await autolinking('resolve', 'android')
     expect(modules.find(({ packageName }) => packageName === 'pinned-tunnel')).toMatchObject({

@@ -69,6 +69,11 @@ describe('the app', () => {
     ])
   })
 
+  test('links VLC', async () => {
+    const { modules } = await autolinking('resolve', 'apple')
+    expect(modules.map(({ packageName }) => packageName)).toContain('expo-libvlc-player')
+  })
+
   test('links the pinned tunnel', async () => {
     const { modules } = await autolinking('resolve', 'apple')
     expect(modules.find(({ packageName }) => packageName === 'pinned-tunnel')).toMatchObject({

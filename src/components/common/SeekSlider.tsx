@@ -14,7 +14,7 @@ interface Props {
   /** 0 until it is known. */
   duration: number
   onDragStart?: () => void
-  /** Called once, when the thumb is let go. */
+  /** In a drag it is called once, when the thumb is let go. */
   onSeek: (position: number) => void
 }
 
@@ -28,6 +28,12 @@ export default function SeekSlider({ position, duration, onDragStart, onSeek }: 
   function startDrag(): void {
     setDrag({ from: position, to: position })
     onDragStart?.()
+  }
+
+  function move(to: number): void {
+    if (drag) setDrag({ ...drag, to })
+    // A screen reader or a keyboard moves the thumb without a drag.
+    else onSeek(to)
   }
 
   function endDrag(to: number): void {
@@ -49,7 +55,7 @@ export default function SeekSlider({ position, duration, onDragStart, onSeek }: 
         value={duration && (drag?.from ?? position)}
         tapToSeek
         onSlidingStart={startDrag}
-        onValueChange={(to) => setDrag((current) => current && { ...current, to })}
+        onValueChange={move}
         onSlidingComplete={endDrag}
         minimumTrackTintColor={palette.accent}
         maximumTrackTintColor={palette.inkFaint}

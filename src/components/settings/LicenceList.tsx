@@ -7,6 +7,7 @@ import Touchable from '@/components/common/Touchable'
 import { useSheets } from '@/context/useSheets'
 
 import licences from './licences.json'
+import VlcNotice from './VlcNotice'
 
 /** `npm run licences` writes the list from the app's bundles. */
 export default function LicenceList() {
@@ -23,18 +24,21 @@ export default function LicenceList() {
   }
 
   return (
-    <GroupCard title="Open-source licences" style={styles.card}>
-      {licences.libraries.map((library) => (
-        <Touchable key={library.name} onPress={() => show(library)} style={styles.row}>
-          <AppText tone="accent" style={styles.name}>
-            {library.name}
-          </AppText>
-          <AppText variant="hint" tone="inkSoft">
-            {library.licence}
-          </AppText>
-        </Touchable>
-      ))}
-    </GroupCard>
+    <>
+      <VlcNotice />
+      <GroupCard title="Open-source licences" style={styles.card}>
+        {licences.libraries.map((library) => (
+          <Touchable key={library.name} onPress={() => show(library)} style={styles.row}>
+            <AppText tone="accent" style={styles.name}>
+              {library.name}
+            </AppText>
+            <AppText variant="hint" tone="inkSoft">
+              {library.licence}
+            </AppText>
+          </Touchable>
+        ))}
+      </GroupCard>
+    </>
   )
 }
 

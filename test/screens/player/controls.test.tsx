@@ -46,6 +46,23 @@ test('the slider seeks when it is let go', async () => {
   expect(player.currentTime).toBe(300)
 })
 
+test('the slider does not seek during a drag', async () => {
+  const player = await watchOneMinute()
+
+  fireEvent(screen.getByLabelText('Position'), 'slidingStart', 60)
+  fireEvent(screen.getByLabelText('Position'), 'valueChange', 300)
+
+  expect(player.currentTime).toBe(60)
+})
+
+test('the slider seeks when a screen reader moves it', async () => {
+  const player = await watchOneMinute()
+
+  fireEvent(screen.getByLabelText('Position'), 'valueChange', 300)
+
+  expect(player.currentTime).toBe(300)
+})
+
 test('the speed can be changed', async () => {
   const player = await watchOneMinute()
 

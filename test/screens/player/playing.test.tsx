@@ -2,10 +2,13 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 import { Dimensions } from 'react-native'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
+import { audioFile } from '../../support/doubles/audioPlayer'
 import { videoFile } from '../../support/doubles/videoPlayer'
 import { tap } from '../../support/gestures'
-import { FILM, startNasWithFilm } from '../../support/player'
+import { FILM, startNasWithFilm, UNHURRIED } from '../../support/player'
 import { findPlayingVideo, tapVideo } from '../../support/playerScreen'
+import { openFolder } from '../../support/renderApp'
+import { createTestPhone } from '../../support/testPhone'
 import { DOWNLOAD } from '../../support/transferFaults'
 
 async function playFilm(content?: string) {
@@ -44,6 +47,19 @@ describe('the player', () => {
     await tap('View')
 
     await waitFor(() => expect(player.playing).toBe(false))
+  })
+
+  test('stops the music', async () => {
+    const nas = await startNasWithFilm()
+    nas.files.write('/video/Song.mp3', audioFile('song'))
+    const { phone } = await openFolder(nas, '/video', { phone: createTestPhone(UNHURRIED) })
+    await tap('Song.mp3')
+    await waitFor(() => expect(phone.audio.heard()).toBe('song'))
+
+    await tap('Film.mp4')
+    await findPlayingVideo()
+
+    expect(phone.audio.heard()).toBeNull()
   })
 
   test('goes into picture in picture', async () => {
