@@ -6,6 +6,7 @@ import { URL } from 'node:url'
 
 import { mapValues } from 'es-toolkit'
 
+import { assertReplyFits } from '@/lib/api/readBody'
 import type { Http, HttpTarget } from '@/types/http'
 
 import { LOOPBACK } from './listen'
@@ -91,11 +92,14 @@ function destroyOnAbort(request: ClientRequest, signal: AbortSignal): void {
   request.on('close', () => signal.removeEventListener('abort', destroy))
 }
 
-function readText(message: IncomingMessage): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const chunks: Buffer[] = []
-    message.on('data', (chunk: Buffer) => chunks.push(chunk))
-    message.on('end', () => resolve(Buffer.concat(chunks).toString()))
-    message.on('error', reject)
-  })
+/** Leaving the loop early destroys the connection. */
+async function readText(message: IncomingMessage): Promise<string> {
+  const chunks: Buffer[] = []
+  let receivedBytes = 0
+  for await (const chunk of message) {
+    receivedBytes += chunk.length
+    assertReplyFits(receivedBytes)
+    chunks.push(chunk)
+  }
+  return Buffer.concat(chunks).toString()
 }

@@ -1,3 +1,4 @@
+import { readBody } from '@/lib/api/readBody'
 import type { Http } from '@/types/http'
 
 import { isForQuickConnect, namesDemoId } from './demoRelayId'
@@ -14,6 +15,6 @@ export const browserHttp: Http = async (request) => {
   return {
     status: response.status,
     headers: Object.fromEntries(response.headers),
-    body: headersOnly ? '' : await response.text(),
+    body: headersOnly ? '' : await readBody(response.body),
   }
 }

@@ -11,6 +11,7 @@ import SearchScreen from '@/screens/SearchScreen'
 import ServerFormScreen from '@/screens/ServerFormScreen'
 import ServerListScreen from '@/screens/ServerListScreen'
 import SharedLinksScreen from '@/screens/SharedLinksScreen'
+import TaskScreen from '@/screens/TaskScreen'
 import TransfersScreen from '@/screens/TransfersScreen'
 import type { RootRoutes } from '@/types/navigation'
 
@@ -35,6 +36,7 @@ export default function RootStack() {
       {/* The back swipe belongs to the folders inside. */}
       <Stack.Screen name="Main" component={MainTabs} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Transfers" component={TransfersScreen} />
+      <Stack.Screen name="Task" component={TaskScreen} />
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="SharedLinks" component={SharedLinksScreen} />
       <Stack.Screen name="About" component={AboutScreen} />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import AppText from '@/components/common/AppText'
 import Glyph from '@/components/common/Glyph'
 import Touchable from '@/components/common/Touchable'
+import FinishedBadge from '@/components/downloadStation/FinishedBadge'
 import type { GlyphName } from '@/icons/glyphs'
 import { RAIL_WIDTH, TAB_BAR_HEIGHT } from '@/theme/metrics'
 import { usePalette } from '@/theme/usePalette'
@@ -76,7 +77,10 @@ function TabButton({ label, glyph, isActive, isInRail, onPress }: TabButtonProps
   return (
     <Touchable role="tab" aria-selected={isActive} onPress={onPress} style={shape}>
       {!isInRail && <View style={[styles.dash, isActive && { backgroundColor: palette.accent }]} />}
-      <Glyph name={glyph} size={isInRail ? 24 : 27} tone={tone} />
+      <View>
+        <Glyph name={glyph} size={isInRail ? 24 : 27} tone={tone} />
+        {label === 'Downloads' && <FinishedBadge />}
+      </View>
       <AppText
         variant={isInRail ? 'note' : 'badge'}
         tone={tone}

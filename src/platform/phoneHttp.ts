@@ -1,5 +1,6 @@
 import { fetch } from 'expo/fetch'
 
+import { readBody } from '@/lib/api/readBody'
 import { unlessAborted } from '@/lib/waiting'
 import type { Http } from '@/types/http'
 
@@ -22,6 +23,6 @@ export const phoneHttp: Http = async ({ url, method, headers, body, headersOnly,
     hangUp.abort()
     return { ...head, body: '' }
   }
-  // On Android, `text()` never settles once the request has been aborted.
-  return { ...head, body: await unlessAborted(signal, response.text()) }
+  // On Android, a read never settles if the connection broke just before it began.
+  return { ...head, body: await unlessAborted(signal, readBody(response.body)) }
 }

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useState } from 'react'
 import { useCore } from '@/context/useCore'
 
 import { listingsWithin, trimClosedListings } from './useFolder'
+import { cacheTaskLists } from './useTaskLists'
 
 interface Props {
   children: ReactNode
@@ -14,7 +15,7 @@ const KEEP_UNUSED_MS = 30 * 60_000
 
 /** Holds what the servers answered, and reads it again when the core says that it may be stale. */
 export default function QueryProvider({ children }: Props) {
-  const { services, servers, identities, connections, folderChanges } = useCore()
+  const { services, servers, identities, connections, folderChanges, downloadStation } = useCore()
   const [client] = useState(createQueryClient)
 
   useEffect(() => {
@@ -25,9 +26,10 @@ export default function QueryProvider({ children }: Props) {
       servers.onRemoved((serverId) => client.removeQueries({ queryKey: [serverId] })),
       identities.onChanged((serverId) => client.resetQueries({ queryKey: [serverId] })),
       trimClosedListings(client),
+      cacheTaskLists(client, downloadStation.lists),
     ]
     return () => subscriptions.forEach((unsubscribe) => unsubscribe())
-  }, [client, services, servers, identities, connections, folderChanges])
+  }, [client, downloadStation, services, servers, identities, connections, folderChanges])
 
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>
 }

@@ -41,7 +41,7 @@ export function createCore(services: Services): Core {
 
   const files = createFiles(deps)
   const cloudSync = createCloudSync(deps)
-  const downloadStation = createDownloadStation(deps)
+  const downloadStation = createDownloadStation(deps, files)
   const fileCache = createFileCache(deps)
   const encodings = createFolderEncodings(deps)
   const player = createPlayerStore(deps)

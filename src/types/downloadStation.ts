@@ -1,4 +1,5 @@
 import type { LocalPath } from './localFiles'
+import type { FilePriority, TaskDetails, TorrentFile } from './taskDetails'
 
 export type TaskStatus =
   'waiting' | 'downloading' | 'paused' | 'finishing' | 'finished' | 'seeding' | 'error'
@@ -23,12 +24,30 @@ export interface DownloadTask {
   /** A File Station path, or '/' if the NAS names none. */
   destination: string
   createdAt: number
+  /** By the NAS's clock, like `createdAt`. 0 until then. */
+  completedAt: number
 }
+
+export interface TaskList {
+  tasks: DownloadTask[]
+  /** While this is above 0, a task that is not among `tasks` may still exist. */
+  unreadableCount: number
+}
+
+export interface TaskListOptions {
+  /** Reads every task's link and folder again, rather than only those of tasks that changed. */
+  afresh?: boolean
+  signal?: AbortSignal
+}
+
+export type DetailedTask = DownloadTask & TaskDetails
 
 /** A task in a list that can span servers. */
 export interface ServerTask extends DownloadTask {
   serverId: string
 }
+
+export type DetailedServerTask = ServerTask & TaskDetails
 
 export type TaskAction = 'pause' | 'resume' | 'delete'
 
@@ -38,18 +57,26 @@ export interface TaskAnswer {
   error: unknown
 }
 
-/** What a complete task left on the NAS, proved to hold nothing else. */
+/** Why it is not certain that what lies under a task's name is that task's, and nothing else. */
+export type FileDoubt =
+  | 'stillFinishing'
+  | 'failed'
+  | 'otherTask'
+  | 'missing'
+  | 'namesake'
+  | 'otherTime'
+  | 'otherContent'
+  | 'filesUnknown'
+
+/** Where a task that has all its data should have left it. It may be removed only without a doubt. */
 export interface TaskFiles {
   id: string
   path: string
   isFolder: boolean
+  doubt: FileDoubt | null
 }
 
 export type FileRemoval = 'removed' | 'kept' | 'unknown'
-
-export interface TaskDeletion extends TaskAnswer {
-  files: FileRemoval
-}
 
 /** How an action ended for one task. A later action on the same task can cancel it. */
 export interface TaskResult {
@@ -57,6 +84,8 @@ export interface TaskResult {
   outcome: 'done' | 'failed' | 'unknown' | 'cancelled'
   reason: string | null
   files: FileRemoval
+  /** Why files that were to be removed are, or may be, still there. */
+  whyKept?: string
 }
 
 /** By task key, the latest action that the NAS has yet to confirm. */
@@ -69,6 +98,9 @@ export interface TorrentDraft {
   files: { index: number; name: string; size: number }[]
 }
 
+/** In KiB a second. 0 is no limit. */
+export type SpeedLimits = Record<'torrentDown' | 'torrentUp' | 'webDown', number>
+
 export interface DownloadStationCalls {
   listTasks: (signal?: AbortSignal) => Promise<DownloadTask[]>
   /** The folder '/' stands for Download Station's default. Sends one request, once. */
@@ -78,12 +110,22 @@ export interface DownloadStationCalls {
   /** Files are removed only if they are provably the task's. Resolves to what became of them. */
   deleteTask: (id: string, withFiles: boolean) => Promise<FileRemoval>
 
+  /** As `listTasks`, with the number of tasks that could not be read. */
+  readTaskList: (options?: TaskListOptions) => Promise<TaskList>
   /** One answer for each id, in order. It never rejects. */
   changeTasks: (action: TaskAction, ids: string[]) => Promise<TaskAnswer[]>
-  /** Leaves out the tasks whose files cannot be identified for certain. */
+  /** Leaves out the tasks that are still downloading, whose data DSM discards by itself. */
   findTaskFiles: (ids: string[], signal?: AbortSignal) => Promise<TaskFiles[]>
-  /** `paths` are those that the user agreed to remove. If it rejects, nothing was deleted. */
-  deleteTasks: (ids: string[], paths: string[], signal?: AbortSignal) => Promise<TaskDeletion[]>
+
+  readTask: (id: string, signal?: AbortSignal) => Promise<DetailedTask>
+  /** Empty where Download Station does not say, as it may not for a torrent that is not running. */
+  listTorrentFiles: (id: string, signal?: AbortSignal) => Promise<TorrentFile[]>
+  /** Each of these three reads its change back, and rejects if the NAS did not keep it. */
+  setTaskFolder: (id: string, folder: string) => Promise<void>
+  setFilePriority: (id: string, indexes: number[], priority: FilePriority) => Promise<void>
+  setSpeedLimits: (limits: Partial<SpeedLimits>) => Promise<void>
+  /** Null for an account that does not manage Download Station. */
+  readSpeedLimits: () => Promise<SpeedLimits | null>
 
   /** Each account has its own, or none. */
   defaultTaskFolder: () => Promise<string | null>

@@ -19,5 +19,5 @@ export interface HttpResponse {
   body: string
 }
 
-/** Sends one request. It follows no redirect and keeps no cookies. */
+/** Sends one request. It follows no redirect, keeps no cookies and reads no body past the limit. */
 export type Http = (request: HttpRequest) => Promise<HttpResponse>

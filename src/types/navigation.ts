@@ -19,6 +19,7 @@ export type RootRoutes = {
   ServerForm: { serverId?: string }
   Main: NavigatorScreenParams<TabRoutes>
   Transfers: undefined
+  Task: { serverId: string; id: string }
   Player: { serverId: string; entry: FileEntry }
   Preview: { serverId: string; entry: FileEntry }
   Music: undefined

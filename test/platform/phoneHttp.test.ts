@@ -4,13 +4,19 @@ import { phoneHttp } from '@/platform/phoneHttp'
 
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }))
 
+function chunksOf(...chunks) {
+  return async () => ({ done: chunks.length === 0, value: chunks.shift() })
+}
+
 function send({
-  text = async () => 'body',
+  read = chunksOf(Buffer.from('body')),
   signal = new AbortController().signal,
   ...request
 } = {}) {
   const headers = new Headers({ 'Content-Type': 'video/mp4' })
-  jest.mocked(fetch).mockResolvedValue({ status: 206, headers, text })
+  jest
+    .mocked(fetch)
+    .mockResolvedValue({ status: 206, headers, body: { getReader: () => ({ read }) } })
   return phoneHttp({
     method: 'GET',
     url: 'https://nas.example.org',
@@ -52,4 +58,18 @@ test('an abort ends a request whose body never settles', async () => {
   const sending = send({ text: () => new Promise(() => {}), signal: AbortSignal.timeout(10) })
 
   await expect(sending).rejects.toMatchObject({ kind: 'cancelled' })
+})
+
+test('a character that is split between two chunks stays whole', async () => {
+  const bytes = Buffer.from('影片')
+
+  const { body } = await send({ read: chunksOf(bytes.subarray(0, 4), bytes.subarray(4)) })
+
+  expect(body).toBe('影片')
+})
+
+test('a body that never ends is refused once it passes the limit', async () => {
+  const read = async () => ({ done: false, value: Buffer.alloc(2 ** 20, ' ') })
+
+  await expect(send({ read })).rejects.toThrow('16 MiB')
 })

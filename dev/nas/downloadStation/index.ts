@@ -6,8 +6,9 @@ import { advanceTask, writeTaskFiles } from './progress'
 import { addSampleTasks } from './sampleTasks'
 import { createStation, type Station, type Task } from './station'
 import { createTaskApi } from './taskApi'
+import { createTorrentFilesApi } from './torrentFilesApi'
 
-interface Controls extends Pick<Station, 'add' | 'defaultFolders' | 'switches'> {
+interface Controls extends Pick<Station, 'add' | 'defaultFolders' | 'speedLimits' | 'switches'> {
   /** Oldest first. A test may change them. */
   tasks: () => Task[]
   /** Adds a finished task, and writes its files. */
@@ -22,10 +23,16 @@ export function createDownloadStation(nas: NasState, options: NasOptions): Featu
   nas.clock.onTick(() => station.tasks.forEach((task) => advanceTask(station, task)))
 
   return {
-    apis: [createInfoApi(station), createTaskApi(station), ...downloadStation2.apis],
+    apis: [
+      createInfoApi(station),
+      createTaskApi(station),
+      createTorrentFilesApi(station),
+      ...downloadStation2.apis,
+    ],
     controls: {
       add: station.add,
       defaultFolders: station.defaultFolders,
+      speedLimits: station.speedLimits,
       switches: station.switches,
       torrentDrafts: downloadStation2.controls,
       tasks: () => [...station.tasks.values()],

@@ -34,7 +34,12 @@ export function writeTaskFiles({ files }: NasState, task: Task): void {
   while (files.exists(path)) path += '.1'
 
   if (!task.files) files.write(path, virtualContent(task.size))
-  task.files?.forEach(({ name, size }) => files.write(`${path}/${name}`, virtualContent(size)))
+  const wanted = task.files?.filter(({ isSkipped }) => !isSkipped)
+  wanted?.forEach(({ name, size }) => files.write(`${path}/${name}`, virtualContent(size)))
+
+  task.completedMs ??= task.reachedMs
+  const entry = files.find(path)
+  if (entry) entry.createdMs = task.completedMs
 }
 
 function start(task: Task): void {

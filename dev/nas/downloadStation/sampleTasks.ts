@@ -1,5 +1,6 @@
 import type { SampleSet } from '../types'
 import { writeTaskFiles } from './progress'
+import { HEALTHY_SWARM, STALLED_TORRENT } from './sampleSwarms'
 import type { Station, Task } from './station'
 
 const KIBIBYTE = 1024
@@ -58,6 +59,14 @@ const SAMPLES: Record<SampleSet, Sample[]> = {
       speedKib: 700,
       startsInHours: 6,
     },
+    {
+      title: 'Sintel (2010) production files',
+      sizeMib: 9216,
+      percent: 71,
+      type: 'bt',
+      uri: 'magnet:?xt=urn:btih:51a7e151a7e151a7e151a7e151a7e151a7e151a7&dn=Sintel',
+      ...STALLED_TORRENT,
+    },
     { title: 'wikipedia_en_all_maxi_2026-10.zim', sizeMib: 113_900, percent: 18, speedKib: 1150 },
     {
       title: 'Tears of Steel (2012) 4K open movie, with subtitles in 日本語 and Ελληνικά.mkv',
@@ -102,6 +111,10 @@ export function addSampleTasks({ nas, add }: Station, sampleSet: SampleSet): voi
       bytesPerSecond: speedKib * KIBIBYTE,
       createdMs: nowMs - (samples.length - index) * HOUR_MS,
       reachedMs: nowMs + startsInHours * HOUR_MS,
+      ...(details.type === 'bt' && {
+        ...HEALTHY_SWARM,
+        uploaded: Math.round((sizeMib * MEBIBYTE * percent) / 260),
+      }),
       ...details,
     })
     if (percent === 100) writeTaskFiles(nas, task)

@@ -1,4 +1,5 @@
 import type { Account } from '../accounts'
+import { HEALTHY_SWARM } from './sampleSwarms'
 import { checkDestination, type Station, type Task } from './station'
 import { DsmError } from '../http/replies'
 
@@ -24,6 +25,7 @@ export function startTask(
     source.uri.startsWith('magnet:') && [...tasks.values()].some(({ uri }) => uri === source.uri)
   return station.add({
     ...source,
+    ...(source.type === 'bt' && HEALTHY_SWARM),
     username,
     destination,
     status: isDuplicate ? 'error' : 'waiting',

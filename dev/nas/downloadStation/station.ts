@@ -1,7 +1,13 @@
 import type { Account } from '../accounts'
 import { DsmError } from '../http/replies'
 import type { NasState } from '../state'
-import type { Torrent } from './torrentFile'
+
+export interface TaskFile {
+  name: string
+  size: number
+  isSkipped?: boolean
+  priority?: string
+}
 
 export interface Task {
   id: string
@@ -19,8 +25,13 @@ export interface Task {
   /** A task with no speed stays as it was added. */
   bytesPerSecond: number
   /** Given when the task leaves a folder behind rather than one file. */
-  files?: Torrent['files']
+  files?: TaskFile[]
+  trackers?: { url: string; status: string; seeds: number; peers: number }[]
+  /** One whose progress is 1 is a seeder. */
+  peers?: { address: string; agent: string; progress: number }[]
+  uploaded?: number
   createdMs: number
+  completedMs?: number
   /** The time up to which the task has been worked on. */
   reachedMs: number
   wasPaused?: boolean
@@ -35,6 +46,8 @@ interface Switches {
   isDaemonDown?: boolean
   barsEveryAccount?: boolean
   taskLimit?: number
+  /** The newer API too says nothing of a paused or finished torrent's files, and changes none. */
+  forgetsIdleFiles?: boolean
 }
 
 export interface Station {
@@ -43,6 +56,8 @@ export interface Station {
   tasks: Map<string, Task>
   /** By username. An account that is missing here has no default. */
   defaultFolders: Map<string, string>
+  /** In KB/s, by DSM's names. */
+  speedLimits: Record<'bt_max_download' | 'bt_max_upload' | 'ftp_max_download', number>
   switches: Switches
   add: (details?: Partial<Task>) => Task
 }
@@ -78,6 +93,7 @@ export function createStation(nas: NasState): Station {
     nas,
     tasks,
     defaultFolders: new Map(withDefault.map((username) => [username, 'downloads'])),
+    speedLimits: { bt_max_download: 0, bt_max_upload: 20, ftp_max_download: 0 },
     switches: {},
     add,
   }
@@ -85,6 +101,16 @@ export function createStation(nas: NasState): Station {
 
 export function isVisibleTo(account: Account, task: Task): boolean {
   return account.isAdmin === true || task.username === account.username
+}
+
+export function findTask({ tasks }: Station, account: Account, id: string): Task {
+  const task = tasks.get(id)
+  if (!task || !isVisibleTo(account, task)) throw new DsmError(404)
+  return task
+}
+
+export function isIdle({ status }: Task): boolean {
+  return ['paused', 'finished', 'error'].includes(status)
 }
 
 export function checkDestination({ files }: NasState, destination: string): void {

@@ -1,9 +1,11 @@
+import { attempt } from 'es-toolkit'
+
 import { DsmError } from '../http/replies'
 import type { Api, Call } from '../types'
 import { downloadStationApi } from './defineApi'
 import { describeTask } from './describeTask'
 import { sourceAt, startTask } from './startTask'
-import { isVisibleTo, type Station, type Task } from './station'
+import { checkDestination, findTask, isVisibleTo, type Station, type Task } from './station'
 
 const DONE = 0
 const WRONG_STATE = 405
@@ -13,7 +15,15 @@ const EARLY_PAUSE_MS = 3000
 const AUTO_RESUME_AFTER_MS = 1000
 
 export function createTaskApi(station: Station): Api {
-  return downloadStationApi(station, 'Task', 3, { list, create, pause, resume, delete: remove })
+  return downloadStationApi(station, 'Task', 3, {
+    list,
+    getinfo,
+    create,
+    edit,
+    pause,
+    resume,
+    delete: remove,
+  })
 }
 
 function list(station: Station, { params, account }: Call): object {
@@ -33,6 +43,26 @@ function list(station: Station, { params, account }: Call): object {
     tasks: page.map((task) => describeTask(station, task, groups)),
     total: page.length,
   }
+}
+
+function getinfo(station: Station, { nas, params, account }: Call): object {
+  const id = params.text('id')
+  if (id.includes(',')) nas.flag('Task getinfo: one unknown id among several fails them all')
+  const groups = params.text('additional', '').split(',').filter(Boolean)
+  return { tasks: [describeTask(station, findTask(station, account, id), groups)] }
+}
+
+function edit(station: Station, call: Call): object {
+  if (call.version < 2) throw new DsmError(103)
+  const destination = call.params.text('destination')
+  const [refusal] = attempt(() => checkDestination(call.nas, destination))
+  if (refusal) throw new DsmError(100)
+  // A finished task gets a success with no row, and stays as it is.
+  if (station.tasks.get(call.params.text('id'))?.status === 'finished') return []
+  return answerEach(station, call, NO_SUCH_TASK, (task) => {
+    task.destination = destination
+    return DONE
+  })
 }
 
 function create(station: Station, { params, account, request, version }: Call): void {

@@ -16,7 +16,8 @@ const COMMON_FIELDS: Fields = {
   real_path: ({ path }) => `/volume1${path}`,
   time({ entry }) {
     const seconds = toSeconds(entry.modifiedMs)
-    return { atime: seconds, crtime: seconds, ctime: seconds, mtime: seconds }
+    const crtime = toSeconds(entry.createdMs ?? entry.modifiedMs)
+    return { atime: seconds, crtime, ctime: seconds, mtime: seconds }
   },
 }
 

@@ -10,6 +10,8 @@ export type Access = 'write' | 'read' | 'none'
 interface BaseEntry {
   name: string
   modifiedMs: number
+  /** The same as `modifiedMs` unless given. */
+  createdMs?: number
   access?: Access
 }
 

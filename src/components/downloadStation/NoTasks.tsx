@@ -18,10 +18,12 @@ const EMPTY_TITLES: Record<TaskFilter, string> = {
 
 /** Stands in for an empty list. It claims that there are no tasks only if every server said so. */
 export default function NoTasks({ listings, view }: Props) {
-  const unread = listings.filter(({ tasks }) => !tasks)
+  const unread = listings.filter(
+    ({ tasks, unreadableCount }) => !tasks || (tasks.length === 0 && unreadableCount),
+  )
 
   if (unread.length === listings.length) {
-    if (unread.some(({ error }) => !error)) return <LoadingState />
+    if (unread.some(({ tasks, error }) => !tasks && !error)) return <LoadingState />
     return (
       <EmptyState
         glyph="alert"

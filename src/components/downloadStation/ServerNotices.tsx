@@ -7,6 +7,7 @@ import { useCore } from '@/context/useCore'
 import { useNeedsPassword, useServer } from '@/context/useServers'
 import { isConnectionError } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
+import { describeUnreadable } from '@/lib/format'
 import type { TaskListing } from '@/queries/useTaskLists'
 
 interface Props {
@@ -19,23 +20,25 @@ export default function ServerNotices({ listings }: Props) {
   if (hasOfflineBanner) return null
 
   return listings
-    .filter(({ tasks, error }) => error || !tasks)
-    .map(({ serverId, error }) => <ServerNotice key={serverId} serverId={serverId} error={error} />)
+    .filter(({ tasks, unreadableCount, error }) => error || !tasks || unreadableCount)
+    .map((listing) => <ServerNotice key={listing.serverId} listing={listing} />)
 }
 
 interface ServerNoticeProps {
-  serverId: string
-  /** Undefined while the server's first answer is still awaited. */
-  error: unknown
+  listing: TaskListing
 }
 
-function ServerNotice({ serverId, error }: ServerNoticeProps) {
+function ServerNotice({ listing: { serverId, unreadableCount, error } }: ServerNoticeProps) {
   const { connections } = useCore()
   const server = useServer(serverId)
   const needsPassword = useNeedsPassword(server)
   const askForPassword = useAskForPassword()
   if (!server) return null
 
+  if (unreadableCount) {
+    const message = `${server.name}: ${describeUnreadable(unreadableCount, 'task')}`
+    return <Banner message={message} style={styles.notice} />
+  }
   if (!error) {
     const message = `Waiting for ${server.name}…`
     return <Banner glyph="clock" tone="inkSoft" message={message} style={styles.notice} />

@@ -19,8 +19,8 @@ import type { ServerTask } from '@/types/downloadStation'
 
 import AddTaskSheet from './adding/AddTaskSheet'
 import NoTaskList from './NoTaskList'
+import TotalSpeeds from './speed/TotalSpeeds'
 import TaskList from './TaskList'
-import TotalSpeeds from './TotalSpeeds'
 import { useTaskCommands } from './useTaskCommands'
 import { useTaskSelection } from './useTaskSelection'
 
@@ -66,12 +66,12 @@ export default function TaskBoard({ listings, tasks, view, onChangeView, onRefre
   }
   return (
     <>
-      <TotalSpeeds listings={listings} />
+      <TotalSpeeds listings={listings} tasks={tasks} />
       <TabStrip
         tabs={TASK_FILTERS.map((name) => ({
           value: name,
           label: name,
-          count: isAnyRead ? (counts[name] ?? 0) : undefined,
+          count: isAnyRead ? counts[name] : undefined,
         }))}
         value={filter}
         onChange={(chosen) => {

@@ -65,7 +65,7 @@ export default function TaskToolbar({ tasks, view, onChangeView }: Props) {
         glyph: 'done',
         label: 'Clear finished',
         hint: describeCount(finished.length, 'task'),
-        onPress: () => clearFinished(finished),
+        onPress: () => clearFinished(tasks),
       })
     }
     showMenu({ title: 'Downloads', actions })

@@ -5,6 +5,7 @@ import { useDialogs } from '@/components/common/useDialogs'
 import { useCore } from '@/context/useCore'
 import { useSheets } from '@/context/useSheets'
 import {
+  describeClearing,
   describeDeletion,
   describeTaskFailures,
   type TaskReport,
@@ -15,13 +16,17 @@ import { describeCount } from '@/lib/format'
 import type { ServerTaskFiles } from '@/queries/useTaskFiles'
 import type { ServerTask, TaskResult } from '@/types/downloadStation'
 
-import DeleteTasksSheet from './DeleteTasksSheet'
+import DeleteTasksSheet, { type ConfirmedDeletion } from './DeleteTasksSheet'
 import { useShowDestination } from './useShowDestination'
 
 interface TaskCommands {
   /** Pause and Resume where any of the tasks allows them, and Delete. */
   actionsFor: (tasks: ServerTask[], onBegin?: () => void) => Action[]
-  clearFinished: (finished: ServerTask[]) => Promise<void>
+  /** A failure is shown in a toast. */
+  change: (action: 'pause' | 'resume', tasks: ServerTask[]) => Promise<void>
+  askAndRemove: (tasks: ServerTask[], onBegin?: () => void) => Promise<void>
+  /** Deletes the finished ones among these tasks, after asking. */
+  clearFinished: (tasks: ServerTask[]) => Promise<void>
 }
 
 export function useTaskCommands(): TaskCommands {
@@ -43,28 +48,36 @@ export function useTaskCommands(): TaskCommands {
     if (failure) toasts.showFailure(failure)
   }
 
-  async function remove(tasks: ServerTask[], files: ServerTaskFiles[]): Promise<void> {
+  async function remove(tasks: ServerTask[], files?: ServerTaskFiles[]): Promise<void> {
     const reports = await onEachServer(tasks, (serverId, ids) => {
-      const paths = files.filter((found) => found.serverId === serverId).map(({ path }) => path)
+      const paths = files?.filter((found) => found.serverId === serverId).map(({ path }) => path)
       return downloadStation.tasks.remove(serverId, ids, paths)
     })
     const kept = tasksWithKeptFiles(reports).at(0)
     const showKept = kept && { label: 'Show', onPress: () => showDestination(kept) }
     const failure = describeTaskFailures('delete', reports)
-    if (failure) toasts.showFailure(failure, showKept)
+    if (failure)
+      toasts.showFailure(
+        files?.length ? `${failure} Files go only with their task.` : failure,
+        showKept,
+      )
+    else if (reports.some(({ whyKept }) => whyKept))
+      toasts.showFailure(describeDeletion(reports), showKept)
     else toasts.show(describeDeletion(reports), showKept)
   }
 
   async function askAndRemove(tasks: ServerTask[], onBegin?: () => void): Promise<void> {
-    const files = await sheets.open<ServerTaskFiles[]>((close) => (
+    const deletion = await sheets.open<ConfirmedDeletion>((close) => (
       <DeleteTasksSheet tasks={tasks} onClose={close} />
     ))
-    if (!files) return
+    if (!deletion) return
     onBegin?.()
-    await remove(tasks, files)
+    await remove(tasks, deletion.files)
   }
 
   return {
+    change,
+    askAndRemove,
     actionsFor: (tasks, onBegin) =>
       compact<Action | false>([
         tasks.some(canPause) && {
@@ -85,13 +98,14 @@ export function useTaskCommands(): TaskCommands {
         },
       ]),
 
-    async clearFinished(finished) {
+    async clearFinished(tasks) {
+      const finished = tasks.filter(({ status }) => status === 'finished')
       const isConfirmed = await confirm({
         title: `Clear ${describeCount(finished.length, 'finished task')}?`,
-        message: 'The files stay on the NAS. Tasks that are still seeding are left alone.',
+        message: describeClearing(tasks),
         confirmLabel: 'Clear',
       })
-      if (isConfirmed) await remove(finished, [])
+      if (isConfirmed) await remove(finished)
     },
   }
 }

@@ -1,3 +1,4 @@
+import { errorCodeOf } from '@/lib/errorCodes'
 import type { Http, HttpRequest, HttpResponse } from '@/types/http'
 
 import { cancelledError, NasError } from './nasError'
@@ -43,8 +44,10 @@ async function sendWithDeadline(http: Http, outgoing: OutgoingRequest): Promise<
   try {
     const headers = { ...NO_CACHE_HEADERS, ...request.headers }
     return await http({ ...request, headers, signal: controller.signal })
-  } catch {
-    throw noReplyError(signal)
+  } catch (error) {
+    // The rest of a body that is too large would otherwise go on arriving.
+    abort()
+    throw errorCodeOf(error) === 'replyTooLarge' ? error : noReplyError(signal)
   } finally {
     clearTimeout(timer)
     signal?.removeEventListener('abort', abort)

@@ -1,5 +1,8 @@
 import { describeSize, describeSpeed, describeTimeLeft, joinDetails } from '@/lib/format'
-import type { DownloadTask, TaskStatus } from '@/types/downloadStation'
+import type { DetailedTask, DownloadTask, TaskStatus } from '@/types/downloadStation'
+
+/** Of a task, or of one of a torrent's files. */
+type Progress = Pick<DownloadTask, 'size' | 'downloaded'>
 
 export const STATUS_LABELS: Record<TaskStatus, string> = {
   waiting: 'Waiting',
@@ -16,16 +19,16 @@ export function titleOf(task: DownloadTask): string {
 }
 
 /** From 0 to 1. */
-export function fractionDone({ size, downloaded }: DownloadTask): number {
+export function fractionDone({ size, downloaded }: Progress): number {
   return size > 0 ? Math.min(downloaded / size, 1) : 0
 }
 
 /** Rounded down, so that only a whole download reads 100%. */
-export function describePercent({ size, downloaded }: DownloadTask): string {
+export function describePercent({ size, downloaded }: Progress): string {
   return size > 0 ? `${Math.min(Math.floor((downloaded * 100) / size), 100)}%` : '—'
 }
 
-export function describeAmount({ size, downloaded }: DownloadTask): string {
+export function describeAmount({ size, downloaded }: Progress): string {
   if (size === 0) return downloaded > 0 ? `${describeSize(downloaded)} so far` : 'Size unknown'
   if (downloaded >= size) return describeSize(size)
   return `${describeSize(downloaded)} of ${describeSize(size)}`
@@ -41,4 +44,9 @@ export function describeActivity(task: DownloadTask): string {
     isDownloading && describeTimeLeft(size - downloaded, speed),
     uploadSpeed > 0 && `${describeSpeed(uploadSpeed)} up`,
   )
+}
+
+/** Null while nothing has been downloaded. */
+export function describeRatio({ uploaded, downloaded }: DetailedTask): string | null {
+  return downloaded > 0 ? (uploaded / downloaded).toFixed(2) : null
 }

@@ -2,7 +2,7 @@ import { partition } from 'es-toolkit'
 
 import { UserFacingError } from '@/lib/errors'
 import { joinDetails } from '@/lib/format'
-import type { DownloadTask } from '@/types/downloadStation'
+import type { DownloadTask, TaskList } from '@/types/downloadStation'
 import type { LinkResult, OutboxEntry, SendAttempt, SendOutcome } from '@/types/outbox'
 
 import { withEncodedCommas, withoutPassword } from './links'
@@ -75,9 +75,10 @@ export function planAttempt(
   return { destination, olderTaskIds, repeats: attempt ? (attempt.repeats ?? 0) + 1 : 0 }
 }
 
-/** What becomes of a link that got no answer, once the NAS is seen to have no task for it. */
-export function asNotListed(entry: OutboxEntry): OutboxEntry {
+/** What becomes of a link that got no answer, when the list shows no task for it. */
+export function asNotListed(entry: OutboxEntry, { unreadableCount }: TaskList): OutboxEntry {
   if (hasLostPassword(entry)) return { ...entry, state: 'failed' }
+  if (unreadableCount > 0) return { ...entry, state: 'unknown', error: 'answerLost' }
   const mayRepeat = entry.state === 'sent' && (entry.attempt?.repeats ?? 0) < MAX_REPEATS
   return { ...entry, state: mayRepeat ? 'queued' : 'unknown', error: 'linkNotListed' }
 }

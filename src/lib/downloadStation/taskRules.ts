@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit'
+import { groupBy, maxBy } from 'es-toolkit'
 
 import type { DownloadTask, ServerTask } from '@/types/downloadStation'
 
@@ -13,6 +13,22 @@ export function keyOf({ serverId, id }: TaskRef): string {
 export function isComplete({ status, size, downloaded }: DownloadTask): boolean {
   if (status === 'paused') return size > 0 && downloaded >= size
   return status === 'finished' || status === 'seeding'
+}
+
+/** Such a task may have put something in its destination, even if it is not complete. */
+export function hasAllData(task: DownloadTask): boolean {
+  const { status, size, downloaded } = task
+  if (status === 'error') return size > 0 && downloaded >= size
+  return status === 'finishing' || isComplete(task)
+}
+
+export function isActive({ status }: DownloadTask): boolean {
+  return status === 'waiting' || status === 'downloading' || status === 'finishing'
+}
+
+/** 0 if none is complete. */
+export function latestCompletion(tasks: DownloadTask[]): number {
+  return maxBy(tasks.filter(isComplete), ({ completedAt }) => completedAt)?.completedAt ?? 0
 }
 
 export function canPause({ status }: DownloadTask): boolean {

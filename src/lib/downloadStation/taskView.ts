@@ -1,9 +1,9 @@
-import { countBy } from 'es-toolkit'
+import { mapValues } from 'es-toolkit'
 
 import { normalizeForSearch } from '@/lib/typedText'
-import type { DownloadTask, PendingActions, ServerTask, TaskStatus } from '@/types/downloadStation'
+import type { DownloadTask, PendingActions, ServerTask } from '@/types/downloadStation'
 
-import { keyOf } from './taskRules'
+import { isActive, isComplete, keyOf } from './taskRules'
 
 export const TASK_FILTERS = ['All', 'Active', 'Paused', 'Finished', 'Error'] as const
 
@@ -21,14 +21,13 @@ export interface TaskView {
 
 type SortKey = number | string
 
-const FILTER_OF: Record<TaskStatus, TaskFilter> = {
-  waiting: 'Active',
-  downloading: 'Active',
-  finishing: 'Active',
-  paused: 'Paused',
-  finished: 'Finished',
-  seeding: 'Finished',
-  error: 'Error',
+// A torrent that is paused at 100% is under both Paused and Finished.
+const FILTERS: Record<TaskFilter, (task: DownloadTask) => boolean> = {
+  All: () => true,
+  Active: isActive,
+  Paused: ({ status }) => status === 'paused',
+  Finished: isComplete,
+  Error: ({ status }) => status === 'error',
 }
 
 // A list is sorted at every poll, and a phone's collator is too slow for that.
@@ -44,12 +43,12 @@ const SORT_KEYS: Record<TaskOrder, (task: DownloadTask) => SortKey> = {
 const nameKeys = new WeakMap<DownloadTask, string>()
 
 /** The tasks as they will be once the NAS has done what the user asked. */
-export function withPendingActions(
-  tasks: ServerTask[],
+export function withPendingActions<Task extends ServerTask>(
+  tasks: Task[],
   pendingActions: PendingActions,
-): ServerTask[] {
+): Task[] {
   if (pendingActions.size === 0) return tasks
-  return tasks.flatMap((task): ServerTask[] => {
+  return tasks.flatMap((task): Task[] => {
     const action = pendingActions.get(keyOf(task))?.action
     if (action === undefined) return [task]
     if (action === 'delete') return []
@@ -67,8 +66,8 @@ export function searchTasks(tasks: ServerTask[], search: string | null): ServerT
   )
 }
 
-export function countByFilter(tasks: ServerTask[]): Partial<Record<TaskFilter, number>> {
-  return { ...countBy(tasks, ({ status }) => FILTER_OF[status]), All: tasks.length }
+export function countByFilter(tasks: ServerTask[]): Record<TaskFilter, number> {
+  return mapValues(FILTERS, (passes) => tasks.filter(passes).length)
 }
 
 export function arrangeTasks(
@@ -77,7 +76,7 @@ export function arrangeTasks(
   order: TaskOrder,
 ): ServerTask[] {
   return tasks
-    .filter(({ status }) => filter === 'All' || FILTER_OF[status] === filter)
+    .filter(FILTERS[filter])
     .map((task) => ({ task, key: SORT_KEYS[order](task) }))
     .sort((one, next) => compareKeys(one.key, next.key))
     .map(({ task }) => task)

@@ -1,5 +1,7 @@
 import type { CoreDeps } from '@/stores/coreDeps'
+import type { Files } from '@/stores/files/createFiles'
 
+import { createDownloadHistory, type DownloadHistory } from './history'
 import { createOutbox, type Outbox } from './outbox'
 import { createShares, type Shares } from './sharesStore'
 import { createTaskActions, type TaskActions } from './taskActions'
@@ -13,15 +15,17 @@ export interface DownloadStation {
   outbox: Outbox
   shares: Shares
   torrents: Torrents
+  history: DownloadHistory
 }
 
-export function createDownloadStation(deps: CoreDeps): DownloadStation {
+export function createDownloadStation(deps: CoreDeps, files: Files): DownloadStation {
   const lists = createTaskLists(deps)
   const outbox = createOutbox(deps, lists)
   return {
     lists,
     outbox,
-    tasks: createTaskActions(deps, lists),
+    history: createDownloadHistory(deps),
+    tasks: createTaskActions(deps, lists, files),
     shares: createShares(deps, outbox),
     torrents: createTorrents(deps, lists),
   }

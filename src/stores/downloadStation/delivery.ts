@@ -46,9 +46,9 @@ export function createDelivery(deps: CoreDeps, outbox: OutboxEntries, lists: Tas
     }
 
     await services.clock.wait(SETTLING_MS, lifecycle.signal)
-    const tasks = await lists.tryRead(serverId)
-    if (!tasks) return { ...entry, error: 'linkNotConfirmed' }
-    return hasArrived(tasks, link, attempt) ? null : asNotListed(entry)
+    const list = await lists.tryRead(serverId)
+    if (!list) return { ...entry, error: 'linkNotConfirmed' }
+    return hasArrived(list.tasks, link, attempt) ? null : asNotListed(entry, list)
   }
 
   return async (serverId, entries, mayWait) => {
@@ -62,7 +62,8 @@ export function createDelivery(deps: CoreDeps, outbox: OutboxEntries, lists: Tas
     /** Settles the entries that need no request. If its reads fail, no link has left. */
     async function plan(): Promise<Map<string, SentEntry>> {
       const defaultFolder = await connections.clientFor(serverId).defaultTaskFolder()
-      const tasks = await lists.read(serverId)
+      const list = await lists.read(serverId)
+      const { tasks } = list
       lacksDefaultFolder = defaultFolder === null
 
       const planned = new Map<string, SentEntry>()
@@ -70,7 +71,7 @@ export function createDelivery(deps: CoreDeps, outbox: OutboxEntries, lists: Tas
         const { id, link, folder, state } = entry
         const destination = folder === ROOT ? defaultFolder : folder
         if (entry.attempt && hasArrived(tasks, link, entry.attempt)) settled.set(id, null)
-        else if (state !== 'queued') settled.set(id, asNotListed(entry))
+        else if (state !== 'queued') settled.set(id, asNotListed(entry, list))
         else if (destination === null) fail(entry, noDefaultFolderError())
         else {
           const attempt = planAttempt(tasks, entry, destination)

@@ -2,11 +2,13 @@ import { countBy, memoize, noop, uniq } from 'es-toolkit'
 import pLimit from 'p-limit'
 
 import { hasKind, isTransient } from '@/lib/api/nasError'
+import { hasLostPassword } from '@/lib/downloadStation/outboxRules'
 import { appError, errorCodeOf } from '@/lib/errorCodes'
 import { describeCount } from '@/lib/format'
 import type { CoreDeps } from '@/stores/coreDeps'
 import { createServerBackoff } from '@/stores/servers/serverBackoff'
 import type { ErrorCode } from '@/types/errors'
+import type { OutboxEntry } from '@/types/outbox'
 
 import type { Deliver } from './delivery'
 import type { LinksUnderWay } from './linksUnderWay'
@@ -84,16 +86,18 @@ export function startOutboxRetries(
     }
   }
 
-  function reportLinksOfDeleted(deletedId: string): void {
-    const { length } = outbox.store
-      .getState()
-      .entries.filter(({ serverId }) => serverId === deletedId)
-    if (length > 0)
-      toasts.show(`Downloads still holds ${describeCount(length, 'link')} for the deleted server.`)
+  /** The id can come back, as another NAS or by an import, and must then not be sent these links. */
+  async function stopLinksOf(removedId: string): Promise<void> {
+    const links = outbox.store.getState().entries.filter(({ serverId }) => serverId === removedId)
+    if (links.length === 0) return
+    await outbox.replace(new Map(links.map((entry) => [entry.id, asStopped(entry)])))
+    toasts.show(
+      `Downloads still holds ${describeCount(links.length, 'link')} that will not be sent.`,
+    )
   }
 
   lifecycle.whenReady(() => {
-    servers.onRemoved(reportLinksOfDeleted)
+    servers.onRemoved((serverId) => stopLinksOf(serverId).catch(toasts.showError))
     outbox.store.subscribe(startRetries)
     connections.onRetry(flushSoon)
 
@@ -102,6 +106,10 @@ export function startOutboxRetries(
   })
 
   return flush
+}
+
+function asStopped(entry: OutboxEntry): OutboxEntry {
+  return { ...entry, state: 'failed', error: hasLostPassword(entry) ? entry.error : 'cancelled' }
 }
 
 /**

@@ -5,17 +5,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import { cancelledError, hasKind } from '@/lib/api/nasError'
 import { keyOf } from '@/lib/downloadStation/taskRules'
 import { describeError } from '@/lib/errors'
-import { parentOf } from '@/lib/files/paths'
 import type { CoreDeps } from '@/stores/coreDeps'
-import type {
-  FileRemoval,
-  PendingActions,
-  TaskAction,
-  TaskAnswer,
-  TaskResult,
-} from '@/types/downloadStation'
+import type { Files } from '@/stores/files/createFiles'
+import type { PendingActions, TaskAction, TaskAnswer, TaskResult } from '@/types/downloadStation'
 
 import { confirmPause } from './confirmPause'
+import { type FilesResult, removeWithFiles } from './removeWithFiles'
 import type { TaskLists } from './taskLists'
 
 const WATCH_INTERVAL_MS = 1000
@@ -26,17 +21,17 @@ export interface TaskActions {
   store: StoreApi<{ pendingActions: PendingActions }>
   pause: (serverId: string, ids: string[]) => Promise<TaskResult[]>
   resume: (serverId: string, ids: string[]) => Promise<TaskResult[]>
-  /** `paths` are those from the client's `findTaskFiles` that the user agreed to remove. */
+  /** With `paths`, files go too: those from the client's `findTaskFiles` that the user agreed to. */
   remove: (serverId: string, ids: string[], paths?: string[]) => Promise<TaskResult[]>
 }
 
-type Answer = TaskAnswer & { files?: FileRemoval }
+type Answer = TaskAnswer & Partial<FilesResult>
 
 /** Sends the action for those tasks that the user has asked nothing else of since. */
 type Send = (ids: string[]) => Promise<TaskAnswer[]>
 
-export function createTaskActions(deps: CoreDeps, lists: TaskLists): TaskActions {
-  const { services, lifecycle, connections, folderChanges } = deps
+export function createTaskActions(deps: CoreDeps, lists: TaskLists, files: Files): TaskActions {
+  const { services, lifecycle, connections } = deps
   const store = createStore<{ pendingActions: PendingActions }>()(() => ({
     pendingActions: new Map(),
   }))
@@ -80,30 +75,27 @@ export function createTaskActions(deps: CoreDeps, lists: TaskLists): TaskActions
     pause(serverId, ids) {
       const listLater = async () => {
         await services.clock.wait(WATCH_INTERVAL_MS, lifecycle.signal)
-        return lists.tryRead(serverId)
+        return (await lists.tryRead(serverId))?.tasks ?? null
       }
       return runAction(serverId, ids, 'pause', (pause) => confirmPause({ pause, listLater }, ids))
     },
 
     resume: (serverId, ids) => runAction(serverId, ids, 'resume', (send) => send(ids)),
 
-    remove: (serverId, ids, paths = []) =>
-      runAction(serverId, ids, 'delete', async () => {
-        const answers = await connections
-          .clientFor(serverId)
-          .deleteTasks(ids, paths, lifecycle.signal)
-        new Set(paths.map(parentOf)).forEach((path) => folderChanges.emit({ serverId, path }))
-        return answers
-      }),
+    remove: (serverId, ids, agreedPaths) =>
+      runAction(serverId, ids, 'delete', (send) =>
+        agreedPaths ? removeWithFiles(deps, files, { serverId, ids, agreedPaths }) : send(ids),
+      ),
   }
 }
 
-function toResult({ id, error, files = 'kept' }: Answer): TaskResult {
+function toResult({ id, error, files = 'kept', whyKept }: Answer): TaskResult {
   return {
     id,
     outcome: taskOutcomeAfter(error),
     reason: error ? describeError(error) : null,
     files,
+    whyKept,
   }
 }
 

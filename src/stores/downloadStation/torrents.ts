@@ -88,10 +88,10 @@ export function createTorrents({ services, connections }: CoreDeps, lists: TaskL
     isItsTask: (task: DownloadTask) => boolean,
     request: () => Promise<Answer>,
   ): Promise<Answer | null> {
-    const olderIds = new Set((await lists.read(serverId)).map(({ id }) => id))
+    const olderIds = new Set((await lists.read(serverId)).tasks.map(({ id }) => id))
     const [error, answer] = await attemptAsync(request)
-    const tasks = await lists.tryRead(serverId)
-    const hasArrived = tasks?.some((task) => !olderIds.has(task.id) && isItsTask(task))
+    const list = await lists.tryRead(serverId)
+    const hasArrived = list?.tasks.some((task) => !olderIds.has(task.id) && isItsTask(task))
     if (error && !(hasKind(error, 'answerLost') && hasArrived)) throw error
     return answer
   }

@@ -36,7 +36,11 @@ export interface Files {
   rename: (item: ServerPath, typedName: string) => Promise<string>
   createFolder: (parent: ServerPath, typedName: string) => Promise<string>
   paste: (folder: ServerPath, ask: AskAboutClash) => JobCompletion
-  delete: (serverId: string, paths: string[]) => JobCompletion
+  delete: (
+    serverId: string,
+    paths: string[],
+    beforeSending?: JobRequest['beforeSending'],
+  ) => JobCompletion
   compress: (serverId: string, paths: string[]) => JobCompletion
   /** Without a folder, each archive goes into the one where it lies. */
   extract: (
@@ -144,8 +148,14 @@ export function createFiles(deps: CoreDeps): Files {
       return run({ serverId, action: 'restore', paths, plan })
     },
 
-    delete: (serverId, paths) =>
-      run({ serverId, action: 'delete', paths, plan: (client) => planDelete(client, paths) }),
+    delete: (serverId, paths, beforeSending) =>
+      run({
+        serverId,
+        action: 'delete',
+        paths,
+        beforeSending,
+        plan: (client) => planDelete(client, paths),
+      }),
     compress: (serverId, paths) =>
       run({ serverId, action: 'compress', paths, plan: (client) => planCompress(client, paths) }),
   }

@@ -16,6 +16,8 @@ export interface JobRequest extends Pick<Job, 'serverId' | 'action'> {
   passwords?: ArchivePasswords
   /** Resolves to null if there is nothing to do. The signal aborts when the job is cancelled. */
   plan: (client: NasClient, signal: AbortSignal) => Promise<Plan | null>
+  /** Runs once the job is stored and holds its paths. If it resolves to false, nothing is sent. */
+  beforeSending?: () => Promise<boolean>
 }
 
 export interface JobRunner {
@@ -39,7 +41,8 @@ export function createJobRunner(deps: CoreDeps, jobs: Jobs): JobRunner {
       const plan = await makePlan(id, request)
       if (!plan) return null
       await jobs.begin({ ...jobs.get(id), ...plan })
-      hasBegun = true
+      hasBegun = (await request.beforeSending?.()) ?? true
+      if (!hasBegun) return null
     } finally {
       if (!hasBegun) void jobs.remove(id)
     }

@@ -30,6 +30,7 @@ describe.each(PROFILES)('listing tasks on DSM %s', (profile) => {
         uploadSpeed: 0,
         destination: '/video/Open films',
         createdAt: 5000,
+        completedAt: 0,
       },
     ])
   })
@@ -120,7 +121,7 @@ test.each([
   [3, undefined, 'paused', null],
   [8, undefined, 'seeding', null],
   ['error', 'broken_link', 'error', 'The link is broken'],
-  [101, 105, 'error', 'The volume is full'],
+  [101, 105, 'error', 'The disk is full'],
   ['torrent_duplicate', undefined, 'error', 'This torrent has already been added'],
   ['error', undefined, 'error', 'Download Station gave no reason'],
   [199, undefined, 'error', 'Failed with error 199'],
@@ -143,9 +144,10 @@ test('a task without its groups of details is still listed', async () => {
   expect(await client.listTasks()).toMatchObject([{ status: 'finished', downloaded: 0 }])
 })
 
-test('10,000 tasks come in one listing', async () => {
+test('an odd row is counted, and takes no other task with it', async () => {
   const { nas, client } = await connectOwner()
-  for (let count = 0; count < 10_000; count += 1) nas.downloadStation.add()
+  nas.downloadStation.add({ title: null })
+  const { id } = nas.downloadStation.add()
 
-  expect(await client.listTasks()).toHaveLength(10_000)
+  expect(await client.readTaskList()).toMatchObject({ tasks: [{ id }], unreadableCount: 1 })
 })

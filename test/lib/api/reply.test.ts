@@ -59,18 +59,6 @@ test('an odd row is counted, and the others are read', () => {
   })
 })
 
-describe('the limit of 16 MiB', () => {
-  const atLimit = '{"success":true,"data":1}'.padEnd(16 * 1024 * 1024)
-
-  test('a reply at the limit is read', () => {
-    expect(read(FILES, atLimit)).toBe(1)
-  })
-
-  test('a longer one is refused', () => {
-    expect(() => read(FILES, `${atLimit} `)).toThrow('16 MiB')
-  })
-})
-
 test('an unknown answer to a login counts as a refusal', () => {
   expect(() => read('SYNO.API.Auth', failure({ code: 499 }))).toThrow(
     expect.objectContaining({ kind: 'loginRefused' }),

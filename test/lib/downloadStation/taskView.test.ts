@@ -35,6 +35,12 @@ test.each([
   expect(titles(arrangeTasks(ONE_OF_EACH, filter, 'oldest'))).toEqual(statuses)
 })
 
+test.each(['Paused', 'Finished'])('a torrent that is paused at 100%% is under %s', (filter) => {
+  const paused = task({ status: 'paused', size: 10, downloaded: 10 })
+
+  expect(arrangeTasks([paused], filter, 'oldest')).toEqual([paused])
+})
+
 test('each filter counts its tasks', () => {
   expect(countByFilter(ONE_OF_EACH)).toEqual({
     All: 7,

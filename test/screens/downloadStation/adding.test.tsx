@@ -27,6 +27,23 @@ test("a fresh install adds to Download Station's own default folder", async () =
   expect(nas.downloadStation.tasks()).toMatchObject([{ destination: 'downloads' }])
 })
 
+test('a folder that a task was sent to is offered the next time', async () => {
+  const { nas } = await openSheet()
+  const [first, second] = numberedLinks(2)
+  await tap(/^Destination/)
+  await chooseFolder('video')
+  await add(first)
+  await screen.findByText('Added')
+  await tap('Add task')
+
+  await tap('video', 'radio')
+  await add(second)
+
+  await waitFor(() =>
+    expect(nas.downloadStation.tasks()[1]).toMatchObject({ destination: 'video' }),
+  )
+})
+
 test('Paste puts the copied text on a line of its own', async () => {
   const { phone } = await openSheet()
   const [typed, copied] = numberedLinks(2)

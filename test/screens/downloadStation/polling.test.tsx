@@ -88,3 +88,28 @@ test('with 1,200 tasks of which 5 are moving, a poll renders only those 5 again'
     tasks.slice(0, 5).map(({ title }) => title),
   )
 })
+
+describe('a task that finishes while another tab is open', () => {
+  async function finishOutOfSight() {
+    const nas = await startNas({ now: () => 1_800_000_000_000 })
+    nas.downloadStation.addFinished()
+    nas.downloadStation.add({ bytesPerSecond: 100 })
+    await openList(nas)
+    await tap('Settings', 'tab')
+    nas.clock.advance(60_000)
+    await passPollInterval(60_000)
+    return screen.findByLabelText('1 newly finished')
+  }
+
+  test('is counted on the tab within a minute', async () => {
+    expect(await finishOutOfSight()).toBeOnTheScreen()
+  })
+
+  test('is no longer counted once the user has looked', async () => {
+    await finishOutOfSight()
+
+    await tap(/Downloads/, 'tab')
+
+    await waitFor(() => expect(screen.queryByLabelText('1 newly finished')).toBeNull())
+  })
+})

@@ -114,6 +114,14 @@ describe('a create that gets no answer', () => {
     await eventually(() => expect(linksOn(nas)).toEqual([LINK]))
   })
 
+  test('is not sent again while a task in the list is unreadable', async () => {
+    const { nas, outbox, place } = await startDownloads()
+    nas.downloadStation.add({ title: null })
+    nas.inject(CREATE, { kind: 'dropBefore' })
+
+    expect(outcomes(await outbox.send(place, [LINK]))).toEqual(['unknown'])
+  })
+
   test('is left to the user after three tries', async () => {
     const { nas, outbox, place } = await startDownloads()
     nas.inject(CREATE, { kind: 'html', status: 502 }, Infinity)

@@ -97,14 +97,3 @@ test('a delete that was tried offline is not sent when the network returns', asy
 
   expect(nas.callsTo(DELETE.api, 'delete')).toEqual([])
 })
-
-test('removing files has their folder listed again', async () => {
-  const { nas, core, tasks, serverId } = await startDownloads()
-  const { id } = nas.downloadStation.addFinished({ title: 'debian.iso' })
-  const changed = []
-  core.folderChanges.subscribe((folder) => changed.push(folder))
-
-  await tasks.remove(serverId, [id], ['/downloads/debian.iso'])
-
-  expect(changed).toEqual([{ serverId, path: '/downloads' }])
-})

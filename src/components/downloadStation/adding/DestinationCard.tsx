@@ -8,6 +8,7 @@ import { useNeedsPassword, useServer } from '@/context/useServers'
 import { defaultDestinationOn } from '@/lib/downloadStation/quickShare'
 import type { ServerPath } from '@/types/files'
 
+import RecentFolders from './RecentFolders'
 import TaskFolderRow from './TaskFolderRow'
 
 interface Props {
@@ -41,6 +42,7 @@ export default function DestinationCard({ destination, disabled, onChange }: Pro
           disabled={disabled || !server}
           onChange={onChange}
         />
+        <RecentFolders destination={destination} disabled={disabled} onChange={onChange} />
       </GroupCard>
       {needsPassword && (
         <Banner

@@ -24,7 +24,7 @@ export interface Sending {
 
 /** The destination and the sending state of a sheet that adds tasks. */
 export function useSending(initialDestination: ServerPath): Sending {
-  const { toasts } = useCore()
+  const { toasts, downloadStation } = useCore()
   const pickFolder = useDestinationPicker()
   const offerAsDefault = useDefaultFolderOffer()
   const [destination, setDestination] = useState(initialDestination)
@@ -37,6 +37,8 @@ export function useSending(initialDestination: ServerPath): Sending {
     send: Send<Outcome>,
   ): Promise<Outcome> {
     const outcome = await send(target)
+    const wasAdded = outcome.results.some((result) => result.outcome === 'added')
+    if (wasAdded) downloadStation.history.addRecentFolder(target)
     if (!outcome.lacksDefaultFolder) return outcome
 
     if (target.path === ROOT) {
@@ -48,9 +50,7 @@ export function useSending(initialDestination: ServerPath): Sending {
       setDestination({ ...target, path })
       return sendTo({ ...target, path }, send)
     }
-    if (outcome.results.some((result) => result.outcome === 'added')) {
-      offerAsDefault(target).catch(toasts.showError)
-    }
+    if (wasAdded) offerAsDefault(target).catch(toasts.showError)
     return outcome
   }
 

@@ -1,4 +1,3 @@
-import { waitForNextPoll } from '@/lib/waiting'
 import type { CachedValue } from '@/types/cachedValue'
 import type { AccountStore } from '@/types/credential'
 import type { NasClient } from '@/types/nasClient'
@@ -11,13 +10,7 @@ import { type CallGuard, guardDsm, readNasId } from './core/identity'
 import { createSessions } from './core/sessions'
 import { type AskForCode, createSignIn } from './core/signIn'
 import { type ConnectionListener, createTransport } from './core/transport'
-import { addTask } from './downloadStation/addTask'
-import { changeTask, changeTasks } from './downloadStation/changeTasks'
-import { deleteTask, deleteTasks } from './downloadStation/deleteTasks'
-import { readDefaultFolder, setDefaultFolder } from './downloadStation/destination'
-import { findTaskFiles } from './downloadStation/findTaskFiles'
-import { listTasks } from './downloadStation/listTasks'
-import { discardTorrent, startTorrent, uploadTorrent } from './downloadStation/torrents'
+import { createDownloadStationCalls } from './downloadStation/downloadStationCalls'
 import { measureFolder, readDetails } from './fileStation/details'
 import { createDownloader } from './fileStation/download'
 import { addFavourite, listFavourites, removeFavourite } from './fileStation/favourites'
@@ -70,10 +63,6 @@ export function createNasClient({
   const dsm = guardDsm(unguardedDsm, guardCall)
   const serviceStatus = createServiceReader(dsm)
 
-  function betweenPolls(signal = new AbortController().signal): () => Promise<void> {
-    return () => waitForNextPoll(services, signal)
-  }
-
   return {
     login: async (username, password, code) => (await sessions.login(username, password, code)).id,
     readNasId: () => readNasId(unguardedDsm),
@@ -112,26 +101,7 @@ export function createNasClient({
     createSharedLink: (path, options) => createLink(dsm, path, options),
     revokeSharedLink: (id) => revokeLink(dsm, id),
 
-    listTasks: (signal) => listTasks(dsm, signal),
-    addTask: (uri, dest) => addTask(dsm, uri, dest),
-    pause: (id) => changeTask(dsm, 'pause', id),
-    resume: (id) => changeTask(dsm, 'resume', id),
-    changeTasks: (action, ids) => changeTasks(dsm, action, ids),
-    findTaskFiles: (ids, signal) => findTaskFiles(dsm, ids, betweenPolls(signal)),
-    deleteTask: (id, withFiles) => deleteTask(dsm, id, withFiles, betweenPolls()),
-    deleteTasks: (ids, paths, signal) =>
-      deleteTasks(dsm, {
-        ids,
-        agreedPaths: new Set(paths),
-        betweenPolls: betweenPolls(signal),
-        signal,
-      }),
-    defaultTaskFolder: () => readDefaultFolder(dsm),
-    setDefaultTaskFolder: (folder) => setDefaultFolder(dsm, folder),
-    uploadTorrent: (path, folder) => uploadTorrent(dsm, services.fileTransport, path, folder),
-    startTorrent: (draftId, folder, fileIndexes) =>
-      startTorrent(dsm, { draftId, folder, fileIndexes, betweenPolls: betweenPolls() }),
-    discardTorrent: (draftId) => discardTorrent(dsm, draftId),
+    ...createDownloadStationCalls(dsm, services),
 
     serviceStatus,
     syncStatus: () => Promise.all([serviceStatus('drive'), serviceStatus('cloudStation')]),

@@ -22,6 +22,7 @@ export const API_VERSIONS = {
   'SYNO.DownloadStation.Info': 2,
   'SYNO.DownloadStation.Task': 3,
   'SYNO.DownloadStation2.Task': 2,
+  'SYNO.DownloadStation2.Task.BT.File': 2,
   'SYNO.DownloadStation2.Task.List': 2,
   'SYNO.DownloadStation2.Task.List.Polling': 2,
 

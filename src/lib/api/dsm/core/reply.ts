@@ -1,15 +1,13 @@
 import * as v from 'valibot'
 
 import { NasError } from '@/lib/api/nasError'
-import { appError, describeErrorCode } from '@/lib/errorCodes'
+import { describeErrorCode } from '@/lib/errorCodes'
 import type { HttpResponse } from '@/types/http'
 
 import { dsmError } from './dsmError'
 import { fieldOf } from './rows'
 
 export type ReplySchema<Data> = v.GenericSchema<unknown, Data>
-
-const MAX_REPLY_LENGTH = 16 * 1024 * 1024
 
 const failureSchema = v.object({
   code: v.number(),
@@ -32,9 +30,6 @@ export function readReply<Data>(
   response: Pick<HttpResponse, 'status' | 'body'>,
   schema: ReplySchema<Data>,
 ): Data {
-  if (response.body.length > MAX_REPLY_LENGTH) {
-    throw appError('replyTooLarge')
-  }
   const envelope = v.safeParse(envelopeSchema, response.body)
   if (!envelope.success) throw notDsmError(response.status)
 

@@ -7,7 +7,8 @@ import { dsmError } from '@/lib/api/dsm/core/dsmError'
 import { hasCode, hasKind } from '@/lib/api/nasError'
 import type { TaskAction, TaskAnswer, TaskStatus } from '@/types/downloadStation'
 
-import { listTasks, TASK_API } from './listTasks'
+import type { TaskLister } from './listTasks'
+import { TASK_API } from './taskRow'
 
 const IDS_PER_REQUEST = 500
 const NOTHING_TO_PAUSE = 101
@@ -24,33 +25,30 @@ const IS_ACHIEVED: Record<TaskAction, (status?: TaskStatus) => boolean> = {
   delete: (status) => status === undefined,
 }
 
-export async function changeTask(dsm: Dsm, action: TaskAction, id: string): Promise<void> {
-  const [{ error }] = await changeTasks(dsm, action, [id])
+export async function changeTask(
+  dsm: Dsm,
+  lister: TaskLister,
+  action: TaskAction,
+  id: string,
+): Promise<void> {
+  const [{ error }] = await changeTasks(dsm, lister, action, [id])
   if (error) throw error
 }
 
 export async function changeTasks(
   dsm: Dsm,
-  action: TaskAction,
-  ids: string[],
-): Promise<TaskAnswer[]> {
-  return checkAgainstList(dsm, action, await sendAction(dsm, action, ids))
-}
-
-/** The NAS's own answer for each task. */
-export async function sendAction(
-  dsm: Dsm,
+  lister: TaskLister,
   action: TaskAction,
   ids: string[],
 ): Promise<TaskAnswer[]> {
   const batches = chunk(ids, IDS_PER_REQUEST)
   const answers = await pLimit(1).map(batches, (batch) => sendBatch(dsm, action, batch))
-  return answers.flat()
+  return checkAgainstList(lister, action, answers.flat())
 }
 
 /** A refusal or a lost answer is no error if the task is as it was meant to become. */
-export async function checkAgainstList(
-  dsm: Dsm,
+async function checkAgainstList(
+  lister: TaskLister,
   action: TaskAction,
   answers: TaskAnswer[],
 ): Promise<TaskAnswer[]> {
@@ -58,13 +56,13 @@ export async function checkAgainstList(
     hasCode(error, WRONG_STATE) || hasKind(error, 'answerLost', 'notFound')
   if (!answers.some(needsCheck)) return answers
 
-  const [, tasks] = await attemptAsync(() => listTasks(dsm))
-  if (!tasks) return answers
-  const statuses = new Map(tasks.map(({ id, status }) => [id, status]))
-  return answers.map(({ id, error }) => ({
-    id,
-    error: IS_ACHIEVED[action](statuses.get(id)) ? null : error,
-  }))
+  const [, list] = await attemptAsync(() => lister.read())
+  if (!list) return answers
+  const statuses = new Map(list.tasks.map(({ id, status }) => [id, status]))
+  return answers.map(({ id, error }) => {
+    const isKnown = statuses.has(id) || list.unreadableCount === 0
+    return { id, error: isKnown && IS_ACHIEVED[action](statuses.get(id)) ? null : error }
+  })
 }
 
 async function sendBatch(dsm: Dsm, action: TaskAction, ids: string[]): Promise<TaskAnswer[]> {

@@ -2,10 +2,11 @@ import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { dsmError } from '@/lib/api/dsm/core/dsmError'
-import { NasError } from '@/lib/api/nasError'
+import type { NasError } from '@/lib/api/nasError'
 import { assertDestination } from '@/lib/files/guards'
 
 import { withAvailabilityErrors } from './availability'
+import { writeAndReadBack } from './writeAndReadBack'
 
 const OUTER_SLASHES = /^\/+|\/+$/g
 
@@ -34,9 +35,9 @@ export async function readDefaultFolder(dsm: Dsm): Promise<string | null> {
 
 export async function setDefaultFolder(dsm: Dsm, folder: string): Promise<void> {
   const params = { default_destination: toDestination(folder) }
-  await dsm.write({ api, method: 'setserverconfig', params, schema: v.unknown() })
-  // Synology's guide reserves this call for administrators, so its success is not taken on trust.
-  if ((await readDefaultFolder(dsm)) !== toFolder(folder)) {
-    throw new NasError('refused', 'Download Station did not keep that folder. Set it in DSM.')
-  }
+  await writeAndReadBack(
+    dsm.write({ api, method: 'setserverconfig', params, schema: v.unknown() }),
+    'Download Station did not keep that folder. Set it in DSM.',
+    async () => (await readDefaultFolder(dsm)) === toFolder(folder),
+  )
 }

@@ -1,93 +1,139 @@
 import { chunk, delay } from 'es-toolkit'
+import pLimit from 'p-limit'
 import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
-import { NasError } from '@/lib/api/nasError'
-import type { DownloadTask } from '@/types/downloadStation'
+import { rowsOf } from '@/lib/api/dsm/core/rows'
+import type { DownloadTask, TaskList, TaskListOptions } from '@/types/downloadStation'
 
 import { withAvailabilityErrors } from './availability'
-import { toFolder } from './destination'
-import { readStatus } from './taskStatus'
+import { TASK_API, taskSchema, toDownloadTask } from './taskRow'
 
-/** Version 1 of the older DownloadStation API is the one that every DSM release answers alike. */
-export const TASK_API = { api: 'SYNO.DownloadStation.Task', version: 1 } as const
-
+// At 8 KiB a link, a page stays far below the limit for one reply.
+const PAGE_SIZE = 500
+const PAGES_AT_ONCE = 4
+// Reading this many tasks again costs less than another request.
+const LONGEST_GAP = 20
 const ROWS_PER_SLICE = 1500
 
-// Releases differ in whether sizes and statuses are numbers or text.
-const numberOrText = v.custom<number | string>(
-  (value) => typeof value === 'number' || typeof value === 'string',
-)
+/** A task's details are its link, folder and times. A magnet link is most of a task's bytes. */
+export interface TaskLister {
+  /** Asks for every task's progress, and for the details only of new ones and those that changed. */
+  read: (options?: TaskListOptions) => Promise<TaskList>
+  /** Takes details that were read elsewhere. */
+  remember: (task: DownloadTask) => void
+}
 
-const detailSchema = v.object({
-  uri: v.nullish(v.string()),
-  destination: v.nullish(v.string()),
-  create_time: v.nullish(numberOrText),
-})
+type Page = { offset: number; limit: number }
 
-const transferSchema = v.object({
-  size_downloaded: numberOrText,
-  speed_download: numberOrText,
-  speed_upload: v.nullish(numberOrText),
-})
-
-const taskSchema = v.object({
-  id: v.string(),
-  title: v.string(),
-  type: v.string(),
-  size: numberOrText,
-  status: numberOrText,
-  status_extra: v.nullish(v.object({ error_detail: v.nullish(numberOrText) })),
-  additional: v.nullish(
-    v.object({ detail: v.nullish(detailSchema), transfer: v.nullish(transferSchema) }),
-  ),
-})
-
-const rowsSchema = v.array(v.unknown())
+const taskRows = rowsOf(taskSchema)
+const pageSchema = listOf(taskRows)
 
 /** The rows are not checked here, because `readTasks` checks them in slices. */
-export const taskListSchema = v.pipe(
-  v.union([v.object({ tasks: rowsSchema }), v.object({ task: rowsSchema })]),
-  v.transform((data) => ('tasks' in data ? data.tasks : data.task)),
-)
+export const taskListSchema = listOf(v.array(v.unknown()))
 
-export async function listTasks(dsm: Dsm, signal?: AbortSignal): Promise<DownloadTask[]> {
-  const params = { limit: -1, additional: ['detail', 'transfer'] }
-  const call = { ...TASK_API, method: 'list', params, schema: taskListSchema, signal }
-  return readTasks(await withAvailabilityErrors(dsm, dsm.read(call)))
+export function createTaskLister(dsm: Dsm): TaskLister {
+  const remembered = new Map<string, DownloadTask>()
+  const remember = (task: DownloadTask) => void remembered.set(task.id, task)
+
+  /** One request for all, since paging a list that changes could miss a task. */
+  async function readProgress(signal?: AbortSignal): Promise<TaskList> {
+    const params = { limit: -1, additional: ['transfer'] }
+    const call = { ...TASK_API, method: 'list', params, schema: taskListSchema, signal }
+    return readTasks((await dsm.read(call)).tasks)
+  }
+
+  async function readDetails(page: Page, signal?: AbortSignal): Promise<TaskList> {
+    const params = { ...page, additional: ['detail', 'transfer'] }
+    const call = { ...TASK_API, method: 'list', params, schema: pageSchema, signal }
+    const { rows, unreadableCount } = (await dsm.read(call)).tasks
+    const tasks = rows.map(toDownloadTask)
+    tasks.forEach(remember)
+    return { tasks, unreadableCount }
+  }
+
+  function lacksDetails({ id, title, status }: DownloadTask): boolean {
+    const known = remembered.get(id)
+    return known?.title !== title || known.status !== status
+  }
+
+  function withDetails(task: DownloadTask): DownloadTask | [] {
+    const known = remembered.get(task.id)
+    if (!known) return []
+    const { uri, destination, createdAt, completedAt } = known
+    return { ...task, uri, destination, createdAt, completedAt }
+  }
+
+  function forgetAllBut(tasks: DownloadTask[]): void {
+    const ids = new Set(tasks.map(({ id }) => id))
+    remembered.forEach((_, id) => ids.has(id) || remembered.delete(id))
+  }
+
+  async function poll(signal?: AbortSignal, mayRepeat = true): Promise<TaskList> {
+    const progress = await readProgress(signal)
+    const pages = pagesCovering(progress, lacksDetails)
+    await pLimit(PAGES_AT_ONCE).map(pages, (page) => readDetails(page, signal))
+
+    const tasks = progress.tasks.flatMap(withDetails)
+    // A task that was deleted between the two reads moves others off their page.
+    const missedCount = progress.tasks.length - tasks.length
+    if (missedCount > 0 && mayRepeat) return poll(signal, false)
+    if (remembered.size > tasks.length) forgetAllBut(tasks)
+    return { tasks, unreadableCount: progress.unreadableCount + missedCount }
+  }
+
+  async function read(signal?: AbortSignal): Promise<TaskList> {
+    if (remembered.size > 0) return poll(signal)
+    // Most lists fit on one page, and then show after one request.
+    const first = await readDetails({ offset: 0, limit: PAGE_SIZE }, signal)
+    return first.tasks.length + first.unreadableCount < PAGE_SIZE ? first : poll(signal)
+  }
+
+  return {
+    remember,
+    async read({ afresh, signal } = {}) {
+      if (!afresh) return withAvailabilityErrors(dsm, read(signal))
+      const list = await createTaskLister(dsm).read({ signal })
+      list.tasks.forEach(remember)
+      return list
+    },
+  }
 }
 
 /** A long list is read in slices, so that the screen keeps answering during each poll. */
-export async function readTasks(rows: unknown[]): Promise<DownloadTask[]> {
+export async function readTasks(rows: unknown[]): Promise<TaskList> {
   const tasks: DownloadTask[] = []
   for (const slice of chunk(rows, ROWS_PER_SLICE)) {
     if (tasks.length > 0) await delay(1)
-    const checked = v.safeParse(v.array(taskSchema), slice)
-    if (!checked.success) throw new NasError('refused', 'Farbay cannot read this list of tasks.')
-    tasks.push(...checked.output.map(toDownloadTask))
+    tasks.push(...v.parse(taskRows, slice).rows.map(toDownloadTask))
   }
-  return tasks
+  return { tasks, unreadableCount: rows.length - tasks.length }
 }
 
-function toDownloadTask(task: v.InferOutput<typeof taskSchema>): DownloadTask {
-  const { detail, transfer } = task.additional ?? {}
-  const { status, statusNote } = readStatus(task.status, task.status_extra?.error_detail)
-  return {
-    id: task.id,
-    title: task.title,
-    uri: detail?.uri ?? '',
-    type: task.type.toLowerCase(),
-    status,
-    statusNote,
-    size: toNumber(task.size),
-    downloaded: toNumber(transfer?.size_downloaded),
-    speed: toNumber(transfer?.speed_download),
-    uploadSpeed: toNumber(transfer?.speed_upload),
-    destination: toFolder(detail?.destination ?? ''),
-    createdAt: toNumber(detail?.create_time) * 1000,
-  }
+function pagesCovering(
+  { tasks, unreadableCount }: TaskList,
+  isWanted: (task: DownloadTask) => boolean,
+): Page[] {
+  const runs: { first: number; last: number }[] = []
+  tasks.forEach((task, index) => {
+    if (!isWanted(task)) return
+    const run = runs.at(-1)
+    if (run && index - run.last <= LONGEST_GAP && index - run.first < PAGE_SIZE) run.last = index
+    else runs.push({ first: index, last: index })
+  })
+  // DSM's offsets count the unreadable rows too, so a task can lie that much further on.
+  return runs.map(({ first, last }) => ({
+    offset: first,
+    limit: last - first + 1 + unreadableCount,
+  }))
 }
 
-function toNumber(value: number | string | null | undefined): number {
-  return Number(value) || 0
+function listOf<Rows>(
+  rows: v.GenericSchema<unknown, Rows>,
+): v.GenericSchema<unknown, { tasks: Rows }> {
+  return v.pipe(
+    v.looseObject({}),
+    v.transform(({ tasks, task }) => ({ tasks: tasks ?? task })),
+    v.object({ tasks: rows }),
+  )
 }

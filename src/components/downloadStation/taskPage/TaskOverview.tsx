@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native'
+
+import AppText from '@/components/common/AppText'
+import GroupCard from '@/components/common/GroupCard'
+import SettingRow from '@/components/common/SettingRow'
+import { useDialogs } from '@/components/common/useDialogs'
+import { useShowDestination } from '@/components/downloadStation/useShowDestination'
+import { useCore } from '@/context/useCore'
+import { titleOf } from '@/lib/downloadStation/describeTask'
+import { isComplete } from '@/lib/downloadStation/taskRules'
+import type { DetailedServerTask } from '@/types/downloadStation'
+
+import DiagnosisCard from './DiagnosisCard'
+import ProgressCard from './ProgressCard'
+import { useRemedies } from './useRemedies'
+
+interface Props {
+  task: DetailedServerTask
+}
+
+export default function TaskOverview({ task }: Props) {
+  const { services, toasts } = useCore()
+  const { showMenu } = useDialogs()
+  const remedies = useRemedies(task)
+  const showDestination = useShowDestination()
+  const isSaved = isComplete(task) || task.status === 'finishing'
+  // The task of an uploaded torrent has a plain name in place of a link.
+  const hasLink = /^\w+:\S/.test(task.uri)
+
+  const showInFiles = () => showDestination(task)
+  const copyLink = () =>
+    services.pasteboard.write(task.uri).then(() => toasts.show('Link copied'), toasts.showError)
+
+  function openDestinationMenu(): void {
+    showMenu({
+      title: task.destination,
+      actions: [
+        { glyph: 'folderOpen', label: 'Show in Files', onPress: showInFiles },
+        {
+          glyph: 'edit',
+          label: 'Choose another folder…',
+          onPress: () => remedies.apply('changeDestination'),
+        },
+      ],
+    })
+  }
+
+  return (
+    <View style={styles.overview}>
+      <AppText role="heading" variant="header" selectable numberOfLines={5}>
+        {titleOf(task)}
+      </AppText>
+      <DiagnosisCard task={task} remedies={remedies} />
+      <ProgressCard task={task} />
+      <GroupCard style={styles.rows}>
+        <SettingRow
+          glyph="folder"
+          label={isSaved ? 'Show in Files' : 'Destination'}
+          hint={task.destination}
+          onPress={isSaved ? showInFiles : openDestinationMenu}
+        />
+        {hasLink && <SettingRow glyph="link" label="Copy link" onPress={copyLink} />}
+      </GroupCard>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: 12 },
+  rows: { gap: 0, paddingVertical: 6 },
+})
