@@ -78,10 +78,6 @@ export function countItems(groups: Items[]): number {
   return sumBy(groups, ({ count }) => count)
 }
 
-export function isAllDone({ results }: Results): boolean {
-  return results.every(({ status }) => status === 'done')
-}
-
 /**
  * The results that need the user's attention. Skipped and cancelled items were the user's own
  * choice.
