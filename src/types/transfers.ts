@@ -29,7 +29,8 @@ export interface TransferCalls {
   upload: (source: LocalUri, folder: string, options?: UploadOptions) => Promise<void>
   /**
    * Fetches a file, or a folder as a zip. Nothing is at `destination` until it has been checked.
-   * Another call for the same destination goes on from where this one broke off.
+   * Another call for the same destination goes on from where this one broke off. It keeps its
+   * own files beside the destination, so give it a folder to itself, and remove that afterwards.
    */
   download: (
     path: string,

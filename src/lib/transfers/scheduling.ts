@@ -12,9 +12,10 @@ export interface Lanes {
   take: (mayStart: (transfer: Transfer) => boolean) => Transfer | null
 }
 
-// For each server. Android allows five requests to a host, and one is left for browsing. More large
-// transfers only slow the NAS.
-const AT_ONCE = 4
+// For each server. Android runs no more than five downloads from a host. Writing costs the NAS more
+// than reading, and further large transfers only slow it.
+const AT_ONCE = 5
+const UPLOADS_AT_ONCE = 4
 const LARGE_AT_ONCE = 2
 
 const MAX_TRIES_WITHOUT_PROGRESS = 5
@@ -79,14 +80,19 @@ export function hasSlotFor(
 ): boolean {
   const onServer = running.filter(({ serverId }) => serverId === transfer.serverId)
   if (onServer.length >= AT_ONCE) return false
+  if (isUpload(transfer) && onServer.filter(isUpload).length >= UPLOADS_AT_ONCE) return false
   if (!isLarge(transfer)) return true
 
   const isSecondCopy = copiesUploads && sendsLargeFile(transfer) && running.some(sendsLargeFile)
   return onServer.filter(isLarge).length < LARGE_AT_ONCE && !isSecondCopy
 }
 
+function isUpload({ direction }: Transfer): boolean {
+  return direction === 'up'
+}
+
 function sendsLargeFile(transfer: Transfer): boolean {
-  return transfer.direction === 'up' && isLarge(transfer) && !transfer.replacement?.isSwapping
+  return isUpload(transfer) && isLarge(transfer) && !transfer.replacement?.isSwapping
 }
 
 export function createRetryBudget(): RetryBudget {

@@ -10,7 +10,7 @@ import { clientUnlessStopped } from './transferAttempt'
 
 /**
  * The servers whose transfers stay queued until they answer. Each is tried now and then with one
- * small request, so it takes no slot from other servers.
+ * small request, instead of with its files.
  */
 export interface WaitingServers {
   /** By server id, why its transfers wait. */

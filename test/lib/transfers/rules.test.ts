@@ -20,11 +20,16 @@ const transfer = (fields: Partial<Transfer>) =>
 describe('a slot', () => {
   const small = transfer({ bytesTotal: 16 * MIB })
   const large = transfer({ bytesTotal: 16 * MIB + 1 })
+  const download = transfer({ direction: 'down' })
   const folder = transfer({ direction: 'down', isFolder: true })
 
   test.each([
     ['is free for a fourth transfer', small, [small, large, large], false, true],
-    ['is not free for a fifth', small, [small, small, small, small], false, false],
+    ['is not free for a fifth upload', small, Array(4).fill(small), false, false],
+    ['is free for a fifth download', download, Array(4).fill(download), false, true],
+    ['is not free for a sixth', download, Array(5).fill(download), false, false],
+    ['is free for an upload beside four downloads', small, Array(4).fill(download), false, true],
+    ['is free on another server', transfer({ serverId: '2' }), Array(4).fill(small), false, true],
     ['is free for a second large one', large, [large], false, true],
     ['is not free for a third large one', large, [large, folder], false, false],
     ['is not free for a second large upload that needs a copy', large, [large], true, false],

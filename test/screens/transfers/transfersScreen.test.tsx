@@ -94,6 +94,20 @@ test('Retry asks what to do about a name that was taken meanwhile', async () => 
   await waitFor(() => expect(app.onNas()).toEqual({ 'a.txt': 'new' }))
 })
 
+test('uploads that wait for room go on after Retry', async () => {
+  const app = await startTransfers()
+  const full = app.nas.inject(UPLOAD, { kind: 'error', code: 416 }, Infinity)
+  await app.upload({ a: '', b: '', c: '', d: '', e: '', f: '' })
+  await openTransfersAfter(app)
+  await screen.findByText(/^Waiting for Home. The server's disk is full/)
+  await waitFor(() => expect(screen.getAllByText('Waiting · 0 B')).toHaveLength(6))
+  full.release()
+
+  await tap('Retry')
+
+  await waitFor(() => expect(app.nas.files.names('/docs')).toHaveLength(6))
+})
+
 test('transfers that wait for a password go on once it is entered', async () => {
   const app = await startTransfers()
   app.nas.setPassword(ACCOUNTS.owner.username, 'changed')
@@ -165,7 +179,7 @@ describe('with 1,000 transfers queued, a progress event', () => {
     await app.transfers.download(app.serverId, entries)
     await openTransfersAfter(app)
     await screen.findByRole('heading', { name: 'In progress' })
-    await waitFor(() => expect(requests).toHaveLength(4))
+    await waitFor(() => expect(requests).toHaveLength(5))
     return { phone: app.phone, reportProgress: () => act(async () => requests[0].onProgress?.(2)) }
   }
 

@@ -57,12 +57,10 @@ export function createDownloader(
     const attempt = attemptAt(download, listed)
     const now = await batch.fetchAndLookUp(download.path, async () => {
       await fetchPart(attempt, batch)
-      const isWhole = await keepIfWhole(attempt)
-      if (isWhole) download.onFetched?.()
-      return isWhole
+      download.onFetched?.()
+      return keepIfWhole(attempt)
     })
-    if (!now) return downloadAlone(download)
-    if (!isUnchanged(attempt, now)) return oneAtATime(downloadAlone, download)
+    if (!now || !isUnchanged(attempt, now)) return oneAtATime(downloadAlone, download)
     await moveToDestination(attempt)
     return { wasChanging: false }
   }
@@ -108,7 +106,6 @@ async function moveToDestination({
 }: Attempt): Promise<void> {
   if (signal?.aborted) throw cancelledError()
   await localFiles.move(part, destination)
-  localFiles.remove(parentOf(part))
 }
 
 async function keepIfWhole(attempt: Attempt): Promise<boolean> {
