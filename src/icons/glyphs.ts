@@ -36,6 +36,7 @@ import HardDrive from 'lucide-react-native/icons/hard-drive'
 import Images from 'lucide-react-native/icons/images'
 import Info from 'lucide-react-native/icons/info'
 import KeyRound from 'lucide-react-native/icons/key-round'
+import Keyboard from 'lucide-react-native/icons/keyboard'
 import LayoutGrid from 'lucide-react-native/icons/layout-grid'
 import Link from 'lucide-react-native/icons/link'
 import List from 'lucide-react-native/icons/list'
@@ -105,6 +106,7 @@ export const GLYPHS = {
   image: FileImage,
   info: Info,
   key: KeyRound,
+  keyboard: Keyboard,
   link: Link,
   list: List,
   lock: Lock,

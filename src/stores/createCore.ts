@@ -10,9 +10,11 @@ import { createFavourites, type Favourites } from './favourites'
 import { createFiles, type Files } from './files/createFiles'
 import { createMusic, type Music } from './music/createMusic'
 import { createPlayerStore, type PlayerStore } from './player/playerStore'
+import { createDrafts, type Drafts } from './preview/drafts'
 import { createFileCache, type FileCache } from './preview/fileCache'
 import { createFolderEncodings, type FolderEncodings } from './preview/folderEncodings'
-import { createPreviews, type Previews } from './previews'
+import { createPreviews, type Previews } from './preview/previews'
+import { createSaveDraft, type SaveDraft } from './preview/saveDraft'
 import { createSearches, type Searches } from './search/createSearches'
 import { startServerCleanup } from './servers/serverCleanup'
 import { createTransfers, type Transfers } from './transfers/createTransfers'
@@ -28,6 +30,8 @@ export interface Core extends CoreDeps {
   player: PlayerStore
   music: Music
   previews: Previews
+  drafts: Drafts
+  saveDraft: SaveDraft
   searches: Searches
   favourites: Favourites
   activateServer: (serverId: string) => void
@@ -45,7 +49,9 @@ export function createCore(services: Services): Core {
   const fileCache = createFileCache(deps)
   const encodings = createFolderEncodings(deps)
   const player = createPlayerStore(deps)
-  const previews = createPreviews(deps)
+  const previews = createPreviews(deps, fileCache)
+  const drafts = createDrafts(deps)
+  const saveDraft = createSaveDraft(deps, transfers, drafts)
   const music = createMusic(deps, fileCache)
   const searches = createSearches(deps)
   const favourites = createFavourites(deps)
@@ -61,6 +67,8 @@ export function createCore(services: Services): Core {
     player,
     music,
     previews,
+    drafts,
+    saveDraft,
     searches,
     favourites,
     activateServer(serverId) {

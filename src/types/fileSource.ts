@@ -1,16 +1,21 @@
 import type { Unsubscribe } from './device'
 import type { FileEntry } from './files'
 import type { LocalPath } from './localFiles'
+import type { Stream } from './player'
 
 export interface LocalCopy {
   /** It ends in the file's own name, which another app shows and takes the type from. */
   path: LocalPath
+  /** The file was being written to, as a log is, and this is how it stood. */
+  wasChanging: boolean
 }
 
 /** Where a viewer gets its files, so that it need not know of servers. */
 export interface FileSource {
   /** For a NAS, the id of its server. */
   id: string
+  list: (folder: string, signal?: AbortSignal) => Promise<FileEntry[]>
+  openStream: (path: string, signal?: AbortSignal) => Promise<Stream>
   /** The file as it is now, since a listing may be old. */
   refresh: (entry: FileEntry) => Promise<FileEntry>
   fetch: (entry: FileEntry, signal?: AbortSignal) => Promise<LocalCopy>

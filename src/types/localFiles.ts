@@ -26,6 +26,7 @@ export interface LocalFiles {
   readText: (uri: LocalUri) => Promise<string>
   readBytes: (path: LocalPath, offset: number, length: number) => Promise<Uint8Array>
   writeText: (path: LocalPath, text: string) => void
+  writeBytes: (path: LocalPath, bytes: Uint8Array) => void
   copy: (from: LocalUri, to: LocalPath) => Promise<void>
   move: (from: LocalPath, to: LocalPath) => Promise<void>
   /** Removes a file or a whole folder, if it is there. */
@@ -72,6 +73,10 @@ export interface FileDialogs {
   pickDocuments: (options: { multiple: boolean }) => Promise<PickedFile[]>
   pickPhotos: () => Promise<PickedFile[]>
   share: (path: LocalPath) => Promise<void>
+  /** Offers the apps that can open the file. */
+  openIn: (path: LocalPath) => Promise<void>
+  /** Shows the file in the system's viewer, or shares it if there is none for its type. */
+  view: (path: LocalPath) => Promise<void>
   /**
    * Asks for a folder and copies the files there. Resolves to false if the user cancels. It is null
    * on iOS, where the Files app shows the app's documents.

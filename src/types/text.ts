@@ -19,3 +19,13 @@ export type TextEncoding =
 
 /** A byte-order mark overrules `encoding` and is dropped. Bytes that do not fit become U+FFFD. */
 export type DecodeText = (bytes: Uint8Array, encoding: TextEncoding) => Promise<string>
+
+/** A file's text as it is edited, with all that it takes to write the file again. */
+export interface Draft {
+  /** Its lines end in LF, whatever the file's do. */
+  text: string
+  lineEnding: '\n' | '\r\n' | '\r'
+  hasByteOrderMark: boolean
+  /** The size and time of the file that the text came from. */
+  baseVersion: string
+}

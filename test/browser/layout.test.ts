@@ -15,7 +15,7 @@ const SCREENS = {
   'a list of files': { taps: ALBUM, text: 'IMG_2240.jpg' },
   'a grid of files': { taps: [...ALBUM, 'Show as grid'], text: 'IMG_2240.jpg' },
   "a file's menu": { taps: [...ALBUM, 'More for IMG_2240.jpg'], text: 'Rename' },
-  'the photo viewer': { taps: [...ALBUM, 'IMG_2240.jpg', 'Preview'], text: '1 of 8' },
+  'the photo viewer': { taps: [...ALBUM, 'IMG_2240.jpg'], text: '1 of 8' },
   Downloads: { taps: ['Home', 'Downloads'], text: 'Downloading' },
   'Add task': { taps: ['Home', 'Downloads', 'Add task'], text: 'Destination' },
   Sync: { taps: ['Home', 'Sync'], text: 'Running' },

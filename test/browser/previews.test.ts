@@ -29,7 +29,7 @@ test.beforeEach(({ page }) => addDemoServers(page))
 test.describe('in the photo viewer', () => {
   test.beforeEach(async ({ page, preview }) => {
     range(1, 6).forEach((number) => preview.home.files.write(`/docs/2026/${number}.png`, PHOTO))
-    await tap(page, 'Home', 'docs', '2026', '1.png', 'Preview')
+    await tap(page, 'Home', 'docs', '2026', '1.png')
     await page.getByAltText('2.png').waitFor({ state: 'attached' })
   })
 
@@ -54,7 +54,7 @@ test('one line of 1 MiB scrolls to its end with little of it mounted', async ({
   preview,
 }) => {
   preview.home.files.write('/docs/2026/Line.txt', ' THE END'.padStart(1024 * 1024, 'x'))
-  await tap(page, 'Home', 'docs', '2026', 'Line.txt', 'Preview')
+  await tap(page, 'Home', 'docs', '2026', 'Line.txt')
   await page.mouse.move(200, 400)
 
   await expect(async () => {

@@ -25,6 +25,7 @@ export const browserLocalFiles: LocalFiles = {
     return new Uint8Array(await slice.arrayBuffer())
   },
   writeText: (path, text) => blobs.set(path, new Blob([text])),
+  writeBytes: (path, bytes) => blobs.set(path, new Blob([bytes.slice()])),
   copy: async (from, to) => void blobs.set(to, blobAt(from)),
   async move(from, to) {
     blobs.set(to, blobAt(from))

@@ -14,6 +14,8 @@ export const browserFileServices: FileServices = {
     pickDocuments: ({ multiple }) => pick(['*/*'], multiple),
     pickPhotos: () => pick(['image/*', 'video/*'], true),
     share: async (path) => saveToComputer(path),
+    openIn: async (path) => saveToComputer(path),
+    view: async (path) => (/\.pdf$/i.test(path) ? openPdfInTab(path) : saveToComputer(path)),
     async saveToFolder(paths) {
       paths.forEach(saveToComputer)
       return true
@@ -28,6 +30,10 @@ async function pick(type: string[], multiple: boolean): Promise<PickedFile[]> {
     blobs.set(uri, file)
     return { uri, name: file.name, size: file.size, mtime: file.lastModified }
   })
+}
+
+function openPdfInTab(path: LocalPath): void {
+  window.open(URL.createObjectURL(new Blob([blobAt(path)], { type: 'application/pdf' })))
 }
 
 function saveToComputer(path: LocalPath): void {

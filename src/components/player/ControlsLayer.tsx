@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native'
 import Animated from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import ViewerBar from '@/components/preview/ViewerBar'
 import ViewerButtons from '@/components/preview/ViewerButtons'
 import { GUTTER, READABLE_COLUMN } from '@/theme/metrics'
 import { usePalette } from '@/theme/usePalette'
 
 import type { VideoProps } from './usePlayback'
-import ViewerBar from './ViewerBar'
 
 const FADING = { transitionProperty: 'opacity', transitionDuration: 150 } as const
 
@@ -38,7 +38,7 @@ export default function ControlsLayer(props: Props) {
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
       <Animated.View aria-hidden={!isShown} style={[bar, { paddingTop: insets.top }]}>
-        <ViewerBar serverId={source.id} entry={entry}>
+        <ViewerBar entry={entry}>
           {barButton}
           {isLandscape && <View style={styles.fileButtons}>{fileButtons}</View>}
         </ViewerBar>

@@ -1,4 +1,5 @@
 import Button from '@/components/common/Button'
+import { useOtherApps } from '@/components/preview/useOtherApps'
 import { useFileDownloads } from '@/components/transfers/useFileDownloads'
 import type { FileEntry } from '@/types/files'
 
@@ -9,7 +10,8 @@ interface Props {
 
 /** Download and Open in, for a file that the app cannot show by itself. */
 export default function DownloadOffer({ serverId, entry }: Props) {
-  const { download, openIn } = useFileDownloads(serverId)
+  const { download } = useFileDownloads(serverId)
+  const { openIn } = useOtherApps(serverId)
   return (
     <>
       <Button glyph="download" label="Download" onPress={() => download([entry])} />

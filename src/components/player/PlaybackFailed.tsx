@@ -2,6 +2,7 @@ import Button from '@/components/common/Button'
 import EmptyState from '@/components/common/EmptyState'
 import Screen from '@/components/common/Screen'
 import { useAnnouncement } from '@/components/common/useAnnouncement'
+import ViewerBar from '@/components/preview/ViewerBar'
 import { useFileDownloads } from '@/components/transfers/useFileDownloads'
 import { useCore } from '@/context/useCore'
 import type { GlyphName } from '@/icons/glyphs'
@@ -9,7 +10,6 @@ import type { FileEntry } from '@/types/files'
 import type { PlaybackFailure } from '@/types/player'
 
 import DownloadOffer from './DownloadOffer'
-import ViewerBar from './ViewerBar'
 
 const GLYPHS: Record<PlaybackFailure['cause'], GlyphName> = {
   network: 'offline',
@@ -35,7 +35,7 @@ export default function PlaybackFailed({ serverId, entry, failure, onTryOtherPla
   useAnnouncement(`${title}. ${hint}`)
   return (
     <Screen>
-      <ViewerBar serverId={serverId} entry={entry} />
+      <ViewerBar entry={entry} />
       <EmptyState glyph={GLYPHS[cause]} title={title} hint={hint}>
         {cause === 'format' && <DownloadOffer serverId={serverId} entry={entry} />}
         {cause === 'format' && onTryOtherPlayer && (

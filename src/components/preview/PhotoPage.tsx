@@ -6,31 +6,31 @@ import { fitContainer } from 'react-native-zoom-toolkit'
 
 import LoadingNote from '@/components/player/LoadingNote'
 import { PreviewUnsupportedError } from '@/lib/preview/previewLimits'
-import { usePhoto } from '@/queries/usePreviews'
-import { useThumbnail } from '@/queries/useThumbnail'
+import { usePhoto, usePhotoThumbnail } from '@/queries/usePreviews'
 import type { FileEntry } from '@/types/files'
+import type { FileSource } from '@/types/fileSource'
 
 import PhotoFailed from './PhotoFailed'
 
 const CANNOT_DECODE = new PreviewUnsupportedError('This device cannot show this picture')
 
 interface Props {
-  serverId: string
+  source: FileSource
   entry: FileEntry
   /** While this is false, only the thumbnail is fetched. */
   isWanted: boolean
 }
 
 /** Takes the picture's own shape, so that a zoomed photo cannot be dragged off the screen. */
-export default function PhotoPage({ serverId, entry, isWanted }: Props) {
+export default function PhotoPage({ source, entry, isWanted }: Props) {
   const { width, height } = useSafeAreaFrame()
-  const { data: uri, error } = usePhoto(serverId, entry, isWanted)
-  const thumbnail = useThumbnail(serverId, entry)
+  const { data: uri, error } = usePhoto(source, entry, isWanted)
+  const { data: thumbnailUri } = usePhotoThumbnail(source, entry)
   const [aspectRatio, setAspectRatio] = useState<number | null>(null)
   const [phase, setPhase] = useState<'loading' | 'shown' | 'undecodable'>('loading')
   // Android decodes again at each change of size, and reports a ratio that is rounded anew.
-  const measure = ({ source }: ImageLoadEventData) =>
-    setAspectRatio((known) => known ?? source.width / source.height)
+  const measure = ({ source: picture }: ImageLoadEventData) =>
+    setAspectRatio((known) => known ?? picture.width / picture.height)
 
   if (error || phase === 'undecodable') {
     return (
@@ -46,10 +46,9 @@ export default function PhotoPage({ serverId, entry, isWanted }: Props) {
       {isLoading && (
         <Image
           testID="photo-thumbnail"
-          source={thumbnail.uri}
+          source={thumbnailUri}
           contentFit="contain"
           cachePolicy="memory"
-          onError={thumbnail.discard}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -7,13 +7,14 @@ import { describeNumber } from '@/lib/format'
 interface Props {
   index: number
   count: number
-  /** The folder has further pages, which may hold more photos. */
-  hasMore: boolean
+  /** False while the folder has further pages, which may hold more photos. */
+  isCountFinal: boolean
   onStep: (index: number) => void
 }
 
 /** Says which photo shows, and moves on for those who cannot swipe. */
-export default function PhotoStepper({ index, count, hasMore, onStep }: Props) {
+export default function PhotoStepper({ index, count, isCountFinal, onStep }: Props) {
+  const position = describeNumber(index + 1)
   return (
     <View style={styles.stepper}>
       <GlyphButton
@@ -25,7 +26,7 @@ export default function PhotoStepper({ index, count, hasMore, onStep }: Props) {
         onPress={() => onStep(index - 1)}
       />
       <AppText variant="label" style={styles.position}>
-        {`${describeNumber(index + 1)} of ${describeNumber(count)}${hasMore ? '+' : ''}`}
+        {isCountFinal ? `${position} of ${describeNumber(count)}` : `Photo ${position}`}
       </AppText>
       <GlyphButton
         glyph="chevronRight"

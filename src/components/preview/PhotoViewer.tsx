@@ -1,41 +1,51 @@
-import { useEffect, useRef, useState } from 'react'
+import { useIsFocused } from '@react-navigation/native'
+import { type ReactNode, useEffect, useRef, useState } from 'react'
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit'
 
 import Button from '@/components/common/Button'
 import ViewerBackdrop from '@/components/player/ViewerBackdrop'
-import ViewerBar from '@/components/player/ViewerBar'
-import { useCore } from '@/context/useCore'
+import { useRootNavigation } from '@/context/useRootNavigation'
+import type { PhotoListing } from '@/lib/preview/gallery'
 import { PreviewUnsupportedError } from '@/lib/preview/previewLimits'
 import { usePhoto } from '@/queries/usePreviews'
 import { GUTTER } from '@/theme/metrics'
 import type { FileEntry } from '@/types/files'
+import type { FileSource } from '@/types/fileSource'
 
 import EdgeBar from './EdgeBar'
+import LongFetchBar from './LongFetchBar'
 import PhotoPage from './PhotoPage'
 import PhotoStepper from './PhotoStepper'
 import { useGallery } from './useGallery'
+import ViewerBar from './ViewerBar'
 
 // The photo that shows and its two neighbours. Each can take tens of megabytes once decoded.
 const MOUNTED_PHOTOS = 3
 const MAX_ZOOM = 4
 
 interface Props {
-  serverId: string
+  source: FileSource
   opened: FileEntry
+  listing: PhotoListing
+  renderButtons: (shown: FileEntry) => ReactNode
 }
 
-export default function PhotoViewer({ serverId, opened }: Props) {
-  const { previews, connections } = useCore()
-  const { photos, index, shifts, isInListing, hasMore, setIndex } = useGallery(serverId, opened)
-  const shown = photos[index]
-  const { isPending, error } = usePhoto(serverId, shown)
+export default function PhotoViewer({ source, opened, listing, renderButtons }: Props) {
+  const navigation = useRootNavigation()
+  const { photos, index, shifts, isListed, setIndex } = useGallery(opened, listing)
+  const shown = photos.at(index) ?? opened
+  const { isPending, error } = usePhoto(source, shown, photos.length > 0)
   const isWorthRetrying = error !== null && !(error instanceof PreviewUnsupportedError)
   const [wantsBars, setWantsBars] = useState(true)
   const showsBars = wantsBars || error !== null
   const gallery = useRef<GalleryRefType>(null)
 
-  useEffect(() => previews.discardPhotos, [previews])
+  const shouldClose = useIsFocused() && photos.length === 0
+  useEffect(() => {
+    if (shouldClose) navigation.goBack()
+  }, [shouldClose, navigation])
 
+  if (photos.length === 0) return <ViewerBackdrop>{null}</ViewerBackdrop>
   return (
     <ViewerBackdrop hidesStatusBar={!showsBars}>
       <Gallery
@@ -45,7 +55,7 @@ export default function PhotoViewer({ serverId, opened }: Props) {
         keyExtractor={(photo) => photo.path}
         // The neighbours wait, so that the photo that shows has the whole connection.
         renderItem={(photo) => (
-          <PhotoPage serverId={serverId} entry={photo} isWanted={photo === shown || !isPending} />
+          <PhotoPage source={source} entry={photo} isWanted={photo === shown || !isPending} />
         )}
         initialIndex={index}
         windowSize={MOUNTED_PHOTOS}
@@ -58,26 +68,23 @@ export default function PhotoViewer({ serverId, opened }: Props) {
       {showsBars && (
         <>
           <EdgeBar edge="top">
-            <ViewerBar serverId={serverId} entry={shown} />
+            <ViewerBar entry={shown} />
           </EdgeBar>
           <EdgeBar edge="bottom">
             {/* The gallery's gestures cover its pages, so no button would work there. */}
+            {isPending && <LongFetchBar key={shown.path} source={source} entry={shown} />}
             {isWorthRetrying && (
-              <Button
-                look="plain"
-                glyph="retry"
-                label="Try again"
-                onPress={() => connections.retry(serverId)}
-              />
+              <Button look="plain" glyph="retry" label="Try again" onPress={source.retry} />
             )}
-            {isInListing && (
+            {isListed && (
               <PhotoStepper
                 index={index}
                 count={photos.length}
-                hasMore={hasMore}
+                isCountFinal={listing.isComplete}
                 onStep={(next) => gallery.current?.setIndex(next)}
               />
             )}
+            {renderButtons(shown)}
           </EdgeBar>
         </>
       )}

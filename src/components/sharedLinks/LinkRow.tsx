@@ -5,7 +5,7 @@ import Badge from '@/components/common/Badge'
 import GlyphButton from '@/components/common/GlyphButton'
 import Touchable from '@/components/common/Touchable'
 import FileGlyph from '@/components/files/FileGlyph'
-import { extensionOf, fileKindOf } from '@/lib/files/fileKinds'
+import { fileKindOf } from '@/lib/files/fileKinds'
 import { nameOf, parentOf } from '@/lib/files/paths'
 import { describeTerms, LINK_PROBLEMS } from '@/lib/sharedLinks/describeLink'
 import { GUTTER } from '@/theme/metrics'
@@ -25,7 +25,7 @@ export default function LinkRow({ link, onOpen, onMore }: Props) {
   return (
     <View style={[styles.row, { borderColor: palette.divider }]}>
       <Touchable onPress={() => onOpen(link)} style={styles.link}>
-        <FileGlyph kind={fileKindOf({ isDir: link.isDir, ext: extensionOf(name) })} size={28} />
+        <FileGlyph kind={fileKindOf({ isDir: link.isDir, name })} size={28} />
         <View style={styles.text}>
           <AppText variant="row" numberOfLines={2}>
             {name}

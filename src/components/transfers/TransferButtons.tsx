@@ -56,7 +56,7 @@ function FinishedButtons({ transfer }: FinishedButtonsProps) {
   const { transfers, toasts } = useCore()
   const { showMenu } = useDialogs()
   const showFolder = useShowFolder()
-  const { areOnlyInApp, locationHint, openIn, saveToFolder } = useDownloadedFiles()
+  const { areOnlyInApp, locationHint, openIn, share, saveToFolder } = useDownloadedFiles()
   const { id, serverId, remotePath } = transfer
   const name = nameOfTransfer(transfer)
   const file = downloadedFileOf(transfer)
@@ -75,7 +75,7 @@ function FinishedButtons({ transfer }: FinishedButtonsProps) {
   }
 
   const actions: Action[] = [
-    { glyph: 'share', label: 'Share or open in…', onPress: () => openIn(file) },
+    { glyph: 'share', label: 'Share or open in…', onPress: () => share(file) },
     areOnlyInApp
       ? { glyph: 'saveToFolder', label: 'Save to folder…', onPress: () => saveToFolder([file]) }
       : { glyph: 'close', label: 'Remove from the list', onPress: () => remove(false) },

@@ -7,6 +7,7 @@ interface DownloadedFiles {
   areOnlyInApp: boolean
   locationHint: string
   openIn: (file: LocalPath) => void
+  share: (file: LocalPath) => void
   saveToFolder: (files: LocalPath[]) => void
 }
 
@@ -20,17 +21,18 @@ export function useDownloadedFiles(): DownloadedFiles {
     if (wereSaved) toasts.show(`Saved ${describeItems(files)}`)
   }
 
+  function handOver(file: LocalPath, how: 'openIn' | 'share'): void {
+    if (localFiles.exists(file)) fileDialogs[how](file).catch(toasts.showError)
+    else toasts.showFailure('That file has been moved or deleted. Download it again.')
+  }
+
   return {
     areOnlyInApp,
     locationHint: areOnlyInApp
       ? 'Downloads stay inside Farbay until you save them to a folder.'
       : "Downloads are in the Files app, in Farbay's own folder.",
-
-    openIn(file) {
-      if (localFiles.exists(file)) fileDialogs.share(file).catch(toasts.showError)
-      else toasts.showFailure('That file has been moved or deleted. Download it again.')
-    },
-
+    openIn: (file) => handOver(file, 'openIn'),
+    share: (file) => handOver(file, 'share'),
     saveToFolder: (files) => save(files).catch(toasts.showError),
   }
 }

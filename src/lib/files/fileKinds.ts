@@ -6,7 +6,9 @@ const EXTENSIONS: [FileKind, string][] = [
   ['audio', 'mp3 m4a aac flac wav ogg opus aiff wma'],
   // Exactly the formats that File Station can extract.
   ['archive', 'zip gz tar tgz tbz bz2 rar 7z iso'],
-  ['text', 'txt md log csv tsv json xml yml yaml toml ini conf cfg srt vtt nfo sh py js css html'],
+  ['text', 'txt md rst log csv tsv nfo srt vtt ass ssa lrc cue m3u'],
+  ['text', 'json xml yml yaml toml ini conf cfg cnf config env properties service'],
+  ['text', 'sh bash bat ps1 py js php rb sql css html htm'],
   ['document', 'pdf doc docx xls xlsx ppt pptx odt ods odp rtf epub pages numbers key'],
 ]
 
@@ -14,12 +16,21 @@ const KINDS = new Map(
   EXTENSIONS.flatMap(([kind, list]) => list.split(' ').map((extension) => [extension, kind])),
 )
 
+// With or without an ending, as in 'Dockerfile.dev' and '.env.local'.
+const TEXT_NAME =
+  /^(readme|licen[cs]e|changelog|(docker|container|make|caddy)file|crontab|hosts|\.env)(\.|$)/i
+const TEXT_DOTFILE = /^\.(\w+rc|\w+ignore|\w*profile|\w+config|gitattributes|htaccess)$/i
+
 /** In lower case. A leading dot, as in '.profile', starts no extension. */
 export function extensionOf(name: string): string {
   const dot = name.lastIndexOf('.')
   return dot > 0 ? name.slice(dot + 1).toLowerCase() : ''
 }
 
-export function fileKindOf({ isDir, ext }: Pick<FileEntry, 'isDir' | 'ext'>): FileKind {
-  return isDir ? 'folder' : (KINDS.get(ext) ?? 'other')
+export function fileKindOf({ isDir, name }: Pick<FileEntry, 'isDir' | 'name'>): FileKind {
+  if (isDir) return 'folder'
+  // A Mac keeps the attributes of 'x.jpg' in a file named '._x.jpg'.
+  if (name.startsWith('._')) return 'other'
+  const kind = KINDS.get(extensionOf(name))
+  return kind ?? (TEXT_NAME.test(name) || TEXT_DOTFILE.test(name) ? 'text' : 'other')
 }

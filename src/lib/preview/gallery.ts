@@ -4,19 +4,33 @@ import type { FileEntry } from '@/types/files'
 export interface Gallery {
   photos: FileEntry[]
   index: number
-  /** How often a new listing has moved the photo that shows to another index. */
+  /** How often a new listing has changed what is at the index, or moved the photo that shows. */
   shifts: number
+  /** False until the folder's listing has reached the opened photo, as for a search result. */
+  isListed: boolean
 }
 
-/** Takes a folder's photos in as soon as they include the one that shows, and stays on that one. */
-export function withListing(gallery: Gallery, listed: FileEntry[]): Gallery {
-  if (listed === gallery.photos) return gallery
-  const shown = gallery.photos[gallery.index]
-  const index = listed.findIndex(({ path }) => path === shown.path)
-  if (index < 0) return gallery
+/** The photos of a folder, as far as it has been listed. */
+export interface PhotoListing {
+  photos: FileEntry[]
+  isComplete: boolean
+}
+
+/**
+ * Takes a folder's photos in as soon as they include the one that shows, and stays on that one. If
+ * it is deleted, the next one shows, or else the last.
+ */
+export function withListing(gallery: Gallery, { photos, isComplete }: PhotoListing): Gallery {
+  if (photos === gallery.photos) return gallery
+  const indexes = new Map(photos.map(({ path }, index) => [path, index]))
+  const [shown, ...later] = gallery.photos.slice(gallery.index).map(({ path }) => indexes.get(path))
+
+  const knowsItIsGone = gallery.isListed && isComplete
+  if (shown === undefined && !knowsItIsGone) return gallery
   return {
-    photos: listed,
-    index,
-    shifts: index === gallery.index ? gallery.shifts : gallery.shifts + 1,
+    photos,
+    index: shown ?? later.find((index) => index !== undefined) ?? Math.max(photos.length - 1, 0),
+    shifts: shown === gallery.index ? gallery.shifts : gallery.shifts + 1,
+    isListed: true,
   }
 }

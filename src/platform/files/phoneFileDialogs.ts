@@ -6,13 +6,13 @@ import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker'
-import { shareAsync } from 'expo-sharing'
 import { Platform } from 'react-native'
 
 import { SCRATCH_FOLDER } from '@/lib/transfers/localPaths'
 import type { FileDialogs, PickedFile } from '@/types/localFiles'
 
-import { fileToRead, fileToWrite, uriOf } from './fileUris'
+import { fileToRead, fileToWrite } from './fileUris'
+import { shareFile, viewFile } from './otherApps'
 import { saveToFolder } from './saveToFolder'
 
 export const phoneFileDialogs: FileDialogs = {
@@ -35,7 +35,10 @@ export const phoneFileDialogs: FileDialogs = {
     return Promise.all((assets ?? []).map(fromPhoto))
   },
 
-  share: (path) => shareAsync(uriOf(path)),
+  share: shareFile,
+  // Android's share sheet lists the apps that send a file on, and not those that open it.
+  openIn: Platform.OS === 'android' ? viewFile : shareFile,
+  view: viewFile,
   saveToFolder: Platform.OS === 'android' ? saveToFolder : null,
 }
 

@@ -35,6 +35,7 @@ export const phoneLocalFiles: LocalFiles = {
   },
 
   writeText: (path, text) => fileToWrite(path).write(text),
+  writeBytes: (path, bytes) => fileToWrite(path).write(bytes),
   copy: (from, to) => fileToRead(from).copy(fileToWrite(to)),
   move: (from, to) => new File(uriOf(from)).move(fileToWrite(to)),
   remove: (path) => itemAt(path)?.delete(),

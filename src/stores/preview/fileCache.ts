@@ -30,7 +30,8 @@ export interface FileCache {
   onProgress: Emitter<ServerPath & { bytesDone: number }>['subscribe']
 }
 
-export function createFileCache({ services, servers, connections }: CoreDeps): FileCache {
+export function createFileCache(deps: CoreDeps): FileCache {
+  const { services, servers, identities, connections } = deps
   const { localFiles, createId } = services
   // The file that was used last is at the end.
   const files = new Map<string, CachedFile>()
@@ -72,9 +73,10 @@ export function createFileCache({ services, servers, connections }: CoreDeps): F
     const onProgress = (bytesDone: number) =>
       progress.emit({ serverId, path: entry.path, bytesDone })
     try {
-      await connections.clientFor(serverId).download(entry.path, downloaded, { signal, onProgress })
+      const client = connections.clientFor(serverId)
+      const { wasChanging } = await client.download(entry.path, downloaded, { signal, onProgress })
       await localFiles.move(downloaded, path)
-      return { serverId, entry, folder, copy: { path } }
+      return { serverId, entry, folder, copy: { path, wasChanging } }
     } catch (error) {
       localFiles.remove(folder)
       throw error
@@ -86,6 +88,7 @@ export function createFileCache({ services, servers, connections }: CoreDeps): F
   }
 
   servers.onRemoved(discardServer)
+  identities.onChanged(discardServer)
 
   return {
     async fetch(serverId, entry, signal) {
@@ -93,7 +96,8 @@ export function createFileCache({ services, servers, connections }: CoreDeps): F
       while (underWay.has(key)) await underWay.get(key)
 
       const cached = files.get(key)
-      const isCurrent = cached && versionOf(cached.entry) === versionOf(entry)
+      const isCurrent =
+        cached && !cached.copy.wasChanging && versionOf(cached.entry) === versionOf(entry)
       // The system may empty the app's cache at any time.
       if (isCurrent && localFiles.exists(cached.copy.path)) return keepAsNewest(key, cached)
 

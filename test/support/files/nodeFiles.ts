@@ -28,6 +28,7 @@ export function createNodeFiles(transport?: NodeHttpOptions) {
   const state = { isOnline: true, isKeptAwake: false, freeBytes: Infinity }
   const localFiles = createNodeLocalFiles(() => state.freeBytes)
   const shared: NamedContent[] = []
+  const viewed: NamedContent[] = []
   const savedToFolder: NamedContent[] = []
   const nextPick: NamedContent[] = []
   const underWay = new Set<ClientRequest>()
@@ -76,6 +77,8 @@ export function createNodeFiles(transport?: NodeHttpOptions) {
     pickDocuments: pick,
     pickPhotos: pick,
     share: async (path) => void shared.push(snapshot(path)),
+    openIn: async (path) => void shared.push(snapshot(path)),
+    view: async (path) => void viewed.push(snapshot(path)),
     async saveToFolder(paths) {
       savedToFolder.push(...paths.map(snapshot))
       return true
@@ -86,6 +89,7 @@ export function createNodeFiles(transport?: NodeHttpOptions) {
     services: { localFiles, fileTransport, fileDialogs },
     state,
     shared,
+    viewed,
     savedToFolder,
     read,
     write,

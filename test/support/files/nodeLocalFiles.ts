@@ -45,6 +45,7 @@ export function createNodeLocalFiles(freeBytes: () => number): NodeLocalFiles {
     readBytes: (path, start, length) =>
       buffer(fs.createReadStream(realPath(path), { start, end: start + length - 1 })),
     writeText: (path, text) => fs.writeFileSync(writablePath(path), text),
+    writeBytes: (path, bytes) => fs.writeFileSync(writablePath(path), bytes),
     copy: async (from, to) => fs.copyFileSync(realPath(from), freePath(to)),
     move: async (from, to) => fs.renameSync(realPath(from), freePath(to)),
     remove: (path) => fs.rmSync(realPath(path), { recursive: true, force: true }),

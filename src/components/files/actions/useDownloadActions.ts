@@ -1,14 +1,16 @@
 import type { Action } from '@/components/common/ActionSheet'
+import { useOtherApps } from '@/components/preview/useOtherApps'
 import { useFileDownloads } from '@/components/transfers/useFileDownloads'
 import type { FileEntry } from '@/types/files'
 
 type ActionsFor = (
   entries: FileEntry[],
   onBegin?: () => void,
-) => Record<'download' | 'openIn', Action>
+) => Record<'download' | 'openIn' | 'share', Action>
 
 export function useDownloadActions(serverId: string): ActionsFor {
-  const { download, openIn } = useFileDownloads(serverId)
+  const { download } = useFileDownloads(serverId)
+  const { openIn, share } = useOtherApps(serverId)
   return (entries, onBegin) => ({
     download: {
       glyph: 'download',
@@ -24,6 +26,14 @@ export function useDownloadActions(serverId: string): ActionsFor {
       onPress() {
         onBegin?.()
         openIn(entries[0])
+      },
+    },
+    share: {
+      glyph: 'share',
+      label: 'Share',
+      onPress() {
+        onBegin?.()
+        share(entries[0])
       },
     },
   })

@@ -1,11 +1,11 @@
 import { compact, noop } from 'es-toolkit'
+import { Platform } from 'react-native'
 
 import type { Action } from '@/components/common/ActionSheet'
 import { useFavouriteAction } from '@/components/favourites/useFavouriteAction'
-import DetailsSheet from '@/components/files/details/DetailsSheet'
+import { useDetailsAction } from '@/components/files/details/useDetailsAction'
 import { useViewerAction } from '@/components/preview/useViewerAction'
 import { useShareLinkAction } from '@/components/sharedLinks/useShareLinkAction'
-import { useSheets } from '@/context/useSheets'
 import { fileKindOf } from '@/lib/files/fileKinds'
 import { isProtected } from '@/lib/files/guards'
 import { parentOf, ROOT } from '@/lib/files/paths'
@@ -20,19 +20,12 @@ type ActionsFor = (entries: FileEntry[], onBegin?: () => void) => Action[]
 
 /** All that can be done with some entries, for a row's menu and for the selection bar alike. */
 export function useEntryActions(serverId: string): ActionsFor {
-  const sheets = useSheets()
   const operationsFor = useOperationActions(serverId)
   const downloadsFor = useDownloadActions(serverId)
   const viewerActionFor = useViewerAction(serverId)
   const shareLinkActionFor = useShareLinkAction(serverId)
   const favouriteActionFor = useFavouriteAction(serverId)
-
-  const detailsActionFor = (entry: FileEntry): Action => ({
-    glyph: 'info',
-    label: 'Details',
-    onPress: () =>
-      sheets.open((close) => <DetailsSheet serverId={serverId} entry={entry} onClose={close} />),
-  })
+  const detailsActionFor = useDetailsAction(serverId)
 
   return (entries, onBegin = noop) => {
     const paths = entries.map(({ path }) => path)
@@ -51,6 +44,8 @@ export function useEntryActions(serverId: string): ActionsFor {
       areChangeable && actions.compress,
       only && viewerActionFor(only),
       only && !only.isDir && actions.openIn,
+      // On iOS, Open in… is the share sheet.
+      only && !only.isDir && Platform.OS === 'android' && actions.share,
       only && areChangeable && !isInRecycleBin(only.path) && shareLinkActionFor(only),
       only?.isDir && favouriteActionFor(only.path),
       only && detailsActionFor(only),

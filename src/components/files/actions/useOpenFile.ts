@@ -9,7 +9,7 @@ import type { FileEntry } from '@/types/files'
 import { useDownloadActions } from './useDownloadActions'
 import { useOperationActions } from './useOperationActions'
 
-/** What a tap on a file does: a video plays, and any other file offers the ways to open it. */
+/** What a tap on a file does: one that has a viewer opens at once, and any other offers a menu. */
 export function useOpenFile(serverId: string): (file: FileEntry) => void {
   const { showMenu } = useDialogs()
   const viewerActionFor = useViewerAction(serverId)
@@ -19,12 +19,13 @@ export function useOpenFile(serverId: string): (file: FileEntry) => void {
   function openMenu(file: FileEntry): void {
     const { download, openIn } = downloadsFor([file])
     const extract = fileKindOf(file) === 'archive' && operationsFor([file.path]).extract
-    const actions = compact([viewerActionFor(file), download, openIn, extract])
+    const actions = compact([download, openIn, extract])
     showMenu({ title: file.name, message: describeEntry(file), actions })
   }
 
   return (file) => {
-    if (fileKindOf(file) === 'video') viewerActionFor(file)?.onPress()
+    const viewerAction = viewerActionFor(file)
+    if (viewerAction) viewerAction.onPress()
     else openMenu(file)
   }
 }

@@ -3,6 +3,7 @@ import fs from 'node:fs'
 import { tmpdir } from 'node:os'
 import { basename, join } from 'node:path'
 
+import { lookup } from 'mime-types'
 import { Platform } from 'react-native'
 
 /** What `java.net.URI` refuses in a path. */
@@ -78,6 +79,10 @@ export class NativeFile extends NativePath {
 
   async text() {
     return fs.readFileSync(realPathOf(this.uri), 'utf8')
+  }
+
+  get type() {
+    return lookup(this.uri) || null
   }
 
   write(content: string | Uint8Array) {

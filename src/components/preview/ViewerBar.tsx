@@ -3,22 +3,19 @@ import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
 import GlyphButton from '@/components/common/GlyphButton'
-import { useFileDownloads } from '@/components/transfers/useFileDownloads'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import { describeEntry } from '@/lib/files/describeEntry'
 import type { FileEntry } from '@/types/files'
 
 interface Props {
-  serverId: string
   entry: FileEntry
-  /** Buttons that come before Download. */
+  /** Buttons at the far end. */
   children?: ReactNode
 }
 
-/** The top of the player and of a preview: Close, the file's name, and Download. */
-export default function ViewerBar({ serverId, entry, children }: Props) {
+/** The top of every viewer: Close, and the file's name. */
+export default function ViewerBar({ entry, children }: Props) {
   const navigation = useRootNavigation()
-  const { download } = useFileDownloads(serverId)
   return (
     <View style={styles.bar}>
       <GlyphButton glyph="close" label="Close" tone="ink" onPress={() => navigation.goBack()} />
@@ -31,12 +28,6 @@ export default function ViewerBar({ serverId, entry, children }: Props) {
         </AppText>
       </View>
       {children}
-      <GlyphButton
-        glyph="download"
-        label={`Download ${entry.name}`}
-        tone="ink"
-        onPress={() => download([entry])}
-      />
     </View>
   )
 }
