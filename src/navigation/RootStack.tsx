@@ -5,7 +5,6 @@ import { useCloudAccountQuestion } from '@/components/settings/useCloudAccountQu
 import { useShareSheet } from '@/components/share/useShareSheet'
 import { useCodePrompts } from '@/components/shell/useCodePrompts'
 import AboutScreen from '@/screens/AboutScreen'
-import PlayerScreen from '@/screens/PlayerScreen'
 import PreviewScreen from '@/screens/PreviewScreen'
 import SearchScreen from '@/screens/SearchScreen'
 import ServerFormScreen from '@/screens/ServerFormScreen'
@@ -22,6 +21,8 @@ const Stack = createNativeStackNavigator<RootRoutes>()
 
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would load the slider at launch.
 const loadMusicScreen = () => require('@/screens/MusicScreen').default
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- The same, and the subtitle parsers.
+const loadPlayerScreen = () => require('@/screens/PlayerScreen').default
 
 /** No route is a native modal, which would cover the sheets and the toast. */
 export default function RootStack() {
@@ -49,7 +50,7 @@ export default function RootStack() {
         <Stack.Screen name="Preview" component={PreviewScreen} />
         <Stack.Screen
           name="Player"
-          component={PlayerScreen}
+          getComponent={loadPlayerScreen}
           options={{ autoHideHomeIndicator: true, navigationBarHidden: true }}
         />
       </Stack.Group>

@@ -17,7 +17,7 @@ interface Format {
 }
 
 const SRT: Format = {
-  split: (text) => ({ header: '', pieces: text.split(/\n(?=\d+[ \t]*\n\d+:)/) }),
+  split: (text) => ({ header: '', pieces: text.split(/\n(?=[ \t]*\d+[ \t]*\n\d+:)/) }),
   parse: (text) =>
     new SrtParser().fromSrt(text).map((cue) => ({
       start: cue.startSeconds,

@@ -46,7 +46,7 @@ export function createVlcPlayer(clock: Clock): VlcPlayer {
     onESAdded: selectTracks,
     onTimeChanged: ({ time }) => followTime(time / 1000),
     onPlaying: () => setPlaying(true),
-    onPaused: () => setPlaying(false),
+    onPaused: followPause,
     onEndReached: end,
     onEncounteredError: fail,
     // Accepting a question could trust a certificate that the user has never seen.
@@ -104,6 +104,12 @@ export function createVlcPlayer(clock: Clock): VlcPlayer {
     events.emit('timeUpdate', { currentTime })
   }
 
+  /** Time is now meant to stand still. The view also pauses by itself when the app is left. */
+  function followPause(): void {
+    if (stream === 'open') setStatus('readyToPlay')
+    setPlaying(false)
+  }
+
   function seek(target: number): void {
     if (stream === 'ended') open()
     const from = stream === 'open' ? position : 0
@@ -144,10 +150,7 @@ export function createVlcPlayer(clock: Clock): VlcPlayer {
     },
     pause() {
       shouldPlay = false
-      if (stream !== 'open') return
-      commands?.pause().catch(noop)
-      // Time is now meant to stand still.
-      setStatus('readyToPlay')
+      if (stream === 'open') commands?.pause().catch(noop)
     },
 
     get status() {

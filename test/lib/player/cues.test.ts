@@ -46,6 +46,13 @@ test.each([
   expect(await parse(file, format)).toMatchObject([{ text }])
 })
 
+test('an SRT file may have spaces around its numbers', async () => {
+  const cues = range(99).map((start) => ({ start, end: start + 1, text: 'Hello' }))
+  const file = writeSubtitles(cues, 'srt').replace(/^\d+$/gm, ' $& ')
+
+  expect(await parse(file, 'srt')).toEqual(cues)
+})
+
 test('an ASS drawing is not shown as text', async () => {
   const file = writeSubtitles([{ start: 0, end: 2, text: '{\\p1}m 0 0 l 9 9{\\p0}' }], 'ass')
 

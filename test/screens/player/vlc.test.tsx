@@ -6,6 +6,8 @@ import { createVlcView } from '../../support/doubles/vlcView'
 import { tap } from '../../support/gestures'
 import { startNas } from '../../support/nas'
 import { findPlayingVideo, tapVideo } from '../../support/playerScreen'
+import { renderApp } from '../../support/renderApp'
+import { createTestPhone } from '../../support/testPhone'
 import { testPlayerSupport } from '../../support/testPlayerSupport'
 
 /** Resolves to the list of VLC's views, which grows as the screen mounts them. */
@@ -57,4 +59,13 @@ test('an MKV that VLC cannot play is offered for download', async () => {
   await screen.findByText('This device cannot play this video')
 
   expect(screen.getByRole('button', { name: 'Download' })).toBeOnTheScreen()
+})
+
+test('About gives the licence of VLC', async () => {
+  renderApp(createTestPhone({ playerSupport: { ...testPlayerSupport, VlcView: () => null } }))
+
+  await tap('Open Settings')
+  await tap('About')
+
+  expect(await screen.findByText(/GNU Lesser General Public License/)).toBeOnTheScreen()
 })

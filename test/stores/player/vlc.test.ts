@@ -57,6 +57,16 @@ describe('a video in VLC', () => {
     await film.reaches({ phase: expect.stringMatching(/loading|slow/) })
   })
 
+  test('counts as paused when the view pauses by itself while it waits', async () => {
+    const { film } = await playInVlc()
+    film.view.watchUntil(30)
+    await film.reaches({ phase: expect.stringMatching(/loading|slow/) })
+
+    await film.view.pause()
+
+    await film.reaches({ phase: 'ready', isPaused: true })
+  })
+
   test('ends at its true end', async () => {
     const { film } = await playInVlc()
 
