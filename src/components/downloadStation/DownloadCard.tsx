@@ -16,7 +16,7 @@ import {
   STATUS_LABELS,
   titleOf,
 } from '@/lib/downloadStation/describeTask'
-import { joinDetails } from '@/lib/format'
+import { describeSize, joinDetails } from '@/lib/format'
 import { usePalette } from '@/theme/usePalette'
 import type { ServerTask } from '@/types/downloadStation'
 
@@ -95,7 +95,7 @@ function TaskSummary({ task, showsServerName }: TaskSummaryProps) {
           {STATUS_LABELS[task.status]}
         </AppText>
         <AppText variant="detail" tone="inkSoft" style={styles.amount}>
-          {describeAmount(task)}
+          {task.size > 0 ? describeSize(task.size) : describeAmount(task)}
         </AppText>
         <AppText variant="badge">{describePercent(task)}</AppText>
       </View>

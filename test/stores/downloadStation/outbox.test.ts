@@ -114,14 +114,14 @@ test('a queued link that the NAS refuses stays, with the reason', async () => {
   expect(entriesOf(outbox)).toMatchObject([{ state: 'failed', error: 'task:403' }])
 })
 
-test('a queued link stays when its server is deleted', async () => {
+test('a queued link stays, and waits no longer, when its server is deleted', async () => {
   const { phone, core, outbox, serverId } = await queueInAirplaneMode()
 
   await core.servers.remove(serverId)
   phone.setOnline(true)
   await outbox.flush(serverId)
 
-  expect(entriesOf(outbox)).toMatchObject([{ link: LINK }])
+  expect(entriesOf(outbox)).toMatchObject([{ link: LINK, state: 'failed' }])
 })
 
 describe('a kill while the create is under way', () => {

@@ -61,7 +61,7 @@ export function createTaskLister(dsm: Dsm): TaskLister {
     const known = remembered.get(task.id)
     if (!known) return []
     const { uri, destination, createdAt, completedAt } = known
-    return { ...task, uri, destination, createdAt, completedAt }
+    return Object.assign(task, { uri, destination, createdAt, completedAt })
   }
 
   function forgetAllBut(tasks: DownloadTask[]): void {
