@@ -60,6 +60,8 @@ export interface Batch extends StepBase {
   onlyIfEmpty?: boolean
   /** It is sent only if the user gives a password for its archive. */
   needsPassword?: boolean
+  /** For a batch that does no harm twice: how often it is sent again if it had no effect. */
+  repeatsLeft?: number
 }
 
 export interface RenameStep extends StepBase {

@@ -69,10 +69,16 @@ async function runBatch(run: JobRun, batch: Batch): Promise<StepEnd> {
 
   const results =
     batch.stage === 'unsent' ? await sendInTurn(run, batch) : await followBatch(run, batch)
-  if (!results.some(isLocked)) return { results }
+  const again = (changes: Partial<Batch>): StepEnd => ({
+    results: [],
+    next: [{ ...batch, stage: 'unsent', nasJobId: null, ...changes }],
+  })
+
   // The failed try left empty files in the temporary folder, which the next would skip.
-  const again: Batch = { ...batch, stage: 'unsent', nasJobId: null, overwrite: true }
-  return { results: [], next: [{ ...again, needsPassword: true }] }
+  if (results.some(isLocked)) return again({ overwrite: true, needsPassword: true })
+  const hadNoEffect = results.every(({ error }) => error === 'notFinished')
+  if (hadNoEffect && batch.repeatsLeft) return again({ repeatsLeft: batch.repeatsLeft - 1 })
+  return { results }
 }
 
 function isLocked({ error }: ItemsResult): boolean {

@@ -100,6 +100,15 @@ test('an archive that holds the same names as an earlier one gets a folder of it
   expect(textsIn(nas, '/docs')).toEqual({ a: 'one', '2/a': 'two' })
 })
 
+test('the temporary folder is removed even if the first request for that is lost', async () => {
+  const { nas, extract } = await startWithArchives({ '/docs/box.zip': { a: 'A' } })
+  nas.inject({ api: 'Delete', method: 'start' }, { kind: 'html', status: 502 })
+
+  await extract()
+
+  expect(nas.files.names('/docs')).toEqual(['a', 'box.zip'])
+})
+
 test('Skip adds what is missing inside a folder that is there', async () => {
   const { nas, extract } = await startWithArchives(
     { '/docs/box.zip': { 'box/a': 'A', 'box/b': 'B' } },

@@ -10,6 +10,8 @@ import { batchOf, type Placement, placementBatches, stepOn, contentVersionOf } f
 
 type Arrival = Placement & { existing: FileEntry | null }
 
+const CLEANUP_REPEATS = 3
+
 export async function planMoveContent(client: NasClient, step: MoveContentStep): Promise<Step[]> {
   const { paths, destination, replaceable, merges, purpose } = step
   const arrivals = await findArrivals(client, paths[0], destination, merges)
@@ -59,12 +61,13 @@ export async function planRemoveFolder(
   const [folder] = await client.lookUp(paths)
   if (!folder) return []
 
+  const removal = batchOf('delete', paths, { purpose, repeatsLeft: CLEANUP_REPEATS })
   const wasGivenUp = itemStatus === 'failed' || itemStatus === 'cancelled'
   if (wasGivenUp || (itemStatus === 'done' && holdsSkipped)) {
-    return [batchOf('delete', paths, { purpose })]
+    return [removal]
   }
   if (await isEmptyFolder(client, paths[0])) {
-    return [batchOf('delete', paths, { purpose, onlyIfEmpty: true })]
+    return [{ ...removal, onlyIfEmpty: true }]
   }
   const kept = await findFreePath(client, parentOf(paths[0]), nameIfKept, { isDir: true })
   return [{ ...stepOn(paths, [kept]), kind: 'rename', purpose }]

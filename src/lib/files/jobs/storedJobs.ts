@@ -35,6 +35,7 @@ const stepSchema = v.variant('kind', [
     overwrite: v.boolean(),
     replacedVersions: v.optional(v.array(v.string())),
     needsPassword: v.optional(v.boolean()),
+    repeatsLeft: v.optional(v.number()),
     onlyIfEmpty: v.optional(v.boolean()),
   }),
   v.object({ ...step, kind: v.literal('rename') }),
