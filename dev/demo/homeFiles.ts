@@ -22,6 +22,10 @@ const DOCUMENTS = [
 const TEXTS = {
   '/docs/Budget.csv': 'Month,Rent,Food,Travel\nJanuary,950,420,80\nFebruary,950,390,210\n',
   '/docs/Packing list.md': '# Packing list\n\n- Tent\n- Stove and gas\n- Map\n- Rain jacket\n',
+  '/home/Wiki/.env': '# Read by compose.yml\nTZ=Europe/Berlin\nPORT=8080\n',
+  '/home/Wiki/compose.yml': 'services:\n  wiki:\n    build: .\n    ports:\n      - "${PORT}:80"\n',
+  '/home/Wiki/Dockerfile': 'FROM nginx:alpine\nCOPY pages /usr/share/nginx/html\n',
+  '/archive/2019/Postcard.txt': Buffer.from('Grüße aus Köln!\r\nÀ bientôt\r\n', 'latin1'),
   '/home/Notes/Bread.txt': '500 g flour\n350 g water\n100 g starter\n10 g salt\n',
   '/home/#recycle/Notes/Shopping.txt': 'Coffee\nApples\nBatteries\n',
 }
