@@ -52,7 +52,7 @@ export function createCore(services: Services): Core {
   const previews = createPreviews(deps, fileCache)
   const drafts = createDrafts(deps)
   const saveDraft = createSaveDraft(deps, transfers, drafts)
-  const music = createMusic(deps, fileCache)
+  const music = createMusic(deps)
   const searches = createSearches(deps)
   const favourites = createFavourites(deps)
 

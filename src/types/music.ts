@@ -38,13 +38,8 @@ export interface TrackState extends AudioStatus {
   failure: string | null
 }
 
-export interface MusicSource extends Pick<FileSource, 'id' | 'fetch'> {
-  list: (folder: string, signal?: AbortSignal) => Promise<FileEntry[]>
-  openStream: (path: string, signal?: AbortSignal) => Promise<HttpTarget>
-}
-
 export interface MusicQueue {
-  source: MusicSource
+  source: FileSource
   /** In the order in which they play. */
   tracks: FileEntry[]
   current: FileEntry

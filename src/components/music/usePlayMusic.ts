@@ -4,10 +4,10 @@ import { useContext } from 'react'
 import { useCore } from '@/context/useCore'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import type { FileEntry } from '@/types/files'
-import type { MusicSource } from '@/types/music'
+import type { FileSource } from '@/types/fileSource'
 
 /** Outside the tabs, as in Search, there is no mini player, so the full one opens. */
-export function usePlayMusic(source: MusicSource): (entry: FileEntry) => void {
+export function usePlayMusic(source: FileSource): (entry: FileEntry) => void {
   const { music } = useCore()
   const navigation = useRootNavigation()
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined

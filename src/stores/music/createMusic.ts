@@ -1,14 +1,14 @@
-import { memoize, noop, shuffle, uniqBy } from 'es-toolkit'
+import { noop, shuffle, uniqBy } from 'es-toolkit'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { describeError } from '@/lib/errors'
 import { parentOf } from '@/lib/files/paths'
 import { coverIn, describeTrack, trackBeside, tracksIn } from '@/lib/music/album'
 import type { CoreDeps } from '@/stores/coreDeps'
-import type { FileCache } from '@/stores/preview/fileCache'
 import type { FileEntry } from '@/types/files'
+import type { FileSource } from '@/types/fileSource'
 import type { HttpTarget } from '@/types/http'
-import type { MusicQueue, TrackState, MusicSource } from '@/types/music'
+import type { MusicQueue, TrackState } from '@/types/music'
 
 import { createTrackPlayback, type TrackPlayback } from './trackPlayback'
 
@@ -19,12 +19,11 @@ const PREPARE_WITHIN_SECONDS = 15
 const RESUME_WITHIN_MS = 2 * 60_000
 
 export interface Music {
-  sourceFor: (serverId: string) => MusicSource
   /** Null while nothing is queued. */
   queue: StoreApi<MusicQueue | null>
   track: StoreApi<TrackState>
   /** Plays the file at once, and queues the rest of its folder. */
-  playFolder: (source: MusicSource, entry: FileEntry) => void
+  playFolder: (source: FileSource, entry: FileEntry) => void
   playTrack: (entry: FileEntry) => void
   play: () => void
   pause: () => void
@@ -36,7 +35,7 @@ export interface Music {
   stop: () => void
 }
 
-export function createMusic(deps: CoreDeps, fileCache: FileCache): Music {
+export function createMusic(deps: CoreDeps): Music {
   const { services, toasts } = deps
   const { audio, clock, playerSupport } = services
   const queue = createStore<MusicQueue | null>()(() => null)
@@ -139,7 +138,7 @@ export function createMusic(deps: CoreDeps, fileCache: FileCache): Music {
   }
 
   async function queueFolder(
-    source: MusicSource,
+    source: FileSource,
     folder: string,
     signal: AbortSignal,
   ): Promise<void> {
@@ -157,7 +156,7 @@ export function createMusic(deps: CoreDeps, fileCache: FileCache): Music {
   }
 
   async function showCover(
-    source: MusicSource,
+    source: FileSource,
     cover: FileEntry,
     signal: AbortSignal,
   ): Promise<void> {
@@ -179,12 +178,6 @@ export function createMusic(deps: CoreDeps, fileCache: FileCache): Music {
   deps.lifecycle.whenStopped(stop)
 
   return {
-    sourceFor: memoize((id: string): MusicSource => ({
-      id,
-      fetch: (entry, signal) => fileCache.fetch(id, entry, signal),
-      list: async (path, signal) => deps.connections.clientFor(id).list(path, { signal }),
-      openStream: async (path, signal) => deps.connections.clientFor(id).openStream(path, signal),
-    })),
     queue,
     track,
     playTrack,

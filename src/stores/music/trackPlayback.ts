@@ -5,8 +5,9 @@ import { describeError } from '@/lib/errors'
 import { createReloadBudget } from '@/lib/player/failures'
 import { createTimer } from '@/lib/timer'
 import type { FileEntry } from '@/types/files'
+import type { FileSource } from '@/types/fileSource'
 import type { HttpTarget } from '@/types/http'
-import type { AudioEvent, AudioStatus, TrackState, MusicSource } from '@/types/music'
+import type { AudioEvent, AudioStatus, TrackState } from '@/types/music'
 import type { Services } from '@/types/services'
 
 const STALLED_AFTER_MS = 15_000
@@ -23,7 +24,7 @@ export interface TrackPlayback {
 }
 
 interface Options {
-  source: MusicSource
+  source: FileSource
   entry: FileEntry
   store: StoreApi<TrackState>
   /** An address that was opened while the track before was ending. */

@@ -23,7 +23,7 @@ test('a track that stalls without an error is loaded again', async () => {
 test('the next stream is opened before the track ends, so that there is no silence', async () => {
   const { core, serverId, play, audio } = await startMusic()
   await play('1.mp3')
-  const openStream = jest.spyOn(core.music.sourceFor(serverId), 'openStream')
+  const openStream = jest.spyOn(core.previews.sourceFor(serverId), 'openStream')
   const load = jest.spyOn(audio.service, 'load')
   audio.listenUntil(TRACK_SECONDS - 5)
   await openStream.mock.results[0].value

@@ -19,7 +19,7 @@ export async function startMusic() {
   /** Resolves once something plays and the folder is queued. */
   async function play(name: string) {
     const [entry] = await client.lookUp([`${ALBUM}/${name}`])
-    music.playFolder(core.music.sourceFor(serverId), entry!)
+    music.playFolder(core.previews.sourceFor(serverId), entry!)
     await eventually(() => expect(phone.audio.heard()).not.toBeNull())
     await eventually(() => expect(queued()).not.toHaveLength(1))
   }
