@@ -4,14 +4,14 @@ import { useCore } from '@/context/useCore'
 import { parentOf } from '@/lib/files/paths'
 import { loadSubtitles } from '@/lib/player/loadSubtitles'
 import type { FileEntry } from '@/types/files'
-import type { VideoSource } from '@/types/player'
+import type { FileSource } from '@/types/fileSource'
 import type { LoadedSubtitles } from '@/types/subtitles'
 import type { TextEncoding } from '@/types/text'
 
 const NO_ENTRIES: FileEntry[] = []
 
 /** The files beside a video. Without them it still plays, so a failure gives an empty list. */
-export function useNeighbours(source: VideoSource, video: FileEntry): FileEntry[] {
+export function useNeighbours(source: FileSource, video: FileEntry): FileEntry[] {
   const folder = parentOf(video.path)
   const { data } = useQuery({
     queryKey: [source.id, 'videoNeighbours', folder],
@@ -21,7 +21,7 @@ export function useNeighbours(source: VideoSource, video: FileEntry): FileEntry[
 }
 
 export function useLoadedSubtitles(
-  source: VideoSource,
+  source: FileSource,
   entry: FileEntry | undefined,
   encoding: TextEncoding,
 ): UseQueryResult<LoadedSubtitles> {

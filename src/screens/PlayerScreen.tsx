@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 
 import PlaybackFailed from '@/components/player/PlaybackFailed'
 import SystemVideo from '@/components/player/SystemVideo'
@@ -7,7 +7,6 @@ import ViewerBackdrop from '@/components/player/ViewerBackdrop'
 import VlcVideo from '@/components/player/VlcVideo'
 import { useCore } from '@/context/useCore'
 import { failureBeforeLoading } from '@/lib/player/failures'
-import { nasVideoSource } from '@/stores/player/nasVideoSource'
 import { DEFAULT_CHOICES } from '@/stores/player/playback'
 import type { FileEntry } from '@/types/files'
 import type { RootRoutes } from '@/types/navigation'
@@ -17,9 +16,9 @@ type Props = NativeStackScreenProps<RootRoutes, 'Player'>
 
 export default function PlayerScreen({ route }: Props) {
   const { serverId } = route.params
-  const core = useCore()
-  const { unplayableFormats, VlcView } = core.services.playerSupport
-  const source = useMemo(() => nasVideoSource(core, serverId), [core, serverId])
+  const { services, previews } = useCore()
+  const { unplayableFormats, VlcView } = services.playerSupport
+  const source = previews.sourceFor(serverId)
   const [video, setVideo] = useState({ entry: route.params.entry, choices: DEFAULT_CHOICES })
   const { entry, choices } = video
 

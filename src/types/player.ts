@@ -2,8 +2,6 @@ import type { LibVlcPlayerViewProps, LibVlcPlayerViewRef } from 'expo-libvlc-pla
 import type { AudioTrack, VideoPlayer, VideoSourceObject } from 'expo-video'
 import type { ComponentType } from 'react'
 
-import type { FileEntry } from './files'
-import type { FileSource } from './fileSource'
 import type { HttpTarget } from './http'
 import type { LocalPath } from './localFiles'
 
@@ -27,12 +25,6 @@ export interface StreamCalls {
   openStream: (path: string, signal?: AbortSignal) => Promise<Stream>
   /** The URL alone. It needs no headers, except through the relay on port 443. */
   streamUrl: (path: string) => Promise<string>
-}
-
-/** Where the player gets a video's stream, and the subtitles and episodes beside it. */
-export interface VideoSource
-  extends Pick<FileSource, 'id' | 'fetch' | 'retry'>, Pick<StreamCalls, 'openStream'> {
-  list: (folder: string, signal: AbortSignal) => Promise<FileEntry[]>
 }
 
 /** What the phone's own video and picture views take. */

@@ -1,6 +1,5 @@
 import { systemClock } from '@/lib/clock'
 import type { Core } from '@/stores/createCore'
-import { nasVideoSource } from '@/stores/player/nasVideoSource'
 import { createPlaybackStore } from '@/stores/player/playback'
 
 import { afterTest } from './cleanup'
@@ -45,7 +44,7 @@ export function openFilm(
 ) {
   const store = createPlaybackStore()
   const playback = core.player.play({
-    source: nasVideoSource(core, serverId),
+    source: core.previews.sourceFor(serverId),
     entry,
     player,
     store,

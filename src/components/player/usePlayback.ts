@@ -6,11 +6,12 @@ import { useCore } from '@/context/useCore'
 import { createPlaybackStore, type Playback } from '@/stores/player/playback'
 import type { PlayerControls } from '@/stores/player/playerSession'
 import type { FileEntry } from '@/types/files'
-import type { PlaybackState, Player, VideoChoices, VideoSource } from '@/types/player'
+import type { FileSource } from '@/types/fileSource'
+import type { PlaybackState, Player, VideoChoices } from '@/types/player'
 
 /** The props of both `SystemVideo` and `VlcVideo`. */
 export interface VideoProps {
-  source: VideoSource
+  source: FileSource
   entry: FileEntry
   choices: VideoChoices
   /** Puts another video in this one's place, or the same video in the other player. */

@@ -1,6 +1,6 @@
 import { isGarbled } from '@/lib/preview/encodings'
 import type { FileEntry } from '@/types/files'
-import type { VideoSource } from '@/types/player'
+import type { FileSource } from '@/types/fileSource'
 import type { Services } from '@/types/services'
 import type { LoadedSubtitles } from '@/types/subtitles'
 import type { TextEncoding } from '@/types/text'
@@ -10,7 +10,7 @@ import { parseCues } from './cues'
 export const MAX_SUBTITLE_BYTES = 4 * 1024 * 1024
 
 interface Options {
-  source: VideoSource
+  source: FileSource
   entry: FileEntry
   encoding: TextEncoding
   signal: AbortSignal

@@ -11,14 +11,8 @@ import {
 import { createTimer } from '@/lib/timer'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { FileEntry } from '@/types/files'
-import type {
-  PlaybackFailure,
-  PlaybackState,
-  Player,
-  Stream,
-  VideoChoices,
-  VideoSource,
-} from '@/types/player'
+import type { FileSource } from '@/types/fileSource'
+import type { PlaybackFailure, PlaybackState, Player, Stream, VideoChoices } from '@/types/player'
 
 import { createPlayerSession, type PlayerControls } from './playerSession'
 import type { SavedPosition } from './savedPositions'
@@ -32,7 +26,7 @@ export interface Playback extends PlayerControls {
 }
 
 export interface PlaybackOptions {
-  source: VideoSource
+  source: FileSource
   entry: FileEntry
   player: Player
   store: StoreApi<PlaybackState>
