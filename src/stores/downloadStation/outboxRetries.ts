@@ -103,6 +103,7 @@ export function startOutboxRetries(
 
     lifecycle.whenStopped(services.foreground.onChange((isActive) => isActive && flushAll()))
     flushAll()
+    startRetries()
   })
 
   return flush

@@ -56,6 +56,18 @@ test('a queued link goes out when the NAS comes back by itself', async () => {
   await eventually(() => expect(linksOn(nas)).toEqual([LINK]))
 })
 
+test('a link that still cannot go at launch goes when the NAS comes back', async () => {
+  const started = await startDownloads()
+  const { nas, serverId } = started
+  nas.setReachability('dropping')
+  await started.outbox.send(started.place, [LINK])
+  await (await restart(started)).flush(serverId)
+
+  nas.setReachability('up')
+
+  await eventually(() => expect(linksOn(nas)).toEqual([LINK]))
+})
+
 test('the user is told when a queued link has been added', async () => {
   const { phone, core, outbox, serverId } = await queueInAirplaneMode()
 
