@@ -1,7 +1,9 @@
 import { useStore } from 'zustand'
 
 import type { NasError } from '@/lib/api/nasError'
-import { needsPassword } from '@/stores/servers/credentialsStore'
+import type { ServerChange } from '@/lib/servers/identity'
+import { findSignInProblem, needsPassword } from '@/stores/servers/credentialsStore'
+import type { ErrorCode } from '@/types/errors'
 import type { Server } from '@/types/server'
 
 import { useCore } from './useCore'
@@ -23,6 +25,16 @@ export function useActiveServer(): Server | undefined {
 
 export function useNeedsPassword(server: Server | undefined): boolean {
   return useStore(useCore().credentials.store, (state) => !!server && needsPassword(state, server))
+}
+
+export function useSignInProblem(server: Server | undefined): ErrorCode | null {
+  return useStore(useCore().credentials.store, (state) =>
+    server ? findSignInProblem(state, server) : null,
+  )
+}
+
+export function useServerChange(server: Server | undefined): ServerChange | undefined {
+  return useStore(useCore().identities.store, ({ changes }) => server && changes[server.id])
 }
 
 /** Why the server's last request got no reply, if it got none. */

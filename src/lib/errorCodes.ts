@@ -42,6 +42,14 @@ const APP_ERRORS: Record<AppErrorCode, [kind: NasErrorKind, message: string]> = 
     'signInFailed',
     'This server may be another NAS or account now. Open it to go on.',
   ],
+  editedElsewhere: [
+    'invalidInput',
+    'Another device has just changed this server. Check its changes, then save again.',
+  ],
+  loginRationed: [
+    'signInFailed',
+    'Sign in failed several times. Farbay waits a few minutes before the next try, so that Auto Block does not ban this device.',
+  ],
   pathTooLong: ['invalidInput', 'The path is longer than 4,095 bytes.'],
   pathInUse: ['invalidInput', 'Other work is still using it. Try again when that has ended.'],
   replyTooLarge: ['refused', "The server's reply is over the limit of 16 MiB."],

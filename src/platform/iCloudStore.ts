@@ -4,7 +4,12 @@ import {
   CloudKVStorage,
 } from 'react-native-cloud-storage'
 
-import type { SyncStore } from '@/types/cloud'
+import type { CloudEvent, SyncStore } from '@/types/cloud'
+
+const EVENTS: Partial<Record<CloudKVChangeReason, CloudEvent>> = {
+  [CloudKVChangeReason.InitialSync]: 'firstSync',
+  [CloudKVChangeReason.AccountChange]: 'accountChanged',
+}
 
 /** Every call reaches only the copy on this device. iOS exchanges that with iCloud by itself. */
 export const iCloudStore: SyncStore = {
@@ -20,7 +25,7 @@ export const iCloudStore: SyncStore = {
 
   onChange(listener) {
     const tell = ({ reason }: CloudKVExternalChangeEvent) =>
-      listener(reason === CloudKVChangeReason.AccountChange ? 'accountChanged' : 'itemsChanged')
+      listener(EVENTS[reason] ?? 'itemsChanged')
     CloudKVStorage.subscribeToExternalChanges(tell)
     return () => CloudKVStorage.unsubscribeFromExternalChanges(tell)
   },

@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 import { useEffect, useEffectEvent, useState } from 'react'
-import { FormProvider, useWatch } from 'react-hook-form'
+import { FormProvider } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 
@@ -9,32 +9,36 @@ import GroupCard from '@/components/common/GroupCard'
 import Screen from '@/components/common/Screen'
 import TopBar from '@/components/common/TopBar'
 import { useDialogs } from '@/components/common/useDialogs'
-import ConnectionFields from '@/components/servers/form/ConnectionFields'
+import DetailFields from '@/components/servers/form/DetailFields'
 import FormSwitch from '@/components/servers/form/FormSwitch'
-import FormText from '@/components/servers/form/FormText'
 import SaveBar from '@/components/servers/form/SaveBar'
+import SignInFields from '@/components/servers/form/SignInFields'
 import { useServerForm } from '@/components/servers/form/useServerForm'
 import { useCore } from '@/context/useCore'
 import { useShowFolder } from '@/context/useShowFolder'
+import { describeError } from '@/lib/errors'
 import { ROOT } from '@/lib/files/paths'
+import type { SetupOutcome } from '@/stores/servers/testAndSave'
 import { GUTTER, READABLE_COLUMN } from '@/theme/metrics'
 import type { RootRoutes } from '@/types/navigation'
 
 type Props = NativeStackScreenProps<RootRoutes, 'ServerForm'>
 
-/** Keeps the hint or error under the focused field clear of the keyboard. */
-const KEYBOARD_CLEARANCE = 64
+/** Keeps the hint or error under the focused field clear of the bar that rides on the keyboard. */
+const KEYBOARD_CLEARANCE = 136
 
 export default function ServerFormScreen({ navigation, route }: Props) {
   const { services, toasts } = useCore()
   const { confirm } = useDialogs()
   const showFolder = useShowFolder()
   const [serverId] = useState(() => route.params.serverId ?? services.createId())
-  const { form, hasStoredPassword, failure, outcome, submit, cancel } = useServerForm(serverId)
+  const { form, hasStoredPassword, failure, outcome, submit, reviewCertificate, cancel } =
+    useServerForm(serverId)
   const { isDirty, isSubmitting } = form.formState
-  const connType = useWatch({ control: form.control, name: 'connType' })
 
   usePreventRemove(isDirty && outcome === null, async ({ data }) => {
+    // A test that passed while the question is open would save what the user then discards.
+    cancel()
     const shouldDiscard = await confirm({
       title: 'Discard what you typed?',
       message: 'It has not been saved.',
@@ -44,14 +48,15 @@ export default function ServerFormScreen({ navigation, route }: Props) {
     if (shouldDiscard) navigation.dispatch(data.action)
   })
 
-  const leave = useEffectEvent(() => {
+  const leave = useEffectEvent((saved: SetupOutcome) => {
     navigation.goBack()
-    if (outcome === 'signedIn') showFolder({ serverId, path: ROOT })
-    else toasts.showFailure('Saved, although the test failed')
+    if (saved.failure)
+      toasts.showFailure(`Saved, although the test failed. ${describeError(saved.failure)}`)
+    else showFolder({ serverId: saved.serverId, path: ROOT })
   })
   // Leave only after the next render, when `usePreventRemove` no longer asks about discarding.
   useEffect(() => {
-    if (outcome) leave()
+    if (outcome) leave(outcome)
   }, [outcome])
 
   return (
@@ -67,31 +72,23 @@ export default function ServerFormScreen({ navigation, route }: Props) {
         keyboardShouldPersistTaps="handled"
       >
         <FormProvider {...form}>
-          <FormText
-            name="name"
-            next={connType === 'relay' ? 'relayId' : 'host'}
-            label="Display name"
-            autoCapitalize="words"
+          <SignInFields
+            hasStoredPassword={hasStoredPassword}
+            onSubmit={isSubmitting ? undefined : submit}
           />
-          <ConnectionFields />
-          <GroupCard title="DSM account">
-            <FormText name="username" next="password" label="Username" autoComplete="username" />
-            <FormText
-              name="password"
-              label="Password"
-              isSecret
-              autoComplete="current-password"
-              placeholder={hasStoredPassword ? 'Unchanged' : undefined}
-              hint="Kept only in this device’s keychain"
-              onSubmitEditing={isSubmitting ? undefined : submit}
-            />
-          </GroupCard>
+          <DetailFields />
           <GroupCard>
             <FormSwitch name="saveAnyway" label="Save anyway" hint="Even if the test fails" />
           </GroupCard>
         </FormProvider>
       </KeyboardAwareScrollView>
-      <SaveBar failure={failure} isTesting={isSubmitting} onSave={submit} onCancel={cancel} />
+      <SaveBar
+        failure={failure}
+        isTesting={isSubmitting}
+        onSave={submit}
+        onReviewCertificate={reviewCertificate}
+        onCancel={cancel}
+      />
     </Screen>
   )
 }

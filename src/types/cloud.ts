@@ -4,7 +4,7 @@ import type { QuickShareSettings, Server } from './server'
 /** The text of each record, by its key. */
 export type CloudItems = Record<string, string>
 
-export type CloudEvent = 'itemsChanged' | 'accountChanged'
+export type CloudEvent = 'itemsChanged' | 'firstSync' | 'accountChanged'
 
 /** Farbay's storage in the user's own cloud account. */
 export interface SyncStore {
@@ -35,7 +35,8 @@ export interface SyncedList {
   quickShare: QuickShareSettings | null
 }
 
-export type MergeOutcome = 'added' | 'updated' | 'upToDate' | 'deletedHere' | 'noRoom'
+export type MergeOutcome =
+  'added' | 'updated' | 'upToDate' | 'alreadySaved' | 'deletedHere' | 'noRoom'
 
 /** What a merge did with each server that arrived. Tombstones are not listed. */
 export interface MergeReport {

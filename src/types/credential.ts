@@ -1,4 +1,5 @@
 import type { Pins } from './certificates'
+import type { ErrorCode } from './errors'
 
 export interface Session {
   id: string
@@ -12,8 +13,8 @@ export interface Session {
 export interface Account {
   username: string
   password: string
-  /** Set when DSM turns the login down. No login is sent again until the user acts. */
-  refused: boolean
+  /** Why DSM turned the login down. No login is sent again until the user acts. */
+  refusal: ErrorCode | null
   /** Stands in for the one-time code at later logins. */
   deviceToken: string | null
   /** An account that is barred from the DSM desktop has to name File Station at login. */

@@ -23,6 +23,8 @@ export type AppErrorCode =
   | 'unexpected'
   | 'serverDeleted'
   | 'serverChanged'
+  | 'editedElsewhere'
+  | 'loginRationed'
   | 'pathTooLong'
   | 'pathInUse'
   | 'replyTooLarge'

@@ -22,6 +22,7 @@ export interface NasClient
     TransferCalls {
   /** Resolves to the session id. Later calls reuse it, and sign in again when it has ended. */
   login: (username: string, password: string, code?: string) => Promise<string>
+  logout: () => Promise<void>
   /** A hash of the NAS's serial number, or null if it does not tell that. */
   readNasId: () => Promise<string | null>
 }

@@ -18,7 +18,7 @@ async function changePasswordWhilePolling() {
   await screen.findByText('image.iso')
   nas.setPassword('owner', NEW_PASSWORD)
   nas.expireSessions()
-  await screen.findByText('Password needed')
+  await screen.findByText('Sign in failed')
   screen.unmount()
   return { nas, ...opened }
 }

@@ -76,7 +76,7 @@ describe.each(PROFILES)('a session on DSM %s', (profile) => {
     nas.expireSessions()
 
     await expect(client.list('/docs')).rejects.toThrow('Wrong username or password')
-    await expect(client.list('/docs')).rejects.toThrow('Password needed')
+    await expect(client.list('/docs')).rejects.toThrow('Sign in failed')
 
     expect(laterLogins(nas)).toHaveLength(1)
   })

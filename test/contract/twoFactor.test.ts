@@ -64,7 +64,7 @@ describe.each(PROFILES)('two-factor sign-in on DSM %s', (profile) => {
     await expect(client.list('/docs')).rejects.toMatchObject({ kind: 'codeNeeded' })
     const requestsSoFar = nas.requests.length
 
-    await expect(client.list('/docs')).rejects.toThrow('Password needed')
+    await expect(client.list('/docs')).rejects.toThrow('needs a one-time code')
 
     expect(nas.requests).toHaveLength(requestsSoFar)
   })

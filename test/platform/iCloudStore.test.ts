@@ -64,7 +64,7 @@ describe('on iOS', () => {
 
   test.each([
     ['server_change', 'itemsChanged'],
-    ['initial_sync', 'itemsChanged'],
+    ['initial_sync', 'firstSync'],
     ['account_change', 'accountChanged'],
   ])('%s is passed on as %s', (reason, event) => {
     const listener = jest.fn()

@@ -34,10 +34,23 @@ describe('a server that cannot be reached', () => {
   })
 })
 
-test('a refused password shows "Password needed"', async () => {
+test('a refused password shows "Sign in failed" with the reason', async () => {
   await openFolder(await startNas(), '/', { password: 'out of date' })
 
-  expect(await screen.findByText('Password needed')).toBeOnTheScreen()
+  await screen.findByText('Sign in failed')
+  expect(screen.getByText('Wrong username or password.')).toBeOnTheScreen()
+})
+
+test('once Auto Block is lifted, Retry signs in with no typing', async () => {
+  const nas = await startNas()
+  nas.logins.isBlocked = true
+  await openFolder(nas)
+  await screen.findByText(/^Auto Block/)
+
+  nas.logins.isBlocked = false
+  await tap('Retry')
+
+  expect(await screen.findByText('docs')).toBeOnTheScreen()
 })
 
 test('a session that is refused twice shows "Sign in failed"', async () => {
@@ -54,6 +67,17 @@ describe('a two-factor account', () => {
 
   test('gets its folders once the code is typed', async () => {
     await type('6-digit code', '012 345')
+    await tap('Verify')
+
+    expect(await screen.findByText('docs')).toBeOnTheScreen()
+  })
+
+  test('is asked only for the code after the sheet was closed', async () => {
+    await screen.findByText(/Secure SignIn is not supported/)
+    await tap('Close')
+
+    await tap('Enter code')
+    await type('6-digit code', '012345')
     await tap('Verify')
 
     expect(await screen.findByText('docs')).toBeOnTheScreen()

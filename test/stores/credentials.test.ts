@@ -22,6 +22,7 @@ const keychainText = () => [...phone.keychain.items.values()].join()
 
 test('after a restart the first rows take one request', async () => {
   await listDocs()
+  await eventually(() => expect(core.identities.nasIdOf(serverId)).not.toBeNull())
   await restart()
   const requestsSoFar = nas.requests.length
 
@@ -35,7 +36,7 @@ test('a refused password stays refused after a restart', async () => {
   await expect(listDocs()).rejects.toThrow()
   await restart()
 
-  await expect(listDocs()).rejects.toThrow('Password needed')
+  await expect(listDocs()).rejects.toThrow('Sign in failed. Wrong username or password.')
 
   expect(nas.logins.failedAt).toHaveLength(1)
 })
@@ -90,6 +91,30 @@ test('deleting a server removes its secrets', async () => {
   await core.servers.remove(serverId)
 
   await eventually(() => expect(keychainText()).not.toContain(ACCOUNTS.owner.password))
+})
+
+test('deleting a server ends its session', async () => {
+  await listDocs()
+
+  await core.servers.remove(serverId)
+
+  await eventually(() => expect(nas.sessions.size).toBe(0))
+})
+
+test.each([
+  [false, false],
+  [true, true],
+])('version 1 with refused: %s gives needsPassword: %s', async (refused, expected) => {
+  const key = `credential.${serverId}`
+  const { data } = JSON.parse(phone.keychain.items.get(key))
+  const account = { ...data.account, refusal: undefined, refused }
+  phone.keychain.items.set(key, JSON.stringify({ version: 1, data: { ...data, account } }))
+  await restart()
+
+  const server = core.servers.find(serverId)
+  await core.credentials.read(server)
+
+  expect(needsPassword(core.credentials.store.getState(), server)).toBe(expected)
 })
 
 test('a fresh install removes the secrets that an earlier one left', async () => {

@@ -1,4 +1,5 @@
 import { accessTo } from '../support/connect'
+import { eventually } from '../support/eventually'
 import { startCore } from '../support/startCore'
 import { createTestPhone } from '../support/testPhone'
 
@@ -10,6 +11,8 @@ beforeEach(async () => {
   servers = (await startCore(phone)).servers
   await servers.save('home', HOME)
 })
+
+const storedText = () => [...phone.storage.items.values()].join()
 
 test('opening a server does not count as an edit', async () => {
   const { updatedAt } = servers.find('home')
@@ -26,6 +29,21 @@ test('a deleted server leaves a tombstone', async () => {
     servers: [],
     records: [{ id: 'home', deleted: true }],
   })
+})
+
+test('nothing of a deleted server stays in storage', async () => {
+  await servers.remove('home')
+
+  expect(storedText()).not.toMatch(/Home|nas\.example|owner/)
+})
+
+test('a tombstone of version 1 loses its name, address and username', async () => {
+  const list = phone.storage.items.get('servers')
+  phone.storage.items.set('servers', list.replace('"deleted":false', '"deleted":true'))
+
+  await startCore(phone)
+
+  await eventually(() => expect(storedText()).not.toMatch(/Home|nas\.example|owner/))
 })
 
 test('an edit does not revive a deleted server', async () => {

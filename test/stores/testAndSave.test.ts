@@ -24,7 +24,7 @@ async function start() {
 
   const shown: string[] = []
   const testAndSave = createTestAndSave(core, ID)
-  /** Resolves to the outcome, or to the kind of the error. */
+  /** Resolves to the outcome, or to the code or kind of the error. */
   const submit = (change: Change = {}) =>
     testAndSave({
       settings: SETTINGS,
@@ -35,8 +35,12 @@ async function start() {
         shown.push(sha256)
         return true
       },
+      askAboutTwin: async () => undefined,
       ...change,
-    }).catch((error) => error.kind)
+    }).then(
+      ({ failure }) => (failure ? 'savedAnyway' : 'signedIn'),
+      (error) => error.errorCode ?? error.kind,
+    )
   const browse = () => core.connections.clientFor(ID).list('/docs')
   return { nas, internet, certificate, phone, core, shown, submit, browse }
 }
@@ -67,6 +71,41 @@ describe('a failed test', () => {
   })
 })
 
+describe('a passed test', () => {
+  test('saves no server when the keychain fails', async () => {
+    const { phone, core, submit } = await start()
+    phone.keychain.failsToWrite = true
+    await submit()
+    expect(core.servers.find(ID)).toBeUndefined()
+  })
+
+  test('leaves the old login working when the edit cannot be stored', async () => {
+    const { phone, submit } = await start()
+    await submit()
+    phone.storage.failsToWrite = true
+    await submit({ settings: ROAMING })
+    const { credentials } = await startCore(phone)
+    expect(await credentials.read({ ...SETTINGS, id: ID })).not.toBeNull()
+  })
+
+  test('does not undo an edit that another device made meanwhile', async () => {
+    const { nas, core, submit } = await start()
+    await submit()
+    const login = nas.inject({ method: 'login' }, { kind: 'holdReply' })
+    const submitting = submit()
+    await login.reached
+    await core.servers.save(ID, { ...SETTINGS, name: 'Attic' })
+    login.release()
+    expect([await submitting, core.servers.find(ID)?.name]).toEqual(['editedElsewhere', 'Attic'])
+  })
+})
+
+test('wrong passwords that are typed one after another stop short of Auto Block', async () => {
+  const { nas, submit } = await start()
+  for (let tries = 1; tries <= 10; tries += 1) await submit({ password: `wrong ${tries}` })
+  expect(nas.logins.failedAt).toHaveLength(6)
+})
+
 describe('saving anyway', () => {
   test('keeps a password that could not be tried, for when the NAS is back', async () => {
     const { nas, submit, browse } = await start()
@@ -84,10 +123,18 @@ describe('saving anyway', () => {
     expect(nas.logins.failedAt).toHaveLength(1)
   })
 
-  test('leaves a server whose password was refused as "Password needed"', async () => {
+  test('leaves a server whose password was refused as "Sign in failed"', async () => {
     const { submit, browse } = await start()
     await submit({ password: 'wrong', saveAnyway: true })
-    await expect(browse()).rejects.toMatchObject({ kind: 'passwordNeeded' })
+    await expect(browse()).rejects.toThrow('Sign in failed')
+  })
+
+  test('keeps a working password in place of one that was just refused', async () => {
+    const { nas, submit, browse } = await start()
+    await submit()
+    await submit({ password: 'wrong', saveAnyway: true })
+    nas.expireSessions()
+    await expect(browse()).resolves.toEqual([])
   })
 
   test('saves nothing when the test is cancelled', async () => {

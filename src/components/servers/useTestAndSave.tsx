@@ -7,6 +7,7 @@ import type { CertificateQuestion } from '@/stores/servers/connectionTest'
 import { createTestAndSave, type SetupOutcome } from '@/stores/servers/testAndSave'
 
 import CertificateSheet from './CertificateSheet'
+import { useAskAboutTwin } from './useAskAboutTwin'
 
 interface TestAndSaveControls {
   testAndSave: (submission: ServerSubmission) => Promise<SetupOutcome>
@@ -14,9 +15,10 @@ interface TestAndSaveControls {
 }
 
 /** A test that is under way is cancelled when its form closes. */
-export function useTestAndSave(serverId: string): TestAndSaveControls {
+export function useTestAndSave(serverId: string, onTrusted?: () => void): TestAndSaveControls {
   const core = useCore()
   const sheets = useSheets()
+  const askAboutTwin = useAskAboutTwin()
   const [run] = useState(() => createTestAndSave(core, serverId))
   const controller = useRef<AbortController>(null)
 
@@ -26,6 +28,7 @@ export function useTestAndSave(serverId: string): TestAndSaveControls {
     const answer = await sheets.open<true>((close) => (
       <CertificateSheet certificate={question} onClose={close} />
     ))
+    if (answer) onTrusted?.()
     return answer === true
   }
 
@@ -33,7 +36,7 @@ export function useTestAndSave(serverId: string): TestAndSaveControls {
     testAndSave(submission) {
       controller.current?.abort()
       controller.current = new AbortController()
-      return run({ ...submission, askToTrust, signal: controller.current.signal })
+      return run({ ...submission, askToTrust, askAboutTwin, signal: controller.current.signal })
     },
     cancel: () => controller.current?.abort(),
   }

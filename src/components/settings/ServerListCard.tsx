@@ -1,15 +1,16 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 
-import ErrorText from '@/components/common/ErrorText'
 import GroupCard from '@/components/common/GroupCard'
 import SettingRow from '@/components/common/SettingRow'
+import { useDialogs } from '@/components/common/useDialogs'
+import { useAskAboutTwin } from '@/components/servers/useAskAboutTwin'
 import { useCore } from '@/context/useCore'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import { useServers } from '@/context/useServers'
 import { useSheets } from '@/context/useSheets'
-import { describeError } from '@/lib/errors'
 import { describeCount } from '@/lib/format'
-import { exportServerList, importServerList } from '@/stores/cloud/importExport'
+import { exportServerList } from '@/stores/cloud/exportList'
+import { importServerList } from '@/stores/cloud/importList'
 
 import ImportReportSheet from './ImportReportSheet'
 
@@ -18,7 +19,10 @@ export default function ServerListCard() {
   const navigation = useRootNavigation()
   const servers = useServers()
   const importing = useImportServerList()
-  const exporting = useMutation({ mutationFn: () => exportServerList(core) })
+  const exporting = useMutation({
+    mutationFn: () => exportServerList(core),
+    onError: (error) => core.toasts.showError(error),
+  })
 
   return (
     <GroupCard title="Server list">
@@ -35,7 +39,6 @@ export default function ServerListCard() {
         disabled={servers.length === 0 || exporting.isPending}
         onPress={exporting.mutate}
       />
-      <ErrorText message={exporting.error && describeError(exporting.error)} />
       <SettingRow
         glyph="saveToFolder"
         label="Import server list"
@@ -43,7 +46,6 @@ export default function ServerListCard() {
         disabled={importing.isPending}
         onPress={importing.mutate}
       />
-      <ErrorText message={importing.error && describeError(importing.error)} />
     </GroupCard>
   )
 }
@@ -52,9 +54,19 @@ export default function ServerListCard() {
 function useImportServerList(): UseMutationResult<void, Error, void> {
   const core = useCore()
   const sheets = useSheets()
+  const { confirm } = useDialogs()
+  const askAboutTwin = useAskAboutTwin()
+  const askToRestore = (names: string[]) =>
+    confirm({
+      title: `Bring back ${describeCount(names.length, 'deleted server')}?`,
+      message: `The file holds ${names.join(', ')}, which you deleted earlier.`,
+      confirmLabel: 'Bring back',
+    })
+
   return useMutation({
+    onError: (error) => core.toasts.showError(error),
     async mutationFn() {
-      const report = await importServerList(core)
+      const report = await importServerList(core, { askToRestore, askAboutTwin })
       if (report) void sheets.open((close) => <ImportReportSheet report={report} onClose={close} />)
     },
   })

@@ -2,6 +2,7 @@ import Button from '@/components/common/Button'
 import EmptyState from '@/components/common/EmptyState'
 import { useAnnouncement } from '@/components/common/useAnnouncement'
 import { useCore } from '@/context/useCore'
+import { useRootNavigation } from '@/context/useRootNavigation'
 import { hasKind, isConnectionError } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
 
@@ -15,6 +16,7 @@ interface Props {
 /** The error state for content that could not be read at all. */
 export default function RequestFailed({ serverId, title, error }: Props) {
   const { connections } = useCore()
+  const navigation = useRootNavigation()
   const reason = describeError(error)
   useAnnouncement(isConnectionError(error) ? title : `${title}. ${reason}`)
   return (
@@ -23,6 +25,12 @@ export default function RequestFailed({ serverId, title, error }: Props) {
       title={title}
       hint={reason}
     >
+      {hasKind(error, 'certificateChanged', 'certificateInvalid') && (
+        <Button
+          label="Review certificate"
+          onPress={() => navigation.navigate('ServerForm', { serverId })}
+        />
+      )}
       <Button look="tinted" label="Try again" onPress={() => connections.retry(serverId)} />
     </EmptyState>
   )

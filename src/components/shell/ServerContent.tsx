@@ -2,23 +2,24 @@ import type { ReactNode } from 'react'
 
 import Button from '@/components/common/Button'
 import EmptyState from '@/components/common/EmptyState'
-import { useAskForPassword } from '@/components/servers/useAskForPassword'
 import { useRootNavigation } from '@/context/useRootNavigation'
-import { useNeedsPassword, useServer } from '@/context/useServers'
-import type { Server } from '@/types/server'
+import { useServer, useServerChange, useSignInProblem } from '@/context/useServers'
 
 import ConnectionBanner from './ConnectionBanner'
+import ServerChanged from './ServerChanged'
+import SignInNeeded from './SignInNeeded'
 
 interface Props {
   serverId: string | undefined
   children?: ReactNode
 }
 
-/** Shows its children under the offline banner, or asks for a missing server or password. */
+/** Shows its children under the offline banner, or what the user has to settle first. */
 export default function ServerContent({ serverId, children }: Props) {
   const navigation = useRootNavigation()
   const server = useServer(serverId)
-  const needsPassword = useNeedsPassword(server)
+  const problem = useSignInProblem(server)
+  const change = useServerChange(server)
 
   if (!server) {
     return (
@@ -30,28 +31,13 @@ export default function ServerContent({ serverId, children }: Props) {
       </EmptyState>
     )
   }
-  if (needsPassword) return <PasswordNeeded server={server} />
+  if (problem) return <SignInNeeded server={server} problem={problem} />
+  // An unchecked server has no caches to show, and the children's first request checks it.
+  if (change && change !== 'unchecked') return <ServerChanged server={server} change={change} />
   return (
     <>
       <ConnectionBanner serverId={server.id} />
       {children}
     </>
-  )
-}
-
-interface PasswordNeededProps {
-  server: Server
-}
-
-function PasswordNeeded({ server }: PasswordNeededProps) {
-  const askForPassword = useAskForPassword()
-  return (
-    <EmptyState
-      glyph="key"
-      title="Password needed"
-      hint={`Sign in to ${server.name} as ${server.username}.`}
-    >
-      <Button label="Enter password" onPress={() => askForPassword(server)} />
-    </EmptyState>
   )
 }

@@ -6,6 +6,8 @@ import { useCore } from '@/context/useCore'
 import { useSheets } from '@/context/useSheets'
 import { readOneTimeCode } from '@/lib/servers/account'
 
+const NO_APPROVAL = 'Approving the sign-in in Secure SignIn is not supported, so a code is needed.'
+
 /** Asks for a one-time code whenever a login waits for one. */
 export function useCodePrompts(): void {
   const sheets = useSheets()
@@ -21,7 +23,7 @@ export function useCodePrompts(): void {
       .open<string>((close) => (
         <PromptSheet
           title="Two-factor sign-in"
-          message={message}
+          message={`${message} ${NO_APPROVAL}`}
           field={{ label: '6-digit code', inputMode: 'numeric', autoComplete: 'one-time-code' }}
           submitLabel="Verify"
           onSubmit={(typed) => close(readOneTimeCode(typed))}

@@ -4,6 +4,7 @@ import type { Http, HttpRequest, HttpResponse } from '@/types/http'
 import { cancelledError, NasError } from './nasError'
 
 const DEFAULT_TIMEOUT_MS = 15_000
+const ORIGIN = /^https?:\/\/(\[[^\]]+\]|[^/?#:@]+)(:\d+)?(?=[/?#]|$)/
 export const NO_CACHE_HEADERS = { 'Cache-Control': 'no-store' }
 
 export interface OutgoingRequest extends Omit<HttpRequest, 'signal'> {
@@ -15,16 +16,16 @@ export interface OutgoingRequest extends Omit<HttpRequest, 'signal'> {
 /** Every request that carries no file passes through here. It rejects only with a `NasError`. */
 export async function sendRequest(http: Http, outgoing: OutgoingRequest): Promise<HttpResponse> {
   const response = await sendWithDeadline(http, outgoing)
-  assertFromServer(response)
+  assertFromServer(response, outgoing.url)
   return response
 }
 
 /** Throws for a redirect, and for a reply that the pinned tunnel wrote itself. */
-export function assertFromServer(response: HttpResponse): void {
+export function assertFromServer(response: HttpResponse, url = ''): void {
   // The pinned tunnel reports its own failures in a header, since DSM answers 502 as well.
   const tunnelError = response.headers['x-tunnel-error']
   const isRedirect = response.status >= 300 && response.status < 400
-  if (isRedirect || tunnelError === 'redirect') throw redirectError(response)
+  if (isRedirect || tunnelError === 'redirect') throw redirectError(response, url)
   if (tunnelError) throw unreachableError()
 }
 
@@ -58,9 +59,13 @@ function unreachableError(): NasError {
   return new NasError('unreachable', 'The server did not answer. Check your connection.')
 }
 
-function redirectError(response: HttpResponse): NasError {
-  // A redirect can echo the request's query, so only the part before it is shown.
-  const target = response.headers.location?.split('?')[0] ?? 'another address'
-  const message = `The server redirects to ${target}. Edit the server to use that address.`
+/** Only the same host is offered as an address. Any other could be a hotel's, and get the password. */
+function redirectError(response: HttpResponse, url: string): NasError {
+  const [origin, host] = ORIGIN.exec(url) ?? []
+  const [target, targetHost] = ORIGIN.exec(response.headers.location?.toLowerCase() ?? '') ?? []
+  const message =
+    targetHost === host && target !== origin
+      ? `The server redirects to ${target}. Edit the server to use that address.`
+      : 'The request was redirected to another page. If this Wi-Fi has a sign-in page, open that in a browser first.'
   return new NasError('redirected', message, { httpStatus: response.status })
 }

@@ -16,6 +16,10 @@ export function describeImport(report: ImportReport): ReportSection[] {
     { heading: 'Added', lines: named('added') },
     { heading: 'Updated', lines: [...named('updated'), ...quickShare] },
     { heading: 'Unchanged: the same or newer here', lines: named('upToDate') },
+    {
+      heading: 'Left out: the same NAS and account are already saved',
+      lines: named('alreadySaved'),
+    },
     { heading: 'Left out: deleted here earlier', lines: named('deletedHere') },
     { heading: `Left out: Farbay holds up to ${MAX_SERVERS} servers`, lines: named('noRoom') },
     { heading: 'Left out: could not be read', lines: report.problems },
@@ -28,7 +32,6 @@ export function adviseAfterImport({ servers, problems }: ImportReport): string {
   const advice = [
     servers.length + problems.length === 0 && 'The file holds no servers.',
     has('added') && 'A new server asks for its password when you first open it.',
-    has('deletedHere') && 'To use a deleted server again, add it as a new one.',
   ]
   return advice.filter(Boolean).join(' ')
 }

@@ -1,7 +1,8 @@
 import * as v from 'valibot'
 
 import { UserFacingError } from '@/lib/errors'
-import type { SyncedList } from '@/types/cloud'
+import { isGarbled } from '@/lib/preview/encodings'
+import type { SyncedList, SyncedServer } from '@/types/cloud'
 import type { ServerList } from '@/types/server'
 
 import {
@@ -32,7 +33,8 @@ const bodySchema = v.object({
   quickShare: v.optional(v.unknown()),
 })
 
-interface ListFile extends SyncedList {
+export interface ListFile extends SyncedList {
+  records: SyncedServer[]
   problems: string[]
 }
 
@@ -50,6 +52,7 @@ export function writeListFile({ records, quickShare }: ServerList): string {
 
 /** Throws for a bad file. A bad entry in a good file is left out, and named in `problems`. */
 export function readListFile(text: string): ListFile {
+  assertNotGarbled(text)
   const body = readBody(text)
   const file: ListFile = { records: [], quickShare: null, problems: [] }
 
@@ -63,6 +66,17 @@ export function readListFile(text: string): ListFile {
   if (quickShare.success) file.quickShare = quickShare.output
   else file.problems.push('The quick-share settings are not valid')
   return file
+}
+
+/** A code page cannot be told from its bytes, and a wrong guess would change a username unseen. */
+function assertNotGarbled(text: string): void {
+  // UTF-16 without a byte order mark reads as letters with a NUL between them.
+  const letters = text.replaceAll('\0', '')
+  if (letters.includes(FORMAT) && (letters !== text || isGarbled(text))) {
+    throw new UserFacingError(
+      'This file is in another text encoding, such as Windows-1252. Save it as UTF-8 and import it again.',
+    )
+  }
 }
 
 function readBody(text: string): v.InferOutput<typeof bodySchema> {

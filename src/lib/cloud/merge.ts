@@ -1,27 +1,12 @@
 import { partition, sortBy } from 'es-toolkit'
 
-import { MAX_SERVERS } from '@/lib/servers/serverRecord'
+import { MAX_SERVERS, toTombstone } from '@/lib/servers/serverRecord'
 import type { MergeOutcome, MergeReport, SyncedList, SyncedRecord } from '@/types/cloud'
 import type { QuickShareSettings, Server, ServerList } from '@/types/server'
 
 import { MAX_RECORDS, toSyncedQuickShare, toSyncedRecord } from './syncedRecords'
 
 type RecordsById = Map<string, Server>
-
-/** A tombstone travels without these fields. */
-const BLANK_FIELDS: Omit<Server, 'id' | 'updatedAt' | 'deleted'> = {
-  name: '',
-  connType: 'address',
-  relayId: null,
-  host: null,
-  port: 0,
-  https: true,
-  allowSelfSigned: false,
-  furtherAddresses: [],
-  username: '',
-  createdAt: 0,
-  lastUsedAt: null,
-}
 
 /**
  * Takes in whatever outranks the device's own copy. A record that is absent from `incoming` is
@@ -39,7 +24,7 @@ export function mergeLists(
     const outcome = decide(record, records)
     if (outcome === 'added' || outcome === 'updated') {
       const lastUsedAt = records.get(record.id)?.lastUsedAt ?? null
-      records.set(record.id, { ...BLANK_FIELDS, ...record, lastUsedAt })
+      records.set(record.id, record.deleted ? toTombstone(record) : { ...record, lastUsedAt })
       tookRecord = true
     }
     if (!record.deleted) servers.push({ name: record.name, outcome })

@@ -1,15 +1,24 @@
+import { hasKind } from '@/lib/api/nasError'
+import { errorCodeOf } from '@/lib/errorCodes'
 import { UserFacingError } from '@/lib/errors'
 import type { Account, AccountStore } from '@/types/credential'
+import type { ErrorCode } from '@/types/errors'
 
 export function newAccount(username: string, password: string): Account {
   return {
     username,
     password,
-    refused: false,
+    refusal: null,
     deviceToken: null,
     namesApplication: false,
     session: null,
   }
+}
+
+/** Null for a login that failed without DSM turning it down. */
+export function refusalOf(error: unknown): ErrorCode | null {
+  if (hasKind(error, 'codeNeeded')) return 'codeNeeded'
+  return hasKind(error, 'loginRefused') ? errorCodeOf(error) : null
 }
 
 /** Keeps the account in memory, for trying a login before anything is saved in the keychain. */

@@ -10,7 +10,7 @@ export const DSM_HTTPS_PORT = 5001
 export const DSM_HTTP_PORT = 5000
 export const MAX_FURTHER_ADDRESSES = 4
 
-const MAX_NAME_LENGTH = 40
+export const MAX_NAME_LENGTH = 40
 const MAX_LOGIN_BYTES = 256
 
 export type Connection = Omit<ServerSettings, 'name' | 'allowSelfSigned' | 'username'>

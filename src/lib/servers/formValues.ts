@@ -1,10 +1,18 @@
+import { isEqual, pickBy } from 'es-toolkit'
 import * as v from 'valibot'
 
 import { hostAndPort } from '@/lib/api/route/serverOrigin'
 import type { ConnectionType, ServerSettings } from '@/types/server'
 
 import { readAddress } from './address'
-import { type Connection, connectionSchema, DSM_HTTP_PORT, DSM_HTTPS_PORT } from './form'
+import {
+  type Connection,
+  connectionSchema,
+  DSM_HTTP_PORT,
+  DSM_HTTPS_PORT,
+  MAX_NAME_LENGTH,
+} from './form'
+import { isIpAddress } from './hosts'
 
 /** The server form's fields, as they are typed. */
 export interface ServerFormValues {
@@ -37,6 +45,15 @@ export function initialValues(server: ServerSettings | null): ServerFormValues {
   }
 }
 
+/** Takes another device's edit into an open form. The fields that the user has changed stay. */
+export function mergeEdits(
+  original: ServerFormValues,
+  typed: ServerFormValues,
+  theirs: ServerFormValues,
+): ServerFormValues {
+  return { ...theirs, ...pickBy(typed, (value, field) => !isEqual(value, original[field])) }
+}
+
 /** Spreads a pasted URL or relay link over the fields that it speaks of. */
 export function fieldsFromAddress(text: string): Partial<ServerFormValues> {
   const address = readAddress(text)
@@ -59,4 +76,11 @@ export function portForScheme(port: string, https: boolean): string {
 export function previewConnection(values: object): Connection | null {
   const connection = v.safeParse(connectionSchema, { ...values, furtherAddresses: [] })
   return connection.success ? connection.output : null
+}
+
+/** The relay ID, the first part of a host name, or a whole IP address. */
+export function suggestName(values: object): string {
+  const connection = previewConnection(values)
+  const address = connection?.relayId ?? connection?.host ?? ''
+  return (isIpAddress(address) ? address : address.split('.')[0]).slice(0, MAX_NAME_LENGTH)
 }

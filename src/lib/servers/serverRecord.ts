@@ -1,6 +1,6 @@
 import * as v from 'valibot'
 
-import type { ServerAccess } from '@/types/server'
+import type { Server, ServerAccess } from '@/types/server'
 
 export const MAX_SERVERS = 50
 
@@ -32,6 +32,26 @@ export function accessKey(access: ServerAccess): string {
   const { connType, relayId, host, port, https, allowSelfSigned, username } = access
   const further = access.furtherAddresses.map((address) => [address.host, address.port])
   return JSON.stringify([connType, relayId, host, port, https, allowSelfSigned, further, username])
+}
+
+/** Nothing is left of a deleted server but its id and the time. */
+export function toTombstone({ id, updatedAt }: Pick<Server, 'id' | 'updatedAt'>): Server {
+  return {
+    id,
+    updatedAt,
+    deleted: true,
+    name: '',
+    connType: 'address',
+    relayId: null,
+    host: null,
+    port: 0,
+    https: true,
+    allowSelfSigned: false,
+    furtherAddresses: [],
+    username: '',
+    createdAt: 0,
+    lastUsedAt: null,
+  }
 }
 
 /** An edit always outranks the version that it replaces, however wrong this device's clock is. */

@@ -2,10 +2,11 @@ import { partition } from 'es-toolkit'
 import pLimit from 'p-limit'
 import * as v from 'valibot'
 
-import { appError } from '@/lib/errorCodes'
+import { appError, errorCodeSchema } from '@/lib/errorCodes'
 import type { Credential } from '@/types/credential'
 import type { KeyValueStore } from '@/types/device'
 
+import { credentialFromVersion1 } from './migrations'
 import { type Format, readJson, writeJson } from './versionedJson'
 
 export interface BoundCredential extends Credential {
@@ -27,14 +28,15 @@ const sessionSchema = v.object({
 })
 
 const credentialFormat: Format<BoundCredential> = {
-  version: 1,
+  version: 2,
+  migrations: { 1: credentialFromVersion1 },
   schema: v.object({
     boundTo: v.string(),
     pins: v.record(v.string(), v.string()),
     account: v.object({
       username: v.string(),
       password: v.string(),
-      refused: v.boolean(),
+      refusal: v.nullable(errorCodeSchema),
       deviceToken: v.nullable(v.string()),
       namesApplication: v.boolean(),
       session: v.nullable(sessionSchema),

@@ -32,6 +32,7 @@ const version1Jobs = v.array(
     ),
   }),
 )
+const version1Credential = v.looseObject({ account: v.looseObject({ refused: v.boolean() }) })
 const version1Outbox = v.array(v.looseObject({ reason: v.nullable(v.string()) }))
 const version1Transfers = v.array(v.array(v.unknown()))
 
@@ -66,6 +67,13 @@ export function transfersFromVersion1(data: unknown): unknown {
         index === TRANSFER_ERROR_INDEX && typeof field === 'string' ? toErrorCode(field) : field,
       ),
     )
+}
+
+/** Version 1 did not store why a login was refused. */
+export function credentialFromVersion1(data: unknown): unknown {
+  const credential = v.parse(version1Credential, data)
+  const { refused, ...account } = credential.account
+  return { ...credential, account: { ...account, refusal: refused ? 'passwordNeeded' : null } }
 }
 
 function toErrorCode(sentence: string): ErrorCode {

@@ -10,7 +10,9 @@ export interface CloudAccount {
   noteChange: () => void
   /** The user wants whichever account is signed in now. */
   accept: () => void
-  learn: (items: CloudItems) => void
+  /** The first download has come, and has replaced what this device wrote before it. */
+  noteFirstSync: () => void
+  learn: (read: CloudItems, written: CloudItems) => void
   save: () => Promise<void>
 }
 
@@ -21,6 +23,7 @@ export interface CloudAccount {
 export function createCloudAccount(storageRegistry: StorageRegistry): CloudAccount {
   let account = { knownKey: null as string | null, hasChanged: false }
   let isSaved = true
+  let isKeyUnconfirmed = false
   const stored = storageRegistry.register({
     key: 'cloudAccount',
     label: 'cloud sync state',
@@ -43,9 +46,17 @@ export function createCloudAccount(storageRegistry: StorageRegistry): CloudAccou
     noteChange: () => change({ hasChanged: true }),
     accept: () => change({ knownKey: null, hasChanged: false }),
 
-    learn(items) {
-      const [firstKey] = Object.keys(items)
-      if (account.knownKey === null && firstKey) change({ knownKey: firstKey })
+    // iOS also announces a first sync after a change of account. So it excuses only a key that was
+    // written to an empty cloud since the app started.
+    noteFirstSync() {
+      if (isKeyUnconfirmed) change({ knownKey: null })
+    },
+
+    learn(read, written) {
+      const [firstKey] = Object.keys({ ...read, ...written })
+      if (account.knownKey !== null || !firstKey) return
+      isKeyUnconfirmed = !(firstKey in read)
+      change({ knownKey: firstKey })
     },
 
     async save() {

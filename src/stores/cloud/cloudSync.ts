@@ -47,7 +47,7 @@ export function createCloudSync(deps: CoreDeps): CloudSync {
     if (Object.keys(upload.items).length > 0) await syncStore.write(upload.items)
 
     // Android's snapshot is a file on this device, and belongs to no account.
-    if (syncStore.kind === 'iCloud') account.learn({ ...items, ...upload.items })
+    if (syncStore.kind === 'iCloud') account.learn(items, upload.items)
     await account.save()
     return {
       phase: 'checked',
@@ -86,6 +86,7 @@ export function createCloudSync(deps: CoreDeps): CloudSync {
 
   function handleCloudEvent(event: CloudEvent): void {
     if (event === 'accountChanged') account.noteChange()
+    if (event === 'firstSync') account.noteFirstSync()
     requestSync()
   }
 

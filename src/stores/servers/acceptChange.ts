@@ -8,5 +8,5 @@ export async function acceptChange(
 ): Promise<void> {
   if (waitingWork === 'discard') await servers.discardWork(serverId)
   identities.accept(serverId)
-  connections.retry(serverId)
+  connections.wake(serverId)
 }

@@ -9,14 +9,23 @@ import { createMemoryAccountStore } from '@/lib/servers/account'
 import { unlessAborted } from '@/lib/waiting'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { Pins } from '@/types/certificates'
-import type { Account, Credential } from '@/types/credential'
+import type { AccountStore, Credential } from '@/types/credential'
 import type { Http } from '@/types/http'
+import type { NasClient } from '@/types/nasClient'
 import type { CachedRoute, RouterOptions } from '@/types/router'
 import type { ServerSettings } from '@/types/server'
 
 export interface CertificateQuestion extends UntrustedCertificate {
   /** The fingerprint that was trusted there until now. */
   replaces: string | null
+}
+
+export interface PassedTest {
+  credential: Credential
+  /** Undefined if the NAS gave no answer to that question. */
+  nasId: string | null | undefined
+  /** Passes the route and the API list on to a saved server. */
+  copyCachesTo: (serverId: string) => void
 }
 
 /** Tries settings on a throwaway client, so that a failure cannot harm a login that works. */
@@ -26,9 +35,8 @@ export interface ConnectionTest {
     known: Pins,
     review: (question: CertificateQuestion) => Promise<void>,
   ) => Promise<Pins>
-  signIn: (credential: Credential) => Promise<Account>
-  /** Passes the route and the API list on to a saved server. */
-  copyCachesTo: (serverId: string) => void
+  signIn: (credential: Credential) => Promise<PassedTest>
+  signOut: (credential: Credential) => Promise<void>
   close: () => Promise<void>
 }
 
@@ -37,7 +45,7 @@ export function createConnectionTest(
   settings: ServerSettings,
   signal: AbortSignal,
 ): ConnectionTest {
-  const { services, connections, codePrompts } = deps
+  const { services, connections, codePrompts, loginRations } = deps
   const routeCache = createCachedValue<CachedRoute>()
   const apiCache = createCachedValue<ApiList>()
   let trustedPins: Pins = {}
@@ -54,8 +62,28 @@ export function createConnectionTest(
     cache: routeCache,
     now: services.clock.now,
     timings: services.routeTimings,
+    foreground: services.foreground,
   }
   const router = createRouter(routerOptions)
+
+  function createClient(accountStore: AccountStore): NasClient {
+    return createNasClient({
+      services: { ...services, http },
+      router,
+      accountStore,
+      apiCache,
+      // The user has asked for every login of a test.
+      ration: loginRations(settings, () => Infinity),
+      askForCode: (question) => codePrompts.ask({ ...question, serverName: settings.name }),
+    })
+  }
+
+  function copyCachesTo(serverId: string): void {
+    const route = routeCache.read()
+    const apis = apiCache.read()
+    if (route) connections.routes.valueFor(serverId).write(route)
+    if (apis) connections.apis.valueFor(serverId).write(apis)
+  }
 
   return {
     async gatherPins(known, review) {
@@ -73,22 +101,16 @@ export function createConnectionTest(
     async signIn({ account, pins }) {
       trustedPins = pins
       const accountStore = createMemoryAccountStore(account)
-      const client = createNasClient({
-        services: { ...services, http },
-        router,
-        accountStore,
-        apiCache,
-        askForCode: (question) => codePrompts.ask({ ...question, serverName: settings.name }),
-      })
+      const client = createClient(accountStore)
       await unlessAborted(signal, client.login(account.username, account.password))
-      return (await accountStore.read()) ?? account
+      const nasId = await client.readNasId().catch(() => undefined)
+      const credential = { account: (await accountStore.read()) ?? account, pins }
+      return { credential, nasId, copyCachesTo }
     },
 
-    copyCachesTo(serverId) {
-      const route = routeCache.read()
-      const apis = apiCache.read()
-      if (route) connections.routes.valueFor(serverId).write(route)
-      if (apis) connections.apis.valueFor(serverId).write(apis)
+    async signOut({ account, pins }) {
+      trustedPins = pins
+      await createClient(createMemoryAccountStore(account)).logout()
     },
 
     close: router.close,

@@ -5,11 +5,13 @@ import { createNasClient } from '@/lib/api/dsm/createNasClient'
 import { NasError } from '@/lib/api/nasError'
 import { createRouter } from '@/lib/api/route/createRouter'
 import { cachedRouteSchema } from '@/lib/api/route/routeCache'
+import { watchSlowness } from '@/lib/api/watchSlowness'
 import { createEmitter, type Emitter } from '@/lib/emitter'
 import { appError } from '@/lib/errorCodes'
 import { accessKey } from '@/lib/servers/serverRecord'
 import type { StorageRegistry } from '@/lib/storage/storageRegistry'
 import type { Lifecycle } from '@/stores/lifecycle'
+import type { Prefs } from '@/stores/prefsStore'
 import type { Toasts } from '@/stores/toastStore'
 import type { NasClient } from '@/types/nasClient'
 import type { CachedRoute, ServerRouter } from '@/types/router'
@@ -20,19 +22,29 @@ import type { CodePrompts } from './codePromptsStore'
 import type { Credentials } from './credentialsStore'
 import type { Identities } from './identitiesStore'
 import { createIdentityCheck } from './identityCheck'
+import type { LoginRations } from './loginRation'
 import { createUnguardedCache, type ServerCache } from './serverCacheStore'
 import type { Servers } from './serversStore'
 
-/** By server id, why its last request got no reply. Any reply clears it. */
+// How long after Retry a login that needs a code still counts as the user's own.
+const RETRY_LASTS_MS = 30_000
+
+/** By server id, why its last request got no reply. Any reply clears it, as does a new network. */
 type Problems = Record<string, NasError | null | undefined>
 
 export interface Connections {
   problems: StoreApi<Problems>
+  /** By server id, whether a request has gone unanswered for some seconds. */
+  slowness: StoreApi<Record<string, boolean | undefined>>
   routes: ServerCache<CachedRoute>
   apis: ServerCache<ApiList>
   /** Ask again for each action, since an edit replaces the client. Throws for a deleted server. */
   clientFor: (serverId: string) => NasClient
+  /** For a check that the user did not ask for. A login that needs a code rejects instead. */
+  withoutPrompts: <Result>(serverId: string, check: () => Promise<Result>) => Promise<Result>
   /** Forgets the server's route and tells all that waits on it to try again. */
+  wake: (serverId: string) => void
+  /** The user's Retry. It also allows a login again, unless the password itself was refused. */
   retry: (serverId: string) => void
   /** Tells of a server that is worth another try: after Retry, a new password or a new network. */
   onRetry: Emitter<string>['subscribe']
@@ -47,10 +59,12 @@ interface Parts {
   storageRegistry: StorageRegistry
   lifecycle: Lifecycle
   toasts: Toasts
+  prefs: Prefs
   servers: Servers
   identities: Identities
   credentials: Credentials
   codePrompts: CodePrompts
+  loginRations: LoginRations
 }
 
 interface Connection {
@@ -60,8 +74,19 @@ interface Connection {
 }
 
 export function createConnections(parts: Parts): Connections {
-  const { services, lifecycle, toasts, servers, identities, credentials, codePrompts } = parts
+  const {
+    services,
+    lifecycle,
+    toasts,
+    servers,
+    identities,
+    credentials,
+    codePrompts,
+    prefs,
+    loginRations,
+  } = parts
   const problems = createStore<Problems>()(() => ({}))
+  const slowness: Connections['slowness'] = createStore(() => ({}))
   const routes = createUnguardedCache(parts, 'routes', cachedRouteSchema)
   const apis = createUnguardedCache(parts, 'apis', apiListSchema)
   const retries = createEmitter<string>()
@@ -69,25 +94,45 @@ export function createConnections(parts: Parts): Connections {
   const retryCountOf = (serverId: string) => retryCounts.get(serverId) ?? 0
   const answers = createEmitter<string>()
   const open = new Map<string, Connection>()
+  const quietChecks = new Set<{ serverId: string }>()
+  const retryTimes = new Map<string, number>()
+  const retriedAt = (serverId: string) => retryTimes.get(serverId) ?? 0
+
+  /** Only the server that the user is dealing with may interrupt them. Any other waits. */
+  async function askForCode(serverId: string, lastWasWrong: boolean): Promise<string | null> {
+    const server = servers.find(serverId)
+    const isChecked = [...quietChecks].some((check) => check.serverId === serverId)
+    const isInUse = prefs.store.getState().activeServerId === serverId && !isChecked
+    const wasRetried = services.clock.now() - retriedAt(serverId) < RETRY_LASTS_MS
+    if (!server || !(isInUse || wasRetried || lastWasWrong)) return null
+    const code = await codePrompts.ask({ serverName: server.name, lastWasWrong })
+    if (code !== null) retryTimes.set(serverId, services.clock.now())
+    return code
+  }
 
   function connect(server: Server): Connection {
+    const http = watchSlowness(services.http, (isSlow) =>
+      slowness.setState({ [server.id]: isSlow }),
+    )
     const router = createRouter({
       serverId: server.id,
       access: server,
-      http: services.http,
+      http,
       tunnel: services.tunnel,
       readPins: async () => (await credentials.read(server))?.pins ?? {},
       cache: routes.valueFor(server.id),
       now: services.clock.now,
       timings: services.routeTimings,
+      foreground: services.foreground,
     })
     const client: NasClient = createNasClient({
       ...createIdentityCheck(identities, server, () => client.readNasId()),
-      services,
+      services: { ...services, http },
       router,
+      ration: loginRations(server, () => retriedAt(server.id)),
       accountStore: credentials.accountStoreFor(server),
       apiCache: apis.valueFor(server.id),
-      askForCode: (question) => codePrompts.ask({ ...question, serverName: server.name }),
+      askForCode: ({ lastWasWrong }) => askForCode(server.id, lastWasWrong),
       onConnection(problem) {
         problems.setState({ [server.id]: problem })
         if (!problem) answers.emit(server.id)
@@ -99,7 +144,12 @@ export function createConnections(parts: Parts): Connections {
   function disconnect(serverId: string): void {
     open.get(serverId)?.router.close().catch(toasts.showError)
     open.delete(serverId)
+    forgetProblem(serverId)
+  }
+
+  function forgetProblem(serverId: string): void {
     problems.setState({ [serverId]: null })
+    slowness.setState({ [serverId]: false })
   }
 
   function clientFor(serverId: string): NasClient {
@@ -110,10 +160,23 @@ export function createConnections(parts: Parts): Connections {
     return connection.client
   }
 
-  function retry(serverId: string): void {
+  function wake(serverId: string): void {
     open.get(serverId)?.router.forget()
     retryCounts.set(serverId, retryCountOf(serverId) + 1)
     retries.emit(serverId)
+  }
+
+  function retry(serverId: string): void {
+    retryTimes.set(serverId, services.clock.now())
+    credentials.clearRefusal(serverId).catch(toasts.showError)
+    wake(serverId)
+  }
+
+  function handleNetworkChange(isOnline: boolean): void {
+    for (const { id } of servers.store.getState().servers) {
+      if (isOnline) forgetProblem(id)
+      wake(id)
+    }
   }
 
   function disconnectChanged(): void {
@@ -123,19 +186,29 @@ export function createConnections(parts: Parts): Connections {
     }
   }
 
-  const retryAll = () => servers.store.getState().servers.forEach(({ id }) => retry(id))
   const markAllUnverified = () => open.forEach(({ router }) => router.markUnverified())
 
   servers.store.subscribe(disconnectChanged)
-  lifecycle.whenStopped(services.network.onChange(retryAll))
+  lifecycle.whenStopped(services.network.onChange(handleNetworkChange))
   lifecycle.whenStopped(services.foreground.onChange((isActive) => isActive && markAllUnverified()))
   lifecycle.whenStopped(() => [...open.keys()].forEach(disconnect))
 
   return {
     problems,
+    slowness,
     routes,
     apis,
     clientFor,
+    async withoutPrompts(serverId, check) {
+      const quietCheck = { serverId }
+      quietChecks.add(quietCheck)
+      try {
+        return await check()
+      } finally {
+        quietChecks.delete(quietCheck)
+      }
+    },
+    wake,
     retry,
     onRetry: retries.subscribe,
     retryCountOf,

@@ -1,9 +1,15 @@
+import { noop } from 'es-toolkit'
+
+import { toTombstone } from '@/lib/servers/serverRecord'
 import type { CoreDeps } from '@/stores/coreDeps'
+import type { Server, ServerList } from '@/types/server'
+
+import { createConnectionTest } from './connectionTest'
 
 // Long enough for the first screen to have been drawn.
 const TRIM_DELAY_MS = 5000
 
-/** Keeps the keychain and the thumbnail cache in step with the server list. */
+/** Keeps the sessions, the keychain and the thumbnail cache in step with the server list. */
 export function startServerCleanup(deps: CoreDeps): void {
   const { services, lifecycle, toasts, servers, identities, credentials, thumbnails } = deps
 
@@ -17,16 +23,38 @@ export function startServerCleanup(deps: CoreDeps): void {
     await credentials.removeWhere(isDeleted)
   }
 
+  /** It is tried once. A session on a NAS that is out of reach runs out by itself. */
+  async function signOut(server: Server): Promise<void> {
+    const credential = await credentials.read(server)
+    if (!credential) return
+    const connection = createConnectionTest(deps, server, lifecycle.signal)
+    await connection.signOut(credential).finally(connection.close)
+  }
+
   async function trimThumbnails(): Promise<void> {
     await services.clock.wait(TRIM_DELAY_MS, lifecycle.signal)
-    thumbnails.trim()
+    await thumbnails.trim()
   }
+
+  const discardThumbnails = (serverId: string) =>
+    thumbnails.discardServer(serverId).catch(toasts.showError)
 
   lifecycle.whenReady(() => {
     reviewKeychain().catch(toasts.showError)
     trimThumbnails().catch(toasts.showError)
-    servers.store.subscribe(() => reviewKeychain().catch(toasts.showError))
-    servers.onRemoved(thumbnails.discardServer)
-    identities.onAccepted(thumbnails.discardServer)
+    servers.update(withBareTombstones).catch(toasts.showError)
+    servers.store.subscribe((_, before) => {
+      const deleted = before.servers.filter(({ id }) => !servers.find(id))
+      deleted.forEach((server) => signOut(server).catch(noop))
+      reviewKeychain().catch(toasts.showError)
+    })
+    servers.onRemoved(discardThumbnails)
+    identities.onAccepted(discardThumbnails)
   })
+}
+
+/** The first release kept a deleted server's name, address and username. */
+function withBareTombstones(list: ServerList): ServerList {
+  if (!list.records.some(({ deleted, name }) => deleted && name !== '')) return list
+  return { ...list, records: list.records.map((each) => (each.deleted ? toTombstone(each) : each)) }
 }

@@ -3,7 +3,13 @@ import * as v from 'valibot'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { UserFacingError } from '@/lib/errors'
-import { MAX_SERVERS, quickShareSchema, serverSchema, stampAfter } from '@/lib/servers/serverRecord'
+import {
+  MAX_SERVERS,
+  quickShareSchema,
+  serverSchema,
+  stampAfter,
+  toTombstone,
+} from '@/lib/servers/serverRecord'
 import type { StorageRegistry } from '@/lib/storage/storageRegistry'
 import type { Clock, Unsubscribe } from '@/types/device'
 import type { QuickShareSettings, Server, ServerList, ServerSettings } from '@/types/server'
@@ -107,7 +113,7 @@ export function createServers(storageRegistry: StorageRegistry, clock: Clock): S
         ? patch(serverId, (server) => ({ ...settings, updatedAt: restamp(server) }))
         : add(serverId, settings),
     remove: (serverId) =>
-      patch(serverId, (server) => ({ deleted: true, updatedAt: restamp(server) })),
+      patch(serverId, (server) => toTombstone({ id: serverId, updatedAt: restamp(server) })),
     markUsed: (serverId) => patch(serverId, () => ({ lastUsedAt: clock.now() })),
     setQuickShare: (choice) =>
       update((list) => ({

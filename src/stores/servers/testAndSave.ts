@@ -1,39 +1,63 @@
 import { cancelledError, hasKind, NasError } from '@/lib/api/nasError'
-import { newAccount } from '@/lib/servers/account'
+import { appError } from '@/lib/errorCodes'
+import { newAccount, refusalOf } from '@/lib/servers/account'
 import type { ServerSubmission } from '@/lib/servers/form'
 import { accessKey } from '@/lib/servers/serverRecord'
+import { isAboutPassword } from '@/lib/servers/signInProblems'
+import { findTwin, joinAddresses } from '@/lib/servers/twins'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { Account, Credential } from '@/types/credential'
-import type { ServerSettings } from '@/types/server'
+import type { Server, ServerSettings } from '@/types/server'
 
-import {
-  type CertificateQuestion,
-  type ConnectionTest,
-  createConnectionTest,
-} from './connectionTest'
+import { type CertificateQuestion, createConnectionTest, type PassedTest } from './connectionTest'
+
+export interface TwinQuestion {
+  /** The saved server that is the same NAS and account. */
+  twin: Server
+  /** Its settings with the new addresses, or null if it cannot hold them. */
+  joined: ServerSettings | null
+}
+
+export type TwinAnswer = 'join' | 'separate'
 
 interface Request extends ServerSubmission {
   /** Shows the user a certificate, and resolves to whether they trust it. */
   askToTrust: (question: CertificateQuestion) => Promise<boolean>
+  /** Without an answer, nothing is saved. */
+  askAboutTwin: (question: TwinQuestion) => Promise<TwinAnswer | undefined>
   signal: AbortSignal
 }
 
-export type SetupOutcome = 'signedIn' | 'savedAnyway'
+export interface SetupOutcome {
+  /** The twin's id, if the address was added to that. */
+  serverId: string
+  /** Why the test failed, for a server that was saved anyway. */
+  failure: unknown
+}
 
 /** Test & Save for one open form. When it rejects, the server is as it was. */
 export type TestAndSave = (request: Request) => Promise<SetupOutcome>
 
-interface TestResult {
+interface TestResult extends Partial<PassedTest> {
   /** What to store if the server is saved. */
   credential: Credential
   failure: unknown
 }
 
 export function createTestAndSave(deps: CoreDeps, serverId: string): TestAndSave {
-  const { servers, credentials, connections, toasts } = deps
+  const { servers, identities, credentials, toasts } = deps
   /** The last login that this form had refused, and the settings that it was tried with. */
-  let refusal: { key: string; credential: Credential } | null = null
+  let refusal: { key: string; result: TestResult } | null = null
+  let lastSeenEdit = servers.find(serverId)?.updatedAt
   const trustedHere = new Set<string>()
+
+  /** Throws once for each edit from elsewhere, so that the form can show it. */
+  function assertNotEditedElsewhere(): void {
+    const server = servers.find(serverId)
+    if (!server || server.updatedAt === lastSeenEdit) return
+    lastSeenEdit = server.updatedAt
+    throw appError('editedElsewhere')
+  }
 
   async function review(request: Request, question: CertificateQuestion): Promise<void> {
     if (request.password === '') {
@@ -45,66 +69,96 @@ export function createTestAndSave(deps: CoreDeps, serverId: string): TestAndSave
     trustedHere.add(question.sha256)
   }
 
-  async function test(connectionTest: ConnectionTest, request: Request): Promise<TestResult> {
+  async function test(request: Request): Promise<TestResult> {
+    const { settings, signal } = request
     const server = servers.find(serverId)
     const knownPins = (server && (await credentials.read(server))?.pins) ?? {}
-    const stored = await credentials.read({ ...request.settings, id: serverId })
+    const stored = await credentials.read({ ...settings, id: serverId })
     const account = accountToTry(request, stored?.account)
-    let pins = request.settings.allowSelfSigned ? knownPins : {}
+    const connectionTest = createConnectionTest(deps, settings, signal)
+    let pins = settings.allowSelfSigned ? knownPins : {}
     try {
       pins = await connectionTest.gatherPins(pins, (question) => review(request, question))
-      const signedIn = await connectionTest.signIn({ account, pins })
-      return { credential: { account: signedIn, pins }, failure: null }
+      return { ...(await connectionTest.signIn({ account, pins })), failure: null }
     } catch (failure) {
       if (hasKind(failure, 'cancelled', 'passwordNeeded')) throw failure
-      const refused = hasKind(failure, 'loginRefused', 'codeNeeded')
-      return { credential: { account: { ...account, refused }, pins }, failure }
+      return { credential: { account: { ...account, refusal: refusalOf(failure) }, pins }, failure }
+    } finally {
+      connectionTest.close().catch(toasts.showError)
     }
   }
 
   /** If it was the stored password that DSM refused, the app must not send it again by itself. */
-  async function noteRefusal(settings: ServerSettings, credential: Credential): Promise<void> {
-    refusal = { key: accessKey(settings), credential }
-    const owner = { ...settings, id: serverId }
-    const stored = await credentials.read(owner)
-    if (stored?.account.password !== credential.account.password) return
-    await credentials.write(owner, { ...stored, account: credential.account })
+  async function noteRefusal(settings: ServerSettings, result: TestResult): Promise<void> {
+    refusal = { key: accessKey(settings), result }
+    const { account } = result.credential
+    await credentials.accountStoreFor({ ...settings, id: serverId }).write(account)
   }
 
-  function refusedBefore({ settings, password }: Request): Credential | null {
+  function refusedBefore({ settings, password }: Request): TestResult | null {
     if (refusal?.key !== accessKey(settings)) return null
-    return refusal.credential.account.password === password ? refusal.credential : null
+    return refusal.result.credential.account.password === password ? refusal.result : null
   }
 
-  async function save(settings: ServerSettings, credential: Credential): Promise<void> {
-    const server = servers.find(serverId)
-    // A new password alone is no edit, and must not outrank a real one on another device.
-    const isUnchanged = server?.name === settings.name && accessKey(server) === accessKey(settings)
-    if (!isUnchanged) await servers.save(serverId, settings)
-    await credentials.write({ ...settings, id: serverId }, credential)
-    connections.retry(serverId)
+  /** Resolves to the twin's id if the user chose to add this server's addresses to it. */
+  async function offerTwin(request: Request, result: TestResult): Promise<string | null> {
+    const nasIds = { ...identities.store.getState().nasIds, [serverId]: result.nasId }
+    const saved = servers.store.getState().servers
+    const twin = findTwin({ ...request.settings, id: serverId }, saved, nasIds)
+    if (!twin) return null
+
+    const joined = joinAddresses(twin, request.settings)
+    const answer = await request.askAboutTwin({ twin, joined })
+    if (!answer || request.signal.aborted) throw cancelledError()
+    if (answer === 'separate' || !joined) return null
+
+    const pins = { ...(await credentials.read(twin))?.pins, ...result.credential.pins }
+    if (result.nasId) identities.learn(twin, result.nasId)
+    await save(deps, twin.id, joined, { ...result, credential: { ...result.credential, pins } })
+    return twin.id
   }
 
   return async (request) => {
     const { settings, saveAnyway, signal } = request
+    assertNotEditedElsewhere()
     // Each failed login counts towards DSM's Auto Block, so saving one anyway does not repeat it.
-    const refused = saveAnyway ? refusedBefore(request) : null
-    if (refused) {
-      await save(settings, refused)
-      return 'savedAnyway'
-    }
-
-    const connectionTest = createConnectionTest(deps, settings, signal)
-    const { credential, failure } = await test(connectionTest, request).finally(() => {
-      connectionTest.close().catch(toasts.showError)
-    })
-    if (hasKind(failure, 'loginRefused')) await noteRefusal(settings, credential)
+    const result = (saveAnyway && refusedBefore(request)) || (await test(request))
+    const { failure } = result
+    if (hasKind(failure, 'loginRefused')) await noteRefusal(settings, result)
+    if (signal.aborted) throw cancelledError()
     if (failure && !saveAnyway) throw failure
 
-    await save(settings, credential)
-    connectionTest.copyCachesTo(serverId)
-    return failure ? 'savedAnyway' : 'signedIn'
+    const isNew = !servers.find(serverId)
+    const twinId = isNew && !failure ? await offerTwin(request, result) : null
+    if (twinId) return { serverId: twinId, failure }
+
+    assertNotEditedElsewhere()
+    await save(deps, serverId, settings, result)
+    lastSeenEdit = servers.find(serverId)?.updatedAt
+    return { serverId, failure }
   }
+}
+
+async function save(
+  { servers, identities, credentials, connections }: CoreDeps,
+  serverId: string,
+  settings: ServerSettings,
+  { credential, nasId, failure, copyCachesTo }: TestResult,
+): Promise<void> {
+  const before = servers.find(serverId)
+  const after = { ...settings, id: serverId }
+  // A new password alone is no edit, and must not outrank a real one on another device.
+  const isUnchanged = before?.name === settings.name && accessKey(before) === accessKey(settings)
+  const saveServer = async () => (isUnchanged ? undefined : servers.save(serverId, settings))
+  const storedAccount = before && (await credentials.read(before))?.account
+  const hasWorkingPassword = storedAccount && !isAboutPassword(storedAccount.refusal)
+
+  // Learnt first, so that a new address of the same NAS is never in doubt.
+  if (nasId !== undefined) identities.learn(after, nasId)
+  if (hasWorkingPassword && hasKind(failure, 'loginRefused')) await saveServer()
+  else await credentials.writeWith(after, credential, saveServer)
+  copyCachesTo?.(serverId)
+  connections.wake(serverId)
 }
 
 /** `stored` exists only if the address and username are still the ones that it was typed for. */
@@ -112,6 +166,6 @@ function accountToTry({ settings, password }: Request, stored?: Account): Accoun
   if (password !== '') {
     return { ...newAccount(settings.username, password), deviceToken: stored?.deviceToken ?? null }
   }
-  if (stored && !stored.refused) return stored
+  if (stored && !isAboutPassword(stored.refusal)) return { ...stored, refusal: null }
   throw new NasError('passwordNeeded', 'Type the password again to use it with these settings.')
 }

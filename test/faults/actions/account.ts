@@ -10,7 +10,7 @@ export const switchServer: Action = async ({ env, core, server }) => {
   core.activateServer(env.servers.find((other) => other !== server)!.id)
 }
 
-/** Enters the current password for each server that shows "Password needed". */
+/** Enters the current password for each server that asks for it. */
 export async function typeNewPasswords({ app, servers, log }: Environment): Promise<void> {
   const { core } = app
   for (const server of servers) {
@@ -23,6 +23,7 @@ export async function typeNewPasswords({ app, servers, log }: Environment): Prom
       password: passwordOf(server),
       saveAnyway: false,
       askToTrust: async () => false,
+      askAboutTwin: async () => undefined,
       signal: core.lifecycle.signal,
     })
   }

@@ -2,7 +2,7 @@ import fs from 'node:fs'
 
 import { Platform } from 'react-native'
 
-import { shareText } from '@/stores/cloud/importExport'
+import { shareText } from '@/stores/cloud/exportList'
 
 import { adapters, libraries, pickDocument, startOnAdapters } from './startOnAdapters'
 import { answering } from '../../stores/transfers/startTransfers'

@@ -5,11 +5,11 @@ import { describeFingerprint } from '@/lib/servers/describeServer'
 import { ACCOUNTS } from '../../../dev/fakeNas'
 import { createCertificate } from '../../../dev/tls/certificates'
 import { HOME_ADDRESS, PUBLIC_ADDRESS } from '../../support/access'
-import { switchServer, tap, type } from '../../support/gestures'
+import { tap, type } from '../../support/gestures'
 import { createPhoneOn, startInternet } from '../../support/internet'
 import { startNas } from '../../support/nas'
 import { renderApp } from '../../support/renderApp'
-import { editServer, fillServerForm } from '../../support/serverForm'
+import { fillServerForm } from '../../support/serverForm'
 
 async function fillInSelfSignedServer() {
   const nas = await startNas()
@@ -57,6 +57,25 @@ describe('a self-signed server', () => {
     expect(await screen.findByText(describeFingerprint(certificate.sha256))).toBeOnTheScreen()
   })
 
+  test('is saved with the toggle on after "Review certificate" and approval', async () => {
+    await fillInSelfSignedServer()
+    await tap('Test & Save')
+
+    await tap('Review certificate')
+    await tap('Trust and sign in')
+
+    expect(await screen.findByText('docs')).toBeOnTheScreen()
+  })
+
+  test('is refused with the name that its certificate is for, if that is another', async () => {
+    const { nas, internet } = await fillInSelfSignedServer()
+    await internet.serve(HOME_ADDRESS, nas.listener, await createCertificate(['nas.example.org']))
+
+    await tap('Test & Save')
+
+    expect(await screen.findByText(/issued to another name, nas.example.org/)).toBeOnTheScreen()
+  })
+
   test('can be browsed once it is trusted', async () => {
     await fillInSelfSignedServer()
     await trustAndSave()
@@ -73,9 +92,7 @@ describe('a self-signed server', () => {
     await newCertificate()
     await tap('docs')
 
-    expect(
-      await screen.findByRole('alert', { name: /differs from the one you trusted/ }),
-    ).toBeOnTheScreen()
+    expect(await screen.findByText(/differs from the one you trusted/)).toBeOnTheScreen()
   })
 
   test('works again after Test & Save with the password typed and the change confirmed', async () => {
@@ -83,8 +100,8 @@ describe('a self-signed server', () => {
     await trustAndSave()
     await newCertificate()
 
-    await switchServer('Manage servers')
-    await editServer()
+    await tap('docs')
+    await tap('Review certificate')
     await type('Password', ACCOUNTS.owner.password)
     await tap('Test & Save')
     await screen.findByRole('heading', { name: 'The certificate has changed' })

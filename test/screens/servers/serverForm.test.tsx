@@ -29,6 +29,35 @@ test('the form shows the address that it will use', async () => {
   expect(await screen.findByText('Connects to https://[fd00::5]:5001')).toBeOnTheScreen()
 })
 
+test('the name follows the address', async () => {
+  await pasteHost('https://attic.example.org')
+
+  expect(screen.getByLabelText('Display name')).toHaveDisplayValue('attic')
+})
+
+test('a typed name stays when the address changes', async () => {
+  await pasteHost('attic.example.org')
+  await type('Display name', 'Home')
+
+  await type('Host', 'cellar.example.org')
+
+  expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Home')
+})
+
+test('going back stops a slow test, so that it cannot save what is then discarded', async () => {
+  const nas = await startNas()
+  const login = nas.inject({ method: 'login' }, { kind: 'holdRequest' })
+  renderApp()
+  await addServer(nas.url)
+  await login.reached
+
+  await tap('Back')
+  await screen.findByText('Discard what you typed?')
+  await tap('Cancel')
+
+  expect(await screen.findByRole('button', { name: 'Test & Save', busy: false })).toBeOnTheScreen()
+})
+
 test('a pasted URL sets the port', async () => {
   await pasteHost('https://nas.example.org/')
 

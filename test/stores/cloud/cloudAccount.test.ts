@@ -53,6 +53,36 @@ test('a known cloud that answers as empty for a while needs no answer from the u
   await eventually(() => expect(device.status().phase).toBe('checked'))
 })
 
+describe("iCloud's first download, which replaces what the device had written", () => {
+  async function download() {
+    cloud.items.clear()
+    device.link.announce('firstSync')
+    await device.sync()
+  }
+
+  test('is not taken for another account, and the records are written again', async () => {
+    await download()
+
+    expect(cloud.items.has(`srv.${idOf(1)}`)).toBe(true)
+  })
+
+  test('pauses sync on a device that synced in an earlier run', async () => {
+    await device.restart()
+
+    await download()
+
+    expect(device.status().phase).toBe('paused')
+  })
+
+  test('does not end the pause for an announced change of account', async () => {
+    device.link.announce('accountChanged')
+
+    await download()
+
+    expect(device.status().phase).toBe('paused')
+  })
+})
+
 describe.each([
   ['that the system announces', () => device.link.announce('accountChanged')],
   ['that shows only in the missing records', () => cloud.items.clear()],

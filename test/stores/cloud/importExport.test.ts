@@ -1,10 +1,11 @@
 import { writeListFile } from '@/lib/cloud/listFile'
-import { exportServerList, importServerList } from '@/stores/cloud/importExport'
+import { exportServerList } from '@/stores/cloud/exportList'
+import { importServerList } from '@/stores/cloud/importList'
 import { needsPassword } from '@/stores/servers/credentialsStore'
 
 import { afterTest } from '../../support/cleanup'
 import { saveServer } from '../../support/saveServer'
-import { serverList, serverRecord } from '../../support/serverRecords'
+import { idOf, serverList, serverRecord } from '../../support/serverRecords'
 import { startCore } from '../../support/startCore'
 import { createTestPhone } from '../../support/testPhone'
 
@@ -22,9 +23,13 @@ beforeEach(async () => {
 const fileOf = (...records) => writeListFile(serverList(records))
 const edited = (changes) => ({ ...home, updatedAt: home.updatedAt + 1, ...changes })
 
-function importFile(content) {
+const DECLINING = { askToRestore: async () => false, askAboutTwin: async () => undefined }
+const RESTORING = { askToRestore: async () => true }
+const savedNames = () => core.servers.store.getState().servers.map(({ name }) => name)
+
+function importFile(content, answers = {}) {
   phone.files.pickNext({ name: 'farbay-servers.json', content })
-  return importServerList(core)
+  return importServerList(core, { ...DECLINING, ...answers })
 }
 
 test('an export hands the list to the share sheet as a named file', async () => {
@@ -67,6 +72,56 @@ test('an import names a server that was deleted here earlier', async () => {
   expect(report.servers).toEqual([{ name: 'Home', outcome: 'deletedHere' }])
 })
 
+test('an import brings back a deleted server if the user agrees', async () => {
+  await core.servers.remove(home.id)
+
+  await importFile(fileOf(home), RESTORING)
+
+  expect(savedNames()).toEqual(['Home'])
+})
+
+test('a second import of the file does not bring it back twice', async () => {
+  await core.servers.remove(home.id)
+  await importFile(fileOf(home), RESTORING)
+
+  await importFile(fileOf(home), RESTORING)
+
+  expect(savedNames()).toEqual(['Home'])
+})
+
+test('a NAS and account that are saved under another id are left out', async () => {
+  const report = await importFile(fileOf({ ...home, id: idOf(1), name: 'NAS' }))
+
+  expect(report.servers).toEqual([{ name: 'NAS', outcome: 'alreadySaved' }])
+})
+
+test('their further address can be added to the saved server', async () => {
+  const furtherAddresses = [{ host: 'nas.local', port: 5001 }]
+
+  await importFile(fileOf({ ...home, id: idOf(1), furtherAddresses }), {
+    askAboutTwin: async () => 'join',
+  })
+
+  expect(core.servers.store.getState().servers).toMatchObject([{ id: home.id, furtherAddresses }])
+})
+
+describe('a file that an editor saved', () => {
+  const text = fileOf(serverRecord(1, { name: 'Büro' }))
+
+  test('as UTF-16 is read', async () => {
+    await importFile(Buffer.from(`\ufeff${text}`, 'utf16le'))
+
+    expect(savedNames()).toEqual(['Home', 'Büro'])
+  })
+
+  test.each([
+    ['Windows-1252', Buffer.from(text, 'latin1')],
+    ['UTF-16 with no byte order mark', Buffer.from(text, 'utf16le')],
+  ])('as %s is refused for its encoding', async (_, bytes) => {
+    await expect(importFile(bytes)).rejects.toThrow('Save it as UTF-8')
+  })
+})
+
 test('an address that arrives in a file does not get the stored password', async () => {
   await importFile(fileOf(edited({ host: 'other.example' })))
 
@@ -100,5 +155,5 @@ test('a file one byte over 1 MiB is refused', async () => {
 })
 
 test('closing the picker imports nothing', async () => {
-  expect(await importServerList(core)).toBeNull()
+  expect(await importServerList(core, DECLINING)).toBeNull()
 })

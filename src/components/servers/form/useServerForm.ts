@@ -6,11 +6,12 @@ import { Keyboard } from 'react-native'
 import type { GenericSchema } from 'valibot'
 
 import { useCore } from '@/context/useCore'
-import { useNeedsPassword, useServer } from '@/context/useServers'
+import { useConnectionProblem, useNeedsPassword, useServer } from '@/context/useServers'
 import { hasKind } from '@/lib/api/nasError'
+import { errorCodeOf } from '@/lib/errorCodes'
 import { describeError } from '@/lib/errors'
 import { serverFormSchema, type ServerSubmission } from '@/lib/servers/form'
-import { initialValues, type ServerFormValues } from '@/lib/servers/formValues'
+import { initialValues, mergeEdits, type ServerFormValues } from '@/lib/servers/formValues'
 import type { SetupOutcome } from '@/stores/servers/testAndSave'
 
 import { useTestAndSave } from '../useTestAndSave'
@@ -23,40 +24,61 @@ interface ServerForm {
   /** Null until the server has been saved. */
   outcome: SetupOutcome | null
   submit: () => void
+  /** Tests as if self-signed certificates were allowed, and allows them once one is approved. */
+  reviewCertificate: () => void
   cancel: () => void
 }
 
 /** Edits the server with that id, or adds one if there is none. */
 export function useServerForm(serverId: string): ServerForm {
-  const { foreground } = useCore().services
+  const { services, servers } = useCore()
+  const { foreground } = services
   const server = useServer(serverId)
-  const hasStoredPassword = !useNeedsPassword(server) && server !== undefined
-  const { testAndSave, cancel } = useTestAndSave(serverId)
-  const [failure, setFailure] = useState<unknown>(null)
+  const problem = useConnectionProblem(serverId)
+  const hasNewCertificate = hasKind(problem, 'certificateChanged', 'certificateInvalid')
+  const hasStoredPassword = !useNeedsPassword(server) && server !== undefined && !hasNewCertificate
+  const [failure, setFailure] = useState<unknown>(hasNewCertificate ? problem : null)
   const [outcome, setOutcome] = useState<SetupOutcome | null>(null)
+  const [original, setOriginal] = useState(() => initialValues(server ?? null))
   // The form holds the fields of both connection types, and the schema reads those of one.
   const schema = serverFormSchema(hasStoredPassword) as GenericSchema<
     ServerFormValues,
     ServerSubmission
   >
   const form = useForm<ServerFormValues, unknown, ServerSubmission>({
-    defaultValues: initialValues(server ?? null),
+    defaultValues: original,
     resolver: valibotResolver(schema),
   })
+  const { testAndSave, cancel } = useTestAndSave(serverId, () =>
+    form.setValue('allowSelfSigned', true, { shouldDirty: true }),
+  )
 
-  const submit = form.handleSubmit(async (submission) => {
+  function showEditFromElsewhere(): void {
+    const theirs = initialValues(servers.find(serverId) ?? null)
+    form.reset(mergeEdits(original, form.getValues(), theirs), { keepDefaultValues: true })
+    setOriginal(theirs)
+  }
+
+  async function test(submission: ServerSubmission): Promise<void> {
     Keyboard.dismiss()
     setFailure(null)
     try {
       setOutcome(await testAndSave(submission))
     } catch (error) {
+      if (errorCodeOf(error) === 'editedElsewhere') showEditFromElsewhere()
       if (hasKind(error, 'passwordNeeded')) {
         form.setError('password', { message: describeError(error) }, { shouldFocus: true })
       } else if (!hasKind(error, 'cancelled')) {
         setFailure(error)
       }
     }
-  })
+  }
+
+  const submit = () => form.handleSubmit(test)()
+  const reviewCertificate = () =>
+    form.handleSubmit(({ settings, ...rest }) =>
+      test({ ...rest, settings: { ...settings, allowSelfSigned: true } }),
+    )()
 
   // On iOS the first test of a home address fails while the phone asks about the local network.
   const testAgain = useEffectEvent(() => submit())
@@ -68,5 +90,5 @@ export function useServerForm(serverId: string): ServerForm {
     })
   }, [foreground, failure, form])
 
-  return { form, hasStoredPassword, failure, outcome, submit: () => submit(), cancel }
+  return { form, hasStoredPassword, failure, outcome, submit, reviewCertificate, cancel }
 }

@@ -8,7 +8,7 @@ import { type ApiList, createCatalog } from './core/catalog'
 import { createDsm } from './core/dsm'
 import { type CallGuard, guardDsm, readNasId } from './core/identity'
 import { createSessions } from './core/sessions'
-import { type AskForCode, createSignIn } from './core/signIn'
+import { type AskForCode, createSignIn, type LoginRation, signOut } from './core/signIn'
 import { type ConnectionListener, createTransport } from './core/transport'
 import { createDownloadStationCalls } from './downloadStation/downloadStationCalls'
 import { measureFolder, readDetails } from './fileStation/details'
@@ -36,6 +36,7 @@ interface Options {
   accountStore: AccountStore
   apiCache: CachedValue<ApiList>
   askForCode: AskForCode
+  ration?: LoginRation
   onConnection?: ConnectionListener
   onSignIn?: () => void
   guardCall?: CallGuard
@@ -47,6 +48,7 @@ export function createNasClient({
   accountStore,
   apiCache,
   askForCode,
+  ration,
   onConnection,
   onSignIn,
   guardCall = (call) => call(),
@@ -56,7 +58,7 @@ export function createNasClient({
   const catalog = createCatalog(http, transport, apiCache)
   const sessions = createSessions(
     accountStore,
-    createSignIn({ http, transport, catalog, askForCode }),
+    createSignIn({ http, transport, catalog, askForCode, ration }),
     onSignIn,
   )
   const unguardedDsm = createDsm({ http, transport, catalog, sessions })
@@ -65,6 +67,7 @@ export function createNasClient({
 
   return {
     login: async (username, password, code) => (await sessions.login(username, password, code)).id,
+    logout: () => signOut({ http, transport, catalog }, accountStore),
     readNasId: () => readNasId(unguardedDsm),
 
     list: (path, options) => listFolder(dsm, path, options),

@@ -1,5 +1,5 @@
 import { describeFingerprint } from '@/lib/servers/describeServer'
-import type { ProbeResult } from '@/types/certificates'
+import type { Certificate, ProbeResult } from '@/types/certificates'
 import type { Candidate } from '@/types/router'
 
 import { hostAndPort } from './serverOrigin'
@@ -8,12 +8,13 @@ import { NasError } from '../nasError'
 type ConnectionFailure = Exclude<ProbeResult['outcome'], 'trusted' | 'untrusted'>
 
 interface Mismatch {
-  shown: string
+  shown: Certificate
   pin: string | null
-  allowSelfSigned: boolean
 }
 
 const SHORT_FINGERPRINT_DIGITS = 12
+// The certificate that DSM comes with names this, whatever the NAS is called.
+const DSM_DEFAULT_SUBJECT = 'synology.com'
 
 export function connectionError(candidate: Candidate, failure: ConnectionFailure): NasError {
   const address = hostAndPort(candidate)
@@ -44,20 +45,26 @@ export function connectionError(candidate: Candidate, failure: ConnectionFailure
 }
 
 export function certificateError(candidate: Candidate, mismatch: Mismatch): NasError {
-  const { shown, pin, allowSelfSigned } = mismatch
+  const { shown, pin } = mismatch
   if (pin !== null) {
     return new NasError(
       'certificateChanged',
-      `The certificate of ${candidate.host} (${shorten(shown)}) differs from the one you trusted (${shorten(pin)}), so nothing was sent. If you replaced it, edit the server and use Test & Save.`,
+      `The certificate of ${candidate.host} (${shorten(shown.sha256)}) differs from the one you trusted (${shorten(pin)}), so nothing was sent. If you replaced it, review the new one.`,
     )
   }
 
   const refusal = `The certificate of ${candidate.host} is not trusted, so nothing was sent.`
   if (candidate.portal) return new NasError('certificateInvalid', refusal)
-  const advice = allowSelfSigned
-    ? 'Edit the server and use Test & Save to review it.'
-    : 'If it is your NAS’s own, turn on “Allow self-signed certificate” for this server.'
+  const advice = isForAnotherName(shown, candidate.host)
+    ? `It was issued to another name, ${shown.subject}. If that is your NAS, use that name or review the certificate.`
+    : 'If it is your NAS’s own, review it.'
   return new NasError('certificateInvalid', `${refusal} ${advice}`)
+}
+
+function isForAnotherName({ subject }: Certificate, host: string): boolean {
+  const name = subject.toLowerCase()
+  const wildcard = host.replace(/^[^.]+/, '*')
+  return name.includes('.') && ![host, wildcard, DSM_DEFAULT_SUBJECT].includes(name)
 }
 
 function shorten(sha256: string): string {

@@ -48,6 +48,5 @@ export async function inspect(
 
   const pin = await readPin(context, candidate)
   if (shown.sha256 === pin) return { ...candidate, pin }
-  const { allowSelfSigned } = context.access
-  throw certificateError(candidate, { shown: shown.sha256, pin, allowSelfSigned })
+  throw certificateError(candidate, { shown, pin })
 }

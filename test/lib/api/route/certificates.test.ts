@@ -31,7 +31,7 @@ describe('a self-signed server', () => {
   test('is refused with the toggle on until it has a pin', async () => {
     const { internet } = await startServer()
     const { client } = routedClient(internet, ALLOWING)
-    await expect(client.list('/')).rejects.toThrow('Test & Save')
+    await expect(client.list('/')).rejects.toThrow('review it')
   })
 
   test('works with its pin', async () => {

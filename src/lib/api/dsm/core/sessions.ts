@@ -1,5 +1,5 @@
-import { hasKind, NasError } from '@/lib/api/nasError'
-import { newAccount } from '@/lib/servers/account'
+import { newAccount, refusalOf } from '@/lib/servers/account'
+import { signInError } from '@/lib/servers/signInProblems'
 import { singleFlight } from '@/lib/singleFlight'
 import type { Account, AccountStore, Session } from '@/types/credential'
 
@@ -8,7 +8,7 @@ import type { SignIn } from './signIn'
 export interface Sessions {
   /** A login that the user asked for. A failure leaves the stored account as it was. */
   login: (username: string, password: string, code?: string) => Promise<Session>
-  /** Rejects as `passwordNeeded` when there is no password that may be sent. */
+  /** Rejects when there is no password, or when DSM refused the last login. */
   stored: () => Promise<Session | null>
   /** Resolves to a session other than `dead`. All callers share one login. */
   replace: (dead: Session | null) => Promise<Session>
@@ -23,7 +23,8 @@ export function createSessions(
 ): Sessions {
   async function usableAccount(): Promise<Account> {
     const account = await accountStore.read()
-    if (!account || account.refused) throw new NasError('passwordNeeded', 'Password needed')
+    if (!account) throw signInError('passwordNeeded')
+    if (account.refusal) throw signInError(account.refusal)
     return account
   }
 
@@ -38,11 +39,11 @@ export function createSessions(
     try {
       return await signInAndStore(account)
     } catch (error) {
+      const refusal = refusalOf(error)
+      if (!refusal) throw error
       // DSM bans an address after a few failed logins, so the first refusal is the last.
-      if (hasKind(error, 'loginRefused', 'codeNeeded')) {
-        await accountStore.write({ ...account, refused: true, session: null })
-      }
-      throw error
+      await accountStore.write({ ...account, refusal, session: null })
+      throw signInError(refusal)
     }
   })
 

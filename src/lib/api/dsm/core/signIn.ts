@@ -2,7 +2,7 @@ import * as v from 'valibot'
 
 import { hasCode, hasKind, NasError } from '@/lib/api/nasError'
 import { sendRequest } from '@/lib/api/sendRequest'
-import type { Account, Session } from '@/types/credential'
+import type { Account, AccountStore, Session } from '@/types/credential'
 import type { Http } from '@/types/http'
 
 import type { ApiList, Catalog } from './catalog'
@@ -18,16 +18,24 @@ type SignedIn = Account & { session: Session }
 
 export type SignIn = (account: Account, code?: string) => Promise<SignedIn>
 
+/** Limits the logins that do not succeed. */
+export interface LoginRation {
+  assertAllowed: () => void
+  spendOn: <Reply>(login: () => Promise<Reply>) => Promise<Reply>
+}
+
 interface Options {
   http: Http
   transport: Transport
   catalog: Catalog
   askForCode: AskForCode
+  ration?: LoginRation
 }
 
 // DSM ties a device token to this name, so changing it would ask every user for a new code.
 const DEVICE_NAME = 'Farbay'
 const PERMISSION_DENIED = 402
+const CODE_NEEDED = 403
 
 const loginSchema = v.object({
   sid: v.string(),
@@ -37,14 +45,16 @@ const loginSchema = v.object({
   device_id: v.optional(v.string()),
 })
 
-export function createSignIn({ http, transport, catalog, askForCode }: Options): SignIn {
+export function createSignIn({ http, transport, catalog, askForCode, ration }: Options): SignIn {
   async function sendLogin(account: Account, code?: string): Promise<SignedIn> {
     const endpoint = await catalog.endpoint('SYNO.API.Auth')
     const params = loginParams(account, code)
-    const reply = await transport.login(async (route) => {
-      const request = formPost({ route, session: null, endpoint, method: 'login', params })
-      return readReply(endpoint.api, await sendRequest(http, request), loginSchema)
-    })
+    const login = () =>
+      transport.login(async (route) => {
+        const request = formPost({ route, session: null, endpoint, method: 'login', params })
+        return readReply(endpoint.api, await sendRequest(http, request), loginSchema)
+      })
+    const reply = await (ration ? ration.spendOn(login) : login())
     const issuedToken = reply.device_id ?? reply.did ?? null
     const carrier = account.session?.carrier ?? 'cookie'
     return {
@@ -70,10 +80,29 @@ export function createSignIn({ http, transport, catalog, askForCode }: Options):
   }
 
   return async (account, code) => {
+    ration?.assertAllowed()
     // A DSM update ends every session, so this is the moment when a stored list can be stale.
     assertSupported(await catalog.discover())
     return answerChallenges(account, code)
   }
+}
+
+/** The password was right, and DSM wants the login again with something more. */
+export function isChallenge(error: unknown): boolean {
+  return hasCode(error, PERMISSION_DENIED, CODE_NEEDED)
+}
+
+/** Ends the stored session, if there is one. It never signs in to do so. */
+export async function signOut(
+  { http, transport, catalog }: Pick<Options, 'http' | 'transport' | 'catalog'>,
+  accountStore: AccountStore,
+): Promise<void> {
+  const session = (await accountStore.read())?.session
+  if (!session) return
+  const endpoint = await catalog.endpoint('SYNO.API.Auth')
+  await transport.write((route) =>
+    sendRequest(http, formPost({ route, session, endpoint, method: 'logout' })),
+  )
 }
 
 function assertSupported(apis: ApiList): void {

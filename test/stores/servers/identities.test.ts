@@ -1,0 +1,167 @@
+import { acceptChange } from '@/stores/servers/acceptChange'
+import { createTestAndSave } from '@/stores/servers/testAndSave'
+
+import { ACCOUNTS } from '../../../dev/fakeNas'
+import { accessAt, HOME_ADDRESS, PUBLIC_ADDRESS } from '../../support/access'
+import { eventually } from '../../support/eventually'
+import { createPhoneOn, startInternet } from '../../support/internet'
+import { startNas } from '../../support/nas'
+import { saveServer } from '../../support/saveServer'
+import { startCore } from '../../support/startCore'
+
+const HOME = { ...accessAt(HOME_ADDRESS), name: 'Home' }
+const MOVED = { ...HOME, ...PUBLIC_ADDRESS }
+
+let nas, internet, phone, core, serverId
+beforeEach(async () => {
+  nas = await startNas()
+  internet = await startInternet()
+  await internet.serve(HOME_ADDRESS, nas.listener)
+  phone = createPhoneOn(internet)
+  serverId = await saveServer(phone, nas, HOME)
+  core = await startCore(phone)
+})
+
+const listDocs = () => core.connections.clientFor(serverId).list('/docs')
+const favourites = () => core.favourites.store.getState()[serverId]
+
+async function useHome() {
+  await core.favourites.add({ serverId, path: '/docs' })
+  await eventually(() => expect(core.identities.nasIdOf(serverId)).not.toBeNull())
+}
+
+function submit(id, settings, changes = {}) {
+  return createTestAndSave(
+    core,
+    id,
+  )({
+    settings,
+    password: ACCOUNTS.owner.password,
+    saveAnyway: false,
+    askToTrust: async () => false,
+    askAboutTwin: async () => 'separate',
+    signal: core.lifecycle.signal,
+    ...changes,
+  })
+}
+
+test('the first rows do not wait for the NAS to say which it is', async () => {
+  nas.inject({ api: 'DSM.Info' }, { kind: 'holdRequest' })
+
+  expect(await listDocs()).toEqual([])
+})
+
+test('the serial number itself is not stored', async () => {
+  await useHome()
+
+  expect([...phone.storage.items.values()].join()).not.toContain(nas.serial)
+})
+
+test('two accounts on one NAS are known to be the same NAS', async () => {
+  await useHome()
+
+  await submit('family', { ...HOME, username: 'family' }, { password: ACCOUNTS.family.password })
+
+  expect(core.identities.compareNas(serverId, 'family')).toBe('same')
+})
+
+test('another username hides the caches of the earlier account', async () => {
+  await useHome()
+
+  await submit(serverId, { ...HOME, username: 'family' }, { password: ACCOUNTS.family.password })
+
+  expect(favourites()).toBeUndefined()
+})
+
+test('another NAS that takes over the address is noticed after the sign-in', async () => {
+  await useHome()
+  nas.expireSessions()
+  nas.inject({ api: 'DSM.Info' }, { kind: 'data', data: { serial: 'ANOTHER' } })
+
+  await listDocs()
+
+  await eventually(() => expect(core.identities.changeOf(serverId)).toBe('different'))
+})
+
+describe('a new address of the same NAS', () => {
+  beforeEach(async () => {
+    await internet.serve(PUBLIC_ADDRESS, nas.listener)
+    await useHome()
+  })
+
+  test('needs no answer from the user', async () => {
+    await submit(serverId, MOVED)
+
+    expect(await listDocs()).toEqual([])
+  })
+
+  test('that arrives from elsewhere hides the caches', async () => {
+    await core.servers.save(serverId, MOVED)
+
+    expect(favourites()).toBeUndefined()
+  })
+
+  test('gets them back at the sign-in', async () => {
+    await core.servers.save(serverId, MOVED)
+
+    await submit(serverId, MOVED)
+
+    expect(favourites()).toHaveLength(1)
+  })
+
+  test('that is typed as a new server can join the saved one', async () => {
+    await submit('new', MOVED, { askAboutTwin: async () => 'join' })
+    await internet.remove(HOME_ADDRESS)
+
+    expect([core.servers.find('new'), await listDocs()]).toEqual([undefined, []])
+  })
+})
+
+describe('an address of another NAS', () => {
+  let otherNas
+  beforeEach(async () => {
+    otherNas = await startNas()
+    await internet.serve(PUBLIC_ADDRESS, otherNas.listener)
+    await useHome()
+  })
+
+  test('gets no call until the user has answered, also after a restart', async () => {
+    await submit(serverId, MOVED)
+    core.lifecycle.stop()
+    core = await startCore(phone)
+
+    await expect(listDocs()).rejects.toMatchObject({ errorCode: 'serverChanged' })
+  })
+
+  test('that was saved without a test is checked before its first call', async () => {
+    otherNas.setReachability('dropping')
+    await submit(serverId, MOVED, { saveAnyway: true })
+    otherNas.setReachability('up')
+
+    await expect(listDocs()).rejects.toMatchObject({ errorCode: 'serverChanged' })
+  })
+
+  test('that does not tell its serial number is not taken for the same', async () => {
+    otherNas.inject({ api: 'DSM.Info' }, { kind: 'error', code: 105 }, Infinity)
+
+    await submit(serverId, MOVED)
+
+    expect(core.identities.changeOf(serverId)).toBe('unknown')
+  })
+
+  test('starts without caches once the user has answered', async () => {
+    await submit(serverId, MOVED)
+
+    await acceptChange(core, serverId, 'continue')
+
+    expect(favourites()).toBeUndefined()
+  })
+
+  test('loses nothing if the edit is taken back', async () => {
+    await submit(serverId, MOVED)
+
+    await submit(serverId, HOME)
+
+    expect(favourites()).toHaveLength(1)
+  })
+})
