@@ -19,7 +19,8 @@ export function useFolderEncoding(folder: ServerPath): FolderEncoding {
 
   const toAction = (choice: TextEncoding): Action => ({
     glyph: 'text',
-    label: `${ENCODINGS[choice].usedFor} (${ENCODINGS[choice].name})`,
+    label: ENCODINGS[choice].usedFor,
+    hint: ENCODINGS[choice].name,
     isChosen: choice === encoding,
     onPress: () => encodings.choose(folder, choice),
   })
