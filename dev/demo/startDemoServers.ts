@@ -6,9 +6,13 @@ const SETUPS: Record<DemoServer['name'], NasOptions> = {
   Home: {
     profile: '7.2',
     samples: 'home',
-    packages: { SynologyDrive: 'running', CloudSync: 'running' },
+    packages: { SynologyDrive: 'running', CloudSync: 'running', HyperBackup: 'running' },
   },
-  Office: { profile: '6.2', samples: 'office', packages: { CloudStation: 'running' } },
+  Office: {
+    profile: '6.2',
+    samples: 'office',
+    packages: { CloudStation: 'running', HyperBackup: 'running' },
+  },
 }
 
 interface DemoOptions {

@@ -75,6 +75,7 @@ export function createState(options: NasOptions): NasState {
       SynologyDrive: 'absent',
       CloudStation: 'absent',
       CloudSync: 'absent',
+      HyperBackup: 'absent',
       ...options.packages,
     },
     switches: { autoBlockAfter: 10 },

@@ -7,7 +7,8 @@ import type { NasState } from './state'
 
 export type Profile = '6.2' | '7.2'
 
-export type PackageId = 'DownloadStation' | 'SynologyDrive' | 'CloudStation' | 'CloudSync'
+export type PackageId =
+  'DownloadStation' | 'SynologyDrive' | 'CloudStation' | 'CloudSync' | 'HyperBackup'
 
 export type PackageState = 'absent' | 'stopped' | 'starting' | 'running'
 

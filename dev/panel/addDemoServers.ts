@@ -4,6 +4,7 @@ import { serverOrigin } from '@/lib/api/route/serverOrigin'
 import { sendRequest } from '@/lib/api/sendRequest'
 import { newAccount } from '@/lib/servers/account'
 import { createCoreDeps } from '@/stores/coreDeps'
+import { createServerStatuses } from '@/stores/serverStatuses'
 import type { ServerSettings } from '@/types/server'
 import type { Services } from '@/types/services'
 
@@ -16,7 +17,9 @@ const ANSWER_TIMEOUT_MS = 5000
 /** Stores the demo servers with their passwords. One that is already there is reset. */
 export async function addDemoServers(services: Services): Promise<void> {
   await assertDemoAnswers(services)
-  const { lifecycle, servers, credentials } = createCoreDeps(services)
+  const deps = createCoreDeps(services)
+  const { lifecycle, servers, credentials } = deps
+  const statuses = createServerStatuses(deps)
   await lifecycle.start()
   const savedServers = servers.store.getState().servers
   try {
@@ -27,6 +30,8 @@ export async function addDemoServers(services: Services): Promise<void> {
       const account = newAccount(demo.username, demo.password)
       await servers.save(id, settings)
       await credentials.write({ ...settings, id }, { account, pins: {} })
+      // The app does not ask a plain-HTTP server by itself.
+      await statuses.check(id)
     }
   } finally {
     lifecycle.stop()

@@ -1,4 +1,4 @@
-import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query'
+import { focusManager, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { type ReactNode, useEffect, useState } from 'react'
 
 import { useCore } from '@/context/useCore'
@@ -15,8 +15,16 @@ const KEEP_UNUSED_MS = 30 * 60_000
 
 /** Holds what the servers answered, and reads it again when the core says that it may be stale. */
 export default function QueryProvider({ children }: Props) {
-  const { services, servers, identities, connections, folderChanges, downloadStation } = useCore()
-  const [client] = useState(createQueryClient)
+  const {
+    services,
+    diagnostics,
+    servers,
+    identities,
+    connections,
+    folderChanges,
+    downloadStation,
+  } = useCore()
+  const [client] = useState(() => createQueryClient(diagnostics.recordUnexpected))
 
   useEffect(() => {
     const subscriptions = [
@@ -35,8 +43,9 @@ export default function QueryProvider({ children }: Props) {
 }
 
 /** Every query key starts with the id of its server. */
-function createQueryClient(): QueryClient {
+function createQueryClient(onError: (error: unknown) => void): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({ onError }),
     defaultOptions: {
       // The default mode pauses work while the phone believes itself offline: a refresh would hang,
       // and a delete would fire much later. The NAS client does its own retries.

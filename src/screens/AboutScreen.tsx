@@ -10,6 +10,7 @@ import GroupCard from '@/components/common/GroupCard'
 import LabelWithHint from '@/components/common/LabelWithHint'
 import Screen from '@/components/common/Screen'
 import TopBar from '@/components/common/TopBar'
+import DiagnosticsCard from '@/components/settings/DiagnosticsCard'
 import LicenceList from '@/components/settings/LicenceList'
 import type { RootRoutes } from '@/types/navigation'
 
@@ -39,6 +40,7 @@ export default function AboutScreen({ navigation }: Props) {
           Farbay is not affiliated with Synology. Synology, DSM and QuickConnect are trademarks of
           Synology Inc.
         </AppText>
+        <DiagnosticsCard />
         <LicenceList />
       </CardPage>
     </Screen>

@@ -12,17 +12,23 @@ import TopBar from '@/components/common/TopBar'
 import ServerCard from '@/components/servers/ServerCard'
 import SwipeActions from '@/components/servers/SwipeActions'
 import { useServerActions } from '@/components/servers/useServerActions'
+import ServerNewsLine from '@/components/status/ServerNewsLine'
 import { useRootNavigation } from '@/context/useRootNavigation'
+import { useServerNews } from '@/context/useServerNews'
 import { useServers } from '@/context/useServers'
 import { MAX_SERVERS } from '@/lib/servers/serverRecord'
+import { isSafeToAskAnywhere, useStatusChecks } from '@/queries/useStatusChecks'
 import { ADD_BUTTON_CLEARANCE, GUTTER, READABLE_COLUMN } from '@/theme/metrics'
+
+const STATUS_MAX_AGE_MS = 5 * 60_000
 
 export default function ServerListScreen() {
   const navigation = useRootNavigation()
   const servers = useServers()
   const { open, edit, remove, openMenu } = useServerActions()
-  // The screen stays mounted under the others. This updates "Last used" when it shows again.
-  useIsFocused()
+  const news = useServerNews()
+  const isVisible = useIsFocused()
+  useStatusChecks(servers, { isVisible, maxAgeMs: STATUS_MAX_AGE_MS, mayAsk: isSafeToAskAnywhere })
 
   const isFull = servers.length >= MAX_SERVERS
   const add = () => navigation.navigate('ServerForm', {})
@@ -49,9 +55,9 @@ export default function ServerListScreen() {
       ) : (
         <>
           <FlashList
-            data={servers}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item: server }) => (
+            data={news}
+            keyExtractor={({ server }) => server.id}
+            renderItem={({ item, item: { server } }) => (
               // The key keeps a recycled row from showing another server swiped open.
               <View key={server.id} style={styles.row}>
                 <SwipeActions onEdit={() => edit(server)} onDelete={() => remove(server)}>
@@ -59,7 +65,9 @@ export default function ServerListScreen() {
                     server={server}
                     onOpen={() => open(server)}
                     onMore={() => openMenu(server)}
-                  />
+                  >
+                    <ServerNewsLine news={item} />
+                  </ServerCard>
                 </SwipeActions>
               </View>
             )}

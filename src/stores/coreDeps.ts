@@ -1,3 +1,4 @@
+import { createDiagnostics, type Diagnostics } from '@/lib/diagnostics'
 import { createEmitter, type Emitter } from '@/lib/emitter'
 import type { PathChange } from '@/lib/files/pathChanges'
 import { createStorageRegistry, type StorageRegistry } from '@/lib/storage/storageRegistry'
@@ -22,6 +23,7 @@ export interface CoreDeps {
   services: Services
   storageRegistry: StorageRegistry
   lifecycle: Lifecycle
+  diagnostics: Diagnostics
   toasts: Toasts
   prefs: Prefs
   servers: Servers
@@ -42,7 +44,8 @@ export interface CoreDeps {
 export function createCoreDeps(services: Services): CoreDeps {
   const { clock } = services
   const storageRegistry = createStorageRegistry(services.storage)
-  const toasts = createToasts()
+  const diagnostics = createDiagnostics(clock)
+  const toasts = createToasts(diagnostics.recordUnexpected)
   const prefs = createPrefs(storageRegistry, toasts)
   const servers = createServers(storageRegistry, clock)
   const credentials = createCredentials(services.keychain)
@@ -60,6 +63,7 @@ export function createCoreDeps(services: Services): CoreDeps {
     services,
     storageRegistry,
     lifecycle,
+    diagnostics,
     toasts,
     prefs,
     servers,

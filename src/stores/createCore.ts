@@ -17,6 +17,7 @@ import { createPreviews, type Previews } from './preview/previews'
 import { createSaveDraft, type SaveDraft } from './preview/saveDraft'
 import { createSearches, type Searches } from './search/createSearches'
 import { startServerCleanup } from './servers/serverCleanup'
+import { createServerStatuses, type ServerStatuses } from './serverStatuses'
 import { createTransfers, type Transfers } from './transfers/createTransfers'
 
 /** The whole app without its screens. It runs on plain Node too. */
@@ -34,6 +35,7 @@ export interface Core extends CoreDeps {
   saveDraft: SaveDraft
   searches: Searches
   favourites: Favourites
+  statuses: ServerStatuses
   activateServer: (serverId: string) => void
 }
 
@@ -71,6 +73,7 @@ export function createCore(services: Services): Core {
     saveDraft,
     searches,
     favourites,
+    statuses: createServerStatuses(deps),
     activateServer(serverId) {
       deps.prefs.set({ activeServerId: serverId })
       deps.servers.markUsed(serverId).catch(deps.toasts.showError)

@@ -28,7 +28,7 @@ export interface Toasts {
   dismissAllButFailures: () => void
 }
 
-export function createToasts(): Toasts {
+export function createToasts(onError?: (error: unknown) => void): Toasts {
   const store: Toasts['store'] = createStore(() => toState([]))
 
   function queued(): Toast[] {
@@ -47,7 +47,10 @@ export function createToasts(): Toasts {
     store,
     show: (message, action) => add({ message, action, isFailure: false }),
     showFailure: (message, action) => add({ message, action, isFailure: true }),
-    showError: (error) => add({ message: describeError(error), isFailure: true }),
+    showError(error) {
+      onError?.(error)
+      add({ message: describeError(error), isFailure: true })
+    },
     dismiss: () => store.setState(toState(queued().slice(1))),
     dismissAllButFailures: () => store.setState(toState(failures())),
   }

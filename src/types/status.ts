@@ -1,4 +1,4 @@
-export type SyncService = 'drive' | 'cloudStation' | 'cloudSync'
+export type SyncService = 'drive' | 'cloudStation' | 'cloudSync' | 'hyperBackup'
 
 /** DSM hides the state of a package from most accounts, which leaves it `unknown`. */
 export type ServiceState = 'notInstalled' | 'stopped' | 'starting' | 'running' | 'unknown'
@@ -11,12 +11,24 @@ export interface CloudLink {
   needsAttention: boolean
 }
 
+/** One of Hyper Backup's tasks. Its state and result are DSM's own words. */
+export interface BackupTask {
+  name: string
+  state: string
+  result: string
+  lastRunAt: number | null
+  nextRunAt: number | null
+}
+
 export interface ServiceReport {
   /** The connection count, the last error, or why the state is unknown. */
   detail: string | null
   /** The service runs, but reports a problem. */
   needsAttention: boolean
+  /** The service runs, but may have a problem that could not be read. */
+  isIncomplete: boolean
   links: CloudLink[]
+  backups: BackupTask[]
 }
 
 export interface SyncServiceStatus extends ServiceReport {
@@ -42,28 +54,48 @@ export interface SystemLoad {
   memory: number
 }
 
-export interface Volume {
+/** A drive, volume, pool or cache. */
+export interface StoragePart {
   name: string
-  usedBytes: number
-  totalBytes: number
-  /** DSM's own word for a state other than normal. */
-  warning: string | null
+  /** DSM's own word. Null if this account may not see it. */
+  status: string | null
 }
 
-export interface Disk {
-  name: string
-  warning: string | null
+export interface Volume extends StoragePart {
+  usedBytes: number
+  totalBytes: number
 }
 
 export interface StorageHealth {
   volumes: Volume[]
   /** Null if this account may not see them. */
-  disks: Disk[] | null
+  disks: StoragePart[] | null
+  poolsAndCaches: StoragePart[]
+  unreadableCount: number
 }
 
+export type ServiceSummary = Pick<
+  SyncServiceStatus,
+  'service' | 'state' | 'needsAttention' | 'isIncomplete' | 'backups'
+>
+
+/** All that a server is judged by. Null stands for what could not be read. */
 export interface StatusSummary {
-  services: SyncServiceStatus[]
+  services: ServiceSummary[]
   storage: StorageHealth | null
+  isTooHot: boolean | null
+  downloadingCount: number | null
+}
+
+export interface LastKnownStatus extends StatusSummary {
+  checkedAt: number
+}
+
+export type Severity = 'error' | 'caution' | 'unknown' | 'ok'
+
+export interface Finding {
+  severity: Severity
+  text: string
 }
 
 export interface StatusCalls {
@@ -75,6 +107,8 @@ export interface StatusCalls {
   /** Null if this account may not see it. */
   systemLoad: () => Promise<SystemLoad | null>
   storageHealth: () => Promise<StorageHealth>
-  /** Enough for one line about a server that is not the active one. */
+  /** Null unless Download Station runs and answers this account. */
+  downloadingCount: () => Promise<number | null>
+  /** It leaves connections free for whatever the user does meanwhile. */
   statusSummary: () => Promise<StatusSummary>
 }

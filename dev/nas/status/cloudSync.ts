@@ -19,7 +19,8 @@ export function createCloudSyncApi(statusData: StatusData): Api {
 }
 
 function listConnections({ cloudLinks }: StatusData): object {
-  const conn = cloudLinks.map(({ name, status, unfinishedFiles = 0 }, index) => ({
+  const conn = cloudLinks.map(({ name, status, unfinishedFiles = 0, error }, index) => ({
+    ...(error && { error: error.code, error_desc: error.description }),
     id: index + 1,
     status,
     task_display_name: name,
@@ -29,7 +30,7 @@ function listConnections({ cloudLinks }: StatusData): object {
 }
 
 function listErrors({ cloudLinks }: StatusData, params: Params): object {
-  const errors = cloudLinks[params.number('connection_id') - 1]?.errors ?? []
+  const errors = cloudLinks[params.number('connection_id') - 1]?.loggedErrors ?? []
   const offset = params.number('offset')
   const items = errors.slice(offset, offset + params.number('limit')).map(({ time, fileName }) => ({
     error_code: -36,

@@ -30,14 +30,17 @@ export function createHealthApis(statusData: StatusData): Api[] {
   ]
 }
 
-function describeSystem({ profile, serial }: NasState, { model, celsius }: StatusData): object {
+function describeSystem(
+  { profile, serial }: NasState,
+  { model, celsius, isTooHot }: StatusData,
+): object {
   return {
     model,
     ram: 4096,
     serial,
     uptime: UPTIME_SECONDS,
     version_string: RELEASES[profile],
-    ...(celsius !== undefined && { temperature: celsius, temperature_warn: false }),
+    ...(celsius !== undefined && { temperature: celsius, temperature_warn: isTooHot }),
   }
 }
 
@@ -50,11 +53,14 @@ function describeLoad({ cpuPercent, memoryPercent }: StatusData): object {
   }
 }
 
-function describeStorage({ space }: NasState, { disks, volumeStatus }: StatusData): object {
+function describeStorage({ space }: NasState, statusData: StatusData): object {
+  const { disks, volumeStatus, poolStatus, cacheStatus } = statusData
   // Sizes come as text.
   const size = { total: String(space.totalBytes), used: String(space.totalBytes - space.freeBytes) }
   return {
     disks: disks.map(({ name, status }) => ({ name, overview_status: status, status: 'normal' })),
+    ...(cacheStatus && { ssdCaches: [{ id: 'alloc_cache_1_1', num_id: 0, status: cacheStatus }] }),
+    storagePools: [{ id: 'reuse_1', num_id: 1, status: poolStatus }],
     volumes: [{ id: 'volume_1', size, status: volumeStatus, vol_path: '/volume1' }],
   }
 }

@@ -8,6 +8,7 @@ const PACKAGES: { id: PackageId; name: string; version: string }[] = [
   { id: 'CloudStation', name: 'Cloud Station Server', version: '4.3.0-4444' },
   { id: 'CloudSync', name: 'Cloud Sync', version: '2.6.1-2432' },
   { id: 'DownloadStation', name: 'Download Station', version: '3.9.5-4627' },
+  { id: 'HyperBackup', name: 'Hyper Backup', version: '4.1.1-3758' },
   { id: 'SynologyDrive', name: 'Synology Drive Server', version: '3.5.1-26102' },
 ]
 

@@ -4,6 +4,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary'
 import Button from '@/components/common/Button'
 import EmptyState from '@/components/common/EmptyState'
 import Screen from '@/components/common/Screen'
+import { useCore } from '@/context/useCore'
 import { useRootNavigation } from '@/context/useRootNavigation'
 
 interface Props {
@@ -12,6 +13,7 @@ interface Props {
 
 /** Keeps a crash to the screen that it happened in. */
 export default function CrashGuard({ children }: Props) {
+  const { diagnostics } = useCore()
   const navigation = useRootNavigation()
   const startOver = () => navigation.resetRoot({ routes: [{ name: 'Servers' }] })
 
@@ -27,5 +29,9 @@ export default function CrashGuard({ children }: Props) {
       </EmptyState>
     </Screen>
   )
-  return <ErrorBoundary fallbackRender={renderFallback}>{children}</ErrorBoundary>
+  return (
+    <ErrorBoundary fallbackRender={renderFallback} onError={diagnostics.recordUnexpected}>
+      {children}
+    </ErrorBoundary>
+  )
 }

@@ -6,30 +6,29 @@ import Badge from '@/components/common/Badge'
 import GroupCard from '@/components/common/GroupCard'
 import LabelWithHint from '@/components/common/LabelWithHint'
 import ProgressTrack from '@/components/common/ProgressTrack'
-import { hasCode } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
-import { describeCount, describeSize, joinDetails } from '@/lib/format'
-import { describeSystem } from '@/lib/status/describeStatus'
+import { describeCount, describeSize, describeUnreadable, joinDetails } from '@/lib/format'
+import { describeCheckTime, describeSystem } from '@/lib/status/describeStatus'
+import { describeCondition, severityOfStatus } from '@/lib/status/judgeStorage'
+import { isTrouble, toneOf } from '@/lib/status/severity'
 import { usageSeverity, usedFraction } from '@/lib/status/usage'
 import type { StatusReadings } from '@/queries/useStatus'
-import type { Disk, Volume } from '@/types/status'
+import type { StorageHealth, StoragePart, Volume } from '@/types/status'
 
 import FactRow from './FactRow'
+import { SEVERITY_GLYPHS } from './severityGlyphs'
 import UsageRing from './UsageRing'
-
-// DSM now and then fails one load reading with this code, and the next one works.
-const READING_MISSED = 1055
 
 interface Props {
   readings: StatusReadings
 }
 
 export default function HealthCard({ readings }: Props) {
-  const loadError = hasCode(readings.load.error, READING_MISSED) ? null : readings.load.error
-  const load = loadError ? undefined : readings.load.data
-  const info = readings.info.error ? undefined : readings.info.data
-  const storage = readings.storage.error ? undefined : readings.storage.data
-  const error = readings.storage.error ?? loadError ?? readings.info.error
+  const load = readings.load.data
+  const info = readings.info.data
+  const storage = readings.storage.data
+  const error = readings.storage.error ?? readings.load.error ?? readings.info.error
+  const gap = describeUnreadable(storage?.unreadableCount ?? 0, 'storage reading')
   const volumes = storage?.volumes ?? []
 
   return (
@@ -53,11 +52,17 @@ export default function HealthCard({ readings }: Props) {
       {volumes.map((volume) => (
         <VolumeUsage key={volume.name} volume={volume} />
       ))}
-      {storage?.disks && <DiskReport disks={storage.disks} />}
+      {storage && <PartsReport storage={storage} />}
+      {gap && <AppText tone="caution">{gap}.</AppText>}
       {load === null && (
         <AppText tone="inkSoft">Only an administrator can see CPU, memory and drives.</AppText>
       )}
       {error && <AppText tone="caution">Some readings are missing. {describeError(error)}</AppText>}
+      {storage && (
+        <AppText variant="detail" tone="inkFaint">
+          Storage checked {describeCheckTime(readings.storage.checkedAt)}
+        </AppText>
+      )}
     </GroupCard>
   )
 }
@@ -67,17 +72,12 @@ interface VolumeUsageProps {
 }
 
 function VolumeUsage({ volume }: VolumeUsageProps) {
-  const { name, usedBytes, totalBytes, warning } = volume
+  const { name, usedBytes, totalBytes } = volume
   const fraction = usedFraction([volume])
   const space = `${describeSize(totalBytes - usedBytes)} free of ${describeSize(totalBytes)}`
   return (
     <View style={styles.volume}>
-      <FactRow
-        glyph={warning ? 'warning' : 'disk'}
-        name={name}
-        value={joinDetails(warning && capitalize(warning), space)}
-        tone={warning ? 'error' : 'inkSoft'}
-      />
+      <PartRow part={volume} detail={space} />
       <ProgressTrack
         label={`${name} used`}
         fraction={fraction}
@@ -87,36 +87,47 @@ function VolumeUsage({ volume }: VolumeUsageProps) {
   )
 }
 
-interface DiskReportProps {
-  disks: Disk[]
+interface PartsReportProps {
+  storage: StorageHealth
 }
 
-/** Names each failing disk, and counts the rest. */
-function DiskReport({ disks }: DiskReportProps) {
-  const healthy = disks.filter(({ warning }) => warning === null)
+/** Names each drive, pool and cache that has something to report, and counts the healthy drives. */
+function PartsReport({ storage }: PartsReportProps) {
+  const disks = storage.disks ?? []
+  const healthyCount = disks.filter((disk) => describeCondition(disk) === null).length
   return (
     <>
-      {disks.map(
-        ({ name, warning }, index) =>
-          warning !== null && (
-            <FactRow
-              key={index}
-              glyph="warning"
-              name={name}
-              value={capitalize(warning)}
-              tone="error"
-            />
-          ),
+      {[...storage.poolsAndCaches, ...disks].map(
+        (part, index) => describeCondition(part) !== null && <PartRow key={index} part={part} />,
       )}
-      {healthy.length > 0 && (
+      {healthyCount > 0 && (
         <FactRow
           glyph="done"
-          name={describeCount(healthy.length, 'drive')}
+          name={describeCount(healthyCount, 'drive')}
           value="Healthy"
           tone="ok"
         />
       )}
     </>
+  )
+}
+
+interface PartRowProps {
+  part: StoragePart
+  detail?: string
+}
+
+function PartRow({ part, detail }: PartRowProps) {
+  const severity = severityOfStatus(part.status)
+  const condition = describeCondition(part)
+  const hasTrouble = isTrouble({ severity })
+  return (
+    <FactRow
+      glyph={hasTrouble ? SEVERITY_GLYPHS[severity] : 'disk'}
+      name={part.name}
+      value={joinDetails(condition && capitalize(condition), detail)}
+      tone={hasTrouble ? toneOf(severity) : 'inkSoft'}
+    />
   )
 }
 

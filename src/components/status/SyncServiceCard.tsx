@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
@@ -8,32 +7,39 @@ import LabelWithHint from '@/components/common/LabelWithHint'
 import StatusDot from '@/components/common/StatusDot'
 import { isConnectionError } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
-import { describeCheckTime, SERVICE_NAMES, STATE_NAMES } from '@/lib/status/describeStatus'
-import type { StatusTone } from '@/theme/palettes'
-import type { ServiceReport, ServiceState, SyncService, SyncServiceStatus } from '@/types/status'
+import {
+  describeCheckTime,
+  describeRuns,
+  SERVICE_NAMES,
+  STATE_NAMES,
+} from '@/lib/status/describeStatus'
+import { judgeBackup } from '@/lib/status/judgeBackup'
+import { serviceConcerns } from '@/lib/status/judgeServer'
+import { toneOf } from '@/lib/status/severity'
+import type { Reading } from '@/queries/useStatus'
+import type { BackupTask, Finding, Severity, SyncService, SyncServiceStatus } from '@/types/status'
 
 import FactRow from './FactRow'
+import { SEVERITY_GLYPHS } from './severityGlyphs'
 
-const TONES: Record<ServiceState, StatusTone> = {
-  running: 'ok',
-  starting: 'accent',
-  stopped: 'error',
-  unknown: 'caution',
-  notInstalled: 'inkSoft',
+// On Hyper Backup's card, "Running" would read as a backup that is under way.
+const BACKUP_BADGES: Record<Severity, string> = {
+  error: 'Failed',
+  caution: 'Check tasks',
+  unknown: 'Installed',
+  ok: 'Up to date',
 }
 
 interface Props {
   service: SyncService
-  reading: UseQueryResult<SyncServiceStatus>
+  reading: Reading<SyncServiceStatus>
 }
 
 export default function SyncServiceCard({ service, reading }: Props) {
-  // A failed check replaces the last answer, which may no longer be true.
-  const status = reading.error ? unknownAfter(reading.error) : reading.data
-  const checkedAt = Math.max(reading.dataUpdatedAt, reading.errorUpdatedAt)
-  const isChecking = reading.isFetching || !status
-  const stateTone = status ? TONES[status.state] : 'inkSoft'
-  const tone = status?.needsAttention ? 'caution' : stateTone
+  const { data: status, error, checkedAt } = reading
+  const isChecking = checkedAt === 0
+  const badge = badgeFor(reading)
+  const tone = toneOf(badge.severity)
 
   return (
     <GroupCard>
@@ -46,8 +52,12 @@ export default function SyncServiceCard({ service, reading }: Props) {
             hint={isChecking ? 'Checking…' : `Checked ${describeCheckTime(checkedAt)}`}
           />
         </View>
-        {status ? <Badge label={STATE_NAMES[status.state]} tone={tone} /> : <ActivityIndicator />}
+        {isChecking ? <ActivityIndicator /> : <Badge label={badge.text} tone={tone} />}
       </View>
+      {/* The banner above the cards already explains a server that cannot be reached. */}
+      {error && !isConnectionError(error) && (
+        <AppText tone="inkSoft">{describeError(error)}</AppText>
+      )}
       {!!status?.detail && (
         <AppText tone={status.needsAttention ? 'caution' : 'inkSoft'}>{status.detail}</AppText>
       )}
@@ -60,17 +70,49 @@ export default function SyncServiceCard({ service, reading }: Props) {
           tone={needsAttention ? 'caution' : 'inkSoft'}
         />
       ))}
+      {status?.backups.map((task, index) => (
+        <BackupRow key={index} task={task} checkedAt={checkedAt} />
+      ))}
     </GroupCard>
   )
 }
 
-function unknownAfter(error: Error): ServiceReport & { state: ServiceState } {
-  // The banner above the cards already explains a server that cannot be reached.
-  const detail = isConnectionError(error) ? null : describeError(error)
-  return { state: 'unknown', detail, needsAttention: false, links: [] }
+function badgeFor({ data: status, checkedAt }: Reading<SyncServiceStatus>): Finding {
+  if (!status) return { severity: 'unknown', text: STATE_NAMES.unknown }
+  if (!status.installed) return { severity: 'unknown', text: STATE_NAMES.notInstalled }
+  const [worst] = serviceConcerns(status, checkedAt)
+  if (status.service !== 'hyperBackup' || !status.running) {
+    return { severity: worst?.severity ?? 'ok', text: STATE_NAMES[status.state] }
+  }
+  const severity = worst?.severity ?? (status.backups.length > 0 ? 'ok' : 'unknown')
+  return { severity, text: BACKUP_BADGES[severity] }
+}
+
+interface BackupRowProps {
+  task: BackupTask
+  checkedAt: number
+}
+
+function BackupRow({ task, checkedAt }: BackupRowProps) {
+  const { severity, text } = judgeBackup(task, checkedAt)
+  return (
+    <View style={styles.backup}>
+      <FactRow
+        glyph={SEVERITY_GLYPHS[severity]}
+        name={task.name}
+        value={text}
+        tone={toneOf(severity)}
+      />
+      <AppText variant="hint" tone="inkSoft" style={styles.runs}>
+        {describeRuns(task, checkedAt)}
+      </AppText>
+    </View>
+  )
 }
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },
   name: { flexDirection: 'row', flexGrow: 1, flexBasis: 160, alignItems: 'center', gap: 12 },
+  backup: { gap: 2 },
+  runs: { paddingLeft: 26 },
 })

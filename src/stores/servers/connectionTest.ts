@@ -70,6 +70,7 @@ export function createConnectionTest(
     return createNasClient({
       services: { ...services, http },
       router,
+      diagnostics: deps.diagnostics,
       accountStore,
       apiCache,
       // The user has asked for every login of a test.

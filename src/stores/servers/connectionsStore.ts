@@ -6,6 +6,7 @@ import { NasError } from '@/lib/api/nasError'
 import { createRouter } from '@/lib/api/route/createRouter'
 import { cachedRouteSchema } from '@/lib/api/route/routeCache'
 import { watchSlowness } from '@/lib/api/watchSlowness'
+import type { Diagnostics } from '@/lib/diagnostics'
 import { createEmitter, type Emitter } from '@/lib/emitter'
 import { appError } from '@/lib/errorCodes'
 import { accessKey } from '@/lib/servers/serverRecord'
@@ -58,6 +59,7 @@ interface Parts {
   services: Services
   storageRegistry: StorageRegistry
   lifecycle: Lifecycle
+  diagnostics: Diagnostics
   toasts: Toasts
   prefs: Prefs
   servers: Servers
@@ -129,6 +131,7 @@ export function createConnections(parts: Parts): Connections {
       ...createIdentityCheck(identities, server, () => client.readNasId()),
       services: { ...services, http },
       router,
+      diagnostics: parts.diagnostics,
       ration: loginRations(server, () => retriedAt(server.id)),
       accountStore: credentials.accountStoreFor(server),
       apiCache: apis.valueFor(server.id),

@@ -82,6 +82,19 @@ describe('the service cards', () => {
   })
 })
 
+test('Hyper Backup shows each task’s result, time and next run', async () => {
+  nas.packages.HyperBackup = 'running'
+  const [lastRunAt, nextRunAt] = [new Date(2020, 0, 5, 3, 10), new Date(2099, 0, 20, 3, 10)].map(
+    Number,
+  )
+  nas.system.backups = [{ name: 'Photos', result: 'fail', lastRunAt, nextRunAt }]
+
+  await openSync(nas)
+
+  await expectCard('hyperBackup', /Failed$/)
+  expect(screen.getByText('Last run 5 Jan 03:10 · Next 20 Jan 03:10')).toBeOnTheScreen()
+})
+
 describe('the health card', () => {
   test('a failing disk is named', async () => {
     nas.system.disks[1].status = 'failing'

@@ -3,18 +3,22 @@ import { screen } from '@testing-library/react-native'
 import { tap } from '../../support/gestures'
 import { startNas } from '../../support/nas'
 import { fakePollTimers } from '../../support/pollTimers'
-import { openSync } from '../../support/statusScreen'
+import { expectCard, openSync } from '../../support/statusScreen'
 import { createTestPhone } from '../../support/testPhone'
 
 const passPollInterval = fakePollTimers()
 
-let phone, http
-const countPolls = () => http.mock.calls.filter(([{ body }]) => body.includes('Utilization')).length
+let nas, phone, http
+const countPolls = () =>
+  http.mock.calls.filter(([{ body }]) => body?.includes('Utilization')).length
 
 beforeEach(async () => {
   phone = createTestPhone()
   http = jest.spyOn(phone.services, 'http')
-  await openSync(await startNas(), { phone })
+  nas = await startNas({ packages: { SynologyDrive: 'running' } })
+  await openSync(nas, { phone })
+  await expectCard('drive', /Running/)
+  await screen.findByText('Healthy')
   await screen.findByLabelText('CPU: 12%')
   http.mockClear()
 })
@@ -41,4 +45,21 @@ test('an app in the background polls nothing', async () => {
   const pollsInBackground = countPolls()
   phone.setActive(true)
   expect(pollsInBackground).toBe(0)
+})
+
+test('an open tab notices a drive that fails', async () => {
+  nas.system.disks[1].status = 'crashed'
+
+  await passPollInterval(30_000)
+
+  expect(await screen.findByText('Drive 2: crashed')).toBeOnTheScreen()
+})
+
+test('"Running" and "Healthy" go as soon as the server stops answering', async () => {
+  nas.setReachability('dropping')
+
+  await passPollInterval(5000)
+
+  await expectCard('drive', /Unknown$/)
+  expect(screen.queryByText('Healthy')).toBeNull()
 })

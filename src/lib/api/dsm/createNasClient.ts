@@ -1,3 +1,4 @@
+import { createDiagnostics, type Diagnostics } from '@/lib/diagnostics'
 import type { CachedValue } from '@/types/cachedValue'
 import type { AccountStore } from '@/types/credential'
 import type { NasClient } from '@/types/nasClient'
@@ -25,10 +26,7 @@ import { createLink, listLinks, revokeLink } from './fileStation/sharedLinks'
 import { openStream } from './fileStation/stream'
 import { fetchThumbnail } from './fileStation/thumbnail'
 import { upload } from './fileStation/upload'
-import { createServiceReader } from './status/serviceStatus'
-import { readStatusSummary } from './status/statusSummary'
-import { readStorageHealth } from './status/storage'
-import { readSystemInfo, readSystemLoad } from './status/system'
+import { createStatusCalls } from './status/statusCalls'
 
 interface Options {
   services: Pick<Services, 'http' | 'clock' | 'foreground' | 'localFiles' | 'fileTransport'>
@@ -37,6 +35,7 @@ interface Options {
   apiCache: CachedValue<ApiList>
   askForCode: AskForCode
   ration?: LoginRation
+  diagnostics?: Diagnostics
   onConnection?: ConnectionListener
   onSignIn?: () => void
   guardCall?: CallGuard
@@ -49,12 +48,13 @@ export function createNasClient({
   apiCache,
   askForCode,
   ration,
+  diagnostics = createDiagnostics(services.clock),
   onConnection,
   onSignIn,
   guardCall = (call) => call(),
 }: Options): NasClient {
   const { http } = services
-  const transport = createTransport(router, onConnection)
+  const transport = createTransport(router, diagnostics, onConnection)
   const catalog = createCatalog(http, transport, apiCache)
   const sessions = createSessions(
     accountStore,
@@ -63,7 +63,6 @@ export function createNasClient({
   )
   const unguardedDsm = createDsm({ http, transport, catalog, sessions })
   const dsm = guardDsm(unguardedDsm, guardCall)
-  const serviceStatus = createServiceReader(dsm)
 
   return {
     login: async (username, password, code) => (await sessions.login(username, password, code)).id,
@@ -106,11 +105,6 @@ export function createNasClient({
 
     ...createDownloadStationCalls(dsm, services),
 
-    serviceStatus,
-    syncStatus: () => Promise.all([serviceStatus('drive'), serviceStatus('cloudStation')]),
-    systemInfo: () => readSystemInfo(dsm),
-    systemLoad: () => readSystemLoad(dsm),
-    storageHealth: () => readStorageHealth(dsm),
-    statusSummary: () => readStatusSummary(dsm),
+    ...createStatusCalls(dsm),
   }
 }

@@ -38,14 +38,16 @@ const ACTIONABLE_KINDS: NasErrorKind[] = [
 /** The error for a search that found nothing. It says what was tried. */
 export function explainFailure(report: SearchReport): NasError {
   const tried = describeAttempts(report.attempts)
+  const outcomes = report.attempts.map((each) => `${each.candidate.tier}: ${describeAttempt(each)}`)
+  const details = { diagnosis: uniq(outcomes).join(', ') }
   for (const kind of ACTIONABLE_KINDS) {
     const telling = report.attempts.find(({ error }) => hasKind(error, kind))
-    if (telling) return new NasError(kind, describeError(telling.error) + tried)
+    if (telling) return new NasError(kind, describeError(telling.error) + tried, details)
   }
   if (report.lookupError) return report.lookupError
 
   const relayNote = report.wasRelayRefused ? ' The relay may be turned off on this NAS.' : ''
-  return new NasError('unreachable', `Could not reach the NAS.${tried}${relayNote}`)
+  return new NasError('unreachable', `Could not reach the NAS.${tried}${relayNote}`, details)
 }
 
 function describeAttempts(attempts: Attempt[]): string {

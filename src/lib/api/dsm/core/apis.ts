@@ -26,6 +26,8 @@ export const API_VERSIONS = {
   'SYNO.DownloadStation2.Task.List': 2,
   'SYNO.DownloadStation2.Task.List.Polling': 2,
 
+  // Version 2 is advertised, but has no methods.
+  'SYNO.Backup.Task': 1,
   'SYNO.CloudStation.Server': 1,
   'SYNO.CloudStation.Server.Connection': 1,
   'SYNO.CloudSync': 1,

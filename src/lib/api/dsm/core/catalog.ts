@@ -48,7 +48,7 @@ export function createCatalog(
 ): Catalog {
   const discover = singleFlight(async () => {
     const params = { query: Object.keys(API_VERSIONS) }
-    const apis = await transport.read(async (route) => {
+    const apis = await transport.read({ ...INFO, method: 'query' }, async (route) => {
       const target = queryTarget({ route, session: null, endpoint: INFO, method: 'query', params })
       const response = await sendRequest(http, { method: 'GET', ...target })
       return readReply(INFO.api, response, apiListSchema)

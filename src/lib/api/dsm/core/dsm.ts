@@ -66,7 +66,9 @@ export function createDsm({ http, transport, catalog, sessions }: Options): Dsm 
   ): Promise<Result> {
     const advertised = await catalog.endpoint(api)
     const endpoint = { ...advertised, version: version ?? advertised.version }
-    return transport[effect]((route) => send({ route, session, endpoint, method, params }))
+    return transport[effect]({ ...endpoint, method }, (route) =>
+      send({ route, session, endpoint, method, params }),
+    )
   }
 
   function postJson<Data>({ api, schema, timeoutMs, signal }: JsonCall<Data>): Send<Data> {

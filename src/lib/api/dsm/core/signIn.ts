@@ -50,7 +50,7 @@ export function createSignIn({ http, transport, catalog, askForCode, ration }: O
     const endpoint = await catalog.endpoint('SYNO.API.Auth')
     const params = loginParams(account, code)
     const login = () =>
-      transport.login(async (route) => {
+      transport.login({ ...endpoint, method: 'login' }, async (route) => {
         const request = formPost({ route, session: null, endpoint, method: 'login', params })
         return readReply(endpoint.api, await sendRequest(http, request), loginSchema)
       })
@@ -100,7 +100,7 @@ export async function signOut(
   const session = (await accountStore.read())?.session
   if (!session) return
   const endpoint = await catalog.endpoint('SYNO.API.Auth')
-  await transport.write((route) =>
+  await transport.write({ ...endpoint, method: 'logout' }, (route) =>
     sendRequest(http, formPost({ route, session, endpoint, method: 'logout' })),
   )
 }

@@ -1,4 +1,5 @@
 import { hasKind, isConnectionError, NasError } from '@/lib/api/nasError'
+import type { Diagnostics, RequestName } from '@/lib/diagnostics'
 import type { Route, Router } from '@/types/router'
 
 /** Sends a request along a route and reads its reply. */
@@ -10,17 +11,21 @@ export interface Transport {
    * A read is tried once more if the router may find another route, as after leaving the home
    * network.
    */
-  read: <Result>(send: RouteRequest<Result>) => Promise<Result>
+  read: <Result>(name: RequestName, send: RouteRequest<Result>) => Promise<Result>
   /** A write is sent once. Without a readable reply it rejects as `answerLost`. */
-  write: <Result>(send: RouteRequest<Result>) => Promise<Result>
+  write: <Result>(name: RequestName, send: RouteRequest<Result>) => Promise<Result>
   /** A login is sent once, to an address that has just been verified. */
-  login: <Result>(send: RouteRequest<Result>) => Promise<Result>
+  login: <Result>(name: RequestName, send: RouteRequest<Result>) => Promise<Result>
 }
 
 /** Called with the reason when the NAS cannot be reached, and with null each time it answers. */
 export type ConnectionListener = (problem: NasError | null) => void
 
-export function createTransport(router: Router, onConnection?: ConnectionListener): Transport {
+export function createTransport(
+  router: Router,
+  diagnostics: Diagnostics,
+  onConnection?: ConnectionListener,
+): Transport {
   async function reported<Result>(work: () => Promise<Result>): Promise<Result> {
     try {
       const result = await work()
@@ -38,29 +43,35 @@ export function createTransport(router: Router, onConnection?: ConnectionListene
     else if (wasAnswered) onConnection?.(null)
   }
 
+  function routed<Result>(name: RequestName, routing: Promise<Result>): Promise<Result> {
+    routing.catch((error: unknown) => diagnostics.recordRouteError(name, error))
+    return routing
+  }
+
   /** Lets the router drop a failed route, and resolves to its explanation if it has a better one. */
-  function explain(route: Route, error: NasError): Promise<NasError> {
-    return router.recover(route, error).then(
+  function explain(name: RequestName, route: Route, error: NasError): Promise<NasError> {
+    return routed(name, router.recover(route, error)).then(
       () => error,
       (explanation: NasError) => explanation,
     )
   }
 
-  async function read<Result>(send: RouteRequest<Result>): Promise<Result> {
-    const route = await router.route()
+  async function read<Result>(name: RequestName, send: RouteRequest<Result>): Promise<Result> {
+    const route = await routed(name, router.route())
     try {
-      return await send(route)
+      return await diagnostics.watch(name, route, send(route))
     } catch (error) {
       if (!gotNoReply(error)) throw error
-      await router.recover(route, error)
-      return send(await router.route())
+      await routed(name, router.recover(route, error))
+      const next = await routed(name, router.route())
+      return diagnostics.watch(name, next, send(next))
     }
   }
 
-  async function write<Result>(send: RouteRequest<Result>): Promise<Result> {
-    const route = await router.route()
+  async function write<Result>(name: RequestName, send: RouteRequest<Result>): Promise<Result> {
+    const route = await routed(name, router.route())
     try {
-      return await send(route)
+      return await diagnostics.watch(name, route, send(route))
     } catch (error) {
       if (isUnreadable(error)) {
         report(error)
@@ -72,25 +83,25 @@ export function createTransport(router: Router, onConnection?: ConnectionListene
         })
       }
       if (!gotNoReply(error)) throw error
-      report(await explain(route, error))
+      report(await explain(name, route, error))
       const message = 'The server did not answer, so the outcome is unknown.'
       throw new NasError('answerLost', message, { httpStatus: error.httpStatus })
     }
   }
 
-  async function login<Result>(send: RouteRequest<Result>): Promise<Result> {
-    const route = await router.verifiedRoute()
+  async function login<Result>(name: RequestName, send: RouteRequest<Result>): Promise<Result> {
+    const route = await routed(name, router.verifiedRoute())
     try {
-      return await send(route)
+      return await diagnostics.watch(name, route, send(route))
     } catch (error) {
-      throw gotNoReply(error) ? await explain(route, error) : error
+      throw gotNoReply(error) ? await explain(name, route, error) : error
     }
   }
 
   return {
-    read: (send) => reported(() => read(send)),
-    write: (send) => reported(() => write(send)),
-    login: (send) => reported(() => login(send)),
+    read: (name, send) => reported(() => read(name, send)),
+    write: (name, send) => reported(() => write(name, send)),
+    login: (name, send) => reported(() => login(name, send)),
   }
 }
 

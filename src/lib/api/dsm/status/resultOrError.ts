@@ -10,10 +10,11 @@ export async function resultOrError<Data>(call: Promise<Data>): Promise<Data | N
   }
 }
 
-/** The same for DSM's own refusals alone. A call that got no answer or no session still rejects. */
+/** The same for DSM's own answers alone. A call that got no answer or no session still rejects. */
 export async function resultOrRefusal<Data>(call: Promise<Data>): Promise<Data | NasError> {
   const result = await resultOrError(call)
   if (!(result instanceof NasError)) return result
-  if (['noPermission', 'unavailable', 'refused'].includes(result.kind)) return result
+  if (['noPermission', 'unavailable', 'refused', 'unreadableReply'].includes(result.kind))
+    return result
   throw result
 }

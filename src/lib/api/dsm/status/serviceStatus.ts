@@ -1,14 +1,16 @@
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { hasCode, NasError } from '@/lib/api/nasError'
-import { singleFlight } from '@/lib/singleFlight'
+import { describeUnreadable } from '@/lib/format'
 import type { ServiceReport, ServiceState, SyncService, SyncServiceStatus } from '@/types/status'
 
+import { readBackups } from './backups'
 import { readCloudLinks } from './cloudLinks'
-import { type PackageList, readPackageList } from './packageList'
+import type { PackageList } from './packageList'
 import { resultOrError } from './resultOrError'
 import { answersDriveUser, readServerReport } from './syncServer'
 
-type ServiceReading = Partial<ServiceReport> & { state: ServiceState }
+type Report = Partial<ServiceReport>
+type ServiceReading = Report & { state: ServiceState }
 
 /** A stopped package keeps its APIs listed, and answers each call with this code. */
 const PACKAGE_STOPPED = 102
@@ -19,17 +21,10 @@ const SERVICES = {
   drive: { packageId: 'SynologyDrive', api: 'SYNO.SynologyDrive' },
   cloudStation: { packageId: 'CloudStation', api: 'SYNO.CloudStation.Server' },
   cloudSync: { packageId: 'CloudSync', api: 'SYNO.CloudSync' },
+  hyperBackup: { packageId: 'HyperBackup', api: 'SYNO.Backup.Task' },
 } as const
 
-/** Services that are read at the same time share one list of packages. */
-export function createServiceReader(
-  dsm: Dsm,
-): (service: SyncService) => Promise<SyncServiceStatus> {
-  const loadPackages = singleFlight(() => readPackageList(dsm))
-  return (service) => readServiceStatus(dsm, service, loadPackages())
-}
-
-async function readServiceStatus(
+export async function readServiceStatus(
   dsm: Dsm,
   service: SyncService,
   loadingPackages: Promise<PackageList>,
@@ -41,7 +36,9 @@ async function readServiceStatus(
     running: reading.state === 'running',
     detail: null,
     needsAttention: false,
+    isIncomplete: false,
     links: [],
+    backups: [],
     ...reading,
   }
 }
@@ -56,7 +53,7 @@ async function findState(
   const packageList = await loadingPackages
 
   const { packageId, api } = SERVICES[service]
-  const packages = packageList.packages instanceof NasError ? [] : packageList.packages
+  const packages = packageList.packages instanceof NasError ? [] : packageList.packages.rows
   const listed = packages.find(({ id }) => id === packageId)
   const status = listed?.additional?.status
 
@@ -68,28 +65,29 @@ async function findState(
   return describeAbsence(packageList)
 }
 
-function readReport(dsm: Dsm, service: SyncService): Promise<ServiceReport | NasError> {
+function readReport(dsm: Dsm, service: SyncService): Promise<Report | NasError> {
   const { api } = SERVICES[service]
+  if (api === 'SYNO.Backup.Task') return resultOrError(readBackups(dsm))
   return resultOrError(api === 'SYNO.CloudSync' ? readCloudLinks(dsm) : readServerReport(dsm, api))
 }
 
-function describeRunning(report: ServiceReport | NasError): ServiceReading {
+function describeRunning(report: Report | NasError): ServiceReading {
   return report instanceof NasError ? runningUnreported(report) : { state: 'running', ...report }
 }
 
 function runningUnreported(error: NasError): ServiceReading {
   const detail =
     error.kind === 'noPermission'
-      ? 'Only an administrator can see its connections and errors.'
-      : `Its connections and errors could not be read. ${error.message}`
-  return { state: 'running', detail }
+      ? 'Only an administrator can see its details and errors.'
+      : `Its details and errors could not be read. ${error.message}`
+  return { state: 'running', detail, isIncomplete: true }
 }
 
 /** Goes by the service's own answer, when the package list does not give its state. */
 async function stateFromReport(
   dsm: Dsm,
   service: SyncService,
-  report: ServiceReport | NasError,
+  report: Report | NasError,
 ): Promise<ServiceReading> {
   if (!(report instanceof NasError)) return { state: 'running', ...report }
   if (hasCode(report, PACKAGE_STOPPED)) return STOPPED
@@ -104,6 +102,12 @@ async function stateFromReport(
 function describeAbsence({ packages, isAdmin }: PackageList): ServiceReading {
   if (packages instanceof NasError && (isAdmin || packages.kind !== 'noPermission')) {
     return { state: 'unknown', detail: `The packages could not be listed. ${packages.message}` }
+  }
+  if (!(packages instanceof NasError) && packages.unreadableCount > 0) {
+    return {
+      state: 'unknown',
+      detail: `${describeUnreadable(packages.unreadableCount, 'package')}.`,
+    }
   }
   return { state: 'notInstalled', detail: isAdmin ? null : 'As far as this account can see.' }
 }

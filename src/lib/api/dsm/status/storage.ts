@@ -1,9 +1,11 @@
-import { sortBy, uniqBy } from 'es-toolkit'
+import { sortBy, sumBy, uniqBy } from 'es-toolkit'
 import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
+import { rowsOf } from '@/lib/api/dsm/core/rows'
 import { hasKind } from '@/lib/api/nasError'
 import { segmentsOf } from '@/lib/files/paths'
+import { severityOfStatus } from '@/lib/status/judgeStorage'
 import type { StorageHealth, Volume } from '@/types/status'
 
 const bytesSchema = v.fallback(v.pipe(v.unknown(), v.transform(Number), v.finite()), 0)
@@ -17,12 +19,16 @@ const volumeSchema = v.object({
 const diskSchema = v.object({
   name: v.string(),
   status: v.string(),
-  overview_status: v.optional(v.string()),
+  overview_status: v.nullish(v.string()),
 })
 
+const poolSchema = v.object({ num_id: v.fallback(v.number(), 0), status: v.string() })
+
 const storageSchema = v.object({
-  volumes: v.nullish(v.array(volumeSchema), []),
-  disks: v.nullish(v.array(diskSchema), []),
+  volumes: v.nullish(rowsOf(volumeSchema), []),
+  disks: v.nullish(rowsOf(diskSchema), []),
+  storagePools: v.nullish(rowsOf(poolSchema), []),
+  ssdCaches: v.nullish(rowsOf(poolSchema), []),
 })
 
 const shareDetailsSchema = v.object({
@@ -39,28 +45,45 @@ export async function readStorageHealth(dsm: Dsm): Promise<StorageHealth> {
     return await readStorageManager(dsm)
   } catch (error) {
     if (!hasKind(error, 'noPermission', 'unavailable')) throw error
-    return { volumes: await readVolumesOfShares(dsm), disks: null }
+    return {
+      volumes: await readVolumesOfShares(dsm),
+      disks: null,
+      poolsAndCaches: [],
+      unreadableCount: 0,
+    }
   }
 }
 
 async function readStorageManager(dsm: Dsm): Promise<StorageHealth> {
-  const { volumes, disks } = await dsm.read({
+  const { volumes, disks, storagePools, ssdCaches } = await dsm.read({
     api: 'SYNO.Storage.CGI.Storage',
     method: 'load_info',
     schema: storageSchema,
     refusalExpected: true,
   })
   return {
-    volumes: volumes.map(({ id, status, size }) => ({
+    volumes: volumes.rows.map(({ id, status, size }) => ({
       name: nameVolume(id),
       usedBytes: size.used,
       totalBytes: size.total,
-      warning: toWarning(status),
+      status,
     })),
-    disks: disks.map(({ name, status, overview_status: overview }) => ({
+    disks: disks.rows.map(({ name, status, overview_status: overview }) => ({
       name,
-      warning: toWarning(overview ?? status),
+      // A drive's own status mostly tells what it is used for, and its overview how healthy it is.
+      status: severityOfStatus(status) === 'error' ? status : (overview ?? status),
     })),
+    poolsAndCaches: [
+      ...storagePools.rows.map(({ num_id: number, status }, index) => ({
+        name: `Storage pool ${number || index + 1}`,
+        status,
+      })),
+      ...ssdCaches.rows.map(({ status }, index) => ({ name: `SSD cache ${index + 1}`, status })),
+    ],
+    unreadableCount: sumBy(
+      [volumes, disks, storagePools, ssdCaches],
+      (list) => list.unreadableCount,
+    ),
   }
 }
 
@@ -78,7 +101,7 @@ async function readVolumesOfShares(dsm: Dsm): Promise<Volume[]> {
       name: nameVolume(segmentsOf(path)[0] ?? 'volume'),
       usedBytes: totalspace - freespace,
       totalBytes: totalspace,
-      warning: null,
+      status: null,
     }))
   const distinct = uniqBy(volumes, ({ name }) => name)
   return sortBy(distinct, ['name'])
@@ -87,8 +110,4 @@ async function readVolumesOfShares(dsm: Dsm): Promise<Volume[]> {
 /** `volume_1` and `volume1` are both 'Volume 1'. */
 function nameVolume(id: string): string {
   return id.replace(/^volume_?/, 'Volume ').trim()
-}
-
-function toWarning(status: string): string | null {
-  return status === 'normal' ? null : status.replaceAll('_', ' ')
 }

@@ -18,7 +18,7 @@ const statusSchema = v.object({
 
 const totalSchema = v.fallback(v.object({ total: v.nullable(v.number()) }), { total: null })
 
-export async function readServerReport(dsm: Dsm, api: ServerApi): Promise<ServiceReport> {
+export async function readServerReport(dsm: Dsm, api: ServerApi): Promise<Partial<ServiceReport>> {
   const [status, count] = await Promise.all([
     dsm.read({ api, method: 'get_status', schema: statusSchema, refusalExpected: true }),
     resultOrError(countConnections(dsm, api)),
@@ -26,7 +26,7 @@ export async function readServerReport(dsm: Dsm, api: ServerApi): Promise<Servic
   const problem = findProblem(status)
   const hasCount = count !== null && !(count instanceof NasError)
   const detail = joinDetails(problem, hasCount && describeCount(count, 'connection'))
-  return { detail: detail || null, needsAttention: problem !== null, links: [] }
+  return { detail: detail || null, needsAttention: problem !== null }
 }
 
 /** Drive describes its caller to any of its users, and so shows that it runs. */

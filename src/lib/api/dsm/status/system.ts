@@ -5,11 +5,11 @@ import { hasKind } from '@/lib/api/nasError'
 import type { SystemInfo, SystemLoad } from '@/types/status'
 
 const infoSchema = v.object({
-  model: v.nullish(v.string(), null),
-  version_string: v.nullish(v.string(), null),
-  uptime: v.nullish(v.number(), null),
+  model: v.fallback(v.nullable(v.string()), null),
+  version_string: v.fallback(v.nullable(v.string()), null),
+  uptime: v.fallback(v.nullable(v.number()), null),
   // A virtual NAS has no thermometer.
-  temperature: v.nullish(v.number(), null),
+  temperature: v.fallback(v.nullable(v.number()), null),
   temperature_warn: v.nullish(v.boolean(), false),
 })
 
