@@ -109,6 +109,8 @@ const APP_ERRORS: Record<AppErrorCode, [kind: NasErrorKind, message: string]> = 
     'A file that you were not asked about is in the way, and was kept.',
   ],
   notReported: ['answerLost', 'The server did not report the result. Check the destination.'],
+  changedSince: ['refused', 'It has changed since, and was left where it is.'],
+  oldNameTaken: ['alreadyExists', 'Another item has its old name now.'],
   archiveLocked: ['refused', 'The archive needs its password.'],
 
   linkNotConfirmed: [

@@ -55,6 +55,8 @@ export type AppErrorCode =
   | 'arrivedMeanwhile'
   | 'notReported'
   | 'archiveLocked'
+  | 'changedSince'
+  | 'oldNameTaken'
   // The outbox.
   | 'linkNotConfirmed'
   | 'linkNotListed'

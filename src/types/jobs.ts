@@ -8,7 +8,18 @@ export interface Clipboard {
   mode: 'cut' | 'copy'
 }
 
-export type JobAction = JobKind | 'restore'
+export type JobAction = JobKind | 'restore' | 'rename' | 'tidy' | 'undo'
+
+/** Where an item is, and the path that it is to have. */
+export interface Placement {
+  source: string
+  target: string
+}
+
+/** A change of path, with the version by which the item is known again. */
+export interface Move extends Placement {
+  version: string
+}
 
 /** Unknown means that neither the NAS's answers nor its files show what happened. */
 export type ItemStatus = 'done' | 'partial' | 'skipped' | 'failed' | 'cancelled' | 'unknown'
@@ -41,8 +52,15 @@ interface StepBase extends Items {
   /** A step stays at 'sent' if no answer to it was stored. */
   stage: 'unsent' | 'sent' | 'answered'
   nasJobId: string | null
-  /** Without it, the step's paths are the user's items, and it is their only step. */
+  /** Without it or `items`, the step's paths are the user's items, and it is their only step. */
   purpose?: StepPurpose
+  /**
+   * For each path, the item that is there by then. Such steps run in turn, also after a restart. An
+   * item that fails in one is left out of the later ones.
+   */
+  items?: string[]
+  /** For each path, its version when the job was planned, or null if it is not to be taken back. */
+  versions?: (string | null)[]
   /** The folders around the paths and targets, where those were too many to store. */
   folders?: { paths: string[]; targets: string[] }
 }
@@ -66,6 +84,18 @@ export interface Batch extends StepBase {
 
 export interface RenameStep extends StepBase {
   kind: 'rename'
+  /** Its items are nearly there, so it is better to finish them than to stop. */
+  ignoresCancel?: boolean
+}
+
+/** Turns into the steps that take back the items that got only part of their way. */
+interface PutBackStep extends StepBase {
+  kind: 'putBack'
+}
+
+/** Turns into the delete of its one folder, if that is empty. */
+interface RemoveIfEmptyStep extends StepBase {
+  kind: 'removeIfEmpty'
 }
 
 /** Turns into the moves that take the content of its folder to the destination. */
@@ -86,7 +116,8 @@ export interface RemoveFolderStep extends StepBase {
   holdsSkipped: boolean
 }
 
-export type Step = Batch | RenameStep | MoveContentStep | RemoveFolderStep
+export type Step =
+  Batch | RenameStep | MoveContentStep | RemoveFolderStep | PutBackStep | RemoveIfEmptyStep
 
 export interface JobItems {
   /** What has not ended yet, in order. */
@@ -97,6 +128,8 @@ export interface JobItems {
 /** A remark that is shown with a job's result. */
 export type JobNote =
   | { kind: 'keptExisting' }
+  | { kind: 'leftHalfWay'; path: string }
+  | { kind: 'notUndone'; count: number }
   | { kind: 'emptyFilesLeft' | 'restIsIn' | 'folderLeft' | 'ownFolder'; folder: string }
 
 /** What became of a step's paths, or the steps that take its place. */
@@ -108,8 +141,15 @@ export interface StepEnd {
 
 /** `index` is a place in the job's steps at that time. An end takes `count` steps off the list. */
 export type JobChange =
+  | { kind: 'planned'; index: number; step: Step }
   | { kind: 'sent'; index: number; nasJobId: string | null }
-  | ({ kind: 'ended'; index: number; count: number } & StepEnd)
+  | ({
+      kind: 'ended'
+      index: number
+      count: number
+      moves?: Move[]
+      failedItems?: string[]
+    } & StepEnd)
   | { kind: 'cancelled' }
 
 /** One thing that the user asked for, checked against the NAS and ready to be sent. */
@@ -117,6 +157,8 @@ export interface Plan extends JobItems {
   /** The folder that the items go to, or the zip. Null if there is not exactly one. */
   destination: string | null
   notes?: JobNote[]
+  /** The folders that its steps make. */
+  newFolders?: string[]
 }
 
 export interface Job extends Plan {
@@ -126,6 +168,8 @@ export interface Job extends Plan {
   /** The progress of the first step, from 0 to 1. */
   stepProgress: number
   isCancelled: boolean
+  /** What its steps have moved so far, in order. */
+  moves?: Move[]
   /** It began before the app last closed. */
   isResumed?: boolean
 }

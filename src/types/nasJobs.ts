@@ -44,9 +44,16 @@ export interface FolderSize {
   folders: number
 }
 
+export interface Rename {
+  path: string
+  newName: string
+}
+
 export interface OperationCalls {
   /** Resolves to the new path. It never replaces anything. */
   rename: (path: string, newName: string) => Promise<string>
+  /** Sends one request, once. If it rejects, some of the items may have their new names. */
+  renameMany: (renames: Rename[]) => Promise<void>
   /** Resolves to the new folder's path. */
   createFolder: (parent: string, name: string) => Promise<string>
   /** Makes the folder and its parents where they are missing. */

@@ -19,7 +19,8 @@ export async function findNamesakes(
   return spellings.map((alike) => alike.map((path) => found.get(path)).find(Boolean) ?? null)
 }
 
-function pathsLike(path: string): string[] {
+/** The path itself, then those whose name looks the same. */
+export function pathsLike(path: string): string[] {
   return spellingsOf(nameOf(path)).map((name) => childPath(parentOf(path), name))
 }
 

@@ -45,10 +45,14 @@ export async function findFreePath(
   }
 }
 
-/** The stem gives up whole characters until the name fits. */
 export function numberedName(name: string, number: number, kind?: Kind): string {
+  return nameWithSuffix(name, number === 1 ? '' : ` (${number})`, kind)
+}
+
+/** The suffix goes before the extension. The stem gives up whole characters until the name fits. */
+export function nameWithSuffix(name: string, suffix: string, kind?: Kind): string {
   const [stem, extension] = splitName(name, kind)
-  const ending = number === 1 ? extension : ` (${number})${extension}`
+  const ending = suffix + extension
   const characters = [...stem]
   while (byteLength(characters.join('') + ending) > MAX_NAME_BYTES) characters.pop()
   return characters.join('') + ending

@@ -4,6 +4,7 @@ import { createEmitter, type Emitter } from '@/lib/emitter'
 import { createArchivePasswords } from '@/lib/files/jobs/archivePasswords'
 import { isRunning, problemsOf } from '@/lib/files/jobs/batches'
 import { planExtract } from '@/lib/files/jobs/planExtract'
+import { planRelocation, withPutBack } from '@/lib/files/jobs/planRelocation'
 import { planCompress, planDelete, planPaste, planRestore } from '@/lib/files/jobs/plans'
 import { temporaryFolderNamesOf } from '@/lib/files/jobs/steps'
 import { parseTypedName } from '@/lib/files/names'
@@ -12,7 +13,7 @@ import { createFolderUnlessTaken, pathAfterRename, renameUnlessTaken } from '@/l
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { AskAboutClash } from '@/types/clashes'
 import type { ServerPath } from '@/types/files'
-import type { ExtractQuestions, FinishedJob } from '@/types/jobs'
+import type { ExtractQuestions, FinishedJob, Placement } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
 import { createClipboard, type FileClipboard, paste } from './clipboardStore'
@@ -24,6 +25,13 @@ import { createJobs, type JobsState } from './jobsStore'
  * It rejects if the job could not begin, and as `cancelled` if the app stops following it.
  */
 type JobCompletion = Promise<FinishedJob | null>
+
+interface RelocationRequest {
+  action: 'rename' | 'tidy' | 'move'
+  placements: Placement[]
+  /** The folder that the job's description names. */
+  destination?: string
+}
 
 export interface Files {
   clipboard: FileClipboard
@@ -50,6 +58,8 @@ export interface Files {
     folder?: string,
   ) => JobCompletion
   restore: (serverId: string, paths: string[], ask: AskAboutClash) => JobCompletion
+  /** Gives each item its new path and asks nothing. An item whose place is taken is skipped. */
+  relocate: (serverId: string, request: RelocationRequest) => JobCompletion
 }
 
 export function createFiles(deps: CoreDeps): Files {
@@ -146,6 +156,22 @@ export function createFiles(deps: CoreDeps): Files {
       const plan: JobRequest['plan'] = (client, signal) =>
         planRestore({ client, username: usernameOn(serverId), ask: until(signal, ask) }, paths)
       return run({ serverId, action: 'restore', paths, plan })
+    },
+
+    async relocate(serverId, { action, placements, destination }) {
+      const changing = placements.filter(({ source, target }) => source !== target)
+      if (changing.length === 0) return null
+      const plan: JobRequest['plan'] = async (client) => {
+        const work = await planRelocation(client, changing, createId)
+        return { ...work, steps: withPutBack(work.steps), destination: destination ?? null }
+      }
+      return run({
+        serverId,
+        action,
+        paths: changing.map(({ source }) => source),
+        destination,
+        plan,
+      })
     },
 
     delete: (serverId, paths, beforeSending) =>

@@ -77,9 +77,8 @@ export function createJobRunner(deps: CoreDeps, jobs: Jobs): JobRunner {
       foldersTouchedBy(step).forEach((folder) => touched.add(folder))
       if (step.kind === 'removeFolder') announceChanges(serverId, touched)
     }
-    const finishedJob = jobs.get(id)
     announceChanges(serverId, touched)
-    await jobs.end(id)
+    const finishedJob = await jobs.end(id)
     if (problemsOf(finishedJob).length === 0) void jobs.remove(id)
     return finishedJob
   }
@@ -112,14 +111,14 @@ export function createJobRunner(deps: CoreDeps, jobs: Jobs): JobRunner {
   return { run, resume, cancel }
 }
 
-/** Stands in the list from the tap on, while the NAS and the user are still being asked. */
+/** Stands in the list from the tap on, while the NAS and the user are still being asked. Its step only names the items. */
 function unplannedJob(id: string, { serverId, action, paths, destination }: JobRequest): Job {
   return {
     id,
     serverId,
     action,
     destination: destination ?? null,
-    steps: [batchOf(action === 'restore' ? 'move' : action, paths)],
+    steps: [batchOf('move', paths)],
     results: [],
     stepProgress: 0,
     isCancelled: false,

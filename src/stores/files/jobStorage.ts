@@ -61,11 +61,16 @@ export function createJobStorage(
 
   return {
     async begin(job) {
-      saved.set(job.id, job)
       try {
+        // A large job is stored without its paths, and these steps could not go on without theirs.
+        for (const [index, step] of job.steps.entries()) {
+          if (step.items) await logOf(job.id).add({ kind: 'planned', index, step })
+        }
+        saved.set(job.id, job)
         await save()
       } catch (error) {
         saved.delete(job.id)
+        await Promise.allSettled([logOf(job.id).clear()])
         throw error
       }
     },

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { NasError } from '@/lib/api/nasError'
 import { isRunning, resultFor, UNCONFIRMED } from '@/lib/files/jobs/batches'
+import { unfinishedMovesOf } from '@/lib/files/jobs/moves'
 import { applyChange, changeAtEnd, pathUseOf, pendingItemsOf } from '@/lib/files/jobs/steps'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { Job, JobChange, Step, StepEnd } from '@/types/jobs'
@@ -32,7 +33,7 @@ export interface Jobs {
   endStep: (id: string, index: number, end: StepEnd) => Promise<void>
   /** Holds the paths of steps that are about to be added. Throws if other work has them. */
   claimPaths: (id: string, steps: Step[]) => void
-  end: (id: string) => Promise<void>
+  end: (id: string) => Promise<Job>
   remove: (id: string) => Promise<void>
 }
 
@@ -104,11 +105,19 @@ export function createJobs(deps: CoreDeps): Jobs {
       pathGuard.claim(id, pathUseOf(serverId, [...steps, ...added]))
     },
 
-    end(id) {
+    async end(id) {
+      const job = withNoteOnUnfinished(get(id))
+      put(job)
       pathGuard.release(id)
-      return storage.end(get(id)).catch(report)
+      await storage.end(job).catch(report)
+      return job
     },
   }
+}
+
+function withNoteOnUnfinished(job: Job): Job {
+  const path = unfinishedMovesOf(job).at(0)?.target
+  return path ? { ...job, notes: [...(job.notes ?? []), { kind: 'leftHalfWay', path }] } : job
 }
 
 /** Without its changes, nothing tells which of a job's steps were sent. So none is sent. */

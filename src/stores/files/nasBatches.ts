@@ -1,7 +1,13 @@
 import { hasKind } from '@/lib/api/nasError'
 import { appError } from '@/lib/errorCodes'
 import type { ArchivePasswords } from '@/lib/files/jobs/archivePasswords'
-import { isBatch, outcomeFromError, resultFor, contentVersionOf } from '@/lib/files/jobs/batches'
+import {
+  isBatch,
+  isIndependent,
+  outcomeFromError,
+  resultFor,
+  contentVersionOf,
+} from '@/lib/files/jobs/batches'
 import { isEmptyFolder } from '@/lib/files/jobs/folderSteps'
 import { isCleanup } from '@/lib/files/jobs/steps'
 import { type FinalStatus, verifyBatch } from '@/lib/files/jobs/verifyBatch'
@@ -25,9 +31,10 @@ export interface JobRun {
 
 const UNKNOWN_POLLS_TO_GIVE_UP = 3
 
-/** Cancel stops every step but the cleanups. */
+/** Cancel stops every step but the cleanups and the renames that finish a move. */
 export function isCalledOff({ jobs, id }: JobRun, step: Step): boolean {
-  return jobs.get(id).isCancelled && !isCleanup(step)
+  const ignoresCancel = isCleanup(step) || (step.kind === 'rename' && step.ignoresCancel)
+  return jobs.get(id).isCancelled && !ignoresCancel
 }
 
 /**
@@ -38,7 +45,7 @@ export function isCalledOff({ jobs, id }: JobRun, step: Step): boolean {
 export async function sendIndependentBatches(run: JobRun): Promise<void> {
   const { deps, jobs, id, serverId } = run
   for (const step of jobs.get(id).steps) {
-    if (!isBatch(step) || step.purpose || jobs.get(id).isCancelled) return
+    if (!isBatch(step) || !isIndependent(step) || jobs.get(id).isCancelled) return
     const index = jobs.get(id).steps.indexOf(step)
     try {
       const client = deps.connections.clientFor(serverId)

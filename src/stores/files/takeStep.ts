@@ -1,13 +1,20 @@
 import { isTransient } from '@/lib/api/nasError'
-import { alreadyExistsError, WRONG_ARCHIVE_PASSWORD } from '@/lib/files/fileErrors'
-import { type ItemOutcome, outcomeFromError, resultFor } from '@/lib/files/jobs/batches'
-import { planMoveContent, planRemoveFolder } from '@/lib/files/jobs/folderSteps'
-import { nameOf } from '@/lib/files/paths'
+import { WRONG_ARCHIVE_PASSWORD } from '@/lib/files/fileErrors'
+import {
+  isIndependent,
+  type ItemOutcome,
+  outcomeFromError,
+  resultFor,
+} from '@/lib/files/jobs/batches'
+import { planMoveContent, planRemoveFolder, planRemoveIfEmpty } from '@/lib/files/jobs/folderSteps'
+import { reversed, unfinishedMovesOf } from '@/lib/files/jobs/moves'
+import { planRelocation } from '@/lib/files/jobs/planRelocation'
 import { readWithRetry } from '@/stores/servers/serverBackoff'
-import type { Batch, ItemsResult, RenameStep, Step, StepEnd } from '@/types/jobs'
+import type { Batch, ItemsResult, Step, StepEnd } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
 import { followBatch, isCalledOff, type JobRun, prepareBatch, sendBatch } from './nasBatches'
+import { renameAll } from './renameStep'
 
 const NOT_STARTED: ItemOutcome = { status: 'cancelled', error: 'notStarted' }
 const LOCKED: ItemOutcome = { status: 'failed', error: 'archiveLocked' }
@@ -19,7 +26,11 @@ export async function takeStep(run: JobRun, step: Step): Promise<StepEnd> {
   try {
     switch (step.kind) {
       case 'rename':
-        return await rename(run, step)
+        return { results: await renameAll(run, step) }
+      case 'putBack':
+        return await turnInto(run, (client) => planPutBack(run, client, step))
+      case 'removeIfEmpty':
+        return await turnInto(run, (client) => planRemoveIfEmpty(client, step))
       case 'moveContent':
         return await turnInto(run, (client) => planMoveContent(client, step))
       case 'removeFolder': {
@@ -48,19 +59,15 @@ async function turnInto(
   return { results: [], next }
 }
 
-/** A rename never replaces anything, so it can be tried again once a look shows it undone. */
-async function rename({ deps, jobs, id, serverId }: JobRun, step: RenameStep): Promise<StepEnd> {
-  const [path] = step.paths
-  const [newPath] = step.targets
-  await readWithRetry(deps, serverId, async (client) => {
-    const [source, target] = await client.lookUp([path, newPath])
-    const wasSent = jobs.get(id).steps[0].stage !== 'unsent'
-    if (wasSent && target && !source) return
-    if (target) throw alreadyExistsError()
-    await jobs.markSent(id, 0)
-    await client.rename(path, nameOf(newPath))
-  })
-  return endWith(step, { status: 'done' })
+async function planPutBack(
+  { deps, jobs, id }: JobRun,
+  client: NasClient,
+  { purpose }: Step,
+): Promise<Step[]> {
+  const waysBack = unfinishedMovesOf(jobs.get(id)).map(reversed)
+  if (waysBack.length === 0) return []
+  const { steps } = await planRelocation(client, waysBack, deps.services.createId)
+  return steps.map((step) => ({ ...step, purpose }))
 }
 
 async function runBatch(run: JobRun, batch: Batch): Promise<StepEnd> {
@@ -87,7 +94,7 @@ function isLocked({ error }: ItemsResult): boolean {
 
 async function sendInTurn(run: JobRun, batch: Batch): Promise<ItemsResult[]> {
   const { deps, jobs, id, serverId } = run
-  const canGoOn = !!batch.purpose && batch.paths.length > 0
+  const canGoOn = !isIndependent(batch) && batch.paths.length > 0
   if (!canGoOn) return [resultFor(batch, INTERRUPTED)]
 
   const unsent = await readWithRetry(deps, serverId, async (client) => {

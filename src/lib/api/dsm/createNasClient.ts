@@ -20,7 +20,7 @@ import { findJobs, startJob } from './fileStation/jobs/startJob'
 import { listArchive } from './fileStation/listArchive'
 import { listFolder, listPage } from './fileStation/listing'
 import { lookUp } from './fileStation/lookUp'
-import { createFolder, makeFolder, rename } from './fileStation/naming'
+import { createFolder, makeFolder, rename, renameMany } from './fileStation/naming'
 import { cleanSearch, readSearch, startSearch, stopSearch } from './fileStation/search'
 import { createLink, listLinks, revokeLink } from './fileStation/sharedLinks'
 import { openStream } from './fileStation/stream'
@@ -78,6 +78,7 @@ export function createNasClient({
     listArchive: (path, password) => listArchive(dsm, path, password),
 
     rename: (path, newName) => rename(dsm, path, newName),
+    renameMany: (renames) => renameMany(dsm, renames),
     createFolder: (parent, name) => createFolder(dsm, parent, name),
     ensureFolder: (path) => makeFolder(dsm, path, { withParents: true }),
     startJob: (kind, paths, options = {}) => startJob(dsm, kind, paths, options),

@@ -5,18 +5,23 @@ import { errorCodeOf } from '@/lib/errorCodes'
 import { parentOf } from '@/lib/files/paths'
 import { versionOf } from '@/lib/transfers/fileChecks'
 import type { FileEntry } from '@/types/files'
-import type { Batch, Items, ItemsResult, ItemStatus, Job, JobItems, Step } from '@/types/jobs'
+import type {
+  Batch,
+  Items,
+  ItemsResult,
+  ItemStatus,
+  Job,
+  JobItems,
+  Placement,
+  Step,
+} from '@/types/jobs'
 import type { JobKind } from '@/types/nasJobs'
 
 export type ItemOutcome = Pick<ItemsResult, 'status' | 'error'>
 
-export interface Placement {
-  source: string
-  target: string
-}
-
 type Results = Pick<JobItems, 'results'>
 
+export const NAME_TAKEN: ItemOutcome = { status: 'skipped', error: 'nameInUse' }
 export const UNCONFIRMED: ItemOutcome = { status: 'unknown', error: 'notReported' }
 
 /** What every kind of step begins with. */
@@ -30,6 +35,11 @@ export function batchOf(kind: JobKind, paths: string[], options: Partial<Batch> 
 
 export function isBatch(step: Step): step is Batch {
   return 'overwrite' in step
+}
+
+/** It waits for no other step, and none waits for it. */
+export function isIndependent({ purpose, items }: Step): boolean {
+  return !purpose && !items
 }
 
 /** A folder's time counts too, since it changes when something arrives in the folder. */

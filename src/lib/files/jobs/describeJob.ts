@@ -4,7 +4,7 @@ import { describeErrorCode } from '@/lib/errorCodes'
 import { describeItems, quoteName } from '@/lib/files/describeEntry'
 import { parentOf } from '@/lib/files/paths'
 import { originalPathOf } from '@/lib/files/recycleBin'
-import { describeNumber } from '@/lib/format'
+import { describeCount, describeNumber } from '@/lib/format'
 import type {
   FinishedJob,
   Items,
@@ -25,6 +25,9 @@ const VERBS: Record<JobAction, { running: string; done: string }> = {
   compress: { running: 'Compressing', done: 'compressed' },
   extract: { running: 'Extracting', done: 'extracted' },
   restore: { running: 'Restoring', done: 'restored' },
+  rename: { running: 'Renaming', done: 'renamed' },
+  tidy: { running: 'Tidying', done: 'tidied' },
+  undo: { running: 'Putting back', done: 'put back' },
 }
 
 const STATUSES: ItemStatus[] = ['done', 'partial', 'skipped', 'cancelled', 'failed', 'unknown']
@@ -64,7 +67,8 @@ export function summarise(job: FinishedJob): string {
   if (statuses.length === 1) {
     const [status] = statuses
     if (status === 'done') return `${capitalize(done)} ${subject}`
-    if (status === 'failed') return `Could not ${action} ${describeSubject(results, null)}`
+    if (status === 'failed')
+      return `Could not ${action === 'undo' ? done : action} ${describeSubject(results, null)}`
     if (status === 'partial') return `Only ${words.partial}: ${describeSubject(results, null)}`
     return `${running} ${subject}: ${words[status]}`
   }
@@ -99,6 +103,10 @@ function describeNote(note: JobNote): string {
   switch (note.kind) {
     case 'keptExisting':
       return 'Any files that were already there were kept.'
+    case 'leftHalfWay':
+      return `What got only half way, such as ${quoteName(note.path)}, is in ${quoteName(parentOf(note.path))}.`
+    case 'notUndone':
+      return `${describeCount(note.count, 'other item')} had no way back.`
     case 'emptyFilesLeft':
       return `The try without the password may have left empty files in ${quoteName(note.folder)}.`
     case 'restIsIn':

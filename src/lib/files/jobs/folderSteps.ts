@@ -1,10 +1,10 @@
 import { findFreePath } from '@/lib/files/freeName'
 import { childPath, parentOf } from '@/lib/files/paths'
 import type { FileEntry } from '@/types/files'
-import type { ItemStatus, MoveContentStep, RemoveFolderStep, Step } from '@/types/jobs'
+import type { ItemStatus, MoveContentStep, Placement, RemoveFolderStep, Step } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
-import { batchOf, type Placement, placementBatches, stepOn, contentVersionOf } from './batches'
+import { batchOf, placementBatches, stepOn, contentVersionOf } from './batches'
 
 // These steps depend on what a folder holds by the time they are reached. They only read the NAS.
 
@@ -71,6 +71,26 @@ export async function planRemoveFolder(
   }
   const kept = await findFreePath(client, parentOf(paths[0]), nameIfKept, { isDir: true })
   return [{ ...stepOn(paths, [kept]), kind: 'rename', purpose }]
+}
+
+/** The deepest go first, which may leave the folders around them empty too. */
+export function removeIfEmptySteps(folders: string[]): Step[] {
+  return [...folders]
+    .sort((a, b) => b.length - a.length)
+    .map((path) => ({
+      ...stepOn([path]),
+      kind: 'removeIfEmpty',
+      purpose: { item: path, role: 'cleanup' },
+    }))
+}
+
+export async function planRemoveIfEmpty(
+  client: NasClient,
+  { paths, purpose }: Step,
+): Promise<Step[]> {
+  const [folder] = await client.lookUp(paths)
+  if (!folder?.isDir || !(await isEmptyFolder(client, folder.path))) return []
+  return [batchOf('delete', paths, { purpose, onlyIfEmpty: true, repeatsLeft: CLEANUP_REPEATS })]
 }
 
 export async function isEmptyFolder(client: NasClient, path: string): Promise<boolean> {

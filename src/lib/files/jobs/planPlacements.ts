@@ -5,13 +5,13 @@ import { notFoundError } from '@/lib/files/fileErrors'
 import { comparablePath, pathsWithAncestors } from '@/lib/files/paths'
 import { versionOf } from '@/lib/transfers/fileChecks'
 import type { AskAboutClash, NameClash, NameClashChoice } from '@/types/clashes'
-import type { Batch, ItemsResult } from '@/types/jobs'
+import type { Batch, ItemsResult, Placement } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
 import {
   type ItemOutcome,
   outcomeFromError,
-  type Placement,
+  NAME_TAKEN,
   placementBatches,
   toResults,
 } from './batches'
@@ -31,8 +31,6 @@ interface SortedPlacements {
   clashes: Clash[]
   ruledOut: [path: string, itemOutcome: ItemOutcome][]
 }
-
-export const NAME_TAKEN: ItemOutcome = { status: 'skipped', error: 'nameInUse' }
 
 const ALREADY_HERE: ItemOutcome = { status: 'skipped', error: 'alreadyInFolder' }
 const DUPLICATE_NAME: ItemOutcome = { status: 'skipped', error: 'duplicateName' }

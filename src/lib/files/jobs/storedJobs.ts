@@ -1,4 +1,4 @@
-import { sumBy, uniq } from 'es-toolkit'
+import { compact, omit, sumBy, uniq } from 'es-toolkit'
 import * as v from 'valibot'
 
 import { errorCodeSchema } from '@/lib/errorCodes'
@@ -23,6 +23,8 @@ const step = {
   purpose: v.optional(
     v.object({ item: v.string(), role: v.picklist(['first', 'later', 'cleanup']) }),
   ),
+  items: v.optional(paths),
+  versions: v.optional(v.array(v.nullable(v.string()))),
   folders: v.optional(v.object({ paths, targets: paths })),
 }
 
@@ -38,7 +40,9 @@ const stepSchema = v.variant('kind', [
     repeatsLeft: v.optional(v.number()),
     onlyIfEmpty: v.optional(v.boolean()),
   }),
-  v.object({ ...step, kind: v.literal('rename') }),
+  v.object({ ...step, kind: v.literal('rename'), ignoresCancel: v.optional(v.boolean()) }),
+  v.object({ ...step, kind: v.literal('putBack') }),
+  v.object({ ...step, kind: v.literal('removeIfEmpty') }),
   v.object({
     ...step,
     kind: v.literal('moveContent'),
@@ -62,19 +66,34 @@ const resultSchema = v.object({
 
 const noteSchema = v.variant('kind', [
   v.object({ kind: v.literal('keptExisting') }),
+  v.object({ kind: v.literal('leftHalfWay'), path: v.string() }),
+  v.object({ kind: v.literal('notUndone'), count: v.number() }),
   v.object({
     kind: v.picklist(['emptyFilesLeft', 'restIsIn', 'folderLeft', 'ownFolder']),
     folder: v.string(),
   }),
 ])
 
+const moveSchema = v.object({ source: v.string(), target: v.string(), version: v.string() })
+
 export const storedJobsSchema = v.array(
   v.object({
     id: v.string(),
     serverId: v.string(),
-    action: v.picklist(['copy', 'move', 'delete', 'compress', 'extract', 'restore']),
+    action: v.picklist([
+      'copy',
+      'move',
+      'delete',
+      'compress',
+      'extract',
+      'restore',
+      'rename',
+      'tidy',
+      'undo',
+    ]),
     destination: v.nullable(v.string()),
     notes: v.optional(v.array(noteSchema)),
+    newFolders: v.optional(paths),
     steps: v.array(stepSchema),
     results: v.array(resultSchema),
     stepProgress: v.number(),
@@ -83,6 +102,7 @@ export const storedJobsSchema = v.array(
 )
 
 export const storedChangeSchema = v.variant('kind', [
+  v.object({ kind: v.literal('planned'), index: v.number(), step: stepSchema }),
   v.object({ kind: v.literal('sent'), index: v.number(), nasJobId: v.nullable(v.string()) }),
   v.object({
     kind: v.literal('ended'),
@@ -91,6 +111,8 @@ export const storedChangeSchema = v.variant('kind', [
     results: v.array(resultSchema),
     next: v.optional(v.array(stepSchema)),
     note: v.optional(noteSchema),
+    moves: v.optional(v.array(moveSchema)),
+    failedItems: v.optional(paths),
   }),
   v.object({ kind: v.literal('cancelled') }),
 ])
@@ -98,7 +120,8 @@ export const storedChangeSchema = v.variant('kind', [
 /** A job whose paths do not fit is stored without them. It can still be followed by its ids. */
 export function toStoredJobs(jobs: Job[]): Job[] {
   let room = MAX_STORED_PATH_CHARACTERS
-  return jobs.map((job) => {
+  return jobs.map((whole) => {
+    const job = omit(whole, ['moves'])
     const size = countPathCharacters(job)
     if (size > room) return { ...job, ...withoutLongLists(job) }
     room -= size
@@ -126,7 +149,12 @@ function countCharacters(list: string[]): number {
 
 function countPathCharacters({ steps, results }: JobItems): number {
   const sources = [...steps, ...results].map((group) => group.paths)
-  return sumBy([...sources, ...steps.map(({ targets }) => targets)], countCharacters)
+  const others = steps.flatMap((each) => [
+    each.targets,
+    each.items ?? [],
+    compact(each.versions ?? []),
+  ])
+  return sumBy([...sources, ...others], countCharacters)
 }
 
 function withoutLongLists({ steps, results }: JobItems): JobItems {
@@ -139,5 +167,5 @@ function withoutLongLists({ steps, results }: JobItems): JobItems {
 
 function withFoldersOnly(full: Step): Step {
   const folders = { paths: fewPathsAround(full.paths), targets: fewPathsAround(full.targets) }
-  return { ...full, paths: [], targets: [], folders }
+  return { ...full, paths: [], targets: [], items: undefined, versions: undefined, folders }
 }

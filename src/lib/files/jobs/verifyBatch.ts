@@ -5,9 +5,8 @@ import type { Batch, ItemsResult } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 import type { BackgroundJob, JobFailure } from '@/types/nasJobs'
 
-import { type ItemOutcome, resultFor, toResults, UNCONFIRMED } from './batches'
+import { type ItemOutcome, NAME_TAKEN, resultFor, toResults, UNCONFIRMED } from './batches'
 import { isEmptyFolder } from './folderSteps'
-import { NAME_TAKEN } from './planPlacements'
 
 const DONE: ItemOutcome = { status: 'done' }
 const CANCELLED: ItemOutcome = { status: 'cancelled', error: 'mayBePartlyDone' }

@@ -5,26 +5,32 @@ import { hasKind } from '@/lib/api/nasError'
 import { assertDestination, assertRemovable } from '@/lib/files/guards'
 import { assertValidName } from '@/lib/files/names'
 import { assertValidPath, childPath, nameOf, parentOf } from '@/lib/files/paths'
+import type { Rename } from '@/types/nasJobs'
 
 import { lookUp } from './lookUp'
 
 export async function rename(dsm: Dsm, path: string, newName: string): Promise<string> {
-  assertRemovable([path])
-  assertValidName(newName)
   const newPath = childPath(parentOf(path), newName)
-  assertValidPath(newPath)
-
-  const write = dsm.write({
-    api: 'SYNO.FileStation.Rename',
-    method: 'rename',
-    params: { path: [path], name: [newName] },
-    schema: v.unknown(),
-  })
-  await confirmIfLost(write, async () => {
+  await confirmIfLost(renameMany(dsm, [{ path, newName }]), async () => {
     const [before, after] = await lookUp(dsm, [path, newPath])
     return !before && !!after
   })
   return newPath
+}
+
+export async function renameMany(dsm: Dsm, renames: Rename[]): Promise<void> {
+  const paths = renames.map(({ path }) => path)
+  assertRemovable(paths)
+  for (const { path, newName } of renames) {
+    assertValidName(newName)
+    assertValidPath(childPath(parentOf(path), newName))
+  }
+  await dsm.write({
+    api: 'SYNO.FileStation.Rename',
+    method: 'rename',
+    params: { path: paths, name: renames.map(({ newName }) => newName) },
+    schema: v.unknown(),
+  })
 }
 
 export async function createFolder(dsm: Dsm, parent: string, name: string): Promise<string> {

@@ -1,0 +1,46 @@
+import { versionOf } from '@/lib/transfers/fileChecks'
+import type { FileEntry } from '@/types/files'
+import type { FinishedJob, ItemsResult, Move, Step } from '@/types/jobs'
+
+import { resultsWith } from './batches'
+
+export const FOLDER_VERSION = 'folder'
+
+/** What a move leaves as it is. A folder gets a new time when it moves to another volume. */
+export function lastingVersionOf({ isDir, size, mtime }: FileEntry): string {
+  return isDir ? FOLDER_VERSION : versionOf({ size, mtime })
+}
+
+/** What a step moved, going by the results for its own paths. */
+export function movesOf({ paths, targets, versions }: Step, results: ItemsResult[]): Move[] {
+  const done = donePathsOf({ results })
+  return paths.flatMap((source, index) => {
+    const version = versions?.[index]
+    return version && done.has(source) ? { source, target: targets[index], version } : []
+  })
+}
+
+/** Joins the moves of each item into one, from where it began to where it is now. */
+export function netMoves(moves: Move[] = []): Move[] {
+  const byTarget = new Map<string, Move>()
+  for (const move of moves) {
+    const source = byTarget.get(move.source)?.source ?? move.source
+    byTarget.delete(move.source)
+    byTarget.set(move.target, { ...move, source })
+  }
+  return [...byTarget.values()].filter(({ source, target }) => source !== target)
+}
+
+/** The items that have left their old place and not reached the new one. */
+export function unfinishedMovesOf(job: FinishedJob): Move[] {
+  const done = donePathsOf(job)
+  return netMoves(job.moves).filter(({ source }) => !done.has(source))
+}
+
+export function reversed({ source, target, version }: Move): Move {
+  return { source: target, target: source, version }
+}
+
+export function donePathsOf(work: { results: ItemsResult[] }): Set<string> {
+  return new Set(resultsWith(work, 'done').flatMap(({ paths }) => paths))
+}
