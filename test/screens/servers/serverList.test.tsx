@@ -61,12 +61,12 @@ test('Settings opens without any server', async () => {
   expect(await screen.findByRole('tab', { name: 'Settings', selected: true })).toBeOnTheScreen()
 })
 
-test('a server marked "Password needed" opens once the password is typed', async () => {
+test('a server marked "Sign in failed" opens once the password is typed', async () => {
   await openFolder(await startNas(), '/', { password: 'an old password' })
-  await screen.findByText('Password needed')
+  await screen.findByText('Sign in failed')
   await switchServer('Manage servers')
 
-  await tap('Password needed')
+  await tap('Sign in failed')
   await type('Password', ACCOUNTS.owner.password)
   await tap('Sign in')
 

@@ -99,13 +99,13 @@ describe('the server list', () => {
     expect(await screen.findByText('Added')).toBeOnTheScreen()
   })
 
-  test('Import explains a bad file', async () => {
+  test('Import explains a bad file in a toast, which is always in view', async () => {
     phone.files.pickNext({ name: 'notes.txt', content: 'hello' })
     await openSettings()
 
     await tap('Import server list')
 
-    expect(await screen.findByRole('alert', { name: /not a server list/ })).toBeOnTheScreen()
+    expect(await screen.findByRole('status', { name: /not a server list/ })).toBeOnTheScreen()
   })
 })
 

@@ -157,6 +157,30 @@ describe('an address of another NAS', () => {
     expect(favourites()).toBeUndefined()
   })
 
+  describe('with an upload that was waiting', () => {
+    beforeEach(async () => {
+      nas.inject({ api: 'FileStation.Upload' }, { kind: 'dropBefore' }, Infinity)
+      const files = [phone.files.picked('a.txt')]
+      await core.transfers.upload({ serverId, path: '/docs' }, files, async () => undefined)
+      await submit(serverId, MOVED)
+      await eventually(() =>
+        expect(core.transfers.waitReasons.getState()[serverId]?.errorCode).toBe('serverChanged'),
+      )
+    })
+
+    test('gets it if the user says so', async () => {
+      await acceptChange(core, serverId, 'continue')
+
+      await eventually(() => expect(otherNas.files.names('/docs')).toEqual(['a.txt']))
+    })
+
+    test('does not get it if the user discards it', async () => {
+      await acceptChange(core, serverId, 'discard')
+
+      expect([core.transfers.all(), await listDocs()]).toEqual([[], []])
+    })
+  })
+
   test('loses nothing if the edit is taken back', async () => {
     await submit(serverId, MOVED)
 
