@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, { FadeInDown, FadeOutDown } from 'react-native-reanimated'
 
@@ -24,7 +25,7 @@ interface Props {
   onClose: () => void
 }
 
-const ACTION_WIDTH = 64
+const ACTION_WIDTH = 60
 const MOTION_MS = 160
 
 /** Goes under a list for as long as some of its rows are selected. */
@@ -77,10 +78,12 @@ function useFittingActions(title: string, actions: Action[]): Action[] {
   const { fontScale } = useWindowDimensions()
   const barWidth = Math.min(useContentWidth(), READABLE_COLUMN.maxWidth)
   const maxActions = Math.floor(barWidth / (ACTION_WIDTH * Math.max(fontScale, 1)))
-  if (actions.length <= maxActions) return actions
+  const [underMore, forBar] = partition(actions, ({ isUnderMore }) => !!isUnderMore)
+  if (underMore.length === 0 && forBar.length <= maxActions) return forBar
 
-  const showRest = () => showMenu({ title, actions: actions.slice(maxActions - 1) })
-  return [...actions.slice(0, maxActions - 1), { glyph: 'more', label: 'More', onPress: showRest }]
+  const showRest = () =>
+    showMenu({ title, actions: [...underMore, ...forBar.slice(maxActions - 1)] })
+  return [...forBar.slice(0, maxActions - 1), { glyph: 'more', label: 'More', onPress: showRest }]
 }
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import type { Files } from '@/stores/files/createFiles'
 
 import { createDownloadHistory, type DownloadHistory } from './history'
 import { createOutbox, type Outbox } from './outbox'
+import { createSeeding, type Seeding } from './seeding'
 import { createShares, type Shares } from './sharesStore'
 import { createTaskActions, type TaskActions } from './taskActions'
 import { createTaskLists, type TaskLists } from './taskLists'
@@ -16,6 +17,7 @@ export interface DownloadStation {
   shares: Shares
   torrents: Torrents
   history: DownloadHistory
+  seeding: Seeding
 }
 
 export function createDownloadStation(deps: CoreDeps, files: Files): DownloadStation {
@@ -25,6 +27,7 @@ export function createDownloadStation(deps: CoreDeps, files: Files): DownloadSta
     lists,
     outbox,
     history: createDownloadHistory(deps),
+    seeding: createSeeding(deps),
     tasks: createTaskActions(deps, lists, files),
     shares: createShares(deps, outbox),
     torrents: createTorrents(deps, lists),

@@ -1,0 +1,82 @@
+import { attemptAsync } from 'es-toolkit'
+import { createStore, type StoreApi } from 'zustand/vanilla'
+
+import { outputPathOf } from '@/lib/downloadStation/taskOutput'
+import { comparablePath, pathsWithAncestors, pathWithAncestors } from '@/lib/files/paths'
+import { createTimer } from '@/lib/timer'
+import type { CoreDeps } from '@/stores/coreDeps'
+
+const FRESH_MS = 30_000
+const READ_LIMIT_MS = 10_000
+const DEFAULT_PATIENCE_MS = 3000
+
+/** What Download Station is seeding. Where it is slow, absent or forbidden, nothing is. */
+export interface Seeding {
+  /** By server id, the files and folders of the tasks that were seeding at the last read. */
+  store: StoreApi<Record<string, string[] | undefined>>
+  /** Reads the tasks, unless that was done lately, so that a later question need not wait. */
+  prepare: (serverId: string) => void
+  /** Those of the paths that are seeded, or lie in or around what is, as far as is known now. */
+  known: (serverId: string, paths: string[]) => string[]
+  /** The same once the read has ended, or `patienceMs` after it began. It never rejects. */
+  find: (serverId: string, paths: string[], patienceMs?: number) => Promise<string[]>
+}
+
+interface Read {
+  startedAt: number
+  ended: AbortSignal
+}
+
+export function createSeeding({ services: { clock }, servers, connections }: CoreDeps): Seeding {
+  const store: Seeding['store'] = createStore(() => ({}))
+  const reads = new Map<string, Read>()
+
+  async function readTasks(serverId: string, reading: AbortController): Promise<void> {
+    const limit = createTimer(clock, READ_LIMIT_MS, () => reading.abort())
+    limit.set()
+    const [, tasks] = await attemptAsync(() =>
+      connections.withoutPrompts(serverId, () =>
+        connections.clientFor(serverId).listTasks(reading.signal),
+      ),
+    )
+    const seeded = tasks?.filter(({ status }) => status === 'seeding').map(outputPathOf)
+    store.setState({ [serverId]: seeded })
+    limit.clear()
+    reading.abort()
+  }
+
+  function prepare(serverId: string): Read {
+    const last = reads.get(serverId)
+    if (last && clock.now() - last.startedAt < FRESH_MS) return last
+    const reading = new AbortController()
+    const read = { startedAt: clock.now(), ended: reading.signal }
+    reads.set(serverId, read)
+    void readTasks(serverId, reading)
+    return read
+  }
+
+  function known(serverId: string, paths: string[]): string[] {
+    const username = servers.find(serverId)?.username
+    const seeded = new Set(
+      store.getState()[serverId]?.map((path) => comparablePath(path, username)),
+    )
+    if (seeded.size === 0) return []
+    const around = pathsWithAncestors([...seeded])
+    return paths.filter((spelling) => {
+      const path = comparablePath(spelling, username)
+      return around.has(path) || pathWithAncestors(path).some((folder) => seeded.has(folder))
+    })
+  }
+
+  return {
+    store,
+    prepare,
+    known,
+    async find(serverId, paths, patienceMs = DEFAULT_PATIENCE_MS) {
+      const { startedAt, ended } = prepare(serverId)
+      const waitMs = startedAt + patienceMs - clock.now()
+      if (waitMs > 0 && !ended.aborted) await clock.wait(waitMs, ended)
+      return known(serverId, paths)
+    },
+  }
+}
