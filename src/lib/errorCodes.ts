@@ -72,6 +72,7 @@ const APP_ERRORS: Record<AppErrorCode, [kind: NasErrorKind, message: string]> = 
     'alreadyExists',
     'Another file has this name now. Retry to choose what happens.',
   ],
+  pickedTwice: ['alreadyExists', 'The same file was already on its way. Retry to keep both.'],
   uploadIncomplete: ['refused', 'The upload arrived incomplete, so the old file was kept.'],
   changedOnServer: ['refused', 'The file changed on the server meanwhile. Check it, then retry.'],
   notReplaced: ['refused', 'The server did not replace the old file.'],

@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit'
 import * as v from 'valibot'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
@@ -16,6 +17,8 @@ export interface Lifecycle {
   start: () => Promise<void>
   /** Goes on without what could not be read. Its text is kept. */
   continueWithout: () => Promise<void>
+  /** For stored data that is found only through a registered document, and so is read after them. */
+  alsoLoad: (load: () => Promise<void>) => void
   /** Calls back once stored data has been read, or at once if it already has been. */
   whenReady: (callback: () => void) => void
   /** Ends all background work for good. */
@@ -41,6 +44,8 @@ export function createLifecycle({
 }: Options): Lifecycle {
   const store = createStore<LifecycleState>()(() => ({ phase: 'loading', unreadable: [] }))
   const lifetime = new AbortController()
+  const laterLoads: (() => Promise<void>)[] = []
+  const loadTheRest = once(() => Promise.all(laterLoads.map((load) => load().catch(onError))))
   const readyCallbacks: (() => void)[] = []
   const stopCallbacks: (() => void)[] = []
   const installMarker = storageRegistry.register({
@@ -56,7 +61,8 @@ export function createLifecycle({
     await onFreshInstall()
   }
 
-  function becomeReady(): void {
+  async function becomeReady(): Promise<void> {
+    await loadTheRest()
     if (lifetime.signal.aborted) return
     store.setState({ phase: 'ready', unreadable: [] })
     readyCallbacks.splice(0).forEach((callback) => callback())
@@ -73,7 +79,7 @@ export function createLifecycle({
         return
       }
       if (installMarker.condition() === 'missing') await noteFreshInstall().catch(onError)
-      becomeReady()
+      await becomeReady()
     },
 
     async continueWithout() {
@@ -81,9 +87,10 @@ export function createLifecycle({
       // The marker may have been set aside. Without one, the next start would count as a fresh
       // install.
       await installMarker.save(clock.now()).catch(onError)
-      becomeReady()
+      await becomeReady()
     },
 
+    alsoLoad: (load) => void laterLoads.push(load),
     whenReady(callback) {
       if (lifetime.signal.aborted) return
       if (store.getState().phase === 'ready') callback()

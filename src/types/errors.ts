@@ -35,6 +35,7 @@ export type AppErrorCode =
   | 'sourceUnreadable'
   | 'tooLargeForServer'
   | 'uploadNameTaken'
+  | 'pickedTwice'
   | 'uploadIncomplete'
   | 'changedOnServer'
   | 'notReplaced'

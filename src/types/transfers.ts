@@ -79,4 +79,6 @@ export interface Transfer {
    * restart DSM refuses a taken name, and Retry then asks.
    */
   isCheckingName: boolean
+  /** A file of its name and size was on its way when it was picked. It never starts unasked. */
+  mayBeRepeat: boolean
 }

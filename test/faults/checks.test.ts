@@ -70,6 +70,8 @@ const VIOLATIONS: [string, string, (env: Environment) => unknown][] = [
     'Refused password sent again',
     (env) => signInWrongly(env).then(() => signInWrongly(env)),
   ],
+  ['a blocked phone', 'Locked out', (env) => (home(env).logins.isBlocked = true)],
+  ['a job that was given no result', 'Lost job', (env) => env.log.jobItems.reported.clear()],
   [
     'a password in plain storage',
     'Leaked secret',

@@ -6,6 +6,7 @@ import type { Fault } from '../../dev/nas/faults'
 type InjectFault = (env: Environment, server: Server, random: Random) => void
 
 const MAX_KILL_POINTS = 60
+const READS_PER_ERROR = 10
 // These requests are rare, and a fault in them can lose data, so they fail more often.
 const RISKY_METHODS = ['start', 'create', 'rename', 'upload', 'download', 'pause', 'delete']
 
@@ -35,8 +36,24 @@ export function injectRequestFaults(
   })
 }
 
-export function reconnect({ phone, servers }: Environment): void {
-  servers.forEach(({ nas }) => nas.setReachability('up'))
+/** From now on some reads of the phone's storage fail, and work at the next try. */
+export function injectReadErrors({ log, phone: { storage } }: Environment, random: Random): void {
+  const { getItem } = storage
+  const justFailed = new Set<string>()
+  storage.getItem = async (key) => {
+    if (justFailed.delete(key) || !random.oneIn(READS_PER_ERROR)) return getItem(key)
+    justFailed.add(key)
+    log.addEvent('Fault', 'storage read error', key)
+    throw new Error('The store is not available')
+  }
+}
+
+export function endOutages({ phone, servers }: Environment): void {
+  for (const { nas } of servers) {
+    nas.setReachability('up')
+    nas.space.freeBytes = nas.space.totalBytes
+  }
+  phone.storage.failsToWrite = false
   if (!phone.state.isOnline) phone.setOnline(true)
 }
 
@@ -56,14 +73,43 @@ const changePassword: InjectFault = ({ log }, server) => {
   server.nas.expireSessions()
 }
 
+const fillServer: InjectFault = ({ log }, { name, nas }) => {
+  log.addEvent('Fault', 'server full', name)
+  nas.space.freeBytes = 0
+}
+
+const fillStorage: InjectFault = ({ log, phone }) => {
+  log.addEvent('Fault', 'storage full')
+  phone.storage.failsToWrite = true
+}
+
+const requireCode: InjectFault = ({ log }, { name, nas }) => {
+  log.addEvent('Fault', 'one-time code required', name)
+  nas.accounts.get('owner')!.hasTwoFactor = true
+  nas.revokeDeviceTokens()
+  nas.expireSessions()
+}
+
 const killApp: InjectFault = ({ app }, _server, random) => {
   app.appProcess.killAfter(random.below(MAX_KILL_POINTS))
 }
 
-const ENVIRONMENT_FAULTS = [takeServerOffline, takePhoneOffline, changePassword, killApp, killApp]
+const ENVIRONMENT_FAULTS = [
+  [takeServerOffline],
+  [takePhoneOffline],
+  [changePassword],
+  [requireCode],
+  [fillServer],
+  [fillStorage],
+  [fillStorage, killApp],
+  [killApp],
+  [killApp],
+]
 
 /** Outages are kept short, or little work would reach a server. */
 export function injectRandomFault(env: Environment, random: Random): void {
-  if (!random.oneIn(3)) reconnect(env)
-  if (random.oneIn(3)) random.pick(ENVIRONMENT_FAULTS)(env, random.pick(env.servers), random)
+  if (!random.oneIn(3)) endOutages(env)
+  if (!random.oneIn(3)) return
+  const server = random.pick(env.servers)
+  random.pick(ENVIRONMENT_FAULTS).forEach((inject) => inject(env, server, random))
 }

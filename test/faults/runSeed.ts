@@ -4,7 +4,7 @@ import { ACTIONS, startAction, signInIfAsked } from './actions'
 import { findViolations } from './checks'
 import { createEnvironment, type Environment } from './environment/createEnvironment'
 import type { RunLog, LogEvent } from './environment/runLog'
-import { injectRandomFault, injectRequestFaults } from './faults'
+import { injectRandomFault, injectReadErrors, injectRequestFaults } from './faults'
 import { createRandom } from './random'
 import { settle } from './settle'
 
@@ -27,6 +27,7 @@ export async function runSeed(seed: number, log: RunLog): Promise<RunResult> {
     env.servers.forEach((server) =>
       injectRequestFaults(env, server, createRandom(seed, server.name)),
     )
+    injectReadErrors(env, createRandom(seed, 'storage'))
     for (let step = 1; step <= STEPS; step += 1) await runStep(env, seed, step)
     await settle(env)
     return { seed, events: log.events, violations: await findViolations(env) }
@@ -41,7 +42,7 @@ async function runStep(env: Environment, seed: number, step: number): Promise<vo
   injectRandomFault(env, random)
   const pauseTicks = random.below(LONGEST_PAUSE_TICKS)
   const name = random.pick(Object.keys(ACTIONS))
-  if (random.oneIn(3)) signInIfAsked(env)
+  if (random.oneIn(2)) signInIfAsked(env)
   startAction(env, name, `step ${step}`, random)
   // Many short waits give the app as many turns on a busy computer as on an idle one.
   for (let tick = 0; tick < pauseTicks; tick += 1) await sleep(1)

@@ -4,9 +4,9 @@ import { isRunning } from '@/lib/files/jobs/batches'
 import { isPending } from '@/lib/transfers/transfer'
 
 import { signInIfAsked } from './actions'
-import { retryFailedSignIns } from './actions/account'
+import { retryIfAsked } from './actions/account'
 import type { Environment } from './environment/createEnvironment'
-import { reconnect } from './faults'
+import { endOutages } from './faults'
 
 const CHECK_INTERVAL_MS = 20
 // On the app's accelerated clock, this is over an hour.
@@ -15,13 +15,13 @@ const MAX_CHECKS = 1000
 /** Ends the faults and waits for the app to finish. The user acts only where it asks them to. */
 export async function settle(env: Environment): Promise<void> {
   env.servers.forEach(({ nas }) => nas.decideFaultsWith(undefined))
-  reconnect(env)
+  endOutages(env)
   env.app.appProcess.killAfter(Infinity)
   await env.relaunchIfKilled()
 
   for (let checks = 0; checks < MAX_CHECKS && unfinishedWork(env).length > 0; checks += 1) {
     signInIfAsked(env)
-    retryFailedSignIns(env)
+    retryIfAsked(env)
     await sleep(CHECK_INTERVAL_MS)
   }
   env.log.violations.push(...unfinishedWork(env).map((work) => `Never ended: ${work}`))

@@ -134,6 +134,25 @@ test.each(['job', 'upload', 'download'])('a %s holds its path after a restart', 
   await expect(WORK.rename.start(await restart(app), FOLDER)).rejects.toThrow(REFUSAL)
 })
 
+test('a stored transfer holds its path as soon as the app is ready', async () => {
+  const app = await startWithFilm()
+  await holdUp(app, 'download', FILE)
+  app.core.lifecycle.stop()
+
+  const core = await startCore(app.phone)
+
+  await expect(WORK.rename.start({ ...app, core }, FILE)).rejects.toThrow(REFUSAL)
+})
+
+test('a move holds its item while a slow NAS is still being asked about it', async () => {
+  const app = await startWithFilm()
+  const { reached } = app.nas.inject({ method: 'getinfo' }, { kind: 'holdRequest' })
+  void Promise.allSettled([WORK.job.start(app, FILE)])
+  await reached
+
+  await expect(app.core.files.delete(app.serverId, [FOLDER])).rejects.toThrow(REFUSAL)
+})
+
 test('a file can be deleted once its download is cancelled', async () => {
   const app = await startWithFilm()
   await holdUp(app, 'download', FILE)

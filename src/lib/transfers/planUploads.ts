@@ -56,7 +56,7 @@ export async function planUploads(
     const { row, place, rival } = upload
     const existing = rival ? entryOf(rival) : found[index]
     // Two different files that are both on their way were both asked for, which needs no question.
-    if (rival && rival.bytesTotal !== row.bytesTotal) toNumber.push(upload)
+    if (rival && !row.mayBeRepeat) toNumber.push(upload)
     else if (existing) clashes.push({ ...upload, existing })
     else planned.push({ row, path: place.path })
   }

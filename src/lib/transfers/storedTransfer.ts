@@ -32,6 +32,8 @@ export const storedTransferSchema = v.tuple([
 export type StoredTransfer = v.InferOutput<typeof storedTransferSchema>
 
 export function toStored(transfer: Transfer): StoredTransfer {
+  // A restart ends the question about it, and a queued row would then start without an answer.
+  const awaitsAnswer = transfer.isCheckingName && transfer.mayBeRepeat
   return [
     transfer.id,
     transfer.serverId,
@@ -41,8 +43,8 @@ export function toStored(transfer: Transfer): StoredTransfer {
     transfer.isFolder,
     transfer.bytesTotal,
     transfer.mtime,
-    transfer.state,
-    transfer.error,
+    awaitsAnswer ? 'failed' : transfer.state,
+    awaitsAnswer ? 'pickedTwice' : transfer.error,
     transfer.wasStarted,
     transfer.replacement,
     transfer.wasChanging,

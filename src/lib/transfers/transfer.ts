@@ -19,6 +19,7 @@ export function newTransfer(fields: Essentials & Partial<Transfer>): Transfer {
     replacement: null,
     wasChanging: false,
     isCheckingName: false,
+    mayBeRepeat: false,
     ...fields,
   }
 }

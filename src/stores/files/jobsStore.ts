@@ -5,7 +5,7 @@ import { isRunning, resultFor, UNCONFIRMED } from '@/lib/files/jobs/batches'
 import { unfinishedMovesOf } from '@/lib/files/jobs/moves'
 import { applyChange, changeAtEnd, pathUseOf, pendingItemsOf } from '@/lib/files/jobs/steps'
 import type { CoreDeps } from '@/stores/coreDeps'
-import type { Job, JobChange, Step, StepEnd } from '@/types/jobs'
+import type { Job, JobAction, JobChange, Step, StepEnd } from '@/types/jobs'
 
 import { createJobStorage } from './jobStorage'
 
@@ -20,7 +20,7 @@ export interface Jobs {
   store: StoreApi<JobsState>
   /** Throws once the app has stopped or the job's server is deleted, which ends all work on it. */
   get: (id: string) => Job
-  /** Lists a job that is still being planned. It is not stored, and holds no paths. */
+  /** Lists a job that is still being planned. It holds its items already, or throws. */
   show: (job: Job) => void
   /** Puts the planned job in its place. It holds its paths from now until it ends. */
   begin: (job: Job) => Promise<void>
@@ -36,6 +36,8 @@ export interface Jobs {
   end: (id: string) => Promise<Job>
   remove: (id: string) => Promise<void>
 }
+
+const ACTIONS_THAT_ONLY_READ: JobAction[] = ['copy', 'compress', 'extract']
 
 export function createJobs(deps: CoreDeps): Jobs {
   const { lifecycle, servers, toasts, pathGuard } = deps
@@ -78,7 +80,14 @@ export function createJobs(deps: CoreDeps): Jobs {
     store,
     get,
     remove,
-    show: (job) => store.setState(({ jobs }) => ({ jobs: [...jobs, job] })),
+
+    show(job) {
+      const { id, serverId, action, steps } = job
+      const items = steps.flatMap(({ paths }) => paths)
+      const [reads, changes] = ACTIONS_THAT_ONLY_READ.includes(action) ? [items, []] : [[], items]
+      pathGuard.claim(id, { serverId, kind: 'job', reads, changes })
+      store.setState(({ jobs }) => ({ jobs: [...jobs, job] }))
+    },
 
     async begin(job) {
       pathGuard.claim(job.id, pathUseOf(job.serverId, job.steps))

@@ -74,7 +74,7 @@ export function createAddUploads(deps: CoreDeps, { list, paths, checkNames }: Pa
       while (rival && uploadAt(numberedPlace(place, number))) number += 1
       lastNumbers.set(place.path, number)
       const listedPlace = numberedPlace(place, number)
-      const row = toRow(listedPlace, file)
+      const row = { ...toRow(listedPlace, file), mayBeRepeat: rival?.bytesTotal === file.size }
       rowsByPlace.set(keyOfPlace(listedPlace), row)
       return { row, place, rival }
     })

@@ -70,7 +70,8 @@ export function createChangeLog(storageRegistry: StorageRegistry): ChangeLog {
       await storedEntryCount.save(0)
       entryCount = 0
       rowCount = 0
-      await Promise.all(entries.map((entry) => entry.remove()))
+      // The log is empty from here on, whether or not its entries can be removed.
+      await Promise.allSettled(entries.map((entry) => entry.remove()))
     },
   }
 }

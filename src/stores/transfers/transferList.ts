@@ -24,7 +24,7 @@ export interface TransferList extends Pick<StoredTransfers, 'hasUnreadRows'> {
   find: (id: string) => Transfer | undefined
   /** Oldest first. */
   all: () => Transfer[]
-  /** Resolves once the stored rows have been loaded, shortly after the app starts. */
+  /** Resolves once the app is ready, by when the stored rows are in the list. */
   restored: Promise<void>
   /** The rows join the list only once they are stored. */
   add: (transfers: Transfer[]) => Promise<void>
@@ -86,12 +86,8 @@ export function createTransferList(deps: CoreDeps): TransferList {
     return stored
   }
 
-  async function restore(): Promise<void> {
-    await new Promise<void>((resolve) => deps.lifecycle.whenReady(resolve))
-    show(await storage.load())
-  }
-
-  const restored = restore()
+  deps.lifecycle.alsoLoad(async () => show(await storage.load()))
+  const restored = new Promise<void>((resolve) => deps.lifecycle.whenReady(resolve))
 
   return {
     store,

@@ -21,17 +21,23 @@ export interface TransferPaths {
   isFolderInUse: (folder: ServerPath) => boolean
 }
 
-export function createTransferPaths({ pathGuard }: CoreDeps, list: TransferList): TransferPaths {
+export function createTransferPaths(
+  { lifecycle, pathGuard }: CoreDeps,
+  list: TransferList,
+): TransferPaths {
   const release = ({ id }: Transfer) => pathGuard.release(id)
   const holderOf = ({ serverId, path }: ServerPath) =>
     pathGuard.findConflict({ serverId, kind: 'transfer', reads: [], changes: [path] })?.workId
 
-  list.onChange((transfers) => {
+  function follow(transfers: Transfer[]): void {
     for (const row of transfers) {
       if (isPending(row) || isStoppingSwap(row)) pathGuard.hold(row.id, pathUseOf(row))
       else release(row)
     }
-  })
+  }
+
+  lifecycle.whenReady(() => follow(list.all()))
+  list.onChange(follow)
   list.onRemove((transfers) => transfers.forEach(release))
 
   return {

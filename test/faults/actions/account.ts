@@ -1,8 +1,12 @@
+import { randomUUID } from 'node:crypto'
+
 import { hasKind } from '@/lib/api/nasError'
-import { needsPassword } from '@/stores/servers/credentialsStore'
+import { isAboutCode } from '@/lib/servers/signInProblems'
+import { findSignInProblem, needsPassword } from '@/stores/servers/credentialsStore'
 import { createTestAndSave } from '@/stores/servers/testAndSave'
 
 import type { Action } from './context'
+import { PASSWORD_MARK } from '../../support/secrets'
 import type { Environment } from '../environment/createEnvironment'
 import { passwordOf } from '../environment/servers'
 
@@ -29,11 +33,27 @@ export async function typeNewPasswords({ app, servers, log }: Environment): Prom
   }
 }
 
-/** After a session is refused twice running, transfers show "Sign in failed" and wait for Retry. */
-export function retryFailedSignIns({ app: { core }, servers, log }: Environment): void {
+/** Answers each prompt for a one-time code. Every third code is mistyped. */
+export function typeCodes({ app, servers, log }: Environment): void {
+  for (const { id, serverName, answer } of app.core.codePrompts.store.getState().waiting) {
+    const code = `${PASSWORD_MARK} for once ${randomUUID()}`
+    const isRight = id % 3 !== 0
+    if (isRight) servers.find(({ name }) => name === serverName)!.nas.logins.unusedCodes.add(code)
+    log.addEvent('User', isRight ? 'type a one-time code' : 'mistype a one-time code', serverName)
+    answer(code)
+  }
+}
+
+/** Taps Retry wherever the app waits for that: after a failed sign-in, for a code, or for room. */
+export function retryIfAsked({ app: { core }, servers, log }: Environment): void {
   for (const { id, name } of servers) {
-    if (!hasKind(core.transfers.waitReasons.getState()[id], 'signInFailed')) continue
-    log.addEvent('User', 'retry after "Sign in failed"', name)
+    const problem = findSignInProblem(core.credentials.store.getState(), core.servers.find(id)!)
+    const isAsked =
+      hasKind(core.transfers.waitReasons.getState()[id], 'signInFailed') ||
+      (problem && isAboutCode(problem)) ||
+      core.transfers.noRoomReasons.getState()[id]
+    if (!isAsked) continue
+    log.addEvent('User', 'retry a server', name)
     core.connections.retry(id)
   }
 }

@@ -1,4 +1,4 @@
-import { nameOf } from '@/lib/files/paths'
+import { nameOf, parentOf } from '@/lib/files/paths'
 import type { PasswordQuestion } from '@/types/jobs'
 
 import type { Action, ActionContext } from './context'
@@ -8,6 +8,8 @@ import { writeZip } from '../../../dev/nas/files/zip'
 import { ARCHIVE_PASSWORD } from '../../support/secrets'
 import { describeZip, type Change, FOLDER } from '../environment/changes'
 import type { Server } from '../environment/servers'
+
+const MAX_KILL_POINTS = 300
 
 export const compress: Action = (context) => {
   const { core, server, folder, seedFile, locationOf, log } = context
@@ -29,7 +31,7 @@ export const extract: Action = async (context) => {
   const firstGuess = random.pick([ARCHIVE_PASSWORD, 'a wrong guess'])
   // With no choice, no name is taken.
   const choice = random.pick(['newFolder', 'skip', 'replace', undefined] as const)
-  const archive = await seedArchive(context, isLocked ? ARCHIVE_PASSWORD : undefined)
+  const archive = await seedArchive(context, folder, isLocked ? ARCHIVE_PASSWORD : undefined)
   if (choice) context.seedFile(`${folder}/a.txt`)
   if (choice === 'replace') context.allowLoss(`${folder}/a.txt`)
 
@@ -55,12 +57,37 @@ export const extract: Action = async (context) => {
   return core.files.extract(context.server.id, [archive], questions)
 }
 
+/** This is the longest work that the app has, so it is often killed half way. */
+export const extractSeveral: Action = async (context) => {
+  const { env, core, server, folder, random, locationOf } = context
+  const archives = await Promise.all(
+    ['1', '2', '3'].map((name) => seedArchive(context, `${folder}/${name}`)),
+  )
+  const extracted = (archive: string, into = parentOf(archive)) =>
+    Object.entries(membersFor(server, archive)).map(([name, text]): Change => [
+      locationOf(`${into}/${name}`),
+      text,
+    ])
+
+  for (const archive of archives) {
+    const kept = `${parentOf(archive)}/box (extracted)`
+    context.allow([...extracted(archive), [locationOf(kept), FOLDER], ...extracted(archive, kept)])
+  }
+  recordJobResults(context, archives, (archive) => extracted(archive))
+  if (random.oneIn(2)) env.app.appProcess.killAfter(random.below(MAX_KILL_POINTS))
+  return core.files.extract(server.id, archives, {
+    askAboutClash: context.answering(undefined),
+    askForPassword: async () => undefined,
+  })
+}
+
 function membersFor({ name }: Server, archive: string): Record<string, string> {
   return { 'a.txt': `A from ${name}${archive}`, 'b.txt': `B from ${name}${archive}` }
 }
 
 async function seedArchive(
-  { env, folder, recordSeeded }: ActionContext,
+  { env, recordSeeded }: ActionContext,
+  folder: string,
   password?: string,
 ): Promise<string> {
   const { servers, app } = env

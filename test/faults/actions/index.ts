@@ -1,12 +1,15 @@
-import { UserFacingError } from '@/lib/errors'
-
-import { switchServer, typeNewPasswords } from './account'
-import { compress, extract } from './archives'
+import { switchServer, typeCodes, typeNewPasswords } from './account'
+import { compress, extract, extractSeveral } from './archives'
 import { type Action, createActionContext } from './context'
+import { moveOntoFullDisk } from './fullDisk'
 import { cancelJob, deleteItems, paste, restore } from './jobs'
 import { addLinks, resendLink, shareLink } from './links'
 import { createFolder, rename } from './naming'
-import { deleteTask, pauseOrResumeTask } from './tasks'
+import { keepAndDelete, keepAndReplace } from './samePath'
+import { deleteTask } from './taskRemoval'
+import { pauseOrResumeTask } from './tasks'
+import { addTorrent } from './torrents'
+import { trackAction } from './trackAction'
 import { cancelTransfer, download, retryTransfers, upload } from './transfers'
 import type { Environment } from '../environment/createEnvironment'
 import type { Random } from '../random'
@@ -20,6 +23,10 @@ export const ACTIONS: Record<string, Action> = {
   restore,
   compress,
   extract,
+  'extract several': extractSeveral,
+  'move onto a full disk': moveOntoFullDisk,
+  'keep and delete': keepAndDelete,
+  'keep and replace': keepAndReplace,
   'cancel a job': cancelJob,
   upload,
   download,
@@ -28,6 +35,7 @@ export const ACTIONS: Record<string, Action> = {
   'add links': addLinks,
   'share a link': shareLink,
   'resend a link': resendLink,
+  'add a torrent': addTorrent,
   'pause or resume a task': pauseOrResumeTask,
   'delete a task': deleteTask,
   'switch server': switchServer,
@@ -43,17 +51,6 @@ export function startAction(env: Environment, name: string, title: string, rando
 /** The password sheet stays busy until its login has ended, so there is one at a time. */
 export function signInIfAsked(env: Environment): void {
   const label = 'signing in'
+  typeCodes(env)
   if (!env.app.pendingActions.has(label)) trackAction(env, label, typeNewPasswords(env))
-}
-
-/** Keeps the action pending until it ends. Any error but a `UserFacingError` counts as a crash. */
-function trackAction({ app, log }: Environment, label: string, work: Promise<unknown>): void {
-  app.pendingActions.add(label)
-  void work
-    .catch((error: Error) => {
-      if (error instanceof UserFacingError)
-        log.addEvent('App', 'error', `${label}: ${error.message}`)
-      else log.violations.push(`Crash: ${label}: ${error.stack}`)
-    })
-    .finally(() => app.pendingActions.delete(label))
 }

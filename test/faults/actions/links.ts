@@ -35,13 +35,11 @@ export const shareLink: Action = async (context) => {
   }
 }
 
-/** Sends again a link that the outbox shows as failed or not confirmed. */
+/** Taps "Send now" on a link in the outbox, which may be sending it by itself just then. */
 export const resendLink: Action = async (context) => {
   const { outbox } = context.core.downloadStation
   const { entries, sendingIds } = outbox.store.getState()
-  const entry = entries.find(
-    ({ id, state }) => ['failed', 'unknown'].includes(state) && !sendingIds.includes(id),
-  )
+  const entry = entries.find(({ id }) => !sendingIds.includes(id))
   if (!entry) return
   const { id, serverId, folder } = entry
   const outcome = await outbox.resend(id, { serverId, path: folder })

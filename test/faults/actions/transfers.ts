@@ -12,20 +12,21 @@ import { DOWNLOAD } from '../../support/transferFaults'
 import { describeZip, type Change } from '../environment/changes'
 
 /** Records the result of each transfer to or from the action's folder. */
-function recordTransferResults(
+export function recordTransferResults(
   context: ActionContext,
-  subject: string,
+  direction: Transfer['direction'],
   changeFor: (row: Transfer) => Change,
 ): void {
   const lastStates = new Map<string, Transfer['state']>()
   context.env.appEvents.transferChanged.subscribe((row) => {
-    if (!row.remotePath.startsWith(`${context.folder}/`) || isCancelUnconfirmed(row)) return
+    const isOwn = row.direction === direction && row.remotePath.startsWith(`${context.folder}/`)
+    if (!isOwn || isCancelUnconfirmed(row)) return
     const hasJustEnded = !isPending(row) && row.state !== lastStates.get(row.id)
     lastStates.set(row.id, row.state)
     // A failed transfer may still have arrived, so it is not checked as a failure.
     const status = row.state === 'failed' ? 'given up' : row.state
     const reason = row.error && describeErrorCode(row.error)
-    if (hasJustEnded) context.recordResult(subject, status, [changeFor(row)], reason)
+    if (hasJustEnded) context.recordResult(`${direction}load`, status, [changeFor(row)], reason)
   })
 }
 
@@ -49,7 +50,7 @@ export const upload: Action = async (context) => {
     context.allow([[locationOf(existingFile), first.text]])
     context.allowLoss(existingFile)
   }
-  recordTransferResults(context, 'upload', ({ remotePath, mtime }) => [
+  recordTransferResults(context, 'up', ({ remotePath, mtime }) => [
     locationOf(remotePath),
     mtime === first.mtime ? first.text : second.text,
   ])
@@ -79,7 +80,7 @@ export const download: Action = async (context) => {
   const text = random.oneIn(3) ? changeMidway(context, path) : files.readText(path)
   const zip = describeZip({ 'box/b.txt': files.readText(seedFile(`${folder}/box/b.txt`)) })
   log.requestedDownloads.add(text).add(zip)
-  recordTransferResults(context, 'download', (row) => [
+  recordTransferResults(context, 'down', (row) => [
     row.localUri ?? row.remotePath,
     row.isFolder ? zip : text,
   ])
@@ -109,6 +110,6 @@ export const retryTransfers: Action = async ({ core, log }) => {
   }))
 }
 
-function entryAt(path: string, details: Partial<FileEntry>): FileEntry {
+export function entryAt(path: string, details: Partial<FileEntry>): FileEntry {
   return { path, name: nameOf(path), ext: '', isDir: false, size: 0, mtime: 0, ...details }
 }

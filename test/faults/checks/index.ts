@@ -1,7 +1,7 @@
 import type { Check } from './check'
 import { findLostFiles, findWrongDownloads } from './files'
 import { findFalseReports, findLostWork } from './results'
-import { findLeakedSecrets, findRepeatedRefusals } from './secrets'
+import { findLeakedSecrets, findLockouts, findRepeatedRefusals } from './secrets'
 import { findRepeatedWrites, findUnaskedChanges } from './writes'
 import type { Environment } from '../environment/createEnvironment'
 import { snapshotOfPhone, snapshotOfServers } from '../environment/snapshot'
@@ -19,6 +19,7 @@ const CHECKS = [
   findFalseReports,
   findLostWork,
   findRepeatedRefusals,
+  findLockouts,
   findLeakedSecrets,
   findRecordedViolations,
 ]

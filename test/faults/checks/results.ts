@@ -13,7 +13,7 @@ export const findFalseReports: Check = ({ log, onServers, onPhone }) => {
   })
 }
 
-/** Each link or transfer that the app accepted must be done, or still be listed for the user. */
+/** Each job, link or transfer that the app accepted must be done, or still be listed for the user. */
 export const findLostWork: Check = ({ log, servers, app }) => {
   const { downloadStation, transfers } = app.core
   const knownLinks = [
@@ -22,7 +22,9 @@ export const findLostWork: Check = ({ log, servers, app }) => {
   ]
   const lostLinks = difference([...log.accepted.links], knownLinks)
   const lostTransfers = [...log.accepted.transfers].filter((id) => !transfers.find(id))
+  const lostItems = difference([...log.jobItems.sent], [...log.jobItems.reported])
   return [
+    ...lostItems.map((item) => `Lost job: ${item} has no result`),
     ...lostLinks.map((link) => `Lost link: ${link}`),
     ...lostTransfers.map((id) => `Lost transfer: ${id}`),
   ]

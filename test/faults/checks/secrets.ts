@@ -1,4 +1,4 @@
-import { type Check, quote } from './check'
+import { type Check, duplicatesIn, quote } from './check'
 import { filesOn, ISSUED_MARK, PASSWORD_MARK, textsWrittenTo } from '../../support/secrets'
 
 export const findRepeatedRefusals: Check = ({ log: { logins } }) =>
@@ -7,6 +7,14 @@ export const findRepeatedRefusals: Check = ({ log: { logins } }) =>
       logins.slice(0, index).some((earlier) => earlier.wasRefused && earlier.password === password),
     )
     .map(({ password }) => `Refused password sent again: ${password}`)
+
+/** A used code counts as a failed login, and enough of those make DSM block the phone. */
+export const findLockouts: Check = ({ log, servers }) => [
+  ...duplicatesIn(log.logins.flatMap(({ oneTimeCode }) => oneTimeCode ?? [])).map(
+    (code) => `Code sent again: ${code}`,
+  ),
+  ...servers.filter(({ nas }) => nas.logins.isBlocked).map(({ name }) => `Locked out: ${name}`),
+]
 
 export const findLeakedSecrets: Check = ({ phone, cloud, log }) => {
   const locations = {

@@ -8,6 +8,7 @@ import type { Transfer } from '@/types/transfers'
 
 import { createAppProcess, type AppProcess, killableServices } from './appProcess'
 import type { RunLog } from './runLog'
+import { watchJobs } from './watchJobs'
 import { watchLogins } from './watchLogins'
 
 export interface App {
@@ -37,6 +38,7 @@ export async function launchApp(
 
   const unsubscribers = [
     core.files.onJobFinished(appEvents.jobFinished.emit),
+    ...watchJobs(core.files, log),
     core.transfers.store.subscribe(() =>
       core.transfers.all().forEach(appEvents.transferChanged.emit),
     ),

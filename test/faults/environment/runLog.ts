@@ -18,6 +18,7 @@ interface Report {
 
 interface Login {
   password: string
+  oneTimeCode: string | null
   /** The refusal reached the app, and the app was not killed before it could store that. */
   wasRefused: boolean
 }
@@ -42,6 +43,8 @@ export function createRunLog() {
     requestedDownloads: new Set<string>(),
     /** The links and the transfer ids that the app has accepted. */
     accepted: { links: new Set<string>(), transfers: new Set<string>() },
+    /** The items of the jobs that reached a server, and those of them that were given a result. */
+    jobItems: { sent: new Set<string>(), reported: new Set<string>() },
     /** By folder, what the user answers whenever an upload's name is taken. */
     uploadChoices: new Map<string, NameClashChoice>(),
     reports: [] as Report[],

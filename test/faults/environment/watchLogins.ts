@@ -15,10 +15,11 @@ export function watchLogins(http: Http, log: RunLog, killed: AbortSignal): Http 
   }
 
   return async (request) => {
-    const password = new URLSearchParams(request.body).get('passwd')
+    const params = new URLSearchParams(request.body)
+    const password = params.get('passwd')
     if (password === null) return http(request)
 
-    const login = { password, wasRefused: false }
+    const login = { password, oneTimeCode: params.get('otp_code'), wasRefused: false }
     log.logins.push(login)
     const response = await http(request)
     if (response.body.includes(WRONG_PASSWORD)) {

@@ -44,6 +44,19 @@ describe('a file that is picked again while it is on its way', () => {
     expect(ask.mock.calls).toMatchObject([[{ isOnItsWay: true, choices: ['skip', 'keepBoth'] }]])
   })
 
+  test('is not sent if the app ends during the question', async () => {
+    const before = await startUploading()
+    await new Promise((onAsked) => {
+      const picked = before.phone.files.picked('a.txt', 'text')
+      void before.transfers.upload(before.docs, [picked], () => new Promise(onAsked))
+    })
+
+    const app = await restart(before)
+    await app.settled()
+
+    expect(app.statuses()).toEqual(['Uploaded · 4 B', expect.stringMatching(/already on its way/)])
+  })
+
   test.each([
     ['skip', ['a.txt']],
     ['keepBoth', ['a (2).txt', 'a.txt']],

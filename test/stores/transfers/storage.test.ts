@@ -54,6 +54,13 @@ describe('the stored list', () => {
     expect(app.transfers.all()).toEqual([])
   })
 
+  test('takes a transfer though old changes cannot be removed', async () => {
+    const app = await queueOffline(1)
+    await app.transfers.cancel(app.ids)
+    app.phone.storage.removeItem = () => Promise.reject(new Error('The store is not available'))
+    expect(await app.upload({ 'a.txt': '' })).toHaveLength(1)
+  })
+
   test('loses only the page that is damaged', async () => {
     const before = await queueOffline(150)
     before.phone.storage.items.set('transfers.0', '{"version":1,"da')
