@@ -31,6 +31,11 @@ export function spellingsOf(name: string): string[] {
   return uniq([name, ...others.filter((other) => other !== name && isValidName(other))])
 }
 
+/** For a name that is shown before it is sent, so it also foresees DSM's refusal of a colon. */
+export function problemWithPlannedName(name: string): string | null {
+  return name.includes(':') ? 'A name cannot contain “:”.' : problemWith(name)
+}
+
 function problemWith(name: string): string | null {
   if (name.trim() === '') return 'Enter a name.'
   if (name === '.' || name === '..') return `A name cannot be “${name}”.`

@@ -1,9 +1,6 @@
+import { readEpisodeName, seriesIdOf } from '@/lib/files/episodeNames'
+import { comparableStem, isSample, isVideo } from '@/lib/files/videoNames'
 import type { FileEntry } from '@/types/files'
-
-import { comparableStem, videosAmong } from './videoNames'
-
-const SEASON_AND_EPISODE = /\bs\d+ ?e\d+|\b\d{1,2}x\d{2,3}\b/
-const FROM_FIRST_NUMBER = /\d.*/
 
 interface Episode {
   entry: FileEntry
@@ -19,18 +16,22 @@ interface Episode {
 export function findNextEpisode(video: FileEntry, folder: FileEntry[]): FileEntry | null {
   const current = readEpisode(video)
   if (!current) return null
-  const later = videosAmong(folder)
+  const later = folder
+    .filter(isVideo)
     .flatMap((entry) => readEpisode(entry) ?? [])
     .filter((other) => other.series === current.series && compareNumbers(other, current) > 0)
   return later.sort(compareNumbers).at(0)?.entry ?? null
 }
 
 function readEpisode(entry: FileEntry): Episode | null {
-  const words = comparableStem(entry).replace(/[\s._-]+/g, ' ')
-  const marker = SEASON_AND_EPISODE.exec(words) ?? FROM_FIRST_NUMBER.exec(words)
-  if (!marker || words.endsWith(' sample')) return null
-  const numbers = marker[0].match(/\d+/g)?.map(Number) ?? []
-  return { entry, series: words.slice(0, marker.index).trim(), numbers }
+  if (isSample(entry)) return null
+  const name = readEpisodeName(entry.name)
+  if (name) return { entry, series: seriesIdOf(name.series), numbers: [name.season, name.episode] }
+
+  // Numbered videos without a season, such as 'Part 2', also play in order.
+  const stem = comparableStem(entry)
+  const numbers = stem.match(/\d+/g)?.map(Number)
+  return numbers ? { entry, series: seriesIdOf(stem.replace(/\d.*/, '')), numbers } : null
 }
 
 function compareNumbers({ numbers }: Episode, other: Episode): number {

@@ -1,12 +1,13 @@
 import { sortBy } from 'es-toolkit'
 
+import { videoStemFor } from '@/lib/files/subtitles'
+import { comparableStem, isVideo } from '@/lib/files/videoNames'
 import type { FileEntry } from '@/types/files'
 import type { SubtitleFile } from '@/types/subtitles'
 
 import { languageOf } from './languages'
-import { comparableStem, videosAmong } from './videoNames'
 
-const SUBTITLE_EXTENSIONS = ['srt', 'vtt', 'ass', 'ssa']
+const READABLE_EXTENSIONS = ['srt', 'vtt', 'ass', 'ssa']
 
 /** The subtitles among a folder's entries that belong to the video, the best choice first. */
 export function findSubtitleFiles(
@@ -15,13 +16,10 @@ export function findSubtitleFiles(
   languageTag: string,
 ): SubtitleFile[] {
   const stem = comparableStem(video)
-  // 'Film.2.srt' belongs to 'Film.2.mp4' if there is one, and not to 'Film.mp4'.
-  const longerStems = videosAmong(folder)
-    .map(comparableStem)
-    .filter((other) => other.startsWith(`${stem}.`))
+  const videoStems = new Set([stem, ...folder.filter(isVideo).map(comparableStem)])
   const files = folder
-    .filter((entry) => SUBTITLE_EXTENSIONS.includes(entry.ext) && isNamedAfter(entry, stem))
-    .filter((entry) => !longerStems.some((longer) => isNamedAfter(entry, longer)))
+    .filter((entry) => READABLE_EXTENSIONS.includes(entry.ext))
+    .filter((entry) => videoStemFor(entry, videoStems) === stem)
     .map((entry) => toSubtitleFile(entry, stem))
 
   const phoneLanguage = languageOf(languageTag)
@@ -32,10 +30,6 @@ export function findSubtitleFiles(
     ({ suffix }) => Number(suffix.includes('.forced.')),
     ({ suffix }) => suffix.length,
   ])
-}
-
-function isNamedAfter(entry: FileEntry, stem: string): boolean {
-  return `${comparableStem(entry)}.`.startsWith(`${stem}.`)
 }
 
 function toSubtitleFile(entry: FileEntry, videoStem: string): SubtitleFile {

@@ -1,10 +1,9 @@
-import { extensionOf } from '@/lib/files/fileKinds'
 import { findNextEpisode } from '@/lib/player/nextEpisode'
 import { findSubtitleFiles } from '@/lib/player/subtitleFiles'
 
-function entry(name: string) {
-  return { name, path: `/video/${name}`, ext: extensionOf(name), isDir: false, size: 1, mtime: 0 }
-}
+import { fileEntry } from '../../support/fileEntries'
+
+const entry = (name: string) => fileEntry(`/video/${name}`)
 
 function subtitlesOf(video: string, names: string[]) {
   return findSubtitleFiles(entry(video), names.map(entry), 'de-AT').map((file) => file.entry.name)

@@ -1,0 +1,64 @@
+import { readEpisodeName } from '@/lib/files/episodeNames'
+
+test.each([
+  'Low.Tide.S02E05.1080p.WEB.H264-GROUP.mkv',
+  'low_tide_s02e05.mkv',
+  'Low Tide - S02 E05 - 100 Boats.mkv',
+  'Low Tide - 2x05 - Fog.avi',
+  'Low Tide - 2x5 - Fog.avi',
+  'Low Tide [2×05].mkv',
+  'Low Tide Season 2 Episode 5.mp4',
+  'Low.Tide.S02E05-720p.mkv',
+  'Low.Tide.S02E05.x264.mkv',
+  'Low.Tide.S02E05.5.1.mkv',
+  '[Group] Low Tide - S02E05v2 [1080p].mkv',
+  'www.example.org - Low Tide S02E05.mkv',
+])('%s is the fifth episode of the second season', (name) => {
+  expect(readEpisodeName(name)).toEqual({
+    series: 'Low Tide',
+    season: 2,
+    episode: 5,
+    lastEpisode: 5,
+  })
+})
+
+test.each([
+  'S01E01E02',
+  'S01E01-E02',
+  'S01E01-02',
+  'S01E01.S01E02',
+  'S01E01.and.S01E02',
+  '1x01x02',
+])('the double episode %s keeps both numbers', (marker) => {
+  expect(readEpisodeName(`Low.Tide.${marker}.mkv`)).toMatchObject({ episode: 1, lastEpisode: 2 })
+})
+
+test.each([
+  ['Harbour.Cam.S01E01.mkv', 'Harbour Cam'],
+  ['Dr. Fog - S01E01.mkv', 'Dr. Fog'],
+  ['Low Tide (2019) - S01E01.mkv', 'Low Tide (2019)'],
+  ['Pier.39.S01E01.mkv', 'Pier 39'],
+  ['引き潮 S01E01.mkv', '引き潮'],
+  ['S01E01.mkv', ''],
+])('the series of %s is "%s"', (name, series) => {
+  expect(readEpisodeName(name)?.series).toBe(series)
+})
+
+test.each([
+  'Harbour.2019.1080p.BluRay.DD5.1x264.mkv',
+  'Harbour 2 (2021) 1920x1080.mp4',
+  'Harbour.Part.2.mkv',
+  'Harbour Episode 4 (1977).mkv',
+  'Room 237.mkv',
+  '12x12.2018.mkv',
+  'Iceland by 4x4.mp4',
+])('the film %s is no episode', (name) => {
+  expect(readEpisodeName(name)).toBeNull()
+})
+
+test.each(['105', 'S01', 'S01E05a', 'S01E05.5', 'S01E05E09', 'S01E05-03', 'S01E10-S02E01'])(
+  'the numbers in Low.Tide.%s are too doubtful to read',
+  (marker) => {
+    expect(readEpisodeName(`Low.Tide.${marker}.mkv`)).toBeNull()
+  },
+)
