@@ -70,7 +70,11 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-local-authentication',
+      { faceIDPermission: 'Farbay uses Face ID for its app lock, if you turn that on.' },
+    ],
+    ['expo-secure-store', { configureAndroidBackup: false }],
     [
       'expo-share-intent',
       {

@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
+import LockGate from '@/components/lock/LockGate'
 import LaunchGate from '@/components/shell/LaunchGate'
 import { CoreContext } from '@/context/useCore'
 import AppNavigation from '@/navigation/AppNavigation'
@@ -33,7 +34,9 @@ export default function App({ services }: Props) {
             <QueryProvider>
               <PaletteProvider>
                 <LaunchGate>
-                  <AppNavigation />
+                  <LockGate>
+                    <AppNavigation />
+                  </LockGate>
                 </LaunchGate>
               </PaletteProvider>
             </QueryProvider>

@@ -6,6 +6,7 @@ import type { Services } from '@/types/services'
 import { createBrowserAudio } from './browserAudio'
 import { browserHttp } from './browserHttp'
 import { browserKeychain } from './browserKeychain'
+import { browserLock } from './browserLock'
 import { browserPlayerSupport } from './browserPlayerSupport'
 import { browserShareText } from './browserShareText'
 import { browserSyncStore } from './browserSyncStore'
@@ -26,6 +27,7 @@ export function createBrowserServices(): Services {
     thumbnailFolder: createBrowserThumbnailFolder(),
     audio: createBrowserAudio(),
     playerSupport: browserPlayerSupport,
+    lock: browserLock,
     // The demo servers are on this computer, so its own connection does not matter.
     network: { onChange: () => noop },
     haptics: { tick: noop },

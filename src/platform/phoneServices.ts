@@ -12,6 +12,7 @@ import { iCloudStore } from './iCloudStore'
 import { createPhoneAudio } from './phoneAudio'
 import { phoneHttp } from './phoneHttp'
 import { phoneKeychain } from './phoneKeychain'
+import { phoneLock } from './phoneLock'
 import { phoneNetwork } from './phoneNetwork'
 import { phonePlayerSupport } from './phonePlayerSupport'
 import { phoneShares } from './phoneShares'
@@ -33,6 +34,7 @@ export function createPhoneServices(): Services {
     thumbnailFolder: phoneThumbnailFolder,
     playerSupport: phonePlayerSupport,
     audio: createPhoneAudio(),
+    lock: phoneLock,
     haptics: { tick: () => void selectionAsync() },
     setAppearance: setPhoneAppearance,
     shareText: phoneShareText,

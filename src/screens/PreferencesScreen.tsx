@@ -4,6 +4,7 @@ import Screen from '@/components/common/Screen'
 import SettingRow from '@/components/common/SettingRow'
 import TopBar from '@/components/common/TopBar'
 import AppearanceSetting from '@/components/settings/AppearanceSetting'
+import AppLockCard from '@/components/settings/AppLockCard'
 import CloudSyncCard from '@/components/settings/CloudSyncCard'
 import ServerListCard from '@/components/settings/ServerListCard'
 import ThumbnailCacheRow from '@/components/settings/ThumbnailCacheRow'
@@ -23,6 +24,7 @@ export default function PreferencesScreen() {
         <QuickShareCard />
         <CloudSyncCard />
         <ServerListCard />
+        <AppLockCard />
         <AppearanceSetting />
         <GroupCard title="App">
           <ThumbnailCacheRow />

@@ -5,6 +5,7 @@ import { createStorageRegistry, type StorageRegistry } from '@/lib/storage/stora
 import type { ServerPath } from '@/types/files'
 import type { Services } from '@/types/services'
 
+import { type AppLock, createAppLock } from './appLock'
 import { createHiddenFolders, type HiddenFolders } from './hiddenFolders'
 import { createLifecycle, type Lifecycle } from './lifecycle'
 import { createPathGuard, type PathGuard } from './pathGuard'
@@ -26,6 +27,7 @@ export interface CoreDeps {
   diagnostics: Diagnostics
   toasts: Toasts
   prefs: Prefs
+  appLock: AppLock
   servers: Servers
   identities: Identities
   credentials: Credentials
@@ -77,6 +79,7 @@ export function createCoreDeps(services: Services): CoreDeps {
   const pathGuard = createPathGuard(servers, identities)
   return {
     ...parts,
+    appLock: createAppLock(parts),
     connections,
     thumbnails,
     pathGuard,

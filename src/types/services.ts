@@ -12,6 +12,7 @@ import type {
 import type { Http } from './http'
 import type { IncomingShares } from './incomingShares'
 import type { FileServices } from './localFiles'
+import type { Lock } from './lock'
 import type { Audio } from './music'
 import type { PlayerSupport } from './player'
 import type { AppearanceChoice } from './prefs'
@@ -37,6 +38,7 @@ export interface Services extends FileServices {
   thumbnailFolder: ThumbnailFolder
   playerSupport: PlayerSupport
   audio: Audio
+  lock: Lock
   haptics: Haptics
   /** Makes what the system draws, such as pickers and scroll bars, match the app. */
   setAppearance: (choice: AppearanceChoice) => void

@@ -35,10 +35,11 @@ describe('Info.plist', () => {
     expect(info()[key]).toEqual(value)
   })
 
-  test('asks only for the local network and photos, in its own words', () => {
+  test('asks only for the local network, photos and Face ID, in its own words', () => {
     const texts = Object.entries(info()).filter(([key]) => key.endsWith('UsageDescription'))
     expect(Object.fromEntries(texts)).toEqual({
       NSCameraUsageDescription: expect.stringContaining('Farbay'),
+      NSFaceIDUsageDescription: expect.stringContaining('app lock'),
       NSPhotoLibraryAddUsageDescription: expect.stringContaining('your NAS'),
       NSLocalNetworkUsageDescription: expect.stringContaining('your NAS'),
       NSPhotoLibraryUsageDescription: expect.stringContaining('your NAS'),

@@ -7,6 +7,7 @@ import type { Http } from '@/types/http'
 import type { Services } from '@/types/services'
 
 import { createAudioPlayer } from './doubles/audioPlayer'
+import { createLock } from './doubles/lock'
 import { createNodeFiles } from './files/nodeFiles'
 import { createMemoryCloud } from './memoryCloud'
 import { createMemoryStore } from './memoryStore'
@@ -53,6 +54,8 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
 
   const files = createNodeFiles(transport)
   const audio = createAudioPlayer(http)
+  const foreground = { isActive: () => state.isActive, onChange: foregroundChanges.subscribe }
+  const lock = createLock(foreground)
   const incomingShares = createSimulatedShares()
   const storage = createMemoryStore()
   const keychain = createMemoryStore(KEYCHAIN_KEYS)
@@ -69,7 +72,8 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
     playerSupport: testPlayerSupport,
     syncStore: createMemoryCloud().connect(),
     network: { onChange: networkChanges.subscribe },
-    foreground: { isActive: () => state.isActive, onChange: foregroundChanges.subscribe },
+    foreground,
+    lock: lock.service,
     clock: hurriedClock,
     locale: () => ({ languageTag: 'en-GB', region: 'GB', uses24HourClock: true }),
     createId: () => randomUUID(),
@@ -89,6 +93,7 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
     services,
     state,
     audio,
+    lock,
     files,
     storage,
     keychain,

@@ -1,9 +1,11 @@
 import { useVideoPlayer, type VideoView } from 'expo-video'
-import { useRef, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
+import { Platform } from 'react-native'
 import { useStore } from 'zustand'
 
 import GlyphButton from '@/components/common/GlyphButton'
 import { useCore } from '@/context/useCore'
+import { useIsLocked } from '@/context/useIsLocked'
 
 import { usePauseOutOfSight } from './usePauseOutOfSight'
 import { usePlayback, type VideoProps } from './usePlayback'
@@ -24,7 +26,15 @@ export default function SystemVideo(props: VideoProps) {
   )
   const view = useRef<VideoView>(null)
   const [isFloating, setFloating] = useState(false)
+  const isLocked = useIsLocked()
   usePauseOutOfSight(player, isFloating)
+
+  // iOS's floating window would stay above the lock screen. Android's ends when the app returns.
+  useEffect(() => {
+    if (isLocked && isFloating && Platform.OS === 'ios') {
+      view.current?.stopPictureInPicture().catch(toasts.showError)
+    }
+  }, [isLocked, isFloating, toasts])
 
   const switchToVlc = () =>
     props.onReplace(props.entry, { ...playback.store.getState().choices, prefersVlc: true })
@@ -49,7 +59,7 @@ export default function SystemVideo(props: VideoProps) {
       <VideoSurface
         ref={view}
         player={player}
-        floatsOnLeaving={!hasFailed}
+        floatsOnLeaving={!hasFailed && !isLocked}
         onFloatingChange={setFloating}
       />
     </VideoPlayerView>

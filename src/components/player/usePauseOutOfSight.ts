@@ -2,6 +2,7 @@ import { useEffect, useRef, useSyncExternalStore } from 'react'
 import { Platform } from 'react-native'
 
 import { useCore } from '@/context/useCore'
+import { useIsLocked } from '@/context/useIsLocked'
 import type { Player } from '@/types/player'
 
 // On its way into or out of the floating window, a video is in neither place for a moment.
@@ -14,7 +15,8 @@ const HANDOVER_MS = 2000
 export function usePauseOutOfSight(player: Player, isFloating: boolean): void {
   const { foreground, clock } = useCore().services
   const isActive = useSyncExternalStore(foreground.onChange, foreground.isActive)
-  const isInSight = isActive || isFloating
+  const isLocked = useIsLocked()
+  const isInSight = (isActive || isFloating) && !isLocked
   const interruptedAt = useRef(0)
 
   useEffect(() => {

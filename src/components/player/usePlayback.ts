@@ -3,6 +3,7 @@ import { useEffect, useMemo, useRef, useState } from 'react'
 import type { StoreApi } from 'zustand'
 
 import { useCore } from '@/context/useCore'
+import { useIsLocked } from '@/context/useIsLocked'
 import { createPlaybackStore, type Playback } from '@/stores/player/playback'
 import type { PlayerControls } from '@/stores/player/playerSession'
 import type { FileEntry } from '@/types/files'
@@ -27,6 +28,7 @@ export interface ShownPlayback extends PlayerControls {
 export function usePlayback(player: Player, { source, entry, choices }: VideoProps): ShownPlayback {
   const { player: playerStore, music } = useCore()
   const isFocused = useIsFocused()
+  const isLocked = useIsLocked()
   const [store] = useState(() => createPlaybackStore(choices))
   const playback = useRef<Playback>(null)
 
@@ -37,8 +39,8 @@ export function usePlayback(player: Player, { source, entry, choices }: VideoPro
   }, [playerStore, music, source, entry, player, store])
 
   useEffect(() => {
-    if (!isFocused) playback.current?.pause()
-  }, [isFocused])
+    if (!isFocused || isLocked) playback.current?.pause()
+  }, [isFocused, isLocked])
 
   return useMemo(
     () => ({

@@ -4,6 +4,7 @@ import AppText from '@/components/common/AppText'
 import Banner from '@/components/common/Banner'
 import BottomSheet from '@/components/common/BottomSheet'
 import Button from '@/components/common/Button'
+import { useCore } from '@/context/useCore'
 import { describeError } from '@/lib/errors'
 import { describeEntry } from '@/lib/files/describeEntry'
 import { useLocalCopy } from '@/queries/usePreviews'
@@ -25,12 +26,14 @@ interface Props {
 
 /** Fetches a file that the system's viewer or another app is going to show. */
 export default function FetchSheet({ source, entry, onFetched, onClose, footer }: Props) {
+  const { appLock } = useCore()
   const { data: copy, error, isPending } = useLocalCopy(source, entry)
 
   const handOver = useEffectEvent(onFetched)
   useEffect(() => {
-    if (copy) handOver(copy.path)
-  }, [copy])
+    // The system's viewer and share sheet would open above the lock screen.
+    if (copy) appLock.whenUnlocked(() => handOver(copy.path))
+  }, [copy, appLock])
 
   return (
     <BottomSheet title={entry.name} onDismiss={onClose} footer={footer}>

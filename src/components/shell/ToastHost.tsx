@@ -9,6 +9,7 @@ import AppText from '@/components/common/AppText'
 import Touchable from '@/components/common/Touchable'
 import { useAnnouncement } from '@/components/common/useAnnouncement'
 import { useCore } from '@/context/useCore'
+import { useIsLocked } from '@/context/useIsLocked'
 import type { Toast } from '@/stores/toastStore'
 import {
   ADD_BUTTON_CLEARANCE,
@@ -43,7 +44,8 @@ export default function ToastHost({ isSheetOpen }: Props) {
     keyboardHeight + GUTTER,
   )
   const position = isSheetOpen ? [styles.aboveSheet, { top: insets.top + 4 }] : { bottom }
-  const toast = useStore(toasts.store, (state) => state.current)
+  const isLocked = useIsLocked()
+  const toast = useStore(toasts.store, (state) => (isLocked ? null : state.current))
   useAnnouncement(toast?.message)
 
   useEffect(() => {

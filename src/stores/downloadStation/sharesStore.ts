@@ -27,7 +27,7 @@ export interface Shares {
 }
 
 export function createShares(
-  { services, lifecycle, servers, prefs }: CoreDeps,
+  { services, lifecycle, servers, prefs, appLock }: CoreDeps,
   outbox: Outbox,
 ): Shares {
   const store = createStore<{ waiting: Share[] }>()(() => ({ waiting: [] }))
@@ -39,7 +39,10 @@ export function createShares(
     store.setState({ waiting: [...waiting, { id: services.createId(), text }] })
   }
 
-  lifecycle.whenReady(() => lifecycle.whenStopped(services.incomingShares.onShare(receive)))
+  const receiveWhenUnlocked = (text: string) => appLock.whenUnlocked(() => receive(text))
+  lifecycle.whenReady(() =>
+    lifecycle.whenStopped(services.incomingShares.onShare(receiveWhenUnlocked)),
+  )
 
   return {
     store,

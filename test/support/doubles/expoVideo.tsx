@@ -12,7 +12,16 @@ export function useVideoPlayer() {
 /** A test finds the player among its props. */
 export function VideoView({ ref, ...props }) {
   const [isFloating, setIsFloating] = useState(false)
-  useImperativeHandle(ref, () => ({ startPictureInPicture: async () => setIsFloating(true) }))
+  useImperativeHandle(ref, () => ({
+    async startPictureInPicture() {
+      setIsFloating(true)
+      props.onPictureInPictureStart()
+    },
+    async stopPictureInPicture() {
+      setIsFloating(false)
+      props.onPictureInPictureStop()
+    },
+  }))
   return (
     <View testID="video" {...props}>
       {isFloating && <Text>Playing in picture in picture</Text>}
