@@ -8,6 +8,7 @@ import { downloadApi } from './apis/download'
 import { extractApi } from './apis/extract'
 import { infoApi } from './apis/info'
 import { listApi } from './apis/list'
+import { md5Api } from './apis/md5'
 import { renameApi } from './apis/rename'
 import { thumbApi } from './apis/thumb'
 import { uploadApi } from './apis/upload'
@@ -23,6 +24,7 @@ export const FILE_STATION_APIS = [
   extractApi,
   infoApi,
   listApi,
+  md5Api,
   renameApi,
   thumbApi,
   uploadApi,

@@ -85,6 +85,28 @@ const APP_ERRORS: Record<AppErrorCode, [kind: NasErrorKind, message: string]> = 
     'The server sent an error page. This account may not be allowed to read it.',
   ],
 
+  someItemsFailed: ['refused', 'Some items failed.'],
+  tooManyFailures: ['refused', 'It stopped after 100 failures. Retry to go on with the rest.'],
+  itemsUnreadable: [
+    'unreadableReply',
+    'The server listed some of its items in a form that Farbay cannot read.',
+  ],
+  folderKeepsChanging: ['refused', 'The folder keeps changing. Try again in a moment.'],
+  nameNotSendable: [
+    'invalidInput',
+    'A name with a colon, quotation mark or backslash cannot be sent. Rename it first.',
+  ],
+  sourceChanged: ['refused', 'The original changed on its way, and was kept.'],
+  copyDiffers: ['refused', 'The copy does not match the original, which was kept.'],
+  namesSkipped: ['alreadyExists', 'Files whose names were in use were skipped.'],
+  mayBeOneNas: ['refused', 'The originals were kept, since the two servers may be the same NAS.'],
+  oneFolder: ['refused', 'Some originals were kept, since both servers show the same folder.'],
+  noChecksum: [
+    'refused',
+    'Originals were kept where a server gave no checksum to verify the copy.',
+  ],
+  sourceNotEmpty: ['refused', 'The original folder was kept, since it still holds something.'],
+
   nameInUse: ['alreadyExists', 'Its name is already in use.'],
   alreadyInFolder: ['alreadyExists', 'It is already in this folder.'],
   duplicateName: ['invalidInput', 'Another of the items has the same name.'],

@@ -5,6 +5,7 @@ import type { Services } from '@/types/services'
 import { createTimer } from './timer'
 
 export const JOB_POLL_MS = 1000
+const FIRST_QUICK_POLL_MS = 20
 
 type Device = Pick<Services, 'clock' | 'foreground'>
 
@@ -16,6 +17,16 @@ export async function waitForNextPoll(device: Device, signal: AbortSignal): Prom
   await device.clock.wait(JOB_POLL_MS, signal)
   await waitForForeground(device, signal)
   if (signal.aborted) throw cancelledError()
+}
+
+/** The pauses for a job that may end at once. Each is twice the one before, up to the usual one. */
+export function createQuickPolls(clock: Clock, signal: AbortSignal): () => Promise<void> {
+  let delayMs = FIRST_QUICK_POLL_MS
+  return async () => {
+    await clock.wait(delayMs, signal)
+    delayMs = Math.min(delayMs * 2, JOB_POLL_MS)
+    if (signal.aborted) throw cancelledError()
+  }
 }
 
 export async function waitForForeground(

@@ -45,7 +45,7 @@ export function createCore(services: Services): Core {
   startServerCleanup(deps)
   const transfers = createTransfers(deps)
 
-  const files = createFiles(deps)
+  const files = createFiles(deps, transfers)
   const cloudSync = createCloudSync(deps)
   const downloadStation = createDownloadStation(deps, files)
   const fileCache = createFileCache(deps)

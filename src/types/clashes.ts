@@ -1,6 +1,6 @@
 import type { FileEntry } from './files'
 
-export type NameClashChoice = 'keepBoth' | 'newFolder' | 'skip' | 'replace'
+export type NameClashChoice = 'keepBoth' | 'newFolder' | 'skip' | 'merge' | 'replace'
 
 export interface NameClash {
   /** What already has the name. */

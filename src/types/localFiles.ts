@@ -21,12 +21,15 @@ export interface LocalFiles {
   exists: (path: LocalPath) => boolean
   /** Null where there is no file. */
   sizeOf: (uri: LocalUri) => number | null
+  modifiedAt: (path: LocalPath) => number | null
   namesIn: (folder: LocalPath) => string[]
   freeBytes: () => Promise<number>
   readText: (uri: LocalUri) => Promise<string>
   readBytes: (path: LocalPath, offset: number, length: number) => Promise<Uint8Array>
   writeText: (path: LocalPath, text: string) => void
   writeBytes: (path: LocalPath, bytes: Uint8Array) => void
+  /** Does nothing if it is there. */
+  makeFolder: (path: LocalPath) => void
   copy: (from: LocalUri, to: LocalPath) => Promise<void>
   move: (from: LocalPath, to: LocalPath) => Promise<void>
   /** Removes a file or a whole folder, if it is there. */

@@ -70,4 +70,8 @@ export interface OperationCalls {
   readDetails: (path: string) => Promise<EntryDetails>
   /** `pause` runs between polls. If it rejects, the NAS is told to stop counting. */
   measureFolder: (path: string, pause: () => Promise<void>) => Promise<FolderSize>
+  /** Has the NAS read a whole file. `pause` is as above. Resolves to lower-case hex. */
+  readMd5: (path: string, pause: () => Promise<void>) => Promise<string>
+  /** Deletes a file, or a folder that is empty, and resolves once it has gone. */
+  deleteOne: (path: string) => Promise<void>
 }

@@ -1,5 +1,6 @@
 import type { ErrorCode } from './errors'
 import type { LocalPath, LocalUri, UploadRequest } from './localFiles'
+import type { Tree } from './trees'
 
 export interface TransferOptions {
   signal?: AbortSignal
@@ -53,15 +54,18 @@ export interface Replacement {
 
 export interface Transfer {
   id: string
+  /** The source of a transfer that goes across to another server. */
   serverId: string
-  direction: 'up' | 'down'
+  direction: 'up' | 'down' | 'across'
   remotePath: string
   /**
    * For an upload, another app's document that is sent from where it is. For a download, the
    * finished file. It is null while the file is in the transfer's own working folder.
    */
   localUri: LocalUri | null
+  /** Without a `tree`, a folder is downloaded as a zip. */
   isFolder: boolean
+  tree: Tree | null
   bytesDone: number
   bytesTotal: number
   bytesPerSecond: number

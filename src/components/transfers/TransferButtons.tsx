@@ -57,7 +57,8 @@ function FinishedButtons({ transfer }: FinishedButtonsProps) {
   const { showMenu } = useDialogs()
   const showFolder = useShowFolder()
   const { areOnlyInApp, locationHint, openIn, share, saveToFolder } = useDownloadedFiles()
-  const { id, serverId, remotePath } = transfer
+  const { id, tree } = transfer
+  const { serverId, path } = tree?.target ?? { ...transfer, path: transfer.remotePath }
   const name = nameOfTransfer(transfer)
   const file = downloadedFileOf(transfer)
   const remove = (withFiles: boolean) =>
@@ -69,7 +70,7 @@ function FinishedButtons({ transfer }: FinishedButtonsProps) {
         glyph="folderOpen"
         label={`Show the folder of ${name}`}
         tone="accent"
-        onPress={() => showFolder({ serverId, path: parentOf(remotePath) })}
+        onPress={() => showFolder({ serverId, path: parentOf(path) })}
       />
     )
   }

@@ -8,9 +8,12 @@ import { useTransfer } from '@/context/useTransfers'
 import { parentOf } from '@/lib/files/paths'
 import { joinDetails } from '@/lib/format'
 import { nameOfTransfer } from '@/lib/transfers/transfer'
+import type { Transfer } from '@/types/transfers'
 
 import TransferButtons from './TransferButtons'
 import TransferProgress from './TransferProgress'
+
+const GLYPHS = { up: 'upload', down: 'download', across: 'transfers' } as const
 
 interface Props {
   id: string
@@ -20,22 +23,19 @@ interface Props {
 export default function TransferCard({ id }: Props) {
   const transfer = useTransfer(id)
   const server = useServer(transfer?.serverId)
+  const receiver = useServer(transfer?.tree?.target?.serverId)
   if (!transfer) return null
 
-  const isUpload = transfer.direction === 'up'
   return (
     <GroupCard style={styles.card}>
       <View style={styles.head}>
-        <Glyph name={isUpload ? 'upload' : 'download'} size={22} tone="accent" />
+        <Glyph name={GLYPHS[transfer.direction]} size={22} tone="accent" />
         <View style={styles.names}>
           <AppText variant="label" numberOfLines={2}>
             {nameOfTransfer(transfer)}
           </AppText>
           <AppText variant="detail" tone="inkSoft" numberOfLines={1} ellipsizeMode="middle">
-            {joinDetails(
-              `${isUpload ? 'To' : 'From'} ${server?.name ?? 'a deleted server'}`,
-              parentOf(transfer.remotePath),
-            )}
+            {describeWay(transfer, server?.name, receiver?.name)}
           </AppText>
         </View>
         <TransferButtons transfer={transfer} />
@@ -43,6 +43,15 @@ export default function TransferCard({ id }: Props) {
       <TransferProgress transfer={transfer} />
     </GroupCard>
   )
+}
+
+function describeWay(
+  { direction, remotePath, tree }: Transfer,
+  server = 'a deleted server',
+  receiver = 'a deleted server',
+): string {
+  if (tree?.target) return joinDetails(`${server} to ${receiver}`, parentOf(tree.target.path))
+  return joinDetails(`${direction === 'up' ? 'To' : 'From'} ${server}`, parentOf(remotePath))
 }
 
 const styles = StyleSheet.create({

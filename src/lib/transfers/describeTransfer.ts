@@ -1,30 +1,44 @@
-import { partition } from 'es-toolkit'
+import { groupBy, partition, without } from 'es-toolkit'
 
 import { describeErrorCode } from '@/lib/errorCodes'
 import { describeItems } from '@/lib/files/describeEntry'
-import { describeSize, describeSpeed, describeTimeLeft, joinDetails } from '@/lib/format'
+import {
+  describeCount,
+  describeSize,
+  describeSpeed,
+  describeTimeLeft,
+  joinDetails,
+} from '@/lib/format'
 import type { Transfer } from '@/types/transfers'
+import type { Tree } from '@/types/trees'
 
 import { isCancelUnconfirmed, nameOfTransfer } from './transfer'
+import { failureCountOf } from './trees/tree'
 
-const DONE_LABELS = { up: 'Uploaded', down: 'Downloaded' }
+const DONE_LABELS = { up: 'Uploaded', down: 'Downloaded', across: 'Copied' }
 
 /** The line under a transfer's progress bar. */
 export function describeStatus(transfer: Transfer): string {
-  const { state, direction, isFolder, bytesTotal, error } = transfer
-  const size = (!isFolder || state === 'done') && describeSize(bytesTotal)
+  const { state, isFolder, bytesTotal, error, tree } = transfer
+  const size = (!isFolder || bytesTotal > 0 || state === 'done') && describeSize(bytesTotal)
+  const failures = tree && describeFailures(tree)
   switch (state) {
     case 'queued':
-      return joinDetails(transfer.isCheckingName ? 'Checking the name' : 'Waiting', size)
+      return joinDetails(transfer.isCheckingName ? 'Checking the name' : 'Waiting', size, failures)
     case 'running':
-      return transfer.bytesDone > 0 ? describeProgress(transfer) : joinDetails('Preparing', size)
+      return transfer.bytesDone > 0
+        ? joinDetails(describeProgress(transfer), failures)
+        : joinDetails('Preparing', size)
     case 'done':
       return joinDetails(
-        DONE_LABELS[direction],
+        doneLabelOf(transfer),
         size,
         transfer.wasChanging && 'It was still changing on the server',
+        tree && describeNotes(tree),
       )
     case 'failed':
+      if (tree && error === 'someItemsFailed')
+        return joinDetails(failures, describeSharedReason(tree))
       return error ? describeErrorCode(error) : 'Failed'
     case 'cancelled':
       return isCancelUnconfirmed(transfer) ? 'Checking whether it had already arrived' : 'Cancelled'
@@ -45,12 +59,38 @@ export function describeTransfers(transfers: Transfer[]): string {
 /** 'Uploaded 3 items · “a.txt” failed'. */
 export function describeEndedTransfers(transfers: Transfer[]): string {
   const [done, failed] = partition(transfers, ({ state }) => state === 'done')
-  const [uploaded, downloaded] = partition(done, ({ direction }) => direction === 'up')
+  const byLabel = Object.entries(groupBy(done, doneLabelOf))
   return joinDetails(
-    uploaded.length > 0 && `${DONE_LABELS.up} ${describeTransfers(uploaded)}`,
-    downloaded.length > 0 && `${DONE_LABELS.down} ${describeTransfers(downloaded)}`,
+    ...byLabel.map(([label, rows]) => `${label} ${describeTransfers(rows)}`),
+    done.some(hasKeptOriginals) && 'Some originals were kept',
     failed.length > 0 && `${describeTransfers(failed)} failed. See Transfers.`,
   )
+}
+
+/** A move has ended without taking everything away. */
+export function hasKeptOriginals({ state, tree }: Transfer): boolean {
+  return state === 'done' && !!tree?.target?.isMove && tree.notes.length > 0
+}
+
+function doneLabelOf({ direction, tree }: Transfer): string {
+  const lacksProof = tree?.notes.some((note) => note === 'mayBeOneNas' || note === 'noChecksum')
+  return tree?.target?.isMove && !lacksProof ? 'Moved' : DONE_LABELS[direction]
+}
+
+function describeFailures(tree: Tree): string | null {
+  const count = failureCountOf(tree)
+  return count > 0 ? `${describeCount(count, 'item')} failed` : null
+}
+
+function describeSharedReason({ failures: [first, ...others] }: Tree): string | null {
+  const isShared = first && others.every(({ error }) => error === first.error)
+  return isShared ? describeErrorCode(first.error) : null
+}
+
+/** Any other note already explains why a folder is not empty. */
+function describeNotes({ notes }: Tree): string {
+  const shown = notes.length > 1 ? without(notes, 'sourceNotEmpty') : notes
+  return shown.map(describeErrorCode).join(' ')
 }
 
 function describeProgress({ bytesDone, bytesTotal, bytesPerSecond }: Transfer): string {

@@ -3,6 +3,7 @@ import type { FileTransport } from '@/types/localFiles'
 import type { Transfer } from '@/types/transfers'
 
 import { isLarge } from './transfer'
+import { serverIdsOf } from './trees/tree'
 
 /** The transfers that wait for their turn. */
 export interface Lanes {
@@ -18,6 +19,10 @@ const AT_ONCE = 5
 const UPLOADS_AT_ONCE = 4
 const LARGE_AT_ONCE = 2
 
+// A tree moves no bytes itself: its files take the slots above. These many keep those slots filled.
+const TREES_AT_ONCE = 10
+const LARGE_TREES_AT_ONCE = 3
+
 const MAX_TRIES_WITHOUT_PROGRESS = 5
 
 /** Keeps a file that always breaks, on a server that otherwise answers, from being tried for ever. */
@@ -30,8 +35,10 @@ export interface RetryBudget {
 
 /** Shared folders can lie on different volumes, of which one may be full. */
 export function laneOf(transfer: Transfer): string {
-  const [sharedFolder] = segmentsOf(transfer.remotePath)
-  return `${transfer.serverId} ${transfer.direction} ${isLarge(transfer)} ${sharedFolder}`
+  const { direction, remotePath, tree } = transfer
+  const [sharedFolder] = segmentsOf(tree?.target?.path ?? remotePath)
+  const kind = tree ? 'tree' : direction
+  return `${serverIdsOf(transfer)} ${kind} ${isLarge(transfer)} ${sharedFolder}`
 }
 
 /**
@@ -85,6 +92,12 @@ export function hasSlotFor(
 
   const isSecondCopy = copiesUploads && sendsLargeFile(transfer) && running.some(sendsLargeFile)
   return onServer.filter(isLarge).length < LARGE_AT_ONCE && !isSecondCopy
+}
+
+export function mayStartTree(tree: Transfer, runningTrees: Transfer[]): boolean {
+  const fromServer = runningTrees.filter(({ serverId }) => serverId === tree.serverId)
+  if (fromServer.length >= TREES_AT_ONCE) return false
+  return !isLarge(tree) || fromServer.filter(isLarge).length < LARGE_TREES_AT_ONCE
 }
 
 function isUpload({ direction }: Transfer): boolean {

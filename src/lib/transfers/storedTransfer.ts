@@ -5,6 +5,7 @@ import { byteLength, nameOf } from '@/lib/files/paths'
 import type { Transfer } from '@/types/transfers'
 
 import { newTransfer } from './transfer'
+import { replacementSchema, treeSchema } from './trees/tree'
 
 export const LIST_LABEL = 'list of transfers'
 
@@ -16,7 +17,7 @@ const REPLACEMENT_BYTES = 120
 export const storedTransferSchema = v.tuple([
   v.string(),
   v.string(),
-  v.picklist(['up', 'down']),
+  v.picklist(['up', 'down', 'across']),
   v.string(),
   v.nullable(v.string()),
   v.boolean(),
@@ -25,8 +26,9 @@ export const storedTransferSchema = v.tuple([
   v.picklist(['queued', 'running', 'done', 'failed', 'cancelled']),
   v.nullable(errorCodeSchema),
   v.boolean(),
-  v.nullable(v.object({ oldVersion: v.string(), folderName: v.string(), isSwapping: v.boolean() })),
+  v.nullable(replacementSchema),
   v.optional(v.boolean(), false),
+  v.optional(v.nullable(treeSchema), null),
 ])
 
 export type StoredTransfer = v.InferOutput<typeof storedTransferSchema>
@@ -48,6 +50,7 @@ export function toStored(transfer: Transfer): StoredTransfer {
     transfer.wasStarted,
     transfer.replacement,
     transfer.wasChanging,
+    transfer.tree,
   ]
 }
 
@@ -66,6 +69,7 @@ export function fromStored([
   wasStarted,
   replacement,
   wasChanging,
+  tree,
 ]: StoredTransfer): Transfer {
   return newTransfer({
     id,
@@ -81,11 +85,14 @@ export function fromStored([
     wasStarted,
     replacement,
     wasChanging,
+    tree,
   })
 }
 
 /** About the most room that a row comes to take in storage. */
-export function storedBytesOf({ direction, remotePath, localUri, replacement }: Transfer): number {
+export function storedBytesOf(transfer: Transfer): number {
+  const { direction, remotePath, localUri, replacement, tree } = transfer
+  if (tree) return FIXED_BYTES + byteLength(remotePath + JSON.stringify(tree))
   const localText = localUri ?? (direction === 'down' ? nameOf(remotePath) : '')
   return FIXED_BYTES + (replacement ? REPLACEMENT_BYTES : 0) + byteLength(remotePath + localText)
 }

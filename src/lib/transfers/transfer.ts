@@ -10,6 +10,7 @@ export function newTransfer(fields: Essentials & Partial<Transfer>): Transfer {
   return {
     localUri: null,
     isFolder: false,
+    tree: null,
     bytesDone: 0,
     bytesPerSecond: 0,
     mtime: 0,
@@ -36,7 +37,7 @@ export function isFinished({ state }: Transfer): boolean {
   return state === 'done' || state === 'cancelled'
 }
 
-/** A folder's zip has no known size, so it is taken to be large. */
+/** A folder is taken to be large, since its size may not be known. */
 export function isLarge({ isFolder, bytesTotal }: Transfer): boolean {
   return isFolder || bytesTotal > LARGE_BYTES
 }
@@ -47,7 +48,8 @@ export function downloadedFileOf({ direction, state, localUri }: Transfer): Loca
 
 /** The name that the file has, or is meant to have, where it arrives. */
 export function nameOfTransfer(transfer: Transfer): string {
-  const { remotePath, isFolder } = transfer
+  const { remotePath, isFolder, tree } = transfer
+  if (tree) return nameOf(tree.target?.path ?? tree.localFolder ?? remotePath)
   return nameOf(downloadedFileOf(transfer) ?? (isFolder ? `${remotePath}.zip` : remotePath))
 }
 

@@ -9,3 +9,7 @@ export function uploadName(pickedName: string): string {
   const name = numberedName(pickedName.normalize('NFC').replace(UNSENDABLE, '_'), 1)
   return isValidName(name) ? name : 'Untitled'
 }
+
+export function isSendableName(name: string): boolean {
+  return name.search(UNSENDABLE) === -1
+}

@@ -13,6 +13,8 @@ export const phoneLocalFiles: LocalFiles = {
     return file.exists ? file.size : null
   },
 
+  modifiedAt: (path) => fileToRead(path).lastModified,
+
   namesIn(path) {
     const folder = new Directory(uriOf(path))
     return folder.exists ? folder.list().map((item) => item.name) : []
@@ -36,6 +38,8 @@ export const phoneLocalFiles: LocalFiles = {
 
   writeText: (path, text) => fileToWrite(path).write(text),
   writeBytes: (path, bytes) => fileToWrite(path).write(bytes),
+  makeFolder: (path) =>
+    new Directory(uriOf(path)).create({ intermediates: true, idempotent: true }),
   copy: (from, to) => fileToRead(from).copy(fileToWrite(to)),
   move: (from, to) => new File(uriOf(from)).move(fileToWrite(to)),
   remove: (path) => itemAt(path)?.delete(),

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit'
+import { difference, isEqual } from 'es-toolkit'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { NO_SUCH_PATH } from '@/lib/files/fileErrors'
@@ -17,6 +17,8 @@ export interface FileClipboard {
   put: (content: Clipboard) => void
   clear: () => void
 }
+
+export type OnPlanned = (queuedPaths?: string[]) => void
 
 export function createClipboard({ servers, identities, pathChanges }: CoreDeps): FileClipboard {
   const store = createStore<ClipboardState>()(() => ({ content: null, isPasting: false }))
@@ -44,21 +46,22 @@ export function createClipboard({ servers, identities, pathChanges }: CoreDeps):
 
 /**
  * A copy stays on the clipboard. A cut leaves it, and what was not moved comes back. `runJob` calls
- * `onPlanned` once every question is answered and there is something to do.
+ * `onPlanned` once every question is answered and there is something to do. If transfers do the
+ * work instead of a job, it passes the paths that they have taken on.
  */
 export async function paste(
   { store, put, clear }: FileClipboard,
-  serverId: string,
-  runJob: (content: Clipboard, onPlanned: () => void) => Promise<FinishedJob | null>,
+  runJob: (content: Clipboard, onPlanned: OnPlanned) => Promise<FinishedJob | null>,
 ): Promise<FinishedJob | null> {
   const { content, isPasting } = store.getState()
-  if (content?.serverId !== serverId || isPasting) return null
+  if (!content || isPasting) return null
 
   let isPlanned = false
   let unmoved = content.paths
   store.setState({ isPasting: true })
   try {
-    const finishedJob = await runJob(content, () => {
+    const finishedJob = await runJob(content, (queuedPaths = []) => {
+      unmoved = difference(content.paths, queuedPaths)
       isPlanned = true
       store.setState({ isPasting: false })
       if (content.mode === 'cut' && store.getState().content === content) clear()

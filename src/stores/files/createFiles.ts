@@ -11,12 +11,15 @@ import { parseTypedName } from '@/lib/files/names'
 import { childPath, parentOf } from '@/lib/files/paths'
 import { createFolderUnlessTaken, pathAfterRename, renameUnlessTaken } from '@/lib/files/typedNames'
 import type { CoreDeps } from '@/stores/coreDeps'
+import { isOneAccount } from '@/stores/servers/learnNasId'
+import type { Transfers } from '@/stores/transfers/createTransfers'
 import type { AskAboutClash } from '@/types/clashes'
 import type { ServerPath } from '@/types/files'
-import type { ExtractQuestions, FinishedJob, Placement } from '@/types/jobs'
+import type { Clipboard, ExtractQuestions, FinishedJob, Placement } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
+import type { BetweenServersPrompts } from '@/types/trees'
 
-import { createClipboard, type FileClipboard, paste } from './clipboardStore'
+import { createClipboard, type FileClipboard, type OnPlanned, paste } from './clipboardStore'
 import { createJobRunner, type JobRequest } from './jobRunner'
 import { createJobs, type JobsState } from './jobsStore'
 
@@ -43,7 +46,18 @@ export interface Files {
   /** Resolves to the new path. */
   rename: (item: ServerPath, typedName: string) => Promise<string>
   createFolder: (parent: ServerPath, typedName: string) => Promise<string>
-  paste: (folder: ServerPath, ask: AskAboutClash) => JobCompletion
+  /**
+   * Copies or moves items into a folder on any server. Between two servers that is done by
+   * transfers instead of a job, and it resolves to null once they are queued.
+   */
+  place: (
+    items: Clipboard,
+    folder: ServerPath,
+    ask: AskAboutClash,
+    prompts?: BetweenServersPrompts,
+  ) => JobCompletion
+  /** The same for what is on the clipboard. */
+  paste: (folder: ServerPath, ask: AskAboutClash, prompts?: BetweenServersPrompts) => JobCompletion
   delete: (
     serverId: string,
     paths: string[],
@@ -62,7 +76,7 @@ export interface Files {
   relocate: (serverId: string, request: RelocationRequest) => JobCompletion
 }
 
-export function createFiles(deps: CoreDeps): Files {
+export function createFiles(deps: CoreDeps, transfers: Pick<Transfers, 'sendToServer'>): Files {
   const { services, lifecycle, toasts, servers, connections } = deps
   const { pathGuard, hiddenFolders, folderChanges, pathChanges } = deps
   const { createId } = services
@@ -76,6 +90,36 @@ export function createFiles(deps: CoreDeps): Files {
     const finishedJob = await runner.run(request)
     if (finishedJob) finishedJobs.emit(finishedJob)
     return finishedJob
+  }
+
+  async function place(
+    items: Clipboard,
+    folder: ServerPath,
+    ask: AskAboutClash,
+    prompts?: BetweenServersPrompts,
+    onPlanned?: OnPlanned,
+  ): JobCompletion {
+    const { serverId, path: destination } = folder
+    const isOtherEntry = items.serverId !== serverId
+    if (isOtherEntry && !(await isOneAccount(deps, items.serverId, serverId))) {
+      const rows = await transfers.sendToServer(items, folder, ask, prompts?.confirm)
+      if (rows.length === 0) return null
+      onPlanned?.(rows.map(({ remotePath }) => remotePath))
+      prompts?.onQueued(rows)
+      return null
+    }
+    return run({
+      serverId,
+      action: items.mode === 'cut' ? 'move' : 'copy',
+      paths: items.paths,
+      destination,
+      async plan(client, signal) {
+        const context = { client, username: usernameOn(serverId), ask: until(signal, ask) }
+        const plan = await planPaste(context, items, destination)
+        if (plan && !signal.aborted) onPlanned?.()
+        return plan
+      },
+    })
   }
 
   /** Their folder is read again after a failure too, since that may mean that its rows are stale. */
@@ -124,21 +168,9 @@ export function createFiles(deps: CoreDeps): Files {
       return changeNames(serverId, [path], (client) => createFolderUnlessTaken(client, path))
     },
 
-    paste: ({ serverId, path: destination }, ask) =>
-      paste(clipboard, serverId, (content, onPlanned) =>
-        run({
-          serverId,
-          action: content.mode === 'cut' ? 'move' : 'copy',
-          paths: content.paths,
-          destination,
-          async plan(client, signal) {
-            const context = { client, username: usernameOn(serverId), ask: until(signal, ask) }
-            const plan = await planPaste(context, content, destination)
-            if (plan && !signal.aborted) onPlanned()
-            return plan
-          },
-        }),
-      ),
+    place,
+    paste: (folder, ask, prompts) =>
+      paste(clipboard, (items, onPlanned) => place(items, folder, ask, prompts, onPlanned)),
 
     extract(serverId, paths, { askAboutClash, askForPassword }, folder) {
       const passwords = createArchivePasswords(askForPassword)

@@ -1,6 +1,7 @@
 import { assertDownloadable } from '@/lib/api/dsm/fileStation/download'
 import { assertCountAllowed } from '@/lib/transfers/limits'
 import { canRemove, downloadedFileOf, isPending, newTransfer } from '@/lib/transfers/transfer'
+import { serverIdsOf } from '@/lib/transfers/trees/tree'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { FileEntry } from '@/types/files'
 import type { Transfer } from '@/types/transfers'
@@ -20,17 +21,21 @@ import { startTransferCleanup } from './transferCleanup'
 import { createTransferList, type TransferList } from './transferList'
 import { startTransferNotices } from './transferNotices'
 import { createTransferPaths } from './transferPaths'
+import { type AddTrees, createAddTrees } from './trees/addTrees'
+import { rowIdOf } from './trees/fetchTreeFile'
+import { createTreeRunner } from './trees/runTree'
 import { createWaitingServers, type WaitingServers } from './waitingServers'
 
 /**
  * The one queue of uploads and downloads, for all servers. An action skips rows that it does not
  * apply to.
  */
-export interface Transfers extends Pick<TransferList, 'store' | 'find' | 'all' | 'restored'> {
+export interface Transfers
+  extends AddTrees, Pick<TransferList, 'store' | 'find' | 'all' | 'restored'> {
   waitReasons: WaitingServers['reasons']
   noRoomReasons: FullServers['reasons']
   upload: AddUploads
-  /** Queues none of them if other work is changing one. */
+  /** A folder comes as a zip. Queues none of them if other work is changing one. */
   download: (serverId: string, entries: FileEntry[]) => Promise<Transfer[]>
   cancel: (ids: string[]) => Promise<void>
   retry: RetryTransfers
@@ -44,14 +49,11 @@ export function createTransfers(deps: CoreDeps): Transfers {
   const paths = createTransferPaths(deps, list)
   const rowsOf = (ids: string[]) => ids.flatMap((id) => list.find(id) ?? [])
   const waitingServers = createWaitingServers(deps, (serverId) =>
-    list.all().some((row) => row.serverId === serverId && isPending(row)),
+    list.all().some((row) => serverIdsOf(row).includes(serverId) && isPending(row)),
   )
   const fullServers = createFullServers(deps, list)
   const queue = createQueue(deps, { list, waitingServers, fullServers }, perform)
-  const temporaryFolders = createTemporaryFolders(
-    deps,
-    (id) => queue.isRunning(id) || !rowsOf([id]).every(canRemove),
-  )
+  const temporaryFolders = createTemporaryFolders(deps, needsTemporaryFolder)
   const { cleanUpAfter } = startTransferCleanup(deps, {
     list,
     queue,
@@ -60,17 +62,41 @@ export function createTransfers(deps: CoreDeps): Transfers {
   })
   const checkNames = createNameCheck(deps, { list, paths, waitingServers })
   const runDownload = createDownloadRunner(localFiles)
+  const runTree = createTreeRunner(deps, temporaryFolders)
   startCancelChecks(deps, { list, queue, cleanUpAfter })
   startTransferNotices(deps, list)
 
-  function perform(attempt: TransferAttempt): Promise<void> {
-    const { direction, replacement, remotePath } = attempt.transfer
+  /** The id is that of a row, or of one file of a tree. */
+  function needsTemporaryFolder(id: string): boolean {
+    const rowId = rowIdOf(id)
+    const row = list.find(rowId)
+    if (row?.tree && !row.tree.replacements[id]) return false
+    return queue.isRunning(rowId) || (!!row && !canRemove(row))
+  }
+
+  async function addRows(rows: Transfer[]): Promise<Transfer[]> {
+    try {
+      rows.forEach(paths.claim)
+      // The listing may be an old one, so a server has to answer before its rows take slots.
+      rows.flatMap(serverIdsOf).forEach((serverId) => waitingServers.add(serverId, null))
+      await list.add(rows)
+      return rows
+    } catch (error) {
+      rows.forEach(paths.release)
+      throw error
+    }
+  }
+
+  async function perform(attempt: TransferAttempt): Promise<void> {
+    const { direction, replacement, remotePath, tree } = attempt.transfer
+    if (tree) return runTree(attempt, tree)
     if (direction === 'down') return runDownload(attempt)
     if (replacement) return runReplacement(attempt, replacement, temporaryFolders)
-    return runUpload(attempt, remotePath)
+    await runUpload(attempt, remotePath)
   }
 
   return {
+    ...createAddTrees(deps, { list, paths, addRows }),
     store: list.store,
     find: list.find,
     all: list.all,
@@ -95,16 +121,7 @@ export function createTransfers(deps: CoreDeps): Transfers {
           mtime,
         }),
       )
-      try {
-        rows.forEach(paths.claim)
-        // The listing may be an old one, so the server has to answer before its rows take slots.
-        waitingServers.add(serverId, null)
-        await list.add(rows)
-        return rows
-      } catch (error) {
-        rows.forEach(paths.release)
-        throw error
-      }
+      return addRows(rows)
     },
 
     async cancel(ids) {

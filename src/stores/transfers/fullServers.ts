@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { NasError } from '@/lib/api/nasError'
 import { laneOf } from '@/lib/transfers/scheduling'
 import { isPending } from '@/lib/transfers/transfer'
+import { receiverIdOf } from '@/lib/transfers/trees/tree'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { Transfer } from '@/types/transfers'
 
@@ -31,7 +32,7 @@ export function createFullServers(deps: CoreDeps, list: TransferList): FullServe
 
   function publish(): void {
     const entries = [...refusalsByLane.values()].map(({ upload, reason }) => [
-      upload.serverId,
+      receiverIdOf(upload),
       reason,
     ])
     reasons.setState(Object.fromEntries(entries), true)
@@ -45,7 +46,7 @@ export function createFullServers(deps: CoreDeps, list: TransferList): FullServe
     }
   }
 
-  connections.onRetry((serverId) => releaseWhere((refused) => refused.serverId === serverId))
+  connections.onRetry((serverId) => releaseWhere((refused) => receiverIdOf(refused) === serverId))
   // Cancelling the file that did not fit, or picking more, is also worth another try.
   list.onChange((changed) =>
     releaseWhere(({ id, serverId }) => {
@@ -63,7 +64,7 @@ export function createFullServers(deps: CoreDeps, list: TransferList): FullServe
       refusalsByLane.set(laneOf(upload), { upload, reason })
       publish()
       toasts.showFailure(
-        `Uploads to ${servers.find(upload.serverId)?.name} are waiting. ${reason.message}`,
+        `Uploads to ${servers.find(receiverIdOf(upload))?.name} are waiting. ${reason.message}`,
       )
     },
   }

@@ -1,13 +1,21 @@
 import { isServerBusy, isServerFull, isTransient, NasError } from '@/lib/api/nasError'
 import { createEmitter, type Emitter } from '@/lib/emitter'
 import { errorCodeOf } from '@/lib/errorCodes'
-import { createLanes, createRetryBudget, hasSlotFor } from '@/lib/transfers/scheduling'
+import {
+  createLanes,
+  createRetryBudget,
+  hasSlotFor,
+  mayStartTree,
+} from '@/lib/transfers/scheduling'
 import { createSpeedMeter } from '@/lib/transfers/speedMeter'
+import { reasonOf, TargetError } from '@/lib/transfers/trees/targetError'
+import { receiverIdOf, serverIdsOf } from '@/lib/transfers/trees/tree'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { Transfer } from '@/types/transfers'
 
+import { createFileSlots } from './fileSlots'
 import type { FullServers } from './fullServers'
-import { clientUnlessStopped, type TransferAttempt } from './transferAttempt'
+import { clientUnlessStopped, type SlotWork, type TransferAttempt } from './transferAttempt'
 import type { TransferList } from './transferList'
 import type { WaitingServers } from './waitingServers'
 
@@ -41,25 +49,37 @@ export function createQueue(
       ? transfer
       : null
   })
+  const fileSlots = createFileSlots(hasSlot)
   let isKeptAwake = false
 
   function mayStart(transfer: Transfer): boolean {
-    const { serverId } = transfer
-    if (lifecycle.signal.aborted || waitingServers.has(serverId)) return false
-    const others = [...idsWithSlot]
+    if (lifecycle.signal.aborted || serverIdsOf(transfer).some(waitingServers.has)) return false
+    if (fullServers.holds(transfer)) return false
+    if (!transfer.tree) return hasSlot(transfer)
+    const runningTrees = runningRows().filter(({ tree }) => tree)
+    return mayStartTree(transfer, runningTrees)
+  }
+
+  function runningRows(): Transfer[] {
+    return [...idsWithSlot]
       .flatMap((id) => list.find(id) ?? [])
       .filter(({ state }) => state === 'running')
+  }
+
+  function hasSlot(transfer: Transfer): boolean {
+    const { serverId } = transfer
+    const others = [...runningRows().filter(({ tree }) => !tree), ...fileSlots.holders()]
     // A server that was busy gets one file at a time, until it has taken one.
     const isOnTrial =
       waitingServers.wasBusy(serverId) && others.some((other) => other.serverId === serverId)
-    if (isOnTrial || fullServers.holds(transfer)) return false
-    return hasSlotFor(transfer, others, services.fileTransport)
+    return !isOnTrial && hasSlotFor(transfer, others, services.fileTransport)
   }
 
   function fillSlots(): void {
     for (let next = lanes.take(mayStart); next; next = lanes.take(mayStart)) {
       tryOnce(next).catch(toasts.showError)
     }
+    fileSlots.fill()
     keepAwake(running.size > 0 && !lifecycle.signal.aborted)
   }
 
@@ -83,13 +103,28 @@ export function createQueue(
     waitingServers.noteSuccess(serverId)
   }
 
+  async function runInSlot(file: Transfer, signal: AbortSignal, work: SlotWork): Promise<void> {
+    function releaseSlot(): void {
+      fileSlots.release(file)
+      fillSlots()
+    }
+    try {
+      await fileSlots.take(file, signal)
+      await work(releaseSlot)
+      waitingServers.noteSuccess(file.serverId)
+    } finally {
+      releaseSlot()
+    }
+  }
+
   async function tryOnce(transfer: Transfer): Promise<void> {
     const { id } = transfer
     const controller = new AbortController()
     running.set(id, controller)
     idsWithSlot.add(id)
-    const attempt = {
+    const attempt: TransferAttempt = {
       ...createAttempt(deps, list, transfer, controller.signal),
+      inSlot: (file, work) => runInSlot(file, controller.signal, work),
       releaseSlot() {
         idsWithSlot.delete(id)
         fillSlots()
@@ -112,10 +147,11 @@ export function createQueue(
     if (!lifecycle.signal.aborted) endedAttempts.emit(transfer)
   }
 
-  function changesAfterError(id: string, error: unknown): Partial<Transfer> {
+  function changesAfterError(id: string, thrown: unknown): Partial<Transfer> {
     const transfer = list.find(id)
     if (transfer?.state !== 'running') return {}
-    const { serverId, bytesDone } = transfer
+    const error = reasonOf(thrown)
+    const serverId = thrown instanceof TargetError ? receiverIdOf(transfer) : transfer.serverId
     if (isServerBusy(error)) {
       waitingServers.add(serverId, error)
       return { state: 'queued' }
@@ -127,10 +163,11 @@ export function createQueue(
     }
     // The NAS may have replaced the file whatever the error was, so the next try has to look.
     const mayBeDone = !!transfer.replacement?.isSwapping
-    if ((isTransient(error) || mayBeDone) && retryBudget.allowsAnotherTry(id, bytesDone)) {
+    if ((isTransient(error) || mayBeDone) && retryBudget.allowsAnotherTry(id, transfer.bytesDone)) {
       waitingServers.add(serverId, error instanceof NasError ? error : null)
       return { state: 'queued' }
     }
+    deps.diagnostics.recordUnexpected(error)
     return { state: 'failed', error: mayBeDone ? 'notReported' : errorCodeOf(error) }
   }
 
@@ -168,7 +205,7 @@ function createAttempt(
   list: TransferList,
   transfer: Transfer,
   signal: AbortSignal,
-): Omit<TransferAttempt, 'releaseSlot'> {
+): Omit<TransferAttempt, 'releaseSlot' | 'inSlot'> {
   const { id, serverId } = transfer
   const measureSpeed = createSpeedMeter(deps.services.clock.now)
   return {

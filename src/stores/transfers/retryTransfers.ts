@@ -29,7 +29,8 @@ export function createRetry(deps: CoreDeps, { list, paths, checkNames }: Parts):
   function requeued(row: Transfer): Transfer {
     const replacement =
       row.replacement && newReplacement(row.replacement.oldVersion, deps.services.createId())
-    return { ...row, state: 'queued', error: null, bytesDone: 0, replacement }
+    const tree = row.tree && { ...row.tree, replacements: {} }
+    return { ...row, state: 'queued', error: null, bytesDone: 0, replacement, tree }
   }
 
   /** The rows that the guard refuses stay as they are. */

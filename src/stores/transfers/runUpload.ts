@@ -9,19 +9,21 @@ import type { Transfer } from '@/types/transfers'
 import { prepareSource } from './stagedFiles'
 import type { TransferAttempt } from './transferAttempt'
 
-/** Sees to it that the file is at `path`, and sends it only if it is not there already. */
-export async function runUpload(attempt: TransferAttempt, path: string): Promise<void> {
+/** Sees to it that the file is at `path`. Resolves to false if it was there already. */
+export async function runUpload(attempt: TransferAttempt, path: string): Promise<boolean> {
   const { deps, transfer, nas, signal, onProgress } = attempt
   // Asking first also keeps a large file from being sent on a session that has ended.
   const shouldAskFirst = transfer.wasStarted || isLarge(transfer)
-  if (shouldAskFirst && (await hasArrived(attempt, path))) return
+  if (shouldAskFirst && (await hasArrived(attempt, path))) return false
 
   try {
     const options = { fileName: nameOf(path), mtime: transfer.mtime, signal, onProgress }
     await nas().upload(await prepareSource(deps.services, transfer), parentOf(path), options)
+    return true
   } catch (error) {
     // The phone can send a request twice by itself.
     if (!hasKind(error, 'alreadyExists') || !(await hasArrived(attempt, path))) throw error
+    return false
   }
 }
 

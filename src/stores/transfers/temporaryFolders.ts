@@ -5,17 +5,22 @@ import { describeError } from '@/lib/errors'
 import { nameOf, parentOf } from '@/lib/files/paths'
 import type { CoreDeps } from '@/stores/coreDeps'
 import { readWithRetry } from '@/stores/servers/serverBackoff'
+import type { ServerPath } from '@/types/files'
 
 import { awaitJob, clientUnlessStopped } from './transferAttempt'
+
+const NO_TRANSFER = ''
 
 const folderSchema = v.object({ transferId: v.string(), serverId: v.string(), path: v.string() })
 
 type TemporaryFolder = v.InferOutput<typeof folderSchema>
 
-/** Remembers each folder that a replacing upload makes on a NAS, until it has been deleted. */
+/** Remembers each folder that a transfer makes on a NAS, until it has been deleted. */
 export interface TemporaryFolders {
   /** Call it before the folder is made. */
   add: (folder: TemporaryFolder) => Promise<void>
+  /** For a folder that `work` makes, and that is not needed afterwards or after a restart. */
+  keepDuring: <Result>(folder: ServerPath, work: () => Promise<Result>) => Promise<Result>
   /** Starts to delete those that no transfer needs any longer. */
   deleteUnused: () => void
 }
@@ -26,6 +31,7 @@ export function createTemporaryFolders(
 ): TemporaryFolders {
   const { storageRegistry, lifecycle, toasts, servers, connections, folderChanges } = deps
   const folders = new Map<string, TemporaryFolder>()
+  const inUse = new Set<string>()
   const beingDeleted = new Set<string>()
   const failedToDelete = new Set<string>()
   const stored = storageRegistry.register({
@@ -37,6 +43,11 @@ export function createTemporaryFolders(
     onLoad: (list) => list.forEach((folder) => folders.set(folder.path, folder)),
   })
   const save = () => stored.save([...folders.values()])
+
+  function add(folder: TemporaryFolder): Promise<void> {
+    folders.set(folder.path, folder)
+    return save()
+  }
 
   async function exists({ serverId, path }: TemporaryFolder): Promise<boolean> {
     const [entry] = await clientUnlessStopped(deps, serverId).lookUp([path])
@@ -82,7 +93,8 @@ export function createTemporaryFolders(
   function deleteUnused(): void {
     for (const folder of folders.values()) {
       const { path, transferId } = folder
-      const isDue = !beingDeleted.has(path) && !failedToDelete.has(path) && !isNeededBy(transferId)
+      const isNeeded = inUse.has(path) || isNeededBy(transferId)
+      const isDue = !isNeeded && !beingDeleted.has(path) && !failedToDelete.has(path)
       if (isDue) deleteOrReport(folder).catch(toasts.showError)
     }
   }
@@ -96,9 +108,16 @@ export function createTemporaryFolders(
 
   return {
     deleteUnused,
-    add(folder) {
-      folders.set(folder.path, folder)
-      return save()
+    add,
+    async keepDuring(folder, work) {
+      inUse.add(folder.path)
+      try {
+        await add({ ...folder, transferId: NO_TRANSFER })
+        return await work()
+      } finally {
+        inUse.delete(folder.path)
+        deleteUnused()
+      }
     },
   }
 }

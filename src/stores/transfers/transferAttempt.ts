@@ -5,6 +5,8 @@ import type { NasClient } from '@/types/nasClient'
 import type { BackgroundJob } from '@/types/nasJobs'
 import type { Transfer, TransferOptions } from '@/types/transfers'
 
+export type SlotWork = (releaseSlot: () => void) => Promise<unknown>
+
 /** One try at a transfer. It can be cut short anywhere, so the next one looks at what is done. */
 export interface TransferAttempt extends Required<TransferOptions> {
   deps: CoreDeps
@@ -15,6 +17,8 @@ export interface TransferAttempt extends Required<TransferOptions> {
   patch: (changes: Partial<Transfer>) => Promise<void>
   /** Lets the next transfer start, when this one has no more bytes to move. */
   releaseSlot: () => void
+  /** Runs the work for one file of a tree, once the queue has a slot for that file. */
+  inSlot: (file: Transfer, work: SlotWork) => Promise<void>
 }
 
 /** Call it before each request. It throws once the app has stopped, so that nothing more is sent. */

@@ -3,6 +3,7 @@ import pLimit from 'p-limit'
 
 import { SCRATCH_FOLDER, WORKING_FOLDERS, workingFolderOf } from '@/lib/transfers/localPaths'
 import { downloadedFileOf, isCancelUnconfirmed, isLarge, isPending } from '@/lib/transfers/transfer'
+import { serverIdsOf } from '@/lib/transfers/trees/tree'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { Transfer } from '@/types/transfers'
 
@@ -67,13 +68,16 @@ export function startTransferCleanup(
    */
   function afterTry(transfer: Transfer): void {
     const isBusy = list.store.getState().counts.running > 0
-    if (isBusy && !isLarge(transfer) && !transfer.replacement) idsToClean.add(transfer.id)
+    if (isBusy && !isLarge(transfer) && !transfer.replacement && !transfer.tree)
+      idsToClean.add(transfer.id)
     else cleanUpAfter([transfer])
   }
 
   /** A finished download stays, since on Android its row is the only way to its file. */
   async function purge(isGone: (serverId: string) => boolean): Promise<void> {
-    const orphans = list.all().filter((row) => isGone(row.serverId) && !downloadedFileOf(row))
+    const orphans = list
+      .all()
+      .filter((row) => serverIdsOf(row).some(isGone) && !downloadedFileOf(row))
     if (orphans.length > 0) await list.remove(orphans)
   }
 
@@ -90,9 +94,7 @@ export function startTransferCleanup(
     if (lifecycle.signal.aborted) return
     const pending = list.all().filter(isPending)
     // Each server answers once before its rows start, so that a dead one takes no slot.
-    uniq(pending.map(({ serverId }) => serverId)).forEach((serverId) =>
-      waitingServers.add(serverId, null),
-    )
+    uniq(pending.flatMap(serverIdsOf)).forEach((serverId) => waitingServers.add(serverId, null))
     const updated = list.update([
       ...pending.map(checkedAgainstDisk),
       ...list.all().filter(isCancelUnconfirmed),

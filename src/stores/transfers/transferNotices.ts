@@ -2,6 +2,7 @@ import { parentOf } from '@/lib/files/paths'
 import { describeEndedTransfers } from '@/lib/transfers/describeTransfer'
 import { isPending } from '@/lib/transfers/transfer'
 import type { CoreDeps } from '@/stores/coreDeps'
+import type { ServerPath } from '@/types/files'
 import type { Transfer } from '@/types/transfers'
 
 import type { TransferList } from './transferList'
@@ -9,15 +10,15 @@ import type { TransferList } from './transferList'
 // A folder that receives many files is listed again once in this time, not once for each.
 const REFRESH_MS = 1000
 
-/** Refreshes the folders that uploads arrive in, and says how things went when the queue is empty. */
+/** Refreshes the folders that transfers change, and says how things went when the queue is empty. */
 export function startTransferNotices(deps: CoreDeps, list: TransferList): void {
   const { services, lifecycle, toasts, folderChanges } = deps
   const dueForRefresh = new Set<string>()
   const runningIds = new Set<string>()
   const ended = new Map<string, Transfer>()
 
-  async function refreshSoon({ serverId, remotePath }: Transfer): Promise<void> {
-    const path = parentOf(remotePath)
+  async function refreshSoon(serverId: string, changedItem: string): Promise<void> {
+    const path = parentOf(changedItem)
     if (dueForRefresh.has(serverId + path)) return
     dueForRefresh.add(serverId + path)
     await services.clock.wait(REFRESH_MS, lifecycle.signal)
@@ -26,13 +27,15 @@ export function startTransferNotices(deps: CoreDeps, list: TransferList): void {
   }
 
   function note(transfer: Transfer): void {
-    const { id, direction, state } = transfer
+    const { id, state } = transfer
     // A row that fails without having run was refused at a tap, which has had its own answer.
     const hasRun = !isPending(transfer) && runningIds.delete(id)
     if (state === 'running') runningIds.add(id)
     if (state === 'done' || (state === 'failed' && hasRun)) ended.set(id, transfer)
     else ended.delete(id)
-    if (state === 'done' && direction === 'up') refreshSoon(transfer).catch(toasts.showError)
+    if (state !== 'done') return
+    for (const { serverId, path } of itemsChangedBy(transfer))
+      refreshSoon(serverId, path).catch(toasts.showError)
   }
 
   list.onChange((transfers) => {
@@ -44,4 +47,10 @@ export function startTransferNotices(deps: CoreDeps, list: TransferList): void {
     show(describeEndedTransfers(rows))
     ended.clear()
   })
+}
+
+function itemsChangedBy({ serverId, remotePath, direction, tree }: Transfer): ServerPath[] {
+  const item = { serverId, path: remotePath }
+  if (tree?.target) return tree.target.isMove ? [tree.target, item] : [tree.target]
+  return direction === 'up' ? [item] : []
 }

@@ -25,13 +25,16 @@ export function createTransferPaths(
   { lifecycle, pathGuard }: CoreDeps,
   list: TransferList,
 ): TransferPaths {
-  const release = ({ id }: Transfer) => pathGuard.release(id)
+  const hold = (row: Transfer) =>
+    pathUsesOf(row).forEach((use, workId) => pathGuard.hold(workId, use))
+  const release = (row: Transfer) =>
+    pathUsesOf(row).forEach((_use, workId) => pathGuard.release(workId))
   const holderOf = ({ serverId, path }: ServerPath) =>
     pathGuard.findConflict({ serverId, kind: 'transfer', reads: [], changes: [path] })?.workId
 
   function follow(transfers: Transfer[]): void {
     for (const row of transfers) {
-      if (isPending(row) || isStoppingSwap(row)) pathGuard.hold(row.id, pathUseOf(row))
+      if (isPending(row) || isStoppingSwap(row)) hold(row)
       else release(row)
     }
   }
@@ -41,7 +44,14 @@ export function createTransferPaths(
   list.onRemove((transfers) => transfers.forEach(release))
 
   return {
-    claim: (transfer) => pathGuard.claim(transfer.id, pathUseOf(transfer)),
+    claim(transfer) {
+      try {
+        pathUsesOf(transfer).forEach((use, workId) => pathGuard.claim(workId, use))
+      } catch (error) {
+        release(transfer)
+        throw error
+      }
+    },
     release,
     holderOf,
     isFolderInUse: ({ serverId, path }) =>
@@ -49,8 +59,16 @@ export function createTransferPaths(
   }
 }
 
-function pathUseOf({ serverId, direction, remotePath }: Transfer): PathUse {
-  return direction === 'down'
-    ? { serverId, kind: 'transfer', reads: [remotePath], changes: [] }
-    : { serverId, kind: 'transfer', reads: [], changes: [remotePath] }
+/** By work id. The guard holds one server's paths under each, so a target has an id of its own. */
+function pathUsesOf({ id, serverId, direction, remotePath, tree }: Transfer): Map<string, PathUse> {
+  const isChanged = direction === 'up' || tree?.target?.isMove
+  const uses = new Map([
+    [id, pathUseOf({ serverId, path: remotePath }, isChanged ? 'changes' : 'reads')],
+  ])
+  if (tree?.target) uses.set(`${id} target`, pathUseOf(tree.target, 'changes'))
+  return uses
+}
+
+function pathUseOf({ serverId, path }: ServerPath, access: 'reads' | 'changes'): PathUse {
+  return { serverId, kind: 'transfer', reads: [], changes: [], [access]: [path] }
 }

@@ -25,14 +25,29 @@ async function openOfficeDocs() {
   await screen.findByText('a.txt')
 }
 
-test("Paste is not offered on another server than the clipboard's", async () => {
-  await openHomeBesideOffice()
+async function cutAndPasteOnOffice() {
   await chooseFromMenu('a.txt', 'Cut')
-  await screen.findByRole('button', { name: 'Paste' })
-
   await openOfficeDocs()
+  await tap('Paste')
+}
 
-  expect(screen.queryByRole('button', { name: 'Paste' })).toBeNull()
+test('Paste on another server first gives the size, and says that it passes through the phone', async () => {
+  await openHomeBesideOffice()
+
+  await cutAndPasteOnOffice()
+
+  expect(await screen.findByText('4 B in 1 file')).toBeOnTheScreen()
+  expect(screen.getByText(/pass through this phone/)).toBeOnTheScreen()
+})
+
+test('a file that is moved from another server appears in the open folder', async () => {
+  await openHomeBesideOffice()
+  await cutAndPasteOnOffice()
+
+  await tap('Move')
+  await tap('Keep both')
+
+  expect(await screen.findByText('a (2).txt')).toBeOnTheScreen()
 })
 
 test('a delete that failed offline runs on neither server once the network is back', async () => {

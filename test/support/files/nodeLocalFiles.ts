@@ -40,12 +40,14 @@ export function createNodeLocalFiles(freeBytes: () => number): NodeLocalFiles {
       const stats = fs.statSync(realPath(uri), { throwIfNoEntry: false })
       return stats?.isFile() ? stats.size : null
     },
+    modifiedAt: (path) => fs.statSync(realPath(path), { throwIfNoEntry: false })?.mtimeMs ?? null,
     namesIn: (folder) => (exists(folder) ? fs.readdirSync(realPath(folder)).sort() : []),
     readText: (uri) => fs.promises.readFile(realPath(uri), 'utf8'),
     readBytes: (path, start, length) =>
       buffer(fs.createReadStream(realPath(path), { start, end: start + length - 1 })),
     writeText: (path, text) => fs.writeFileSync(writablePath(path), text),
     writeBytes: (path, bytes) => fs.writeFileSync(writablePath(path), bytes),
+    makeFolder: (path) => void fs.mkdirSync(realPath(path), { recursive: true }),
     copy: async (from, to) => fs.copyFileSync(realPath(from), freePath(to)),
     move: async (from, to) => fs.renameSync(realPath(from), freePath(to)),
     remove: (path) => fs.rmSync(realPath(path), { recursive: true, force: true }),

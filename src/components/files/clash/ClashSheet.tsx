@@ -19,6 +19,7 @@ const LABELS: Record<NameClashChoice, string> = {
   keepBoth: 'Keep both',
   newFolder: 'Into a new folder',
   skip: 'Skip',
+  merge: 'Merge',
   replace: 'Replace',
 }
 

@@ -12,6 +12,8 @@ import { createSessions } from './core/sessions'
 import { type AskForCode, createSignIn, type LoginRation, signOut } from './core/signIn'
 import { type ConnectionListener, createTransport } from './core/transport'
 import { createDownloadStationCalls } from './downloadStation/downloadStationCalls'
+import { readMd5 } from './fileStation/checksum'
+import { deleteOne } from './fileStation/deleteOne'
 import { measureFolder, readDetails } from './fileStation/details'
 import { createDownloader } from './fileStation/download'
 import { addFavourite, listFavourites, removeFavourite } from './fileStation/favourites'
@@ -75,12 +77,14 @@ export function createNasClient({
     fetchThumbnail: (path, save) => fetchThumbnail(dsm, path, save),
     readDetails: (path) => readDetails(dsm, path),
     measureFolder: (path, pause) => measureFolder(dsm, path, pause),
+    readMd5: (path, pause) => readMd5(dsm, path, pause),
     listArchive: (path, password) => listArchive(dsm, path, password),
 
     rename: (path, newName) => rename(dsm, path, newName),
     renameMany: (renames) => renameMany(dsm, renames),
     createFolder: (parent, name) => createFolder(dsm, parent, name),
     ensureFolder: (path) => makeFolder(dsm, path, { withParents: true }),
+    deleteOne: (path) => deleteOne(dsm, path),
     startJob: (kind, paths, options = {}) => startJob(dsm, kind, paths, options),
     jobStatus: (id) => jobStatus(dsm, id),
     stopJob: (id) => stopJob(dsm, id),

@@ -13,6 +13,7 @@ export const API_VERSIONS = {
   'SYNO.FileStation.Favorite': 2,
   'SYNO.FileStation.Info': 2,
   'SYNO.FileStation.List': 2,
+  'SYNO.FileStation.MD5': 2,
   'SYNO.FileStation.Rename': 2,
   'SYNO.FileStation.Search': 2,
   'SYNO.FileStation.Sharing': 3,

@@ -1,0 +1,37 @@
+import { appError } from '@/lib/errorCodes'
+import { notFoundError } from '@/lib/files/fileErrors'
+import { createRetryBudget } from '@/lib/transfers/scheduling'
+import type { CoreDeps } from '@/stores/coreDeps'
+import type { TemporaryFolders } from '@/stores/transfers/temporaryFolders'
+import type { TransferAttempt } from '@/stores/transfers/transferAttempt'
+import type { Tree } from '@/types/trees'
+
+import { createAcrossAttempt } from './acrossAttempt'
+import { createPhoneReceivers } from './phoneReceiver'
+import { createServerReceivers } from './serverReceiver'
+import { createTreeAttempt } from './treeAttempt'
+import { walkTree } from './walkTree'
+
+export function createTreeRunner(
+  deps: CoreDeps,
+  temporaryFolders: TemporaryFolders,
+): (attempt: TransferAttempt, tree: Tree) => Promise<void> {
+  const toPhone = createPhoneReceivers(deps)
+  const toServer = createServerReceivers(deps, temporaryFolders)
+  const retryBudget = createRetryBudget()
+  deps.connections.onRetry(retryBudget.renew)
+
+  return async (rowAttempt, tree) => {
+    const { remotePath, isFolder } = rowAttempt.transfer
+    const [root] = await rowAttempt.nas().lookUp([remotePath])
+    if (!root && tree.isRemovingRoot) return
+    if (!root) throw notFoundError()
+    if (root.isDir !== isFolder) throw appError('sourceChanged')
+
+    const attempt = createTreeAttempt(rowAttempt, { ...tree, isRemovingRoot: false })
+    const receiver = tree.target
+      ? toServer(createAcrossAttempt(attempt, tree.target))
+      : await toPhone(attempt)
+    await walkTree(attempt, root, receiver, retryBudget)
+  }
+}

@@ -1,0 +1,113 @@
+import { once } from 'es-toolkit'
+
+import { appError } from '@/lib/errorCodes'
+import { childPath, parentOf } from '@/lib/files/paths'
+import { versionOf } from '@/lib/transfers/fileChecks'
+import { newReplacement } from '@/lib/transfers/transfer'
+import type { CoreDeps } from '@/stores/coreDeps'
+import type { TemporaryFolders } from '@/stores/transfers/temporaryFolders'
+import type { FileEntry } from '@/types/files'
+import type { Replacement } from '@/types/transfers'
+
+import type { AcrossAttempt } from './acrossAttempt'
+import { createChecksums } from './checksums'
+import { createPhoneRoom, FILES_ON_PHONE } from './phoneRoom'
+import { removeBadCopy, removeSourceFile, removeSourceFolder } from './removeSource'
+import { createFileSender, uploadIdOf } from './sendTreeFile'
+import type { Receiver } from './treeAttempt'
+
+export function createServerReceivers(
+  deps: CoreDeps,
+  temporaryFolders: TemporaryFolders,
+): (attempt: AcrossAttempt) => Receiver {
+  const withRoom = createPhoneRoom(deps.services.localFiles)
+  const readChecksum = createChecksums(deps)
+
+  return (attempt) => {
+    const { transfer, target, targetPathOf, atTarget, note } = attempt
+    const sendFile = createFileSender(attempt, { temporaryFolders, withRoom })
+    const lookUpCopies = (files: FileEntry[]) =>
+      atTarget((client) => client.lookUp(files.map(({ path }) => targetPathOf(path))))
+
+    /** Resolves to the copy, or to null if Merge skips the file. */
+    async function copyFile(
+      file: FileEntry,
+      existing: FileEntry | null,
+      onProgress: (bytes: number) => void,
+    ): Promise<FileEntry | null> {
+      const begun = attempt.tree().replacements[uploadIdOf(attempt, file)]
+      if (existing && !begun && versionOf(existing) === versionOf(file)) return existing
+      if (existing && target.clash?.choice === 'merge') return null
+
+      await sendFile(file, begun ?? (existing && replacementFor(attempt, existing)), onProgress)
+      const [copy] = await lookUpCopies([file])
+      if (copy?.size === file.size) return copy
+      if (copy) await removeBadCopy(attempt, file)
+      throw appError('copyDiffers')
+    }
+
+    return {
+      filesAtOnce: FILES_ON_PHONE,
+
+      async makeFolder(folder) {
+        const path = await atTarget((client) => client.ensureFolder(targetPathOf(folder)))
+        deps.folderChanges.emit({ serverId: target.serverId, path: parentOf(path) })
+      },
+
+      async prepare(files, isWhole) {
+        const found = await lookUpCopies(files)
+        const namesakes = new Map(files.map((file, index) => [file, found[index]]))
+        const isOneFolder = once(() =>
+          isMountedOnBoth(attempt, parentOf(files[0].path), temporaryFolders),
+        )
+
+        return async (file, onProgress) => {
+          const existing = namesakes.get(file) ?? null
+          const copy = await copyFile(file, existing, onProgress)
+          if (!copy) return note('namesSkipped')
+          if (!target.isMove || !isWhole) return
+          if (!attempt.areTwoMachines()) return note('mayBeOneNas')
+          if (target.clash && copy === existing && (await isOneFolder())) return note('oneFolder')
+          await removeSourceFile(attempt, { file, copy }, readChecksum)
+        }
+      },
+
+      async finishFolder(folder) {
+        deps.folderChanges.emit({ serverId: target.serverId, path: targetPathOf(folder) })
+        if (!target.isMove) return
+        await removeSourceFolder(attempt, folder)
+        deps.folderChanges.emit({ serverId: transfer.serverId, path: folder })
+      },
+    }
+  }
+}
+
+/** Replace covers every file in a folder, but of a single file only the version that it showed. */
+function replacementFor(attempt: AcrossAttempt, existing: FileEntry): Replacement {
+  const { deps, transfer, target } = attempt
+  const oldVersion = versionOf(existing)
+  const isAgreed =
+    target.clash?.choice === 'replace' &&
+    (transfer.isFolder || target.clash.oldVersion === oldVersion)
+  if (!isAgreed || existing.isDir || !attempt.areTwoMachines()) throw appError('arrivedMeanwhile')
+  return newReplacement(oldVersion, deps.services.createId())
+}
+
+/**
+ * One NAS can mount a folder of another. A file that is on both already may then be a single file,
+ * whose checksums agree, and deleting its source would delete it. A new folder shows whether it is.
+ */
+function isMountedOnBoth(
+  { deps, transfer, target, targetPathOf, nas, atTarget }: AcrossAttempt,
+  sourceFolder: string,
+  temporaryFolders: TemporaryFolders,
+): Promise<boolean> {
+  const name = `.farbay-${deps.services.createId()}`
+  const folder = transfer.isFolder ? targetPathOf(sourceFolder) : parentOf(target.path)
+  const place = { serverId: target.serverId, path: childPath(folder, name) }
+  return temporaryFolders.keepDuring(place, async () => {
+    await atTarget((client) => client.createFolder(folder, name))
+    const [seenAtSource] = await nas().lookUp([childPath(sourceFolder, name)])
+    return seenAtSource !== null
+  })
+}
