@@ -42,6 +42,7 @@ export async function takeStep(run: JobRun, step: Step): Promise<StepEnd> {
         return await runBatch(run, step)
     }
   } catch (error) {
+    run.deps.diagnostics.recordUnexpected(error)
     return endWith(step, outcomeFromError(error))
   }
 }
