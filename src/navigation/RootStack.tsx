@@ -10,6 +10,7 @@ import SearchScreen from '@/screens/SearchScreen'
 import ServerFormScreen from '@/screens/ServerFormScreen'
 import ServerListScreen from '@/screens/ServerListScreen'
 import SharedLinksScreen from '@/screens/SharedLinksScreen'
+import ShownFolderScreen from '@/screens/ShownFolderScreen'
 import TaskScreen from '@/screens/TaskScreen'
 import TransfersScreen from '@/screens/TransfersScreen'
 import type { RootRoutes } from '@/types/navigation'
@@ -39,6 +40,7 @@ export default function RootStack() {
       <Stack.Screen name="Transfers" component={TransfersScreen} />
       <Stack.Screen name="Task" component={TaskScreen} />
       <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="ShownFolder" component={ShownFolderScreen} />
       <Stack.Screen name="SharedLinks" component={SharedLinksScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen

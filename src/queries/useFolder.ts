@@ -25,6 +25,7 @@ export interface FolderListing {
   unreadableCount: number
   error: Error | null
   hasMore: boolean
+  isFetching: boolean
   loadMore: () => void
   refresh: () => Promise<unknown>
 }
@@ -101,6 +102,7 @@ export function useFolder(folder: ServerPath, options: Options = {}): FolderList
     unreadableCount: sumBy(data?.pages ?? [], (page) => page.unreadableCount),
     error,
     hasMore: hasNextPage,
+    isFetching,
     loadMore: () => setReachedEnd(end),
     refresh: refetch,
   }

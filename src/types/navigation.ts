@@ -24,6 +24,7 @@ export type RootRoutes = {
   Preview: { serverId: string; entry: FileEntry }
   Music: undefined
   Search: ServerPath
+  ShownFolder: ServerPath & { markedPath?: string }
   SharedLinks: { serverId: string }
   About: undefined
 }

@@ -25,9 +25,10 @@ async function searchFor(text) {
 }
 
 async function findLakes() {
-  await openSearch()
+  const nas = await openSearch()
   await searchFor('lake')
   await screen.findByText('2 results in “docs”')
+  return nas
 }
 
 test('a search lists what it finds below the current folder', async () => {
@@ -59,6 +60,36 @@ test('a result opens its folder', async () => {
   await chooseFromMenu('Lake.mp4', 'Show in folder')
 
   await waitFor(() => expect(shownNames()).toContain('Tickets.pdf'))
+})
+
+test('Back from that folder returns to the results', async () => {
+  await findLakes()
+  await chooseFromMenu('Lake.mp4', 'Show in folder')
+  await screen.findByText('Tickets.pdf')
+
+  await tap('Back')
+
+  expect(await screen.findByText('2 results in “docs”')).toBeOnTheScreen()
+})
+
+test('Show in folder marks a file that lies pages deep', async () => {
+  const nas = await openSearch()
+  nas.files.fill('/docs/Trips', 1200)
+  await searchFor('tickets')
+  await screen.findByText('1 result in “docs”')
+
+  await chooseFromMenu('Tickets.pdf', 'Show in folder')
+
+  expect(await screen.findByTestId('mark-Tickets.pdf')).toBeOnTheScreen()
+})
+
+test('Show in folder says when the file has gone', async () => {
+  const nas = await findLakes()
+  nas.files.remove('/docs/Trips/Lake.mp4')
+
+  await chooseFromMenu('Lake.mp4', 'Show in folder')
+
+  expect(await screen.findByText('“Lake.mp4” is no longer here.')).toBeOnTheScreen()
 })
 
 test('a deleted result leaves the list', async () => {

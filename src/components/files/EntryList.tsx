@@ -26,6 +26,8 @@ interface Props {
   describe?: (entry: FileEntry) => string
   /** An extra action that comes first in a row's menu. */
   firstActionFor?: (entry: FileEntry) => Action
+  /** The entry at which the list opens. */
+  markedPath?: string
   header?: ReactElement | null
   isLoadingMore: boolean
   refreshControl?: ScrollViewProps['refreshControl']
@@ -38,7 +40,7 @@ const TILE_WIDTH = 185
 const SCREENS_AHEAD = 3
 
 export default function EntryList(props: Props) {
-  const { serverId, entries, selection, describe = describeEntry } = props
+  const { serverId, entries, selection, markedPath, describe = describeEntry } = props
   const { firstActionFor, header, isLoadingMore, refreshControl, onEndReached, onOpen } = props
   const { showMenu } = useDialogs()
   const actionsFor = useEntryActions(serverId)
@@ -46,6 +48,8 @@ export default function EntryList(props: Props) {
   const isGrid = usePrefs((prefs) => prefs.viewMode === 'grid')
   const gridColumns = useGridColumns()
   const Item = isGrid ? FileTile : FileRow
+  const columns = isGrid ? gridColumns : 1
+  const markedIndex = markedPath ? entries.findIndex(({ path }) => path === markedPath) : -1
 
   function openMenu(entry: FileEntry): void {
     const actions = compact([firstActionFor?.(entry), ...actionsFor([entry], selection.clear)])
@@ -62,13 +66,16 @@ export default function EntryList(props: Props) {
           serverId={serverId}
           entry={item}
           detail={describe(item)}
+          isMarked={item.path === markedPath}
           selection={selection}
           checkboxReveal={checkboxReveal}
           onOpen={onOpen}
           onMore={openMenu}
         />
       )}
-      numColumns={isGrid ? gridColumns : 1}
+      numColumns={columns}
+      // One row stays above the marked one, to show that the list does not begin there.
+      initialScrollIndex={markedIndex > columns ? markedIndex - columns : undefined}
       // Keeping the scroll position would hide an entry that a refresh puts above the first row.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}

@@ -11,6 +11,7 @@ import { usePrefs } from '@/context/usePrefs'
 import { useShowFolder } from '@/context/useShowFolder'
 import { hasKind, isConnectionError } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
+import { quoteName } from '@/lib/files/describeEntry'
 import { ROOT } from '@/lib/files/paths'
 import { describeUnreadable } from '@/lib/format'
 import { useFolder } from '@/queries/useFolder'
@@ -19,9 +20,11 @@ import { GUTTER } from '@/theme/metrics'
 import type { FileEntry, ServerPath } from '@/types/files'
 
 import EntryList from './EntryList'
+import { useMarkedEntry } from './useMarkedEntry'
 
 interface Props {
   folder: ServerPath
+  markedPath?: string
   selection: Selection
   onOpen: (entry: FileEntry) => void
 }
@@ -36,22 +39,21 @@ const NO_ENTRIES = {
 }
 
 /** A folder's rows, or its loading, empty or error state. */
-export default function FolderContent({ folder, selection, onOpen }: Props) {
+export default function FolderContent({ folder, markedPath, selection, onOpen }: Props) {
   const order = usePrefs((prefs) => prefs.sortOrder)
   const isVisible = useIsFocused()
-  const { entries, unreadableCount, error, hasMore, loadMore, refresh } = useFolder(folder, {
-    order,
-    isVisible,
-  })
+  const listing = useFolder(folder, { order, isVisible })
+  const { entries, unreadableCount, error, hasMore, loadMore, refresh } = listing
+  const mark = useMarkedEntry(listing, markedPath)
   const refreshControl = usePullToRefresh(refresh)
 
   const hasUsableRows = !!entries?.length && !hasKind(error, 'notFound', 'noPermission')
-  if (error && !hasUsableRows) {
+  if (error && (!hasUsableRows || mark === 'looking')) {
     return (
       <RequestFailed serverId={folder.serverId} title="Could not open this folder" error={error} />
     )
   }
-  if (!entries) return <LoadingState />
+  if (!entries || mark === 'looking') return <LoadingState />
   const gap = describeUnreadable(unreadableCount, 'item')
   if (entries.length === 0 && !gap) {
     const emptyText = folder.path === ROOT ? NO_SHARES : NO_ENTRIES
@@ -63,10 +65,14 @@ export default function FolderContent({ folder, selection, onOpen }: Props) {
         <Banner tone="error" message={describeError(error)} style={styles.error} />
       )}
       {gap && <Banner message={gap} style={styles.error} />}
+      {markedPath && mark === 'missing' && !gap && (
+        <Banner message={`${quoteName(markedPath)} is no longer here.`} style={styles.error} />
+      )}
       <EntryList
         serverId={folder.serverId}
         entries={entries}
         selection={selection}
+        markedPath={markedPath}
         header={folder.path === ROOT ? <RootFavourites serverId={folder.serverId} /> : null}
         isLoadingMore={hasMore && !error}
         refreshControl={refreshControl}

@@ -12,11 +12,12 @@ import JobStrip from '@/components/files/jobs/JobStrip'
 import EntrySelectionBar from '@/components/files/selection/EntrySelectionBar'
 import PasteBar from '@/components/files/selection/PasteBar'
 import { useIsSelecting, useSelection } from '@/components/files/selection/useSelection'
+import { useShowInFolder } from '@/components/files/useShowInFolder'
 import RequestFailed from '@/components/shell/RequestFailed'
-import { useShowFolder } from '@/context/useShowFolder'
+import { useRootNavigation } from '@/context/useRootNavigation'
 import { isConnectionError } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
-import { parentOf, ROOT } from '@/lib/files/paths'
+import { ROOT } from '@/lib/files/paths'
 import { describeUnreadable, joinDetails } from '@/lib/format'
 import {
   describeHit,
@@ -88,18 +89,19 @@ type HitListProps = Omit<ComponentProps<typeof EntryList>, 'onOpen'>
 /** The file list, with each row saying where it lies and offering to go there. */
 function HitList(props: HitListProps) {
   const { serverId } = props
-  const showFolder = useShowFolder()
+  const navigation = useRootNavigation()
+  const show = useShowInFolder()
   const openFile = useOpenFile(serverId)
 
   function open(entry: FileEntry): void {
-    if (entry.isDir) showFolder({ serverId, path: entry.path })
+    if (entry.isDir) navigation.navigate('ShownFolder', { serverId, path: entry.path })
     else openFile(entry)
   }
 
   const showInFolder = ({ path }: FileEntry): Action => ({
     glyph: 'folderOpen',
     label: 'Show in folder',
-    onPress: () => showFolder({ serverId, path: parentOf(path) }),
+    onPress: () => show({ serverId, path }),
   })
 
   return <EntryList {...props} describe={describeHit} firstActionFor={showInFolder} onOpen={open} />

@@ -12,6 +12,8 @@ export interface EntryProps {
   entry: FileEntry
   /** The line under the name. */
   detail: string
+  /** It is the entry that the user asked to be shown. */
+  isMarked?: boolean
   selection: Selection
   checkboxReveal: SharedValue<number>
   onOpen: (entry: FileEntry) => void
