@@ -31,7 +31,7 @@ type SentEntry = OutboxEntry & { attempt: SendAttempt }
  * before the first leaves, and after the last.
  */
 export function createDelivery(deps: CoreDeps, outbox: OutboxEntries, lists: TaskLists): Deliver {
-  const { services, lifecycle, toasts, connections } = deps
+  const { services, lifecycle, diagnostics, toasts, connections } = deps
 
   /** Resolves to null once the link is a task, and otherwise to what stays in the outbox. */
   async function send(entry: SentEntry): Promise<OutboxEntry | null> {
@@ -91,6 +91,7 @@ export function createDelivery(deps: CoreDeps, outbox: OutboxEntries, lists: Tas
           settled.set(entry.id, await send(sent))
         } catch (error) {
           if (isTransient(error)) throw error
+          diagnostics.recordUnexpected(error)
           fail(entry, error)
         }
         // The server has gone. The other links stay queued, rather than become unconfirmed too.
@@ -101,6 +102,7 @@ export function createDelivery(deps: CoreDeps, outbox: OutboxEntries, lists: Tas
     try {
       if (entries.length > 0) await sendAll(await plan())
     } catch (error) {
+      diagnostics.recordUnexpected(error)
       unsettled().forEach((entry) => fail(entry, error))
     }
     if (lifecycle.signal.aborted) throw cancelledError()
