@@ -4,6 +4,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down'
 import Captions from 'lucide-react-native/icons/captions'
+import ChartPie from 'lucide-react-native/icons/chart-pie'
 import Check from 'lucide-react-native/icons/check'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
@@ -137,6 +138,7 @@ export const GLYPHS = {
   skipAhead: FastForward,
   skipBack: Rewind,
   sort: ArrowUpDown,
+  space: ChartPie,
   speed: Gauge,
   star: Star,
   starOff: StarOff,

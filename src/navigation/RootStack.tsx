@@ -11,6 +11,7 @@ import ServerFormScreen from '@/screens/ServerFormScreen'
 import ServerListScreen from '@/screens/ServerListScreen'
 import SharedLinksScreen from '@/screens/SharedLinksScreen'
 import ShownFolderScreen from '@/screens/ShownFolderScreen'
+import SpaceScreen from '@/screens/SpaceScreen'
 import TaskScreen from '@/screens/TaskScreen'
 import TransfersScreen from '@/screens/TransfersScreen'
 import type { RootRoutes } from '@/types/navigation'
@@ -41,6 +42,7 @@ export default function RootStack() {
       <Stack.Screen name="Task" component={TaskScreen} />
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="ShownFolder" component={ShownFolderScreen} />
+      <Stack.Screen name="Space" component={SpaceScreen} />
       <Stack.Screen name="SharedLinks" component={SharedLinksScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen

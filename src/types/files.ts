@@ -10,6 +10,8 @@ export interface FileEntry {
   mtime: number
   /** In lower case and without the dot. Empty for a folder. */
   ext: string
+  /** Only a shared folder has one. */
+  volume?: { name: string; freeBytes: number; totalBytes: number }
 }
 
 export type FileKind =

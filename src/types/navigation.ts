@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native'
 
 import type { FileEntry, ServerPath } from './files'
+import type { SpacePlace } from './space'
 
 export type FilesRoutes = {
   Folder: ServerPath
@@ -25,6 +26,7 @@ export type RootRoutes = {
   Music: undefined
   Search: ServerPath
   ShownFolder: ServerPath & { markedPath?: string }
+  Space: SpacePlace
   SharedLinks: { serverId: string }
   About: undefined
 }

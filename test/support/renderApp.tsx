@@ -1,7 +1,8 @@
 import { render, screen } from '@testing-library/react-native'
 
 import App from '@/App'
-import { segmentsOf } from '@/lib/files/paths'
+import { shownNameOf } from '@/lib/files/describeEntry'
+import { pathWithAncestors } from '@/lib/files/paths'
 
 import { afterTest } from './cleanup'
 import { tap } from './gestures'
@@ -26,6 +27,6 @@ export async function openFolder(
   renderApp(phone)
   await tap(choices.name ?? 'Home')
   await screen.findByRole('tab', { name: 'Files' })
-  for (const name of segmentsOf(path)) await tap(name)
+  for (const step of pathWithAncestors(path).slice(1)) await tap(shownNameOf(step))
   return { phone, serverId }
 }

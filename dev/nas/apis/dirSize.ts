@@ -1,4 +1,5 @@
 import { fileStationApi } from '../endpoints'
+import { segmentsOf } from '../files/fileTree'
 import { totalFileBytes } from '../files/listing'
 import { findReadable, resolvePaths } from '../files/paths'
 import { countOf, status, stop } from '../jobMethods'
@@ -8,9 +9,13 @@ export const dirSizeApi = fileStationApi('DirSize', 2, { start, status, stop })
 
 function start(call: Call): object {
   const { nas } = call
-  // A missing folder counts as an empty one.
-  const paths = resolvePaths(call, 'path').filter((path) => nas.files.exists(path))
-  const found = paths.flatMap((path) => nas.files.walk(path))
+  const isReadable = (path: string) => nas.files.accessTo(path) !== 'none'
+  const isShare = (path: string) => segmentsOf(path).length === 1
+  // A missing or forbidden folder counts as an empty one. A forbidden shared folder gives an error.
+  const paths = resolvePaths(call, 'path').filter(
+    (path) => nas.files.exists(path) && (isReadable(path) || isShare(path)),
+  )
+  const found = paths.flatMap((path) => nas.files.walk(path)).filter(({ path }) => isReadable(path))
   const fileCount = found.filter(({ entry }) => entry.kind === 'file').length
   const askedFolderCount = paths.filter((path) => nas.files.isFolder(path)).length
 

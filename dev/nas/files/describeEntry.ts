@@ -13,7 +13,10 @@ const COMMON_FIELDS: Fields = {
     uid: account.uid,
     user: account.username,
   }),
-  real_path: ({ path }) => `/volume1${path}`,
+  real_path({ path }, { nas }) {
+    const { volume = 1 } = nas.files.folder(`/${segmentsOf(path)[0]}`)
+    return `/volume${volume}${path}`
+  },
   time({ entry }) {
     const seconds = toSeconds(entry.modifiedMs)
     const crtime = toSeconds(entry.createdMs ?? entry.modifiedMs)

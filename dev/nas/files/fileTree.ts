@@ -27,6 +27,8 @@ export interface FolderEntry extends BaseEntry {
   /** Sorted listings, kept until the folder changes. */
   listings: Map<string, Entry[]>
   hasRecycleBin?: boolean
+  /** The number of a shared folder's volume, which is 1 unless given. */
+  volume?: number
 }
 
 export type Entry = FileEntry | FolderEntry

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react'
+
 import AppText from './AppText'
 import BottomSheet from './BottomSheet'
 import Button from './Button'
@@ -8,6 +10,8 @@ interface Props {
   confirmLabel: string
   isDestructive?: boolean
   onClose: (confirmed?: true) => void
+  /** Shown above the message. */
+  children?: ReactNode
 }
 
 export default function ConfirmSheet({
@@ -16,6 +20,7 @@ export default function ConfirmSheet({
   confirmLabel,
   isDestructive,
   onClose,
+  children,
 }: Props) {
   const buttons = (
     <>
@@ -29,6 +34,7 @@ export default function ConfirmSheet({
   )
   return (
     <BottomSheet title={title} onDismiss={onClose} footer={buttons}>
+      {children}
       <AppText tone="inkSoft">{message}</AppText>
     </BottomSheet>
   )

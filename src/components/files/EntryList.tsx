@@ -7,7 +7,7 @@ import type { Action } from '@/components/common/ActionSheet'
 import LoadingState from '@/components/common/LoadingState'
 import { useDialogs } from '@/components/common/useDialogs'
 import { usePrefs } from '@/context/usePrefs'
-import { describeEntry } from '@/lib/files/describeEntry'
+import { describeEntry, shownNameOf } from '@/lib/files/describeEntry'
 import type { Selection } from '@/stores/files/selectionStore'
 import { ADD_BUTTON_CLEARANCE } from '@/theme/metrics'
 import { useContentWidth } from '@/theme/useWindowClass'
@@ -53,7 +53,7 @@ export default function EntryList(props: Props) {
 
   function openMenu(entry: FileEntry): void {
     const actions = compact([firstActionFor?.(entry), ...actionsFor([entry], selection.clear)])
-    showMenu({ title: entry.name, actions })
+    showMenu({ title: shownNameOf(entry.path), actions })
   }
 
   return (

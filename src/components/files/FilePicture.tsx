@@ -2,7 +2,9 @@ import { Image } from 'expo-image'
 import type { ReactNode } from 'react'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 
+import Glyph from '@/components/common/Glyph'
 import { fileKindOf } from '@/lib/files/fileKinds'
+import { isShareRecycleBin } from '@/lib/files/recycleBin'
 import { useThumbnail } from '@/queries/useThumbnail'
 import type { FileEntry } from '@/types/files'
 
@@ -18,7 +20,11 @@ interface Props {
 /** An entry's thumbnail where the NAS has one, and otherwise the icon of its kind. */
 export default function FilePicture({ serverId, entry, glyphSize, style }: Props) {
   const kind = fileKindOf(entry)
-  const glyph = <FileGlyph kind={kind} size={glyphSize} />
+  const glyph = isShareRecycleBin(entry.path) ? (
+    <Glyph name="delete" size={glyphSize} tone="inkSoft" />
+  ) : (
+    <FileGlyph kind={kind} size={glyphSize} />
+  )
   const mayHaveThumbnail = kind === 'image' || kind === 'video'
   return (
     <View aria-hidden style={[styles.frame, style]}>

@@ -6,6 +6,7 @@ import EmptyState from '@/components/common/EmptyState'
 import LoadingState from '@/components/common/LoadingState'
 import { usePullToRefresh } from '@/components/common/usePullToRefresh'
 import FavouritesSection from '@/components/favourites/FavouritesSection'
+import RecycleBinBar from '@/components/recycleBin/RecycleBinBar'
 import RequestFailed from '@/components/shell/RequestFailed'
 import { usePrefs } from '@/context/usePrefs'
 import { useShowFolder } from '@/context/useShowFolder'
@@ -13,6 +14,7 @@ import { hasKind, isConnectionError } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
 import { quoteName } from '@/lib/files/describeEntry'
 import { ROOT } from '@/lib/files/paths'
+import { isShareRecycleBin } from '@/lib/files/recycleBin'
 import { describeUnreadable } from '@/lib/format'
 import { useFolder } from '@/queries/useFolder'
 import type { Selection } from '@/stores/files/selectionStore'
@@ -37,6 +39,10 @@ const NO_ENTRIES = {
   title: 'This folder is empty',
   hint: 'Tap + to upload files or to make a folder.',
 }
+const NOTHING_DELETED = {
+  title: 'The recycle bin is empty',
+  hint: 'Items that DSM keeps after a delete show here, and can be restored.',
+}
 
 /** A folder's rows, or its loading, empty or error state. */
 export default function FolderContent({ folder, markedPath, selection, onOpen }: Props) {
@@ -56,7 +62,7 @@ export default function FolderContent({ folder, markedPath, selection, onOpen }:
   if (!entries || mark === 'looking') return <LoadingState />
   const gap = describeUnreadable(unreadableCount, 'item')
   if (entries.length === 0 && !gap) {
-    const emptyText = folder.path === ROOT ? NO_SHARES : NO_ENTRIES
+    const emptyText = emptyTextFor(folder.path)
     return <EmptyState glyph="folderOpen" {...emptyText} refreshControl={refreshControl} />
   }
   return (
@@ -68,6 +74,7 @@ export default function FolderContent({ folder, markedPath, selection, onOpen }:
       {markedPath && mark === 'missing' && !gap && (
         <Banner message={`${quoteName(markedPath)} is no longer here.`} style={styles.error} />
       )}
+      {isShareRecycleBin(folder.path) && <RecycleBinBar bin={folder} />}
       <EntryList
         serverId={folder.serverId}
         entries={entries}
@@ -81,6 +88,11 @@ export default function FolderContent({ folder, markedPath, selection, onOpen }:
       />
     </>
   )
+}
+
+function emptyTextFor(path: string): { title: string; hint: string } {
+  if (path === ROOT) return NO_SHARES
+  return isShareRecycleBin(path) ? NOTHING_DELETED : NO_ENTRIES
 }
 
 interface RootFavouritesProps {

@@ -34,7 +34,7 @@ export default function FolderView({ folder, markedPath, onOpenFolder, onGoUp }:
 
   return (
     <ServerContent serverId={folder.serverId}>
-      <FolderToolbar path={folder.path} onChoose={chooseStep} />
+      <FolderToolbar folder={folder} onChoose={chooseStep} />
       <View style={styles.rows}>
         <FolderContent
           folder={folder}

@@ -4,7 +4,8 @@ import { ScrollView, StyleSheet } from 'react-native'
 import AppText from '@/components/common/AppText'
 import Glyph from '@/components/common/Glyph'
 import Touchable from '@/components/common/Touchable'
-import { nameOf, pathWithAncestors, ROOT } from '@/lib/files/paths'
+import { shownNameOf } from '@/lib/files/describeEntry'
+import { pathWithAncestors, ROOT } from '@/lib/files/paths'
 
 interface Props {
   path: string
@@ -45,7 +46,7 @@ export default function PathBar({ path, onChoose }: Props) {
 }
 
 function labelOf(step: string): string {
-  return step === ROOT ? 'Shared folders' : nameOf(step)
+  return step === ROOT ? 'Shared folders' : shownNameOf(step)
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,10 @@ import Badge from '@/components/common/Badge'
 import GroupCard from '@/components/common/GroupCard'
 import LabelWithHint from '@/components/common/LabelWithHint'
 import ProgressTrack from '@/components/common/ProgressTrack'
+import SettingRow from '@/components/common/SettingRow'
+import { useSpaceAction } from '@/components/space/useSpaceAction'
 import { describeError } from '@/lib/errors'
+import { ROOT } from '@/lib/files/paths'
 import { describeCount, describeSize, describeUnreadable, joinDetails } from '@/lib/format'
 import { describeCheckTime, describeSystem } from '@/lib/status/describeStatus'
 import { describeCondition, severityOfStatus } from '@/lib/status/judgeStorage'
@@ -20,10 +23,11 @@ import { SEVERITY_GLYPHS } from './severityGlyphs'
 import UsageRing from './UsageRing'
 
 interface Props {
+  serverId: string
   readings: StatusReadings
 }
 
-export default function HealthCard({ readings }: Props) {
+export default function HealthCard({ serverId, readings }: Props) {
   const load = readings.load.data
   const info = readings.info.data
   const storage = readings.storage.data
@@ -50,7 +54,7 @@ export default function HealthCard({ readings }: Props) {
         </View>
       )}
       {volumes.map((volume) => (
-        <VolumeUsage key={volume.name} volume={volume} />
+        <VolumeUsage key={volume.name} serverId={serverId} volume={volume} />
       ))}
       {storage && <PartsReport storage={storage} />}
       {gap && <AppText tone="caution">{gap}.</AppText>}
@@ -68,10 +72,12 @@ export default function HealthCard({ readings }: Props) {
 }
 
 interface VolumeUsageProps {
+  serverId: string
   volume: Volume
 }
 
-function VolumeUsage({ volume }: VolumeUsageProps) {
+function VolumeUsage({ serverId, volume }: VolumeUsageProps) {
+  const spaceActionFor = useSpaceAction(serverId)
   const { name, usedBytes, totalBytes } = volume
   const fraction = usedFraction([volume])
   const space = `${describeSize(totalBytes - usedBytes)} free of ${describeSize(totalBytes)}`
@@ -83,6 +89,7 @@ function VolumeUsage({ volume }: VolumeUsageProps) {
         fraction={fraction}
         tone={usageSeverity(fraction) ?? 'accent'}
       />
+      <SettingRow {...spaceActionFor(ROOT, name)} />
     </View>
   )
 }

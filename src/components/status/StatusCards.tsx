@@ -59,7 +59,7 @@ export default function StatusCards({ serverId }: Props) {
             <SyncServiceCard key={service} service={service} reading={reading} />
           ))}
       </View>
-      <HealthCard readings={status} />
+      <HealthCard serverId={serverId} readings={status} />
       {calm.length > 0 && <GroupCard title="Other servers">{calm.map(toRow)}</GroupCard>}
     </CardPage>
   )

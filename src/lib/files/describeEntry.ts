@@ -2,15 +2,26 @@ import { describeCount, describeDate, describeSize, joinDetails } from '@/lib/fo
 import type { FileEntry } from '@/types/files'
 
 import { nameOf } from './paths'
+import { isShareRecycleBin } from './recycleBin'
 
-/** The line under an entry's name: its size and when it was modified. */
-export function describeEntry(entry: Pick<FileEntry, 'isDir' | 'size' | 'mtime'>): string {
-  const { isDir, size, mtime } = entry
-  return joinDetails(!isDir && describeSize(size), mtime !== 0 && describeDate(mtime))
+/** The line under an entry's name: its size, or a shared folder's free space, and its date. */
+export function describeEntry(
+  entry: Pick<FileEntry, 'isDir' | 'size' | 'mtime' | 'volume'>,
+): string {
+  const { isDir, size, mtime, volume } = entry
+  return joinDetails(
+    !isDir && describeSize(size),
+    volume && `${describeSize(volume.freeBytes)} free`,
+    mtime !== 0 && describeDate(mtime),
+  )
+}
+
+export function shownNameOf(path: string): string {
+  return isShareRecycleBin(path) ? 'Recycle bin' : nameOf(path)
 }
 
 export function quoteName(path: string): string {
-  return `“${nameOf(path)}”`
+  return `“${shownNameOf(path)}”`
 }
 
 /** One item by its name, and several by their number. */

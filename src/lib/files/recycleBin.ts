@@ -3,10 +3,16 @@ import { childPath, nameOf, pathWithAncestors } from './paths'
 const BIN_NAME = '#recycle'
 
 // A bin lies at the top of a shared folder, or of one user's folder in `homes`.
+const BIN = /^(\/homes\/[^/]+|\/[^/]+)\/#recycle$/
 const ITEM_IN_BIN = /^(\/homes\/[^/]+|\/[^/]+)\/#recycle(\/.+)$/s
 
 export function isRecycleBin(path: string): boolean {
   return nameOf(path) === BIN_NAME
+}
+
+/** One that DSM fills. A folder of that name elsewhere is somebody's copy of a bin. */
+export function isShareRecycleBin(path: string): boolean {
+  return BIN.test(path)
 }
 
 export function isInRecycleBin(path: string): boolean {

@@ -5,11 +5,13 @@ import type { Action } from '@/components/common/ActionSheet'
 import { useFavouriteAction } from '@/components/favourites/useFavouriteAction'
 import { useDetailsAction } from '@/components/files/details/useDetailsAction'
 import { useViewerAction } from '@/components/preview/useViewerAction'
+import { useEmptyAction } from '@/components/recycleBin/useEmptyAction'
 import { useShareLinkAction } from '@/components/sharedLinks/useShareLinkAction'
+import { useSpaceAction } from '@/components/space/useSpaceAction'
 import { fileKindOf } from '@/lib/files/fileKinds'
 import { isProtected } from '@/lib/files/guards'
 import { parentOf, ROOT } from '@/lib/files/paths'
-import { isInRecycleBin } from '@/lib/files/recycleBin'
+import { isInRecycleBin, isShareRecycleBin } from '@/lib/files/recycleBin'
 import type { FileEntry } from '@/types/files'
 
 import { useDownloadActions } from './useDownloadActions'
@@ -25,6 +27,8 @@ export function useEntryActions(serverId: string): ActionsFor {
   const viewerActionFor = useViewerAction(serverId)
   const shareLinkActionFor = useShareLinkAction(serverId)
   const favouriteActionFor = useFavouriteAction(serverId)
+  const emptyActionFor = useEmptyAction(serverId)
+  const spaceActionFor = useSpaceAction(serverId)
   const detailsActionFor = useDetailsAction(serverId)
 
   return (entries, onBegin = noop) => {
@@ -34,6 +38,7 @@ export function useEntryActions(serverId: string): ActionsFor {
     const areChangeable = !paths.some(isProtected)
 
     return compact([
+      only?.isDir && isShareRecycleBin(only.path) && emptyActionFor(only.path),
       paths.every(isInRecycleBin) && actions.restore,
       areChangeable && actions.cut,
       actions.copy,
@@ -48,6 +53,7 @@ export function useEntryActions(serverId: string): ActionsFor {
       only && !only.isDir && Platform.OS === 'android' && actions.share,
       only && areChangeable && !isInRecycleBin(only.path) && shareLinkActionFor(only),
       only?.isDir && favouriteActionFor(only.path),
+      only?.isDir && spaceActionFor(only.path),
       only && detailsActionFor(only),
     ])
   }

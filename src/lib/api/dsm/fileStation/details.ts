@@ -2,8 +2,11 @@ import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { dsmError } from '@/lib/api/dsm/core/dsmError'
+import { NasError } from '@/lib/api/nasError'
 import { assertValidPath } from '@/lib/files/paths'
 import type { EntryDetails, FolderSize } from '@/types/nasJobs'
+
+import { listPage } from './listing'
 
 const detailsSchema = v.object({
   code: v.optional(v.number()),
@@ -70,5 +73,14 @@ export async function measureFolder(
     status = await readStatus()
   }
   if (status.errors.length > 0) throw dsmError(api, status.errors[0].code)
+  if (status.num_file + status.num_dir === 0) await assertEmpty(dsm, path)
   return { bytes: status.total_size, files: status.num_file, folders: status.num_dir }
+}
+
+/** DirSize also gives zeros for a folder that the account may not open. */
+async function assertEmpty(dsm: Dsm, path: string): Promise<void> {
+  const { entries, unreadableCount } = await listPage(dsm, path, { size: 1 })
+  if (entries.length + unreadableCount > 0) {
+    throw new NasError('refused', 'The server did not count this folder.')
+  }
 }

@@ -17,6 +17,7 @@ import type {
 } from '@/types/files'
 
 import { ENTRY_FIELDS, entrySchema, toFileEntry } from './entry'
+import { SHARE_FIELDS, shareSchema, toShareEntry } from './shareEntry'
 
 // A small first page puts rows on the screen soonest. Later ones grow with the depth, which saves
 // round trips in a refresh, since that reads every loaded page in turn.
@@ -29,7 +30,7 @@ const WHOLE_FOLDER_TRIES = 3
 const BY_NAME: SortOrder = { key: 'name', direction: 'asc' }
 const SORT_FIELDS: Record<SortKey, string> = { name: 'name', date: 'mtime', size: 'size' }
 
-const sharesSchema = v.object({ shares: rowsOf(entrySchema) })
+const sharesSchema = v.object({ shares: rowsOf(shareSchema) })
 const filesSchema = v.object({
   total: v.fallback(v.nullable(v.number()), null),
   files: rowsOf(entrySchema),
@@ -104,12 +105,12 @@ async function listShares(dsm: Dsm, { order = BY_NAME, signal }: PageOptions): P
   const { shares } = await dsm.read({
     api: 'SYNO.FileStation.List',
     method: 'list_share',
-    params: { sort_by: SORT_FIELDS[key], sort_direction: direction, additional: ['time'] },
+    params: { sort_by: SORT_FIELDS[key], sort_direction: direction, additional: SHARE_FIELDS },
     schema: sharesSchema,
     signal,
   })
   const { rows, unreadableCount } = shares
-  return { entries: rows.map(toFileEntry), unreadableCount, next: null, shifted: false }
+  return { entries: rows.map(toShareEntry), unreadableCount, next: null, shifted: false }
 }
 
 async function readPage(

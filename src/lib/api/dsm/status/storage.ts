@@ -3,8 +3,10 @@ import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { rowsOf } from '@/lib/api/dsm/core/rows'
+import { listPage } from '@/lib/api/dsm/fileStation/listing'
+import { nameVolume } from '@/lib/api/dsm/fileStation/shareEntry'
 import { hasKind } from '@/lib/api/nasError'
-import { segmentsOf } from '@/lib/files/paths'
+import { ROOT } from '@/lib/files/paths'
 import { severityOfStatus } from '@/lib/status/judgeStorage'
 import type { StorageHealth, Volume } from '@/types/status'
 
@@ -29,15 +31,6 @@ const storageSchema = v.object({
   disks: v.nullish(rowsOf(diskSchema), []),
   storagePools: v.nullish(rowsOf(poolSchema), []),
   ssdCaches: v.nullish(rowsOf(poolSchema), []),
-})
-
-const shareDetailsSchema = v.object({
-  real_path: v.string(),
-  volume_status: v.object({ freespace: v.number(), totalspace: v.number() }),
-})
-
-const sharesSchema = v.object({
-  shares: v.array(v.object({ additional: v.fallback(v.nullable(shareDetailsSchema), null) })),
 })
 
 export async function readStorageHealth(dsm: Dsm): Promise<StorageHealth> {
@@ -87,27 +80,16 @@ async function readStorageManager(dsm: Dsm): Promise<StorageHealth> {
   }
 }
 
-/** File Station tells any account how full the volume under each of its shared folders is. */
 async function readVolumesOfShares(dsm: Dsm): Promise<Volume[]> {
-  const { shares } = await dsm.read({
-    api: 'SYNO.FileStation.List',
-    method: 'list_share',
-    params: { additional: ['real_path', 'volume_status'] },
-    schema: sharesSchema,
-  })
-  const volumes = shares
-    .flatMap(({ additional }) => additional ?? [])
-    .map(({ real_path: path, volume_status: { freespace, totalspace } }) => ({
-      name: nameVolume(segmentsOf(path)[0] ?? 'volume'),
-      usedBytes: totalspace - freespace,
-      totalBytes: totalspace,
+  const { entries } = await listPage(dsm, ROOT)
+  const volumes = entries
+    .flatMap(({ volume }) => volume ?? [])
+    .map(({ name, freeBytes, totalBytes }) => ({
+      name,
+      usedBytes: totalBytes - freeBytes,
+      totalBytes,
       status: null,
     }))
   const distinct = uniqBy(volumes, ({ name }) => name)
   return sortBy(distinct, ['name'])
-}
-
-/** `volume_1` and `volume1` are both 'Volume 1'. */
-function nameVolume(id: string): string {
-  return id.replace(/^volume_?/, 'Volume ').trim()
 }

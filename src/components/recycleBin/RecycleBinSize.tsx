@@ -1,0 +1,24 @@
+import AppText from '@/components/common/AppText'
+import { describeCount, describeSize } from '@/lib/format'
+import { useRecycleBinSize } from '@/queries/useRecycleBinSize'
+import type { ServerPath } from '@/types/files'
+
+interface Props {
+  bin: ServerPath
+}
+
+export default function RecycleBinSize({ bin }: Props) {
+  const { data, error } = useRecycleBinSize(bin)
+  if (error || !data) {
+    return (
+      <AppText variant="label" tone="inkSoft">
+        {error ? 'Size unknown' : 'Counting…'}
+      </AppText>
+    )
+  }
+  return (
+    <AppText variant="label">
+      {`${describeSize(data.bytes)} in ${describeCount(data.files, 'file')}`}
+    </AppText>
+  )
+}
