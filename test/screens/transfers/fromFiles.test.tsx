@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
+import { chooseFromMenu, openFiles } from '../../support/fileGestures'
 import { longPress, shownNames, tap } from '../../support/gestures'
 import { startNas } from '../../support/nas'
 import { openFolder } from '../../support/renderApp'
@@ -49,6 +50,34 @@ test('a selection is downloaded from the bar', async () => {
   await tap('Download')
 
   await waitFor(() => expect(phone.files.downloadedNames()).toEqual(['a.bin']))
+})
+
+describe('downloading a folder', () => {
+  async function chooseDownload() {
+    const { phone } = await openFiles({ '/docs/box/a.txt': 'abc' })
+    phone.files.state.freeBytes = 1024 ** 3
+    await chooseFromMenu('box', 'Download')
+    await screen.findByText('1 GiB on this phone')
+    return phone
+  }
+
+  test('first shows its size beside the free space', async () => {
+    await chooseDownload()
+
+    expect(await screen.findByText('3 B in 1 file')).toBeOnTheScreen()
+  })
+
+  test.each([
+    ['Download', 'box'],
+    ['As a zip', 'box.zip'],
+  ])('%s gives %s', async (choice, name) => {
+    const phone = await chooseDownload()
+
+    await tap(choice)
+
+    await screen.findByText(`Downloaded “${name}”`)
+    expect(phone.files.downloadedNames()).toEqual([name])
+  })
 })
 
 test('Open in… hands another app the downloaded file', async () => {
