@@ -20,6 +20,7 @@ export function withAirplaneMode(services: Services): Services {
       download: unlessInAirplaneMode(services.fileTransport.download),
     },
     network: {
+      ...services.network,
       onChange(listener) {
         const stopReal = services.network.onChange(listener)
         const stopSimulated = panelStore.subscribe(({ isAirplaneMode }, before) => {

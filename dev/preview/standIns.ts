@@ -29,7 +29,14 @@ export function createBrowserServices(): Services {
     playerSupport: browserPlayerSupport,
     lock: browserLock,
     // The demo servers are on this computer, so its own connection does not matter.
-    network: { onChange: () => noop },
+    network: {
+      onChange: () => noop,
+      watchKind(listener) {
+        listener('wifi')
+        return noop
+      },
+    },
+    backgroundWork: null,
     haptics: { tick: noop },
     setAppearance: noop,
     incomingShares: { onShare: () => noop },

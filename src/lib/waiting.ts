@@ -7,7 +7,7 @@ import { createTimer } from './timer'
 export const JOB_POLL_MS = 1000
 const FIRST_QUICK_POLL_MS = 20
 
-type Device = Pick<Services, 'clock' | 'foreground'>
+type Device = Pick<Services, 'clock' | 'foreground' | 'backgroundWork'>
 
 /** Subscribes to something that ends a wait. */
 export type Trigger = (endWait: () => void) => Unsubscribe
@@ -15,7 +15,7 @@ export type Trigger = (endWait: () => void) => Unsubscribe
 /** The pause between two polls of a job. Rejects as `cancelled` once the signal has aborted. */
 export async function waitForNextPoll(device: Device, signal: AbortSignal): Promise<void> {
   await device.clock.wait(JOB_POLL_MS, signal)
-  await waitForForeground(device, signal)
+  await waitUntilAwake(device, signal)
   if (signal.aborted) throw cancelledError()
 }
 
@@ -29,11 +29,13 @@ export function createQuickPolls(clock: Clock, signal: AbortSignal): () => Promi
   }
 }
 
-export async function waitForForeground(
-  { clock, foreground }: Device,
-  signal: AbortSignal,
-): Promise<void> {
-  while (!foreground.isActive() && !signal.aborted) await clock.wait(JOB_POLL_MS, signal)
+/** In the background the app rests, unless a service keeps it running for transfers. */
+export function isAwake({ foreground, backgroundWork }: Device): boolean {
+  return foreground.isActive() || !!backgroundWork?.isRunning()
+}
+
+export async function waitUntilAwake(device: Device, signal: AbortSignal): Promise<void> {
+  while (!isAwake(device) && !signal.aborted) await device.clock.wait(JOB_POLL_MS, signal)
 }
 
 /** Resolves when one of the triggers fires, or when the signal aborts. */

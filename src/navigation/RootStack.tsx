@@ -4,6 +4,7 @@ import { useFinishedJobToasts } from '@/components/files/jobs/useFinishedJobToas
 import { useCloudAccountQuestion } from '@/components/settings/useCloudAccountQuestion'
 import { useShareSheet } from '@/components/share/useShareSheet'
 import { useCodePrompts } from '@/components/shell/useCodePrompts'
+import { useMobileDataQuestion } from '@/components/transfers/useMobileDataQuestion'
 import AboutScreen from '@/screens/AboutScreen'
 import PreviewScreen from '@/screens/PreviewScreen'
 import SearchScreen from '@/screens/SearchScreen'
@@ -32,6 +33,7 @@ export default function RootStack() {
   useShareSheet()
   useFinishedJobToasts()
   useCloudAccountQuestion()
+  useMobileDataQuestion()
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
       <Stack.Screen name="Servers" component={ServerListScreen} />

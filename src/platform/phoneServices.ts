@@ -6,6 +6,7 @@ import type { PinnedTunnel } from '@/types/certificates'
 import type { AppearanceChoice } from '@/types/prefs'
 import type { Services } from '@/types/services'
 
+import { createAndroidBackgroundWork } from './androidBackgroundWork'
 import { androidBackupStore } from './androidBackupStore'
 import { phoneFileServices } from './files/phoneFileServices'
 import { iCloudStore } from './iCloudStore'
@@ -31,6 +32,7 @@ export function createPhoneServices(): Services {
     keychain: phoneKeychain,
     syncStore: Platform.OS === 'ios' ? iCloudStore : androidBackupStore,
     network: phoneNetwork,
+    backgroundWork: Platform.OS === 'android' ? createAndroidBackgroundWork() : null,
     thumbnailFolder: phoneThumbnailFolder,
     playerSupport: phonePlayerSupport,
     audio: createPhoneAudio(),

@@ -8,6 +8,7 @@ import AppLockCard from '@/components/settings/AppLockCard'
 import CloudSyncCard from '@/components/settings/CloudSyncCard'
 import ServerListCard from '@/components/settings/ServerListCard'
 import ThumbnailCacheRow from '@/components/settings/ThumbnailCacheRow'
+import TransfersCard from '@/components/settings/TransfersCard'
 import QuickShareCard from '@/components/share/QuickShareCard'
 import TransfersButton from '@/components/transfers/TransfersButton'
 import { useRootNavigation } from '@/context/useRootNavigation'
@@ -22,6 +23,7 @@ export default function PreferencesScreen() {
       </TopBar>
       <CardPage>
         <QuickShareCard />
+        <TransfersCard />
         <CloudSyncCard />
         <ServerListCard />
         <AppLockCard />

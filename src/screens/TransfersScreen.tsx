@@ -1,24 +1,19 @@
-import AppText from '@/components/common/AppText'
 import EmptyState from '@/components/common/EmptyState'
 import GlyphButton from '@/components/common/GlyphButton'
 import Screen from '@/components/common/Screen'
 import TopBar from '@/components/common/TopBar'
 import { useDialogs } from '@/components/common/useDialogs'
 import JobList from '@/components/files/jobs/JobList'
+import BackgroundNote from '@/components/transfers/BackgroundNote'
+import HoldBanner from '@/components/transfers/HoldBanner'
 import TransferSections from '@/components/transfers/TransferSections'
 import { useListActions } from '@/components/transfers/useListActions'
 import WaitingBanner from '@/components/transfers/WaitingBanner'
-import { useCore } from '@/context/useCore'
 import { useJobs } from '@/context/useJobs'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import { useServers } from '@/context/useServers'
 import { useAllTransfers } from '@/context/useTransfers'
 import { isPending } from '@/lib/transfers/transfer'
-
-const WITH_BACKGROUND =
-  'Keep Farbay open. If you leave, only files already under way can finish, and none with a self-signed server. The rest go on when you return.'
-const WITHOUT_BACKGROUND =
-  'Keep Farbay open. If you leave, the system may pause transfers until you return.'
 
 export default function TransfersScreen() {
   const navigation = useRootNavigation()
@@ -31,6 +26,7 @@ export default function TransfersScreen() {
 
   const header = (
     <>
+      <HoldBanner transfers={transfers} />
       {hasPending && servers.map((server) => <WaitingBanner key={server.id} server={server} />)}
       {hasPending && <BackgroundNote />}
       <JobList />
@@ -57,14 +53,5 @@ export default function TransfersScreen() {
         />
       )}
     </Screen>
-  )
-}
-
-function BackgroundNote() {
-  const { fileTransport } = useCore().services
-  return (
-    <AppText variant="hint" tone="inkSoft">
-      {fileTransport.runsInBackground ? WITH_BACKGROUND : WITHOUT_BACKGROUND}
-    </AppText>
   )
 }

@@ -7,7 +7,12 @@ export interface KeyValueStore {
   removeItem: (key: string) => Promise<void>
 }
 
+/** 'wifi' includes a cable. 'other' is no network, or one that the phone cannot name. */
+export type NetworkKind = 'wifi' | 'mobile' | 'other'
+
 export interface Network {
+  /** Tells the present kind soon, and then each change at once. */
+  watchKind: (listener: (kind: NetworkKind) => void) => Unsubscribe
   /** Only a hint: a NAS can be within reach while the phone believes itself offline. */
   onChange: (listener: (isConnected: boolean) => void) => Unsubscribe
 }
@@ -16,6 +21,20 @@ export interface Network {
 export interface Foreground {
   isActive: () => boolean
   onChange: (listener: (isActive: boolean) => void) => Unsubscribe
+}
+
+export interface BackgroundNotice {
+  text: string
+  percent: number
+}
+
+/** Keeps the app running outside the foreground, under a notification. */
+export interface BackgroundWork {
+  /** Only an app that is in the foreground may start it. Call `stop` only after this has settled. */
+  start: (notice: BackgroundNotice) => Promise<void>
+  show: (notice: BackgroundNotice) => Promise<void>
+  stop: () => Promise<void>
+  isRunning: () => boolean
 }
 
 export interface Clock {

@@ -64,6 +64,10 @@ export interface FileTransport {
   upload: (fileRequest: UploadRequest) => Promise<HttpResponse>
   /** Saves any 2xx reply. Where the phone can, it goes on from an earlier try at the same path. */
   download: (fileRequest: DownloadRequest) => Promise<void>
+  /** Call it before aborting the downloads into this folder, if they are to go on later. */
+  pauseDownloadsIn: (folder: LocalPath) => void
+  /** Whether the transfers that start from now on may use `runsInBackground`. At first they may. */
+  allowWhileSuspended: (isAllowed: boolean) => void
   keepAwake: (isOn: boolean) => void
   /** iOS writes the whole form, with a second copy of the file, before it sends it. */
   copiesUploads: boolean

@@ -1,6 +1,7 @@
 import type { PinnedTunnel } from './certificates'
 import type { SyncStore } from './cloud'
 import type {
+  BackgroundWork,
   Clock,
   Foreground,
   Haptics,
@@ -31,6 +32,8 @@ export interface Services extends FileServices {
   syncStore: SyncStore
   network: Network
   foreground: Foreground
+  /** Null on iOS, which has no such service. */
+  backgroundWork: BackgroundWork | null
   clock: Clock
   locale: () => Locale
   createId: () => string

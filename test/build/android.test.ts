@@ -53,12 +53,15 @@ describe('the app', () => {
       'android.permission.ACCESS_NETWORK_STATE',
       'android.permission.DETECT_SCREEN_CAPTURE',
       'android.permission.FOREGROUND_SERVICE',
+      'android.permission.FOREGROUND_SERVICE_DATA_SYNC',
       'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
       'android.permission.INTERNET',
       'android.permission.MODIFY_AUDIO_SETTINGS',
+      'android.permission.POST_NOTIFICATIONS',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
       'android.permission.VIBRATE',
+      'android.permission.WAKE_LOCK',
     ])
   })
 
@@ -131,6 +134,22 @@ describe("the app's own Kotlin", () => {
 
   test.each(['SendOnce', 'LaunchIntent'])('includes %s.kt', (name) => {
     expect(readSource(`hooks/${name}`)).toContain('package app.farbay.hooks')
+  })
+})
+
+describe('the service for transfers', () => {
+  test('is declared with the type that it is started with', () => {
+    expect(getMainApplicationOrThrow(manifest).service).toContainEqual({
+      $: {
+        'android:name': 'com.asterinet.react.bgactions.RNBackgroundActionsTask',
+        'android:foregroundServiceType': 'dataSync',
+      },
+    })
+  })
+
+  test('has the icon that its notification names', () => {
+    const icon = 'app/src/main/res/mipmap-xxhdpi/ic_launcher_monochrome.webp'
+    expect(existsSync(join(project, icon))).toBe(true)
   })
 })
 

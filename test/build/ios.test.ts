@@ -75,6 +75,11 @@ describe('the app', () => {
     expect(modules.map(({ packageName }) => packageName)).toContain('expo-libvlc-player')
   })
 
+  test("leaves out the library for Android's background service", async () => {
+    const { dependencies } = await autolinking('react-native-config', 'ios')
+    expect(Object.keys(dependencies)).not.toContain('react-native-background-actions')
+  })
+
   test('links the pinned tunnel', async () => {
     const { modules } = await autolinking('resolve', 'apple')
     expect(modules.find(({ packageName }) => packageName === 'pinned-tunnel')).toMatchObject({

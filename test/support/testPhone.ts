@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import { systemClock } from '@/lib/clock'
 import { createEmitter } from '@/lib/emitter'
-import type { Clock } from '@/types/device'
+import type { Clock, NetworkKind } from '@/types/device'
 import type { Http } from '@/types/http'
 import type { Services } from '@/types/services'
 
@@ -36,6 +36,7 @@ const hurriedClock: Clock = {
 export function createTestPhone({ transport, ...overrides }: Options = {}) {
   const state = {
     isOnline: true,
+    networkKind: 'wifi' as NetworkKind,
     isActive: true,
     pasteboard: '',
     sharedText: '',
@@ -43,6 +44,7 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
     appearance: 'system',
   }
   const networkChanges = createEmitter<boolean>()
+  const kindChanges = createEmitter<NetworkKind>()
   const foregroundChanges = createEmitter<boolean>()
   const nodeHttp = createNodeHttp(transport)
   const http: Http = async (request) => {
@@ -71,7 +73,14 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
     audio: audio.service,
     playerSupport: testPlayerSupport,
     syncStore: createMemoryCloud().connect(),
-    network: { onChange: networkChanges.subscribe },
+    network: {
+      onChange: networkChanges.subscribe,
+      watchKind(listener) {
+        listener(state.networkKind)
+        return kindChanges.subscribe(listener)
+      },
+    },
+    backgroundWork: null,
     foreground,
     lock: lock.service,
     clock: hurriedClock,
@@ -104,6 +113,10 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
       state.isOnline = isOnline
       files.setOnline(isOnline)
       networkChanges.emit(isOnline)
+    },
+    setNetworkKind(kind: NetworkKind) {
+      state.networkKind = kind
+      kindChanges.emit(kind)
     },
     setActive(isActive: boolean) {
       state.isActive = isActive

@@ -34,6 +34,8 @@ export const browserFileTransport: FileTransport = {
     blobs.set(path, await new Response(response.body?.pipeThrough(counter)).blob())
   },
 
+  pauseDownloadsIn: noop,
+  allowWhileSuspended: noop,
   keepAwake: noop,
   copiesUploads: false,
   runsInBackground: false,

@@ -8,6 +8,7 @@ interface Props {
   title: string
   message: string
   confirmLabel: string
+  cancelLabel?: string
   isDestructive?: boolean
   onClose: (confirmed?: true) => void
   /** Shown above the message. */
@@ -18,6 +19,7 @@ export default function ConfirmSheet({
   title,
   message,
   confirmLabel,
+  cancelLabel = 'Cancel',
   isDestructive,
   onClose,
   children,
@@ -29,7 +31,7 @@ export default function ConfirmSheet({
         look={isDestructive ? 'danger' : 'filled'}
         onPress={() => onClose(true)}
       />
-      <Button label="Cancel" look="plain" onPress={onClose} />
+      <Button label={cancelLabel} look="plain" onPress={onClose} />
     </>
   )
   return (

@@ -37,8 +37,14 @@ export function useListActions(): () => Action[] {
     const failed = all.filter(({ state }) => state === 'failed')
     const finished = all.filter(isFinished)
     const files = compact(finished.map(downloadedFileOf))
+    const { isPaused } = transfers.gate.store.getState()
 
     return compact<Action | false>([
+      pending.length > 0 && {
+        glyph: isPaused ? 'play' : 'pause',
+        label: isPaused ? 'Resume all' : 'Pause all',
+        onPress: () => transfers.gate.setPaused(!isPaused),
+      },
       finished.length > 0 && {
         glyph: 'done',
         label: 'Clear finished',

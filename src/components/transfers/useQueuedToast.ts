@@ -5,8 +5,13 @@ import type { Transfer } from '@/types/transfers'
 
 /** Shows which transfers were queued, with a button that opens the Transfers screen. */
 export function useQueuedToast(): (verb: string, transfers: Transfer[]) => void {
-  const { toasts } = useCore()
+  const { toasts, transfers } = useCore()
   const navigation = useRootNavigation()
   const view = { label: 'View', onPress: () => navigation.navigate('Transfers') }
-  return (verb, transfers) => toasts.show(`${verb} ${describeTransfers(transfers)}`, view)
+  return (verb, rows) => {
+    const hold = rows.map(transfers.gate.holdOn).find(Boolean)
+    const reason = hold && (hold === 'paused' ? 'Transfers are paused.' : 'Waiting for Wi-Fi.')
+    const items = describeTransfers(rows)
+    toasts.show(reason ? `Queued ${items}. ${reason}` : `${verb} ${items}`, view)
+  }
 }

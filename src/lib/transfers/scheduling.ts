@@ -2,7 +2,7 @@ import { segmentsOf } from '@/lib/files/paths'
 import type { FileTransport } from '@/types/localFiles'
 import type { Transfer } from '@/types/transfers'
 
-import { isLarge } from './transfer'
+import { isLarge, isOverMobileLimit } from './transfer'
 import { serverIdsOf } from './trees/tree'
 
 /** The transfers that wait for their turn. */
@@ -38,7 +38,7 @@ export function laneOf(transfer: Transfer): string {
   const { direction, remotePath, tree } = transfer
   const [sharedFolder] = segmentsOf(tree?.target?.path ?? remotePath)
   const kind = tree ? 'tree' : direction
-  return `${serverIdsOf(transfer)} ${kind} ${isLarge(transfer)} ${sharedFolder}`
+  return `${serverIdsOf(transfer)} ${kind} ${isLarge(transfer)} ${isOverMobileLimit(transfer)} ${sharedFolder}`
 }
 
 /**

@@ -3,6 +3,7 @@ import type { LocalPath } from '@/types/localFiles'
 import type { Replacement, Transfer } from '@/types/transfers'
 
 const LARGE_BYTES = 16 * 1024 * 1024
+const MOBILE_LIMIT_BYTES = 500 * 1024 * 1024
 
 type Essentials = Pick<Transfer, 'id' | 'serverId' | 'direction' | 'remotePath' | 'bytesTotal'>
 
@@ -40,6 +41,11 @@ export function isFinished({ state }: Transfer): boolean {
 /** A folder is taken to be large, since its size may not be known. */
 export function isLarge({ isFolder, bytesTotal }: Transfer): boolean {
   return isFolder || bytesTotal > LARGE_BYTES
+}
+
+/** On mobile data, such a transfer waits until the user agrees. */
+export function isOverMobileLimit({ bytesTotal }: Transfer): boolean {
+  return bytesTotal > MOBILE_LIMIT_BYTES
 }
 
 export function downloadedFileOf({ direction, state, localUri }: Transfer): LocalPath | null {

@@ -7,9 +7,9 @@ import type { FileTransport, UploadRequest } from '@/types/localFiles'
 
 import { downloadOnAndroid } from './androidDownload'
 import { fileToRead } from './fileUris'
-import { downloadOnIos } from './iosDownload'
+import { downloadOnIos, pauseDownloadsIn } from './iosDownload'
 import { uploadOnIos } from './iosUpload'
-import { withStallTimeout } from './withStallTimeout'
+import { allowWhileSuspended, withStallTimeout } from './withStallTimeout'
 
 const KEEP_AWAKE_TAG = 'transfers'
 const isIos = Platform.OS === 'ios'
@@ -20,6 +20,9 @@ export const phoneFileTransport: FileTransport = {
     return { ...response, headers: mapKeys(response.headers, (_value, name) => name.toLowerCase()) }
   },
   download: isIos ? downloadOnIos : downloadOnAndroid,
+  // Android keeps what an aborted download has fetched.
+  pauseDownloadsIn: isIos ? pauseDownloadsIn : noop,
+  allowWhileSuspended,
   keepAwake(isOn) {
     const change = isOn ? activateKeepAwakeAsync : deactivateKeepAwake
     // Android refuses while the app has no window, and then there is no screen to keep awake.

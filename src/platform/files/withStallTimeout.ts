@@ -14,6 +14,12 @@ export interface TaskControls {
   report: (bytesDone: number) => void
 }
 
+let isAllowedWhileSuspended = true
+
+export function allowWhileSuspended(isAllowed: boolean): void {
+  isAllowedWhileSuspended = isAllowed
+}
+
 /**
  * Makes sure that a task ends. Android leaves a cancelled download unsettled, and an iOS background
  * session waits for an absent server for days.
@@ -37,7 +43,7 @@ export async function withStallTimeout<Result>(
     const task = runTask({
       headers: target.headers,
       // A background session runs in another process, and goes on when the tunnel has gone.
-      sessionType: tunnelled ? 'foreground' : 'background',
+      sessionType: tunnelled || !isAllowedWhileSuspended ? 'foreground' : 'background',
       signal: controller.signal,
       report(bytesDone) {
         silentTicks = 0

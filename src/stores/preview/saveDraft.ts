@@ -84,6 +84,7 @@ export function createSaveDraft(deps: CoreDeps, transfers: Transfers, drafts: Dr
     if (failedId) await transfers.remove([failedId])
 
     const { id } = await (mode === 'replace' ? queueReplacement : queueCopy)(file, draft)
+    transfers.gate.exempt(id)
     const row = await untilEnded(id)
     if (row?.state !== 'done') {
       failedSaves.set(key, id)

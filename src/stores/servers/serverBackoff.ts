@@ -6,7 +6,14 @@ import {
   needsUser,
 } from '@/lib/api/nasError'
 import { appError } from '@/lib/errorCodes'
-import { afterDelay, JOB_POLL_MS, type Trigger, waitForAny, waitForForeground } from '@/lib/waiting'
+import {
+  afterDelay,
+  isAwake,
+  JOB_POLL_MS,
+  type Trigger,
+  waitForAny,
+  waitUntilAwake,
+} from '@/lib/waiting'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { NasClient } from '@/types/nasClient'
 
@@ -32,10 +39,10 @@ export function createServerBackoff(deps: CoreDeps, serverId: string): ServerBac
   const retried: Trigger = (endWait) => connections.onRetry((id) => id === serverId && endWait())
   const removed: Trigger = (endWait) => servers.onRemoved((id) => id === serverId && endWait())
   const reopened: Trigger = (endWait) => foreground.onChange((isActive) => isActive && endWait())
-  const inForegroundAfter =
+  const awakeAfter =
     (waitMs: number): Trigger =>
     (endWait) =>
-      afterDelay(clock, waitMs)(() => foreground.isActive() && endWait())
+      afterDelay(clock, waitMs)(() => isAwake(services) && endWait())
   const answered: Trigger = (endWait) => {
     const shortestWait = clock.wait(SHORTEST_WAIT_MS, lifecycle.signal)
     return connections.onAnswer((id) => id === serverId && shortestWait.then(endWait))
@@ -46,7 +53,7 @@ export function createServerBackoff(deps: CoreDeps, serverId: string): ServerBac
       // Only the user can fix a failed sign-in, so trying often is no use. A refused password is
       // not sent again.
       const waitMs = needsUser(error) ? LONGEST_DELAY_MS : delayMs
-      const triggers = [inForegroundAfter(waitMs), retried, removed, reopened]
+      const triggers = [awakeAfter(waitMs), retried, removed, reopened]
       if (isConnectionError(error) || hasKind(error, 'answerLost')) triggers.push(answered)
       // A try that began before a Retry or a new network says nothing about the next one.
       const wasRetriedMeanwhile = connections.retryCountOf(serverId) > retriesSeen
@@ -85,7 +92,7 @@ async function keepReading<Answer>(
   const backoff = createServerBackoff(deps, serverId)
   let refusals = 0
   while (true) {
-    await waitForForeground(services, lifecycle.signal)
+    await waitUntilAwake(services, lifecycle.signal)
     if (lifecycle.signal.aborted) throw cancelledError()
     const client = currentClient()
     try {

@@ -7,10 +7,12 @@ import type { FileEntry } from '@/types/files'
 import type { Transfer } from '@/types/transfers'
 
 import { type AddUploads, createAddUploads } from './addUploads'
+import { startBackgroundTransfers } from './backgroundTransfers'
 import { startCancelChecks } from './cancelChecks'
 import { createFullServers, type FullServers } from './fullServers'
 import { createNameCheck } from './nameCheck'
 import { createQueue } from './queue'
+import { createQueueGate, type QueueGate } from './queueGate'
 import { createRetry, type RetryTransfers } from './retryTransfers'
 import { createDownloadRunner } from './runDownload'
 import { runReplacement } from './runReplacement'
@@ -32,6 +34,7 @@ import { createWaitingServers, type WaitingServers } from './waitingServers'
  */
 export interface Transfers
   extends AddTrees, Pick<TransferList, 'store' | 'find' | 'all' | 'restored'> {
+  gate: QueueGate
   waitReasons: WaitingServers['reasons']
   noRoomReasons: FullServers['reasons']
   upload: AddUploads
@@ -44,7 +47,7 @@ export interface Transfers
 }
 
 export function createTransfers(deps: CoreDeps): Transfers {
-  const { localFiles, createId } = deps.services
+  const { localFiles, createId, backgroundWork } = deps.services
   const list = createTransferList(deps)
   const paths = createTransferPaths(deps, list)
   const rowsOf = (ids: string[]) => ids.flatMap((id) => list.find(id) ?? [])
@@ -52,7 +55,8 @@ export function createTransfers(deps: CoreDeps): Transfers {
     list.all().some((row) => serverIdsOf(row).includes(serverId) && isPending(row)),
   )
   const fullServers = createFullServers(deps, list)
-  const queue = createQueue(deps, { list, waitingServers, fullServers }, perform)
+  const gate = createQueueGate(deps, list)
+  const queue = createQueue(deps, { list, gate, waitingServers, fullServers }, perform)
   const temporaryFolders = createTemporaryFolders(deps, needsTemporaryFolder)
   const { cleanUpAfter } = startTransferCleanup(deps, {
     list,
@@ -65,6 +69,7 @@ export function createTransfers(deps: CoreDeps): Transfers {
   const runTree = createTreeRunner(deps, temporaryFolders)
   startCancelChecks(deps, { list, queue, cleanUpAfter })
   startTransferNotices(deps, list)
+  if (backgroundWork) startBackgroundTransfers(deps, { list, gate, service: backgroundWork })
 
   /** The id is that of a row, or of one file of a tree. */
   function needsTemporaryFolder(id: string): boolean {
@@ -101,6 +106,7 @@ export function createTransfers(deps: CoreDeps): Transfers {
     find: list.find,
     all: list.all,
     restored: list.restored,
+    gate,
     waitReasons: waitingServers.reasons,
     noRoomReasons: fullServers.reasons,
     upload: createAddUploads(deps, { list, paths, checkNames }),

@@ -1,6 +1,7 @@
 import { isServerBusy, isServerFull, isTransient, NasError } from '@/lib/api/nasError'
 import { createEmitter, type Emitter } from '@/lib/emitter'
 import { errorCodeOf } from '@/lib/errorCodes'
+import { workingFolderOf } from '@/lib/transfers/localPaths'
 import {
   createLanes,
   createRetryBudget,
@@ -15,6 +16,7 @@ import type { Transfer } from '@/types/transfers'
 
 import { createFileSlots } from './fileSlots'
 import type { FullServers } from './fullServers'
+import type { QueueGate } from './queueGate'
 import { clientUnlessStopped, type SlotWork, type TransferAttempt } from './transferAttempt'
 import type { TransferList } from './transferList'
 import type { WaitingServers } from './waitingServers'
@@ -29,13 +31,14 @@ export interface Queue {
 
 interface Parts {
   list: TransferList
+  gate: QueueGate
   waitingServers: WaitingServers
   fullServers: FullServers
 }
 
 export function createQueue(
   deps: CoreDeps,
-  { list, waitingServers, fullServers }: Parts,
+  { list, gate, waitingServers, fullServers }: Parts,
   perform: (attempt: TransferAttempt) => Promise<void>,
 ): Queue {
   const { services, lifecycle, toasts, connections } = deps
@@ -54,7 +57,7 @@ export function createQueue(
 
   function mayStart(transfer: Transfer): boolean {
     if (lifecycle.signal.aborted || serverIdsOf(transfer).some(waitingServers.has)) return false
-    if (fullServers.holds(transfer)) return false
+    if (gate.holdOn(transfer) || fullServers.holds(transfer)) return false
     if (!transfer.tree) return hasSlot(transfer)
     const runningTrees = runningRows().filter(({ tree }) => tree)
     return mayStartTree(transfer, runningTrees)
@@ -178,8 +181,26 @@ export function createQueue(
     }
   }
 
+  /** A file whose bytes have all been moved is left to finish. */
+  function requeueHeld(): void {
+    for (const id of running.keys()) {
+      const transfer = list.find(id)
+      if (transfer?.state !== 'running' || !gate.holdOn(transfer)) continue
+      const { tree, bytesDone, bytesTotal } = transfer
+      if (!tree && bytesDone > 0 && bytesDone === bytesTotal) continue
+      services.fileTransport.pauseDownloadsIn(workingFolderOf(id))
+      list.patch(id, { state: 'queued' }).catch(toasts.showError)
+    }
+  }
+
+  gate.store.subscribe(() => {
+    requeueHeld()
+    fillSlots()
+  })
   list.onChange((transfers) => {
     transfers.filter(({ state }) => state === 'queued').forEach(lanes.add)
+    // A folder may prove too large for mobile data only once it has been counted.
+    requeueHeld()
     stopUnwanted()
     fillSlots()
   })

@@ -170,6 +170,23 @@ if (Platform.OS === 'ios') {
       expect(sessionTypes).toEqual(['background'])
     })
 
+    test('uses a foreground session while Wi-Fi only is on', async () => {
+      const app = await startOnAdapters()
+      app.transfers.gate.setWifiOnly(true)
+      afterTest(() => adapters.fileTransport.allowWhileSuspended(true))
+      app.nas.files.write('/docs/a.txt', CONTENT)
+      await app.download('/docs/a.txt')
+      await app.settled()
+      expect(sessionTypes).toEqual(['foreground'])
+    })
+
+    test('resumes from the byte at which the user paused it', async () => {
+      const { transfers, finish } = await downloadHalf()
+      transfers.gate.setPaused(true)
+      transfers.gate.setPaused(false)
+      expect(await finish()).toEqual({ range: FROM_HALF, content: CONTENT })
+    })
+
     test('uses a foreground session through the tunnel', async () => {
       sendThroughTunnel()
       await downloadHalf()

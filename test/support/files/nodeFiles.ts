@@ -68,6 +68,8 @@ export function createNodeFiles(transport?: NodeHttpOptions) {
         localFiles.sizeOf(path) ?? 0,
         fileRequest,
       ),
+    pauseDownloadsIn() {},
+    allowWhileSuspended() {},
     keepAwake: (isOn) => void (state.isKeptAwake = isOn),
     copiesUploads: false,
     runsInBackground: false,

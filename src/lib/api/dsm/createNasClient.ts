@@ -31,7 +31,10 @@ import { upload } from './fileStation/upload'
 import { createStatusCalls } from './status/statusCalls'
 
 interface Options {
-  services: Pick<Services, 'http' | 'clock' | 'foreground' | 'localFiles' | 'fileTransport'>
+  services: Pick<
+    Services,
+    'http' | 'clock' | 'foreground' | 'backgroundWork' | 'localFiles' | 'fileTransport'
+  >
   router: Router
   accountStore: AccountStore
   apiCache: CachedValue<ApiList>

@@ -16,7 +16,7 @@ import { discardTorrent, startTorrent, uploadTorrent } from './torrents'
 
 export function createDownloadStationCalls(
   dsm: Dsm,
-  services: Pick<Services, 'clock' | 'foreground' | 'fileTransport'>,
+  services: Pick<Services, 'clock' | 'foreground' | 'backgroundWork' | 'fileTransport'>,
 ): DownloadStationCalls {
   const lister = createTaskLister(dsm)
   const betweenPolls = () => waitForNextPoll(services, new AbortController().signal)
