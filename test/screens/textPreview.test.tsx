@@ -114,6 +114,19 @@ describe('the editor', () => {
     expect(await screen.findByText('Saved “a (2).json”')).toBeOnTheScreen()
   })
 
+  test('reports a save that fails after the editor was left', async () => {
+    const { nas } = await editTo('[2]')
+    nas.files.write('/docs/a.json', '[1, 3]')
+    const check = nas.inject({ method: 'getinfo' }, { kind: 'holdReply' })
+    await tap('Save')
+    await screen.findByRole('button', { name: 'Save', busy: true })
+    await tap('Back')
+
+    check.release()
+
+    expect(await screen.findByText(/kept as a draft/)).toBeOnTheScreen()
+  })
+
   test('goes on with a draft that was kept', async () => {
     await editTo('[2]')
     await tap('Back')

@@ -48,6 +48,7 @@ export default function TextEditor({ file, initialDraft, savedText, onClose }: P
     PROSE_NAME.test(name) ? 'default' : 'ascii-capable',
   )
   const draft = useRef(initialDraft)
+  const wasLeftWhileSaving = useRef(false)
   const [isChanged, setChanged] = useState(initialDraft.text !== savedText)
 
   const save = useMutation({
@@ -55,6 +56,12 @@ export default function TextEditor({ file, initialDraft, savedText, onClose }: P
     onSuccess(path) {
       toasts.show(`Saved ${quoteName(path)}`)
       onClose()
+    },
+    onError() {
+      if (!wasLeftWhileSaving.current) return
+      toasts.showFailure(
+        `Could not save ${quoteName(file.path)}. Your changes are kept as a draft.`,
+      )
     },
   })
 
@@ -72,6 +79,7 @@ export default function TextEditor({ file, initialDraft, savedText, onClose }: P
 
   function leave(): void {
     if (save.isPending) {
+      wasLeftWhileSaving.current = true
       toasts.show('Saving goes on in Transfers')
       navigation.goBack()
     } else if (isChanged) {

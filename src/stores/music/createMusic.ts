@@ -2,6 +2,7 @@ import { noop, shuffle, uniqBy } from 'es-toolkit'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { describeError } from '@/lib/errors'
+import { followEntry, type PathChange } from '@/lib/files/pathChanges'
 import { parentOf } from '@/lib/files/paths'
 import { coverIn, describeTrack, trackBeside, tracksIn } from '@/lib/music/album'
 import type { CoreDeps } from '@/stores/coreDeps'
@@ -164,6 +165,18 @@ export function createMusic(deps: CoreDeps): Music {
     if (!signal.aborted) change({ coverUri: playerSupport.pictureUri(path) })
   }
 
+  /** A deleted track leaves the queue, unless it is the one that plays. */
+  function followPaths(pathChange: PathChange): void {
+    const state = queue.getState()
+    if (state?.source.id !== pathChange.serverId) return
+    const current = followEntry(pathChange, state.current) ?? state.current
+    const tracks = state.tracks.flatMap((entry) =>
+      entry === state.current ? current : (followEntry(pathChange, entry) ?? []),
+    )
+    playback?.followTo(current.path)
+    queue.setState({ ...state, current, tracks })
+  }
+
   const isFrom = (serverId: string) => queue.getState()?.source.id === serverId
   const stopIfFrom = (serverId: string) => (isFrom(serverId) ? stop() : undefined)
 
@@ -173,6 +186,7 @@ export function createMusic(deps: CoreDeps): Music {
     const hasJustFailed = track.getState().failure && clock.now() - failedAt < RESUME_WITHIN_MS
     if (hasJustFailed && isFrom(serverId)) playback?.play()
   })
+  deps.pathChanges.subscribe(followPaths)
   deps.servers.onRemoved(stopIfFrom)
   deps.identities.onChanged(stopIfFrom)
   deps.lifecycle.whenStopped(stop)

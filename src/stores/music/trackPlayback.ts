@@ -20,6 +20,8 @@ export interface TrackPlayback {
   play: () => void
   pause: () => void
   seek: (position: number) => void
+  /** The next stream is opened at this path. */
+  followTo: (path: string) => void
   close: () => void
 }
 
@@ -42,6 +44,7 @@ export function createTrackPlayback(
   const stalled = createTimer(clock, STALLED_AFTER_MS, () => void connect(() => fail(TOO_SLOW)))
   let opening = new AbortController()
   let mayReload = createReloadBudget()
+  let path = entry.path
   let lastUrl: string | null = null
   let isInPlayer = false
 
@@ -64,7 +67,7 @@ export function createTrackPlayback(
     try {
       const stream = await (preparedStream && !lastUrl
         ? preparedStream
-        : source.openStream(entry.path, signal))
+        : source.openStream(path, signal))
       if (signal.aborted) return
       const { position } = store.getState()
       if (giveUp && !mayReload(position, stream.url !== lastUrl)) return giveUp()
@@ -129,6 +132,10 @@ export function createTrackPlayback(
     seek(position) {
       store.setState({ position })
       if (isInPlayer) audio.seek(position)
+    },
+
+    followTo(newPath) {
+      path = newPath
     },
 
     close() {

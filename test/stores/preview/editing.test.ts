@@ -124,6 +124,15 @@ describe('a draft', () => {
     expect(await core.drafts.read(file)).toEqual(draft)
   })
 
+  test('follows its file through a rename, and can be saved there', async () => {
+    const { core, file, onNas } = await startEditing('a', 'b')
+
+    const renamed = { ...file, path: await core.files.rename(file, 'wiki.env') }
+    await core.saveDraft(renamed, await core.drafts.read(renamed), 'replace')
+
+    expect(onNas('/docs/wiki.env')).toBe('b')
+  })
+
   test('outlives the app', async () => {
     const { phone, core, file, draft } = await startEditing('a', 'mine')
     core.lifecycle.stop()
