@@ -1,5 +1,6 @@
 import { readMedia, readPhotos } from './sampleMedia'
 import { addSeries } from './sampleSeries'
+import { addUntidyFolder } from './untidyFolder'
 import { virtualContent } from '../nas/files/content'
 import type { FileTree } from '../nas/files/fileTree'
 
@@ -41,6 +42,7 @@ export function addHomeFiles(files: FileTree): void {
   addPhotos(files)
   addVideos(files)
   addSeries(files)
+  addUntidyFolder(files)
   DOCUMENTS.forEach((path) => files.write(path, readMedia('document.pdf')))
   Object.entries(TEXTS).forEach(([path, text]) => files.write(path, text))
   for (const [name, media] of Object.entries(MUSIC)) {

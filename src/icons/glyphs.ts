@@ -32,6 +32,7 @@ import Folder from 'lucide-react-native/icons/folder'
 import FolderDown from 'lucide-react-native/icons/folder-down'
 import FolderOpen from 'lucide-react-native/icons/folder-open'
 import FolderPlus from 'lucide-react-native/icons/folder-plus'
+import FolderTree from 'lucide-react-native/icons/folder-tree'
 import Gauge from 'lucide-react-native/icons/gauge'
 import HardDrive from 'lucide-react-native/icons/hard-drive'
 import Images from 'lucide-react-native/icons/images'
@@ -145,6 +146,7 @@ export const GLYPHS = {
   subtract: Minus,
   sync: RefreshCw,
   text: FileText,
+  tidy: FolderTree,
   tracks: Captions,
   transfers: ArrowLeftRight,
   upload: Upload,

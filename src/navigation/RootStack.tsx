@@ -7,6 +7,7 @@ import { useCodePrompts } from '@/components/shell/useCodePrompts'
 import { useMobileDataQuestion } from '@/components/transfers/useMobileDataQuestion'
 import AboutScreen from '@/screens/AboutScreen'
 import PreviewScreen from '@/screens/PreviewScreen'
+import RenameManyScreen from '@/screens/RenameManyScreen'
 import SearchScreen from '@/screens/SearchScreen'
 import ServerFormScreen from '@/screens/ServerFormScreen'
 import ServerListScreen from '@/screens/ServerListScreen'
@@ -26,6 +27,8 @@ const Stack = createNativeStackNavigator<RootRoutes>()
 const loadMusicScreen = () => require('@/screens/MusicScreen').default
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- The same, and the subtitle parsers.
 const loadPlayerScreen = () => require('@/screens/PlayerScreen').default
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would load the parser of episode names at launch.
+const loadTidyUpScreen = () => require('@/screens/TidyUpScreen').default
 
 /** No route is a native modal, which would cover the sheets and the toast. */
 export default function RootStack() {
@@ -45,6 +48,8 @@ export default function RootStack() {
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="ShownFolder" component={ShownFolderScreen} />
       <Stack.Screen name="Space" component={SpaceScreen} />
+      <Stack.Screen name="RenameMany" component={RenameManyScreen} />
+      <Stack.Screen name="TidyUp" getComponent={loadTidyUpScreen} />
       <Stack.Screen name="SharedLinks" component={SharedLinksScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen

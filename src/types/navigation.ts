@@ -27,6 +27,8 @@ export type RootRoutes = {
   Search: ServerPath
   ShownFolder: ServerPath & { markedPath?: string }
   Space: SpacePlace
+  RenameMany: { serverId: string; entries: FileEntry[] }
+  TidyUp: { serverId: string; entries: FileEntry[] }
   SharedLinks: { serverId: string }
   About: undefined
 }

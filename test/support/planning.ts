@@ -32,7 +32,7 @@ export async function planTidyOf(
   entries: FileEntry[],
   { seeding = [], ...choices }: Partial<TidyChoices> & { seeding?: string[] } = {},
 ) {
-  const found = await findEpisodes(tools, entries, async () => seeding)
+  const found = await findEpisodes(tools, entries, () => seeding)
   const folder = parentOf(entries[0].path)
   return planTidy(tools, found, { folder, keepsFileNames: false, seriesNames: [], ...choices })
 }

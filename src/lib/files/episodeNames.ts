@@ -15,6 +15,8 @@ const MARKERS = [
   /\bseason[ .-]?(\d{1,4})[ .,-]{0,3}episode[ .-]?(\d{1,5})/i,
   // '1x02', but not the '5.1x264' of a film's sound and codec.
   /\bs?(\d{1,2})x(?!26[456])(\d{2,3})/i,
+  // A season that is a year, but not the '1920x800' of a picture.
+  /\b((?:19|20)\d\d)x(\d\d)\b/i,
   // '1x2' only between dashes, since '4x4' and '16x9' mean other things.
   / - (\d{1,2})x(\d)(?= - )/i,
 ]
@@ -24,7 +26,8 @@ const FURTHER_EPISODE =
 const RANGE = /-|to/i
 // 'S01E02a' and 'S01E02.5' are no whole episodes.
 const PART_OF_EPISODE = /^\w|^\.5\b(?!\.1\b)/
-const REVISION = /v\d/gi
+const REVISION_OR_SIZE = /v\d|\b\d{3,4}x\d{3,4}\b/gi
+const MARKER_AT_END = /\dx\d+-$/i
 const YEAR_FIRST = /^\W*(19|20)\d\d\b/
 const GROUP_OR_SITE = /^(?:\s*(?:\[[^\]]*\]|【[^】]*】|www\.[\w-]+\.[a-z]+))+/i
 const MAX_EPISODES_IN_A_FILE = 10
@@ -36,12 +39,12 @@ export function readEpisodeName(fileName: string): EpisodeName | null {
     .replaceAll('_', ' ')
     .replace(/(\d)×(\d)/g, '$1x$2')
   const marker = MARKERS.find((pattern) => pattern.test(name))?.exec(name)
-  if (!marker) return null
+  if (!marker || MARKER_AT_END.test(name.slice(0, marker.index))) return null
 
   const [season, episode] = [Number(marker[1]), Number(marker[2])]
   const end = marker.index + marker[0].length
   const series = toSeriesName(name.slice(0, marker.index))
-  const rest = name.slice(end).replace(REVISION, '')
+  const rest = name.slice(end).replace(REVISION_OR_SIZE, '')
   const lastEpisode = readLastEpisode(rest, season, episode)
   if (lastEpisode === null || lastEpisode - episode >= MAX_EPISODES_IN_A_FILE) return null
   // A film can be called '10x10'.
@@ -69,7 +72,11 @@ function parserAgrees(name: string, season: number, episode: number): boolean {
 
 function readLastEpisode(rest: string, season: number, episode: number): number | null {
   const further = FURTHER_EPISODE.exec(rest)
-  if (!further) return PART_OF_EPISODE.test(rest) ? null : episode
+  if (!further) {
+    // The '02' of 'S01E01 02' may be a second episode, or the start of a title.
+    const mayGoOn = Number(/^ (\d\d+)\b/.exec(rest)?.[1]) === episode + 1
+    return mayGoOn || PART_OF_EPISODE.test(rest) ? null : episode
+  }
 
   const [text, itsSeason = season, number] = further
   const next = Number(number)

@@ -44,7 +44,7 @@ export async function planRenames(
     const rename = renameOf(item, (stem) => changeStem(stem, index))
     const itsSubtitles = rule.includesSubtitles ? subtitlesByVideo.get(item.path) : undefined
     if (!itsSubtitles || rename.problem || !isChange(rename)) return [rename]
-    return withSubtitles(item, rename.target, itsSubtitles).map(({ source, target }) =>
+    return withSubtitles(rename, itsSubtitles).map(({ source, target }) =>
       renameTo(source, nameOf(target)),
     )
   })

@@ -28,6 +28,10 @@ type ChangeStem = (stem: string, index: number) => string
 // 'IMG_' and 'Low Tide S01E' are meant to run on into their number.
 const RUNS_INTO_NUMBER = /([\s_.#-]|\bs\d+e|\dx)$/i
 
+export function hasTypedText({ find, replacement, before, after, name }: RenameRule): boolean {
+  return [find, replacement, before, after, name].some((text) => text !== '')
+}
+
 export function problemWithStart({ mode, start }: RenameRule): string | null {
   return mode === 'number' && !/^\d{1,9}$/.test(start.trim()) ? 'Enter up to 9 digits.' : null
 }

@@ -3,6 +3,7 @@ import type { MapInSteps } from '@/lib/inSteps'
 import type { FileEntry } from '@/types/files'
 import type { Placement } from '@/types/jobs'
 
+import { nameOf } from './paths'
 import { comparableStem, isVideo, stemOf } from './videoNames'
 
 /** By the path of a video, the subtitle files that go where it goes. */
@@ -50,17 +51,13 @@ export async function matchSubtitles(
 }
 
 /** The video's placement, and those that keep each subtitle beside it with an ending like '.de.srt'. */
-export function withSubtitles(
-  video: FileEntry,
-  target: string,
-  subtitles: FileEntry[],
-): Placement[] {
-  const partsInStem = stemOf(video.name).split('.').length
+export function withSubtitles(video: Placement, subtitles: FileEntry[]): Placement[] {
+  const partsInStem = stemOf(nameOf(video.source)).split('.').length
   return [
-    { source: video.path, target },
+    video,
     ...subtitles.map(({ path, name }) => ({
       source: path,
-      target: [stemOf(target), ...name.split('.').slice(partsInStem)].join('.'),
+      target: [stemOf(video.target), ...name.split('.').slice(partsInStem)].join('.'),
     })),
   ]
 }

@@ -10,6 +10,7 @@ test.each([
   'Low Tide Season 2 Episode 5.mp4',
   'Low.Tide.S02E05-720p.mkv',
   'Low.Tide.S02E05.x264.mkv',
+  'Low Tide S02E05 1920x800.mkv',
   'Low.Tide.S02E05.5.1.mkv',
   '[Group] Low Tide - S02E05v2 [1080p].mkv',
   'www.example.org - Low Tide S02E05.mkv',
@@ -56,9 +57,16 @@ test.each([
   expect(readEpisodeName(name)).toBeNull()
 })
 
-test.each(['105', 'S01', 'S01E05a', 'S01E05.5', 'S01E05E09', 'S01E05-03', 'S01E10-S02E01'])(
-  'the numbers in Low.Tide.%s are too doubtful to read',
-  (marker) => {
-    expect(readEpisodeName(`Low.Tide.${marker}.mkv`)).toBeNull()
-  },
-)
+test.each([
+  '105',
+  'S01',
+  'S01E05a',
+  'S01E05.5',
+  'S01E05E09',
+  'S01E05-03',
+  'S01E10-S02E01',
+  '1x01_02',
+  '1x9-1x10',
+])('the numbers in Low.Tide.%s are too doubtful to read', (marker) => {
+  expect(readEpisodeName(`Low.Tide.${marker}.mkv`)).toBeNull()
+})

@@ -12,10 +12,12 @@ import { fileKindOf } from '@/lib/files/fileKinds'
 import { isProtected } from '@/lib/files/guards'
 import { parentOf, ROOT } from '@/lib/files/paths'
 import { isInRecycleBin, isShareRecycleBin } from '@/lib/files/recycleBin'
+import { isVideo } from '@/lib/files/videoNames'
 import type { FileEntry } from '@/types/files'
 
 import { useDownloadActions } from './useDownloadActions'
 import { useOperationActions } from './useOperationActions'
+import { usePlanActions } from './usePlanActions'
 
 /** The entries may lie in different folders. `onBegin` runs when an action goes ahead. */
 type ActionsFor = (entries: FileEntry[], onBegin?: () => void) => Action[]
@@ -23,6 +25,7 @@ type ActionsFor = (entries: FileEntry[], onBegin?: () => void) => Action[]
 /** All that can be done with some entries, for a row's menu and for the selection bar alike. */
 export function useEntryActions(serverId: string): ActionsFor {
   const operationsFor = useOperationActions(serverId)
+  const plansFor = usePlanActions(serverId)
   const downloadsFor = useDownloadActions(serverId)
   const viewerActionFor = useViewerAction(serverId)
   const shareLinkActionFor = useShareLinkAction(serverId)
@@ -33,7 +36,11 @@ export function useEntryActions(serverId: string): ActionsFor {
 
   return (entries, onBegin = noop) => {
     const paths = entries.map(({ path }) => path)
-    const actions = { ...operationsFor(paths, onBegin), ...downloadsFor(entries, onBegin) }
+    const actions = {
+      ...operationsFor(paths, onBegin),
+      ...plansFor(entries),
+      ...downloadsFor(entries, onBegin),
+    }
     const only = entries.length === 1 ? entries[0] : undefined
     const areChangeable = !paths.some(isProtected)
 
@@ -45,6 +52,8 @@ export function useEntryActions(serverId: string): ActionsFor {
       areChangeable && only && actions.rename,
       areChangeable && actions.delete,
       paths.every((path) => parentOf(path) !== ROOT) && actions.download,
+      areChangeable && !only && actions.renameMany,
+      entries.some(isVideo) && !paths.some(isInRecycleBin) && actions.tidyUp,
       entries.every((entry) => fileKindOf(entry) === 'archive') && actions.extract,
       areChangeable && actions.compress,
       only && viewerActionFor(only),

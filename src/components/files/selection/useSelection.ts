@@ -1,3 +1,4 @@
+import { differenceBy } from 'es-toolkit'
 import { useEffect, useState } from 'react'
 import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated'
 import { useStore } from 'zustand'
@@ -9,16 +10,21 @@ const MOTION = { duration: 160 }
 
 /** A selection that lives as long as its screen. Its changes do not render that screen again. */
 export function useSelection(serverId: string): Selection {
-  const { pathChanges, identities } = useCore()
+  const { files, pathChanges, identities } = useCore()
   const [selection] = useState(createSelection)
 
   useEffect(() => {
     const subscriptions = [
       pathChanges.subscribe((change) => change.serverId === serverId && selection.follow(change)),
       identities.onChanged((id) => id === serverId && selection.clear()),
+      // Rename many and Tidy up begin on screens of their own, and Back from those keeps it.
+      files.jobs.subscribe(({ jobs }, before) => {
+        const begun = differenceBy(jobs, before.jobs, ({ id }) => id)
+        if (begun.some(({ action }) => action === 'rename' || action === 'tidy')) selection.clear()
+      }),
     ]
     return () => subscriptions.forEach((unsubscribe) => unsubscribe())
-  }, [pathChanges, identities, selection, serverId])
+  }, [files, pathChanges, identities, selection, serverId])
 
   return selection
 }

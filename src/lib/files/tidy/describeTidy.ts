@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit'
+import { sumBy, uniq } from 'es-toolkit'
 
 import { describeCount, describeNumber } from '@/lib/format'
 import type { PlannedSeries, ReasonToLeave } from '@/types/tidy'
@@ -24,4 +24,14 @@ export function describeSeries(series: PlannedSeries[]): string {
     uniq(episodes.map(({ season }) => season)).map((season) => `${folder}/${season}`),
   )
   return `${describeNumber(folders.length)} series, ${describeCount(uniq(seasons).length, 'season')}`
+}
+
+/** '10 videos and 4 subtitle files'. */
+export function describeFiles(series: PlannedSeries[]): string {
+  const episodes = series.flatMap((each) => each.episodes)
+  const subtitleCount = sumBy(episodes, ({ placements }) => placements.length - 1)
+  const videos = describeCount(episodes.length, 'video')
+  return subtitleCount > 0
+    ? `${videos} and ${describeCount(subtitleCount, 'subtitle file')}`
+    : videos
 }

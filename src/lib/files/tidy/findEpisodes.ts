@@ -1,3 +1,5 @@
+import { chunk } from 'es-toolkit'
+
 import { addToGroup } from '@/lib/addToGroup'
 import { type EpisodeName, readEpisodeName, seriesIdOf } from '@/lib/files/episodeNames'
 import { listParents, type PlanningTools } from '@/lib/files/planningTools'
@@ -16,18 +18,21 @@ export interface FoundEpisodes {
   leftAlone: LeftAlone[]
 }
 
+const PATHS_PER_SEEDING_CHECK = 500
+
 /** Sorts the chosen entries into episodes, each with its subtitles, and what is to be left alone. */
 export async function findEpisodes(
   tools: PlanningTools,
   entries: FileEntry[],
-  findSeeding: (paths: string[]) => Promise<string[]>,
+  findSeeding: (paths: string[]) => string[],
 ): Promise<FoundEpisodes> {
   const paths = entries.map(({ path }) => path)
   const listings = await listParents(tools, paths)
   const subtitlesByVideo = await matchSubtitles(paths, listings, tools.mapInSteps)
   const followers = new Set([...subtitlesByVideo.values()].flat().map(({ path }) => path))
   const items = entries.filter(({ path }) => !followers.has(path))
-  const seeding = new Set(await findSeeding([...items.map(({ path }) => path), ...followers]))
+  const checks = chunk([...items.map(({ path }) => path), ...followers], PATHS_PER_SEEDING_CHECK)
+  const seeding = new Set((await tools.mapInSteps(checks, findSeeding)).flat())
 
   const bySeriesId = new Map<string, Episode[]>()
   const leftAlone: LeftAlone[] = []

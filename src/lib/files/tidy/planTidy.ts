@@ -106,7 +106,8 @@ async function placeEpisodes(
   return mapInSteps(episodes, (each) => {
     const { entry, season, episode, subtitles } = each
     const name = keepsFileNames ? entry.name : fileNameFor(titleOf(folder), each)
-    const placements = withSubtitles(entry, childPath(folderOf(season), name), subtitles)
+    const target = childPath(folderOf(season), name)
+    const placements = withSubtitles({ source: entry.path, target }, subtitles)
     return { entry, season, episode, placements }
   })
 }
