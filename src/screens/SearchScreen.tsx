@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 import { StyleSheet } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { useStore } from 'zustand'
 
 import EmptyState from '@/components/common/EmptyState'
 import Screen from '@/components/common/Screen'
@@ -15,23 +16,36 @@ type Props = NativeStackScreenProps<RootRoutes, 'Search'>
 
 export default function SearchScreen({ route, navigation }: Props) {
   const folder = route.params
-  const { search, start } = useSearch(folder)
+  const searcher = useSearch(folder)
+  const { text, filters, searches } = useStore(searcher.store)
+
+  const content =
+    searches.length > 0 ? (
+      <SearchResults
+        // Other results start at the top of their list.
+        key={JSON.stringify([text, filters])}
+        folder={folder}
+        filters={filters}
+        searches={searches}
+      />
+    ) : (
+      <KeyboardAvoidingView behavior="padding" style={styles.prompt}>
+        <EmptyState
+          glyph="search"
+          title={`Search ${describeScope(folder.path, filters.isOnAllServers)}`}
+          hint="Type part of a name, or just choose a kind, a size or a date."
+        />
+      </KeyboardAvoidingView>
+    )
   return (
     <Screen>
-      <SearchBar onSearch={start} onBack={navigation.goBack} />
-      <ServerContent serverId={folder.serverId}>
-        {search ? (
-          <SearchResults folder={folder} search={search} />
-        ) : (
-          <KeyboardAvoidingView behavior="padding" style={styles.prompt}>
-            <EmptyState
-              glyph="search"
-              title={`Search ${describeScope(folder.path)}`}
-              hint="Type part of a file or folder name."
-            />
-          </KeyboardAvoidingView>
-        )}
-      </ServerContent>
+      <SearchBar folderPath={folder.path} searcher={searcher} onBack={navigation.goBack} />
+      {/* One server's trouble must not hide what the others have found. */}
+      {filters.isOnAllServers ? (
+        content
+      ) : (
+        <ServerContent serverId={folder.serverId}>{content}</ServerContent>
+      )}
     </Screen>
   )
 }

@@ -3,7 +3,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { afterTest } from '../support/cleanup'
 import { chooseFromMenu, confirmDelete, openFiles, select } from '../support/fileGestures'
 import { shownNames, tap, type } from '../support/gestures'
+import { startNas } from '../support/nas'
+import { openFolder } from '../support/renderApp'
+import { saveServer } from '../support/saveServer'
 import { untilCleaned } from '../support/search'
+import { createTestPhone } from '../support/testPhone'
 
 const FILES = {
   '/docs/Trips/Lake plan.txt': 'A',
@@ -43,6 +47,14 @@ test('the kind filter narrows the results', async () => {
   await tap('Videos', 'tab')
 
   await waitFor(() => expect(shownNames()).toEqual(['Lake.mp4']))
+})
+
+test('choosing a kind searches without a name', async () => {
+  await openSearch()
+
+  await tap('Documents', 'tab')
+
+  await waitFor(() => expect(shownNames()).toEqual(['Tickets.pdf']))
 })
 
 test('changing the filter ends the selection', async () => {
@@ -137,4 +149,42 @@ test('a refused search can be tried again', async () => {
   await tap('Try again')
 
   expect(await screen.findByText('2 results in “docs”')).toBeOnTheScreen()
+})
+
+describe('on all servers', () => {
+  async function searchHomeAndOffice(arrange = (_office) => {}) {
+    const [home, office] = [await startNas(), await startNas()]
+    home.files.write('/docs/Lake house.txt', 'A')
+    office.files.write('/docs/Lake project.txt', 'B')
+    arrange(office)
+    const phone = createTestPhone()
+    await saveServer(phone, office, { name: 'Office' })
+    await openFolder(home, '/', { phone })
+    afterTest(() => Promise.all([home, office].map(untilCleaned)))
+    for (const name of ['Search', /^Where/, 'All servers']) await tap(name)
+    await searchFor('lake')
+    return office
+  }
+
+  test.each([
+    ['its menu', () => tap('More for Lake project.txt')],
+    ['the selection bar', () => select('Lake project.txt')],
+  ])("Delete from %s goes to the hit's own server", async (_, showActions) => {
+    const office = await searchHomeAndOffice()
+    await screen.findByText('2 results in all servers')
+
+    await showActions()
+    await tap('Delete')
+    await confirmDelete()
+
+    await waitFor(() => expect(office.files.exists('/docs/Lake project.txt')).toBe(false))
+  })
+
+  test('a server that could not be searched is named', async () => {
+    await searchHomeAndOffice((office) =>
+      office.inject({ api: 'FileStation.Search', method: 'start' }, { kind: 'error', code: 407 }),
+    )
+
+    expect(await screen.findByText('Could not search Office')).toBeOnTheScreen()
+  })
 })

@@ -1,3 +1,6 @@
+import { orderOf } from '@/lib/search/searchFilters'
+import { mergeResults } from '@/stores/search/mergeResults'
+
 import { afterTest } from './cleanup'
 import { eventually } from './eventually'
 import { startNas } from './nas'
@@ -30,6 +33,12 @@ export function untilHitCount(search, count) {
   return eventually(() => expect(pathsOf(search).length).toBe(count))
 }
 
+export function resultsOf(searcher) {
+  const { searches, filters } = searcher.store.getState()
+  const states = searches.map(({ store }) => store.getState())
+  return mergeResults(searches, states, orderOf(filters))
+}
+
 export function pathsOf(search) {
   return search.store.getState().hits.map(({ path }) => path)
 }
@@ -37,7 +46,7 @@ export function pathsOf(search) {
 /** A search that has read the first third of its hits, and finds no more while the NAS is paused. */
 export async function startPausedSearch(hitCount = 9) {
   const app = await startSearcher(hitCount)
-  const search = app.searcher.start('file')
+  const [search] = app.searcher.start('file')
   const stopWatching = search.store.subscribe(() => (app.nas.finding.search.isPaused = true))
   await untilHitCount(search, hitCount / 3)
   stopWatching()

@@ -2,11 +2,13 @@ import { randomBytes } from 'node:crypto'
 
 import { sortBy } from 'es-toolkit'
 
+import { toSeconds } from '../clock'
 import { fileStationApi } from '../endpoints'
 import { describeEntry } from '../files/describeEntry'
-import { type Located, RECYCLE_BIN, segmentsOf } from '../files/fileTree'
-import { nameMatcher, pageOf } from '../files/listing'
+import { type Entry, type Located, RECYCLE_BIN, segmentsOf } from '../files/fileTree'
+import { nameMatcher, pageOf, sizeOf, typeOf } from '../files/listing'
 import { resolvePaths } from '../files/paths'
+import type { Params } from '../http/params'
 import { DsmError } from '../http/replies'
 import type { NasState } from '../state'
 import type { Answer, Call, Feature } from '../types'
@@ -92,10 +94,28 @@ function findHits(call: Call): Located[] | null {
   if (!pattern || !folders.every(canOpen)) return null
 
   const isMatch = nameMatcher(pattern)
+  const meetsCriteria = criteriaMatcher(params)
   const fileType = params.oneOf('filetype', ['file', 'dir', 'all'])
   const leftOut = { file: 'folder', dir: 'file', all: undefined }[fileType]
   return folders
     .flatMap((folder) => [...nas.files.walk(folder)].filter(({ path }) => path !== folder))
     .filter(({ entry }) => entry.kind !== leftOut && isMatch(entry.name))
+    .filter(({ entry }) => meetsCriteria(entry))
     .filter(({ path }) => isReadable(path) && !segmentsOf(path).includes(RECYCLE_BIN))
+}
+
+/** Times are in seconds, and their end is not included. An extension leaves folders out. */
+function criteriaMatcher(params: Params): (entry: Entry) => boolean {
+  const types = params.has('extension') && params.text('extension').toUpperCase().split(',')
+  const [minBytes, maxBytes] = [params.number('size_from', 0), upperLimit(params, 'size_to')]
+  const [from, before] = [params.number('mtime_from', 0), upperLimit(params, 'mtime_to')]
+  return (entry) => {
+    const isOfType = !types || (entry.kind === 'file' && types.includes(typeOf(entry)))
+    const [bytes, seconds] = [sizeOf(entry), toSeconds(entry.modifiedMs)]
+    return isOfType && bytes >= minBytes && bytes <= maxBytes && seconds >= from && seconds < before
+  }
+}
+
+function upperLimit(params: Params, name: string): number {
+  return params.has(name) ? params.number(name) : Infinity
 }

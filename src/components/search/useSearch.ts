@@ -3,25 +3,19 @@ import { useEffect, useState } from 'react'
 import { useStore } from 'zustand'
 
 import { useCore } from '@/context/useCore'
-import type { Search } from '@/stores/search/openSearch'
+import type { Searcher } from '@/stores/search/createSearcher'
 import type { ServerPath } from '@/types/files'
 
-interface LatestSearch {
-  /** Null until the first one starts. */
-  search: Search | null
-  start: (text: string) => void
-}
-
-/** A screen's search, which pauses while the screen is covered and ends when it is left. */
-export function useSearch(folder: ServerPath): LatestSearch {
-  const { searches, connections } = useCore()
-  const [searcher] = useState(() => searches.within(folder))
-  const search = useStore(searcher.store, (state) => state.search)
+/** A screen's searches, which pause while the screen is covered and end when it is left. */
+export function useSearch(folder: ServerPath): Searcher {
+  const core = useCore()
+  const [searcher] = useState(() => core.searches.within(folder))
+  const searches = useStore(searcher.store, (state) => state.searches)
   const isFocused = useIsFocused()
 
   useEffect(() => searcher.close, [searcher])
-  useEffect(() => connections.onRetry(searcher.retryOn), [connections, searcher])
-  useEffect(() => search?.setVisible(isFocused), [search, isFocused])
+  useEffect(() => core.connections.onRetry(searcher.retryOn), [core, searcher])
+  useEffect(() => searches.forEach((search) => search.setVisible(isFocused)), [searches, isFocused])
 
-  return { search, start: searcher.start }
+  return searcher
 }

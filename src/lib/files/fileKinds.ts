@@ -27,6 +27,10 @@ export function extensionOf(name: string): string {
   return dot > 0 ? name.slice(dot + 1).toLowerCase() : ''
 }
 
+export function extensionsOf(kind: FileKind): string[] {
+  return [...KINDS.keys()].filter((extension) => KINDS.get(extension) === kind)
+}
+
 export function fileKindOf({ isDir, name }: Pick<FileEntry, 'isDir' | 'name'>): FileKind {
   if (isDir) return 'folder'
   // A Mac keeps the attributes of 'x.jpg' in a file named '._x.jpg'.

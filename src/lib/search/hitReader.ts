@@ -35,7 +35,7 @@ export function createHitReader(
     fresh.forEach(({ path }) => seenPaths.add(path))
     if (seenPaths.size > MAX_HITS) {
       throwInvalidInput(
-        `More than ${describeNumber(MAX_HITS)} names match. Type more, or search a smaller folder.`,
+        `More than ${describeNumber(MAX_HITS)} names match. Type more, add a filter or search a smaller folder.`,
       )
     }
 

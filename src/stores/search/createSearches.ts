@@ -1,24 +1,13 @@
 import { without } from 'es-toolkit'
 import * as v from 'valibot'
-import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { hasKind } from '@/lib/api/nasError'
 import type { CoreDeps } from '@/stores/coreDeps'
 import { createServerCache } from '@/stores/servers/serverCacheStore'
 import type { ServerPath } from '@/types/files'
+import type { SearchRequest } from '@/types/search'
 
-import { openSearch, type Search } from './openSearch'
-
-/** Searches one folder, for one text at a time. */
-interface Searcher {
-  store: StoreApi<{ search: Search | null }>
-  /** Ends the search before it, and keeps its kind filter. */
-  start: (text: string) => Search
-  /** Starts a failed search again, if it is on that server. */
-  retryOn: (serverId: string) => void
-  /** Must be called once the results are no longer shown. */
-  close: () => void
-}
+import { createSearcher, type Searcher } from './createSearcher'
 
 export interface Searches {
   within: (folder: ServerPath) => Searcher
@@ -26,36 +15,13 @@ export interface Searches {
 
 /** Starts a search, passes its id to `follow`, and cleans it on the NAS however that ends. */
 export type RunSearch = (
-  folder: ServerPath,
-  text: string,
+  request: SearchRequest,
   follow: (id: string) => Promise<void>,
 ) => Promise<void>
 
 export function createSearches(deps: CoreDeps): Searches {
   const runSearch = createSearchRunner(deps)
-
-  function within(folder: ServerPath): Searcher {
-    const store = createStore<{ search: Search | null }>()(() => ({ search: null }))
-    const close = () => store.getState().search?.close()
-
-    function start(text: string): Search {
-      close()
-      const search = openSearch(deps, runSearch, folder, text)
-      search.showKind(store.getState().search?.store.getState().kind ?? 'all')
-      store.setState({ search })
-      return search
-    }
-
-    function retryOn(serverId: string): void {
-      const { search } = store.getState()
-      const hasFailed = search?.store.getState().phase === 'failed'
-      if (hasFailed && serverId === folder.serverId) start(search.text)
-    }
-
-    return { store, start, retryOn, close }
-  }
-
-  return { within }
+  return { within: (folder) => createSearcher(deps, runSearch, folder) }
 }
 
 /** The NAS keeps a search until it is cleaned, so each id is stored until that has worked. */
@@ -93,8 +59,8 @@ function createSearchRunner(deps: CoreDeps): RunSearch {
   lifecycle.whenReady(() => Object.keys(uncleaned.store.getState()).forEach(cleanAbandoned))
   connections.onRetry(cleanAbandoned)
 
-  return async ({ serverId, path }, text, follow) => {
-    const id = await connections.clientFor(serverId).startSearch(path, text)
+  return async ({ folder: { serverId, path }, text, criteria }, follow) => {
+    const id = await connections.clientFor(serverId).startSearch(path, text, criteria)
     idsInUse.add(id)
     storeIds(serverId, [...idsOf(serverId), id])
     try {

@@ -1,23 +1,29 @@
 import { uniqBy } from 'es-toolkit'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
+import { appError } from '@/lib/errorCodes'
 import { fileKindOf } from '@/lib/files/fileKinds'
 import { followEntry } from '@/lib/files/pathChanges'
 import { isWithin } from '@/lib/files/paths'
 import { createHitReader, type HitReader } from '@/lib/search/hitReader'
+import { orderOf } from '@/lib/search/searchFilters'
 import { matcherFor } from '@/lib/search/searchText'
 import { afterDelay, waitForAny } from '@/lib/waiting'
 import type { CoreDeps } from '@/stores/coreDeps'
+import { createSelection, type Selection } from '@/stores/files/selectionStore'
 import type { FileEntry, ServerPath } from '@/types/files'
-import type { KindFilter } from '@/types/search'
+import type { KindFilter, SearchFilters, SearchRequest } from '@/types/search'
 import type { Services } from '@/types/services'
 
 import type { RunSearch } from './createSearches'
 
+/** A search on one server. */
 export interface Search {
-  text: string
+  folder: ServerPath
   store: StoreApi<SearchState>
-  showKind: (kind: KindFilter) => void
+  selection: Selection
+  /** Reads the hits that the kind and the order call for. */
+  show: (filters: SearchFilters) => void
   setVisible: (isVisible: boolean) => void
   loadMore: () => void
   /** Every hit of the chosen kind that the NAS has found so far. */
@@ -43,16 +49,14 @@ export interface SearchState {
 
 const FIRST_PAGE_SIZE = 100
 const PAGE_SIZE = 500
+const READ_ALL_PAGE_SIZE = 5000
 const POLL_INTERVAL_MS = 500
 
-export function openSearch(
-  deps: CoreDeps,
-  runSearch: RunSearch,
-  folder: ServerPath,
-  text: string,
-): Search {
-  const { services, lifecycle, toasts, connections, folderChanges, pathChanges } = deps
+export function openSearch(deps: CoreDeps, runSearch: RunSearch, request: SearchRequest): Search {
+  const { services, lifecycle, toasts, connections, identities, folderChanges, pathChanges } = deps
+  const { folder, text } = request
   const store = createResultsStore()
+  const selection = createSelection()
   const closing = new AbortController()
   const signal = AbortSignal.any([lifecycle.signal, closing.signal])
   const isMatch = matcherFor(text)
@@ -88,9 +92,25 @@ export function openSearch(
     const followed = store.getState().hits.flatMap((hit) => followEntry(change, hit) ?? [])
     const inFolder = followed.filter(({ path }) => isWithin(path, folder.path))
     store.setState({ hits: uniqBy(inFolder, ({ path }) => path) })
+    selection.follow(change)
   })
 
-  runSearch(folder, text, (id) => {
+  const stopChecking = identities.onChanged((serverId) => {
+    if (serverId !== folder.serverId) return
+    closing.abort()
+    selection.clear()
+    store.setState({ phase: 'failed', error: appError('serverChanged'), hits: [] })
+  })
+
+  function show(filters: SearchFilters): void {
+    // No action may apply to rows that are now hidden.
+    selection.clear()
+    // Any hit that is still unread might sort first.
+    const wantedCount = orderOf(filters) ? Infinity : FIRST_PAGE_SIZE
+    store.setState({ kind: filters.kind, wantedCount })
+  }
+
+  runSearch(request, (id) => {
     const reader = createHitReader(client(), id, signal)
     return followSearch({ services, store, reader, filterHits, signal })
   }).catch((error: unknown) => {
@@ -98,16 +118,21 @@ export function openSearch(
   })
 
   return {
-    text,
+    folder,
     store,
-    showKind: (kind) => store.setState({ kind, wantedCount: FIRST_PAGE_SIZE }),
+    selection,
+    show,
     setVisible: (isVisible) => store.setState({ isVisible }),
     loadMore: () => store.setState(withNextPageWanted),
     loadAll: () => loadAll(store),
-    stop: () => store.setState({ phase: 'stopped' }),
+    stop() {
+      if (store.getState().phase === 'searching') store.setState({ phase: 'stopped' })
+    },
     close() {
       stopWatching()
       stopFollowing()
+      stopChecking()
+      selection.clear()
       closing.abort()
     },
   }
@@ -171,7 +196,9 @@ async function followSearch({
   function nextLimit(): number {
     // Only the search's state is needed, but DSM can read a limit of 0 as no limit.
     if (!wantsHits()) return 1
-    return store.getState().hits.length === 0 && !reader.hasUnread() ? FIRST_PAGE_SIZE : PAGE_SIZE
+    const { hits, wantedCount } = store.getState()
+    if (hits.length === 0 && !reader.hasUnread()) return FIRST_PAGE_SIZE
+    return wantedCount === Infinity ? READ_ALL_PAGE_SIZE : PAGE_SIZE
   }
 
   async function poll(): Promise<void> {

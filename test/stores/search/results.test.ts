@@ -17,7 +17,7 @@ test.each(PROFILES)(
     const { nas, searcher } = await startSearcher(1, { path: '/', profile })
     nas.files.write('/photo/Profile.jpg', 'A')
 
-    const search = searcher.start('file')
+    const [search] = searcher.start('file')
     await untilPhase(search, 'finished')
 
     expect(pathsOf(search)).toEqual(['/docs/Box/file-000000.txt', '/photo/Profile.jpg'])
@@ -31,7 +31,7 @@ test('the hits of the first poll are there before the second is answered', async
     { kind: 'holdRequest' },
   )
 
-  const search = searcher.start('file')
+  const [search] = searcher.start('file')
   await second.reached
 
   expect(pathsOf(search)).toHaveLength(3)
@@ -40,7 +40,7 @@ test('the hits of the first poll are there before the second is answered', async
 test('each poll starts where the last one ended', async () => {
   const { nas, searcher } = await startSearcher(9)
 
-  await untilPhase(searcher.start('file'), 'finished')
+  await untilPhase(searcher.start('file')[0], 'finished')
 
   expect(pollsOn(nas).map(({ params }) => params.offset)).toEqual([0, 3, 6])
 })
@@ -50,7 +50,7 @@ test('hits that the NAS sorts in before those already read are not missed', asyn
   nas.finding.search.sortsHits = true
   for (const name of ['c', 'b', 'a']) nas.files.write(`/docs/${name}.txt`, name)
 
-  const search = searcher.start('.txt')
+  const [search] = searcher.start('.txt')
 
   await eventually(() =>
     expect(pathsOf(search).sort()).toEqual(['/docs/a.txt', '/docs/b.txt', '/docs/c.txt']),
@@ -60,7 +60,7 @@ test('hits that the NAS sorts in before those already read are not missed', asyn
 describe('with 10,000 hits', () => {
   async function finishLargeSearch() {
     const app = await startSearcher(10_000)
-    const search = app.searcher.start('file')
+    const [search] = app.searcher.start('file')
     await untilPhase(search, 'finished')
     return { ...app, search }
   }
@@ -91,7 +91,7 @@ describe('with 10,000 hits', () => {
 
 test('50,000 hits can all be loaded', async () => {
   const { searcher } = await startSearcher(50_000)
-  const search = searcher.start('file')
+  const [search] = searcher.start('file')
   await untilPhase(search, 'finished')
 
   expect((await search.loadAll()).length).toBe(50_000)
@@ -99,7 +99,7 @@ test('50,000 hits can all be loaded', async () => {
 
 test('loading 50,001 hits is refused', async () => {
   const { searcher } = await startSearcher(50_001)
-  const search = searcher.start('file')
+  const [search] = searcher.start('file')
   await untilPhase(search, 'finished')
 
   await expect(search.loadAll()).rejects.toThrow('More than 50,000 names match.')
@@ -108,16 +108,16 @@ test('loading 50,001 hits is refused', async () => {
 test('a kind filter finds a hit that lies pages ahead', async () => {
   const { nas, searcher } = await startSearcher(1200)
   nas.files.write('/docs/Box/last file.mp4', 'A')
-  const search = searcher.start('file')
+  const [search] = searcher.start('file')
 
-  search.showKind('video')
+  searcher.filter({ kind: 'video' }, 'file')
 
   await eventually(() => expect(pathsOf(search).at(-1)).toBe('/docs/Box/last file.mp4'))
 })
 
 test('the hits inside a renamed folder follow it', async () => {
   const { core, serverId, searcher } = await startSearcher(3)
-  const search = searcher.start('file')
+  const [search] = searcher.start('file')
   await untilHitCount(search, 3)
 
   await core.files.rename({ serverId, path: '/docs/Box' }, 'Crate')
@@ -127,7 +127,7 @@ test('the hits inside a renamed folder follow it', async () => {
 
 test('a renamed hit stays in its place, under its new name', async () => {
   const { core, serverId, searcher } = await startSearcher(3)
-  const search = searcher.start('file')
+  const [search] = searcher.start('file')
   await untilHitCount(search, 3)
 
   await core.files.rename({ serverId, path: pathsOf(search)[1] }, 'clip.mp4')
@@ -151,7 +151,7 @@ test.each([
   const { nas, phone, searcher } = await startSearcher(9)
   const waits = jest.spyOn(phone.services.clock, 'wait')
 
-  hide({ phone, search: searcher.start('file') })
+  hide({ phone, search: searcher.start('file')[0] })
   await eventually(() => expect(waits.mock.calls.length).toBeGreaterThan(5))
   waits.mockRestore()
 

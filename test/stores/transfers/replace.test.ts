@@ -178,9 +178,9 @@ describe('the temporary folder of a Replace', () => {
   test('gives a search no hit', async () => {
     const app = await replaceUntil(MOVE, { kind: 'holdRequest' })
     const searcher = app.core.searches.within(app.docs)
-    searcher.start('a.txt')
+    const [search] = searcher.start('a.txt')
     await eventually(() =>
-      expect(searcher.store.getState().search?.store.getState()).toMatchObject({
+      expect(search.store.getState()).toMatchObject({
         phase: 'finished',
         hits: [{ path: '/docs/a.txt' }],
       }),

@@ -98,7 +98,7 @@ export function createNasClient({
     openStream: (path, signal) => openStream(dsm, path, signal),
     streamUrl: async (path) => (await openStream(dsm, path)).url,
 
-    startSearch: (folder, text) => startSearch(dsm, folder, text),
+    startSearch: (folder, text, criteria) => startSearch(dsm, folder, text, criteria),
     readSearch: (id, range) => readSearch(dsm, id, range),
     stopSearch: (id) => stopSearch(dsm, id),
     cleanSearch: (id) => cleanSearch(dsm, id),

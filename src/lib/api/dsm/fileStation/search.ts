@@ -1,12 +1,14 @@
+import { getUnixTime } from 'date-fns/getUnixTime'
 import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { rowsOf } from '@/lib/api/dsm/core/rows'
 import { hasKind, NasError, throwInvalidInput } from '@/lib/api/nasError'
 import { appError, errorCodeOf } from '@/lib/errorCodes'
+import { extensionsOf } from '@/lib/files/fileKinds'
 import { assertValidPath, ROOT } from '@/lib/files/paths'
-import { toPattern } from '@/lib/search/searchText'
-import type { SearchPage, SearchRange } from '@/types/search'
+import { toPattern, wordsOf } from '@/lib/search/searchText'
+import type { SearchCriteria, SearchPage, SearchRange } from '@/types/search'
 
 import { ENTRY_FIELDS, entrySchema, toFileEntry } from './entry'
 import { listPage } from './listing'
@@ -20,15 +22,20 @@ const pageSchema = v.object({
 })
 
 /** A write, because a second try would leave a search on the NAS whose id nobody knows. */
-export async function startSearch(dsm: Dsm, folder: string, text: string): Promise<string> {
+export async function startSearch(
+  dsm: Dsm,
+  folder: string,
+  text: string,
+  criteria: SearchCriteria = {},
+): Promise<string> {
   assertValidPath(folder)
-  const pattern = toPattern(text)
+  const isAnyName = wordsOf(text).length === 0 && Object.keys(criteria).length > 0
+  const pattern = isAnyName ? '*' : toPattern(text)
   const folders = folder === ROOT ? await listShares(dsm) : [folder]
   const starting = dsm.write({
     api,
     method: 'start',
-    // Without a file type DSM leaves folders out.
-    params: { folder_path: folders, recursive: true, pattern, filetype: 'all' },
+    params: { folder_path: folders, recursive: true, pattern, ...toParams(criteria) },
     schema: v.object({ taskid: v.string() }),
   })
   const { taskid } = await starting.catch(rethrowAsRead)
@@ -64,6 +71,24 @@ export async function cleanSearch(dsm: Dsm, id: string): Promise<void> {
     if (!hasKind(error, 'refused')) throw error
   }
   await dsm.read({ api, method: 'clean', params: { taskid: id }, schema: v.unknown() })
+}
+
+function toParams(criteria: SearchCriteria): Record<string, string | number | undefined> {
+  const { kind, minBytes, maxBytes, modifiedFrom, modifiedBefore } = criteria
+  return {
+    filetype: fileTypeFor(criteria),
+    extension: kind && kind !== 'folder' ? extensionsOf(kind).join(',') : undefined,
+    size_from: minBytes,
+    size_to: maxBytes,
+    mtime_from: modifiedFrom && getUnixTime(modifiedFrom),
+    mtime_to: modifiedBefore && getUnixTime(modifiedBefore),
+  }
+}
+
+/** Without a type DSM leaves folders out. A size is for files, as a folder's own says nothing. */
+function fileTypeFor({ kind, minBytes, maxBytes }: SearchCriteria): 'dir' | 'file' | 'all' {
+  if (kind === 'folder') return 'dir'
+  return kind || minBytes || maxBytes ? 'file' : 'all'
 }
 
 /** DSM cannot search the root itself. */

@@ -1,0 +1,75 @@
+import { FlashList } from '@shopify/flash-list'
+import { StyleSheet, View } from 'react-native'
+
+import LoadingState from '@/components/common/LoadingState'
+import { useDialogs } from '@/components/common/useDialogs'
+import { useEntryActions } from '@/components/files/actions/useEntryActions'
+import FileRow from '@/components/files/FileRow'
+import { useCheckboxReveal } from '@/components/files/selection/useSelection'
+import { useServer } from '@/context/useServers'
+import { describeHit } from '@/lib/search/describeSearch'
+import type { Hit } from '@/stores/search/mergeResults'
+import type { Search } from '@/stores/search/openSearch'
+
+import { useHitActions } from './useHitActions'
+
+interface Props {
+  hits: Hit[]
+  selecting: Search | undefined
+  isLoadingMore: boolean
+}
+
+/** The hits of several servers. Each row names its own server, and acts on that one. */
+export default function MergedHitList({ hits, selecting, isLoadingMore }: Props) {
+  return (
+    <FlashList
+      data={hits}
+      keyExtractor={({ entry, search }) => `${search.folder.serverId}${entry.path}`}
+      // A row holds on to its server's selection, so it is reused only for that server.
+      getItemType={({ search }) => search.folder.serverId}
+      renderItem={({ item }) => (
+        <HitRow hit={item} isDisabled={!!selecting && selecting !== item.search} />
+      )}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListFooterComponent={isLoadingMore ? LoadingState : null}
+    />
+  )
+}
+
+interface HitRowProps {
+  hit: Hit
+  isDisabled: boolean
+}
+
+function HitRow({ hit: { entry, search }, isDisabled }: HitRowProps) {
+  const { selection } = search
+  const { serverId } = search.folder
+  const { showMenu } = useDialogs()
+  const actionsFor = useEntryActions(serverId)
+  const { open, showActionFor } = useHitActions(serverId)
+  const checkboxReveal = useCheckboxReveal(selection)
+  const detail = describeHit(entry, useServer(serverId)?.name)
+
+  function openMenu(): void {
+    const actions = [showActionFor(entry), ...actionsFor([entry], selection.clear)]
+    showMenu({ title: entry.name, message: detail, actions })
+  }
+
+  return (
+    <View aria-hidden={isDisabled} style={isDisabled && styles.disabled}>
+      <FileRow
+        serverId={serverId}
+        entry={entry}
+        detail={detail}
+        selection={selection}
+        checkboxReveal={checkboxReveal}
+        onOpen={open}
+        onMore={openMenu}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  disabled: { opacity: 0.45, pointerEvents: 'none' },
+})
