@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises'
-
 import { isRunning } from '@/lib/files/jobs/batches'
 import { isPending } from '@/lib/transfers/transfer'
 
@@ -8,8 +6,8 @@ import { retryIfAsked } from './actions/account'
 import type { Environment } from './environment/createEnvironment'
 import { endOutages } from './faults'
 
-const CHECK_INTERVAL_MS = 20
-// On the app's accelerated clock, this is over an hour.
+// Together these make over an hour on the app's accelerated clock.
+const CHECK_INTERVAL_MS = 5000
 const MAX_CHECKS = 1000
 
 /** Ends the faults and waits for the app to finish. The user acts only where it asks them to. */
@@ -22,7 +20,7 @@ export async function settle(env: Environment): Promise<void> {
   for (let checks = 0; checks < MAX_CHECKS && unfinishedWork(env).length > 0; checks += 1) {
     signInIfAsked(env)
     retryIfAsked(env)
-    await sleep(CHECK_INTERVAL_MS)
+    await env.phone.services.clock.wait(CHECK_INTERVAL_MS, env.app.appProcess.signal)
   }
   env.log.violations.push(...unfinishedWork(env).map((work) => `Never ended: ${work}`))
   env.servers.forEach(({ nas }) => nas.jobs.finishAll())

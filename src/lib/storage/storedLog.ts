@@ -49,16 +49,20 @@ export function createStoredLog<Entry>(
     for (; length > 0; length -= 1) await storage.removeItem(keyAt(length - 1))
   }
 
+  async function write(change: () => Promise<void>): Promise<void> {
+    try {
+      await oneAtATime(change)
+    } catch {
+      throw appError('storageFailed')
+    }
+  }
+
   return {
     read: () => oneAtATime(read),
-    clear: () => oneAtATime(clear),
-    async add(entry) {
+    clear: () => write(clear),
+    add(entry) {
       unsaved.push(entry)
-      try {
-        await oneAtATime(writeUnsaved)
-      } catch {
-        throw appError('storageFailed')
-      }
+      return write(writeUnsaved)
     },
   }
 }

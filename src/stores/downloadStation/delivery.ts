@@ -107,12 +107,13 @@ export function createDelivery(deps: CoreDeps, outbox: OutboxEntries, lists: Tas
     }
     if (lifecycle.signal.aborted) throw cancelledError()
 
+    // If this cannot be stored, a task is still reported, since the NAS has already acted. Any other
+    // link is reported as the outbox holds it, since that decides whether it is tried again.
+    await outbox.replace(settled).catch(toasts.showError)
     // A link that the user has removed meanwhile gets a result only if it became a task.
     const results = entries
       .filter(({ id }) => outbox.find(id) || !settled.get(id))
-      .map(({ id, link }) => toResult(link, settled.get(id)))
-    // The results are reported even if they cannot be stored, since the NAS has already acted.
-    await outbox.replace(settled).catch(toasts.showError)
+      .map(({ id, link }) => toResult(link, settled.get(id) && outbox.find(id)))
     if (results.some(({ outcome }) => outcome === 'added')) void lists.tryRead(serverId)
     return { results, lacksDefaultFolder }
   }

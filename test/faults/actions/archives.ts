@@ -60,6 +60,7 @@ export const extract: Action = async (context) => {
 /** This is the longest work that the app has, so it is often killed half way. */
 export const extractSeveral: Action = async (context) => {
   const { env, core, server, folder, random, locationOf } = context
+  if (random.oneIn(2)) env.app.appProcess.killAfter(random.below(MAX_KILL_POINTS))
   const archives = await Promise.all(
     ['1', '2', '3'].map((name) => seedArchive(context, `${folder}/${name}`)),
   )
@@ -74,7 +75,6 @@ export const extractSeveral: Action = async (context) => {
     context.allow([...extracted(archive), [locationOf(kept), FOLDER], ...extracted(archive, kept)])
   }
   recordJobResults(context, archives, (archive) => extracted(archive))
-  if (random.oneIn(2)) env.app.appProcess.killAfter(random.below(MAX_KILL_POINTS))
   return core.files.extract(server.id, archives, {
     askAboutClash: context.answering(undefined),
     askForPassword: async () => undefined,

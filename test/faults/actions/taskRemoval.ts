@@ -67,6 +67,6 @@ export const deleteTask: Action = async (context) => {
   }
 
   const confirm = await askToDeleteTask(context, task, { withFiles })
-  const { files } = await confirm()
-  context.recordResult("task's files", files, context.removalOf(task.path), layout)
+  const { files, whyKept } = await confirm()
+  context.recordResult("task's files", files, context.removalOf(task.path), whyKept)
 }

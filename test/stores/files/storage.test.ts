@@ -28,6 +28,15 @@ test('no further batch is sent once storage has filled up', async () => {
   expect(describeFinishedJob(await outcome)).toMatch(/^500 moved to “video”, 1 failed.*free space/)
 })
 
+test('storage that fails as a job ends is named as the cause', async () => {
+  const { core, phone, move } = await startFileManager({ '/docs/a': 'A' })
+  phone.storage.removeItem = () => Promise.reject(new Error('The store is not available'))
+
+  await move(['/docs/a'], '/video')
+
+  expect(core.toasts.store.getState().current?.message).toMatch(/free space/)
+})
+
 test('a job whose progress cannot be read is not confirmed', async () => {
   const { nas, phone, files, move, restart } = await startFileManager({ '/docs/a': 'A' })
   const poll = nas.inject(...FIRST_POLL)
