@@ -11,5 +11,5 @@ export const browserPlayerSupport: PlayerSupport = {
   VlcView: BrowserVlcView,
   hasPictureInPicture: () => document.pictureInPictureEnabled,
   videoSource: (target) => ({ uri: gatewayUrl(target) }),
-  pictureUri: (path) => URL.createObjectURL(blobAt(path)),
+  localUri: (path) => URL.createObjectURL(blobAt(path)),
 }

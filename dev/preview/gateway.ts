@@ -9,6 +9,8 @@ export const ONLY_DEMO_SERVERS =
 
 /** An address that a browser can load as it is. The gateway adds the target's headers. */
 export function gatewayUrl({ url, headers }: HttpTarget): string {
+  // A downloaded file is in the page's own memory.
+  if (url.startsWith('blob:')) return url
   return actionUrl('forward', { url, headers })
 }
 

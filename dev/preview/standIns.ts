@@ -37,6 +37,7 @@ export function createBrowserServices(): Services {
       },
     },
     backgroundWork: null,
+    excludeFromBackup: async () => undefined,
     haptics: { tick: noop },
     setAppearance: noop,
     incomingShares: { onShare: () => noop },

@@ -66,6 +66,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check'
 import Shuffle from 'lucide-react-native/icons/shuffle'
 import SkipBack from 'lucide-react-native/icons/skip-back'
 import SkipForward from 'lucide-react-native/icons/skip-forward'
+import Smartphone from 'lucide-react-native/icons/smartphone'
 import Star from 'lucide-react-native/icons/star'
 import StarOff from 'lucide-react-native/icons/star-off'
 import Trash from 'lucide-react-native/icons/trash'
@@ -120,6 +121,7 @@ export const GLYPHS = {
   openIn: ExternalLink,
   paste: ClipboardPaste,
   pause: Pause,
+  phone: Smartphone,
   photos: Images,
   pictureInPicture: PictureInPicture2,
   play: Play,

@@ -6,6 +6,8 @@ import { useShareSheet } from '@/components/share/useShareSheet'
 import { useCodePrompts } from '@/components/shell/useCodePrompts'
 import { useMobileDataQuestion } from '@/components/transfers/useMobileDataQuestion'
 import AboutScreen from '@/screens/AboutScreen'
+import PhoneFolderScreen from '@/screens/PhoneFolderScreen'
+import PhonePreviewScreen from '@/screens/PhonePreviewScreen'
 import PreviewScreen from '@/screens/PreviewScreen'
 import RenameManyScreen from '@/screens/RenameManyScreen'
 import SearchScreen from '@/screens/SearchScreen'
@@ -44,6 +46,11 @@ export default function RootStack() {
       {/* The back swipe belongs to the folders inside. */}
       <Stack.Screen name="Main" component={MainTabs} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Transfers" component={TransfersScreen} />
+      <Stack.Screen
+        name="PhoneFolder"
+        component={PhoneFolderScreen}
+        getId={({ params }) => params.path}
+      />
       <Stack.Screen name="Task" component={TaskScreen} />
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="ShownFolder" component={ShownFolderScreen} />
@@ -58,6 +65,7 @@ export default function RootStack() {
         options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
       />
       <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
+        <Stack.Screen name="PhonePreview" component={PhonePreviewScreen} />
         <Stack.Screen name="Preview" component={PreviewScreen} />
         <Stack.Screen
           name="Player"

@@ -15,5 +15,5 @@ export const phonePlayerSupport: PlayerSupport = {
   VlcView: hasVlc ? lazy(() => import('./PhoneVlcView')) : null,
   hasPictureInPicture: isPictureInPictureSupported,
   videoSource: ({ url, headers }) => ({ uri: url, headers }),
-  pictureUri: uriOf,
+  localUri: uriOf,
 }

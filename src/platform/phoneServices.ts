@@ -8,6 +8,7 @@ import type { Services } from '@/types/services'
 
 import { createAndroidBackgroundWork } from './androidBackgroundWork'
 import { androidBackupStore } from './androidBackupStore'
+import { excludeFromBackup } from './files/excludeFromBackup'
 import { phoneFileServices } from './files/phoneFileServices'
 import { iCloudStore } from './iCloudStore'
 import { createPhoneAudio } from './phoneAudio'
@@ -33,6 +34,7 @@ export function createPhoneServices(): Services {
     syncStore: Platform.OS === 'ios' ? iCloudStore : androidBackupStore,
     network: phoneNetwork,
     backgroundWork: Platform.OS === 'android' ? createAndroidBackgroundWork() : null,
+    excludeFromBackup,
     thumbnailFolder: phoneThumbnailFolder,
     playerSupport: phonePlayerSupport,
     audio: createPhoneAudio(),

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useState } from 'react'
 import { useCore } from '@/context/useCore'
 
 import { listingsWithin, trimClosedListings } from './useFolder'
+import { followPhoneFiles } from './usePhoneFiles'
 import { cacheTaskLists } from './useTaskLists'
 
 interface Props {
@@ -24,6 +25,7 @@ export default function QueryProvider({ children }: Props) {
     folderChanges,
     downloadStation,
   } = useCore()
+  const { phoneFiles } = useCore()
   const [client] = useState(() => createQueryClient(diagnostics.recordUnexpected))
 
   useEffect(() => {
@@ -38,6 +40,8 @@ export default function QueryProvider({ children }: Props) {
     ]
     return () => subscriptions.forEach((unsubscribe) => unsubscribe())
   }, [client, downloadStation, services, servers, identities, connections, folderChanges])
+
+  useEffect(() => followPhoneFiles(client, phoneFiles), [client, phoneFiles])
 
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>
 }

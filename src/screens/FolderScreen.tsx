@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 import GlyphButton from '@/components/common/GlyphButton'
 import Screen from '@/components/common/Screen'
 import FolderView from '@/components/files/FolderView'
+import OnThisPhoneRow from '@/components/phone/OnThisPhoneRow'
 import ServerBar from '@/components/shell/ServerBar'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import { ROOT, segmentsOf } from '@/lib/files/paths'
@@ -24,6 +25,7 @@ export default function FolderScreen({ route, navigation }: Props) {
       <ServerBar onBack={folder.path === ROOT ? undefined : navigation.goBack}>
         <FolderButtons folder={folder} />
       </ServerBar>
+      {folder.path === ROOT && <OnThisPhoneRow />}
       <FolderView
         folder={folder}
         onOpenFolder={(path) => navigation.navigate('Folder', { ...folder, path })}

@@ -16,9 +16,9 @@ type Props = NativeStackScreenProps<RootRoutes, 'Player'>
 
 export default function PlayerScreen({ route }: Props) {
   const { serverId } = route.params
-  const { services, previews } = useCore()
+  const { services, previews, phoneFiles } = useCore()
   const { unplayableFormats, VlcView } = services.playerSupport
-  const source = previews.sourceFor(serverId)
+  const source = serverId === null ? phoneFiles.source : previews.sourceFor(serverId)
   const [video, setVideo] = useState({ entry: route.params.entry, choices: DEFAULT_CHOICES })
   const { entry, choices } = video
 
@@ -26,7 +26,7 @@ export default function PlayerScreen({ route }: Props) {
   if (failure) {
     return (
       <ViewerBackdrop>
-        <PlaybackFailed serverId={serverId} entry={entry} failure={failure} />
+        <PlaybackFailed source={source} entry={entry} failure={failure} />
       </ViewerBackdrop>
     )
   }

@@ -9,6 +9,7 @@ import {
 import { createFavourites, type Favourites } from './favourites'
 import { createFiles, type Files } from './files/createFiles'
 import { createMusic, type Music } from './music/createMusic'
+import { createPhoneFiles, type PhoneFiles } from './phone/phoneFiles'
 import { createPlayerStore, type PlayerStore } from './player/playerStore'
 import { createDrafts, type Drafts } from './preview/drafts'
 import { createFileCache, type FileCache } from './preview/fileCache'
@@ -30,6 +31,7 @@ export interface Core extends CoreDeps {
   encodings: FolderEncodings
   player: PlayerStore
   music: Music
+  phoneFiles: PhoneFiles
   previews: Previews
   drafts: Drafts
   saveDraft: SaveDraft
@@ -68,6 +70,7 @@ export function createCore(services: Services): Core {
     encodings,
     player,
     music,
+    phoneFiles: createPhoneFiles(deps, transfers, music),
     previews,
     drafts,
     saveDraft,

@@ -10,10 +10,14 @@ export interface LocalCopy {
   wasChanging: boolean
 }
 
+export type SourcePath = { sourceId: string; path: string }
+
 /** Where a viewer gets its files, so that it need not know of servers. */
 export interface FileSource {
-  /** For a NAS, the id of its server. */
+  /** What is cached or remembered about its files goes under this. A NAS uses its server's id. */
   id: string
+  /** Null for the files on the phone. */
+  serverId: string | null
   list: (folder: string, signal?: AbortSignal) => Promise<FileEntry[]>
   openStream: (path: string, signal?: AbortSignal) => Promise<Stream>
   /** The file as it is now, since a listing may be old. */

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native'
 
 import type { FileEntry, ServerPath } from './files'
+import type { LocalPath } from './localFiles'
 import type { SpacePlace } from './space'
 
 export type FilesRoutes = {
@@ -21,9 +22,13 @@ export type RootRoutes = {
   Main: NavigatorScreenParams<TabRoutes>
   Transfers: undefined
   Task: { serverId: string; id: string }
-  Player: { serverId: string; entry: FileEntry }
+  /** Without a server, the video is on the phone. */
+  Player: { serverId: string | null; entry: FileEntry }
   Preview: { serverId: string; entry: FileEntry }
   Music: undefined
+  /** Without a path, it shows all downloads. */
+  PhoneFolder: { path?: LocalPath }
+  PhonePreview: { entry: FileEntry }
   Search: ServerPath
   ShownFolder: ServerPath & { markedPath?: string }
   Space: SpacePlace

@@ -35,7 +35,8 @@ export interface PlayerSupport {
   VlcView: ComponentType<VlcViewProps> | null
   hasPictureInPicture: () => boolean
   videoSource: (target: HttpTarget) => Pick<VideoSourceObject, 'uri' | 'headers'>
-  pictureUri: (path: LocalPath) => string
+  /** The address by which those views, and the music player, read one of the app's files. */
+  localUri: (path: LocalPath) => string
 }
 
 export type VlcCommands = Pick<LibVlcPlayerViewRef, 'play' | 'pause' | 'seek' | 'dismiss'>

@@ -12,7 +12,7 @@ import type {
 } from './device'
 import type { Http } from './http'
 import type { IncomingShares } from './incomingShares'
-import type { FileServices } from './localFiles'
+import type { FileServices, LocalPath } from './localFiles'
 import type { Lock } from './lock'
 import type { Audio } from './music'
 import type { PlayerSupport } from './player'
@@ -38,6 +38,8 @@ export interface Services extends FileServices {
   locale: () => Locale
   createId: () => string
   decodeText: DecodeText
+  /** Keeps these folders, and all that is later put in them, out of the phone's backup. */
+  excludeFromBackup: (folders: LocalPath[]) => Promise<void>
   thumbnailFolder: ThumbnailFolder
   playerSupport: PlayerSupport
   audio: Audio

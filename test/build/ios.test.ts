@@ -80,6 +80,14 @@ describe('the app', () => {
     expect(Object.keys(dependencies)).not.toContain('react-native-background-actions')
   })
 
+  test('links the module that keeps downloads out of the backup', async () => {
+    const { modules } = await autolinking('resolve', 'apple')
+    expect(modules.find(({ packageName }) => packageName === 'backup-exclusion')).toMatchObject({
+      pods: [{ podName: 'BackupExclusion' }],
+      modules: [{ class: 'BackupExclusionModule' }],
+    })
+  })
+
   test('links the pinned tunnel', async () => {
     const { modules } = await autolinking('resolve', 'apple')
     expect(modules.find(({ packageName }) => packageName === 'pinned-tunnel')).toMatchObject({

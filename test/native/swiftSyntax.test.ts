@@ -4,12 +4,12 @@ import { join } from 'node:path'
 import swift from '@ast-grep/lang-swift'
 import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi'
 
-import { MODULE_FOLDER } from './support/compile'
+const MODULES = join(__dirname, '../../modules')
 
 registerDynamicLanguage({ swift })
 
-const swiftFiles = readdirSync(MODULE_FOLDER, { recursive: true, encoding: 'utf8' }).filter(
-  (name) => name.endsWith('.swift'),
+const swiftFiles = readdirSync(MODULES, { recursive: true, encoding: 'utf8' }).filter((name) =>
+  name.endsWith('.swift'),
 )
 
 /** The parser wraps what it cannot place in an error, and makes up an empty token for a gap. */
@@ -25,7 +25,7 @@ function syntaxErrors(source: string) {
 }
 
 test.each(swiftFiles)('%s has no syntax error', (name) => {
-  expect(syntaxErrors(readFileSync(join(MODULE_FOLDER, name), 'utf8'))).toEqual([])
+  expect(syntaxErrors(readFileSync(join(MODULES, name), 'utf8'))).toEqual([])
 })
 
 test.each([

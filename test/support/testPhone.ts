@@ -87,6 +87,7 @@ export function createTestPhone({ transport, ...overrides }: Options = {}) {
     locale: () => ({ languageTag: 'en-GB', region: 'GB', uses24HourClock: true }),
     createId: () => randomUUID(),
     decodeText: nodeDecodeText,
+    excludeFromBackup: async () => {},
     haptics: { tick: () => (state.hapticTicks += 1) },
     setAppearance: (choice) => void (state.appearance = choice),
     pasteboard: {

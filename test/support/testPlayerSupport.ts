@@ -6,5 +6,5 @@ export const testPlayerSupport: PlayerSupport = {
   VlcView: null,
   hasPictureInPicture: () => true,
   videoSource: ({ url, headers }) => ({ uri: url, headers }),
-  pictureUri: (path) => path,
+  localUri: (path) => path,
 }

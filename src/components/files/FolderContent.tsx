@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native'
 import { StyleSheet } from 'react-native'
 
 import Banner from '@/components/common/Banner'
+import Button from '@/components/common/Button'
 import EmptyState from '@/components/common/EmptyState'
 import LoadingState from '@/components/common/LoadingState'
 import { usePullToRefresh } from '@/components/common/usePullToRefresh'
@@ -9,6 +10,7 @@ import FavouritesSection from '@/components/favourites/FavouritesSection'
 import RecycleBinBar from '@/components/recycleBin/RecycleBinBar'
 import RequestFailed from '@/components/shell/RequestFailed'
 import { usePrefs } from '@/context/usePrefs'
+import { useRootNavigation } from '@/context/useRootNavigation'
 import { useShowFolder } from '@/context/useShowFolder'
 import { hasKind, isConnectionError } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
@@ -46,6 +48,7 @@ const NOTHING_DELETED = {
 
 /** A folder's rows, or its loading, empty or error state. */
 export default function FolderContent({ folder, markedPath, selection, onOpen }: Props) {
+  const navigation = useRootNavigation()
   const order = usePrefs((prefs) => prefs.sortOrder)
   const isVisible = useIsFocused()
   const listing = useFolder(folder, { order, isVisible })
@@ -56,7 +59,15 @@ export default function FolderContent({ folder, markedPath, selection, onOpen }:
   const hasUsableRows = !!entries?.length && !hasKind(error, 'notFound', 'noPermission')
   if (error && (!hasUsableRows || mark === 'looking')) {
     return (
-      <RequestFailed serverId={folder.serverId} title="Could not open this folder" error={error} />
+      <RequestFailed serverId={folder.serverId} title="Could not open this folder" error={error}>
+        {isConnectionError(error) && (
+          <Button
+            look="plain"
+            label="See what is on this phone"
+            onPress={() => navigation.navigate('PhoneFolder', {})}
+          />
+        )}
+      </RequestFailed>
     )
   }
   if (!entries || mark === 'looking') return <LoadingState />

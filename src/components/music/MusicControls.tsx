@@ -7,7 +7,7 @@ import Glyph from '@/components/common/Glyph'
 import GlyphButton from '@/components/common/GlyphButton'
 import SeekSlider from '@/components/common/SeekSlider'
 import Touchable from '@/components/common/Touchable'
-import ViewerButtons from '@/components/preview/ViewerButtons'
+import SourceButtons from '@/components/preview/SourceButtons'
 import { useCore } from '@/context/useCore'
 import type { GlyphName } from '@/icons/glyphs'
 import { trackBeside } from '@/lib/music/album'
@@ -59,7 +59,7 @@ export default function MusicControls({ queue, isQueueShown, onToggleQueue }: Pr
         />
         <Toggle glyph="queue" label="Queue" isOn={isQueueShown} onPress={onToggleQueue} />
       </View>
-      <ViewerButtons serverId={queue.source.id} entry={queue.current} />
+      <SourceButtons source={queue.source} entry={queue.current} />
     </View>
   )
 }

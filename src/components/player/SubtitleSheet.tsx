@@ -11,7 +11,7 @@ import { useFolderEncoding } from '@/components/preview/useFolderEncoding'
 import { useCore } from '@/context/useCore'
 import { DELAY_STEP_SECONDS } from '@/lib/player/steps'
 import { ENCODINGS } from '@/lib/preview/encodings'
-import type { ServerPath } from '@/types/files'
+import type { SourcePath } from '@/types/fileSource'
 import type { PlaybackState } from '@/types/player'
 import type { SubtitleSize } from '@/types/subtitles'
 
@@ -22,7 +22,7 @@ const SIZES: { value: SubtitleSize; label: string }[] = [
 ]
 
 interface Props {
-  folder: ServerPath
+  folder: SourcePath
   store: StoreApi<PlaybackState>
   onClose: () => void
 }

@@ -57,7 +57,7 @@ export default function VideoPlayerView(props: Props) {
     <ViewerBackdrop hidesStatusBar={isLandscape}>
       {failure && (
         <PlaybackFailed
-          serverId={source.id}
+          source={source}
           entry={entry}
           failure={failure}
           onTryOtherPlayer={onTryOtherPlayer}

@@ -6,7 +6,8 @@ import { useCore } from '@/context/useCore'
 import { parentOf } from '@/lib/files/paths'
 import { findSubtitleFiles } from '@/lib/player/subtitleFiles'
 import { useLoadedSubtitles } from '@/queries/useVideoFiles'
-import type { FileEntry, ServerPath } from '@/types/files'
+import type { FileEntry } from '@/types/files'
+import type { SourcePath } from '@/types/fileSource'
 import type { LoadedSubtitles, SubtitleFile } from '@/types/subtitles'
 
 import type { ShownPlayback, VideoProps } from './usePlayback'
@@ -14,7 +15,7 @@ import type { ShownPlayback, VideoProps } from './usePlayback'
 const NOT_LOADED: LoadedSubtitles = { cues: [], problem: null }
 
 export interface Subtitles extends LoadedSubtitles {
-  folder: ServerPath
+  folder: SourcePath
   files: SubtitleFile[]
   chosen: SubtitleFile | undefined
   /** Why the chosen file could not be fetched. */
@@ -28,7 +29,7 @@ export function useSubtitles(
   neighbours: FileEntry[],
 ): Subtitles {
   const { locale } = useCore().services
-  const folder = { serverId: source.id, path: parentOf(entry.path) }
+  const folder = { sourceId: source.id, path: parentOf(entry.path) }
   const { encoding } = useFolderEncoding(folder)
   const suffix = useStore(playback.store, ({ choices }) => choices.subtitleSuffix)
   const isReady = useStore(playback.store, ({ phase }) => phase === 'ready')

@@ -49,7 +49,7 @@ function TextReader({ serverId, entry, onEdit }: TextReaderProps) {
   const { previews, drafts, toasts } = useCore()
   const { path } = entry
   const source = previews.sourceFor(serverId)
-  const { encoding } = useFolderEncoding({ serverId, path: parentOf(path) })
+  const { encoding } = useFolderEncoding({ sourceId: source.id, path: parentOf(path) })
   const { data: file } = useTextFile(source, entry, encoding)
   const { data: storedDraft, isPending: isReadingDraft } = useStoredDraft({ serverId, path })
   const savedText = file?.editing.draft?.text

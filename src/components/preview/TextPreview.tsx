@@ -29,7 +29,7 @@ interface Props {
 }
 
 export default function TextPreview({ source, entry }: Props) {
-  const folder = { serverId: source.id, path: parentOf(entry.path) }
+  const folder = { sourceId: source.id, path: parentOf(entry.path) }
   const { encoding, askForEncoding } = useFolderEncoding(folder)
   const { data: file, error } = useTextFile(source, entry, encoding)
 

@@ -4,7 +4,7 @@ import type { Action } from '@/components/common/ActionSheet'
 import { useDialogs } from '@/components/common/useDialogs'
 import { useCore } from '@/context/useCore'
 import { ENCODING_LABELS, ENCODINGS } from '@/lib/preview/encodings'
-import type { ServerPath } from '@/types/files'
+import type { SourcePath } from '@/types/fileSource'
 import type { TextEncoding } from '@/types/text'
 
 interface FolderEncoding {
@@ -12,7 +12,7 @@ interface FolderEncoding {
   askForEncoding: () => void
 }
 
-export function useFolderEncoding(folder: ServerPath): FolderEncoding {
+export function useFolderEncoding(folder: SourcePath): FolderEncoding {
   const { encodings } = useCore()
   const { showMenu } = useDialogs()
   const encoding = useSyncExternalStore(encodings.onChange, () => encodings.of(folder))

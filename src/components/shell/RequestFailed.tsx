@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react'
+
 import Button from '@/components/common/Button'
 import EmptyState from '@/components/common/EmptyState'
 import { useAnnouncement } from '@/components/common/useAnnouncement'
@@ -11,10 +13,12 @@ interface Props {
   /** What could not be done, such as 'Could not open this folder'. */
   title: string
   error: unknown
+  /** Further buttons. */
+  children?: ReactNode
 }
 
 /** The error state for content that could not be read at all. */
-export default function RequestFailed({ serverId, title, error }: Props) {
+export default function RequestFailed({ serverId, title, error, children }: Props) {
   const { connections } = useCore()
   const navigation = useRootNavigation()
   const reason = describeError(error)
@@ -32,6 +36,7 @@ export default function RequestFailed({ serverId, title, error }: Props) {
         />
       )}
       <Button look="tinted" label="Try again" onPress={() => connections.retry(serverId)} />
+      {children}
     </EmptyState>
   )
 }

@@ -1,8 +1,11 @@
+import { compact } from 'es-toolkit'
+
 import type { Action } from '@/components/common/ActionSheet'
 import GlyphButton from '@/components/common/GlyphButton'
 import { useDialogs } from '@/components/common/useDialogs'
 import { useClashPrompt } from '@/components/files/clash/useClashPrompt'
 import { useCore } from '@/context/useCore'
+import { useRootNavigation } from '@/context/useRootNavigation'
 import { useShowFolder } from '@/context/useShowFolder'
 import { parentOf } from '@/lib/files/paths'
 import { canRetry, downloadedFileOf, isPending, nameOfTransfer } from '@/lib/transfers/transfer'
@@ -55,6 +58,7 @@ interface FinishedButtonsProps {
 function FinishedButtons({ transfer }: FinishedButtonsProps) {
   const { transfers, toasts } = useCore()
   const { showMenu } = useDialogs()
+  const navigation = useRootNavigation()
   const showFolder = useShowFolder()
   const { areOnlyInApp, locationHint, openIn, share, saveToFolder } = useDownloadedFiles()
   const { id, tree } = transfer
@@ -64,29 +68,37 @@ function FinishedButtons({ transfer }: FinishedButtonsProps) {
   const remove = (withFiles: boolean) =>
     transfers.remove([id], { withFiles }).catch(toasts.showError)
 
+  function showWhereItWent(): void {
+    if (tree?.localFolder) navigation.navigate('PhoneFolder', { path: tree.localFolder })
+    else showFolder({ serverId, path: parentOf(path) })
+  }
+
   if (!file) {
     return (
       <GlyphButton
         glyph="folderOpen"
         label={`Show the folder of ${name}`}
         tone="accent"
-        onPress={() => showFolder({ serverId, path: parentOf(path) })}
+        onPress={showWhereItWent}
       />
     )
   }
 
-  const actions: Action[] = [
+  const actions = compact<Action | false>([
     { glyph: 'share', label: 'Share or open in…', onPress: () => share(file) },
-    areOnlyInApp
-      ? { glyph: 'saveToFolder', label: 'Save to folder…', onPress: () => saveToFolder([file]) }
-      : { glyph: 'close', label: 'Remove from the list', onPress: () => remove(false) },
+    areOnlyInApp && {
+      glyph: 'saveToFolder',
+      label: 'Save to folder…',
+      onPress: () => saveToFolder([file]),
+    },
+    { glyph: 'close', label: 'Remove from the list', onPress: () => remove(false) },
     {
       glyph: 'delete',
       label: 'Delete from this device',
       isDestructive: true,
       onPress: () => remove(true),
     },
-  ]
+  ])
   return (
     <>
       <GlyphButton

@@ -3,7 +3,7 @@ import { describeItems } from '@/lib/files/describeEntry'
 import type { LocalPath } from '@/types/localFiles'
 
 interface DownloadedFiles {
-  /** No other app can see them, so the list of transfers is the only way to them. */
+  /** No other app can see them until they are saved to a folder. */
   areOnlyInApp: boolean
   locationHint: string
   openIn: (file: LocalPath) => void

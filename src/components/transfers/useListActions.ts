@@ -1,10 +1,8 @@
 import { compact } from 'es-toolkit'
 
 import type { Action } from '@/components/common/ActionSheet'
-import { useDialogs } from '@/components/common/useDialogs'
 import { useClashPrompt } from '@/components/files/clash/useClashPrompt'
 import { useCore } from '@/context/useCore'
-import { describeCount } from '@/lib/format'
 import { downloadedFileOf, isFinished, isPending } from '@/lib/transfers/transfer'
 import type { Transfer } from '@/types/transfers'
 
@@ -15,21 +13,8 @@ const idsOf = (rows: Transfer[]) => rows.map(({ id }) => id)
 /** Returns a function that builds the menu for all transfers from their current states. */
 export function useListActions(): () => Action[] {
   const { transfers, toasts } = useCore()
-  const { confirm } = useDialogs()
   const askAboutClash = useClashPrompt()
   const { areOnlyInApp, saveToFolder } = useDownloadedFiles()
-
-  async function clear(finished: Transfer[], fileCount: number): Promise<void> {
-    const withFiles = areOnlyInApp && fileCount > 0
-    const question = {
-      title: 'Clear finished transfers?',
-      message: `This also deletes ${describeCount(fileCount, 'downloaded file')} from Farbay. Copies that you have saved to a folder stay.`,
-      confirmLabel: 'Clear and delete',
-      isDestructive: true,
-    }
-    if (withFiles && !(await confirm(question))) return
-    await transfers.remove(idsOf(finished), { withFiles })
-  }
 
   return () => {
     const all = transfers.all()
@@ -48,7 +33,7 @@ export function useListActions(): () => Action[] {
       finished.length > 0 && {
         glyph: 'done',
         label: 'Clear finished',
-        onPress: () => clear(finished, files.length).catch(toasts.showError),
+        onPress: () => transfers.remove(idsOf(finished)).catch(toasts.showError),
       },
       areOnlyInApp &&
         files.length > 0 && {

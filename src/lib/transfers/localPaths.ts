@@ -9,6 +9,9 @@ export const WORKING_FOLDERS = 'cache/transfers'
 /** The iOS Files app shows this folder. */
 export const DOWNLOADS_FOLDER = 'documents/Downloads'
 
+/** Holds what each downloaded folder has fetched, so that it is not fetched again. */
+export const RECEIPTS_FOLDER = 'documents/.receipts'
+
 export function workingFolderOf(transferId: string): LocalPath {
   return `${WORKING_FOLDERS}/${transferId}`
 }

@@ -162,7 +162,7 @@ export function createMusic(deps: CoreDeps): Music {
     signal: AbortSignal,
   ): Promise<void> {
     const { path } = await source.fetch(cover, signal)
-    if (!signal.aborted) change({ coverUri: playerSupport.pictureUri(path) })
+    if (!signal.aborted) change({ coverUri: playerSupport.localUri(path) })
   }
 
   /** A deleted track leaves the queue, unless it is the one that plays. */

@@ -3,11 +3,12 @@ import * as v from 'valibot'
 
 import { md5Hex } from '@/lib/md5'
 import type { CoreDeps } from '@/stores/coreDeps'
+import { PHONE_SOURCE_ID } from '@/stores/phone/phoneSource'
 import { createServerCache } from '@/stores/servers/serverCacheStore'
 import type { Unsubscribe } from '@/types/device'
 import type { FileEntry } from '@/types/files'
 
-const MAX_PER_SERVER = 1000
+const MAX_PER_SOURCE = 1000
 const BARELY_BEGUN_SECONDS = 5
 // Past this point a video counts as watched, since the rest is usually the credits.
 const WATCHED_FRACTION = 0.95
@@ -27,13 +28,13 @@ export interface SavedPosition {
   onChange: (listener: () => void) => Unsubscribe
 }
 
-export type SavedPositionOf = (serverId: string, entry: FileEntry) => SavedPosition
+export type SavedPositionOf = (sourceId: string, entry: FileEntry) => SavedPosition
 
 export function createSavedPositions(deps: CoreDeps): SavedPositionOf {
   const cache = createServerCache(deps, 'videoPositions', marksSchema)
 
-  return (serverId, { path, size }) => {
-    const marks = cache.valueFor(serverId)
+  return (sourceId, { path, size }) => {
+    const marks = cache.valueFor(sourceId)
     // A hash keeps each mark small, and keeps what was watched out of plain storage.
     const video = md5Hex(`${size}${path}`)
     const findMark = () => marks.read()?.find((mark) => mark.video === video)
@@ -45,14 +46,15 @@ export function createSavedPositions(deps: CoreDeps): SavedPositionOf {
       onChange: cache.store.subscribe,
 
       write(position, duration) {
-        if (deps.lifecycle.signal.aborted || !deps.servers.find(serverId)) return
+        const isDeletedServer = sourceId !== PHONE_SOURCE_ID && !deps.servers.find(sourceId)
+        if (deps.lifecycle.signal.aborted || isDeletedServer) return
         const fraction = duration > 0 ? fractionOf(position, duration) : undefined
         const hasBegun = position >= BARELY_BEGUN_SECONDS || fraction === 1
         // Opening a watched video by mistake leaves it watched.
         if (!hasBegun && isWatched()) return
         const kept = marks.read()?.filter((mark) => mark.video !== video) ?? []
         if (hasBegun) kept.push({ video, position: Math.floor(position), fraction })
-        marks.write(kept.slice(-MAX_PER_SERVER))
+        marks.write(kept.slice(-MAX_PER_SOURCE))
       },
     }
   }

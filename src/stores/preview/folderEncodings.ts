@@ -5,10 +5,10 @@ import { ENCODING_LABELS } from '@/lib/preview/encodings'
 import type { CoreDeps } from '@/stores/coreDeps'
 import { createServerCache } from '@/stores/servers/serverCacheStore'
 import type { Unsubscribe } from '@/types/device'
-import type { ServerPath } from '@/types/files'
+import type { SourcePath } from '@/types/fileSource'
 import type { TextEncoding } from '@/types/text'
 
-const MAX_PER_SERVER = 200
+const MAX_PER_SOURCE = 200
 
 const choicesSchema = v.array(
   v.object({ folderHash: v.string(), encoding: v.picklist(ENCODING_LABELS) }),
@@ -16,26 +16,26 @@ const choicesSchema = v.array(
 
 /** How the text files and subtitles of a folder are read: as UTF-8, unless the user chose. */
 export interface FolderEncodings {
-  of: (folder: ServerPath) => TextEncoding
-  choose: (folder: ServerPath, encoding: TextEncoding) => void
+  of: (folder: SourcePath) => TextEncoding
+  choose: (folder: SourcePath, encoding: TextEncoding) => void
   onChange: (listener: () => void) => Unsubscribe
 }
 
 export function createFolderEncodings(deps: CoreDeps): FolderEncodings {
   const cache = createServerCache(deps, 'folderEncodings', choicesSchema)
-  const choicesOn = (serverId: string) => cache.valueFor(serverId).read() ?? []
+  const choicesOn = (sourceId: string) => cache.valueFor(sourceId).read() ?? []
 
   return {
-    of({ serverId, path }) {
+    of({ sourceId, path }) {
       const folderHash = md5Hex(path)
-      const choice = choicesOn(serverId).find((each) => each.folderHash === folderHash)
+      const choice = choicesOn(sourceId).find((each) => each.folderHash === folderHash)
       return choice?.encoding ?? 'utf-8'
     },
 
-    choose({ serverId, path }, encoding) {
+    choose({ sourceId, path }, encoding) {
       const folderHash = md5Hex(path)
-      const others = choicesOn(serverId).filter((each) => each.folderHash !== folderHash)
-      cache.valueFor(serverId).write([...others, { folderHash, encoding }].slice(-MAX_PER_SERVER))
+      const others = choicesOn(sourceId).filter((each) => each.folderHash !== folderHash)
+      cache.valueFor(sourceId).write([...others, { folderHash, encoding }].slice(-MAX_PER_SOURCE))
     },
 
     onChange: cache.store.subscribe,

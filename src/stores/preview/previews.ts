@@ -55,7 +55,7 @@ export function createPreviews(deps: CoreDeps, fileCache: FileCache): Previews {
     async loadPhoto(source, entry, signal) {
       assertSmallEnough(entry.size, MAX_PHOTO_BYTES)
       const { path } = await source.fetch(entry, signal)
-      return playerSupport.pictureUri(path)
+      return playerSupport.localUri(path)
     },
   }
 }
@@ -68,6 +68,7 @@ function createNasSource(
   const client = () => connections.clientFor(serverId)
   return {
     id: serverId,
+    serverId,
     list: async (folder, signal) => client().list(folder, { signal, atMost: MAX_LISTED_ENTRIES }),
     openStream: async (path, signal) => client().openStream(path, signal),
 

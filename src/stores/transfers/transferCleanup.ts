@@ -73,7 +73,7 @@ export function startTransferCleanup(
     else cleanUpAfter([transfer])
   }
 
-  /** A finished download stays, since on Android its row is the only way to its file. */
+  /** A finished download stays, since its file needs no server. */
   async function purge(isGone: (serverId: string) => boolean): Promise<void> {
     const orphans = list
       .all()

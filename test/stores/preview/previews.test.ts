@@ -81,14 +81,14 @@ describe("a folder's encoding", () => {
   test('applies to no other folder', async () => {
     const { core, serverId } = await startWithFile('a.txt', '')
 
-    core.encodings.choose({ serverId, path: '/docs' }, 'gbk')
+    core.encodings.choose({ sourceId: serverId, path: '/docs' }, 'gbk')
 
-    expect(core.encodings.of({ serverId, path: '/docs/other' })).toBe('utf-8')
+    expect(core.encodings.of({ sourceId: serverId, path: '/docs/other' })).toBe('utf-8')
   })
 
   test('is remembered after a restart', async () => {
     const { phone, core, serverId } = await startWithFile('a.txt', '')
-    core.encodings.choose({ serverId, path: '/docs' }, 'gbk')
+    core.encodings.choose({ sourceId: serverId, path: '/docs' }, 'gbk')
     await eventually(async () =>
       expect(await phone.storage.getItem('folderEncodings')).toBeTruthy(),
     )
@@ -96,7 +96,7 @@ describe("a folder's encoding", () => {
 
     const restarted = await startCore(phone)
 
-    expect(restarted.encodings.of({ serverId, path: '/docs' })).toBe('gbk')
+    expect(restarted.encodings.of({ sourceId: serverId, path: '/docs' })).toBe('gbk')
   })
 })
 

@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events'
+import { readFileSync } from 'node:fs'
 
 import { createNodeHttp } from '../../../dev/node/nodeHttp'
 
@@ -14,7 +15,10 @@ export function videoFile({ audio = ['English'], subtitles = [], isSupported = t
 /** Resolves to what `videoFile` wrote, or to undefined if anything else comes. */
 export async function requestVideo(http, { uri, headers = {} }, signal: AbortSignal) {
   const request = { method: 'GET', url: uri, headers: { ...headers, Range: 'bytes=0-' }, signal }
-  const response = await http(request).catch(() => null)
+  const isOnDisk = uri.startsWith('/')
+  const response = isOnDisk
+    ? { body: readFileSync(uri, 'utf8') }
+    : await http(request).catch(() => null)
   const [, description] = /^video:(.*)/.exec(response?.body ?? '') ?? []
   return description && JSON.parse(description)
 }

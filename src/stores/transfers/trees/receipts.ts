@@ -2,11 +2,9 @@ import { freeName } from '@/lib/files/freeName'
 import { nameOf } from '@/lib/files/paths'
 import { md5Hex } from '@/lib/md5'
 import { versionOf } from '@/lib/transfers/fileChecks'
-import { DOWNLOADS_FOLDER } from '@/lib/transfers/localPaths'
+import { DOWNLOADS_FOLDER, RECEIPTS_FOLDER } from '@/lib/transfers/localPaths'
 import type { FileEntry } from '@/types/files'
 import type { LocalFiles, LocalPath } from '@/types/localFiles'
-
-const RECEIPTS_FOLDER = 'documents/.receipts'
 
 /** A folder on one NAS, as one account sees it. */
 interface Origin {
