@@ -1,24 +1,23 @@
-import { usePreventRemove } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 import { FlashList } from '@shopify/flash-list'
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 
 import LoadingState from '@/components/common/LoadingState'
 import Screen from '@/components/common/Screen'
 import TopBar from '@/components/common/TopBar'
-import { useDialogs } from '@/components/common/useDialogs'
 import { useSeedingQuestion } from '@/components/files/actions/useSeedingQuestion'
 import ApplyBar from '@/components/files/ApplyBar'
 import RenameRow from '@/components/files/renameMany/RenameRow'
 import RuleFields from '@/components/files/renameMany/RuleFields'
+import { useDiscardQuestion } from '@/components/files/useDiscardQuestion'
 import RequestFailed from '@/components/shell/RequestFailed'
 import ServerContent from '@/components/shell/ServerContent'
 import { useCore } from '@/context/useCore'
 import { isChange, planRenames, type RenamePlan } from '@/lib/files/planRenames'
 import { EMPTY_RULE, hasTypedText } from '@/lib/files/renameRules'
-import { describeCount, describeNumber } from '@/lib/format'
+import { describeCount } from '@/lib/format'
 import { usePlan } from '@/queries/usePlan'
 import { READABLE_COLUMN } from '@/theme/metrics'
 import type { RootRoutes } from '@/types/navigation'
@@ -28,38 +27,21 @@ type Props = NativeStackScreenProps<RootRoutes, 'RenameMany'>
 export default function RenameManyScreen({ route, navigation }: Props) {
   const { serverId, entries } = route.params
   const { files, toasts } = useCore()
-  const { confirm } = useDialogs()
   const confirmIfSeeding = useSeedingQuestion(serverId)
   const [rule, setRule] = useState(EMPTY_RULE)
-  const [stage, setStage] = useState<'editing' | 'checking' | 'applied'>('editing')
+  const [isApplying, setApplying] = useState(false)
+  const leave = useDiscardQuestion(hasTypedText(rule))
   const { plan, isCurrent, error } = usePlan(serverId, rule, (tools) =>
     planRenames(tools, entries, rule),
   )
 
-  usePreventRemove(hasTypedText(rule) && stage !== 'applied', async ({ data }) => {
-    const shouldDiscard = await confirm({
-      title: 'Discard what you typed?',
-      message: 'Nothing has been renamed.',
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    })
-    if (shouldDiscard) navigation.dispatch(data.action)
-  })
-
-  // Leave only after the next render, when `usePreventRemove` no longer asks about discarding.
-  useEffect(() => {
-    if (stage === 'applied') navigation.goBack()
-  }, [stage, navigation])
-
   async function apply({ renames }: RenamePlan): Promise<void> {
     const placements = renames.filter(isChange)
-    setStage('checking')
-    const goesOn = await confirmIfSeeding(
-      'rename',
-      placements.map(({ source }) => source),
-    )
-    if (goesOn) files.relocate(serverId, { action: 'rename', placements }).catch(toasts.showError)
-    setStage(goesOn ? 'applied' : 'editing')
+    const sources = placements.map(({ source }) => source)
+    setApplying(true)
+    if (!(await confirmIfSeeding('rename', sources))) return setApplying(false)
+    files.relocate(serverId, { action: 'rename', placements }).catch(toasts.showError)
+    leave()
   }
 
   return (
@@ -94,15 +76,13 @@ export default function RenameManyScreen({ route, navigation }: Props) {
               />
             </View>
             <ApplyBar
-              summary={`${describeNumber(plan.changeCount)} of ${describeCount(plan.renames.length, 'name')} will change`}
+              summary={`${describeCount(plan.changeCount, 'name')} will change`}
               problem={
                 plan.problemCount > 0
                   ? `${describeCount(plan.problemCount, 'name')} cannot be used`
                   : null
               }
-              disabled={
-                !isCurrent || stage !== 'editing' || plan.changeCount === 0 || plan.problemCount > 0
-              }
+              disabled={!isCurrent || isApplying || plan.changeCount === 0 || plan.problemCount > 0}
               onApply={() => apply(plan)}
             />
           </KeyboardAvoidingView>

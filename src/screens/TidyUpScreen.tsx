@@ -7,6 +7,7 @@ import TopBar from '@/components/common/TopBar'
 import ApplyBar from '@/components/files/ApplyBar'
 import TidyList from '@/components/files/tidy/TidyList'
 import TidyOptions from '@/components/files/tidy/TidyOptions'
+import { useDiscardQuestion } from '@/components/files/useDiscardQuestion'
 import RequestFailed from '@/components/shell/RequestFailed'
 import ServerContent from '@/components/shell/ServerContent'
 import { useCore } from '@/context/useCore'
@@ -33,6 +34,7 @@ export default function TidyUpScreen({ route, navigation }: Props) {
   })
   const [unticked, setUnticked] = useState(new Set<string>())
   const { plan, isCurrent, error } = useTidyPlan(serverId, entries, choices)
+  const leave = useDiscardQuestion(choices.seriesNames.length > 0)
   const ticked = withoutEpisodes(plan?.series ?? [], unticked)
 
   function renameSeries(id: string, name: string): void {
@@ -44,14 +46,19 @@ export default function TidyUpScreen({ route, navigation }: Props) {
     files
       .relocate(serverId, { action: 'tidy', placements, destination: choices.folder })
       .catch(toasts.showError)
-    navigation.goBack()
+    leave()
   }
 
   return (
     <Screen>
       <TopBar title="Tidy up" onBack={navigation.goBack} />
       <ServerContent serverId={serverId}>
-        {error && <RequestFailed serverId={serverId} title="Could not make a plan" error={error} />}
+        {error && (
+          <>
+            <TidyOptions serverId={serverId} choices={choices} onChange={setChoices} />
+            <RequestFailed serverId={serverId} title="Could not make a plan" error={error} />
+          </>
+        )}
         {!error && !plan && <LoadingState />}
         {!error && plan && (
           <>

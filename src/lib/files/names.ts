@@ -7,6 +7,8 @@ import { byteLength, HALF_CHARACTER } from './paths'
 export const MAX_NAME_BYTES = 255
 
 const CONTROL_CHARACTER = /\p{Cc}/u
+// DSM may empty these without asking.
+const DSM_FOLDER = /^(#recycle|@eaDir)$/i
 
 export function isValidName(name: string): boolean {
   return problemWith(name) === null
@@ -31,8 +33,9 @@ export function spellingsOf(name: string): string[] {
   return uniq([name, ...others.filter((other) => other !== name && isValidName(other))])
 }
 
-/** For a name that is shown before it is sent, so it also foresees DSM's refusal of a colon. */
+/** For a name that is shown before it is sent, so it also foresees what DSM would object to. */
 export function problemWithPlannedName(name: string): string | null {
+  if (DSM_FOLDER.test(name)) return `DSM uses the name “${name}” itself.`
   return name.includes(':') ? 'A name cannot contain “:”.' : problemWith(name)
 }
 

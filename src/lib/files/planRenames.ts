@@ -18,7 +18,7 @@ export interface PlannedRename extends Placement {
 }
 
 export interface RenamePlan {
-  /** Every item, changed or not. Those with a problem come first. */
+  /** First the items with a problem, then those that change, then the rest. */
   renames: PlannedRename[]
   changeCount: number
   problemCount: number
@@ -50,10 +50,11 @@ export async function planRenames(
   })
 
   const renames = await markClashes(planned.flat(), listings.flat(), mapInSteps)
-  const [refused, accepted] = partition(renames, ({ problem }) => problem !== null)
+  const [changed, unchanged] = partition(renames, isChange)
+  const [refused, accepted] = partition(changed, ({ problem }) => problem !== null)
   return {
-    renames: [...refused, ...accepted],
-    changeCount: renames.filter(isChange).length,
+    renames: [...refused, ...accepted, ...unchanged],
+    changeCount: changed.length,
     problemCount: refused.length,
     subtitleCount: subtitles.size,
   }

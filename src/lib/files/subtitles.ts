@@ -1,15 +1,19 @@
 import { addToGroup } from '@/lib/addToGroup'
+import { isConnectionError } from '@/lib/api/nasError'
 import type { MapInSteps } from '@/lib/inSteps'
-import type { FileEntry } from '@/types/files'
+import type { BrowseCalls, FileEntry } from '@/types/files'
 import type { Placement } from '@/types/jobs'
 
 import { nameOf } from './paths'
+import { listParents } from './planningTools'
 import { comparableStem, isVideo, stemOf } from './videoNames'
 
 /** By the path of a video, the subtitle files that go where it goes. */
 export type SubtitlesByVideo = ReadonlyMap<string, FileEntry[]>
 
 const SUBTITLE_EXTENSIONS = new Set(['srt', 'vtt', 'ass', 'ssa', 'sub', 'idx', 'sup', 'smi'])
+// A larger folder would hold up a single rename for seconds.
+const MAX_NEIGHBOURS = 20_000
 
 export function isSubtitle({ ext }: FileEntry): boolean {
   return SUBTITLE_EXTENSIONS.has(ext)
@@ -48,6 +52,25 @@ export async function matchSubtitles(
     })
   }
   return matches
+}
+
+/** The subtitles that the videos among the paths have, and that are not among them. */
+export async function findSubtitlesLeftBehind(
+  client: Pick<BrowseCalls, 'list'>,
+  paths: string[],
+  mapInSteps: MapInSteps,
+): Promise<FileEntry[]> {
+  // A folder that cannot be read whole must not keep its videos from being moved.
+  const list = (folder: string) =>
+    client.list(folder, { atMost: MAX_NEIGHBOURS }).catch((error) => {
+      if (isConnectionError(error)) throw error
+      return []
+    })
+  const videos = paths.filter((path) => isVideo({ isDir: false, name: nameOf(path) }))
+  const listings = await listParents({ list, mapInSteps }, videos)
+  const matches = await matchSubtitles(videos, listings, mapInSteps)
+  const chosen = new Set(paths)
+  return [...matches.values()].flat().filter(({ path }) => !chosen.has(path))
 }
 
 /** The video's placement, and those that keep each subtitle beside it with an ending like '.de.srt'. */

@@ -88,6 +88,7 @@ describe('left alone', () => {
     ['Low.Tide.S01E01-sample.mkv', 'sample'],
     [`Sample/${EPISODE}`, 'sample'],
     ['S01E01.mkv', 'noSeries'],
+    ['#recycle S01E01.mkv', 'refusedName'],
     ['Low.Tide.S01E01.nfo', 'notVideo'],
     [`._${EPISODE}`, 'notVideo'],
     ['Low.Tide.S01E01.srt', 'loneSubtitle'],

@@ -1,17 +1,14 @@
 import { noop } from 'es-toolkit'
 
 import type { Action } from '@/components/common/ActionSheet'
-import PromptSheet from '@/components/common/PromptSheet'
 import { useDialogs } from '@/components/common/useDialogs'
 import { useClashPrompt } from '@/components/files/clash/useClashPrompt'
 import { useCore } from '@/context/useCore'
 import { useSheets } from '@/context/useSheets'
 import { deleteQuestion } from '@/lib/files/deleteQuestion'
-import { quoteName } from '@/lib/files/describeEntry'
-import { nameOf } from '@/lib/files/paths'
-import type { ServerPath } from '@/types/files'
 import type { Clipboard } from '@/types/jobs'
 
+import RenameSheet from './RenameSheet'
 import { useExtract } from './useExtract'
 
 type Operation = 'cut' | 'copy' | 'rename' | 'delete' | 'compress' | 'extract' | 'restore'
@@ -63,30 +60,4 @@ export function useOperationActions(serverId: string): ActionsFor {
       restore: { glyph: 'restore', label: 'Restore', onPress: restore },
     }
   }
-}
-
-interface RenameSheetProps {
-  item: ServerPath
-  onClose: (newPath?: string) => void
-}
-
-function RenameSheet({ item, onClose }: RenameSheetProps) {
-  const { files, toasts } = useCore()
-
-  async function rename(text: string): Promise<void> {
-    const newPath = await files.rename(item, text)
-    onClose(newPath)
-    toasts.show(`Renamed to ${quoteName(newPath)}`)
-  }
-
-  return (
-    <PromptSheet
-      title="Rename"
-      field={{ label: 'Name' }}
-      initialText={nameOf(item.path)}
-      submitLabel="Rename"
-      onSubmit={rename}
-      onDismiss={onClose}
-    />
-  )
 }

@@ -18,13 +18,9 @@ export default function RenameRow({ rename }: Props) {
       <AppText variant="hint" tone="inkSoft">
         {nameOf(source)}
       </AppText>
-      {isChange(rename) ? (
+      {isChange(rename) && (
         <AppText variant="row" tone={problem ? 'error' : 'ink'}>
           {newName}
-        </AppText>
-      ) : (
-        <AppText variant="row" tone="inkFaint">
-          Unchanged
         </AppText>
       )}
       {!!problem && (

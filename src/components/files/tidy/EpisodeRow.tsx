@@ -17,7 +17,7 @@ interface Props {
 export default function EpisodeRow({ episode, isTicked, onToggle }: Props) {
   const [video, ...subtitles] = episode.placements.map(({ target }) => target)
   const [series, season, name] = segmentsOf(video).slice(-3)
-  const endings = subtitles.map((path) => `…${path.slice(stemOf(video).length)}`)
+  const endings = subtitles.map((path) => path.slice(stemOf(video).length))
   return (
     <Touchable role="checkbox" aria-checked={isTicked} onPress={onToggle} style={styles.row}>
       <CheckMark isChecked={isTicked} />
@@ -30,7 +30,7 @@ export default function EpisodeRow({ episode, isTicked, onToggle }: Props) {
         </AppText>
         {endings.length > 0 && (
           <AppText variant="detail" tone="inkSoft">
-            with {endings.join(', ')}
+            Subtitles: {endings.join(', ')}
           </AppText>
         )}
       </View>

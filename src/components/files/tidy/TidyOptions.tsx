@@ -5,12 +5,12 @@ import GroupCard from '@/components/common/GroupCard'
 import SettingRow from '@/components/common/SettingRow'
 import SettingSwitch from '@/components/common/SettingSwitch'
 import { useDestinationPicker } from '@/components/files/picker/useDestinationPicker'
-import { GUTTER } from '@/theme/metrics'
+import { GUTTER, READABLE_COLUMN } from '@/theme/metrics'
 import type { TidyChoices } from '@/types/tidy'
 
 interface Props {
   serverId: string
-  title: string
+  title?: string
   hint?: string
   choices: TidyChoices
   onChange: (choices: TidyChoices) => void
@@ -26,9 +26,11 @@ export default function TidyOptions({ serverId, title, hint, choices, onChange }
 
   return (
     <View style={styles.options}>
-      <AppText role="heading" variant="pageTitle">
-        {title}
-      </AppText>
+      {!!title && (
+        <AppText role="heading" variant="pageTitle">
+          {title}
+        </AppText>
+      )}
       {!!hint && <AppText tone="inkSoft">{hint}</AppText>}
       <GroupCard style={styles.card}>
         <SettingRow glyph="folderOpen" label="Into" hint={choices.folder} onPress={chooseFolder} />
@@ -43,6 +45,6 @@ export default function TidyOptions({ serverId, title, hint, choices, onChange }
 }
 
 const styles = StyleSheet.create({
-  options: { gap: 12, paddingHorizontal: GUTTER, paddingTop: 4 },
+  options: { ...READABLE_COLUMN, gap: 12, paddingHorizontal: GUTTER, paddingTop: 4 },
   card: { gap: 4, paddingVertical: 8 },
 })

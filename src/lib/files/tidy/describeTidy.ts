@@ -13,7 +13,7 @@ export const REASONS_TO_LEAVE: Record<ReasonToLeave, string> = {
   seeding: 'Download Station is seeding it',
   taken: 'Its new place is taken',
   samePlace: 'Another selected file is the same episode',
-  refusedName: 'The server would refuse its new name',
+  refusedName: 'Its new name cannot be used',
   inPlace: 'Already in its place',
 }
 

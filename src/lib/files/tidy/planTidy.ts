@@ -47,9 +47,10 @@ export async function planTidy(
 
   const plan: TidyPlan = { series: [], leftAlone: [...found.leftAlone] }
   for (const series of wanted) {
+    const isRefused = series.isNew && problemWithPlannedName(nameOf(series.folder)) !== null
     const episodes: PlannedEpisode[] = []
     await tools.mapInSteps(series.episodes, (episode) => {
-      const reason = reasonToLeave(episode, places)
+      const reason = isRefused ? 'refusedName' : reasonToLeave(episode, places)
       if (reason) plan.leftAlone.push({ entry: episode.entry, reason })
       else episodes.push(episode)
     })

@@ -1,0 +1,57 @@
+import PromptSheet from '@/components/common/PromptSheet'
+import { useCore } from '@/context/useCore'
+import { throwInvalidInput } from '@/lib/api/nasError'
+import { findNamesakes } from '@/lib/files/clashes'
+import { quoteName } from '@/lib/files/describeEntry'
+import { nameOf } from '@/lib/files/paths'
+import { withSubtitles } from '@/lib/files/subtitles'
+import { pathAfterRename } from '@/lib/files/typedNames'
+import { stemOf } from '@/lib/files/videoNames'
+import type { ServerPath } from '@/types/files'
+import type { Placement } from '@/types/jobs'
+
+import { useSubtitleQuestion } from './useSubtitleQuestion'
+
+interface Props {
+  item: ServerPath
+  onClose: (newPath?: string) => void
+}
+
+export default function RenameSheet({ item, onClose }: Props) {
+  const { serverId, path: source } = item
+  const { connections, files, toasts } = useCore()
+  const askAboutSubtitles = useSubtitleQuestion()
+
+  async function rename(text: string): Promise<void> {
+    const target = pathAfterRename(source, text)
+    const keepsStem = stemOf(target) === stemOf(source)
+    const subtitles = keepsStem
+      ? []
+      : await askAboutSubtitles('Rename', { serverId, paths: [source] })
+    if (!subtitles) return
+
+    if (subtitles.length > 0) await renameTogether(withSubtitles({ source, target }, subtitles))
+    else toasts.show(`Renamed to ${quoteName(await files.rename(item, text))}`)
+    onClose(target)
+  }
+
+  /** A job would skip a taken name, and so part the video from its subtitles. */
+  async function renameTogether(placements: Placement[]): Promise<void> {
+    const targets = placements.map(({ target }) => target)
+    const namesakes = await findNamesakes(connections.clientFor(serverId), targets)
+    const taken = namesakes.find((entry, index) => entry && entry.path !== placements[index].source)
+    if (taken) throwInvalidInput(`${quoteName(taken.path)} already exists.`)
+    files.relocate(serverId, { action: 'rename', placements }).catch(toasts.showError)
+  }
+
+  return (
+    <PromptSheet
+      title="Rename"
+      field={{ label: 'Name' }}
+      initialText={nameOf(source)}
+      submitLabel="Rename"
+      onSubmit={rename}
+      onDismiss={onClose}
+    />
+  )
+}
