@@ -1,5 +1,4 @@
-import { orderOf } from '@/lib/search/searchFilters'
-import { mergeResults } from '@/stores/search/mergeResults'
+import { mergeHits, mergeProgress } from '@/stores/search/mergeResults'
 
 import { afterTest } from './cleanup'
 import { eventually } from './eventually'
@@ -36,7 +35,8 @@ export function untilHitCount(search, count) {
 export function resultsOf(searcher) {
   const { searches, filters } = searcher.store.getState()
   const states = searches.map(({ store }) => store.getState())
-  return mergeResults(searches, states, orderOf(filters))
+  const lists = states.map(({ hits }) => hits)
+  return { ...mergeProgress(searches, states), hits: mergeHits(searches, lists, filters) }
 }
 
 export function pathsOf(search) {

@@ -11,7 +11,6 @@ import { describeError } from '@/lib/errors'
 import { ROOT } from '@/lib/files/paths'
 import { describeUnreadable, joinDetails } from '@/lib/format'
 import { describeHitCount, describeScope } from '@/lib/search/describeSearch'
-import { orderOf } from '@/lib/search/searchFilters'
 import type { Search } from '@/stores/search/openSearch'
 import { GUTTER } from '@/theme/metrics'
 import type { ServerPath } from '@/types/files'
@@ -31,7 +30,7 @@ interface Props {
 
 export default function SearchResults({ folder, filters, searches }: Props) {
   const { isOnAllServers } = filters
-  const results = useResults(searches, orderOf(filters))
+  const results = useResults(searches, filters)
   const { phase, hits, hasAnyKind, isLoadingMore, failures, selecting } = results
   const error = isOnAllServers ? null : failures[0]?.error
 

@@ -7,11 +7,11 @@ import { useDialogs } from '@/components/common/useDialogs'
 import { useCore } from '@/context/useCore'
 import { isConnectionError } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
-import type { Results } from '@/stores/search/mergeResults'
+import type { SearchProgress } from '@/stores/search/mergeResults'
 import { GUTTER } from '@/theme/metrics'
 
 interface Props {
-  failures: Results['failures']
+  failures: SearchProgress['failures']
 }
 
 /** Names the servers whose hits are missing. Draws nothing if there are none. */

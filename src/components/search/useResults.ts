@@ -1,16 +1,22 @@
 import { useCallback, useMemo, useSyncExternalStore } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 
-import { mergeResults, type Results } from '@/stores/search/mergeResults'
-import type { Search } from '@/stores/search/openSearch'
-import type { SortOrder } from '@/types/files'
+import {
+  type Hit,
+  mergeHits,
+  mergeProgress,
+  type SearchProgress,
+} from '@/stores/search/mergeResults'
+import type { Search, SearchState } from '@/stores/search/openSearch'
+import type { SearchFilters } from '@/types/search'
 
-interface ShownResults extends Results {
+interface Results extends SearchProgress {
+  hits: Hit[]
   /** The search whose hits are being selected. A selection never spans servers. */
   selecting: Search | undefined
 }
 
-export function useResults(searches: Search[], order: SortOrder | null): ShownResults {
+export function useResults(searches: Search[], filters: SearchFilters): Results {
   const subscribe = useCallback(
     (onChange: () => void) => {
       const subscriptions = searches.flatMap(({ store, selection }) => [
@@ -26,6 +32,11 @@ export function useResults(searches: Search[], order: SortOrder | null): ShownRe
   const selecting = useSyncExternalStore(subscribe, () =>
     searches.find(({ selection }) => selection.isActive()),
   )
-  const results = useMemo(() => mergeResults(searches, states, order), [searches, states, order])
-  return { ...results, selecting }
+
+  // The hits stay the same array until one is added or changed, or the list would keep asking for more.
+  const listsOf = useShallow((all: SearchState[]) => all.map(({ hits }) => hits))
+  const lists = listsOf(states)
+  const hits = useMemo(() => mergeHits(searches, lists, filters), [searches, lists, filters])
+
+  return { ...mergeProgress(searches, states), hits, selecting }
 }
