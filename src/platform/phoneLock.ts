@@ -8,7 +8,10 @@ const STRONGEST_BLUR = 1
 
 export const phoneLock: Lock = {
   async authenticate(promptMessage) {
-    const { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } = localAuthentication()
+    const { authenticateAsync, cancelAuthenticate, getEnrolledLevelAsync, SecurityLevel } =
+      localAuthentication()
+    // A prompt that Android never showed stays open in the library, which then refuses all others.
+    if (Platform.OS === 'android') await cancelAuthenticate()
     const result = await authenticateAsync({ promptMessage })
     if (result.success) return 'confirmed'
     if (CANCELLATIONS.includes(result.error)) return 'cancelled'

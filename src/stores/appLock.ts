@@ -2,7 +2,6 @@ import { noop } from 'es-toolkit'
 import * as v from 'valibot'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-import { singleFlight } from '@/lib/singleFlight'
 import type { StorageRegistry } from '@/lib/storage/storageRegistry'
 import type { LockAnswer } from '@/types/lock'
 import type { Services } from '@/types/services'
@@ -52,9 +51,12 @@ export function createAppLock({ services, storageRegistry, lifecycle, toasts }: 
   })
   const unlockCallbacks: (() => void)[] = []
   let leftAt: number | null = null
+  let openPrompts = 0
 
   async function authenticate(reason: string): Promise<LockAnswer> {
+    openPrompts += 1
     const answer = await services.lock.authenticate(reason).catch((): LockAnswer => 'failed')
+    openPrompts -= 1
     // Android's passcode screen puts the app in the background, and that is no time away.
     if (answer === 'confirmed' && leftAt !== null) leftAt = clock.now()
     return answer
@@ -65,7 +67,7 @@ export function createAppLock({ services, storageRegistry, lifecycle, toasts }: 
     services.lock.hideInSwitcher(isOn).catch(toasts.showError)
   }
 
-  const setOn = singleFlight(async (isOn: boolean) => {
+  async function setOn(isOn: boolean): Promise<void> {
     const answer = await authenticate(isOn ? 'Turn on the app lock' : 'Turn off the app lock')
     if (answer === 'cancelled') return
     if (answer === 'failed') return toasts.showFailure('Could not confirm that it is you.')
@@ -73,9 +75,9 @@ export function createAppLock({ services, storageRegistry, lifecycle, toasts }: 
       return toasts.showFailure('Set a passcode in this device’s settings first.')
     }
     await stored.save(isOn).then(() => applySetting(isOn), toasts.showError)
-  })
+  }
 
-  const unlock = singleFlight(async () => {
+  async function unlock(): Promise<void> {
     store.setState({ hasUnlockFailed: false })
     const answer = await authenticate('Unlock Farbay')
     if (answer === 'cancelled') return
@@ -87,7 +89,7 @@ export function createAppLock({ services, storageRegistry, lifecycle, toasts }: 
     }
     store.setState({ isLocked: false })
     unlockCallbacks.splice(0).forEach((callback) => callback())
-  })
+  }
 
   function followForeground(isActive: boolean): void {
     if (!isActive) {
@@ -99,7 +101,7 @@ export function createAppLock({ services, storageRegistry, lifecycle, toasts }: 
     const wasClockSetBack = awayMs < 0
     if (store.getState().isOn && (awayMs >= LOCK_AFTER_MS || wasClockSetBack)) {
       store.setState({ isLocked: true })
-      void unlock()
+      if (openPrompts === 0) void unlock()
     }
   }
 

@@ -5,6 +5,7 @@ import { phoneLock } from '@/platform/phoneLock'
 const mockAuthentication = {
   SecurityLevel: { NONE: 0, SECRET: 1 },
   authenticateAsync: jest.fn(),
+  cancelAuthenticate: jest.fn(),
   getEnrolledLevelAsync: jest.fn(),
 }
 const mockCapture = {

@@ -110,6 +110,17 @@ test('a prompt that fails leaves the app locked', async () => {
   expect(stateOf(core)).toMatchObject({ isLocked: true, hasUnlockFailed: true })
 })
 
+test('a prompt that never answers does not block the next', async () => {
+  const phone = createPhoneWithLock()
+  phone.lock.answer = new Promise(() => undefined)
+  const core = await startCore(phone)
+  phone.lock.answer = 'confirmed'
+
+  await core.appLock.unlock()
+
+  expect(stateOf(core).isLocked).toBe(false)
+})
+
 describe('a damaged setting', () => {
   async function continueWithDamage(phone) {
     phone.storage.items.set('appLock', '{"vers')

@@ -27,7 +27,7 @@ export default function SubtitleProblem({ subtitles, playback, onRetry }: Props)
   if (!message) return null
   return (
     <View style={[styles.card, { backgroundColor: palette.surface }]}>
-      <Banner message={message} />
+      <Banner message={message} style={styles.message} />
       <View style={styles.buttons}>
         <Button
           look="plain"
@@ -57,6 +57,8 @@ function describeProblem({ error, problem }: Subtitles, encoding: TextEncoding):
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: 12 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', borderRadius: 12 },
+  // Where the message needs the whole width, the buttons take a second row.
+  message: { flexGrow: 1, flexBasis: 280, backgroundColor: 'transparent' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
 })

@@ -36,19 +36,26 @@ export default function VideoPlayerView(props: Props) {
   const { video, playback, barButton, onTryOtherPlayer, children } = props
   const { source, entry, onReplace } = video
   // The position is left out, or all of this would render four times a second.
-  const { phase, isPlaying, hasEnded, offeredPosition, failure, choices } = useStore(
+  const { phase, isPlaying, isPaused, hasEnded, offeredPosition, failure, choices } = useStore(
     playback.store,
     useShallow((state) =>
-      pick(state, ['phase', 'isPlaying', 'hasEnded', 'offeredPosition', 'failure', 'choices']),
+      pick(state, [
+        'phase',
+        'isPlaying',
+        'isPaused',
+        'hasEnded',
+        'offeredPosition',
+        'failure',
+        'choices',
+      ]),
     ),
   )
   const { width, height } = useWindowDimensions()
   const isLandscape = width > height
-  // Upright, the controls have room above and below the picture.
-  const controls = useControlsVisibility(isLandscape && isPlaying)
+  const controls = useControlsVisibility({ isLandscape, isPlaying, isPaused })
   const neighbours = useNeighbours(source, entry)
   const subtitles = useSubtitles(video, playback, neighbours)
-  const showTracks = useTracksMenu(playback, subtitles, onTryOtherPlayer)
+  const tracksMenu = useTracksMenu(playback, subtitles, onTryOtherPlayer)
   const next = useMemo(() => findNextEpisode(entry, neighbours), [entry, neighbours])
   const playNext = () => next && onReplace(next, choices)
   const isOffering = offeredPosition !== null
@@ -66,7 +73,12 @@ export default function VideoPlayerView(props: Props) {
       <View onTouchStart={controls.putOffFading} style={failure ? styles.hidden : styles.fill}>
         {children}
         <TapLayer controls={controls} onSkip={playback.skip} />
-        <SubtitleText cues={subtitles.cues} store={playback.store} isRaised={controls.isShown} />
+        <SubtitleText
+          cues={subtitles.cues}
+          store={playback.store}
+          isRaised={controls.isShown}
+          isAtTop={tracksMenu.isAdjustingSubtitles}
+        />
         {isOffering && <ResumeOffer position={offeredPosition} onChoose={playback.playFrom} />}
         {!isOffering && phase !== 'ready' && <LoadingNote isSlow={phase === 'slow'} />}
         {hasEnded && next && <NextEpisodeOffer name={next.name} onPlay={playNext} />}
@@ -82,7 +94,7 @@ export default function VideoPlayerView(props: Props) {
           <PlaybackButtons
             playback={playback}
             controls={controls}
-            onShowTracks={showTracks}
+            onShowTracks={tracksMenu.open}
             onNext={next ? playNext : undefined}
           />
         </ControlsLayer>

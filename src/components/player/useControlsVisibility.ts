@@ -14,11 +14,24 @@ export interface ControlsVisibility {
   putOffFading: () => void
 }
 
-export function useControlsVisibility(mayFade: boolean): ControlsVisibility {
+interface Options {
+  isLandscape: boolean
+  isPlaying: boolean
+  isPaused: boolean
+}
+
+/** The controls fade only on a phone's side. Upright, they have room above and below the picture. */
+export function useControlsVisibility({
+  isLandscape,
+  isPlaying,
+  isPaused,
+}: Options): ControlsVisibility {
   const { clock } = useCore().services
-  const [state, setState] = useState<'shown' | 'held' | 'hidden'>('shown')
-  const [fade] = useState(() => createTimer(clock, FADE_AFTER_MS, () => setState('hidden')))
-  const willFade = mayFade && state === 'shown'
+  const [state, setState] = useState<'shown' | 'held' | 'hidden' | 'faded'>('shown')
+  const [fade] = useState(() => createTimer(clock, FADE_AFTER_MS, () => setState('faded')))
+  const isShown = state === 'shown' || state === 'held'
+  const willFade = isLandscape && isPlaying && state === 'shown'
+  if (state === 'faded' && (isPaused || !isLandscape)) setState('shown')
 
   useEffect(() => {
     if (willFade) fade.set()
@@ -26,9 +39,9 @@ export function useControlsVisibility(mayFade: boolean): ControlsVisibility {
   }, [willFade, fade])
 
   return {
-    isShown: state !== 'hidden',
+    isShown,
     show: () => setState('shown'),
-    toggle: () => setState((current) => (current === 'hidden' ? 'shown' : 'hidden')),
+    toggle: () => setState(isShown ? 'hidden' : 'shown'),
     hold: () => setState('held'),
     putOffFading: () => willFade && fade.set(),
   }

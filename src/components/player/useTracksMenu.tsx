@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit'
+import { useState } from 'react'
 
 import type { Action } from '@/components/common/ActionSheet'
 import { useDialogs } from '@/components/common/useDialogs'
@@ -12,15 +13,28 @@ import SubtitleSheet from './SubtitleSheet'
 import type { ShownPlayback } from './usePlayback'
 import type { Subtitles } from './useSubtitles'
 
-/** Returns a function that opens the menu of audio tracks, subtitle files and subtitle tracks. */
+interface TracksMenu {
+  open: () => void
+  /** The sheet with delay, size and encoding is open. */
+  isAdjustingSubtitles: boolean
+}
+
+/** The menu of audio tracks, subtitle files and subtitle tracks. */
 export function useTracksMenu(
   { player, store, choose }: ShownPlayback,
   { folder, files, chosen }: Subtitles,
   onTryOtherPlayer?: () => void,
-): () => void {
+): TracksMenu {
   const { locale } = useCore().services
   const { showMenu } = useDialogs()
   const sheets = useSheets()
+  const [isAdjustingSubtitles, setAdjustingSubtitles] = useState(false)
+
+  async function adjustSubtitles(): Promise<void> {
+    setAdjustingSubtitles(true)
+    await sheets.open((close) => <SubtitleSheet folder={folder} store={store} onClose={close} />)
+    setAdjustingSubtitles(false)
+  }
 
   const audioAction = (track: Track): Action => ({
     glyph: 'audio',
@@ -49,8 +63,7 @@ export function useTracksMenu(
   const settings: Action = {
     glyph: 'settings',
     label: 'Delay, size and encoding…',
-    onPress: () =>
-      sheets.open((close) => <SubtitleSheet folder={folder} store={store} onClose={close} />),
+    onPress: adjustSubtitles,
   }
 
   const otherPlayer: Action | undefined = onTryOtherPlayer && {
@@ -60,7 +73,7 @@ export function useTracksMenu(
     onPress: onTryOtherPlayer,
   }
 
-  return () =>
+  const open = () =>
     showMenu({
       title: 'Audio and subtitles',
       actions: compact([
@@ -71,4 +84,6 @@ export function useTracksMenu(
         otherPlayer,
       ]),
     })
+
+  return { open, isAdjustingSubtitles }
 }

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native'
 import { type ReactNode, useEffect, useRef, useState } from 'react'
+import { useWindowDimensions } from 'react-native'
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit'
 
 import Button from '@/components/common/Button'
@@ -38,12 +39,23 @@ export default function PhotoViewer({ source, opened, listing, renderButtons }: 
   const isWorthRetrying = error !== null && !(error instanceof PreviewUnsupportedError)
   const [wantsBars, setWantsBars] = useState(true)
   const showsBars = wantsBars || error !== null
+  const { width, height } = useWindowDimensions()
+  const isLandscape = width > height
   const gallery = useRef<GalleryRefType>(null)
 
   const shouldClose = useIsFocused() && photos.length === 0
   useEffect(() => {
     if (shouldClose) navigation.goBack()
   }, [shouldClose, navigation])
+
+  const stepper = isListed && (
+    <PhotoStepper
+      index={index}
+      count={photos.length}
+      isCountFinal={listing.isComplete}
+      onStep={(next) => gallery.current?.setIndex(next)}
+    />
+  )
 
   if (photos.length === 0) return <ViewerBackdrop>{null}</ViewerBackdrop>
   return (
@@ -68,7 +80,7 @@ export default function PhotoViewer({ source, opened, listing, renderButtons }: 
       {showsBars && (
         <>
           <EdgeBar edge="top">
-            <ViewerBar entry={shown} />
+            <ViewerBar entry={shown}>{isLandscape && stepper}</ViewerBar>
           </EdgeBar>
           <EdgeBar edge="bottom">
             {/* The gallery's gestures cover its pages, so no button would work there. */}
@@ -76,14 +88,7 @@ export default function PhotoViewer({ source, opened, listing, renderButtons }: 
             {isWorthRetrying && (
               <Button look="plain" glyph="retry" label="Try again" onPress={source.retry} />
             )}
-            {isListed && (
-              <PhotoStepper
-                index={index}
-                count={photos.length}
-                isCountFinal={listing.isComplete}
-                onStep={(next) => gallery.current?.setIndex(next)}
-              />
-            )}
+            {!isLandscape && stepper}
             {renderButtons(shown)}
           </EdgeBar>
         </>

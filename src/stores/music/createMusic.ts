@@ -5,6 +5,7 @@ import { describeError } from '@/lib/errors'
 import { followEntry, type PathChange } from '@/lib/files/pathChanges'
 import { parentOf } from '@/lib/files/paths'
 import { coverIn, describeTrack, trackBeside, tracksIn } from '@/lib/music/album'
+import { SCRATCH_FOLDER } from '@/lib/transfers/localPaths'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { FileEntry } from '@/types/files'
 import type { FileSource } from '@/types/fileSource'
@@ -13,6 +14,7 @@ import type { MusicQueue, TrackState } from '@/types/music'
 
 import { createTrackPlayback, type TrackPlayback } from './trackPlayback'
 
+const COVER_FOLDER = `${SCRATCH_FOLDER}/cover`
 const RESTART_AFTER_SECONDS = 3
 const PREPARE_WITHIN_SECONDS = 15
 
@@ -38,7 +40,7 @@ export interface Music {
 
 export function createMusic(deps: CoreDeps): Music {
   const { services, toasts } = deps
-  const { audio, clock, playerSupport } = services
+  const { audio, clock, createId, localFiles, playerSupport } = services
   const queue = createStore<MusicQueue | null>()(() => null)
   const track = createStore<TrackState>()(() => ({
     phase: 'paused',
@@ -136,6 +138,7 @@ export function createMusic(deps: CoreDeps): Music {
     playback = null
     audio.stop()
     queue.setState(null)
+    localFiles.remove(COVER_FOLDER)
   }
 
   async function queueFolder(
@@ -162,7 +165,12 @@ export function createMusic(deps: CoreDeps): Music {
     signal: AbortSignal,
   ): Promise<void> {
     const { path } = await source.fetch(cover, signal)
-    if (!signal.aborted) change({ coverUri: playerSupport.localUri(path) })
+    if (signal.aborted) return
+    // The viewers' cache may drop the file while the album is still playing.
+    const copy = `${COVER_FOLDER}/${createId()}/${cover.name}`
+    localFiles.remove(COVER_FOLDER)
+    await localFiles.copy(path, copy)
+    if (!signal.aborted) change({ coverUri: playerSupport.localUri(copy) })
   }
 
   /** A deleted track leaves the queue, unless it is the one that plays. */

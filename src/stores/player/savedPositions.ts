@@ -1,6 +1,8 @@
-import { round } from 'es-toolkit'
+import { memoize, round } from 'es-toolkit'
 import * as v from 'valibot'
 
+import { followPath, type PathChange } from '@/lib/files/pathChanges'
+import { segmentsOf } from '@/lib/files/paths'
 import { md5Hex } from '@/lib/md5'
 import type { CoreDeps } from '@/stores/coreDeps'
 import { PHONE_SOURCE_ID } from '@/stores/phone/phoneSource'
@@ -9,6 +11,7 @@ import type { Unsubscribe } from '@/types/device'
 import type { FileEntry } from '@/types/files'
 
 const MAX_PER_SOURCE = 1000
+const HASHED_NAME_LENGTH = 10
 const BARELY_BEGUN_SECONDS = 5
 // Past this point a video counts as watched, since the rest is usually the credits.
 const WATCHED_FRACTION = 0.95
@@ -33,11 +36,32 @@ export type SavedPositionOf = (sourceId: string, entry: FileEntry) => SavedPosit
 export function createSavedPositions(deps: CoreDeps): SavedPositionOf {
   const cache = createServerCache(deps, 'videoPositions', marksSchema)
 
+  /** A deleted video keeps its mark, since it may come back from the recycle bin. */
+  function followPaths({ serverId, newPaths }: PathChange): void {
+    const marks = cache.valueFor(serverId)
+    const before = marks.read()
+    if (!before?.length) return
+    const hashOnce = memoize(hashName)
+    const hashedChange: PathChange = {
+      serverId,
+      newPaths: new Map(
+        [...newPaths].map(([from, to]) => [hashPath(from, hashOnce), to && hashPath(to, hashOnce)]),
+      ),
+    }
+    // A mark of version 1 is one hash, which is no path and cannot follow.
+    const follow = (video: string) =>
+      (video.startsWith('/') && followPath(hashedChange, video)) || video
+    marks.write(before.map((mark) => ({ ...mark, video: follow(mark.video) })))
+  }
+
+  deps.pathChanges.subscribe(followPaths)
+
   return (sourceId, { path, size }) => {
     const marks = cache.valueFor(sourceId)
-    // A hash keeps each mark small, and keeps what was watched out of plain storage.
-    const video = md5Hex(`${size}${path}`)
-    const findMark = () => marks.read()?.find((mark) => mark.video === video)
+    const video = hashPath(`${path}/${size}`)
+    const videoInVersion1 = md5Hex(`${size}${path}`)
+    const isOwn = (mark: { video: string }) => [video, videoInVersion1].includes(mark.video)
+    const findMark = () => marks.read()?.find(isOwn)
     const isWatched = () => findMark()?.fraction === 1
 
     return {
@@ -52,12 +76,23 @@ export function createSavedPositions(deps: CoreDeps): SavedPositionOf {
         const hasBegun = position >= BARELY_BEGUN_SECONDS || fraction === 1
         // Opening a watched video by mistake leaves it watched.
         if (!hasBegun && isWatched()) return
-        const kept = marks.read()?.filter((mark) => mark.video !== video) ?? []
+        const kept = marks.read()?.filter((mark) => !isOwn(mark)) ?? []
         if (hasBegun) kept.push({ video, position: Math.floor(position), fraction })
         marks.write(kept.slice(-MAX_PER_SOURCE))
       },
     }
   }
+}
+
+/** Keeps what was watched out of plain storage. It goes name by name, so that a folder can move. */
+function hashPath(path: string, hash: typeof hashName = hashName): string {
+  return segmentsOf(path)
+    .map((name) => `/${hash(name)}`)
+    .join('')
+}
+
+function hashName(name: string): string {
+  return md5Hex(name).slice(0, HASHED_NAME_LENGTH)
 }
 
 function fractionOf(position: number, duration: number): number {

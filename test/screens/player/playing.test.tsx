@@ -120,6 +120,27 @@ describe('the player', () => {
     expect(screen.getByLabelText('Pause')).toBeOnTheScreen()
   })
 
+  test('shows its faded controls again when it is turned upright', async () => {
+    await playFilm()
+    const upright = Dimensions.get('window')
+    rotateToLandscape()
+    await waitFor(() => expect(screen.queryByLabelText('Close')).toBeNull())
+
+    act(() => Dimensions.set({ window: upright }))
+
+    expect(screen.getByLabelText('Close')).toBeOnTheScreen()
+  })
+
+  test('shows its faded controls again when the system pauses it', async () => {
+    const { player } = await playFilm()
+    rotateToLandscape()
+    await waitFor(() => expect(screen.queryByLabelText('Pause')).toBeNull())
+
+    act(() => player.pause())
+
+    expect(await screen.findByLabelText('Play')).toBeOnTheScreen()
+  })
+
   test('says so when loading is slow', async () => {
     const nas = await startNasWithFilm()
     nas.inject({ api: 'FileStation.Download' }, { kind: 'holdReply' })

@@ -1,5 +1,7 @@
 import { range } from 'es-toolkit'
 
+import { MAX_CACHED_FILES } from '@/stores/preview/fileCache'
+
 import { ALBUM, startMusic } from './startMusic'
 import { audioFile } from '../../support/doubles/audioPlayer'
 import { eventually } from '../../support/eventually'
@@ -19,6 +21,19 @@ test('the lock screen shows the track, the folder and its cover', async () => {
   await eventually(() =>
     expect(audio.lockScreen()).toEqual({ title: '2', album: 'Album', coverUri }),
   )
+})
+
+test('the cover outlasts a cache that fills with other files', async () => {
+  const { nas, phone, core, serverId, play, audio } = await startMusic()
+  nas.files.write(`${ALBUM}/cover.jpg`, 'picture')
+  range(MAX_CACHED_FILES).forEach((number) => nas.files.write(`/docs/Trip/${number}.jpg`, 'photo'))
+  await play('2.mp3')
+  await eventually(() => expect(audio.lockScreen().coverUri).not.toBeNull())
+
+  const source = core.previews.sourceFor(serverId)
+  for (const photo of await source.list('/docs/Trip')) await source.fetch(photo)
+
+  expect(phone.services.localFiles.exists(audio.lockScreen().coverUri)).toBe(true)
 })
 
 test('the next track follows while the phone is locked', async () => {

@@ -83,6 +83,17 @@ describe('a video that was left', () => {
     await film.reaches({ offeredPosition: null })
   })
 
+  test.each([
+    ['it is renamed', '/video/Film.mp4', '/video/Lake.mp4', '/video/Lake.mp4'],
+    ['its folder moves', '/video', '/archive/video', '/archive/video/Film.mp4'],
+  ])('keeps its place when %s', async (_case, from, to, path) => {
+    const { core, serverId } = await leaveFilmAt(90)
+
+    core.pathChanges.emit({ serverId, newPaths: new Map([[from, to]]) })
+
+    expect(core.player.savedPositionOf(serverId, filmEntry({ path })).read()).toBe(90)
+  })
+
   test('is forgotten with its server', async () => {
     const { phone, core, serverId } = await leaveFilmAt(90)
     await eventually(() => expect(storedPositions(phone)).toContain(serverId))
