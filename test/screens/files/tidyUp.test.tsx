@@ -67,7 +67,7 @@ test('a corrected name is that of the folder and of its files', async () => {
 
 test('an episode that is seeding is listed as left alone', async () => {
   const { nas } = await openFiles(UNTIDY, '/video')
-  nas.downloadStation.addTask({
+  nas.downloadStation.add({
     title: 'fog.1x01.mkv',
     destination: 'video',
     type: 'bt',
