@@ -20,7 +20,7 @@ const UPLOADS_AT_ONCE = 4
 const LARGE_AT_ONCE = 2
 
 // A tree moves no bytes itself: its files take the slots above. These many keep those slots filled.
-const TREES_AT_ONCE = 10
+const TREES_AT_ONCE = 20
 const LARGE_TREES_AT_ONCE = 3
 
 const MAX_TRIES_WITHOUT_PROGRESS = 5

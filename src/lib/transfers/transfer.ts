@@ -2,7 +2,7 @@ import { nameOf } from '@/lib/files/paths'
 import type { LocalPath } from '@/types/localFiles'
 import type { Replacement, Transfer } from '@/types/transfers'
 
-const LARGE_BYTES = 16 * 1024 * 1024
+export const LARGE_BYTES = 16 * 1024 * 1024
 const MOBILE_LIMIT_BYTES = 500 * 1024 * 1024
 
 type Essentials = Pick<Transfer, 'id' | 'serverId' | 'direction' | 'remotePath' | 'bytesTotal'>

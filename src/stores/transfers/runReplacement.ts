@@ -9,11 +9,15 @@ import { isSameFile, runUpload } from './runUpload'
 import type { TemporaryFolders } from './temporaryFolders'
 import { awaitJob, clientUnlessStopped, type TransferAttempt } from './transferAttempt'
 
-/** The old file is not touched until the new one lies whole in a temporary folder beside it. */
+/**
+ * The old file is not touched until the new one lies whole in a temporary folder beside it, and
+ * `verify` has passed it there.
+ */
 export async function runReplacement(
   attempt: TransferAttempt,
   replacement: Replacement,
   temporaryFolders: TemporaryFolders,
+  verify?: (temporaryFile: string) => Promise<void>,
 ): Promise<void> {
   const { deps, transfer, nas, signal } = attempt
   const { id, serverId, remotePath } = transfer
@@ -69,6 +73,7 @@ export async function runReplacement(
 
   await makeTemporaryFolder()
   await runUpload(attempt, temporaryFile)
+  await verify?.(temporaryFile)
   await assertReadyToSwap()
 
   const { state, failures } = await awaitJob(deps, serverId, await startSwap(), signal)

@@ -1,6 +1,8 @@
 import { switchServer, typeCodes, typeNewPasswords } from './account'
 import { compress, extract, extractSeveral } from './archives'
+import { moveBetweenServers } from './betweenServers'
 import { type Action, createActionContext } from './context'
+import { downloadFolder } from './folderDownload'
 import { moveOntoFullDisk } from './fullDisk'
 import { cancelJob, deleteItems, paste, restore } from './jobs'
 import { addLinks, resendLink, shareLink } from './links'
@@ -30,6 +32,8 @@ export const ACTIONS: Record<string, Action> = {
   'cancel a job': cancelJob,
   upload,
   download,
+  'download a folder': downloadFolder,
+  'move between servers': moveBetweenServers,
   'cancel a transfer': cancelTransfer,
   'retry transfers': retryTransfers,
   'add links': addLinks,

@@ -73,6 +73,7 @@ export function killableServices(services: Services, appProcess: AppProcess): Se
       copy: killable(localFiles.copy),
       move: killable(localFiles.move),
       remove: unlessKilled(localFiles.remove),
+      makeFolder: unlessKilled(localFiles.makeFolder),
       writeText: unlessKilled(localFiles.writeText),
     },
   }

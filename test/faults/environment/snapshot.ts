@@ -22,10 +22,13 @@ export async function snapshotOfServers(servers: Server[]): Promise<Snapshot> {
   return snapshot
 }
 
-export async function snapshotOfPhone({ files }: TestPhone): Promise<Snapshot> {
+export async function snapshotOfPhone({ files, services }: TestPhone): Promise<Snapshot> {
   const snapshot: Snapshot = new Map()
-  for (const name of files.downloadedNames()) {
-    snapshot.set(`${DOWNLOADS_FOLDER}/${name}`, await describeBytes(files.readDownloaded(name)))
+  const { sizeOf, namesIn } = services.localFiles
+  const filesAt = (path: string): string[] =>
+    sizeOf(path) === null ? namesIn(path).flatMap((name) => filesAt(`${path}/${name}`)) : [path]
+  for (const path of filesAt(DOWNLOADS_FOLDER)) {
+    snapshot.set(path, await describeBytes(files.read(path)))
   }
   return snapshot
 }

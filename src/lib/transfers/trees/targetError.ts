@@ -4,7 +4,7 @@ export class TargetError extends Error {
 
   constructor(reason: unknown) {
     super('The receiving server failed')
-    this.reason = reason
+    this.reason = reasonOf(reason)
   }
 }
 

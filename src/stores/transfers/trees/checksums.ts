@@ -3,10 +3,13 @@ import pLimit from 'p-limit'
 
 import { cancelledError, isServerBusy, isTransient } from '@/lib/api/nasError'
 import { appError } from '@/lib/errorCodes'
+import type { Sameness } from '@/lib/servers/identity'
 import { createQuickPolls, JOB_POLL_MS } from '@/lib/waiting'
 import type { CoreDeps } from '@/stores/coreDeps'
 import { clientUnlessStopped } from '@/stores/transfers/transferAttempt'
-import type { ServerPath } from '@/types/files'
+import type { FileEntry, ServerPath } from '@/types/files'
+
+import type { AcrossAttempt } from './acrossAttempt'
 
 // For each server. A checksum reads the whole file, and reports no progress.
 const AT_ONCE = 2
@@ -42,4 +45,18 @@ export function createChecksums(deps: CoreDeps): ReadChecksum {
   }
 
   return (file, signal) => limitOf(file.serverId)(read, file, signal)
+}
+
+export async function compareChecksums(
+  { transfer, target, atTarget, signal }: AcrossAttempt,
+  { path, size }: FileEntry,
+  copyPath: string,
+  readChecksum: ReadChecksum,
+): Promise<Sameness> {
+  const copy = { serverId: target.serverId, path: copyPath, size }
+  // The source is read last, which leaves it the least time to change unseen.
+  const copyMd5 = await atTarget(() => readChecksum(copy, signal))
+  const md5 = copyMd5 && (await readChecksum({ serverId: transfer.serverId, path, size }, signal))
+  if (!md5) return 'unknown'
+  return md5 === copyMd5 ? 'same' : 'different'
 }

@@ -6,7 +6,7 @@ import { waitForAny } from '@/lib/waiting'
 import type { LocalFiles } from '@/types/localFiles'
 
 /** Enough to keep the download slots of one server and the upload slots of another busy. */
-export const FILES_ON_PHONE = 10
+const FILES_ON_PHONE = 10
 
 // Beyond two files, one coming and one going, more are held only while they are this small in all.
 const SPARE_BYTES = 256 * 1024 * 1024

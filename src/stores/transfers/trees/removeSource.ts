@@ -4,7 +4,7 @@ import { versionOf } from '@/lib/transfers/fileChecks'
 import type { FileEntry } from '@/types/files'
 
 import type { AcrossAttempt } from './acrossAttempt'
-import type { ReadChecksum } from './checksums'
+import { compareChecksums, type ReadChecksum } from './checksums'
 import { isOwnCopy } from './sendTreeFile'
 
 // Everything that a transfer between servers deletes is deleted here.
@@ -15,11 +15,9 @@ export async function removeSourceFile(
   { file, copy }: { file: FileEntry; copy: FileEntry },
   readChecksum: ReadChecksum,
 ): Promise<void> {
-  const { transfer, target, nas, atTarget, signal } = attempt
-  // The source is read last, which leaves it the least time to change unseen.
-  const copyMd5 = await atTarget(() => readChecksum({ ...copy, serverId: target.serverId }, signal))
-  const md5 = copyMd5 && (await readChecksum({ ...file, serverId: transfer.serverId }, signal))
-  if (md5 && md5 === copyMd5) await noteIfRoot(attempt, file.path)
+  const { nas, atTarget } = attempt
+  const verdict = await compareChecksums(attempt, file, copy.path, readChecksum)
+  if (verdict === 'same') await noteIfRoot(attempt, file.path)
 
   const [[fileNow], [copyNow]] = await Promise.all([
     nas().lookUp([file.path]),
@@ -28,12 +26,12 @@ export async function removeSourceFile(
   if (!copyNow || versionOf(copyNow) !== versionOf(copy)) throw appError('copyDiffers')
   if (!fileNow) return
   const hasChanged = versionOf(fileNow) !== versionOf(file)
-  if (md5 && md5 !== copyMd5) {
+  if (verdict === 'different') {
     await removeBadCopy(attempt, file)
     throw appError(hasChanged ? 'sourceChanged' : 'copyDiffers')
   }
   if (hasChanged) throw appError('sourceChanged')
-  if (md5) await deleteSource(attempt, file.path)
+  if (verdict === 'same') await deleteSource(attempt, file.path)
   else attempt.note('noChecksum')
 }
 
@@ -44,7 +42,7 @@ export async function removeSourceFolder(attempt: AcrossAttempt, folder: string)
   await deleteSource(attempt, folder)
 }
 
-/** It has the file's name, size or date, so it would pass for the file and stand in the way of Retry. */
+/** It would pass for the file, and stand in the way of Retry. */
 export async function removeBadCopy(attempt: AcrossAttempt, file: FileEntry): Promise<void> {
   if (!attempt.areTwoMachines() || !isOwnCopy(attempt, file)) return
   await attempt.atTarget((client) => client.deleteOne(attempt.targetPathOf(file.path)))

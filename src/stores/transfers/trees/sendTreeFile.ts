@@ -6,6 +6,7 @@ import { nameOf } from '@/lib/files/paths'
 import { assertFreeSpace } from '@/lib/transfers/limits'
 import { workingFolderOf } from '@/lib/transfers/localPaths'
 import { newTransfer } from '@/lib/transfers/transfer'
+import { reasonOf } from '@/lib/transfers/trees/targetError'
 import { isSendableName } from '@/lib/transfers/uploadName'
 import { runReplacement } from '@/stores/transfers/runReplacement'
 import { runUpload } from '@/stores/transfers/runUpload'
@@ -17,12 +18,16 @@ import type { LocalPath } from '@/types/localFiles'
 import type { Replacement, Transfer } from '@/types/transfers'
 
 import type { AcrossAttempt } from './acrossAttempt'
+import { compareChecksums, type ReadChecksum } from './checksums'
 import { fetchTreeFile, idOfTreeFile } from './fetchTreeFile'
+import type { FetchInTurn } from './fetchTurns'
 import type { WithRoom } from './phoneRoom'
 
 interface Parts {
   temporaryFolders: TemporaryFolders
   withRoom: WithRoom
+  fetchInTurn: FetchInTurn
+  readChecksum: ReadChecksum
 }
 
 type SendFile = (
@@ -35,7 +40,7 @@ export function uploadIdOf(attempt: AcrossAttempt, file: FileEntry): string {
   return `${idOfTreeFile(attempt, file)}/upload`
 }
 
-/** DSM has said that it stored this transfer's upload, so the file there is nobody else's. */
+/** DSM has said that it stored this upload under a free name, so the file there is nobody else's. */
 export function isOwnCopy(attempt: AcrossAttempt, file: FileEntry): boolean {
   return attempt.deps.services.localFiles.exists(sentMarkOf(attempt, file))
 }
@@ -47,7 +52,7 @@ function sentMarkOf(attempt: AcrossAttempt, file: FileEntry): LocalPath {
 /** Takes one file through the phone. Its download and its upload each count for half its progress. */
 export function createFileSender(
   attempt: AcrossAttempt,
-  { temporaryFolders, withRoom }: Parts,
+  { temporaryFolders, withRoom, fetchInTurn, readChecksum }: Parts,
 ): SendFile {
   const { deps, signal, target, tree, save } = attempt
   const { localFiles, fileTransport } = deps.services
@@ -61,13 +66,29 @@ export function createFileSender(
     if (localFiles.namesIn(workingFolderOf(upload.id)).length > 0) return
     const hasBegun = localFiles.exists(workingFolderOf(idOfTreeFile(attempt, file)))
     if (!hasBegun) await assertFreeSpace(localFiles, roomFor(file))
-    const fetched = await fetchTreeFile(attempt, file, onProgress)
+    const fetched = await fetchInTurn(
+      { serverId: attempt.transfer.serverId, size: file.size },
+      (tellTurns) =>
+        fetchTreeFile(attempt, file, (bytes) => {
+          tellTurns(bytes)
+          onProgress(bytes)
+        }),
+    )
     if (localFiles.sizeOf(fetched) !== file.size) throw appError('sourceChanged')
     await stageFile(deps.services, fetched, upload)
   }
 
+  async function assertNotDamaged(file: FileEntry, copyPath: string): Promise<void> {
+    const verdict = target.isMove && (await compareChecksums(attempt, file, copyPath, readChecksum))
+    if (verdict === 'different') throw appError('copyDiffers')
+  }
+
   /** The replacement is stored until it has ended, so that a restart looks before it swaps again. */
-  async function replace(upload: TransferAttempt, first: Replacement): Promise<void> {
+  async function replace(
+    file: FileEntry,
+    upload: TransferAttempt,
+    first: Replacement,
+  ): Promise<void> {
     const { id } = upload.transfer
     const store = (replacement: Replacement) =>
       save({ replacements: { ...tree().replacements, [id]: replacement } })
@@ -85,10 +106,15 @@ export function createFileSender(
     if (signal.aborted) stopUnlessSwapping()
     try {
       const patch = ({ replacement }: Partial<Transfer>) => store(replacement ?? first)
-      await runReplacement({ ...upload, patch, signal: controller.signal }, first, temporaryFolders)
+      await runReplacement(
+        { ...upload, patch, signal: controller.signal },
+        first,
+        temporaryFolders,
+        (path) => assertNotDamaged(file, path),
+      )
       await forget()
     } catch (error) {
-      if (!isTransient(error) && !isSwapping()) await forget()
+      if (!isTransient(reasonOf(error)) && !isSwapping()) await forget()
       throw error
     } finally {
       signal.removeEventListener('abort', stopUnlessSwapping)
@@ -97,9 +123,9 @@ export function createFileSender(
 
   async function send(file: FileEntry, upload: TransferAttempt): Promise<void> {
     const { id, replacement, remotePath } = upload.transfer
-    if (replacement) await replace(upload, replacement)
-    const wasSent = replacement !== null || (await runUpload(upload, remotePath))
-    if (wasSent) localFiles.writeText(sentMarkOf(attempt, file), '')
+    if (replacement) await replace(file, upload, replacement)
+    else if (await runUpload(upload, remotePath))
+      localFiles.writeText(sentMarkOf(attempt, file), '')
     localFiles.remove(workingFolderOf(id))
   }
 

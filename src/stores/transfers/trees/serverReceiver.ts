@@ -11,21 +11,31 @@ import type { Replacement } from '@/types/transfers'
 
 import type { AcrossAttempt } from './acrossAttempt'
 import { createChecksums } from './checksums'
-import { createPhoneRoom, FILES_ON_PHONE } from './phoneRoom'
+import { createFetchTurns } from './fetchTurns'
+import { createPhoneRoom } from './phoneRoom'
 import { removeBadCopy, removeSourceFile, removeSourceFolder } from './removeSource'
 import { createFileSender, uploadIdOf } from './sendTreeFile'
 import type { Receiver } from './treeAttempt'
+
+// Twice what the phone holds, so that files which are only being checked keep no others waiting.
+const FILES_AT_ONCE = 20
 
 export function createServerReceivers(
   deps: CoreDeps,
   temporaryFolders: TemporaryFolders,
 ): (attempt: AcrossAttempt) => Receiver {
+  const fetchInTurn = createFetchTurns()
   const withRoom = createPhoneRoom(deps.services.localFiles)
   const readChecksum = createChecksums(deps)
 
   return (attempt) => {
     const { transfer, target, targetPathOf, atTarget, note } = attempt
-    const sendFile = createFileSender(attempt, { temporaryFolders, withRoom })
+    const sendFile = createFileSender(attempt, {
+      temporaryFolders,
+      withRoom,
+      fetchInTurn,
+      readChecksum,
+    })
     const lookUpCopies = (files: FileEntry[]) =>
       atTarget((client) => client.lookUp(files.map(({ path }) => targetPathOf(path))))
 
@@ -47,7 +57,7 @@ export function createServerReceivers(
     }
 
     return {
-      filesAtOnce: FILES_ON_PHONE,
+      filesAtOnce: FILES_AT_ONCE,
 
       async makeFolder(folder) {
         const path = await atTarget((client) => client.ensureFolder(targetPathOf(folder)))

@@ -1,26 +1,24 @@
 import { MD5, restart, startTwoServers } from './startTwoServers'
 import type { FakeNas } from '../../../../dev/fakeNas'
 import type { RequestMatch } from '../../../../dev/nas/faults'
+import type { NasRequest } from '../../../../dev/nas/http/request'
 import { eventually } from '../../../support/eventually'
 import { textsIn } from '../../../support/nasFiles'
+import { UPLOAD } from '../../../support/transferFaults'
 import { answering } from '../startTransfers'
 
 const FILE = { '/docs/a.txt': 'good' }
 const BOX = { '/docs/box/a.txt': 'a', '/docs/box/inner/b.txt': 'bb' }
 
 /** Acts when such a request has come, before the NAS has seen it. */
-function justBefore(nas: FakeNas, request: RequestMatch, act: () => unknown) {
+function justBefore(nas: FakeNas, request: RequestMatch, act: (request: NasRequest) => unknown) {
   const { reached, release } = nas.inject(request, { kind: 'holdRequest' })
   return reached.then(act).then(release)
 }
 
 /** The copy keeps its size and its time. */
 function damageTheCopy(home: FakeNas) {
-  void justBefore(home, MD5, () =>
-    home.files.write('/video/a.txt', 'evil', {
-      modifiedMs: home.files.find('/video/a.txt')?.modifiedMs,
-    }),
-  )
+  void justBefore(home, UPLOAD, ({ parts }) => parts.at(-1)?.bytes.write('evil'))
 }
 
 function hideSerial(nas: FakeNas) {
@@ -66,6 +64,17 @@ test('Retry sends a damaged file again', async () => {
 
   expect(await settled()).toEqual(['Moved · 4 B'])
   expect(home.files.readText('/video/a.txt')).toBe('good')
+})
+
+test('a damaged copy replaces nothing', async () => {
+  const { home, paste, settled } = await startTwoServers(FILE)
+  home.files.write('/video/a.txt', 'old')
+  damageTheCopy(home)
+
+  await paste('cut', ['/docs/a.txt'], answering('replace'))
+
+  expect(await settled()).toEqual(['The copy does not match the original, which was kept.'])
+  expect(home.files.readText('/video/a.txt')).toBe('old')
 })
 
 test('a file on the target that only looks the same is never taken for the copy', async () => {

@@ -1,3 +1,5 @@
+import { setMaxListeners } from 'node:events'
+
 import { describeStatus } from '@/lib/transfers/describeTransfer'
 import type { AskAboutClash } from '@/types/clashes'
 
@@ -17,6 +19,9 @@ interface Setting {
   homeId: string
   phone: TestPhone
 }
+
+// Node would warn of a leak when more than ten files wait on their row's signal.
+setMaxListeners(0)
 
 export const MD5 = { api: 'FileStation.MD5', method: 'start' }
 

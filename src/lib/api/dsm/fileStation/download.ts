@@ -15,6 +15,7 @@ import {
   versionOf,
 } from '@/lib/transfers/fileChecks'
 import { assertFreeSpace } from '@/lib/transfers/limits'
+import { LARGE_BYTES } from '@/lib/transfers/transfer'
 import type { Clock } from '@/types/device'
 import type { FileEntry } from '@/types/files'
 import type { HttpTarget } from '@/types/http'
@@ -25,7 +26,6 @@ import { createDownloadBatch, type DownloadBatch } from './downloadBatch'
 import { checkFirstByte, findEntry, openingRequest } from './firstByte'
 
 const MAX_TRIES = 3
-const MAX_BATCHED_BYTES = 1024 * 1024
 const MAX_ERROR_PAGE_BYTES = 1024 * 1024
 
 type Phone = Pick<FileServices, 'localFiles' | 'fileTransport'>
@@ -55,7 +55,7 @@ export function createDownloader(
 
   async function downloadInBatch(download: Download, listed: Version): Promise<DownloadResult> {
     const attempt = attemptAt(download, listed)
-    const now = await batch.fetchAndLookUp(download.path, async () => {
+    const now = await batch.fetchAndLookUp({ ...listed, path: download.path }, async () => {
       await fetchPart(attempt, batch)
       download.onFetched?.()
       return keepIfWhole(attempt)
@@ -68,7 +68,7 @@ export function createDownloader(
   return async (path, destination, { listed, ...options } = {}) => {
     assertDownloadable(path)
     const download = { ...options, dsm, localFiles, fileTransport, path, destination }
-    const isSmall = listed && listed.size <= MAX_BATCHED_BYTES
+    const isSmall = listed && listed.size <= LARGE_BYTES
     return isSmall ? downloadInBatch(download, listed) : downloadAlone(download)
   }
 }

@@ -6,6 +6,8 @@ import type { FileEntry } from '@/types/files'
 import { lookUp } from './lookUp'
 
 const LONGEST_WAIT_FOR_CHECK_MS = 500
+// A larger file is looked up at once, since one more request is nothing beside its bytes.
+const MAX_WAITING_BYTES = 1024 * 1024
 
 /** Small files that are fetched one after another share the requests before and after them. */
 export interface DownloadBatch {
@@ -15,7 +17,10 @@ export interface DownloadBatch {
    * Runs `fetchFile`, and if that resolves to true, looks the path up afterwards. Resolves to null
    * if it did not, or if the file has gone.
    */
-  fetchAndLookUp: (path: string, fetchFile: () => Promise<boolean>) => Promise<FileEntry | null>
+  fetchAndLookUp: (
+    file: Pick<FileEntry, 'path' | 'size'>,
+    fetchFile: () => Promise<boolean>,
+  ) => Promise<FileEntry | null>
 }
 
 interface FetchedFile {
@@ -55,16 +60,14 @@ export function createDownloadBatch(dsm: Dsm, clock: Clock): DownloadBatch {
       await probing
     },
 
-    async fetchAndLookUp(path, fetchFile) {
+    async fetchAndLookUp({ path, size }, fetchFile) {
       fetchingCount += 1
       try {
         return (await fetchFile()) ? lookUpLater(path) : null
       } finally {
         fetchingCount -= 1
-        if (fetchingCount === 0) {
-          hasProbePassed = null
-          lookUpFetched()
-        }
+        if (fetchingCount === 0) hasProbePassed = null
+        if (fetchingCount === 0 || size > MAX_WAITING_BYTES) lookUpFetched()
       }
     },
   }
