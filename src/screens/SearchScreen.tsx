@@ -32,7 +32,7 @@ export default function SearchScreen({ route, navigation }: Props) {
       <KeyboardAvoidingView behavior="padding" style={styles.prompt}>
         <EmptyState
           glyph="search"
-          title={`Search ${describeScope(folder.path, filters.isOnAllServers)}`}
+          title={`Search ${filters.isOnAllServers ? 'all servers' : describeScope(folder.path)}`}
           hint="Type part of a name, or just choose a kind, a size or a date."
         />
       </KeyboardAvoidingView>

@@ -171,7 +171,7 @@ describe('on all servers', () => {
     ['the selection bar', () => select('Lake project.txt')],
   ])("Delete from %s goes to the hit's own server", async (_, showActions) => {
     const office = await searchHomeAndOffice()
-    await screen.findByText('2 results in all servers')
+    await screen.findByText('2 results on all servers')
 
     await showActions()
     await tap('Delete')

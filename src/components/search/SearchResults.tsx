@@ -39,9 +39,9 @@ export default function SearchResults({ folder, filters, searches }: Props) {
   }
 
   const isEmpty = hits.length === 0 && phase !== 'searching' && !isLoadingMore
-  const scope = describeScope(folder.path, isOnAllServers)
+  const scope = isOnAllServers ? 'on all servers' : `in ${describeScope(folder.path)}`
   const summary = joinDetails(
-    `${describeHitCount(hits.length, results.hasUnread)} in ${scope}`,
+    `${describeHitCount(hits.length, results.hasUnread)} ${scope}`,
     describeUnreadable(results.unreadableCount, 'result'),
   )
   const stop = () => searches.forEach((search) => search.stop())

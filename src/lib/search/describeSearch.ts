@@ -3,8 +3,7 @@ import { parentOf, ROOT } from '@/lib/files/paths'
 import { describeCount, describeNumber, joinDetails } from '@/lib/format'
 import type { FileEntry } from '@/types/files'
 
-export function describeScope(folder: string, isOnAllServers = false): string {
-  if (isOnAllServers) return 'all servers'
+export function describeScope(folder: string): string {
   return folder === ROOT ? 'all shared folders' : quoteName(folder)
 }
 

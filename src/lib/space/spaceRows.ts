@@ -24,7 +24,7 @@ export function describeSpace(
     leftCount > 0 && `${describeCount(leftCount, 'folder')} left to count`,
     describeUnreadable(refusedCount + unreadableRowCount, 'item'),
   )
-  const sum = describeSize(sumBy(rows, bytesOf))
-  if (gaps) return { total: `At least ${sum}`, detail: gaps }
-  return { total: sum, detail: describeCount(rows.length, 'item') }
+  const bytes = sumBy(rows, bytesOf)
+  if (!gaps) return { total: describeSize(bytes), detail: describeCount(rows.length, 'item') }
+  return { total: bytes > 0 ? `At least ${describeSize(bytes)}` : 'Size unknown', detail: gaps }
 }

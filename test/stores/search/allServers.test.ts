@@ -3,7 +3,7 @@ import { afterTest } from '../../support/cleanup'
 import { eventually } from '../../support/eventually'
 import { startNas } from '../../support/nas'
 import { saveServer } from '../../support/saveServer'
-import { resultsOf, untilCleaned } from '../../support/search'
+import { resultsOf, untilCleaned, untilPhase } from '../../support/search'
 import { startCore } from '../../support/startCore'
 import { createTestPhone } from '../../support/testPhone'
 
@@ -51,9 +51,10 @@ test('a server that does not answer holds up no other', async () => {
   office.inject({ api: 'API.Info' }, { kind: 'holdRequest' })
 
   search()
-  await untilFoundOn(searcher, homeId)
+  const atHome = searcher.store.getState().searches.find(({ folder }) => folder.serverId === homeId)
+  await untilPhase(atHome, 'finished')
 
-  expect(resultsOf(searcher).phase).toBe('searching')
+  expect(resultsOf(searcher)).toMatchObject({ phase: 'searching', hasAnyKind: true })
 })
 
 test('a server that needs a code fails without a prompt', async () => {
