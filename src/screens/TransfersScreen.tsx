@@ -1,9 +1,13 @@
+import { useState } from 'react'
+
 import EmptyState from '@/components/common/EmptyState'
 import GlyphButton from '@/components/common/GlyphButton'
 import Screen from '@/components/common/Screen'
+import TabStrip from '@/components/common/TabStrip'
 import TopBar from '@/components/common/TopBar'
 import { useDialogs } from '@/components/common/useDialogs'
 import JobList from '@/components/files/jobs/JobList'
+import HistoryList from '@/components/history/HistoryList'
 import BackgroundNote from '@/components/transfers/BackgroundNote'
 import HoldBanner from '@/components/transfers/HoldBanner'
 import TransferSections from '@/components/transfers/TransferSections'
@@ -15,6 +19,11 @@ import { useServers } from '@/context/useServers'
 import { useAllTransfers } from '@/context/useTransfers'
 import { isPending } from '@/lib/transfers/transfer'
 
+const TABS = [
+  { value: 'queue', label: 'Queue' },
+  { value: 'history', label: 'History' },
+]
+
 export default function TransfersScreen() {
   const navigation = useRootNavigation()
   const { showMenu } = useDialogs()
@@ -22,6 +31,8 @@ export default function TransfersScreen() {
   const servers = useServers()
   const hasJobs = useJobs().length > 0
   const transfers = useAllTransfers()
+  const [tab, setTab] = useState('queue')
+  const isQueueEmpty = transfers.length === 0 && !hasJobs
   const hasPending = transfers.some(isPending)
 
   const header = (
@@ -35,7 +46,7 @@ export default function TransfersScreen() {
   return (
     <Screen>
       <TopBar title="Transfers" onBack={navigation.goBack}>
-        {transfers.length > 0 && (
+        {tab === 'queue' && transfers.length > 0 && (
           <GlyphButton
             glyph="more"
             label="More for all transfers"
@@ -43,9 +54,12 @@ export default function TransfersScreen() {
           />
         )}
       </TopBar>
-      {transfers.length > 0 || hasJobs ? (
+      <TabStrip tabs={TABS} value={tab} onChange={setTab} />
+      {tab === 'history' && <HistoryList />}
+      {tab === 'queue' && !isQueueEmpty && (
         <TransferSections transfers={transfers} header={header} />
-      ) : (
+      )}
+      {tab === 'queue' && isQueueEmpty && (
         <EmptyState
           glyph="transfers"
           title="No transfers"

@@ -7,9 +7,11 @@ import type { Services } from '@/types/services'
 
 import { type AppLock, createAppLock } from './appLock'
 import { createHiddenFolders, type HiddenFolders } from './hiddenFolders'
+import { createHistory, type History } from './history/createHistory'
 import { createLifecycle, type Lifecycle } from './lifecycle'
 import { createPathGuard, type PathGuard } from './pathGuard'
 import { createPrefs, type Prefs } from './prefsStore'
+import { createRecentFolders, type RecentFolders } from './recentFolders'
 import { type CodePrompts, createCodePrompts } from './servers/codePromptsStore'
 import { type Connections, createConnections } from './servers/connectionsStore'
 import { createCredentials, type Credentials } from './servers/credentialsStore'
@@ -37,6 +39,8 @@ export interface CoreDeps {
   thumbnails: Thumbnails
   pathGuard: PathGuard
   hiddenFolders: HiddenFolders
+  history: History
+  recentFolders: RecentFolders
   /** Whatever may have changed a folder says so here, and its listing is read again. */
   folderChanges: Emitter<ServerPath>
   /** Whatever renames, moves or deletes items says so here, and the lists that name them follow. */
@@ -84,6 +88,8 @@ export function createCoreDeps(services: Services): CoreDeps {
     thumbnails,
     pathGuard,
     hiddenFolders: createHiddenFolders(),
+    history: createHistory(parts),
+    recentFolders: createRecentFolders(parts),
     folderChanges: createEmitter(),
     pathChanges: createEmitter(),
   }

@@ -23,6 +23,8 @@ export interface Toasts {
   showFailure: (message: string, action?: ToastAction) => void
   /** For work that has no screen of its own to show an error on. */
   showError: (error: unknown) => void
+  /** The height of the bars under the open folder, which a toast stays above. */
+  barsHeight: StoreApi<number>
   /** Goes on to the next toast. */
   dismiss: () => void
   dismissAllButFailures: () => void
@@ -45,6 +47,7 @@ export function createToasts(onError?: (error: unknown) => void): Toasts {
 
   return {
     store,
+    barsHeight: createStore(() => 0),
     show: (message, action) => add({ message, action, isFailure: false }),
     showFailure: (message, action) => add({ message, action, isFailure: true }),
     showError(error) {

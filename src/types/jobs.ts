@@ -170,6 +170,8 @@ export interface Job extends Plan {
   isCancelled: boolean
   /** What its steps have moved so far, in order. */
   moves?: Move[]
+  /** The id of the operation that this job undoes. */
+  undoes?: string
   /** It began before the app last closed. */
   isResumed?: boolean
 }

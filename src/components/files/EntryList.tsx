@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list'
 import { clamp, compact } from 'es-toolkit'
-import type { ReactElement } from 'react'
+import { type ReactElement, useEffect } from 'react'
 import { type ScrollViewProps, StyleSheet, useWindowDimensions } from 'react-native'
 
 import type { Action } from '@/components/common/ActionSheet'
 import LoadingState from '@/components/common/LoadingState'
 import { useDialogs } from '@/components/common/useDialogs'
+import { useCore } from '@/context/useCore'
 import { usePrefs } from '@/context/usePrefs'
 import { describeEntry, shownNameOf } from '@/lib/files/describeEntry'
 import type { Selection } from '@/stores/files/selectionStore'
@@ -50,8 +51,11 @@ export default function EntryList(props: Props) {
   const Item = isGrid ? FileTile : FileRow
   const columns = isGrid ? gridColumns : 1
   const markedIndex = markedPath ? entries.findIndex(({ path }) => path === markedPath) : -1
+  const { seeding } = useCore().downloadStation
+  useEffect(() => selection.setRows(entries), [selection, entries])
 
   function openMenu(entry: FileEntry): void {
+    seeding.prepare(serverId)
     const actions = compact([firstActionFor?.(entry), ...actionsFor([entry], selection.clear)])
     showMenu({ title: shownNameOf(entry.path), actions })
   }

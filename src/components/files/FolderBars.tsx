@@ -1,3 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useState } from 'react'
+import { View } from 'react-native'
+
 import { useCore } from '@/context/useCore'
 import { MAX_SELECTED_ITEMS } from '@/lib/files/guards'
 import { isRecycleBin } from '@/lib/files/recycleBin'
@@ -16,8 +20,15 @@ interface Props {
 
 /** The bars below a folder's rows: its server's jobs, then the selection or the clipboard. */
 export default function FolderBars({ folder, selection }: Props) {
-  const { connections, hiddenFolders } = useCore()
+  const { connections, hiddenFolders, toasts } = useCore()
   const isSelecting = useIsSelecting(selection)
+  const [height, setHeight] = useState(0)
+  useFocusEffect(
+    useCallback(() => {
+      toasts.barsHeight.setState(height)
+      return () => toasts.barsHeight.setState(0)
+    }, [toasts, height]),
+  )
 
   /** The recycle bin is left out, since it would rule out Cut and Delete for all the rest. */
   async function loadAll(): Promise<FileEntry[]> {
@@ -27,10 +38,10 @@ export default function FolderBars({ folder, selection }: Props) {
   }
 
   return (
-    <>
+    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <JobStrip serverId={folder.serverId} />
       <EntrySelectionBar serverId={folder.serverId} selection={selection} loadAll={loadAll} />
       {!isSelecting && <PasteBar folder={folder} />}
-    </>
+    </View>
   )
 }

@@ -30,7 +30,7 @@ export default function NasPhotos({ serverId, opened }: Props) {
   const actionsFor = (photo: FileEntry) => [
     downloadsFor([photo]).share,
     detailsFor(photo),
-    operationsFor([photo.path]).delete,
+    operationsFor([photo]).delete,
   ]
 
   return (

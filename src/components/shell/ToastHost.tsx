@@ -39,8 +39,9 @@ export default function ToastHost({ isSheetOpen }: Props) {
   const hasMusic = useStore(music.queue, (queue) => queue !== null)
   // Beside the rail, the mini player takes the room of the tab bar.
   const miniPlayerHeight = useWindowClass() === 'narrow' && hasMusic ? MINI_PLAYER_HEIGHT : 0
+  const barsHeight = useStore(toasts.barsHeight)
   const bottom = Math.max(
-    insets.bottom + TAB_BAR_HEIGHT + miniPlayerHeight + ADD_BUTTON_CLEARANCE,
+    insets.bottom + TAB_BAR_HEIGHT + miniPlayerHeight + barsHeight + ADD_BUTTON_CLEARANCE,
     keyboardHeight + GUTTER,
   )
   const position = isSheetOpen ? [styles.aboveSheet, { top: insets.top + 4 }] : { bottom }

@@ -45,6 +45,7 @@ export default function BetweenServersSheet({ question, onClose }: Props) {
       <AppText tone="inkSoft">
         The bytes pass through this phone: it downloads each file and uploads it again.
         {isMove && !mayBeOneNas && ' An original is deleted only once its copy has been verified.'}
+        {isMove && ' A move between servers has no Undo.'}
       </AppText>
       {isMove && mayBeOneNas && (
         <AppText tone="caution">

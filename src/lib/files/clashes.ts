@@ -24,19 +24,26 @@ export function pathsLike(path: string): string[] {
   return spellingsOf(nameOf(path)).map((name) => childPath(parentOf(path), name))
 }
 
-/** Resolves to one choice for each clash, in order, or to null if the user cancels at any point. */
-export async function decideClashes(
-  clashes: NameClash[],
-  choices: NameClashChoice[],
+/**
+ * Resolves to one choice for each clash, in order, or to null if the user cancels at any point.
+ * "Apply to all" covers the later clashes that offer the same choice.
+ */
+export async function decideClashes<Clash extends NameClash>(
+  clashes: Clash[],
+  offered: NameClashChoice[] | ((clash: Clash) => NameClashChoice[]),
   ask: AskAboutClash,
 ): Promise<NameClashChoice[] | null> {
   const decided: NameClashChoice[] = []
-  let answer: ClashAnswer | undefined
-  for (const { existing, incoming } of clashes) {
+  const forAll: ClashAnswer[] = []
+  for (const clash of clashes) {
+    const { existing, incoming } = clash
+    const choices = Array.isArray(offered) ? offered : offered(clash)
     const othersLeft = clashes.length - decided.length - 1
-    if (!answer?.appliesToAll) answer = await ask({ existing, incoming, choices, othersLeft })
+    const standing = forAll.find(({ choice }) => choices.includes(choice))
+    const answer = standing ?? (await ask({ existing, incoming, choices, othersLeft }))
     if (!answer) return null
-    decided.push(answer.choice)
+    if (!standing && answer.appliesToAll) forAll.push(answer)
+    decided.push(choices.includes(answer.choice) ? answer.choice : 'skip')
   }
   return decided
 }

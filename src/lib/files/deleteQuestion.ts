@@ -1,24 +1,60 @@
-import { describeCount, describeNumber } from '@/lib/format'
+import { compact } from 'es-toolkit'
 
-import { quoteName } from './describeEntry'
+import { describeSeeding } from '@/lib/downloadStation/describeSeeding'
+import { describeCount, describeNumber } from '@/lib/format'
+import type { FileEntry } from '@/types/files'
+
+import { describeItems, quoteName } from './describeEntry'
+import type { DeleteForecast } from './lookInBins'
 import { isInRecycleBin } from './recycleBin'
 
 const NAMES_SHOWN = 3
 
-/** Only an administrator can read whether a recycle bin is on, so no way back is promised. */
+// Only an administrator can read whether a bin is switched on, so its folder is all there is to go by.
+const OUTLOOKS: Record<DeleteForecast['coverage'], string> = {
+  all: 'This goes to the recycle bin and can be undone, unless the bin was switched off in DSM.',
+  some: 'Only some of these folders have a recycle bin. You may not be able to undo this.',
+  none: 'No recycle bin was found here. You may not be able to undo this.',
+  closed: 'Only an administrator can open the recycle bin here, so you cannot undo this.',
+}
+
+interface Facts {
+  serverName: string
+  /** Missing until the NAS has answered. */
+  forecast?: DeleteForecast
+  seeded: string[]
+}
+
 export function deleteQuestion(
-  paths: string[],
-  serverName: string,
+  entries: FileEntry[],
+  { serverName, forecast, seeded }: Facts,
 ): { title: string; message: string; confirmLabel: string } {
+  const paths = entries.map(({ path }) => path)
   const isPermanent = paths.some(isInRecycleBin)
-  const warning = isPermanent
-    ? 'Deleting from the recycle bin is permanent.'
-    : 'You may not be able to undo this.'
+  const paragraphs = [
+    compact([listNames(paths), describeFolders(entries)]).join('\n'),
+    seeded.length > 0 && describeSeeding(seeded),
+    isPermanent ? 'Deleting from the recycle bin is permanent.' : describeOutlook(forecast),
+  ]
   return {
     title: `Delete ${describeCount(paths.length, 'item')} from ${serverName}?`,
-    message: `${listNames(paths)}\n\n${warning}`,
+    message: compact(paragraphs).join('\n\n'),
     confirmLabel: isPermanent ? 'Delete permanently' : 'Delete',
   }
+}
+
+function describeFolders(entries: FileEntry[]): string | null {
+  const count = entries.filter(({ isDir }) => isDir).length
+  if (count === 0) return null
+  if (count > 1) return `${describeNumber(count)} are folders, and go with all that is in them.`
+  return `${entries.length === 1 ? 'It' : '1'} is a folder, and goes with all that is in it.`
+}
+
+function describeOutlook(forecast?: DeleteForecast): string {
+  if (!forecast) return 'You may not be able to undo this.'
+  const { coverage, mixedFolders } = forecast
+  if (mixedFolders.length === 0 || coverage !== 'all') return OUTLOOKS[coverage]
+  return `This goes to the recycle bin, which already holds files from ${describeItems(mixedFolders)}. Undo cannot tell them apart, so restore from the bin instead.`
 }
 
 function listNames(paths: string[]): string {

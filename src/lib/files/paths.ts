@@ -40,6 +40,13 @@ export function pathsWithAncestors(paths: string[]): Set<string> {
   return new Set([...paths, ...parents.flatMap(pathWithAncestors)])
 }
 
+/** The nearest folder that holds all of the paths. */
+export function commonFolderOf(paths: string[]): string {
+  const [first = ROOT, ...others] = uniq(paths.map(parentOf))
+  const holdsAll = (folder: string) => others.every((other) => isWithin(other, folder))
+  return pathWithAncestors(first).findLast(holdsAll) ?? ROOT
+}
+
 /** Leaves out what lies inside another of the paths, since it goes wherever its folder goes. */
 export function outermost(paths: string[]): string[] {
   const all = new Set(paths)

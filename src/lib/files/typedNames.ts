@@ -1,7 +1,9 @@
+import type { Move } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
 import { findNamesakes } from './clashes'
 import { alreadyExistsError, notFoundError } from './fileErrors'
+import { lastingVersionOf } from './jobs/moves'
 import { parseTypedName } from './names'
 import { childPath, nameOf, parentOf } from './paths'
 
@@ -17,15 +19,14 @@ export async function renameUnlessTaken(
   client: NasClient,
   path: string,
   newPath: string,
-): Promise<string> {
-  if (newPath === path) return path
-
+): Promise<Move> {
   const [item, namesake] = await findNamesakes(client, [path, newPath])
   if (!item) throw notFoundError()
   // A drive that ignores letter case finds the item itself under its new name, so DSM decides.
   const changesOnlyCase = newPath.toLowerCase() === path.toLowerCase()
   if (namesake && namesake.path !== path && !changesOnlyCase) throw alreadyExistsError()
-  return client.rename(path, nameOf(newPath))
+  await client.rename(path, nameOf(newPath))
+  return { source: path, target: newPath, version: lastingVersionOf(item) }
 }
 
 export async function createFolderUnlessTaken(client: NasClient, path: string): Promise<string> {

@@ -1,30 +1,23 @@
-import { omit, uniq } from 'es-toolkit'
+import { omit } from 'es-toolkit'
 import * as v from 'valibot'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { latestCompletion } from '@/lib/downloadStation/taskRules'
-import { ROOT } from '@/lib/files/paths'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { DownloadTask } from '@/types/downloadStation'
-import type { ServerPath } from '@/types/files'
-
-const MAX_RECENT_FOLDERS = 4
 
 const serverHistorySchema = v.object({
   /** When the last task that the user has seen finished did so, by the NAS's clock. */
   seenUpTo: v.optional(v.number()),
-  /** Newest first. */
-  recentFolders: v.optional(v.array(v.string())),
 })
 
 type ServerHistory = v.InferOutput<typeof serverHistorySchema>
 
-/** What the user has seen of each server's downloads, and where they last sent some. */
+/** What the user has seen of each server's downloads. */
 export interface DownloadHistory {
   /** By server id. */
   store: StoreApi<Record<string, ServerHistory | undefined>>
   markSeen: (serverId: string, tasks: DownloadTask[]) => void
-  addRecentFolder: (folder: ServerPath) => void
 }
 
 export function createDownloadHistory(deps: CoreDeps): DownloadHistory {
@@ -32,7 +25,7 @@ export function createDownloadHistory(deps: CoreDeps): DownloadHistory {
   const store: DownloadHistory['store'] = createStore(() => ({}))
   const stored = storageRegistry.register({
     key: 'downloadHistory',
-    label: 'recent download folders',
+    label: 'record of seen downloads',
     version: 1,
     schema: v.record(v.string(), v.optional(serverHistorySchema)),
     onLoad: (histories) => store.setState(histories),
@@ -61,12 +54,6 @@ export function createDownloadHistory(deps: CoreDeps): DownloadHistory {
     markSeen(serverId, tasks) {
       const seenUpTo = latestCompletion(tasks)
       if (seenUpTo > (store.getState()[serverId]?.seenUpTo ?? -1)) change(serverId, { seenUpTo })
-    },
-
-    addRecentFolder({ serverId, path }) {
-      const earlier = store.getState()[serverId]?.recentFolders ?? []
-      if (path === ROOT || path === earlier[0]) return
-      change(serverId, { recentFolders: uniq([path, ...earlier]).slice(0, MAX_RECENT_FOLDERS) })
     },
   }
 }

@@ -1,27 +1,26 @@
 import type { StoreApi } from 'zustand/vanilla'
 
+import { throwInvalidInput } from '@/lib/api/nasError'
 import { createEmitter, type Emitter } from '@/lib/emitter'
 import { createArchivePasswords } from '@/lib/files/jobs/archivePasswords'
 import { isRunning, problemsOf } from '@/lib/files/jobs/batches'
 import { planExtract } from '@/lib/files/jobs/planExtract'
 import { planRelocation, withPutBack } from '@/lib/files/jobs/planRelocation'
 import { planCompress, planDelete, planPaste, planRestore } from '@/lib/files/jobs/plans'
+import { planUndo } from '@/lib/files/jobs/planUndo'
 import { temporaryFolderNamesOf } from '@/lib/files/jobs/steps'
-import { parseTypedName } from '@/lib/files/names'
-import { childPath, parentOf } from '@/lib/files/paths'
-import { createFolderUnlessTaken, pathAfterRename, renameUnlessTaken } from '@/lib/files/typedNames'
 import type { CoreDeps } from '@/stores/coreDeps'
 import { isOneAccount } from '@/stores/servers/learnNasId'
 import type { Transfers } from '@/stores/transfers/createTransfers'
 import type { AskAboutClash } from '@/types/clashes'
 import type { ServerPath } from '@/types/files'
 import type { Clipboard, ExtractQuestions, FinishedJob, Placement } from '@/types/jobs'
-import type { NasClient } from '@/types/nasClient'
 import type { BetweenServersPrompts } from '@/types/trees'
 
 import { createClipboard, type FileClipboard, type OnPlanned, paste } from './clipboardStore'
 import { createJobRunner, type JobRequest } from './jobRunner'
 import { createJobs, type JobsState } from './jobsStore'
+import { createNaming, type Naming } from './naming'
 
 /**
  * Resolves when the job has ended, or to null if there was nothing to do or the user backed out.
@@ -36,16 +35,13 @@ interface RelocationRequest {
   destination?: string
 }
 
-export interface Files {
+export interface Files extends Naming {
   clipboard: FileClipboard
   jobs: StoreApi<JobsState>
   /** Also tells of jobs that began before the app last closed. */
   onJobFinished: Emitter<FinishedJob>['subscribe']
   cancelJob: (id: string) => Promise<void>
   dismissJob: (id: string) => void
-  /** Resolves to the new path. */
-  rename: (item: ServerPath, typedName: string) => Promise<string>
-  createFolder: (parent: ServerPath, typedName: string) => Promise<string>
   /**
    * Copies or moves items into a folder on any server. Between two servers that is done by
    * transfers instead of a job, and it resolves to null once they are queued.
@@ -74,11 +70,12 @@ export interface Files {
   restore: (serverId: string, paths: string[], ask: AskAboutClash) => JobCompletion
   /** Gives each item its new path and asks nothing. An item whose place is taken is skipped. */
   relocate: (serverId: string, request: RelocationRequest) => JobCompletion
+  /** Takes back an operation of History. A job's operation has the job's id. */
+  undo: (id: string) => JobCompletion
 }
 
 export function createFiles(deps: CoreDeps, transfers: Pick<Transfers, 'sendToServer'>): Files {
-  const { services, lifecycle, toasts, servers, connections } = deps
-  const { pathGuard, hiddenFolders, folderChanges, pathChanges } = deps
+  const { services, lifecycle, toasts, servers, history, hiddenFolders } = deps
   const { createId } = services
   const clipboard = createClipboard(deps)
   const jobs = createJobs(deps)
@@ -114,7 +111,12 @@ export function createFiles(deps: CoreDeps, transfers: Pick<Transfers, 'sendToSe
       paths: items.paths,
       destination,
       async plan(client, signal) {
-        const context = { client, username: usernameOn(serverId), ask: until(signal, ask) }
+        const context = {
+          client,
+          username: usernameOn(serverId),
+          ask: until(signal, ask),
+          createId,
+        }
         const plan = await planPaste(context, items, destination)
         if (plan && !signal.aborted) onPlanned?.()
         return plan
@@ -122,20 +124,18 @@ export function createFiles(deps: CoreDeps, transfers: Pick<Transfers, 'sendToSe
     })
   }
 
-  /** Their folder is read again after a failure too, since that may mean that its rows are stale. */
-  async function changeNames(
-    serverId: string,
-    paths: string[],
-    change: (client: NasClient) => Promise<string>,
-  ): Promise<string> {
-    const workId = createId()
-    pathGuard.claim(workId, { serverId, kind: 'rename', reads: [], changes: paths })
-    try {
-      return await change(connections.clientFor(serverId))
-    } finally {
-      pathGuard.release(workId)
-      folderChanges.emit({ serverId, path: parentOf(paths[0]) })
-    }
+  async function undo(id: string): JobCompletion {
+    const { entry, record } = (await history.readUndo(id)) ?? {}
+    if (!entry?.from || !record) throwInvalidInput('That can no longer be undone.')
+    const isUnderWay = jobs.store.getState().jobs.some((job) => job.undoes === id && isRunning(job))
+    if (isUnderWay) return null
+    return run({
+      serverId: entry.from.serverId,
+      action: 'undo',
+      undoes: id,
+      paths: record.moves.map(({ target }) => target),
+      plan: (client) => planUndo(client, record, createId),
+    })
   }
 
   hiddenFolders.addSource(() => jobs.store.getState().jobs.flatMap(temporaryFolderNamesOf))
@@ -153,21 +153,8 @@ export function createFiles(deps: CoreDeps, transfers: Pick<Transfers, 'sendToSe
     onJobFinished: finishedJobs.subscribe,
     cancelJob: runner.cancel,
     dismissJob: jobs.remove,
-
-    async rename({ serverId, path }, typedName) {
-      const newPath = pathAfterRename(path, typedName)
-      return changeNames(serverId, [path, newPath], async (client) => {
-        await renameUnlessTaken(client, path, newPath)
-        pathChanges.emit({ serverId, newPaths: new Map([[path, newPath]]) })
-        return newPath
-      })
-    },
-
-    async createFolder({ serverId, path: parent }, typedName) {
-      const path = childPath(parent, parseTypedName(typedName))
-      return changeNames(serverId, [path], (client) => createFolderUnlessTaken(client, path))
-    },
-
+    ...createNaming(deps, undo),
+    undo,
     place,
     paste: (folder, ask, prompts) =>
       paste(clipboard, (items, onPlanned) => place(items, folder, ask, prompts, onPlanned)),
@@ -186,7 +173,10 @@ export function createFiles(deps: CoreDeps, transfers: Pick<Transfers, 'sendToSe
 
     restore(serverId, paths, ask) {
       const plan: JobRequest['plan'] = (client, signal) =>
-        planRestore({ client, username: usernameOn(serverId), ask: until(signal, ask) }, paths)
+        planRestore(
+          { client, username: usernameOn(serverId), ask: until(signal, ask), createId },
+          paths,
+        )
       return run({ serverId, action: 'restore', paths, plan })
     },
 

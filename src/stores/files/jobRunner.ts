@@ -8,9 +8,10 @@ import type { NasClient } from '@/types/nasClient'
 
 import type { Jobs } from './jobsStore'
 import { type JobRun, sendIndependentBatches } from './nasBatches'
+import { recordJob } from './recordJob'
 import { takeStep } from './takeStep'
 
-export interface JobRequest extends Pick<Job, 'serverId' | 'action'> {
+export interface JobRequest extends Pick<Job, 'serverId' | 'action' | 'undoes'> {
   paths: string[]
   destination?: string
   passwords?: ArchivePasswords
@@ -65,7 +66,7 @@ export function createJobRunner(deps: CoreDeps, jobs: Jobs): JobRunner {
     }
   }
 
-  async function takeSteps(jobRun: JobRun): Promise<FinishedJob> {
+  async function takeSteps(jobRun: JobRun, { wasRecorded = false } = {}): Promise<FinishedJob> {
     const { id, serverId } = jobRun
     const touched = new Set<string>()
     while (isRunning(jobs.get(id))) {
@@ -78,6 +79,8 @@ export function createJobRunner(deps: CoreDeps, jobs: Jobs): JobRunner {
       if (step.kind === 'removeFolder') announceChanges(serverId, touched)
     }
     announceChanges(serverId, touched)
+    // History comes first, since the job's end takes its moves out of storage.
+    if (!wasRecorded) await recordJob(deps, jobs.get(id))
     const finishedJob = await jobs.end(id)
     if (problemsOf(finishedJob).length === 0) void jobs.remove(id)
     return finishedJob
@@ -89,9 +92,10 @@ export function createJobRunner(deps: CoreDeps, jobs: Jobs): JobRunner {
     folders.clear()
   }
 
-  async function resume({ id, serverId }: Job): Promise<FinishedJob> {
+  async function resume(job: Job): Promise<FinishedJob> {
+    const { id, serverId } = job
     await jobs.catchUp(id)
-    return takeSteps({ deps, jobs, id, serverId })
+    return takeSteps({ deps, jobs, id, serverId }, { wasRecorded: !isRunning(job) })
   }
 
   async function cancel(id: string): Promise<void> {
@@ -112,11 +116,15 @@ export function createJobRunner(deps: CoreDeps, jobs: Jobs): JobRunner {
 }
 
 /** Stands in the list from the tap on, while the NAS and the user are still being asked. Its step only names the items. */
-function unplannedJob(id: string, { serverId, action, paths, destination }: JobRequest): Job {
+function unplannedJob(
+  id: string,
+  { serverId, action, undoes, paths, destination }: JobRequest,
+): Job {
   return {
     id,
     serverId,
     action,
+    undoes,
     destination: destination ?? null,
     steps: [batchOf('move', paths)],
     results: [],

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { followEntry, type PathChange } from '@/lib/files/pathChanges'
 import { parentOf } from '@/lib/files/paths'
+import { isRecycleBin } from '@/lib/files/recycleBin'
 import type { FileEntry } from '@/types/files'
 
 interface SelectionState {
@@ -14,6 +15,10 @@ export interface Selection {
   store: StoreApi<SelectionState>
   isActive: () => boolean
   toggle: (entry: FileEntry) => void
+  /** The list tells of its rows, in order, so that a range can be selected. */
+  setRows: (entries: FileEntry[]) => void
+  /** Adds the entry, and every row between it and the one that was chosen last. */
+  extendTo: (entry: FileEntry) => void
   selectAll: (entries: FileEntry[]) => void
   clear: () => void
   /** A renamed item stays selected. One that has left its folder does not. */
@@ -24,6 +29,7 @@ export function createSelection(): Selection {
   const store = createStore<SelectionState>()(() => ({ entries: new Map() }))
   const select = (entries: FileEntry[]) =>
     store.setState({ entries: new Map(entries.map((entry) => [entry.path, entry])) })
+  let rows: FileEntry[] = []
 
   return {
     store,
@@ -36,6 +42,17 @@ export function createSelection(): Selection {
         return followed && parentOf(followed.path) === parentOf(entry.path) ? followed : []
       })
       if (store.getState().entries.size > 0) select(staying)
+    },
+    setRows: (entries) => void (rows = entries),
+    extendTo(entry) {
+      const chosen = [...store.getState().entries.values()]
+      const ends = [chosen.at(-1), entry].map((end) =>
+        rows.findIndex(({ path }) => path === end?.path),
+      )
+      const range = ends.includes(-1) ? [] : rows.slice(Math.min(...ends), Math.max(...ends))
+      // A recycle bin would rule out Cut and Delete for all the rest.
+      const others = [...chosen, ...range.filter(({ path }) => !isRecycleBin(path))]
+      select([...others.filter(({ path }) => path !== entry.path), entry])
     },
     toggle(entry) {
       const entries = new Map(store.getState().entries)

@@ -20,6 +20,7 @@ import { runUpload } from './runUpload'
 import { createTemporaryFolders } from './temporaryFolders'
 import type { TransferAttempt } from './transferAttempt'
 import { startTransferCleanup } from './transferCleanup'
+import { startTransferHistory } from './transferHistory'
 import { createTransferList, type TransferList } from './transferList'
 import { startTransferNotices } from './transferNotices'
 import { createTransferPaths } from './transferPaths'
@@ -69,6 +70,7 @@ export function createTransfers(deps: CoreDeps): Transfers {
   const runTree = createTreeRunner(deps, temporaryFolders)
   startCancelChecks(deps, { list, queue, cleanUpAfter })
   startTransferNotices(deps, list)
+  startTransferHistory(deps, list)
   if (backgroundWork) startBackgroundTransfers(deps, { list, gate, service: backgroundWork })
 
   /** The id is that of a row, or of one file of a tree. */

@@ -24,7 +24,7 @@ export interface Sending {
 
 /** The destination and the sending state of a sheet that adds tasks. */
 export function useSending(initialDestination: ServerPath): Sending {
-  const { toasts, downloadStation } = useCore()
+  const { toasts, recentFolders } = useCore()
   const pickFolder = useDestinationPicker()
   const offerAsDefault = useDefaultFolderOffer()
   const [destination, setDestination] = useState(initialDestination)
@@ -38,7 +38,7 @@ export function useSending(initialDestination: ServerPath): Sending {
   ): Promise<Outcome> {
     const outcome = await send(target)
     const wasAdded = outcome.results.some((result) => result.outcome === 'added')
-    if (wasAdded) downloadStation.history.addRecentFolder(target)
+    if (wasAdded) recentFolders.add('tasks', target)
     if (!outcome.lacksDefaultFolder) return outcome
 
     if (target.path === ROOT) {

@@ -10,6 +10,7 @@ import { stemOf } from '@/lib/files/videoNames'
 import type { ServerPath } from '@/types/files'
 import type { Placement } from '@/types/jobs'
 
+import { useSeedingQuestion } from './useSeedingQuestion'
 import { useSubtitleQuestion } from './useSubtitleQuestion'
 
 interface Props {
@@ -21,6 +22,7 @@ export default function RenameSheet({ item, onClose }: Props) {
   const { serverId, path: source } = item
   const { connections, files, toasts } = useCore()
   const askAboutSubtitles = useSubtitleQuestion()
+  const confirmIfSeeding = useSeedingQuestion(serverId)
 
   async function rename(text: string): Promise<void> {
     const target = pathAfterRename(source, text)
@@ -29,9 +31,10 @@ export default function RenameSheet({ item, onClose }: Props) {
       ? []
       : await askAboutSubtitles('Rename', { serverId, paths: [source] })
     if (!subtitles) return
+    if (target !== source && !(await confirmIfSeeding('rename', [source]))) return
 
     if (subtitles.length > 0) await renameTogether(withSubtitles({ source, target }, subtitles))
-    else toasts.show(`Renamed to ${quoteName(await files.rename(item, text))}`)
+    else await files.rename(item, text)
     onClose(target)
   }
 

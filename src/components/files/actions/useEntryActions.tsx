@@ -37,7 +37,7 @@ export function useEntryActions(serverId: string): ActionsFor {
   return (entries, onBegin = noop) => {
     const paths = entries.map(({ path }) => path)
     const actions = {
-      ...operationsFor(paths, onBegin),
+      ...operationsFor(entries, onBegin),
       ...plansFor(entries),
       ...downloadsFor(entries, onBegin),
     }
@@ -52,6 +52,8 @@ export function useEntryActions(serverId: string): ActionsFor {
       areChangeable && only && actions.rename,
       areChangeable && actions.delete,
       paths.every((path) => parentOf(path) !== ROOT) && actions.download,
+      areChangeable && actions.moveTo,
+      actions.copyTo,
       areChangeable && !only && actions.renameMany,
       entries.some(isVideo) && !paths.some(isInRecycleBin) && actions.tidyUp,
       entries.every((entry) => fileKindOf(entry) === 'archive') && actions.extract,

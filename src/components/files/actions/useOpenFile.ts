@@ -18,7 +18,7 @@ export function useOpenFile(serverId: string): (file: FileEntry) => void {
 
   function openMenu(file: FileEntry): void {
     const { download, openIn } = downloadsFor([file])
-    const extract = fileKindOf(file) === 'archive' && operationsFor([file.path]).extract
+    const extract = fileKindOf(file) === 'archive' && operationsFor([file]).extract
     const actions = compact([download, openIn, extract])
     showMenu({ title: file.name, message: describeEntry(file), actions })
   }

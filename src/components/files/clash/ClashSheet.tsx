@@ -58,6 +58,11 @@ export default function ClashSheet({ question, onClose }: Props) {
             : 'Replace overwrites the existing file for good.'}
         </AppText>
       )}
+      {choices.includes('merge') && (
+        <AppText variant="hint" tone="inkSoft">
+          Merge adds only what is missing.
+        </AppText>
+      )}
       {othersLeft > 0 && !isOneDecision && (
         <SettingSwitch
           label="Apply to all"

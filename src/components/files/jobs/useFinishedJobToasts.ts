@@ -10,9 +10,9 @@ import { parentOf } from '@/lib/files/paths'
 import type { ToastAction } from '@/stores/toastStore'
 import type { FinishedJob } from '@/types/jobs'
 
-/** Tells how each job ended, wherever the user is by then, and offers to go to the result. */
+/** Tells how each job ended, wherever the user is by then, and offers to undo it or to go to the result. */
 export function useFinishedJobToasts(): void {
-  const { files, prefs, servers, toasts } = useCore()
+  const { files, history, prefs, servers, toasts } = useCore()
   const navigation = useRootNavigation()
   const showFolder = useShowFolder()
   const lastResumedMessage = useRef<string>(undefined)
@@ -28,18 +28,24 @@ export function useFinishedJobToasts(): void {
     return isThere ? undefined : { label: 'Show', onPress: () => showFolder(folder) }
   }
 
+  function actionFor(job: FinishedJob): ToastAction | undefined {
+    const entry = history.store.getState().entries.find(({ id }) => id === job.id)
+    if (entry?.undo !== 'possible') return showResultAction(job)
+    return { label: 'Undo', onPress: () => files.undo(job.id).catch(toasts.showError) }
+  }
+
   const showToast = useEffectEvent((job: FinishedJob) => {
     const isElsewhere = job.serverId !== prefs.store.getState().activeServerId
     const server = isElsewhere ? servers.find(job.serverId) : undefined
     const message = `${server ? `${server.name}: ` : ''}${describeFinishedJob(job)}`
-    if (problemsOf(job).length > 0) return toasts.showFailure(message, showResultAction(job))
+    if (problemsOf(job).length > 0) return toasts.showFailure(message, actionFor(job))
 
     // Jobs that ended while the app was closed report together, and one would replace the other.
     const shown = toasts.store.getState().current?.message
     const joinsShown = job.isResumed && !!shown && shown === lastResumedMessage.current
     const text = joinsShown ? `${shown}\n${message}` : message
     if (job.isResumed) lastResumedMessage.current = text
-    toasts.show(text, joinsShown ? undefined : showResultAction(job))
+    toasts.show(text, joinsShown ? undefined : actionFor(job))
   })
 
   useEffect(() => files.onJobFinished((job) => showToast(job)), [files])

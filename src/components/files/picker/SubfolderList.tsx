@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
@@ -18,10 +19,12 @@ import type { ServerPath } from '@/types/files'
 interface Props {
   folder: ServerPath
   listing: FolderListing
+  /** Goes above the favourites, in the list of shared folders. */
+  shortcuts: ReactNode
   onOpen: (path: string) => void
 }
 
-export default function SubfolderList({ folder, listing, onOpen }: Props) {
+export default function SubfolderList({ folder, listing, shortcuts, onOpen }: Props) {
   const { entries, error, hasMore, loadMore } = listing
   const subfolders = entries?.filter(({ path }) => !isRecycleBin(path))
 
@@ -53,7 +56,10 @@ export default function SubfolderList({ folder, listing, onOpen }: Props) {
       onEndReached={loadMore}
       ListHeaderComponent={
         folder.path === ROOT ? (
-          <FavouritesSection serverId={folder.serverId} onOpen={onOpen} />
+          <>
+            {shortcuts}
+            <FavouritesSection serverId={folder.serverId} onOpen={onOpen} />
+          </>
         ) : null
       }
       ListFooterComponent={hasMore ? LoadingState : null}

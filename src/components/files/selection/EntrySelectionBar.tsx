@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useStore } from 'zustand'
 
 import SelectionBar from '@/components/common/SelectionBar'
@@ -18,12 +18,16 @@ interface Props {
 
 /** Draws nothing while nothing is selected. */
 export default function EntrySelectionBar({ serverId, selection, loadAll }: Props) {
-  const { toasts } = useCore()
+  const { toasts, downloadStation } = useCore()
   const actionsFor = useEntryActions(serverId)
   const entries = useStore(selection.store, (state) => state.entries)
   const [isSelectingAll, setSelectingAll] = useState(false)
   const isFocused = useIsFocused()
-  useAndroidBack(selection.clear, isFocused && entries.size > 0)
+  const isSelecting = entries.size > 0
+  useAndroidBack(selection.clear, isFocused && isSelecting)
+  useEffect(() => {
+    if (isSelecting) downloadStation.seeding.prepare(serverId)
+  }, [isSelecting, downloadStation, serverId])
 
   async function selectAll(): Promise<void> {
     setSelectingAll(true)
@@ -37,7 +41,7 @@ export default function EntrySelectionBar({ serverId, selection, loadAll }: Prop
     setSelectingAll(false)
   }
 
-  if (entries.size === 0) return null
+  if (!isSelecting) return null
   return (
     <SelectionBar
       count={entries.size}

@@ -6,6 +6,7 @@ import { useStore } from 'zustand'
 import AppText from '@/components/common/AppText'
 import Button from '@/components/common/Button'
 import GlyphButton from '@/components/common/GlyphButton'
+import { useSeedingQuestion } from '@/components/files/actions/useSeedingQuestion'
 import { useSubtitleQuestion } from '@/components/files/actions/useSubtitleQuestion'
 import { useClashPrompt } from '@/components/files/clash/useClashPrompt'
 import { useBetweenServersPrompts } from '@/components/transfers/useBetweenServersPrompts'
@@ -34,11 +35,13 @@ export default function PasteBar({ folder }: Props) {
   const otherServer = useServer(
     content?.serverId === folder.serverId ? undefined : content?.serverId,
   )
+  const confirmIfSeeding = useSeedingQuestion(content?.serverId ?? folder.serverId)
 
   async function askAndPaste(items: Clipboard): Promise<void> {
     const isMove = items.mode === 'cut' && !liesIn(items, folder)
     const subtitles = isMove ? await askAboutSubtitles('Move', items) : []
-    if (!subtitles || files.clipboard.store.getState().content !== items) return
+    if (!subtitles || (isMove && !(await confirmIfSeeding('move', items.paths)))) return
+    if (files.clipboard.store.getState().content !== items) return
     files.clipboard.put({ ...items, paths: [...items.paths, ...subtitles.map(({ path }) => path)] })
     files.paste(folder, askAboutClash, prompts).catch(toasts.showError)
   }
@@ -81,7 +84,8 @@ function liesIn({ serverId, paths }: Clipboard, folder: ServerPath): boolean {
 
 function hintFor(items: Clipboard, folder: ServerPath): string {
   if (folder.path === ROOT) return 'Open a folder to paste into'
-  return liesIn(items, folder) ? 'Open another folder' : 'Into this folder'
+  if (!liesIn(items, folder)) return 'Into this folder'
+  return items.mode === 'cut' ? 'Open another folder' : 'Here, or in another folder'
 }
 
 const styles = StyleSheet.create({

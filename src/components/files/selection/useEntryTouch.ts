@@ -28,7 +28,7 @@ interface EntryTouch {
 // A screen reader offers this in place of the long press.
 const SELECT_ACTION = [{ name: 'select', label: 'Select' }]
 
-/** A long press starts selecting. From then on a tap selects too, rather than opening. */
+/** A long press starts selecting. From then on a tap selects one row, and a long press a range. */
 export function useEntryTouch({ entry, selection, onOpen }: EntryProps): EntryTouch {
   const { haptics } = useCore().services
   const isSelected = useStore(selection.store, ({ entries }) => entries.has(entry.path))
@@ -38,13 +38,18 @@ export function useEntryTouch({ entry, selection, onOpen }: EntryProps): EntryTo
     selection.toggle(entry)
   }
 
+  function extend(): void {
+    haptics.tick()
+    selection.extendTo(entry)
+  }
+
   return {
     isSelected,
     touchProps: {
       'aria-selected': isSelected,
       accessibilityActions: SELECT_ACTION,
       onAccessibilityAction: toggle,
-      onLongPress: toggle,
+      onLongPress: extend,
       onPress: () => (selection.isActive() ? toggle() : onOpen(entry)),
     },
   }

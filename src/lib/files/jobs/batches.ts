@@ -50,7 +50,7 @@ export function contentVersionOf({ size, mtime }: FileEntry): string {
 /** One request takes one destination and a limited number of paths. */
 export function placementBatches(
   kind: 'copy' | 'move',
-  placements: Placement[],
+  placements: (Placement & { version?: string })[],
   { overwrite }: { overwrite: boolean },
 ): Batch[] {
   const byFolder = groupBy(placements, ({ target }) => parentOf(target))
@@ -58,7 +58,10 @@ export function placementBatches(
     chunk(arrivals, PATHS_PER_REQUEST).map((part) => {
       const sources = part.map(({ source }) => source)
       const targets = part.map(({ target }) => target)
-      return batchOf(kind, sources, { targets, destination, overwrite })
+      // What has replaced another item, or was merged into it, cannot be taken back.
+      const versions =
+        kind === 'move' && !overwrite ? part.map(({ version }) => version ?? null) : undefined
+      return batchOf(kind, sources, { targets, destination, overwrite, versions })
     }),
   )
 }

@@ -1,3 +1,5 @@
+import { parentOf } from '@/lib/files/paths'
+import { recycleBinsFor } from '@/lib/files/recycleBin'
 import { versionOf } from '@/lib/transfers/fileChecks'
 import type { FileEntry } from '@/types/files'
 import type { FinishedJob, ItemsResult, Move, Step } from '@/types/jobs'
@@ -11,12 +13,13 @@ export function lastingVersionOf({ isDir, size, mtime }: FileEntry): string {
   return isDir ? FOLDER_VERSION : versionOf({ size, mtime })
 }
 
-/** What a step moved, going by the results for its own paths. */
+/** What a step moved, going by the results for its own paths. A delete may move to the recycle bin. */
 export function movesOf({ paths, targets, versions }: Step, results: ItemsResult[]): Move[] {
   const done = donePathsOf({ results })
   return paths.flatMap((source, index) => {
     const version = versions?.[index]
-    return version && done.has(source) ? { source, target: targets[index], version } : []
+    if (!version || !done.has(source)) return []
+    return { source, target: targets.at(index) ?? recycleBinsFor(parentOf(source))[0], version }
   })
 }
 

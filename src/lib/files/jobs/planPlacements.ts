@@ -4,8 +4,9 @@ import { decideClashes, findNamesakes } from '@/lib/files/clashes'
 import { notFoundError } from '@/lib/files/fileErrors'
 import { comparablePath, pathsWithAncestors } from '@/lib/files/paths'
 import { versionOf } from '@/lib/transfers/fileChecks'
-import type { AskAboutClash, NameClash, NameClashChoice } from '@/types/clashes'
-import type { Batch, ItemsResult, Placement } from '@/types/jobs'
+import type { AskAboutClash, NameClashChoice } from '@/types/clashes'
+import type { FileEntry } from '@/types/files'
+import type { JobItems, Move, Placement } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
 import {
@@ -15,6 +16,9 @@ import {
   placementBatches,
   toResults,
 } from './batches'
+import { lastingVersionOf } from './moves'
+import { planKeepBoth } from './planKeepBoth'
+import { planMerge } from './planMerge'
 
 /** A server, and the user who is asked about its clashes. */
 export interface PlanContext {
@@ -22,12 +26,16 @@ export interface PlanContext {
   /** Whose folder in `/homes` is also `/home`. */
   username: string | undefined
   ask: AskAboutClash
+  createId: () => string
 }
 
-type Clash = Placement & NameClash
+type Arrival = Placement & { incoming: FileEntry }
+type Clash = Arrival & { existing: FileEntry }
 
 interface SortedPlacements {
-  free: Placement[]
+  free: Move[]
+  /** Items that are copied into the folder where they lie. */
+  duplicates: Arrival[]
   clashes: Clash[]
   ruledOut: [path: string, itemOutcome: ItemOutcome][]
 }
@@ -45,32 +53,43 @@ export async function planPlacements(
   context: PlanContext,
   kind: 'copy' | 'move',
   placements: Placement[],
-): Promise<{ steps: Batch[]; results: ItemsResult[] } | null> {
-  const { ask } = context
-  const { free, clashes, ruledOut } = await sortPlacements(context, placements)
-  // The NAS would not replace a name that only looks the same. It would keep both.
-  const [same, alike] = partition(clashes, ({ existing, target }) =>
-    isSameName(existing.name, target),
-  )
-  const forSame = await decideClashes(same, ['skip', 'replace'], ask)
-  const forAlike = forSame && (await decideClashes(alike, ['skip', 'keepBoth'], ask))
-  if (!forSame || !forAlike) return null
+): Promise<JobItems | null> {
+  const { client, ask } = context
+  const { free, duplicates, clashes, ruledOut } = await sortPlacements(context, kind, placements)
+  const choices = await decideClashes(clashes, choicesFor, ask)
+  if (!choices) return null
 
-  const choices = [...forSame, ...forAlike]
   const chosenFor = (choice: NameClashChoice) =>
-    [...same, ...alike].filter((_, index) => choices[index] === choice)
+    clashes.filter((_, index) => choices[index] === choice)
   for (const { source } of chosenFor('skip')) ruledOut.push([source, NAME_TAKEN])
-  const [replacing, changed] = await splitByUnchanged(context.client, chosenFor('replace'))
+  const reserved = placements.map(({ target }) => target)
+  const kept = await planKeepBoth(
+    context,
+    kind,
+    [...duplicates, ...chosenFor('keepBoth')],
+    reserved,
+  )
+  const merged = await planMerge(client, kind, chosenFor('merge'))
+  const [replacing, changed] = await splitByUnchanged(client, chosenFor('replace'))
   for (const { source } of changed) ruledOut.push([source, CHANGED_MEANWHILE])
   return {
     steps: [
       // Only what the user chose to replace is sent with `overwrite`, since a new clash can still
       // appear.
-      ...placementBatches(kind, [...free, ...chosenFor('keepBoth')], { overwrite: false }),
+      ...placementBatches(kind, free, { overwrite: false }),
       ...placementBatches(kind, replacing, { overwrite: true }),
+      ...merged.steps,
+      ...kept.steps,
     ],
-    results: toResults(ruledOut),
+    results: [...toResults(ruledOut), ...merged.results, ...kept.results],
   }
+}
+
+/** The NAS replaces neither a file with a folder, nor a name that only looks the same. */
+function choicesFor({ existing, incoming, target }: Clash): NameClashChoice[] {
+  if (existing.isDir !== incoming.isDir || !isSameName(existing.name, target))
+    return ['keepBoth', 'skip']
+  return existing.isDir ? ['keepBoth', 'skip', 'replace', 'merge'] : ['keepBoth', 'skip', 'replace']
 }
 
 /** A question can stay open for long, and Replace covers only the file that it showed. */
@@ -87,6 +106,7 @@ async function splitByUnchanged(
 
 async function sortPlacements(
   { client, username }: PlanContext,
+  kind: 'copy' | 'move',
   placements: Placement[],
 ): Promise<SortedPlacements> {
   const sources = placements.map(({ source }) => source)
@@ -100,21 +120,28 @@ async function sortPlacements(
   const claimed = new Set<string>()
   const missing = outcomeFromError(notFoundError())
 
-  const { free, clashes, ruledOut }: SortedPlacements = { free: [], clashes: [], ruledOut: [] }
+  const { free, duplicates, clashes, ruledOut }: SortedPlacements = {
+    free: [],
+    duplicates: [],
+    clashes: [],
+    ruledOut: [],
+  }
   placements.forEach(({ source, target }, index) => {
     const incoming = arrivals[index]
     const existing = namesakes[index]
     // Only a replacement can destroy a file, so only there does another spelling count as the same.
     const place = existing ? comparable(target) : target
+    const isHere = comparable(source) === comparable(target)
     if (!incoming) ruledOut.push([source, missing])
-    else if (comparable(source) === comparable(target)) ruledOut.push([source, ALREADY_HERE])
+    else if (isHere && kind === 'move') ruledOut.push([source, ALREADY_HERE])
     else if (claimed.has(place)) ruledOut.push([source, DUPLICATE_NAME])
+    else if (isHere) duplicates.push({ source, target, incoming })
     else if (existing && needed.has(place)) ruledOut.push([source, REPLACES_A_SOURCE])
     else if (existing) clashes.push({ source, target, existing, incoming })
-    else free.push({ source, target })
+    else free.push({ source, target, version: lastingVersionOf(incoming) })
     if (incoming) claimed.add(place)
   })
-  return { free, clashes, ruledOut }
+  return { free, duplicates, clashes, ruledOut }
 }
 
 /** On a USB drive, a name in another letter case is the same name. */

@@ -1,16 +1,19 @@
-import { chunk, partition, uniq } from 'es-toolkit'
+import { chunk, compact, uniq } from 'es-toolkit'
 
 import { PATHS_PER_REQUEST } from '@/lib/api/dsm/fileStation/lookUp'
 import { throwInvalidInput } from '@/lib/api/nasError'
 import { findZipPath } from '@/lib/files/archives'
 import { notFoundError } from '@/lib/files/fileErrors'
 import { assertDestination, assertItems, assertRemovable } from '@/lib/files/guards'
+import { forecastDelete } from '@/lib/files/lookInBins'
 import { childPath, comparablePath, nameOf, outermost, parentOf } from '@/lib/files/paths'
 import { isInRecycleBin, originalPathOf } from '@/lib/files/recycleBin'
+import type { FileEntry } from '@/types/files'
 import type { Clipboard, Plan } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
-import { batchOf, outcomeFromError, toResults } from './batches'
+import { batchOf, isBatch, outcomeFromError, toResults } from './batches'
+import { lastingVersionOf } from './moves'
 import { type PlanContext, planPlacements } from './planPlacements'
 
 // A plan is null if there is nothing to do, or if the user cancelled.
@@ -24,12 +27,7 @@ export async function planPaste(
   else assertItems(paths)
   const comparable = (path: string) => comparablePath(path, context.username)
   assertDestination(comparable(folder), paths.map(comparable))
-  if (paths.every((path) => parentOf(path) === folder)) {
-    if (mode === 'cut') return null
-    throwInvalidInput(
-      paths.length === 1 ? 'This item is already here.' : 'These items are already here.',
-    )
-  }
+  if (mode === 'cut' && paths.every((path) => parentOf(path) === folder)) return null
 
   const placements = outermost(paths).map((source) => ({
     source,
@@ -42,11 +40,24 @@ export async function planPaste(
 export async function planDelete(client: NasClient, selected: string[]): Promise<Plan | null> {
   assertRemovable(selected)
   // DSM deletes a path that does not exist without a word.
-  const [present, missing] = await splitByPresence(client, outermost(selected))
+  const paths = outermost(selected)
+  const found = await client.lookUp(paths)
+  const present = compact(found)
+  const missing = paths.filter((_, index) => !found[index])
   const gone = outcomeFromError(notFoundError())
+  const folders = present.filter(({ isDir, path }) => isDir && !isInRecycleBin(path))
+  const mixed = new Set((await forecastDelete(client, folders)).mixedFolders)
+  const versionOf = (entry: FileEntry) =>
+    isInRecycleBin(entry.path) || mixed.has(entry.path) ? null : lastingVersionOf(entry)
   return {
     destination: null,
-    steps: chunk(present, PATHS_PER_REQUEST).map((paths) => batchOf('delete', paths)),
+    steps: chunk(present, PATHS_PER_REQUEST).map((entries) =>
+      batchOf(
+        'delete',
+        entries.map(({ path }) => path),
+        { versions: entries.map(versionOf) },
+      ),
+    ),
     results: toResults(missing.map((path) => [path, gone])),
   }
 }
@@ -70,23 +81,15 @@ export async function planRestore(context: PlanContext, paths: string[]): Promis
   const work = await planPlacements(context, 'move', placements)
   if (!work) return null
 
-  const folders = uniq(work.steps.flatMap(({ destination }) => destination ?? []))
-  const [present] = await splitByPresence(context.client, folders)
-  const existing = new Set<string | undefined>(present)
+  const moves = work.steps.filter(isBatch)
+  const folders = uniq(moves.flatMap(({ destination }) => destination ?? []))
+  const found = await context.client.lookUp(folders)
+  const missing = new Set<string | undefined>(folders.filter((_, index) => !found[index]))
   return {
-    steps: work.steps.map((step) => ({
-      ...step,
-      makesDestination: !existing.has(step.destination),
-    })),
+    steps: work.steps.map((step) =>
+      isBatch(step) ? { ...step, makesDestination: missing.has(step.destination) } : step,
+    ),
     results: work.results,
     destination: folders.length === 1 ? folders[0] : null,
   }
-}
-
-async function splitByPresence(
-  client: NasClient,
-  paths: string[],
-): Promise<[present: string[], missing: string[]]> {
-  const found = await client.lookUp(paths)
-  return partition(paths, (_, index) => found[index] !== null)
 }

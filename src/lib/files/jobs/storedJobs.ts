@@ -58,9 +58,29 @@ const stepSchema = v.variant('kind', [
   }),
 ])
 
+export const actionSchema = v.picklist([
+  'copy',
+  'move',
+  'delete',
+  'compress',
+  'extract',
+  'restore',
+  'rename',
+  'tidy',
+  'undo',
+])
+export const statusSchema = v.picklist([
+  'done',
+  'partial',
+  'skipped',
+  'failed',
+  'cancelled',
+  'unknown',
+])
+
 const resultSchema = v.object({
   ...items,
-  status: v.picklist(['done', 'partial', 'skipped', 'failed', 'cancelled', 'unknown']),
+  status: statusSchema,
   error: v.optional(errorCodeSchema),
 })
 
@@ -74,23 +94,14 @@ const noteSchema = v.variant('kind', [
   }),
 ])
 
-const moveSchema = v.object({ source: v.string(), target: v.string(), version: v.string() })
+export const moveSchema = v.object({ source: v.string(), target: v.string(), version: v.string() })
 
 export const storedJobsSchema = v.array(
   v.object({
     id: v.string(),
     serverId: v.string(),
-    action: v.picklist([
-      'copy',
-      'move',
-      'delete',
-      'compress',
-      'extract',
-      'restore',
-      'rename',
-      'tidy',
-      'undo',
-    ]),
+    action: actionSchema,
+    undoes: v.optional(v.string()),
     destination: v.nullable(v.string()),
     notes: v.optional(v.array(noteSchema)),
     newFolders: v.optional(paths),

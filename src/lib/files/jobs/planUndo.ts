@@ -1,0 +1,29 @@
+import type { UndoRecord } from '@/types/history'
+import type { ItemsResult, Plan } from '@/types/jobs'
+import type { NasClient } from '@/types/nasClient'
+
+import { removeIfEmptySteps } from './folderSteps'
+import { reversed } from './moves'
+import { planRelocation, withPutBack } from './planRelocation'
+
+/** Every Undo is the operation's own moves, backwards, for the items that are unchanged. */
+export async function planUndo(
+  client: NasClient,
+  { moves, newFolders, lostCount }: UndoRecord,
+  createId: () => string,
+): Promise<Plan> {
+  const { steps, results } = await planRelocation(client, moves.map(reversed), createId)
+  return {
+    destination: null,
+    steps: [...withPutBack(steps), ...removeIfEmptySteps(newFolders)],
+    results: results.map(asFailure),
+    notes: lostCount > 0 ? [{ kind: 'notUndone', count: lostCount }] : [],
+  }
+}
+
+/** The user chose to skip nothing, so a taken name needs their attention. */
+function asFailure(result: ItemsResult): ItemsResult {
+  return result.status === 'skipped'
+    ? { ...result, status: 'failed', error: 'oldNameTaken' }
+    : result
+}
