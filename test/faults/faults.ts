@@ -6,6 +6,7 @@ import type { Fault } from '../../dev/nas/faults'
 type InjectFault = (env: Environment, server: Server, random: Random) => void
 
 const MAX_KILL_POINTS = 60
+const MAX_KILL_POINTS_IN_JOB = 20
 const READS_PER_ERROR = 10
 // These requests are rare, and a fault in them can lose data, so they fail more often.
 const RISKY_METHODS = ['start', 'create', 'rename', 'upload', 'download', 'pause', 'delete']
@@ -94,6 +95,12 @@ const killApp: InjectFault = ({ app }, _server, random) => {
   app.appProcess.killAfter(random.below(MAX_KILL_POINTS))
 }
 
+/** The app is killed soon after it next asks this server how far a job has come. */
+export const killAppDuringJob: InjectFault = (env, server, random) => {
+  const poll = server.nas.inject({ method: 'status' }, REQUEST_FAULTS['reply late'])
+  void poll.reached.then(() => env.app.appProcess.killAfter(random.below(MAX_KILL_POINTS_IN_JOB)))
+}
+
 const ENVIRONMENT_FAULTS = [
   [takeServerOffline],
   [takePhoneOffline],
@@ -101,7 +108,7 @@ const ENVIRONMENT_FAULTS = [
   [requireCode],
   [fillServer],
   [fillStorage],
-  [fillStorage, killApp],
+  [fillStorage, killAppDuringJob],
   [killApp],
   [killApp],
 ]

@@ -21,6 +21,7 @@ export async function settle(env: Environment): Promise<void> {
     signInIfAsked(env)
     retryIfAsked(env)
     await env.phone.services.clock.wait(CHECK_INTERVAL_MS, env.app.appProcess.signal)
+    await env.relaunchIfKilled()
   }
   env.log.violations.push(...unfinishedWork(env).map((work) => `Never ended: ${work}`))
   env.servers.forEach(({ nas }) => nas.jobs.finishAll())

@@ -8,8 +8,7 @@ import { writeZip } from '../../../dev/nas/files/zip'
 import { ARCHIVE_PASSWORD } from '../../support/secrets'
 import { describeZip, type Change, FOLDER } from '../environment/changes'
 import type { Server } from '../environment/servers'
-
-const MAX_KILL_POINTS = 300
+import { killAppDuringJob } from '../faults'
 
 export const compress: Action = (context) => {
   const { core, server, folder, seedFile, locationOf, log } = context
@@ -60,7 +59,7 @@ export const extract: Action = async (context) => {
 /** This is the longest work that the app has, so it is often killed half way. */
 export const extractSeveral: Action = async (context) => {
   const { env, core, server, folder, random, locationOf } = context
-  if (random.oneIn(2)) env.app.appProcess.killAfter(random.below(MAX_KILL_POINTS))
+  if (random.oneIn(2)) killAppDuringJob(env, server, random)
   const archives = await Promise.all(
     ['1', '2', '3'].map((name) => seedArchive(context, `${folder}/${name}`)),
   )

@@ -1,9 +1,17 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+
+import { isEqual } from 'es-toolkit'
+
 import type { SendOutcome } from '@/types/outbox'
 
 import type { Action, ActionContext } from './context'
+import { trackAction } from './trackAction'
+import type { NasRequest } from '../../../dev/nas/http/request'
 import { type Change, describeTask, locationOfTask } from '../environment/changes'
 
 const DEFAULT_FOLDER = '/downloads'
+const CREATE = { api: 'DownloadStation2.Task', method: 'create' }
+const SLOW_REQUEST_TICKS = 80
 
 export function linkFor({ folder }: ActionContext, name: string): string {
   return encodeURI(`https://mirror.example${folder}/${name}`)
@@ -14,6 +22,7 @@ export const addLinks: Action = async (context) => {
   const links = [linkFor(context, 'a.iso'), linkFor(context, 'b.iso')]
   const folder = random.pick(['/', '/video'])
   context.allow(links.map((link) => taskFor(server.name, link, folder)))
+  if (random.oneIn(2)) sendAgainWhileOnItsWay(context, links[1], folder)
   const send = () => core.downloadStation.outbox.send(context.at(folder), links)
   // Now and then the button is tapped twice.
   const [outcome] = await Promise.all([send(), random.oneIn(3) && send()])
@@ -26,6 +35,7 @@ export const shareLink: Action = async (context) => {
   const link = linkFor(context, 'shared.iso')
   const findShare = () => shares.store.getState().waiting.find(({ text }) => text.includes(link))
   context.allow([taskFor(server.name, link, '/')])
+  if (context.random.oneIn(2)) sendAgainWhileOnItsWay(context, link, '/')
   env.phone.share(`Have a look ${link}`)
 
   const outcome = await shares.send(findShare()!.id, shares.defaultDestination()!)
@@ -44,6 +54,21 @@ export const resendLink: Action = async (context) => {
   const { id, serverId, folder } = entry
   const outcome = await outbox.resend(id, { serverId, path: folder })
   recordLinkResults(context, context.core.servers.find(serverId)!.name, folder, outcome)
+}
+
+/** The link's request is slow to arrive, whether a sheet sent it or the outbox by itself. */
+function sendAgainWhileOnItsWay({ env, server, at }: ActionContext, link: string, folder: string) {
+  const when = ({ params }: NasRequest) => isEqual(params.url, [link])
+  const { reached, release } = server.nas.inject({ ...CREATE, when }, { kind: 'holdRequest' })
+  void reached.then(async () => {
+    const { core, appProcess } = env.app
+    env.log.addEvent('User', 'send a link that is on its way', link)
+    trackAction(env, `sending ${link} again`, core.downloadStation.outbox.send(at(folder), [link]))
+    for (let tick = 0; tick < SLOW_REQUEST_TICKS && !appProcess.signal.aborted; tick += 1) {
+      await sleep(1)
+    }
+    release()
+  })
 }
 
 function taskFor(serverName: string, link: string, folder: string): Change {
