@@ -32,6 +32,7 @@ export default function ServerListScreen() {
 
   const isFull = servers.length >= MAX_SERVERS
   const add = () => navigation.navigate('ServerForm', {})
+  const showDownloaded = () => navigation.navigate('PhoneFolder', {})
   const showSettings = () => navigation.navigate('Main', { screen: 'Settings' })
   const limitNote = (
     <AppText variant="hint" tone="inkSoft" style={styles.row}>
@@ -42,6 +43,7 @@ export default function ServerListScreen() {
   return (
     <Screen>
       <TopBar title="Servers">
+        <GlyphButton glyph="phone" label="Open downloaded files" onPress={showDownloaded} />
         <GlyphButton glyph="settings" label="Open Settings" onPress={showSettings} />
       </TopBar>
       {servers.length === 0 ? (

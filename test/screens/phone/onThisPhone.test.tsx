@@ -5,7 +5,6 @@ import { DOWNLOADS_FOLDER } from '@/lib/transfers/localPaths'
 import { writeSubtitles } from '../../../dev/demo/writeSubtitles'
 import { videoFile } from '../../support/doubles/videoPlayer'
 import { tap } from '../../support/gestures'
-import { createMemoryStore } from '../../support/memoryStore'
 import { startNas } from '../../support/nas'
 import { UNHURRIED } from '../../support/player'
 import { findPlayingVideo } from '../../support/playerScreen'
@@ -13,10 +12,9 @@ import { renderApp } from '../../support/renderApp'
 import { saveServer } from '../../support/saveServer'
 import { createTestPhone } from '../../support/testPhone'
 
-async function openFilesOffline(downloads: object, { hasPassword = true } = {}) {
+async function openFilesOffline(downloads: object) {
   const phone = createTestPhone(UNHURRIED)
   await saveServer(phone, await startNas())
-  if (!hasPassword) phone.services.keychain = createMemoryStore()
   const { realPath } = phone.files.services.localFiles
   phone.services.playerSupport = { ...phone.services.playerSupport, localUri: realPath }
   for (const [name, content] of Object.entries(downloads)) {
@@ -43,7 +41,10 @@ test('the offline state leads to the downloads and the space that they use', asy
 })
 
 test('it opens while the server needs a password', async () => {
-  await openFilesOffline({}, { hasPassword: false })
+  const phone = createTestPhone()
+  await saveServer(phone, await startNas(), { password: 'an old one' })
+  renderApp(phone)
+  await tap(/^Home/)
   await screen.findByText('Enter password')
   await tap('On this phone')
 
