@@ -1,3 +1,4 @@
+import { retry } from 'es-toolkit'
 import pLimit from 'p-limit'
 
 import { appError } from '@/lib/errorCodes'
@@ -14,6 +15,9 @@ export interface StoredLog<Entry> {
   clear: () => Promise<void>
 }
 
+// For each entry, so that a long log is as likely to be read as a short one.
+const READ_RETRIES = 2
+
 export function createStoredLog<Entry>(
   storage: KeyValueStore,
   key: string,
@@ -27,7 +31,7 @@ export function createStoredLog<Entry>(
   async function read(): Promise<Entry[]> {
     const entries: Entry[] = []
     while (true) {
-      const text = await storage.getItem(keyAt(entries.length))
+      const text = await retry(() => storage.getItem(keyAt(entries.length)), READ_RETRIES)
       if (text === null) return entries
       length = entries.length + 1
       const entry = readJson(format, text)

@@ -1,5 +1,3 @@
-import { retry } from 'es-toolkit'
-
 import { cancelledError, throwInvalidInput } from '@/lib/api/nasError'
 import {
   MAX_STORED_BYTES,
@@ -22,8 +20,6 @@ export interface JobStorage {
   end: (job: Job) => Promise<void>
   remove: (id: string) => Promise<void>
 }
-
-const READ_RETRIES = 2
 
 export function createJobStorage(
   { services, storageRegistry, lifecycle }: CoreDeps,
@@ -76,7 +72,7 @@ export function createJobStorage(
     },
 
     addChange: (id, change) => logOf(id).add(toStoredChange(change)),
-    readChanges: (id) => retry(logOf(id).read, READ_RETRIES),
+    readChanges: (id) => logOf(id).read(),
 
     // The changes go last. Without them, the job as it began would look as if nothing was sent.
     async end(job) {
