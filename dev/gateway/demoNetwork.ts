@@ -4,7 +4,11 @@ import type { Address } from '@/types/server'
 import { LOOPBACK } from '../node/listen'
 import { createRequestOpener, type OpenRequest } from '../node/nodeHttp'
 import { createNodeTunnel } from '../node/nodeTunnel'
+import { addressesUnder } from '../quickConnect/addresses'
 import type { FakeInternet } from '../tls/fakeInternet'
+
+// The app also tries these on DSM's own port, where nothing listens.
+const RELAY_SERVER_HOSTS = Object.values(addressesUnder('quickconnect.to')).map(({ host }) => host)
 
 /** Reaches the demo servers and nothing else, not even this computer's other ports. */
 export interface DemoNetwork {
@@ -26,7 +30,8 @@ export function createDemoNetwork(internet: FakeInternet, nasPorts: number[]): D
   const tunnel = createNodeTunnel(transport)
 
   return {
-    includes: ({ host, port }) => loopbackPortOf(host, port) !== undefined,
+    includes: ({ host, port }) =>
+      RELAY_SERVER_HOSTS.includes(host) || loopbackPortOf(host, port) !== undefined,
     openRequest: createRequestOpener(transport),
     tunnel: {
       ...tunnel,

@@ -101,7 +101,9 @@ function describeRouteKind({ endpoint, tunnelled }: Route): string {
 }
 
 function describeUnreadableRows(reply: unknown): string | null {
-  const list = Object.values(reply ?? {}).find((field) => v.is(unreadableRowsSchema, field))
+  const list = [reply, ...Object.values(reply ?? {})].find((part) =>
+    v.is(unreadableRowsSchema, part),
+  )
   return list ? `${list.unreadableCount} unreadable, field ${list.oddField}` : null
 }
 

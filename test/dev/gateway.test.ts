@@ -1,6 +1,7 @@
 import { createDemoNetwork } from '../../dev/gateway/demoNetwork'
 import { FAILED_HEADER, OUTSIDE_HEADER } from '../../dev/gateway/protocol'
 import { startGateway } from '../../dev/gateway/startGateway'
+import { addressesUnder } from '../../dev/quickConnect/addresses'
 import { startFakeInternet } from '../../dev/tls/fakeInternet'
 import { afterTest } from '../support/cleanup'
 import { startNas } from '../support/nas'
@@ -52,6 +53,13 @@ test('it says when an address is outside the demo', async () => {
   const response = await call('forward', { url: other.url + API_LIST })
 
   expect(response.headers.has(OUTSIDE_HEADER)).toBe(true)
+})
+
+test('a closed port of the demo relay server is not outside the demo', async () => {
+  const network = createDemoNetwork(await startFakeInternet(), [])
+  const { wanName, lanIp } = addressesUnder('quickconnect.to')
+
+  expect(network.includes({ host: wanName.host, port: lanIp.port })).toBe(true)
 })
 
 test('a probe cannot tell that a port outside the demo is open', async () => {

@@ -38,6 +38,16 @@ test.each([
   expect(report()).toContain(outcome)
 })
 
+test('the odd field of a task that is polled is kept', async () => {
+  await client.addTask('https://mirror.example/a.iso', '/downloads')
+  await client.readTaskList()
+  nas.inject({ api: 'DownloadStation.Task' }, { kind: 'oddField', field: 'tasks.0.id' })
+
+  await client.readTaskList()
+
+  expect(report()).toContain('1 unreadable, field id')
+})
+
 test('an unexpected error is kept with its type and the function that threw it', () => {
   const saveNote = () => new TypeError('Cannot write /docs/private')
 

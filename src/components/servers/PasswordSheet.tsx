@@ -1,11 +1,13 @@
+import { useState } from 'react'
 import * as v from 'valibot'
 
 import PromptSheet from '@/components/common/PromptSheet'
-import { useServer } from '@/context/useServers'
+import { useServer, useSignInProblem } from '@/context/useServers'
 import { hostAndPort } from '@/lib/api/route/serverOrigin'
 import { UserFacingError } from '@/lib/errors'
 import { describeAddress, PLAIN_HTTP_WARNING } from '@/lib/servers/describeServer'
 import { passwordSchema } from '@/lib/servers/form'
+import { describeSignInProblem } from '@/lib/servers/signInProblems'
 import type { Server } from '@/types/server'
 
 import { useTestAndSave } from './useTestAndSave'
@@ -18,6 +20,9 @@ interface Props {
 export default function PasswordSheet({ server, onClose }: Props) {
   const { testAndSave } = useTestAndSave(server.id)
   const isOutdated = useServer(server.id)?.updatedAt !== server.updatedAt
+  // It is kept as it was, because a refusal in this sheet shows under the field.
+  const [problem] = useState(useSignInProblem(server))
+  const reason = problem && problem !== 'passwordNeeded' ? `${describeSignInProblem(problem)} ` : ''
 
   async function signIn(password: string): Promise<void> {
     const { issues } = v.safeParse(passwordSchema, password)
@@ -31,7 +36,7 @@ export default function PasswordSheet({ server, onClose }: Props) {
   return (
     <PromptSheet
       title={`Sign in to ${server.name}`}
-      message={describeDestination(server)}
+      message={reason + describeDestination(server)}
       field={{ label: 'Password', isSecret: true, autoComplete: 'current-password' }}
       submitLabel="Sign in"
       onSubmit={signIn}

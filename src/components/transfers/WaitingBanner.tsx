@@ -4,8 +4,9 @@ import Banner from '@/components/common/Banner'
 import Button from '@/components/common/Button'
 import { useAskForPassword } from '@/components/servers/useAskForPassword'
 import { useCore } from '@/context/useCore'
-import { useNeedsPassword } from '@/context/useServers'
+import { useSignInProblem } from '@/context/useServers'
 import { hasKind } from '@/lib/api/nasError'
+import { describeSignInProblem, isAboutPassword } from '@/lib/servers/signInProblems'
 import type { Server } from '@/types/server'
 
 interface Props {
@@ -18,13 +19,16 @@ export default function WaitingBanner({ server }: Props) {
   const waitReason = useStore(transfers.waitReasons, (reasons) => reasons[server.id])
   const noRoomReason = useStore(transfers.noRoomReasons, (reasons) => reasons[server.id])
   const reason = waitReason ?? noRoomReason
-  const needsPassword = useNeedsPassword(server)
+  const signInProblem = useSignInProblem(server)
   const askForPassword = useAskForPassword()
   if (!reason) return null
 
-  if (needsPassword) {
+  if (signInProblem && isAboutPassword(signInProblem)) {
     return (
-      <Banner glyph="key" message={`Waiting for ${server.name}. Password needed.`}>
+      <Banner
+        glyph="key"
+        message={`Waiting for ${server.name}. ${describeSignInProblem(signInProblem)}`}
+      >
         <Button look="plain" label="Sign in" onPress={() => askForPassword(server)} />
       </Banner>
     )

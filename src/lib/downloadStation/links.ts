@@ -21,8 +21,17 @@ const TITLE_BEFORE_LINK = new RegExp(`^(?:(?!${LINK_START}).)*[ \t](?=${LINK_STA
 const LINE_BREAK = new RegExp(String.raw`[\r\n\u2028\u2029]|[,;] ?(?=${LINK_START})`, 'i')
 // Some sites leave the spaces in a magnet's name as they are.
 const MAGNET_NAME = /[?&]dn=[^&/?]{1,255}(?=&(?:tr|xt|xl|ws)=|$)/gi
-// People type `#`, `?` and `/` in a password unescaped. Only digits before a slash are a port.
-const PASSWORD = /^(\w+:\/\/[^/?#:[]*):(?!\d+\/)[^@]*@(?:[^/]*@)?/
+
+// People type `#`, `?`, `/` and `@` in a password unescaped, so it ends at the last `@` that has a
+// host and a path after it. A host's name never ends in a number, as the `@1.2/` of a version does.
+const SCHEME_AND_USER = String.raw`^(\w+://[^/?#:[]*)`
+const HOST = String.raw`(?:\[[\da-f:]+\]|\d+(?:\.\d+){3}|(?:[^./@:]+\.)*[^\d./@:][^./@:]*)`
+const PASSWORD_BEFORE_HOST = new RegExp(
+  String.raw`${SCHEME_AND_USER}:.*[^/]@(?=${HOST}(?::\d+)?/)`,
+  'i',
+)
+// Without such an `@`, digits before a slash are a port.
+const ANY_OTHER_PASSWORD = new RegExp(String.raw`${SCHEME_AND_USER}:(?!\d+/)[^@]*@(?:[^/]*@)?`)
 
 export interface SkippedLine {
   line: string
@@ -110,7 +119,8 @@ export function withoutTitles(text: string): string {
 }
 
 export function withoutPassword(link: string): string {
-  return link.replace(PASSWORD, '$1@')
+  const password = PASSWORD_BEFORE_HOST.test(link) ? PASSWORD_BEFORE_HOST : ANY_OTHER_PASSWORD
+  return link.replace(password, '$1@')
 }
 
 /** The older create call splits its link at each comma. */

@@ -19,6 +19,11 @@ export function nameSignInProblem(problem: ErrorCode): string {
   return isAboutCode(problem) ? 'Code needed' : 'Sign in failed'
 }
 
+/** Whole sentences, for a banner. */
+export function describeSignInProblem(problem: ErrorCode): string {
+  return problem === 'passwordNeeded' ? 'Password needed.' : signInError(problem).message
+}
+
 /** DSM's number is left out, because the caller would read it as one of its own API. */
 export function signInError(problem: ErrorCode): NasError {
   const { kind, message } = appError(problem)

@@ -97,7 +97,10 @@ export function startOutboxRetries(
   }
 
   lifecycle.whenReady(() => {
-    servers.onRemoved((serverId) => stopLinksOf(serverId).catch(toasts.showError))
+    // It takes its turn among the flushes, since one that is under way would queue the links again.
+    servers.onRemoved((serverId) =>
+      queueFor(serverId)(stopLinksOf, serverId).catch(toasts.showError),
+    )
     outbox.store.subscribe(startRetries)
     connections.onRetry(flushSoon)
 

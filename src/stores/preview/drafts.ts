@@ -36,6 +36,7 @@ export interface Drafts {
   read: (file: ServerPath) => Promise<Draft | null>
   write: (file: ServerPath, draft: Draft) => void
   remove: (file: ServerPath) => void
+  countOn: (serverId: string) => number
 }
 
 export function createDrafts({ services, servers, toasts, pathChanges }: CoreDeps): Drafts {
@@ -85,5 +86,7 @@ export function createDrafts({ services, servers, toasts, pathChanges }: CoreDep
         toasts.showError(appError('storageFailed'))
       }
     },
+
+    countOn: (serverId) => localFiles.namesIn(folderOf(serverId)).length,
   }
 }

@@ -9,6 +9,7 @@ import type { Identities } from './identitiesStore'
 
 interface IdentityCheck {
   guardCall: CallGuard
+  beforeWrite: () => Promise<void>
   onSignIn: () => void
 }
 
@@ -21,24 +22,38 @@ export function createIdentityCheck(
   server: Server,
   readNasId: () => Promise<string | null>,
 ): IdentityCheck {
+  // Another NAS can take over an address, and it shows only in that a new sign-in is needed. A stored
+  // session proves nothing, since the app may have ended between that sign-in and its check.
+  let isSessionChecked = false
   let isDue = identities.nasIdOf(server.id) === null
 
   const identify = singleFlight(async () => {
     identities.learn(server, await readNasId())
+    isSessionChecked = true
     isDue = false
   })
+
+  function assertUnchanged(): void {
+    if (identities.changeOf(server.id)) throw appError('serverChanged')
+  }
 
   return {
     async guardCall(call) {
       if (identities.changeOf(server.id) === 'unchecked') await identify()
-      if (identities.changeOf(server.id)) throw appError('serverChanged')
+      assertUnchanged()
       const result = await call()
       // The caller does not wait for this. If it fails, the next call tries again.
       if (isDue) identify().catch(noop)
       return result
     },
 
+    async beforeWrite() {
+      if (!isSessionChecked) await identify()
+      assertUnchanged()
+    },
+
     onSignIn() {
+      isSessionChecked = false
       isDue = true
     },
   }

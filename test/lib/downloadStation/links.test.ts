@@ -94,18 +94,34 @@ test.each(['https://a.example/1 https://a.example/2', 'hello\nhttps://a.example/
   },
 )
 
-test.each(['secret', 'pass#7', 'what?', 'a/b', 'p@ss', '12#34', 'a:b'])(
-  'the password %s is taken out of a link',
-  (password) => {
-    expect(withoutPassword(`ftp://me:${password}@host:21/a@2x.iso`)).toBe(
-      'ftp://me@host:21/a@2x.iso',
-    )
+test.each([
+  'secret',
+  'pass#7',
+  'what?',
+  'a/b',
+  'p@ss',
+  '12#34',
+  'a:b',
+  '12/34',
+  'p@ss/word',
+  'end/',
+])('the password %s is taken out of a link', (password) => {
+  expect(withoutPassword(`ftp://me:${password}@host:21/a@2x.iso`)).toBe('ftp://me@host:21/a@2x.iso')
+})
+
+test.each(['nas', 'ftp.example.org:21', '192.0.2.7', '[2001:db8::1]'])(
+  'a password that looks like a port is taken out before the host %s',
+  (host) => {
+    expect(withoutPassword(`ftp://me:12/34@${host}/a.iso`)).toBe(`ftp://me@${host}/a.iso`)
   },
 )
 
-test.each(['https://host:8443/a@2x.png', 'http://[2001:db8::1]/a@b', `${MAGNET}&x=a@b`])(
-  '%s has no password to take out',
-  (link) => {
-    expect(withoutPassword(link)).toBe(link)
-  },
-)
+test.each([
+  'https://host:8443/a@2x.png',
+  'https://host:8443/tool@1.2/a.js',
+  'https://host:8443/@scope/a.tgz',
+  'http://[2001:db8::1]/a@b',
+  `${MAGNET}&x=a@b`,
+])('%s has no password to take out', (link) => {
+  expect(withoutPassword(link)).toBe(link)
+})

@@ -2,31 +2,61 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 
 import { ACCOUNTS } from '../../../dev/fakeNas'
 import { startDevice } from '../../support/cloudDevice'
+import { LINK } from '../../support/downloadStation'
 import { switchServer, tap, type } from '../../support/gestures'
 import { createMemoryCloud } from '../../support/memoryCloud'
 import { startNas } from '../../support/nas'
+import { share } from '../../support/openDownloads'
 import { openFolder, renderApp } from '../../support/renderApp'
 import { saveServer } from '../../support/saveServer'
 import { addServer, editServer } from '../../support/serverForm'
 import { createTestPhone } from '../../support/testPhone'
 
-test('an edit that leads to another NAS asks, and then shows none of the earlier rows', async () => {
-  const [nas, otherNas] = await Promise.all([startNas(), startNas()])
-  nas.files.makeFolder('/earlier')
-  await openFolder(nas)
-  await screen.findByText('earlier')
-  await switchServer('Manage servers')
-  await editServer()
-  await type('Host', otherNas.url)
-  await type('Password', ACCOUNTS.owner.password)
-  await tap('Test & Save')
-  const listing = otherNas.inject({ method: 'list_share' }, { kind: 'holdRequest' })
+describe('an edit that leads to another NAS', () => {
+  let nas, otherNas, phone
+  beforeEach(async () => {
+    ;[nas, otherNas] = await Promise.all([startNas(), startNas()])
+    nas.files.makeFolder('/earlier')
+    ;({ phone } = await openFolder(nas))
+    await screen.findByText('earlier')
+  })
 
-  await tap('Discard waiting work')
-  await waitFor(() => expect(otherNas.callsTo('FileStation.List')).not.toEqual([]))
+  async function editAddress() {
+    await switchServer('Manage servers')
+    await editServer()
+    await type('Host', otherNas.url)
+    await type('Password', ACCOUNTS.owner.password)
+    await tap('Test & Save')
+    await screen.findByText('Home is another NAS or account now')
+  }
 
-  expect(screen.queryByText('earlier')).toBeNull()
-  listing.release()
+  test('does not ask about waiting work if there is none', async () => {
+    await editAddress()
+
+    expect(screen.queryByText('Discard waiting work')).toBeNull()
+  })
+
+  test('says what is waiting', async () => {
+    nas.setReachability('dropping')
+    share(phone, LINK)
+    await tap('Send')
+    await waitFor(() => expect(screen.queryByText('Send')).toBeNull())
+
+    await editAddress()
+
+    expect(screen.getByText('Work for the earlier one is on hold: 1 link.')).toBeOnTheScreen()
+  })
+
+  test('shows none of the earlier rows afterwards', async () => {
+    await editAddress()
+    const listing = otherNas.inject({ method: 'list_share' }, { kind: 'holdRequest' })
+
+    await tap('Continue')
+    await waitFor(() => expect(otherNas.callsTo('FileStation.List')).not.toEqual([]))
+
+    expect(screen.queryByText('earlier')).toBeNull()
+    listing.release()
+  })
 })
 
 test('an open form takes in the edit of another device, and keeps what was typed', async () => {

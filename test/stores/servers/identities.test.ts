@@ -3,6 +3,7 @@ import { createTestAndSave } from '@/stores/servers/testAndSave'
 
 import { ACCOUNTS } from '../../../dev/fakeNas'
 import { accessAt, HOME_ADDRESS, PUBLIC_ADDRESS } from '../../support/access'
+import { LINK, linksOn } from '../../support/downloadStation'
 import { eventually } from '../../support/eventually'
 import { createPhoneOn, startInternet } from '../../support/internet'
 import { startNas } from '../../support/nas'
@@ -73,14 +74,45 @@ test('another username hides the caches of the earlier account', async () => {
   expect(favourites()).toBeUndefined()
 })
 
-test('another NAS that takes over the address is noticed after the sign-in', async () => {
-  await useHome()
-  nas.expireSessions()
-  nas.inject({ api: 'DSM.Info' }, { kind: 'data', data: { serial: 'ANOTHER' } })
+describe('another NAS that takes over the address', () => {
+  beforeEach(async () => {
+    await useHome()
+    nas.expireSessions()
+    nas.decideFaultsWith(({ api }) =>
+      api === 'SYNO.DSM.Info' ? { kind: 'oddField', field: 'serial', value: 'ANOTHER' } : undefined,
+    )
+  })
 
-  await listDocs()
+  const makeFolder = () => core.connections.clientFor(serverId).ensureFolder('/docs/new')
 
-  await eventually(() => expect(core.identities.changeOf(serverId)).toBe('different'))
+  test('is noticed after the sign-in', async () => {
+    await listDocs()
+
+    await eventually(() => expect(core.identities.changeOf(serverId)).toBe('different'))
+  })
+
+  test('is not changed by a write that comes first', async () => {
+    await expect(makeFolder()).rejects.toMatchObject({ errorCode: 'serverChanged' })
+
+    expect(nas.files.names('/docs')).toEqual([])
+  })
+
+  test('gets no write while it is too busy to say which it is', async () => {
+    nas.inject({ api: 'DSM.Info' }, { kind: 'error', code: 109 }, Infinity)
+    await listDocs()
+
+    await expect(makeFolder()).rejects.toThrow(/busy/)
+  })
+
+  test('gets no write if the app ended before it could be checked', async () => {
+    const check = nas.inject({ api: 'DSM.Info' }, { kind: 'holdRequest' })
+    await listDocs()
+    await check.reached
+    core.lifecycle.stop()
+    core = await startCore(phone)
+
+    await expect(makeFolder()).rejects.toMatchObject({ errorCode: 'serverChanged' })
+  })
 })
 
 describe('a new address of the same NAS', () => {
@@ -179,6 +211,19 @@ describe('an address of another NAS', () => {
 
       expect([core.transfers.all(), await listDocs()]).toEqual([[], []])
     })
+  })
+
+  test('does not get a waiting link that is discarded just as it is tried', async () => {
+    const { outbox } = core.downloadStation
+    nas.inject({ api: 'DownloadStation.Task' }, { kind: 'dropBefore' }, Infinity)
+    await outbox.send({ serverId, path: '/downloads' }, [LINK])
+    await submit(serverId, MOVED)
+    await outbox.flush(serverId)
+
+    await Promise.all([acceptChange(core, serverId, 'discard'), outbox.flush(serverId)])
+    await outbox.flush(serverId)
+
+    expect(linksOn(otherNas)).toEqual([])
   })
 
   test('loses nothing if the edit is taken back', async () => {

@@ -4,8 +4,9 @@ import SettingRow from '@/components/common/SettingRow'
 import { useDialogs } from '@/components/common/useDialogs'
 import { useServerChoices } from '@/components/shell/useServerChoices'
 import { useCore } from '@/context/useCore'
-import { useNeedsPassword, useServer } from '@/context/useServers'
+import { useServer, useSignInProblem } from '@/context/useServers'
 import { defaultDestinationOn } from '@/lib/downloadStation/quickShare'
+import { describeSignInProblem } from '@/lib/servers/signInProblems'
 import type { ServerPath } from '@/types/files'
 
 import RecentFolders from './RecentFolders'
@@ -22,7 +23,7 @@ export default function DestinationCard({ destination, disabled, onChange }: Pro
   const { servers } = useCore()
   const { showMenu } = useDialogs()
   const server = useServer(destination.serverId)
-  const needsPassword = useNeedsPassword(server)
+  const signInProblem = useSignInProblem(server)
   const serverChoices = useServerChoices(destination.serverId, (serverId) =>
     onChange(defaultDestinationOn(serverId, servers.store.getState().quickShare)),
   )
@@ -44,10 +45,10 @@ export default function DestinationCard({ destination, disabled, onChange }: Pro
         />
         <RecentFolders destination={destination} disabled={disabled} onChange={onChange} />
       </GroupCard>
-      {needsPassword && (
+      {signInProblem && (
         <Banner
           glyph="key"
-          message="Password needed. Links wait in Downloads until you sign in to this server."
+          message={`${describeSignInProblem(signInProblem)} Links wait in Downloads until you sign in to this server.`}
         />
       )}
     </>

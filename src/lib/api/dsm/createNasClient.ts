@@ -44,6 +44,7 @@ interface Options {
   onConnection?: ConnectionListener
   onSignIn?: () => void
   guardCall?: CallGuard
+  beforeWrite?: () => Promise<void>
 }
 
 export function createNasClient({
@@ -57,6 +58,7 @@ export function createNasClient({
   onConnection,
   onSignIn,
   guardCall = (call) => call(),
+  beforeWrite,
 }: Options): NasClient {
   const { http } = services
   const transport = createTransport(router, diagnostics, onConnection)
@@ -66,7 +68,7 @@ export function createNasClient({
     createSignIn({ http, transport, catalog, askForCode, ration }),
     onSignIn,
   )
-  const unguardedDsm = createDsm({ http, transport, catalog, sessions })
+  const unguardedDsm = createDsm({ http, transport, catalog, sessions, beforeWrite })
   const dsm = guardDsm(unguardedDsm, guardCall)
 
   return {

@@ -50,6 +50,8 @@ interface Options {
   transport: Transport
   catalog: Catalog
   sessions: Sessions
+  /** Runs once a write has its session, and rejects to keep it from being sent. */
+  beforeWrite?: () => Promise<void>
 }
 
 const NO_PERMISSION = 105
@@ -57,13 +59,14 @@ export const SESSION_UNKNOWN = 119
 const APPLICATION_DENIED = 160
 const SESSION_ENDED = [106, 107, SESSION_UNKNOWN, 150]
 
-export function createDsm({ http, transport, catalog, sessions }: Options): Dsm {
+export function createDsm({ http, transport, catalog, sessions, beforeWrite }: Options): Dsm {
   async function sendOnce<Result>(
     session: Session,
     effect: Effect,
     { api, method, params, version }: Call,
     send: Send<Result>,
   ): Promise<Result> {
+    if (effect === 'write') await beforeWrite?.()
     const advertised = await catalog.endpoint(api)
     const endpoint = { ...advertised, version: version ?? advertised.version }
     return transport[effect]({ ...endpoint, method }, (route) =>

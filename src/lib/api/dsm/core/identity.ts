@@ -1,6 +1,6 @@
 import * as v from 'valibot'
 
-import { hasKind } from '@/lib/api/nasError'
+import { hasKind, isServerBusy } from '@/lib/api/nasError'
 import { md5Hex } from '@/lib/md5'
 
 import type { Dsm } from './dsm'
@@ -20,6 +20,7 @@ export async function readNasId(dsm: Dsm): Promise<string | null> {
     })
     return serial === '' ? null : md5Hex(serial)
   } catch (error) {
+    if (isServerBusy(error)) throw error
     if (hasKind(error, 'noPermission', 'unavailable', 'refused')) return null
     throw error
   }

@@ -30,8 +30,9 @@ export function createSessions(
 
   async function signInAndStore(account: Account, code?: string): Promise<Session> {
     const signedIn = await signIn(account, code)
-    await accountStore.write(signedIn)
+    // Told first, since other calls use the session as soon as the store has it.
     onSignIn?.()
+    await accountStore.write(signedIn)
     return signedIn.session
   }
 

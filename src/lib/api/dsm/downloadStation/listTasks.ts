@@ -3,7 +3,10 @@ import pLimit from 'p-limit'
 import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
+import { formPost } from '@/lib/api/dsm/core/encode'
+import { readReply } from '@/lib/api/dsm/core/reply'
 import { rowsOf } from '@/lib/api/dsm/core/rows'
+import { sendRequest } from '@/lib/api/sendRequest'
 import type { DownloadTask, TaskList, TaskListOptions } from '@/types/downloadStation'
 
 import { withAvailabilityErrors } from './availability'
@@ -37,10 +40,13 @@ export function createTaskLister(dsm: Dsm): TaskLister {
   const remember = (task: DownloadTask) => void remembered.set(task.id, task)
 
   /** One request for all, since paging a list that changes could miss a task. */
-  async function readProgress(signal?: AbortSignal): Promise<TaskList> {
+  function readProgress(signal?: AbortSignal): Promise<TaskList> {
     const params = { limit: -1, additional: ['transfer'] }
-    const call = { ...TASK_API, method: 'list', params, schema: taskListSchema, signal }
-    return readTasks((await dsm.read(call)).tasks)
+    // The rows are checked as part of the request, so that the diagnostics learn of an odd one.
+    return dsm.invoke('read', { ...TASK_API, method: 'list', params }, async (invocation) => {
+      const response = await sendRequest(dsm.http, { ...formPost(invocation), signal })
+      return readTasks(readReply(TASK_API.api, response, taskListSchema).tasks)
+    })
   }
 
   async function readDetails(page: Page, signal?: AbortSignal): Promise<TaskList> {
@@ -101,13 +107,16 @@ export function createTaskLister(dsm: Dsm): TaskLister {
 }
 
 /** A long list is read in slices, so that the screen keeps answering during each poll. */
-export async function readTasks(rows: unknown[]): Promise<TaskList> {
+export async function readTasks(rows: unknown[]): Promise<TaskList & { oddField: string | null }> {
   const tasks: DownloadTask[] = []
+  let oddField: string | null = null
   for (const slice of chunk(rows, ROWS_PER_SLICE)) {
     if (tasks.length > 0) await delay(1)
-    tasks.push(...v.parse(taskRows, slice).rows.map(toDownloadTask))
+    const checked = v.parse(taskRows, slice)
+    tasks.push(...checked.rows.map(toDownloadTask))
+    oddField ??= checked.oddField
   }
-  return { tasks, unreadableCount: rows.length - tasks.length }
+  return { tasks, unreadableCount: rows.length - tasks.length, oddField }
 }
 
 function pagesCovering(
