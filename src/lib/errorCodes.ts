@@ -94,7 +94,7 @@ const APP_ERRORS: Record<AppErrorCode, [kind: NasErrorKind, message: string]> = 
   folderKeepsChanging: ['refused', 'The folder keeps changing. Try again in a moment.'],
   nameNotSendable: [
     'invalidInput',
-    'A name with a colon, quotation mark or backslash cannot be sent. Rename it first.',
+    'Its name has a character that an upload cannot carry. Rename it first.',
   ],
   sourceChanged: ['refused', 'The original changed on its way, and was kept.'],
   copyDiffers: ['refused', 'The copy does not match the original, which was kept.'],

@@ -59,11 +59,12 @@ export function describeTransfers(transfers: Transfer[]): string {
 /** 'Uploaded 3 items · “a.txt” failed'. */
 export function describeEndedTransfers(transfers: Transfer[]): string {
   const [done, failed] = partition(transfers, ({ state }) => state === 'done')
+  const part = failed.every(({ error }) => error === 'someItemsFailed') ? 'Part of ' : ''
   const byLabel = Object.entries(groupBy(done, doneLabelOf))
   return joinDetails(
     ...byLabel.map(([label, rows]) => `${label} ${describeTransfers(rows)}`),
     done.some(hasKeptOriginals) && 'Some originals were kept',
-    failed.length > 0 && `${describeTransfers(failed)} failed. See Transfers.`,
+    failed.length > 0 && `${part}${describeTransfers(failed)} failed. See Transfers.`,
   )
 }
 

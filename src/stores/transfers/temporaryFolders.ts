@@ -19,7 +19,7 @@ type TemporaryFolder = v.InferOutput<typeof folderSchema>
 export interface TemporaryFolders {
   /** Call it before the folder is made. */
   add: (folder: TemporaryFolder) => Promise<void>
-  /** For a folder that `work` makes, and that is not needed afterwards or after a restart. */
+  /** For a folder or file that `work` makes, and that is not needed afterwards or after a restart. */
   keepDuring: <Result>(folder: ServerPath, work: () => Promise<Result>) => Promise<Result>
   /** Starts to delete those that no transfer needs any longer. */
   deleteUnused: () => void

@@ -2,7 +2,8 @@ import { noop, omit } from 'es-toolkit'
 
 import { isTransient } from '@/lib/api/nasError'
 import { appError } from '@/lib/errorCodes'
-import { nameOf } from '@/lib/files/paths'
+import { isValidName } from '@/lib/files/names'
+import { childPath, nameOf, parentOf } from '@/lib/files/paths'
 import { assertFreeSpace } from '@/lib/transfers/limits'
 import { workingFolderOf } from '@/lib/transfers/localPaths'
 import { newTransfer } from '@/lib/transfers/transfer'
@@ -121,11 +122,25 @@ export function createFileSender(
     }
   }
 
+  /** For a name that the upload's header cannot carry. A rename never replaces anything. */
+  async function uploadAndRename(upload: TransferAttempt): Promise<void> {
+    const { serverId, remotePath } = upload.transfer
+    const path = childPath(parentOf(remotePath), `.farbay-${deps.services.createId()}`)
+    await temporaryFolders.keepDuring({ serverId, path }, async () => {
+      await runUpload({ ...upload, transfer: { ...upload.transfer, remotePath: path } }, path)
+      await upload.nas().rename(path, nameOf(remotePath))
+    })
+  }
+
   async function send(file: FileEntry, upload: TransferAttempt): Promise<void> {
     const { id, replacement, remotePath } = upload.transfer
-    if (replacement) await replace(file, upload, replacement)
-    else if (await runUpload(upload, remotePath))
+    if (replacement) {
+      await replace(file, upload, replacement)
+    } else if (!isSendableName(nameOf(remotePath))) {
+      await uploadAndRename(upload)
+    } else if (await runUpload(upload, remotePath)) {
       localFiles.writeText(sentMarkOf(attempt, file), '')
+    }
     localFiles.remove(workingFolderOf(id))
   }
 
@@ -140,7 +155,9 @@ export function createFileSender(
       wasStarted: replacement !== null,
       replacement,
     })
-    if (!isSendableName(nameOf(transfer.remotePath))) throw appError('nameNotSendable')
+    const name = nameOf(transfer.remotePath)
+    const canBeRenamed = isValidName(name) && !replacement
+    if (!isSendableName(name) && !canBeRenamed) throw appError('nameNotSendable')
     const upload: TransferAttempt = {
       ...attempt,
       transfer,

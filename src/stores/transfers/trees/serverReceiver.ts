@@ -10,7 +10,7 @@ import type { FileEntry } from '@/types/files'
 import type { Replacement } from '@/types/transfers'
 
 import type { AcrossAttempt } from './acrossAttempt'
-import { createChecksums } from './checksums'
+import { compareChecksums, createChecksums } from './checksums'
 import { createFetchTurns } from './fetchTurns'
 import { createPhoneRoom } from './phoneRoom'
 import { removeBadCopy, removeSourceFile, removeSourceFolder } from './removeSource'
@@ -39,6 +39,13 @@ export function createServerReceivers(
     const lookUpCopies = (files: FileEntry[]) =>
       atTarget((client) => client.lookUp(files.map(({ path }) => targetPathOf(path))))
 
+    /** Replace has been asked for these very bytes, so there the size and time are not enough. */
+    async function hasArrived(file: FileEntry, existing: FileEntry): Promise<boolean> {
+      if (versionOf(existing) !== versionOf(file)) return false
+      if (target.clash?.choice !== 'replace') return true
+      return (await compareChecksums(attempt, file, existing.path, readChecksum)) === 'same'
+    }
+
     /** Resolves to the copy, or to null if Merge skips the file. */
     async function copyFile(
       file: FileEntry,
@@ -46,7 +53,7 @@ export function createServerReceivers(
       onProgress: (bytes: number) => void,
     ): Promise<FileEntry | null> {
       const begun = attempt.tree().replacements[uploadIdOf(attempt, file)]
-      if (existing && !begun && versionOf(existing) === versionOf(file)) return existing
+      if (existing && !begun && (await hasArrived(file, existing))) return existing
       if (existing && target.clash?.choice === 'merge') return null
 
       await sendFile(file, begun ?? (existing && replacementFor(attempt, existing)), onProgress)
@@ -77,7 +84,7 @@ export function createServerReceivers(
           if (!copy) return note('namesSkipped')
           if (!target.isMove || !isWhole) return
           if (!attempt.areTwoMachines()) return note('mayBeOneNas')
-          if (target.clash && copy === existing && (await isOneFolder())) return note('oneFolder')
+          if (target.clash && existing && (await isOneFolder())) return note('oneFolder')
           await removeSourceFile(attempt, { file, copy }, readChecksum)
         }
       },
