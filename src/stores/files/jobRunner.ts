@@ -1,9 +1,11 @@
+import { appError } from '@/lib/errorCodes'
 import type { ArchivePasswords } from '@/lib/files/jobs/archivePasswords'
-import { batchOf, isRunning, problemsOf } from '@/lib/files/jobs/batches'
+import { batchOf, isIndependent, isRunning, problemsOf } from '@/lib/files/jobs/batches'
 import { foldersTouchedBy, isCleanup, newPathsAfter } from '@/lib/files/jobs/steps'
 import { outermost, ROOT } from '@/lib/files/paths'
 import type { CoreDeps } from '@/stores/coreDeps'
-import type { FinishedJob, Job, Plan } from '@/types/jobs'
+import { createServerBackoff } from '@/stores/servers/serverBackoff'
+import type { FinishedJob, Job, Plan, Step, StepEnd } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
 import type { Jobs } from './jobsStore'
@@ -71,7 +73,7 @@ export function createJobRunner(deps: CoreDeps, jobs: Jobs): JobRunner {
     const touched = new Set<string>()
     while (isRunning(jobs.get(id))) {
       const [step] = jobs.get(id).steps
-      const end = await takeStep(jobRun, step)
+      const end = await takeOnceStored(jobRun, step)
       await jobs.endStep(id, 0, end)
       const newPaths = newPathsAfter(step, end.results)
       if (newPaths.size > 0) pathChanges.emit({ serverId, newPaths })
@@ -84,6 +86,19 @@ export function createJobRunner(deps: CoreDeps, jobs: Jobs): JobRunner {
     const finishedJob = await jobs.end(id)
     if (problemsOf(finishedJob).length === 0) void jobs.remove(id)
     return finishedJob
+  }
+
+  /** A step that cannot be stored is not sent. One of several waits, or its item would stay half done. */
+  async function takeOnceStored(jobRun: JobRun, step: Step): Promise<StepEnd> {
+    const backoff = createServerBackoff(deps, jobRun.serverId)
+    while (true) {
+      const end = await takeStep(jobRun, step)
+      const isUnstored = end.results.some(({ error }) => error === 'storageFailed')
+      if (!isUnstored || isIndependent(step)) return end
+      const error = appError('storageFailed')
+      deps.toasts.showError(error)
+      await backoff.wait(error)
+    }
   }
 
   function announceChanges(serverId: string, folders: Set<string>): void {

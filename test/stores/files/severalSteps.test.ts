@@ -40,6 +40,18 @@ describe('three archives', () => {
     expect(textsIn(nas, '/docs')).toEqual({ a: 'A', b: 'B', c: 'C' })
   })
 
+  test('wait while storage is full, and then go on', async () => {
+    const { phone, poll, outcome } = await startOnTheFirst()
+    phone.storage.failsToWrite = true
+    const writes = jest.spyOn(phone.storage, 'setItem')
+    poll.release()
+    await eventually(() => expect(writes.mock.calls.length).toBeGreaterThan(3))
+
+    phone.storage.failsToWrite = false
+
+    expect(describeFinishedJob(await outcome)).toBe('Extracted 3 items to “docs”')
+  })
+
   test('are all stopped by one Cancel, which leaves nothing behind', async () => {
     const { nas, files, poll, outcome } = await startOnTheFirst()
 
