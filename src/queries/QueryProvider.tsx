@@ -33,7 +33,7 @@ export default function QueryProvider({ children }: Props) {
       services.foreground.onChange((isActive) => focusManager.setFocused(isActive)),
       connections.onRetry((serverId) => client.invalidateQueries({ queryKey: [serverId] })),
       folderChanges.subscribe((folder) => client.invalidateQueries(listingsWithin(folder))),
-      servers.onRemoved((serverId) => client.removeQueries({ queryKey: [serverId] })),
+      servers.onDiscardWork((serverId) => client.removeQueries({ queryKey: [serverId] })),
       identities.onChanged((serverId) => client.resetQueries({ queryKey: [serverId] })),
       trimClosedListings(client),
       cacheTaskLists(client, downloadStation.lists),

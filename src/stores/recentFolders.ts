@@ -57,7 +57,7 @@ export function createRecentFolders({
     save({ files: files.filter(isElsewhere), tasks: tasks.filter(isElsewhere) })
   }
 
-  servers.onRemoved(forget)
+  servers.onDiscardWork(forget)
   identities.onChanged(forget)
 
   return {

@@ -8,11 +8,11 @@ import { startCoreWith } from '../support/startCore'
 
 const LIST = { api: 'FileStation.List', method: 'list' }
 
-let nas, core, client
+let nas, core, client, serverId
 beforeEach(async () => {
   nas = await startNas()
   nas.files.write('/docs/private/private.mp4', 'A')
-  ;({ core, client } = await startCoreWith(nas, { name: 'Private' }))
+  ;({ core, client, serverId } = await startCoreWith(nas, { name: 'Private' }))
 })
 
 const report = () => core.diagnostics.latest().map(describeEntry).join('\n')
@@ -54,6 +54,14 @@ test('an unexpected error is kept with its type and the function that threw it',
   core.toasts.showError(saveNote())
 
   expect(report()).toContain('Unexpected error · TypeError · saveNote')
+})
+
+test.each(['startJob', 'jobStatus'])('an unexpected error of a job in %s is kept', async (call) => {
+  jest.spyOn(client, call).mockRejectedValue(new RangeError())
+
+  await core.files.delete(serverId, ['/docs/private'])
+
+  expect(report()).toContain('Unexpected error · RangeError')
 })
 
 test('only the last 200 are kept', () => {

@@ -45,7 +45,7 @@ export function createDownloadHistory(deps: CoreDeps): DownloadHistory {
     if (store.getState()[serverId]) save(omit(store.getState(), [serverId]))
   }
 
-  servers.onRemoved(forget)
+  servers.onDiscardWork(forget)
   identities.onChanged(forget)
 
   return {

@@ -87,8 +87,8 @@ export function startOutboxRetries(
   }
 
   /** The id can come back, as another NAS or by an import, and must then not be sent these links. */
-  async function stopLinksOf(removedId: string): Promise<void> {
-    const links = outbox.store.getState().entries.filter(({ serverId }) => serverId === removedId)
+  async function stopLinksOf(discardedId: string): Promise<void> {
+    const links = outbox.store.getState().entries.filter(({ serverId }) => serverId === discardedId)
     if (links.length === 0) return
     await outbox.replace(new Map(links.map((entry) => [entry.id, asStopped(entry)])))
     toasts.show(
@@ -98,7 +98,7 @@ export function startOutboxRetries(
 
   lifecycle.whenReady(() => {
     // It takes its turn among the flushes, since one that is under way would queue the links again.
-    servers.onRemoved((serverId) =>
+    servers.onDiscardWork((serverId) =>
       queueFor(serverId)(stopLinksOf, serverId).catch(toasts.showError),
     )
     outbox.store.subscribe(startRetries)

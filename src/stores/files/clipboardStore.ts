@@ -27,7 +27,7 @@ export function createClipboard({ servers, identities, pathChanges }: CoreDeps):
     if (store.getState().content?.serverId === serverId) store.setState({ content: null })
   }
 
-  servers.onRemoved(clearIfFrom)
+  servers.onDiscardWork(clearIfFrom)
   identities.onChanged(clearIfFrom)
   pathChanges.subscribe((change) => {
     const { content } = store.getState()

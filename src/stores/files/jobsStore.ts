@@ -71,7 +71,7 @@ export function createJobs(deps: CoreDeps): Jobs {
     return storage.remove(id).catch(report)
   }
 
-  servers.onRemoved(async (serverId) => {
+  servers.onDiscardWork(async (serverId) => {
     const gone = store.getState().jobs.filter((job) => job.serverId === serverId)
     await Promise.all(gone.map(({ id }) => remove(id)))
   })

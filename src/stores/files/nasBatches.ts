@@ -4,6 +4,7 @@ import type { ArchivePasswords } from '@/lib/files/jobs/archivePasswords'
 import {
   isBatch,
   isIndependent,
+  type ItemOutcome,
   outcomeFromError,
   resultFor,
   contentVersionOf,
@@ -14,7 +15,7 @@ import { type FinalStatus, verifyBatch } from '@/lib/files/jobs/verifyBatch'
 import { JOB_POLL_MS } from '@/lib/waiting'
 import type { CoreDeps } from '@/stores/coreDeps'
 import { readWithRetry } from '@/stores/servers/serverBackoff'
-import type { Batch, ItemsResult, Step } from '@/types/jobs'
+import type { Batch, ItemsResult, ItemStatus, Step } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
 import type { Jobs } from './jobsStore'
@@ -37,6 +38,12 @@ export function isCalledOff({ jobs, id }: JobRun, step: Step): boolean {
   return jobs.get(id).isCancelled && !ignoresCancel
 }
 
+/** An outcome holds only a code, so an unexpected error is also kept in the diagnostics. */
+export function recordError({ deps }: JobRun, error: unknown, status?: ItemStatus): ItemOutcome {
+  deps.diagnostics.recordUnexpected(error)
+  return outcomeFromError(error, status)
+}
+
 /**
  * Starts all the batches that wait for no other step before any is polled, so that the NAS carries
  * on without the phone. It gives up when the NAS stops answering. What is left is never sent later,
@@ -52,7 +59,7 @@ export async function sendIndependentBatches(run: JobRun): Promise<void> {
       await prepareBatch(client, step)
       if (!(await sendBatch(run, client, step, index))) return
     } catch (error) {
-      await jobs.endStep(id, index, { results: [resultFor(step, outcomeFromError(error))] })
+      await jobs.endStep(id, index, { results: [resultFor(step, recordError(run, error))] })
       if (!hasKind(error, 'refused', 'noPermission', 'notFound', 'alreadyExists')) return
     }
   }
@@ -128,6 +135,6 @@ export async function followBatch(run: JobRun, batch: Batch): Promise<ItemsResul
       verifyBatch(client, batch, finalStatus, { isCancelled: isCalledOff(run, batch) }),
     )
   } catch (error) {
-    return [resultFor(batch, outcomeFromError(error, 'unknown'))]
+    return [resultFor(batch, recordError(run, error, 'unknown'))]
   }
 }

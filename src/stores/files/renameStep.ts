@@ -8,7 +8,7 @@ import { readWithRetry } from '@/stores/servers/serverBackoff'
 import type { ItemsResult, Placement, RenameStep } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
-import type { JobRun } from './nasBatches'
+import { type JobRun, recordError } from './nasBatches'
 
 const DONE: ItemOutcome = { status: 'done' }
 const REFUSALS_IN_A_ROW_TO_GIVE_UP = 5
@@ -53,7 +53,7 @@ export async function renameAll(run: JobRun, step: RenameStep): Promise<ItemsRes
       settle(rest, DONE)
     } catch (error) {
       if (isTransient(error)) throw error
-      refusal = outcomeFromError(error)
+      refusal = recordError(run, error)
     }
   }
 
@@ -68,7 +68,7 @@ export async function renameAll(run: JobRun, step: RenameStep): Promise<ItemsRes
       })
     }
   } catch (error) {
-    settle(waiting(), outcomeFromError(error, 'unknown'))
+    settle(waiting(), recordError(run, error, 'unknown'))
   }
   return toResults([...outcomes])
 }

@@ -1,11 +1,6 @@
 import { isTransient } from '@/lib/api/nasError'
 import { WRONG_ARCHIVE_PASSWORD } from '@/lib/files/fileErrors'
-import {
-  isIndependent,
-  type ItemOutcome,
-  outcomeFromError,
-  resultFor,
-} from '@/lib/files/jobs/batches'
+import { isIndependent, type ItemOutcome, resultFor } from '@/lib/files/jobs/batches'
 import { planMoveContent, planRemoveFolder, planRemoveIfEmpty } from '@/lib/files/jobs/folderSteps'
 import { reversed, unfinishedMovesOf } from '@/lib/files/jobs/moves'
 import { planRelocation } from '@/lib/files/jobs/planRelocation'
@@ -13,7 +8,14 @@ import { readWithRetry } from '@/stores/servers/serverBackoff'
 import type { Batch, ItemsResult, Step, StepEnd } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
-import { followBatch, isCalledOff, type JobRun, prepareBatch, sendBatch } from './nasBatches'
+import {
+  followBatch,
+  isCalledOff,
+  type JobRun,
+  prepareBatch,
+  recordError,
+  sendBatch,
+} from './nasBatches'
 import { renameAll } from './renameStep'
 
 const NOT_STARTED: ItemOutcome = { status: 'cancelled', error: 'notStarted' }
@@ -42,8 +44,7 @@ export async function takeStep(run: JobRun, step: Step): Promise<StepEnd> {
         return await runBatch(run, step)
     }
   } catch (error) {
-    run.deps.diagnostics.recordUnexpected(error)
-    return endWith(step, outcomeFromError(error))
+    return endWith(step, recordError(run, error))
   }
 }
 
@@ -106,7 +107,7 @@ async function sendInTurn(run: JobRun, batch: Batch): Promise<ItemsResult[]> {
       return null
     } catch (error) {
       if (isTransient(error)) throw error
-      return outcomeFromError(error)
+      return recordError(run, error)
     }
   })
   if (unsent) return [resultFor(batch, unsent)]

@@ -131,7 +131,7 @@ export function createHistory(parts: Parts): History {
     await Promise.all(gone.map(storage.remove))
   }
 
-  servers.onRemoved((serverId) => change(() => forget(serverId)))
+  servers.onDiscardWork((serverId) => change(() => forget(serverId)))
   identities.onAccepted((serverId) => change(() => forget(serverId)))
 
   return {

@@ -195,7 +195,7 @@ export function createMusic(deps: CoreDeps): Music {
     if (hasJustFailed && isFrom(serverId)) playback?.play()
   })
   deps.pathChanges.subscribe(followPaths)
-  deps.servers.onRemoved(stopIfFrom)
+  deps.servers.onDiscardWork(stopIfFrom)
   deps.identities.onChanged(stopIfFrom)
   deps.lifecycle.whenStopped(stop)
 

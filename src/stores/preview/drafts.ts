@@ -68,7 +68,7 @@ export function createDrafts({ services, servers, toasts, pathChanges }: CoreDep
     }
   }
 
-  servers.onRemoved((serverId) => localFiles.remove(folderOf(serverId)))
+  servers.onDiscardWork((serverId) => localFiles.remove(folderOf(serverId)))
   pathChanges.subscribe((change) => void oneAtATime(follow, change).catch(toasts.showError))
 
   return {

@@ -87,7 +87,7 @@ export function createFileCache(deps: CoreDeps): FileCache {
     for (const [key, file] of files) if (file.serverId === serverId) discard(key)
   }
 
-  servers.onRemoved(discardServer)
+  servers.onDiscardWork(discardServer)
   identities.onChanged(discardServer)
 
   return {

@@ -37,7 +37,8 @@ export function createServerBackoff(deps: CoreDeps, serverId: string): ServerBac
   let retriesSeen = connections.retryCountOf(serverId)
 
   const retried: Trigger = (endWait) => connections.onRetry((id) => id === serverId && endWait())
-  const removed: Trigger = (endWait) => servers.onRemoved((id) => id === serverId && endWait())
+  const discarded: Trigger = (endWait) =>
+    servers.onDiscardWork((id) => id === serverId && endWait())
   const reopened: Trigger = (endWait) => foreground.onChange((isActive) => isActive && endWait())
   const awakeAfter =
     (waitMs: number): Trigger =>
@@ -53,7 +54,7 @@ export function createServerBackoff(deps: CoreDeps, serverId: string): ServerBac
       // Only the user can fix a failed sign-in, so trying often is no use. A refused password is
       // not sent again.
       const waitMs = needsUser(error) ? LONGEST_DELAY_MS : delayMs
-      const triggers = [awakeAfter(waitMs), retried, removed, reopened]
+      const triggers = [awakeAfter(waitMs), retried, discarded, reopened]
       if (isConnectionError(error) || hasKind(error, 'answerLost')) triggers.push(answered)
       // A try that began before a Retry or a new network says nothing about the next one.
       const wasRetriedMeanwhile = connections.retryCountOf(serverId) > retriesSeen
@@ -74,7 +75,7 @@ export async function readWithRetry<Answer>(
   read: (client: NasClient) => Promise<Answer>,
 ): Promise<Answer> {
   let isDiscarded = false
-  const unsubscribe = deps.servers.onRemoved((id) => (isDiscarded ||= id === serverId))
+  const unsubscribe = deps.servers.onDiscardWork((id) => (isDiscarded ||= id === serverId))
   const clientUnlessDiscarded = () => {
     if (isDiscarded) throw appError('serverDeleted')
     return deps.connections.clientFor(serverId)

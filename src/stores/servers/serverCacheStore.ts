@@ -76,7 +76,7 @@ export function createUnguardedCache<Value>(
   }
 
   const remove = (serverId: string) => replaceAll(omit(store.getState(), [serverId]))
-  servers.onRemoved(remove)
+  servers.onDiscardWork(remove)
 
   return {
     store,

@@ -48,7 +48,7 @@ export function startServerCleanup(deps: CoreDeps): void {
       deleted.forEach((server) => signOut(server).catch(noop))
       reviewKeychain().catch(toasts.showError)
     })
-    servers.onRemoved(discardThumbnails)
+    servers.onDiscardWork(discardThumbnails)
     identities.onAccepted(discardThumbnails)
   })
 }

@@ -34,12 +34,12 @@ export interface Servers {
    * Tells of a server whose work and caches have to go. Either it was deleted, here or on another
    * device, or it is still in the list and `discardWork` was called.
    */
-  onRemoved: (listener: RemovalListener) => Unsubscribe
-  /** Resolves when every `onRemoved` listener has finished. */
+  onDiscardWork: (listener: DiscardListener) => Unsubscribe
+  /** Resolves when every `onDiscardWork` listener has finished. */
   discardWork: (serverId: string) => Promise<void>
 }
 
-type RemovalListener = (serverId: string) => unknown
+type DiscardListener = (serverId: string) => unknown
 
 const EMPTY_LIST: ServerList = {
   records: [],
@@ -48,7 +48,7 @@ const EMPTY_LIST: ServerList = {
 
 export function createServers(storageRegistry: StorageRegistry, clock: Clock): Servers {
   const store = createStore<ServersState>()(() => toState(EMPTY_LIST))
-  const removalListeners = new Set<RemovalListener>()
+  const discardListeners = new Set<DiscardListener>()
   const oneAtATime = pLimit(1)
   const stored = storageRegistry.register({
     key: 'servers',
@@ -63,7 +63,7 @@ export function createServers(storageRegistry: StorageRegistry, clock: Clock): S
     store.getState().servers.find((server) => server.id === serverId)
 
   async function discardWork(serverId: string): Promise<void> {
-    await Promise.all([...removalListeners].map((listener) => listener(serverId)))
+    await Promise.all([...discardListeners].map((listener) => listener(serverId)))
   }
 
   const update: Servers['update'] = (change) =>
@@ -104,9 +104,9 @@ export function createServers(storageRegistry: StorageRegistry, clock: Clock): S
     find,
     update,
     discardWork,
-    onRemoved(listener) {
-      removalListeners.add(listener)
-      return () => removalListeners.delete(listener)
+    onDiscardWork(listener) {
+      discardListeners.add(listener)
+      return () => discardListeners.delete(listener)
     },
     save: (serverId, settings) =>
       find(serverId)

@@ -99,7 +99,7 @@ export function createTemporaryFolders(
     }
   }
 
-  servers.onRemoved((serverId) => forgetServer(serverId).catch(toasts.showError))
+  servers.onDiscardWork((serverId) => forgetServer(serverId).catch(toasts.showError))
   deps.hiddenFolders.addSource(() =>
     [...folders.keys()].filter((path) => !failedToDelete.has(path)).map(nameOf),
   )

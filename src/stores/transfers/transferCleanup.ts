@@ -106,7 +106,9 @@ export function startTransferCleanup(
     list.onRemove(cleanUpAfter)
     queue.onAttemptEnded(afterTry)
     connections.onRetry(temporaryFolders.deleteUnused)
-    servers.onRemoved((removedId) => purge((id) => id === removedId).catch(toasts.showError))
+    servers.onDiscardWork((discardedId) =>
+      purge((id) => id === discardedId).catch(toasts.showError),
+    )
     await Promise.all([updated, purge((id) => !servers.find(id))])
   }
 
