@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { afterTest } from '../support/cleanup'
 import { chooseFromMenu, confirmDelete, openFiles, select } from '../support/fileGestures'
-import { shownNames, tap, type } from '../support/gestures'
+import { longPress, shownNames, tap, type } from '../support/gestures'
 import { startNas } from '../support/nas'
 import { openFolder } from '../support/renderApp'
 import { saveServer } from '../support/saveServer'
@@ -53,8 +53,9 @@ test('choosing a kind searches without a name', async () => {
   await openSearch()
 
   await tap('Documents', 'tab')
+  await screen.findByText('1 result in “docs”')
 
-  await waitFor(() => expect(shownNames()).toEqual(['Tickets.pdf']))
+  expect(shownNames()).toEqual(['Tickets.pdf'])
 })
 
 test('changing the filter ends the selection', async () => {
@@ -180,11 +181,25 @@ describe('on all servers', () => {
     await waitFor(() => expect(office.files.exists('/docs/Lake project.txt')).toBe(false))
   })
 
+  test("a range passes over another server's hits", async () => {
+    await searchHomeAndOffice((office) => {
+      office.files.write('/docs/Lake boat.txt', 'C')
+      office.files.write('/docs/Lake map.txt', 'D')
+    })
+    await screen.findByText('4 results on all servers')
+    await select('Lake boat.txt')
+
+    await longPress('Lake project.txt')
+
+    expect(await screen.findByText('3 selected')).toBeOnTheScreen()
+  })
+
   test('a server that could not be searched is named', async () => {
     await searchHomeAndOffice((office) =>
       office.inject({ api: 'FileStation.Search', method: 'start' }, { kind: 'error', code: 407 }),
     )
+    await screen.findByText('Incomplete · 1 result on all servers')
 
-    expect(await screen.findByText('Could not search Office')).toBeOnTheScreen()
+    expect(screen.getByText('Could not search Office')).toBeOnTheScreen()
   })
 })

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
+import { useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import LoadingState from '@/components/common/LoadingState'
@@ -21,6 +22,12 @@ interface Props {
 
 /** The hits of several servers. Each row names its own server, and acts on that one. */
 export default function MergedHitList({ hits, selecting, isLoadingMore }: Props) {
+  useEffect(() => {
+    if (!selecting) return
+    const own = hits.filter(({ search }) => search === selecting)
+    selecting.selection.setRows(own.map(({ entry }) => entry))
+  }, [hits, selecting])
+
   return (
     <FlashList
       data={hits}
