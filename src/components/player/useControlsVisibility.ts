@@ -5,6 +5,10 @@ import { createTimer } from '@/lib/timer'
 
 const FADE_AFTER_MS = 4000
 
+type State = 'shown' | 'held' | 'hidden' | 'faded'
+
+const isVisible = (state: State) => state === 'shown' || state === 'held'
+
 export interface ControlsVisibility {
   isShown: boolean
   show: () => void
@@ -27,9 +31,8 @@ export function useControlsVisibility({
   isPaused,
 }: Options): ControlsVisibility {
   const { clock } = useCore().services
-  const [state, setState] = useState<'shown' | 'held' | 'hidden' | 'faded'>('shown')
+  const [state, setState] = useState<State>('shown')
   const [fade] = useState(() => createTimer(clock, FADE_AFTER_MS, () => setState('faded')))
-  const isShown = state === 'shown' || state === 'held'
   const willFade = isLandscape && isPlaying && state === 'shown'
   if (state === 'faded' && (isPaused || !isLandscape)) setState('shown')
 
@@ -39,9 +42,9 @@ export function useControlsVisibility({
   }, [willFade, fade])
 
   return {
-    isShown,
+    isShown: isVisible(state),
     show: () => setState('shown'),
-    toggle: () => setState(isShown ? 'hidden' : 'shown'),
+    toggle: () => setState((current) => (isVisible(current) ? 'hidden' : 'shown')),
     hold: () => setState('held'),
     putOffFading: () => willFade && fade.set(),
   }
