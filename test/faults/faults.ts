@@ -95,11 +95,15 @@ const killApp: InjectFault = ({ app }, _server, random) => {
   app.appProcess.killAfter(random.below(MAX_KILL_POINTS))
 }
 
-/** The app is killed soon after it next asks this server how far a job has come. */
-export const killAppDuringJob: InjectFault = (env, server, random) => {
-  const poll = server.nas.inject({ method: 'status' }, REQUEST_FAULTS['reply late'])
-  void poll.reached.then(() => env.app.appProcess.killAfter(random.below(MAX_KILL_POINTS_IN_JOB)))
+/** The app is killed soon after it next calls this method on the server. */
+export function killAppAfter(method: string): InjectFault {
+  return (env, server, random) => {
+    const call = server.nas.inject({ method }, REQUEST_FAULTS['reply late'])
+    void call.reached.then(() => env.app.appProcess.killAfter(random.below(MAX_KILL_POINTS_IN_JOB)))
+  }
 }
+
+export const killAppDuringJob = killAppAfter('status')
 
 const ENVIRONMENT_FAULTS = [
   [takeServerOffline],

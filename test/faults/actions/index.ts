@@ -10,6 +10,7 @@ import { createFolder, rename } from './naming'
 import { keepAndDelete, keepAndReplace } from './samePath'
 import { deleteTask } from './taskRemoval'
 import { pauseOrResumeTask } from './tasks'
+import { renameMany, tidyUp } from './tidying'
 import { addTorrent } from './torrents'
 import { trackAction } from './trackAction'
 import { cancelTransfer, download, retryTransfers, upload } from './transfers'
@@ -18,6 +19,8 @@ import type { Random } from '../random'
 
 export const ACTIONS: Record<string, Action> = {
   rename,
+  'rename many': renameMany,
+  'tidy up': tidyUp,
   'new folder': createFolder,
   cut: (context) => paste(context, 'cut'),
   copy: (context) => paste(context, 'copy'),
