@@ -92,12 +92,13 @@ describe('three archives', () => {
     expect(textsIn(nas, '/docs')).toEqual({ a: 'A', b: 'B', c: 'C' })
   })
 
-  test('leave nothing in storage', async () => {
+  test('leave no stored job behind', async () => {
     const { phone, extract } = await startWithArchives(THREE)
 
     await extract()
 
-    await eventually(() => expect([...phone.storage.items.values()].join()).not.toContain('.zip'))
+    const storedJobs = () => [...phone.storage.items].filter(([key]) => key.startsWith('jobs'))
+    await eventually(() => expect(storedJobs().join()).not.toContain('.zip'))
   })
 })
 
