@@ -1,7 +1,9 @@
 import { isEqual } from 'es-toolkit'
+import pLimit from 'p-limit'
 import * as v from 'valibot'
 
 import { followPath, type PathChange } from '@/lib/files/pathChanges'
+import { nameOf } from '@/lib/files/paths'
 import type { Favourite, FavouriteList } from '@/types/favourites'
 import type { ServerPath } from '@/types/files'
 
@@ -32,8 +34,8 @@ export function createFavourites(deps: CoreDeps): Favourites {
     if (!isEqual(favourites, knownOn(serverId))) valueFor(serverId).write(favourites)
   }
 
-  async function add(folder: ServerPath): Promise<Favourite> {
-    const favourite = await connections.clientFor(folder.serverId).addFavourite(folder.path)
+  async function add(folder: ServerPath, name?: string): Promise<Favourite> {
+    const favourite = await connections.clientFor(folder.serverId).addFavourite(folder.path, name)
     remember(folder.serverId, [...allBut(folder), favourite])
     return favourite
   }
@@ -46,16 +48,18 @@ export function createFavourites(deps: CoreDeps): Favourites {
   /** DSM leaves a favourite at its old path, and only marks it as broken. */
   async function follow(change: PathChange): Promise<void> {
     const { serverId } = change
-    for (const { path } of knownOn(serverId)) {
+    for (const { path, name } of knownOn(serverId)) {
       const newPath = followPath(change, path)
       if (newPath === path) continue
       // The old one goes first, so that its name is free for the new one.
       await remove({ serverId, path })
-      if (newPath) await add({ serverId, path: newPath })
+      if (newPath) await add({ serverId, path: newPath }, name === nameOf(path) ? undefined : name)
     }
   }
 
-  pathChanges.subscribe((change) => void follow(change).catch(toasts.showError))
+  // A job may move a folder twice, and the second change needs the result of the first.
+  const oneAtATime = pLimit(1)
+  pathChanges.subscribe((change) => void oneAtATime(follow, change).catch(toasts.showError))
 
   return {
     store,

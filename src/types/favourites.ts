@@ -13,6 +13,7 @@ export interface FavouriteList {
 export interface FavouriteCalls {
   listFavourites: () => Promise<FavouriteList>
   /** Named after the folder, with a number if another favourite has that name. */
-  addFavourite: (path: string) => Promise<Favourite>
+  /** Without a name, it takes that of its folder. */
+  addFavourite: (path: string, name?: string) => Promise<Favourite>
   removeFavourite: (path: string) => Promise<void>
 }

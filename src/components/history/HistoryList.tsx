@@ -7,6 +7,7 @@ import { useStore } from 'zustand'
 import Button from '@/components/common/Button'
 import EmptyState from '@/components/common/EmptyState'
 import LoadingState from '@/components/common/LoadingState'
+import { useDialogs } from '@/components/common/useDialogs'
 import { useCore } from '@/context/useCore'
 import { GUTTER } from '@/theme/metrics'
 
@@ -14,9 +15,23 @@ import HistoryCard from './HistoryCard'
 
 export default function HistoryList() {
   const { history } = useCore()
+  const { confirm } = useDialogs()
   const { entries, isLoaded } = useStore(history.store)
   const { mutate: load, isError } = useMutation({ mutationFn: history.load })
   useEffect(() => load(), [load])
+
+  async function askAndClear(): Promise<void> {
+    const message = 'No file is touched, but none of these operations can be undone afterwards.'
+    if (
+      await confirm({
+        title: 'Clear the history?',
+        message,
+        confirmLabel: 'Clear',
+        isDestructive: true,
+      })
+    )
+      await history.clear()
+  }
 
   if (isError) {
     return (
@@ -37,6 +52,7 @@ export default function HistoryList() {
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <HistoryCard entry={item} />}
       maintainVisibleContentPosition={{ disabled: true }}
+      ListFooterComponent={<Button look="plain" label="Clear history" onPress={askAndClear} />}
       contentContainerStyle={styles.content}
     />
   )

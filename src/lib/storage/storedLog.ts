@@ -1,14 +1,17 @@
-import { retry } from 'es-toolkit'
+import { isNotNil, range, retry } from 'es-toolkit'
 import pLimit from 'p-limit'
+import * as v from 'valibot'
 
 import { appError } from '@/lib/errorCodes'
 import type { KeyValueStore } from '@/types/device'
 
 import { type Format, readJson, writeJson } from './versionedJson'
 
+const LENGTH_FORMAT: Format<number> = { version: 1, schema: v.number() }
+
 /** A list with a key for each entry, so that adding one costs the same however long it is. */
 export interface StoredLog<Entry> {
-  /** A log of an earlier launch must be read before it is added to or cleared. */
+  /** A log of an earlier launch must be read first. It rejects unless all of it can be. */
   read: () => Promise<Entry[]>
   /** An entry that could not be stored is stored before the next one. */
   add: (entry: Entry) => Promise<void>
@@ -28,29 +31,39 @@ export function createStoredLog<Entry>(
   const unsaved: Entry[] = []
   let length = 0
 
+  async function readValue<Value>(
+    valueKey: string,
+    valueFormat: Format<Value>,
+  ): Promise<Value | null> {
+    const text = await retry(() => storage.getItem(valueKey), READ_RETRIES)
+    const value = text === null ? null : readJson(valueFormat, text)
+    if (text !== null && value === null) throw appError('storageFailed')
+    return value
+  }
+
   async function read(): Promise<Entry[]> {
-    const entries: Entry[] = []
-    while (true) {
-      const text = await retry(() => storage.getItem(keyAt(entries.length)), READ_RETRIES)
-      if (text === null) return entries
-      length = entries.length + 1
-      const entry = readJson(format, text)
-      if (entry === null) throw appError('storageFailed')
-      entries.push(entry)
-    }
+    length = (await readValue(key, LENGTH_FORMAT)) ?? 0
+    const entries = await Promise.all(range(length).map((index) => readValue(keyAt(index), format)))
+    if (!entries.every(isNotNil)) throw appError('storageFailed')
+    return entries
   }
 
   async function writeUnsaved(): Promise<void> {
     while (unsaved.length > 0) {
       await storage.setItem(keyAt(length), writeJson(format, unsaved[0]))
+      await storage.setItem(key, writeJson(LENGTH_FORMAT, length + 1))
       unsaved.shift()
       length += 1
     }
   }
 
-  /** From the end, so that what a crash leaves behind can still be found. */
+  /** The log is empty once its length is gone or 0, so a crash never leaves a part of it. */
   async function clear(): Promise<void> {
-    for (; length > 0; length -= 1) await storage.removeItem(keyAt(length - 1))
+    const keys = range(length).map(keyAt)
+    await storage.removeItem(key).catch(() => storage.setItem(key, writeJson(LENGTH_FORMAT, 0)))
+    length = 0
+    unsaved.length = 0
+    await Promise.allSettled(keys.map((entryKey) => storage.removeItem(entryKey)))
   }
 
   async function write(change: () => Promise<void>): Promise<void> {

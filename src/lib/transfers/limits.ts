@@ -10,7 +10,7 @@ import { storedBytesOf } from './storedTransfer'
 
 const MAX_TRANSFERS = 10_000
 
-// Android gives all of the app's stored data 6 MB.
+// Every launch reads the whole list.
 const MAX_STORED_BYTES = 4 * 1024 * 1024
 
 const ADVICE = 'Choose fewer files, or clear finished transfers.'

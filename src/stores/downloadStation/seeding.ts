@@ -1,12 +1,13 @@
 import { attemptAsync } from 'es-toolkit'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
+import { withDeadline } from '@/lib/api/route/withDeadline'
 import { outputPathOf } from '@/lib/downloadStation/taskOutput'
 import { comparablePath, pathsWithAncestors, pathWithAncestors } from '@/lib/files/paths'
-import { createTimer } from '@/lib/timer'
 import type { CoreDeps } from '@/stores/coreDeps'
 
 const FRESH_MS = 30_000
+// It is given up before the request times out, which would mark the whole server as unreachable.
 const READ_LIMIT_MS = 10_000
 const DEFAULT_PATIENCE_MS = 3000
 
@@ -27,22 +28,21 @@ interface Read {
   ended: AbortSignal
 }
 
-export function createSeeding({ services: { clock }, servers, connections }: CoreDeps): Seeding {
+export function createSeeding({
+  services: { clock },
+  lifecycle,
+  servers,
+  connections,
+}: CoreDeps): Seeding {
   const store: Seeding['store'] = createStore(() => ({}))
   const reads = new Map<string, Read>()
 
-  async function readTasks(serverId: string, reading: AbortController): Promise<void> {
-    const limit = createTimer(clock, READ_LIMIT_MS, () => reading.abort())
-    limit.set()
-    const [, tasks] = await attemptAsync(() =>
-      connections.withoutPrompts(serverId, () =>
-        connections.clientFor(serverId).listTasks(reading.signal),
-      ),
-    )
+  async function readTasks(serverId: string): Promise<void> {
+    const list = (signal: AbortSignal) =>
+      connections.withoutPrompts(serverId, () => connections.clientFor(serverId).listTasks(signal))
+    const [, tasks] = await attemptAsync(() => withDeadline(READ_LIMIT_MS, lifecycle.signal, list))
     const seeded = tasks?.filter(({ status }) => status === 'seeding').map(outputPathOf)
     store.setState({ [serverId]: seeded })
-    limit.clear()
-    reading.abort()
   }
 
   function prepare(serverId: string): Read {
@@ -51,7 +51,7 @@ export function createSeeding({ services: { clock }, servers, connections }: Cor
     const reading = new AbortController()
     const read = { startedAt: clock.now(), ended: reading.signal }
     reads.set(serverId, read)
-    void readTasks(serverId, reading)
+    void readTasks(serverId).then(() => reading.abort())
     return read
   }
 

@@ -27,6 +27,7 @@ export interface History {
   /** A launch reads none of the entries, so whatever shows them calls this. */
   load: () => Promise<void>
   add: (operation: Operation, undo?: UndoRecord | null) => Promise<void>
+  clear: () => Promise<void>
   /** Null if the operation cannot be undone, or has been. */
   readUndo: (id: string) => Promise<{ entry: HistoryEntry; record: UndoRecord } | null>
   /** `rest` is what could not be put back, and can be tried again. */
@@ -124,19 +125,22 @@ export function createHistory(parts: Parts): History {
     await dropOldestUndos()
   }
 
-  async function forget(serverId: string): Promise<void> {
+  async function removeWhere(isUnwanted: (entry: HistoryEntry) => boolean): Promise<void> {
     await load()
-    const gone = entries().filter((entry) => serverIdsOf(entry).includes(serverId))
+    const gone = entries().filter(isUnwanted)
     show(entries().filter((entry) => !gone.includes(entry)))
     await Promise.all(gone.map(storage.remove))
   }
 
-  servers.onDiscardWork((serverId) => change(() => forget(serverId)))
-  identities.onAccepted((serverId) => change(() => forget(serverId)))
+  const forget = (serverId: string) =>
+    change(() => removeWhere((entry) => serverIdsOf(entry).includes(serverId)))
+  servers.onDiscardWork(forget)
+  identities.onAccepted(forget)
 
   return {
     store,
     load: () => oneAtATime(load),
+    clear: () => change(() => removeWhere(() => true)),
     add: (operation, undo = null) => change(() => add(operation, undo)),
 
     readUndo: (id) =>

@@ -3,15 +3,16 @@ import * as v from 'valibot'
 
 import { transfersFromVersion1 } from '@/lib/storage/migrations'
 import type { StorageRegistry } from '@/lib/storage/storageRegistry'
+import type { StoredDocument } from '@/lib/storage/storedDocument'
 import {
   LIST_LABEL,
   type StoredTransfer,
   storedTransferSchema,
 } from '@/lib/transfers/storedTransfer'
 
-import type { RowsDocument } from './changeLog'
-
 const ROWS_PER_PAGE = 100
+
+export type RowsDocument = StoredDocument<StoredTransfer[]>
 
 interface Page {
   document: RowsDocument

@@ -1,14 +1,21 @@
 import pLimit from 'p-limit'
+import * as v from 'valibot'
 
 import { cancelledError } from '@/lib/api/nasError'
-import { fromStored, type StoredTransfer, toStored } from '@/lib/transfers/storedTransfer'
+import { createStoredLog } from '@/lib/storage/storedLog'
+import {
+  fromStored,
+  type StoredTransfer,
+  storedTransferSchema,
+  toStored,
+} from '@/lib/transfers/storedTransfer'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { Transfer } from '@/types/transfers'
 
-import { createChangeLog, type RowsDocument } from './changeLog'
-import { createStoredPages } from './storedPages'
+import { createStoredPages, type RowsDocument } from './storedPages'
 
 const REREAD_DELAY_MS = 1000
+const MAX_LOGGED_ROWS = 100
 
 /**
  * The list in storage. A change to a row goes into a short log, so it costs the same however many
@@ -26,9 +33,13 @@ export interface StoredTransfers {
 export function createStoredTransfers(deps: CoreDeps): StoredTransfers {
   const { services, storageRegistry, lifecycle, toasts } = deps
   const pages = createStoredPages(storageRegistry)
-  const log = createChangeLog(storageRegistry)
+  const log = createStoredLog(services.storage, 'transfers.changes', {
+    version: 1,
+    schema: v.array(storedTransferSchema),
+  })
   const oneAtATime = pLimit(1)
   const unlogged: StoredTransfer[] = []
+  let loggedCount = 0
   let arePagesDue = false
 
   async function read(document: RowsDocument): Promise<void> {
@@ -44,14 +55,26 @@ export function createStoredTransfers(deps: CoreDeps): StoredTransfers {
     }
   }
 
+  async function readChanges(): Promise<StoredTransfer[]> {
+    try {
+      return (await log.read()).flat()
+    } catch {
+      // Nothing may be added to a log that was not read, so the next write starts a new one.
+      arePagesDue = true
+      toasts.showFailure('The progress of some transfers could not be read, so they may run again.')
+      return []
+    }
+  }
+
   async function write(): Promise<void> {
     if (lifecycle.signal.aborted) throw cancelledError()
     const rows = unlogged.splice(0)
-    const needsPages = arePagesDue || !log.hasRoomFor(rows)
+    const needsPages = arePagesDue || loggedCount + rows.length > MAX_LOGGED_ROWS
+    loggedCount = needsPages ? 0 : loggedCount + rows.length
     arePagesDue = false
     try {
       if (needsPages) await pages.write().then(log.clear)
-      else if (rows.length > 0) await log.append(rows)
+      else if (rows.length > 0) await log.add(rows)
     } catch (error) {
       // The pages hold every change, so writing them next time makes up for this failure.
       arePagesDue = true
@@ -66,8 +89,9 @@ export function createStoredTransfers(deps: CoreDeps): StoredTransfers {
 
   return {
     async load() {
-      const [changes] = await Promise.all([log.load(read), pages.load(read)])
+      const [changes] = await Promise.all([readChanges(), pages.load(read)])
       changes.forEach(pages.update)
+      loggedCount = changes.length
       return pages.rows().map(fromStored)
     },
 

@@ -16,7 +16,7 @@ interface Batch {
   ended: Map<string, Transfer>
 }
 
-/** Adds one entry to History for each batch, when its last row has ended. */
+/** Adds one entry to History for each batch, when its last row has ended, unless all were cancelled. */
 export function startTransferHistory(deps: CoreDeps, list: TransferList): void {
   const { services, storageRegistry, lifecycle, diagnostics, history } = deps
   const batches = new Set<Batch>()
@@ -56,7 +56,8 @@ export function startTransferHistory(deps: CoreDeps, list: TransferList): void {
     batches.delete(batch)
     rows.forEach(({ id }) => batchOfRow.delete(id))
     save()
-    if (rows.length > 0) void history.add(operationOfTransfers(services.createId(), rows))
+    if (rows.some(({ state }) => state !== 'cancelled'))
+      void history.add(operationOfTransfers(services.createId(), rows))
   }
 
   function follow(rows: Transfer[]): void {

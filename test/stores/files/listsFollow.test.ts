@@ -51,6 +51,20 @@ test.each([
   expect(files.clipboard.store.getState().content.paths).toEqual(expected)
 })
 
+test('a favourite keeps a name of its own when its folder is renamed', async () => {
+  const manager = await startFileManager(BOX)
+  const { core, serverId } = manager
+  await core.connections.clientFor(serverId).addFavourite('/docs/box', 'Receipts')
+  await core.favourites.refresh(serverId)
+
+  await CHANGES.renamed(manager)
+
+  const favourites = () => core.favourites.store.getState()[serverId]
+  await eventually(() =>
+    expect(favourites()).toMatchObject([{ path: '/docs/crate', name: 'Receipts' }]),
+  )
+})
+
 test.each([
   ['renamed', ['/docs/crate/inner']],
   ['moved', ['/video/box/inner']],

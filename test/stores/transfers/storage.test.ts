@@ -19,7 +19,7 @@ describe('10,000 queued transfers', () => {
     expect(after.transfers.all().map(({ id }) => id)).toEqual(before.ids)
   })
 
-  test('take less than half of the room that Android gives', async () => {
+  test('take less than 3 MB', async () => {
     const { phone } = await queueOffline(10_000)
     expect(sumBy([...phone.storage.items.values()], (text) => text.length)).toBeLessThan(3_000_000)
   })

@@ -106,7 +106,7 @@ export function createNasClient({
     cleanSearch: (id) => cleanSearch(dsm, id),
 
     listFavourites: () => listFavourites(dsm),
-    addFavourite: (path) => addFavourite(dsm, path),
+    addFavourite: (path, name) => addFavourite(dsm, path, name),
     removeFavourite: (path) => removeFavourite(dsm, path),
 
     listSharedLinks: () => listLinks(dsm),

@@ -35,7 +35,7 @@ const STATUSES: ItemStatus[] = ['done', 'partial', 'skipped', 'cancelled', 'fail
 /** 'Moving 3 items to “Taxes”'. */
 export function describeJob(job: Job): string {
   const items = [...pendingItemsOf(job), ...job.results]
-  return `${VERBS[job.action].running} ${describeSubject(items, job.destination)}`
+  return `${VERBS[job.action].running} ${describeSubject(items, job)}`
 }
 
 /** The summary, followed by the first item that went wrong and the reason. */
@@ -51,9 +51,9 @@ export function describeFinishedJob(job: FinishedJob): string {
 
 /** 'Moved 3 items to “Taxes”', or '2 moved to “Taxes”, 1 failed'. */
 export function summarise(job: FinishedJob): string {
-  const { action, results, destination } = job
+  const { action, results } = job
   const { running, done } = VERBS[action]
-  const subject = describeSubject(results, destination)
+  const subject = describeSubject(results, job)
   const statuses = STATUSES.filter((status) => resultsWith(job, status).length > 0)
   const words: Record<ItemStatus, string> = {
     done: `${done}${describePlace(job)}`,
@@ -68,8 +68,8 @@ export function summarise(job: FinishedJob): string {
     const [status] = statuses
     if (status === 'done') return `${capitalize(done)} ${subject}`
     if (status === 'failed')
-      return `Could not ${action === 'undo' ? done : action} ${describeSubject(results, null)}`
-    if (status === 'partial') return `Only ${words.partial}: ${describeSubject(results, null)}`
+      return `Could not ${action === 'undo' ? done : action} ${describeSubject(results)}`
+    if (status === 'partial') return `Only ${words.partial}: ${describeSubject(results)}`
     return `${running} ${subject}: ${words[status]}`
   }
   const counts = statuses
@@ -93,8 +93,8 @@ export function describeNotes({ notes = [] }: FinishedJob): string {
 }
 
 /** Where the items went or, failing that, the one folder that they were in. */
-function describePlace({ destination, results }: FinishedJob): string {
-  if (destination) return ` to ${quoteName(destination)}`
+function describePlace({ action, destination, results }: FinishedJob): string {
+  if (destination) return ` ${action === 'tidy' ? 'into' : 'to'} ${quoteName(destination)}`
   const folders = uniq(results.flatMap(({ paths }) => paths.map(parentOf)))
   return folders.length === 1 ? ` from ${quoteName(folders[0])}` : ''
 }
@@ -118,7 +118,7 @@ function describeNote(note: JobNote): string {
   }
 }
 
-function describeSubject(groups: Items[], destination: string | null): string {
+function describeSubject(groups: Items[], job?: FinishedJob): string {
   const items = describeItems(groups[0].paths, countItems(groups))
-  return destination ? `${items} to ${quoteName(destination)}` : items
+  return job?.destination ? items + describePlace(job) : items
 }

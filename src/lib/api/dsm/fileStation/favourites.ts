@@ -30,7 +30,11 @@ export async function listFavourites(dsm: Dsm): Promise<FavouriteList> {
 }
 
 /** DSM refuses both a path and a name that it already lists. */
-export async function addFavourite(dsm: Dsm, path: string): Promise<Favourite> {
+export async function addFavourite(
+  dsm: Dsm,
+  path: string,
+  wantedName = nameOf(path),
+): Promise<Favourite> {
   assertItems([path])
   const { favourites } = await listFavourites(dsm)
   const existing = favourites.find((favourite) => favourite.path === path)
@@ -38,7 +42,7 @@ export async function addFavourite(dsm: Dsm, path: string): Promise<Favourite> {
 
   const takenNames = new Set(favourites.map(({ name }) => name.toLowerCase()))
   const isTaken = (candidate: string) => takenNames.has(candidate.toLowerCase())
-  const name = freeName(nameOf(path), isTaken, { isDir: true })
+  const name = freeName(wantedName, isTaken, { isDir: true })
   await dsm.write({ api, method: 'add', params: { path, name }, schema: v.unknown() })
   return { path, name, isBroken: false }
 }
