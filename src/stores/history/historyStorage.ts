@@ -1,4 +1,4 @@
-import { attemptAsync, chunk } from 'es-toolkit'
+import { attemptAsync, chunk, retry } from 'es-toolkit'
 import * as v from 'valibot'
 
 import { errorCodeSchema } from '@/lib/errorCodes'
@@ -11,6 +11,8 @@ import type { HistoryEntry, UndoRecord } from '@/types/history'
 export const MAX_ENTRIES = 500
 
 const MOVES_PER_VALUE = 200
+// One passing error among hundreds of reads would otherwise fail History and Undo.
+const READ_RETRIES = 2
 
 const folderSchema = v.nullable(v.object({ serverId: v.string(), path: v.string() }))
 
@@ -72,7 +74,7 @@ export function createHistoryStorage(storage: KeyValueStore): HistoryStorage {
     write: (entry) => storage.setItem(keyOf(entry.number), writeJson(ENTRY_FORMAT, entry)),
 
     async read(number) {
-      const text = await storage.getItem(keyOf(number))
+      const text = await retry(() => storage.getItem(keyOf(number)), READ_RETRIES)
       const entry = text === null ? null : readJson(ENTRY_FORMAT, text)
       return entry?.number === number ? entry : null
     },
