@@ -14,8 +14,8 @@ import { useCore } from '@/context/useCore'
 import { hasKind, needsUser } from '@/lib/api/nasError'
 import { isActive, isComplete } from '@/lib/downloadStation/taskRules'
 import { mergeTasks } from '@/lib/downloadStation/taskView'
+import type { CoreDeps } from '@/stores/coreDeps'
 import type { TaskLists } from '@/stores/downloadStation/taskLists'
-import type { Connections } from '@/stores/servers/connectionsStore'
 import type { ServerTask } from '@/types/downloadStation'
 
 export const POLL_INTERVAL_MS = 3000
@@ -38,10 +38,11 @@ interface TaskListings {
 
 /** Each server is polled by itself, so that an unreachable one does not delay the others. */
 export function useTaskLists(serverIds: string[], isVisible: boolean): TaskListings {
-  const { connections, downloadStation } = useCore()
+  const core = useCore()
+  const { downloadStation } = core
   const client = useQueryClient()
   const results = useQueries({
-    queries: serverIds.map((id) => ({ ...taskQuery(connections, id), enabled: isVisible })),
+    queries: serverIds.map((id) => ({ ...taskQuery(core, id), enabled: isVisible })),
   })
   const listingsOf = useShallow((all: typeof results) => all.flatMap(({ data }) => data ?? []))
   const listings = listingsOf(results)
@@ -69,10 +70,11 @@ export function useTaskLists(serverIds: string[], isVisible: boolean): TaskListi
  * minute while a task is active, and never asks a server whose list the user has not opened.
  */
 export function useNewlyFinishedCount(serverId: string): number {
-  const { connections, downloadStation } = useCore()
+  const core = useCore()
+  const { downloadStation } = core
   const seenUpTo = useStore(downloadStation.history.store, (all) => all[serverId]?.seenUpTo)
   const { data: count = 0 } = useQuery({
-    ...taskQuery(connections, serverId),
+    ...taskQuery(core, serverId),
     enabled: seenUpTo !== undefined,
     staleTime: HIDDEN_POLL_INTERVAL_MS,
     refetchInterval: ({ state: { data } }) =>
@@ -96,7 +98,7 @@ export function cacheTaskLists(client: QueryClient, lists: TaskLists): () => voi
   })
 }
 
-function taskQuery(connections: Connections, serverId: string) {
+function taskQuery({ connections, diagnostics }: CoreDeps, serverId: string) {
   return queryOptions<TaskListing>({
     queryKey: tasksKey(serverId),
     initialData: { serverId },
@@ -110,6 +112,7 @@ function taskQuery(connections: Connections, serverId: string) {
           .readTaskList({ signal })
         return { serverId, unreadableCount, tasks: mergeTasks(serverId, tasks, known) }
       } catch (error) {
+        diagnostics.recordUnexpected(error)
         const isGone = hasKind(error, 'unavailable', 'noPermission')
         return { serverId, tasks: isGone ? undefined : known, error }
       }

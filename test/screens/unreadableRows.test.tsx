@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
+import * as taskRow from '@/lib/api/dsm/downloadStation/taskRow'
+
 import { LINK } from '../support/downloadStation'
 import { switchServer, tap } from '../support/gestures'
 import { startNas } from '../support/nas'
@@ -47,15 +49,34 @@ test('Shared links says how many could not be read', async () => {
   expect(await screen.findByText(/^1 link could not be read/)).toBeOnTheScreen()
 })
 
+async function copyDiagnostics() {
+  await switchServer('Manage servers')
+  await tap('Open Settings')
+  await tap('About')
+  await tap('Copy diagnostics')
+}
+
+test('Copy diagnostics copies an unexpected error of the task poll', async () => {
+  const { client } = await startCoreWith(nas)
+  await client.addTask(LINK, '/downloads')
+  const reading = jest.spyOn(taskRow, 'toDownloadTask').mockImplementation(() => {
+    throw new RangeError()
+  })
+  const { phone } = await openDownloads(nas)
+  await waitFor(() => expect(reading).toHaveBeenCalled())
+  reading.mockRestore()
+
+  await copyDiagnostics()
+
+  await waitFor(() => expect(phone.state.pasteboard).toContain('Unexpected error · RangeError'))
+})
+
 test('Copy diagnostics copies the field that a reply lacked', async () => {
   leaveOut('FileStation.List', 'files.0.isdir')
   const { phone } = await openFolder(nas, '/docs')
   await screen.findByText('b.txt')
-  await switchServer('Manage servers')
-  await tap('Open Settings')
-  await tap('About')
 
-  await tap('Copy diagnostics')
+  await copyDiagnostics()
 
   await waitFor(() => expect(phone.state.pasteboard).toContain('1 unreadable, field isdir'))
 })

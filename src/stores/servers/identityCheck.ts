@@ -25,12 +25,13 @@ export function createIdentityCheck(
   // Another NAS can take over an address, and it shows only in that a new sign-in is needed. A stored
   // session proves nothing, since the app may have ended between that sign-in and its check.
   let isSessionChecked = false
-  let isDue = identities.nasIdOf(server.id) === null
+  // A read checks only after a sign-in or while the NAS is unknown, so a launch costs no request.
+  let checksAfterCall = identities.nasIdOf(server.id) === null
 
   const identify = singleFlight(async () => {
     identities.learn(server, await readNasId())
     isSessionChecked = true
-    isDue = false
+    checksAfterCall = false
   })
 
   function assertUnchanged(): void {
@@ -43,7 +44,7 @@ export function createIdentityCheck(
       assertUnchanged()
       const result = await call()
       // The caller does not wait for this. If it fails, the next call tries again.
-      if (isDue) identify().catch(noop)
+      if (checksAfterCall) identify().catch(noop)
       return result
     },
 
@@ -54,7 +55,7 @@ export function createIdentityCheck(
 
     onSignIn() {
       isSessionChecked = false
-      isDue = true
+      checksAfterCall = true
     },
   }
 }

@@ -32,8 +32,9 @@ describe('a file that is picked while the NAS is silent', () => {
 describe('a file that is picked again while it is on its way', () => {
   async function startUploading() {
     const app = await startTransfers()
-    const { release } = app.nas.inject(UPLOAD, { kind: 'holdRequest' })
+    const { reached, release } = app.nas.inject(UPLOAD, { kind: 'holdRequest' })
     await app.upload({ 'a.txt': 'text' })
+    await reached
     return { ...app, release }
   }
 
