@@ -30,7 +30,7 @@ export function startTask(
     destination,
     status: isDuplicate ? 'error' : 'waiting',
     errorDetail: isDuplicate ? 'torrent_duplicate' : undefined,
-    bytesPerSecond: 4 * MEBIBYTE,
+    bytesPerSecond: switches.stallsNewTasks ? 0 : 4 * MEBIBYTE,
     createdMs: nas.clock.now(),
   })
 }

@@ -46,6 +46,7 @@ interface Switches {
   isDaemonDown?: boolean
   barsEveryAccount?: boolean
   taskLimit?: number
+  stallsNewTasks?: boolean
   /** The newer API too says nothing of a paused or finished torrent's files, and changes none. */
   forgetsIdleFiles?: boolean
 }

@@ -1,6 +1,6 @@
 import { isServerBusy, isServerFull, isTransient, NasError } from '@/lib/api/nasError'
 import { createEmitter, type Emitter } from '@/lib/emitter'
-import { errorCodeOf } from '@/lib/errorCodes'
+import { appError, errorCodeOf } from '@/lib/errorCodes'
 import { workingFolderOf } from '@/lib/transfers/localPaths'
 import {
   createLanes,
@@ -157,6 +157,11 @@ export function createQueue(
     const serverId = thrown instanceof TargetError ? receiverIdOf(transfer) : transfer.serverId
     if (isServerBusy(error)) {
       waitingServers.add(serverId, error)
+      return { state: 'queued' }
+    }
+    // A failure could not be stored either, so the row would run after all at the next launch.
+    if (errorCodeOf(error) === 'storageFailed') {
+      waitingServers.add(serverId, appError('storageFailed'))
       return { state: 'queued' }
     }
     // With nothing behind it there is nothing to hold back, and the row itself gives the reason.

@@ -56,17 +56,20 @@ export const resendLink: Action = async (context) => {
   recordLinkResults(context, context.core.servers.find(serverId)!.name, folder, outcome)
 }
 
-/** The link's request is slow to arrive, whether a sheet sent it or the outbox by itself. */
+/**
+ * The link's request is slow, but arrives by the time the app gives up on it. No client can tell a
+ * request that arrives later still from one that was lost.
+ */
 function sendAgainWhileOnItsWay({ env, server, at }: ActionContext, link: string, folder: string) {
   const when = ({ params }: NasRequest) => isEqual(params.url, [link])
   const { reached, release } = server.nas.inject({ ...CREATE, when }, { kind: 'holdRequest' })
   void reached.then(async () => {
-    const { core, appProcess } = env.app
+    const { core, appProcess, pendingActions } = env.app
+    const label = `sending ${link} again`
+    const isAwaited = () => pendingActions.has(label) && !appProcess.signal.aborted
     env.log.addEvent('User', 'send a link that is on its way', link)
-    trackAction(env, `sending ${link} again`, core.downloadStation.outbox.send(at(folder), [link]))
-    for (let tick = 0; tick < SLOW_REQUEST_TICKS && !appProcess.signal.aborted; tick += 1) {
-      await sleep(1)
-    }
+    trackAction(env, label, core.downloadStation.outbox.send(at(folder), [link]))
+    for (let tick = 0; tick < SLOW_REQUEST_TICKS && isAwaited(); tick += 1) await sleep(1)
     release()
   })
 }

@@ -4,9 +4,8 @@ import { nameOf } from '@/lib/files/paths'
 import type { Action } from './context'
 import { type Change, describeTask, locationOfTask } from '../environment/changes'
 
-// These are too large to finish during a run.
-const ONE_FILE = '6:lengthi9000000000e'
-const TWO_FILES = '5:filesld6:lengthi9000000000e4:pathl5:a.mp4eed6:lengthi40e4:pathl5:a.srteee'
+const ONE_FILE = '6:lengthi5000e'
+const TWO_FILES = '5:filesld6:lengthi5000e4:pathl5:a.mp4eed6:lengthi40e4:pathl5:a.srteee'
 
 /** A torrent of one file starts at once. One of several waits until its files are chosen. */
 export const addTorrent: Action = async (context) => {

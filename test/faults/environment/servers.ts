@@ -21,12 +21,10 @@ export async function addServer(phone: TestPhone, name: string, profile: Profile
   const history = { jobs: new Set<Job>(), tasks: new Set<Task>() }
   nas.clock.onTick(() => {
     nas.jobs.byId.forEach((job) => history.jobs.add(job))
-    for (const task of nas.downloadStation.tasks()) {
-      history.tasks.add(task)
-      // A task that finished would write a file, which the checks would blame on the app.
-      task.bytesPerSecond = 0
-    }
+    nas.downloadStation.tasks().forEach((task) => history.tasks.add(task))
   })
+  // A task that finished would write a file, which the checks would blame on the app.
+  nas.downloadStation.switches.stallsNewTasks = true
 
   const password = `${PASSWORD_MARK} of ${name}`
   nas.setPassword('owner', password)

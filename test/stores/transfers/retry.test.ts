@@ -54,7 +54,7 @@ describe('Retry of uploads whose names are taken', () => {
     const full = await failOnTakenNames()
     full.phone.storage.failsToWrite = true
     await Promise.allSettled([full.retry(full.ids, 'keepBoth')])
-    await full.settled()
+    await full.waitsForServer()
     full.core.lifecycle.stop()
     full.phone.storage.failsToWrite = false
 

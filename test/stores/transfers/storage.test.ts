@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit'
 
 import { restart, startTransfers } from './startTransfers'
+import { eventually } from '../../support/eventually'
 import { fileEntries } from '../../support/fileEntries'
 
 const USUAL_FOLDER = '/photo/Holidays/2024/Two weeks in the mountains/Second camera'
@@ -59,6 +60,20 @@ describe('the stored list', () => {
     await app.transfers.cancel(app.ids)
     app.phone.storage.removeItem = () => Promise.reject(new Error('The store is not available'))
     expect(await app.upload({ 'a.txt': '' })).toHaveLength(1)
+  })
+
+  test('holds an upload back while its start cannot be stored', async () => {
+    const app = await startTransfers()
+    app.phone.setOnline(false)
+    await app.upload({ 'a.txt': 'text' })
+    app.phone.storage.failsToWrite = true
+    app.phone.setOnline(true)
+    const reason = () => app.transfers.waitReasons.getState()[app.serverId]
+    await eventually(() => expect(reason()?.errorCode).toBe('storageFailed'))
+
+    app.phone.storage.failsToWrite = false
+
+    expect(await app.settled()).toEqual(['done'])
   })
 
   test('loses only the page that is damaged', async () => {
