@@ -4,6 +4,9 @@ import { version } from './package.json'
 
 const APP_ID = 'app.farbay'
 
+// Videos are left out, since expo-share-intent copies one twice on Android's main thread.
+const SHARED_FILE_TYPES = ['image/*', 'audio/*', 'application/*']
+
 const config: ExpoConfig = {
   name: 'Farbay',
   slug: 'farbay',
@@ -88,9 +91,13 @@ const config: ExpoConfig = {
         iosActivationRules: {
           NSExtensionActivationSupportsWebURLWithMaxCount: 1,
           NSExtensionActivationSupportsText: true,
+          // Of several items, the library loses those that load more slowly than the last.
+          NSExtensionActivationSupportsImageWithMaxCount: 1,
+          NSExtensionActivationSupportsMovieWithMaxCount: 1,
+          NSExtensionActivationSupportsFileWithMaxCount: 1,
         },
-        // The library takes any other text, such as a contact, for a file, and keeps a copy of it.
-        androidIntentFilters: ['text/plain'],
+        androidIntentFilters: ['text/plain', ...SHARED_FILE_TYPES],
+        androidMultiIntentFilters: SHARED_FILE_TYPES,
       },
     ],
     [

@@ -7,6 +7,7 @@ import { createDevServices } from './devServices'
 import { addDemoServers } from './panel/addDemoServers'
 import DevPanel from './panel/DevPanel'
 import { showNotice } from './panel/panelStore'
+import { shareFile } from './panel/shareLink'
 
 const services = createDevServices()
 
@@ -22,7 +23,7 @@ export default function DevApp() {
 
   return (
     <SafeAreaProvider>
-      <DevPanel onAddDemoServers={restartWithDemoServers} />
+      <DevPanel onAddDemoServers={restartWithDemoServers} onShareFile={() => shareFile(services)} />
       {isAppRunning && <App services={services} />}
     </SafeAreaProvider>
   )

@@ -1,22 +1,24 @@
-import type { IncomingShares } from '@/types/incomingShares'
+import type { IncomingFiles, IncomingShares } from '@/types/incomingShares'
+
+type Share = string | IncomingFiles
 
 export interface SimulatedShares extends IncomingShares {
-  /** Shares the text as another app would. It waits for the app if that has not started yet. */
-  share: (text: string) => void
+  /** Shares text or files as another app would. It waits for the app if that has not started yet. */
+  share: (share: Share) => void
 }
 
 export function createSimulatedShares(): SimulatedShares {
-  const pendingTexts: string[] = []
-  let listener: ((text: string) => void) | null = null
+  const pending: Share[] = []
+  let listener: ((share: Share) => void) | null = null
 
   return {
-    share(text) {
-      if (listener) listener(text)
-      else pendingTexts.push(text)
+    share(share) {
+      if (listener) listener(share)
+      else pending.push(share)
     },
     onShare(newListener) {
       listener = newListener
-      pendingTexts.splice(0).forEach((text) => newListener(text))
+      pending.splice(0).forEach((share) => newListener(share))
       return () => {
         listener = null
       }

@@ -10,6 +10,7 @@ import {
 } from 'expo/config-plugins'
 
 const ON_NEW_INTENT = `  override fun onNewIntent(intent: android.content.Intent) {
+    app.farbay.hooks.keepSharedFiles(intent)
     super.onNewIntent(intent)
     app.farbay.hooks.keepAsInitialUrl(this, intent)
   }`

@@ -10,10 +10,11 @@ import { shareLink } from './shareLink'
 
 interface Props {
   onAddDemoServers: () => void
+  onShareFile: () => void
 }
 
 /** A strip above the app, so it covers nothing. Once hidden, it is back after a reload. */
-export default function DevPanel({ onAddDemoServers }: Props) {
+export default function DevPanel({ onAddDemoServers, onShareFile }: Props) {
   const { isAirplaneMode, notice } = useStore(panelStore)
   const [isHidden, setIsHidden] = useState(false)
   if (isHidden && !notice) return null
@@ -24,6 +25,7 @@ export default function DevPanel({ onAddDemoServers }: Props) {
         <PanelButton label="Add demo servers" onPress={onAddDemoServers} />
         <PanelButton label="Airplane mode" isOn={isAirplaneMode} onPress={toggleAirplaneMode} />
         <PanelButton label="Share a link" onPress={shareLink} />
+        <PanelButton label="Share a file" onPress={onShareFile} />
         <PanelButton label="Hide" onPress={() => setIsHidden(true)} />
       </View>
       {notice && <PanelButton label={notice} onPress={() => showNotice(null)} />}
@@ -33,5 +35,5 @@ export default function DevPanel({ onAddDemoServers }: Props) {
 
 const styles = StyleSheet.create({
   panel: { backgroundColor: '#455a64' },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap' },
+  buttons: { flexDirection: 'row' },
 })

@@ -21,7 +21,13 @@ export default function PanelButton({ label, isOn, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: 36, justifyContent: 'center', paddingHorizontal: 10, paddingVertical: 4 },
+  button: {
+    flexShrink: 1,
+    minHeight: 36,
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+    paddingVertical: 4,
+  },
   lit: { backgroundColor: '#8f5300' },
   label: { color: '#ffffff', fontSize: 12 },
 })

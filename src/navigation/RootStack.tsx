@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 
 import { useFinishedJobToasts } from '@/components/files/jobs/useFinishedJobToasts'
 import { useCloudAccountQuestion } from '@/components/settings/useCloudAccountQuestion'
+import { useFileShareSheet } from '@/components/share/useFileShareSheet'
 import { useShareSheet } from '@/components/share/useShareSheet'
 import { useCodePrompts } from '@/components/shell/useCodePrompts'
 import { useMobileDataQuestion } from '@/components/transfers/useMobileDataQuestion'
@@ -36,6 +37,7 @@ const loadTidyUpScreen = () => require('@/screens/TidyUpScreen').default
 export default function RootStack() {
   useCodePrompts()
   useShareSheet()
+  useFileShareSheet()
   useFinishedJobToasts()
   useCloudAccountQuestion()
   useMobileDataQuestion()

@@ -16,10 +16,12 @@ import { createFileCache, type FileCache } from './preview/fileCache'
 import { createFolderEncodings, type FolderEncodings } from './preview/folderEncodings'
 import { createPreviews, type Previews } from './preview/previews'
 import { createSaveDraft, type SaveDraft } from './preview/saveDraft'
+import { startReceivingShares } from './receiveShares'
 import { createSearches, type Searches } from './search/createSearches'
 import { startServerCleanup } from './servers/serverCleanup'
 import { createServerStatuses, type ServerStatuses } from './serverStatuses'
 import { createTransfers, type Transfers } from './transfers/createTransfers'
+import { createSharedFiles, type SharedFiles } from './transfers/sharedFiles'
 
 /** The whole app without its screens. It runs on plain Node too. */
 export interface Core extends CoreDeps {
@@ -27,6 +29,7 @@ export interface Core extends CoreDeps {
   downloadStation: DownloadStation
   cloudSync: CloudSync
   transfers: Transfers
+  sharedFiles: SharedFiles
   fileCache: FileCache
   encodings: FolderEncodings
   player: PlayerStore
@@ -59,10 +62,13 @@ export function createCore(services: Services): Core {
   const music = createMusic(deps)
   const searches = createSearches(deps)
   const favourites = createFavourites(deps)
+  const sharedFiles = createSharedFiles(deps)
+  startReceivingShares(deps, downloadStation.shares, sharedFiles)
 
   return {
     ...deps,
     transfers,
+    sharedFiles,
     files,
     cloudSync,
     downloadStation,

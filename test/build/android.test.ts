@@ -95,11 +95,14 @@ describe('the app', () => {
     expect(getMainActivityOrThrow(manifest).$['android:configChanges']).toContain(change)
   })
 
-  test('is offered for shared text', () => {
+  test.each([
+    ['SEND', ['text/plain', 'image/*', 'audio/*', 'application/*']],
+    ['SEND_MULTIPLE', ['image/*', 'audio/*', 'application/*']],
+  ])('is offered for %s of %j', (action, types) => {
     expect(getMainActivityOrThrow(manifest)['intent-filter']).toContainEqual({
-      action: [{ $: { 'android:name': 'android.intent.action.SEND' } }],
+      action: [{ $: { 'android:name': `android.intent.action.${action}` } }],
       category: [{ $: { 'android:name': 'android.intent.category.DEFAULT' } }],
-      data: [{ $: { 'android:mimeType': 'text/plain' } }],
+      data: types.map((type) => ({ $: { 'android:mimeType': type } })),
     })
   })
 
@@ -130,6 +133,10 @@ describe("the app's own Kotlin", () => {
 
   test('keeps a share that restores the activity', () => {
     expect(readSource('MainActivity')).toMatch(/fun onNewIntent\([^}]*keepAsInitialUrl/)
+  })
+
+  test('keeps shared files before expo-share-intent can hand them over', () => {
+    expect(readSource('MainActivity')).toMatch(/keepSharedFiles\(intent\)\s+super\.onNewIntent/)
   })
 
   test.each(['SendOnce', 'LaunchIntent'])('includes %s.kt', (name) => {

@@ -98,10 +98,13 @@ describe('the app', () => {
 })
 
 describe('the share extension', () => {
-  test('is offered for text and for one link', () => {
+  test('is offered for text, and for one link, photo, video or file', () => {
     const { NSExtension } = readPlist('ShareExtension/ShareExtension-Info.plist')
     expect(NSExtension.NSExtensionAttributes.NSExtensionActivationRule).toEqual({
       NSExtensionActivationSupportsText: true,
+      NSExtensionActivationSupportsFileWithMaxCount: 1,
+      NSExtensionActivationSupportsImageWithMaxCount: 1,
+      NSExtensionActivationSupportsMovieWithMaxCount: 1,
       NSExtensionActivationSupportsWebURLWithMaxCount: 1,
     })
   })

@@ -4,6 +4,7 @@ import { Linking, Platform } from 'react-native'
 import { phoneShares } from '@/platform/phoneShares'
 
 import { afterTest } from '../support/cleanup'
+import { eventually } from '../support/eventually'
 
 const PAGE = 'https://mirror.example/x_(1),2.iso'
 const MAGNET = 'magnet:?xt=urn:btih:abc&dn=Big%20Buck+Bunny'
@@ -17,8 +18,8 @@ jest.mock('expo-share-intent', () => {
     stored: null,
     listeners: new Set(),
     send: (value) => native.listeners.forEach((listener) => listener({ value })),
-    addListener(_event, listener) {
-      native.listeners.add(listener)
+    addListener(event, listener) {
+      if (event === 'onChange') native.listeners.add(listener)
       return { remove: () => native.listeners.delete(listener) }
     },
     getShareIntent: () => native.stored && native.send(native.stored),
@@ -114,4 +115,15 @@ test('nothing is heard after unsubscribing', async () => {
   ShareIntentModule.send(SHARED_PAGE)
 
   expect(heard).toEqual([])
+})
+
+test.each([
+  ['a file that iOS could not copy', '{ "files": [], "type": "file" }'],
+  ['a .txt file that Android takes for text', { text: null, type: 'text', meta: {} }],
+])('%s is heard as lost', async (_what, value) => {
+  const { heard } = await launch()
+
+  ShareIntentModule.send(value)
+
+  await eventually(() => expect(heard).toEqual([{ files: [], lostCount: 1 }]))
 })

@@ -1,12 +1,9 @@
 import { useState } from 'react'
 import { useStore } from 'zustand'
 
-import BottomSheet from '@/components/common/BottomSheet'
-import Button from '@/components/common/Button'
-import EmptyState from '@/components/common/EmptyState'
 import { useCore } from '@/context/useCore'
-import { useRootNavigation } from '@/context/useRootNavigation'
 
+import NoServerSheet from './NoServerSheet'
 import ShareForm from './ShareForm'
 
 interface Props {
@@ -18,36 +15,11 @@ const TITLE = 'Download on your NAS'
 
 export default function ShareSheet({ shareId, onDismiss }: Props) {
   const { shares } = useCore().downloadStation
-  const navigation = useRootNavigation()
   const share = useStore(shares.store, ({ waiting }) => waiting.find(({ id }) => id === shareId))
   const [destination] = useState(shares.defaultDestination)
   if (!share) return null
-  if (destination)
-    return (
-      <ShareForm
-        title={TITLE}
-        share={share}
-        initialDestination={destination}
-        onDismiss={onDismiss}
-      />
-    )
-
-  function addServer(): void {
-    onDismiss()
-    navigation.navigate('ServerForm', {})
-  }
-
+  if (!destination) return <NoServerSheet title={TITLE} shared="link" onDismiss={onDismiss} />
   return (
-    <BottomSheet
-      title={TITLE}
-      onDismiss={onDismiss}
-      footer={<Button label="Add a server" onPress={addServer} />}
-    >
-      <EmptyState
-        glyph="server"
-        title="Add a server in the app first"
-        hint="Then share the link again."
-      />
-    </BottomSheet>
+    <ShareForm title={TITLE} share={share} initialDestination={destination} onDismiss={onDismiss} />
   )
 }

@@ -1,26 +1,15 @@
 import type { Action } from '@/components/common/ActionSheet'
 import { useBusySheet } from '@/components/common/useBusySheet'
-import { useClashPrompt } from '@/components/files/clash/useClashPrompt'
 import { useCore } from '@/context/useCore'
-import { describeCount } from '@/lib/format'
 import type { ServerPath } from '@/types/files'
-import type { PickedFile } from '@/types/localFiles'
 
-import { useQueuedToast } from './useQueuedToast'
+import { useUpload } from './useUpload'
 
 /** The ways to upload into a folder, for its "+" menu. */
 export function useUploadActions(folder: ServerPath): Action[] {
-  const { services, transfers, toasts } = useCore()
-  const askAboutClash = useClashPrompt()
+  const { services, toasts } = useCore()
   const showWhile = useBusySheet()
-  const showQueued = useQueuedToast()
-
-  async function upload(files: PickedFile[]): Promise<void> {
-    if (files.length === 0) return
-    toasts.show(`Preparing ${describeCount(files.length, 'item')}`)
-    const queued = await transfers.upload(folder, files, askAboutClash)
-    if (queued.length > 0) showQueued('Uploading', queued)
-  }
+  const upload = useUpload(folder)
 
   function uploadDocuments(): void {
     services.fileDialogs.pickDocuments({ multiple: true }).then(upload).catch(toasts.showError)

@@ -26,10 +26,7 @@ export interface Shares {
   dismiss: (id: string) => void
 }
 
-export function createShares(
-  { services, lifecycle, servers, prefs, appLock }: CoreDeps,
-  outbox: Outbox,
-): Shares {
+export function createShares({ services, servers, prefs }: CoreDeps, outbox: Outbox): Shares {
   const store = createStore<{ waiting: Share[] }>()(() => ({ waiting: [] }))
   const allBut = (id: string) => store.getState().waiting.filter((share) => share.id !== id)
 
@@ -38,11 +35,6 @@ export function createShares(
     if (waiting.some((share) => share.text === text)) return
     store.setState({ waiting: [...waiting, { id: services.createId(), text }] })
   }
-
-  const receiveWhenUnlocked = (text: string) => appLock.whenUnlocked(() => receive(text))
-  lifecycle.whenReady(() =>
-    lifecycle.whenStopped(services.incomingShares.onShare(receiveWhenUnlocked)),
-  )
 
   return {
     store,

@@ -21,6 +21,9 @@ jest.mock('expo-file-system', () => {
   return jest.requireActual('expo-file-system')
 })
 jest.mock('expo-file-system/legacy', () => ({ getFreeDiskStorageAsync: async () => Infinity }))
+jest.mock('expo-constants', () => ({
+  expoConfig: jest.requireActual('../../../app.config').default,
+}))
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'))
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
 jest.mock('expo-image-picker', () => ({
@@ -36,6 +39,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }))
 
 /** The real adapters, and the libraries under them. Importing these elsewhere would miss the mocks. */
 export const adapters = phoneFileServices
+export { takeSharedFiles } from '@/platform/files/takeSharedFiles'
 export const libraries = {
   ...jest.requireMock('expo-document-picker'),
   ...jest.requireMock('expo-image-picker'),

@@ -1,8 +1,6 @@
 import Banner from '@/components/common/Banner'
 import GroupCard from '@/components/common/GroupCard'
-import SettingRow from '@/components/common/SettingRow'
-import { useDialogs } from '@/components/common/useDialogs'
-import { useServerChoices } from '@/components/shell/useServerChoices'
+import ServerChoiceRow from '@/components/shell/ServerChoiceRow'
 import { useCore } from '@/context/useCore'
 import { useServer, useSignInProblem } from '@/context/useServers'
 import { defaultDestinationOn } from '@/lib/downloadStation/quickShare'
@@ -21,22 +19,18 @@ interface Props {
 /** The server and the folder that links will go to. Changing the server resets the folder. */
 export default function DestinationCard({ destination, disabled, onChange }: Props) {
   const { servers } = useCore()
-  const { showMenu } = useDialogs()
   const server = useServer(destination.serverId)
   const signInProblem = useSignInProblem(server)
-  const serverChoices = useServerChoices(destination.serverId, (serverId) =>
-    onChange(defaultDestinationOn(serverId, servers.store.getState().quickShare)),
-  )
+  const chooseServer = (serverId: string) =>
+    onChange(defaultDestinationOn(serverId, servers.store.getState().quickShare))
 
   return (
     <>
       <GroupCard>
-        <SettingRow
-          glyph="server"
-          label="Server"
-          hint={server?.name ?? 'Deleted. Choose another.'}
+        <ServerChoiceRow
+          serverId={destination.serverId}
           disabled={disabled}
-          onPress={() => showMenu({ title: 'Server', actions: serverChoices })}
+          onChoose={chooseServer}
         />
         <TaskFolderRow
           destination={destination}

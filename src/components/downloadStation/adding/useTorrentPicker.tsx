@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { useCore } from '@/context/useCore'
 import { useSheets } from '@/context/useSheets'
 import { failedLinks } from '@/lib/downloadStation/outboxRules'
-import type { TorrentUpload } from '@/stores/downloadStation/torrents'
+import type { PickedFile } from '@/types/localFiles'
 
 import TorrentSheet from './TorrentSheet'
 import type { Sending } from './useSending'
@@ -11,6 +11,8 @@ import type { Sending } from './useSending'
 interface TorrentPicker {
   /** Asks for a file, and then which of its files to download. Resolves to false if none will be. */
   pick: () => Promise<boolean>
+  /** The same for a file that is at hand. */
+  add: (file: PickedFile) => Promise<boolean>
   isUploading: boolean
 }
 
@@ -20,18 +22,18 @@ export function useTorrentPicker(sending: Sending): TorrentPicker {
   const sheets = useSheets()
   const [isUploading, setUploading] = useState(false)
 
-  async function upload(): Promise<TorrentUpload | null> {
+  function whileUploading<Result>(work: Promise<Result>): Promise<Result> {
     setUploading(true)
-    try {
-      const file = (await services.fileDialogs.pickDocuments({ multiple: false })).at(0)
-      return file ? await sending.submit((destination) => torrents.upload(destination, file)) : null
-    } finally {
-      setUploading(false)
-    }
+    return work.finally(() => setUploading(false))
   }
 
   async function pick(): Promise<boolean> {
-    const uploaded = await upload()
+    const files = await whileUploading(services.fileDialogs.pickDocuments({ multiple: false }))
+    return files.length > 0 && add(files[0])
+  }
+
+  async function add(file: PickedFile): Promise<boolean> {
+    const uploaded = await whileUploading(sending.submit((place) => torrents.upload(place, file)))
     if (!uploaded) return false
     const { draft, place } = uploaded
     if (!draft) return failedLinks(uploaded).length === 0
@@ -43,5 +45,5 @@ export function useTorrentPicker(sending: Sending): TorrentPicker {
     return wasSent ?? false
   }
 
-  return { pick, isUploading }
+  return { pick, add, isUploading }
 }

@@ -1,0 +1,28 @@
+import { useEffect } from 'react'
+import { useStore } from 'zustand'
+
+import { useCore } from '@/context/useCore'
+import { useSheets } from '@/context/useSheets'
+
+import FileShareSheet from './FileShareSheet'
+
+/** Keeps a sheet open for as long as shared files wait to be sent or dismissed. */
+export function useFileShareSheet(): void {
+  const sheets = useSheets()
+  const isWaiting = useStore(useCore().sharedFiles.store, ({ waiting }) => waiting.length > 0)
+
+  useEffect(() => {
+    if (!isWaiting) return
+    let closeSheet: () => void
+    void sheets.open((close) => {
+      closeSheet = close
+      return <OldestShare />
+    })
+    return () => closeSheet()
+  }, [isWaiting, sheets])
+}
+
+function OldestShare() {
+  const share = useStore(useCore().sharedFiles.store, ({ waiting }) => waiting.at(0))
+  return share ? <FileShareSheet key={share.id} share={share} /> : null
+}

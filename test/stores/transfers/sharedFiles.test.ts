@@ -1,0 +1,53 @@
+import { SCRATCH_FOLDER } from '@/lib/transfers/localPaths'
+
+import { answering, restart, startTransfers } from './startTransfers'
+import { eventually } from '../../support/eventually'
+
+/** Shares documents that another app lends, as on Android. One with no content cannot be read. */
+async function share(contents: Record<string, string | null>) {
+  const app = await startTransfers()
+  const { localFiles } = app.phone.files.services
+  const files = Object.entries(contents).map(([name, content]) => {
+    if (content !== null) app.phone.files.write(`other-app/${name}`, content)
+    return { uri: localFiles.realPath(`other-app/${name}`), name, size: 0, mtime: 0 }
+  })
+  app.phone.share({ files, lostCount: 0 })
+
+  const waiting = () => app.core.sharedFiles.store.getState().waiting
+  await eventually(() => expect(waiting()[0].kind).not.toBe('arriving'))
+  return { ...app, localFiles, waiting }
+}
+
+test('a file whose size the other app does not know gets that of its copy', async () => {
+  const { waiting } = await share({ 'a.txt': 'text' })
+  expect(waiting()).toMatchObject([{ kind: 'upload', files: [{ name: 'a.txt', size: 4 }] }])
+})
+
+test('a file that cannot be read is counted, and the others stay', async () => {
+  const { waiting } = await share({ 'a.txt': null, 'b.txt': 'text' })
+  expect(waiting()).toMatchObject([{ lostCount: 1, files: [{ name: 'b.txt' }] }])
+})
+
+test('each torrent becomes a share of its own', async () => {
+  const { waiting } = await share({ 'a.torrent': 'd1:', 'b.txt': 'text', 'c.TORRENT': 'd1:' })
+  expect(waiting().map(({ kind }) => kind)).toEqual(['upload', 'torrent', 'torrent'])
+})
+
+test('a share that is dismissed leaves no copy behind', async () => {
+  const { core, localFiles, waiting } = await share({ 'a.txt': 'text' })
+  core.sharedFiles.dismiss(waiting()[0].id)
+  expect(localFiles.namesIn(SCRATCH_FOLDER)).toEqual([])
+})
+
+test('a file for a server that is away arrives after a restart, though the loan has ended', async () => {
+  const app = await share({ 'a.txt': 'text' })
+  app.phone.setOnline(false)
+  await app.transfers.upload(app.docs, app.core.sharedFiles.take(app.waiting()[0].id), answering())
+  app.localFiles.remove('other-app')
+
+  const restarted = await restart(app)
+  restarted.phone.setOnline(true)
+  await restarted.settled()
+
+  expect(restarted.onNas()).toEqual({ 'a.txt': 'text' })
+})
