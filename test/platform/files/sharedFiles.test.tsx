@@ -39,7 +39,7 @@ describe('a file on Android', () => {
   })
 
   test("does not leave the library's copy in the cache", async () => {
-    localFiles.writeText('cache/a.jpg', 'photo')
+    placeFile('file:///app/cache/a.jpg', 'photo')
     await takeSharedFiles([{ ...PHOTO, filePath: '/app/cache/a.jpg' }])
 
     expect(localFiles.exists('cache/a.jpg')).toBe(false)
