@@ -12,7 +12,7 @@ import type { OutboxEntry, SendOutcome } from '@/types/outbox'
 
 import { createDelivery } from './delivery'
 import { createLinksUnderWay } from './linksUnderWay'
-import { startOutboxRetries } from './outboxRetries'
+import { mayWait, startOutboxRetries } from './outboxRetries'
 import { createOutboxEntries, type OutboxState } from './outboxStore'
 import type { TaskLists } from './taskLists'
 
@@ -86,7 +86,9 @@ export function createOutbox(deps: CoreDeps, lists: TaskLists): Outbox {
       const { added, removed } = await outbox.update((entries) =>
         withQueued(entries, requests, replacedId),
       )
-      const outcome = await deliver(serverId, added, isTransient)
+      // The outbox goes on trying a link that was waiting, so it must not read as failed meanwhile.
+      const wasWaiting = removed.some(({ state }) => state === 'queued' || state === 'sent')
+      const outcome = await deliver(serverId, added, wasWaiting ? mayWait : isTransient)
       await undoQueueing(failedLinks(outcome), ids, removed).catch(toasts.showError)
       return outcome
     } finally {

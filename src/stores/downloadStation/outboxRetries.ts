@@ -120,7 +120,7 @@ function asStopped(entry: OutboxEntry): OutboxEntry {
  * A queued link fails only when the NAS refuses it. A NAS that is starting up answers before its
  * Download Station does, and trouble on this device says nothing about the link.
  */
-function mayWait(error: unknown): boolean {
+export function mayWait(error: unknown): boolean {
   if (DEVICE_ERRORS.includes(errorCodeOf(error))) return true
   return isTransient(error) || hasKind(error, 'unavailable')
 }

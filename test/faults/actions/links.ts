@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 
-import { isEqual } from 'es-toolkit'
+import { isEqual, remove } from 'es-toolkit'
 
 import type { SendOutcome } from '@/types/outbox'
 
@@ -51,9 +51,15 @@ export const resendLink: Action = async (context) => {
   const { entries, sendingIds } = outbox.store.getState()
   const entry = entries.find(({ id }) => !sendingIds.includes(id))
   if (!entry) return
-  const { id, serverId, folder } = entry
+  const { id, serverId, folder, link } = entry
+  const { name, nas } = context.env.servers.find((server) => server.id === serverId)!
+  // An earlier "Failed" is judged now, since this tap may rightly make the task.
+  if (!nas.downloadStation.tasks().some(({ uri }) => uri === link)) {
+    const location = locationOfTask(name, link)
+    remove(context.log.reports, ({ isDone, changes }) => !isDone && changes[0][0] === location)
+  }
   const outcome = await outbox.resend(id, { serverId, path: folder })
-  recordLinkResults(context, context.core.servers.find(serverId)!.name, folder, outcome)
+  recordLinkResults(context, name, folder, outcome)
 }
 
 /**
