@@ -13,7 +13,8 @@ const hasVlc = Platform.OS === 'ios' && requireOptionalNativeModule('ExpoLibVlcP
 export const phonePlayerSupport: PlayerSupport = {
   unplayableFormats: UNPLAYABLE_FORMATS[Platform.OS === 'ios' ? 'ios' : 'android'],
   VlcView: hasVlc ? lazy(() => import('./PhoneVlcView')) : null,
-  hasPictureInPicture: isPictureInPictureSupported,
+  // Naming the function without the arrow would load expo-video at launch.
+  hasPictureInPicture: () => isPictureInPictureSupported(),
   videoSource: ({ url, headers }) => ({ uri: url, headers }),
   localUri: uriOf,
 }

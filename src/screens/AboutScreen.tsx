@@ -5,13 +5,11 @@ import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
 import CardPage from '@/components/common/CardPage'
-import Glyph from '@/components/common/Glyph'
-import GroupCard from '@/components/common/GroupCard'
-import LabelWithHint from '@/components/common/LabelWithHint'
 import Screen from '@/components/common/Screen'
 import TopBar from '@/components/common/TopBar'
 import DiagnosticsCard from '@/components/settings/DiagnosticsCard'
 import LicenceList from '@/components/settings/LicenceList'
+import PrivacyCard from '@/components/settings/PrivacyCard'
 import type { RootRoutes } from '@/types/navigation'
 
 type Props = NativeStackScreenProps<RootRoutes, 'About'>
@@ -28,14 +26,7 @@ export default function AboutScreen({ navigation }: Props) {
             Version {Constants.expoConfig?.version}
           </AppText>
         </View>
-        <GroupCard style={styles.privacy}>
-          <Glyph name="shield" tone="ok" />
-          <LabelWithHint
-            variant="action"
-            label="Farbay collects no data"
-            hint="It has no account, no analytics and no server of its own. It talks only to your NAS, to QuickConnect if you use it, and to your own cloud account. Passwords stay in this device’s keychain."
-          />
-        </GroupCard>
+        <PrivacyCard />
         <AppText variant="hint" tone="inkSoft">
           Farbay is not affiliated with Synology. Synology, DSM and QuickConnect are trademarks of
           Synology Inc.
@@ -50,5 +41,4 @@ export default function AboutScreen({ navigation }: Props) {
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: 2 },
   icon: { width: 80, height: 80, marginVertical: 8, borderRadius: 18 },
-  privacy: { flexDirection: 'row' },
 })

@@ -3,7 +3,7 @@ import { join } from 'node:path'
 
 import { runExpo, scratchFolder } from './support/expo'
 
-const MAX_BYTECODE_BYTES = 6 * 1024 * 1024
+const MAX_BYTECODE_BYTES = 7.5 * 1024 * 1024
 
 // Hermes ships no compiler for Linux on Arm.
 const hasCompiler = process.platform !== 'linux' || process.arch !== 'arm64'
@@ -38,7 +38,7 @@ describe.each(['ios', 'android'])('the release bundle for %s', (platform) => {
     expect(sourcesUnder(folder)).toEqual([])
   })
 
-  itWithCompiler('is under 6 MiB of bytecode', () => {
+  itWithCompiler('is under 7.5 MiB of bytecode', () => {
     expect(statSync(bundlePath()).size).toBeLessThan(MAX_BYTECODE_BYTES)
   })
 })

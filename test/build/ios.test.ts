@@ -24,6 +24,8 @@ describe('Info.plist', () => {
     ['takes the version from package.json', 'CFBundleShortVersionString', version],
     ['follows dark mode', 'UIUserInterfaceStyle', 'Automatic'],
     ['allows plain HTTP to any name', 'NSAppTransportSecurity', { NSAllowsArbitraryLoads: true }],
+    ['declares only exempt encryption', 'ITSAppUsesNonExemptEncryption', false],
+    ['names no iCloud Drive folder', 'NSUbiquitousContainers', undefined],
     ['shares the downloads', 'UIFileSharingEnabled', true],
     ['lets the Files app open the downloads', 'LSSupportsOpeningDocumentsInPlace', true],
     [
@@ -64,10 +66,12 @@ describe('the app', () => {
     expect(appBuildSettings()).toContain('TARGETED_DEVICE_FAMILY = "1,2";')
   })
 
-  test("may use iCloud's key-value store", () => {
-    expect(readPlist('Farbay/Farbay.entitlements')).toHaveProperty([
-      'com.apple.developer.ubiquity-kvstore-identifier',
-    ])
+  test("is entitled only to its app group and iCloud's key-value store", () => {
+    expect(readPlist('Farbay/Farbay.entitlements')).toEqual({
+      'com.apple.developer.ubiquity-kvstore-identifier':
+        '$(TeamIdentifierPrefix)$(CFBundleIdentifier)',
+      'com.apple.security.application-groups': expect.any(Array),
+    })
   })
 
   test('links VLC', async () => {
@@ -116,5 +120,20 @@ describe('the share extension', () => {
   test.each(['Farbay', 'ShareExtension'])('hands over through a group that %s is in', (target) => {
     const entitlements = readPlist(`${target}/${target}.entitlements`)
     expect(entitlements['com.apple.security.application-groups']).toEqual(['group.app.farbay'])
+  })
+})
+
+describe.each(['Farbay', 'ShareExtension'])('the privacy manifest of %s', (target) => {
+  const manifest = () => readPlist(`${target}/PrivacyInfo.xcprivacy`)
+
+  test("gives the reason for using the app group's defaults", () => {
+    expect(manifest().NSPrivacyAccessedAPITypes).toContainEqual({
+      NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+      NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+    })
+  })
+
+  test('declares no tracking and no collected data', () => {
+    expect(manifest()).toMatchObject({ NSPrivacyTracking: false, NSPrivacyCollectedDataTypes: [] })
   })
 })

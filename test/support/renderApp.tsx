@@ -3,6 +3,8 @@ import { render, screen } from '@testing-library/react-native'
 import App from '@/App'
 import { shownNameOf } from '@/lib/files/describeEntry'
 import { pathWithAncestors } from '@/lib/files/paths'
+// The app loads the tabs while it connects, and compiling them then could outlast its timeout.
+import '@/navigation/MainTabs'
 
 import { afterTest } from './cleanup'
 import { tap } from './gestures'
