@@ -23,6 +23,7 @@ export default function PanelButton({ label, isOn, onPress }: Props) {
 const styles = StyleSheet.create({
   button: {
     flexShrink: 1,
+    minWidth: 48,
     minHeight: 36,
     justifyContent: 'center',
     paddingHorizontal: 8,

@@ -11,6 +11,7 @@ import ServerChoiceRow from '@/components/shell/ServerChoiceRow'
 import { useUpload } from '@/components/transfers/useUpload'
 import { useCore } from '@/context/useCore'
 import { useNeedsPassword, useServer } from '@/context/useServers'
+import { defaultDestinationOn } from '@/lib/downloadStation/quickShare'
 import { ROOT } from '@/lib/files/paths'
 import { describeCount } from '@/lib/format'
 import type { FileShare } from '@/stores/transfers/sharedFiles'
@@ -26,17 +27,18 @@ interface Props {
 }
 
 export default function UploadForm({ title, share, initialServerId, onDismiss }: Props) {
-  const { sharedFiles, recentFolders, toasts } = useCore()
+  const { sharedFiles, recentFolders, servers, toasts } = useCore()
   const pickFolder = useDestinationPicker()
-  const [folder, setFolder] = useState(() => lastFolderOn(initialServerId))
+  const [folder, setFolder] = useState(() => suggestedFolderOn(initialServerId))
   const upload = useUpload(folder)
   const server = useServer(folder.serverId)
   const needsPassword = useNeedsPassword(server)
   const isChosen = folder.path !== ROOT
 
-  function lastFolderOn(serverId: string): ServerPath {
+  function suggestedFolderOn(serverId: string): ServerPath {
     const { files } = recentFolders.store.getState()
-    return files.find((recent) => recent.serverId === serverId) ?? { serverId, path: ROOT }
+    const lastUsed = files.find((recent) => recent.serverId === serverId)
+    return lastUsed ?? defaultDestinationOn(serverId, servers.store.getState().quickShare)
   }
 
   async function browse(): Promise<void> {
@@ -65,7 +67,7 @@ export default function UploadForm({ title, share, initialServerId, onDismiss }:
         <ServerChoiceRow
           serverId={folder.serverId}
 
-          onChoose={(serverId) => setFolder(lastFolderOn(serverId))}
+          onChoose={(serverId) => setFolder(suggestedFolderOn(serverId))}
         />
         <SettingRow
           glyph="folder"

@@ -19,7 +19,7 @@ export interface SharedFiles {
   /** Oldest first. A new share waits its turn, so it never changes what a tap is about to send. */
   store: StoreApi<{ waiting: FileShare[] }>
   receive: (incoming: IncomingFiles) => void
-  /** Treats a torrent as any other file. */
+  /** Offers a torrent for upload, like an ordinary file. */
   uploadInstead: (id: string) => void
   /** Ends the share, and leaves its files to the caller. A share that is gone gives none. */
   take: (id: string) => PickedFile[]
