@@ -145,7 +145,7 @@ export function toStoredChange(change: JobChange): JobChange {
   const work = { steps: change.next ?? [], results: change.results }
   if (countPathCharacters(work) <= MAX_STORED_PATH_CHARACTERS) return change
   const { steps, results } = withoutLongLists(work)
-  return { ...change, next: steps, results }
+  return { ...change, next: steps, results, moves: [] }
 }
 
 /** The paths themselves or, if they are many, the nearest folders around them that are few. */
