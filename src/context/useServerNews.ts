@@ -7,6 +7,7 @@ import type { Server } from '@/types/server'
 import type { Finding, LastKnownStatus } from '@/types/status'
 
 import { useCore } from './useCore'
+import { useLocale } from './useLocale'
 import { useServers } from './useServers'
 
 /** One line on a server. */
@@ -20,6 +21,7 @@ export interface ServerNews extends Finding {
 /** What is known of every server. It asks none of them. */
 export function useServerNews(): ServerNews[] {
   const { services, connections, statuses } = useCore()
+  const locale = useLocale()
   const known = useStore(statuses.lastKnown)
   const openChecks = useStore(statuses.openChecks)
   const problems = useStore(connections.problems)
@@ -29,7 +31,7 @@ export function useServerNews(): ServerNews[] {
     const check = openChecks[server.id]
     const error = problems[server.id] ?? check?.error
     const headline = lastKnown
-      ? headlineOf(lastKnown, services.clock.now())
+      ? headlineOf(lastKnown, services.clock.now(), locale)
       : ({ severity: 'unknown', text: check ? 'Checking…' : 'Not checked yet' } as const)
     const line = error ? afterFailure(headline, judgeFailure(error)) : headline
     return { ...line, server, lastKnown, hasFailed: !!error }

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format'
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
 
 const SIZE_UNITS = ['B', 'KiB', 'MiB', 'GiB', 'TiB', 'PiB']
@@ -41,10 +40,6 @@ export function describeTimeLeft(bytesLeft: number, bytesPerSecond: number): str
   const seconds = Math.ceil(bytesLeft / bytesPerSecond)
   if (seconds > 365 * 24 * 3600) return 'over a year left'
   return `${formatDistanceStrict(0, seconds * 1000)} left`
-}
-
-export function describeDate(time: number): string {
-  return format(time, 'd MMM yyyy, HH:mm')
 }
 
 /** 'just now', '5 minutes ago'. */

@@ -20,7 +20,7 @@ async function startAndCheck(account?) {
 }
 
 const headlineIn = (core, serverId, now = Date.now()) =>
-  headlineOf(core.statuses.lastKnown.getState()[serverId], now)
+  headlineOf(core.statuses.lastKnown.getState()[serverId], now, core.services.locale())
 
 async function readHeadline(account?) {
   const { core, serverId } = await startAndCheck(account)

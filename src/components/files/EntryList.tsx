@@ -7,6 +7,7 @@ import type { Action } from '@/components/common/ActionSheet'
 import LoadingState from '@/components/common/LoadingState'
 import { useDialogs } from '@/components/common/useDialogs'
 import { useCore } from '@/context/useCore'
+import { useLocale } from '@/context/useLocale'
 import { usePrefs } from '@/context/usePrefs'
 import { describeEntry, shownNameOf } from '@/lib/files/describeEntry'
 import type { Selection } from '@/stores/files/selectionStore'
@@ -41,8 +42,9 @@ const TILE_WIDTH = 185
 const SCREENS_AHEAD = 3
 
 export default function EntryList(props: Props) {
-  const { serverId, entries, selection, markedPath, describe = describeEntry } = props
+  const { serverId, entries, selection, markedPath, describe } = props
   const { firstActionFor, header, isLoadingMore, refreshControl, onEndReached, onOpen } = props
+  const locale = useLocale()
   const { showMenu } = useDialogs()
   const actionsFor = useEntryActions(serverId)
   const checkboxReveal = useCheckboxReveal(selection)
@@ -69,7 +71,7 @@ export default function EntryList(props: Props) {
         <Item
           serverId={serverId}
           entry={item}
-          detail={describe(item)}
+          detail={describe?.(item) ?? describeEntry(item, locale)}
           isMarked={item.path === markedPath}
           selection={selection}
           checkboxReveal={checkboxReveal}

@@ -9,6 +9,7 @@ import { useAndroidBack } from '@/components/common/useAndroidBack'
 import { useDialogs } from '@/components/common/useDialogs'
 import FileRow from '@/components/files/FileRow'
 import { useCheckboxReveal } from '@/components/files/selection/useSelection'
+import { useLocale } from '@/context/useLocale'
 import { describeEntry } from '@/lib/files/describeEntry'
 import { createSelection } from '@/stores/files/selectionStore'
 import { PHONE_SOURCE_ID } from '@/stores/phone/phoneSource'
@@ -25,6 +26,7 @@ interface Props {
 
 /** The rows of a downloaded folder, with the bar for those that are selected. */
 export default function PhoneEntryList({ entries, refreshControl }: Props) {
+  const locale = useLocale()
   const { showMenu } = useDialogs()
   const [selection] = useState(createSelection)
   const selected = useStore(selection.store, (state) => state.entries)
@@ -42,7 +44,7 @@ export default function PhoneEntryList({ entries, refreshControl }: Props) {
           <FileRow
             serverId={PHONE_SOURCE_ID}
             entry={item}
-            detail={item.isDir ? 'Folder' : describeEntry(item)}
+            detail={item.isDir ? 'Folder' : describeEntry(item, locale)}
             picture={<PhonePicture entry={item} />}
             selection={selection}
             checkboxReveal={checkboxReveal}

@@ -5,6 +5,7 @@ import Banner from '@/components/common/Banner'
 import BottomSheet from '@/components/common/BottomSheet'
 import Button from '@/components/common/Button'
 import { useCore } from '@/context/useCore'
+import { useLocale } from '@/context/useLocale'
 import { describeError } from '@/lib/errors'
 import { describeEntry } from '@/lib/files/describeEntry'
 import { useLocalCopy } from '@/queries/usePreviews'
@@ -26,6 +27,7 @@ interface Props {
 
 /** Fetches a file that the system's viewer or another app is going to show. */
 export default function FetchSheet({ source, entry, onFetched, onClose, footer }: Props) {
+  const locale = useLocale()
   const { appLock } = useCore()
   const { data: copy, error, isPending } = useLocalCopy(source, entry)
 
@@ -37,7 +39,7 @@ export default function FetchSheet({ source, entry, onFetched, onClose, footer }
 
   return (
     <BottomSheet title={entry.name} onDismiss={onClose} footer={footer}>
-      <AppText tone="inkSoft">{describeEntry(entry)}</AppText>
+      <AppText tone="inkSoft">{describeEntry(entry, locale)}</AppText>
       {isPending && <FetchProgress source={source} entry={entry} onCancel={onClose} />}
       {error && (
         <Banner tone="error" glyph="alert" message={describeError(error)}>

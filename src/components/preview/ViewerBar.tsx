@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
 import GlyphButton from '@/components/common/GlyphButton'
+import { useLocale } from '@/context/useLocale'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import { describeEntry } from '@/lib/files/describeEntry'
 import type { FileEntry } from '@/types/files'
@@ -15,6 +16,7 @@ interface Props {
 
 /** The top of every viewer: Close, and the file's name. */
 export default function ViewerBar({ entry, children }: Props) {
+  const locale = useLocale()
   const navigation = useRootNavigation()
   return (
     <View style={styles.bar}>
@@ -24,7 +26,7 @@ export default function ViewerBar({ entry, children }: Props) {
           {entry.name}
         </AppText>
         <AppText variant="detail" tone="inkSoft" numberOfLines={1}>
-          {describeEntry(entry)}
+          {describeEntry(entry, locale)}
         </AppText>
       </View>
       {children}

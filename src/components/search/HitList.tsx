@@ -1,6 +1,7 @@
 import { useMemo } from 'react'
 
 import EntryList from '@/components/files/EntryList'
+import { useLocale } from '@/context/useLocale'
 import { describeHit } from '@/lib/search/describeSearch'
 import type { Hit } from '@/stores/search/mergeResults'
 import type { Search } from '@/stores/search/openSearch'
@@ -15,6 +16,7 @@ interface Props {
 
 /** One server's hits: the file list, with each row saying where it lies and offering to go there. */
 export default function HitList({ search, hits, isLoadingMore }: Props) {
+  const locale = useLocale()
   const { serverId } = search.folder
   const { open, showActionFor } = useHitActions(serverId)
   const entries = useMemo(() => hits.map(({ entry }) => entry), [hits])
@@ -23,7 +25,7 @@ export default function HitList({ search, hits, isLoadingMore }: Props) {
       serverId={serverId}
       entries={entries}
       selection={search.selection}
-      describe={describeHit}
+      describe={(entry) => describeHit(entry, locale)}
       firstActionFor={showActionFor}
       isLoadingMore={isLoadingMore}
       onEndReached={search.loadMore}

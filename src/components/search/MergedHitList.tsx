@@ -7,6 +7,7 @@ import { useDialogs } from '@/components/common/useDialogs'
 import { useEntryActions } from '@/components/files/actions/useEntryActions'
 import FileRow from '@/components/files/FileRow'
 import { useCheckboxReveal } from '@/components/files/selection/useSelection'
+import { useLocale } from '@/context/useLocale'
 import { useServer } from '@/context/useServers'
 import { describeHit } from '@/lib/search/describeSearch'
 import type { Hit } from '@/stores/search/mergeResults'
@@ -49,13 +50,14 @@ interface HitRowProps {
 }
 
 function HitRow({ hit: { entry, search }, isDisabled }: HitRowProps) {
+  const locale = useLocale()
   const { selection } = search
   const { serverId } = search.folder
   const { showMenu } = useDialogs()
   const actionsFor = useEntryActions(serverId)
   const { open, showActionFor } = useHitActions(serverId)
   const checkboxReveal = useCheckboxReveal(selection)
-  const detail = describeHit(entry, useServer(serverId)?.name)
+  const detail = describeHit(entry, locale, useServer(serverId)?.name)
 
   function openMenu(): void {
     const actions = [showActionFor(entry), ...actionsFor([entry], selection.clear)]

@@ -5,7 +5,9 @@ import Banner from '@/components/common/Banner'
 import BottomSheet from '@/components/common/BottomSheet'
 import Button from '@/components/common/Button'
 import GroupCard from '@/components/common/GroupCard'
-import { describeDate, joinDetails } from '@/lib/format'
+import { useLocale } from '@/context/useLocale'
+import { describeDate } from '@/lib/dates'
+import { joinDetails } from '@/lib/format'
 import { describeFingerprint } from '@/lib/servers/describeServer'
 import type { CertificateQuestion } from '@/stores/servers/connectionTest'
 
@@ -15,6 +17,7 @@ interface Props {
 }
 
 export default function CertificateSheet({ certificate, onClose }: Props) {
+  const locale = useLocale()
   const { address, subject, notAfter, sha256, replaces } = certificate
   const title = replaces ? 'The certificate has changed' : 'Trust this certificate?'
   const buttons = (
@@ -45,7 +48,7 @@ export default function CertificateSheet({ certificate, onClose }: Props) {
         <AppText variant="hint" tone="inkSoft">
           {joinDetails(
             subject && `Issued to ${subject}`,
-            notAfter !== null && `Expires ${describeDate(notAfter)}`,
+            notAfter !== null && `Expires ${describeDate(notAfter, locale)}`,
           )}
         </AppText>
       </GroupCard>

@@ -7,6 +7,7 @@ import GroupCard from '@/components/common/GroupCard'
 import SettingSwitch from '@/components/common/SettingSwitch'
 import StatusDot from '@/components/common/StatusDot'
 import { useCore } from '@/context/useCore'
+import { useLocale } from '@/context/useLocale'
 import { usePrefs } from '@/context/usePrefs'
 import {
   CLOUD_LABELS,
@@ -17,6 +18,7 @@ import {
 const TONES = { checking: 'accent', checked: 'ok', paused: 'caution', failed: 'error' } as const
 
 export default function CloudSyncCard() {
+  const locale = useLocale()
   const { cloudSync, services } = useCore()
   const { kind } = services.syncStore
   const isOn = usePrefs((prefs) => prefs.cloudSyncEnabled)
@@ -33,7 +35,7 @@ export default function CloudSyncCard() {
       <View style={styles.status}>
         <StatusDot tone={isOn ? TONES[status.phase] : 'inkSoft'} />
         <AppText variant="note" tone="inkSoft" style={styles.statusText}>
-          {isOn ? describeCloudStatus(status, kind) : CLOUD_LABELS[kind].off}
+          {isOn ? describeCloudStatus(status, kind, locale) : CLOUD_LABELS[kind].off}
         </AppText>
       </View>
       {isOn &&

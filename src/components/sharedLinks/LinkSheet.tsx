@@ -7,6 +7,7 @@ import BottomSheet from '@/components/common/BottomSheet'
 import Button from '@/components/common/Button'
 import { useAnnouncement } from '@/components/common/useAnnouncement'
 import FactList from '@/components/files/details/FactList'
+import { useLocale } from '@/context/useLocale'
 import { quoteName } from '@/lib/files/describeEntry'
 import { describeAudience, describeExpiry, LINK_PROBLEMS } from '@/lib/sharedLinks/describeLink'
 import type { SharedLink } from '@/types/sharedLinks'
@@ -21,6 +22,7 @@ interface Props {
 }
 
 export default function LinkSheet({ link, wasCopied = false, onClose }: Props) {
+  const locale = useLocale()
   const { copy, share } = useLinkSharing()
   // The button says so itself, since a toast would cover the link's terms.
   const [isCopied, setCopied] = useState(wasCopied)
@@ -32,7 +34,7 @@ export default function LinkSheet({ link, wasCopied = false, onClose }: Props) {
     { label: 'Item', value: link.path },
     {
       label: 'Expires',
-      value: link.expiry ? `${describeExpiry(link.expiry)}, server time` : 'Never',
+      value: link.expiry ? `${describeExpiry(link.expiry, locale)}, server time` : 'Never',
     },
     { label: 'Password', value: link.hasPassword ? 'Set' : 'None' },
   ]

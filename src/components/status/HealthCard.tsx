@@ -8,6 +8,7 @@ import LabelWithHint from '@/components/common/LabelWithHint'
 import ProgressTrack from '@/components/common/ProgressTrack'
 import SettingRow from '@/components/common/SettingRow'
 import { useSpaceAction } from '@/components/space/useSpaceAction'
+import { useLocale } from '@/context/useLocale'
 import { describeError } from '@/lib/errors'
 import { ROOT } from '@/lib/files/paths'
 import { describeCount, describeSize, describeUnreadable, joinDetails } from '@/lib/format'
@@ -28,6 +29,7 @@ interface Props {
 }
 
 export default function HealthCard({ serverId, readings }: Props) {
+  const locale = useLocale()
   const load = readings.load.data
   const info = readings.info.data
   const storage = readings.storage.data
@@ -64,7 +66,7 @@ export default function HealthCard({ serverId, readings }: Props) {
       {error && <AppText tone="caution">Some readings are missing. {describeError(error)}</AppText>}
       {storage && (
         <AppText variant="detail" tone="inkFaint">
-          Storage checked {describeCheckTime(readings.storage.checkedAt)}
+          Storage checked {describeCheckTime(readings.storage.checkedAt, locale)}
         </AppText>
       )}
     </GroupCard>

@@ -6,6 +6,7 @@ import GlyphButton from '@/components/common/GlyphButton'
 import StatusDot from '@/components/common/StatusDot'
 import Touchable from '@/components/common/Touchable'
 import { useCore } from '@/context/useCore'
+import { useLocale } from '@/context/useLocale'
 import type { ServerNews } from '@/context/useServerNews'
 import { describeCheckTime } from '@/lib/status/describeStatus'
 import { toneOf } from '@/lib/status/severity'
@@ -17,6 +18,7 @@ interface Props {
 }
 
 export default function OtherServerRow({ news, offersCheck }: Props) {
+  const locale = useLocale()
   const { statuses, activateServer } = useCore()
   const { server, severity, text, lastKnown } = news
   return (
@@ -34,7 +36,7 @@ export default function OtherServerRow({ news, offersCheck }: Props) {
           </AppText>
           {lastKnown && (
             <AppText variant="detail" tone="inkFaint">
-              Checked {describeCheckTime(lastKnown.checkedAt)}
+              Checked {describeCheckTime(lastKnown.checkedAt, locale)}
             </AppText>
           )}
         </View>

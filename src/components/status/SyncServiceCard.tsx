@@ -5,6 +5,7 @@ import Badge from '@/components/common/Badge'
 import GroupCard from '@/components/common/GroupCard'
 import LabelWithHint from '@/components/common/LabelWithHint'
 import StatusDot from '@/components/common/StatusDot'
+import { useLocale } from '@/context/useLocale'
 import { isConnectionError } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
 import {
@@ -36,6 +37,7 @@ interface Props {
 }
 
 export default function SyncServiceCard({ service, reading }: Props) {
+  const locale = useLocale()
   const { data: status, error, checkedAt } = reading
   const isChecking = checkedAt === 0
   const badge = badgeFor(reading)
@@ -49,7 +51,7 @@ export default function SyncServiceCard({ service, reading }: Props) {
           <LabelWithHint
             variant="action"
             label={SERVICE_NAMES[service]}
-            hint={isChecking ? 'Checking…' : `Checked ${describeCheckTime(checkedAt)}`}
+            hint={isChecking ? 'Checking…' : `Checked ${describeCheckTime(checkedAt, locale)}`}
           />
         </View>
         {isChecking ? <ActivityIndicator /> : <Badge label={badge.text} tone={tone} />}
@@ -94,6 +96,7 @@ interface BackupRowProps {
 }
 
 function BackupRow({ task, checkedAt }: BackupRowProps) {
+  const locale = useLocale()
   const { severity, text } = judgeBackup(task, checkedAt)
   return (
     <View style={styles.backup}>
@@ -104,7 +107,7 @@ function BackupRow({ task, checkedAt }: BackupRowProps) {
         tone={toneOf(severity)}
       />
       <AppText variant="hint" tone="inkSoft" style={styles.runs}>
-        {describeRuns(task, checkedAt)}
+        {describeRuns(task, checkedAt, locale)}
       </AppText>
     </View>
   )

@@ -5,13 +5,14 @@ import { describeCount } from '@/lib/format'
 import { MAX_SERVERS } from '@/lib/servers/serverRecord'
 import { describeCheckTime } from '@/lib/status/describeStatus'
 import type { CloudStatus, SyncStore } from '@/types/cloud'
+import type { Locale } from '@/types/device'
 
 import { MAX_RECORDS } from './syncedRecords'
 
 export const CLOUD_LABELS = {
   iCloud: {
     title: 'iCloud',
-    switchLabel: 'Cloud sync',
+    switchLabel: 'Sync with iCloud',
     hint: 'Keeps your servers and quick share the same on your Apple devices. Passwords never go to iCloud.',
     on: 'On',
     off: 'Off. What is already in iCloud stays there.',
@@ -28,7 +29,11 @@ export const CLOUD_LABELS = {
 } satisfies Record<SyncStore['kind'], object>
 
 /** It never says "synced", since neither system tells an app when its data has left the device. */
-export function describeCloudStatus(status: CloudStatus, kind: SyncStore['kind']): string {
+export function describeCloudStatus(
+  status: CloudStatus,
+  kind: SyncStore['kind'],
+  locale: Locale,
+): string {
   switch (status.phase) {
     case 'checking':
       return 'Checking…'
@@ -39,7 +44,7 @@ export function describeCloudStatus(status: CloudStatus, kind: SyncStore['kind']
         ? status.error.message
         : CLOUD_LABELS[kind].failed
     case 'checked':
-      return `${CLOUD_LABELS[kind].on}, checked ${describeCheckTime(status.checkedAt)}`
+      return `${CLOUD_LABELS[kind].on}, checked ${describeCheckTime(status.checkedAt, locale)}`
   }
 }
 

@@ -1,4 +1,6 @@
-import { describeCount, describeDate, describeSize, joinDetails } from '@/lib/format'
+import { describeDate } from '@/lib/dates'
+import { describeCount, describeSize, joinDetails } from '@/lib/format'
+import type { Locale } from '@/types/device'
 import type { FileEntry } from '@/types/files'
 
 import { nameOf } from './paths'
@@ -7,12 +9,13 @@ import { isShareRecycleBin } from './recycleBin'
 /** The line under an entry's name: its size, or a shared folder's free space, and its date. */
 export function describeEntry(
   entry: Pick<FileEntry, 'isDir' | 'size' | 'mtime' | 'volume'>,
+  locale: Locale,
 ): string {
   const { isDir, size, mtime, volume } = entry
   return joinDetails(
     !isDir && describeSize(size),
     volume && `${describeSize(volume.freeBytes)} free`,
-    mtime !== 0 && describeDate(mtime),
+    mtime !== 0 && describeDate(mtime, locale),
   )
 }
 

@@ -1,7 +1,9 @@
 import { isValid } from 'date-fns/isValid'
 import { parseISO } from 'date-fns/parseISO'
 
-import { describeDate, joinDetails } from '@/lib/format'
+import { describeDate } from '@/lib/dates'
+import { joinDetails } from '@/lib/format'
+import type { Locale } from '@/types/device'
 import type { SharedLink } from '@/types/sharedLinks'
 
 export const LINK_PROBLEMS: Record<SharedLink['status'], string | null> = {
@@ -12,15 +14,15 @@ export const LINK_PROBLEMS: Record<SharedLink['status'], string | null> = {
 }
 
 /** The NAS does not name its time zone, so the time is reworded and never converted. */
-export function describeExpiry(expiry: string): string {
+export function describeExpiry(expiry: string, locale: Locale): string {
   const time = parseISO(expiry)
   const hasTimeOfDay = isValid(time) && expiry.includes(':')
-  return hasTimeOfDay ? describeDate(time.getTime()) : expiry
+  return hasTimeOfDay ? describeDate(time.getTime(), locale) : expiry
 }
 
-export function describeTerms({ expiry, hasPassword }: SharedLink): string {
+export function describeTerms({ expiry, hasPassword }: SharedLink, locale: Locale): string {
   return joinDetails(
-    expiry ? `Until ${describeExpiry(expiry)}` : 'Never expires',
+    expiry ? `Until ${describeExpiry(expiry, locale)}` : 'Never expires',
     hasPassword ? 'Password set' : 'No password',
   )
 }

@@ -1,15 +1,16 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
-import { format } from 'date-fns/format'
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
 import { isToday } from 'date-fns/isToday'
 
-import { describeDate, joinDetails } from '@/lib/format'
+import { describeDate, describeDayOfYear, describeTime } from '@/lib/dates'
+import { joinDetails } from '@/lib/format'
+import type { Locale } from '@/types/device'
 import type { BackupTask, ServiceState, SyncService, SystemInfo } from '@/types/status'
 
 export const SERVICE_NAMES: Record<SyncService, string> = {
   drive: 'Synology Drive',
   cloudStation: 'Cloud Station',
-  cloudSync: 'Cloud Sync',
+  cloudSync: 'Synology Cloud Sync',
   hyperBackup: 'Hyper Backup',
 }
 
@@ -22,22 +23,27 @@ export const STATE_NAMES: Record<ServiceState, string> = {
 }
 
 /** 'at 14:05' today, and with its date on any other day. */
-export function describeCheckTime(time: number): string {
-  return isToday(time) ? `at ${format(time, 'HH:mm')}` : `on ${describeDate(time)}`
+export function describeCheckTime(time: number, locale: Locale): string {
+  return isToday(time) ? `at ${describeTime(time, locale)}` : `on ${describeDate(time, locale)}`
 }
 
 /** '03:10' today, 'yesterday 03:10', 'tomorrow 03:10' or '5 Jan 03:10'. */
-export function describeRunTime(time: number, now: number): string {
+export function describeRunTime(time: number, now: number, locale: Locale): string {
   const days = differenceInCalendarDays(time, now)
-  if (days === 0) return format(time, 'HH:mm')
-  if (days === -1) return format(time, "'yesterday' HH:mm")
-  return format(time, days === 1 ? "'tomorrow' HH:mm" : 'd MMM HH:mm')
+  const clock = describeTime(time, locale)
+  if (days === 0) return clock
+  if (days === -1) return `yesterday ${clock}`
+  return `${days === 1 ? 'tomorrow' : describeDayOfYear(time, locale)} ${clock}`
 }
 
-export function describeRuns({ lastRunAt, nextRunAt }: BackupTask, now: number): string {
+export function describeRuns(
+  { lastRunAt, nextRunAt }: BackupTask,
+  now: number,
+  locale: Locale,
+): string {
   return joinDetails(
-    lastRunAt !== null && `Last run ${describeRunTime(lastRunAt, now)}`,
-    nextRunAt === null ? 'Not scheduled' : `Next ${describeRunTime(nextRunAt, now)}`,
+    lastRunAt !== null && `Last run ${describeRunTime(lastRunAt, now, locale)}`,
+    nextRunAt === null ? 'Not scheduled' : `Next ${describeRunTime(nextRunAt, now, locale)}`,
   )
 }
 

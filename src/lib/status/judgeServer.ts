@@ -1,6 +1,7 @@
 import { hasKind } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
 import { describeNumber, joinDetails } from '@/lib/format'
+import type { Locale } from '@/types/device'
 import type { Finding, LastKnownStatus, ServiceSummary } from '@/types/status'
 
 import { describeRunTime, SERVICE_NAMES } from './describeStatus'
@@ -29,13 +30,14 @@ export function serviceConcerns(summary: ServiceSummary, checkedAt: number): Fin
 }
 
 /** A server's worst news, or else its best. */
-export function headlineOf(status: LastKnownStatus, now: number): Finding {
+export function headlineOf(status: LastKnownStatus, now: number, locale: Locale): Finding {
   const concerns = concernsOf(status)
   const [worst, ...others] = concerns.filter(isTrouble)
   if (worst) {
     return { ...worst, text: joinDetails(worst.text, others.length > 0 && `${others.length} more`) }
   }
-  const text = joinDetails(concerns[0]?.text, describeActivity(status, now)) || 'No problems found'
+  const text =
+    joinDetails(concerns[0]?.text, describeActivity(status, now, locale)) || 'No problems found'
   const isKnownGood = concerns.length === 0 && now - status.checkedAt < TRUSTED_FOR_MS
   return { severity: isKnownGood ? 'ok' : 'unknown', text }
 }
@@ -47,12 +49,16 @@ export function judgeFailure(error: unknown): Finding {
   return { severity, text: describeError(error) }
 }
 
-function describeActivity({ services, downloadingCount }: LastKnownStatus, now: number): string {
+function describeActivity(
+  { services, downloadingCount }: LastKnownStatus,
+  now: number,
+  locale: Locale,
+): string {
   const backupTimes = services
     .flatMap(({ backups }) => backups)
     .flatMap(({ result, lastRunAt }) => (result === 'done' && lastRunAt ? lastRunAt : []))
   return joinDetails(
-    backupTimes.length > 0 && `Backed up ${describeRunTime(Math.max(...backupTimes), now)}`,
+    backupTimes.length > 0 && `Backed up ${describeRunTime(Math.max(...backupTimes), now, locale)}`,
     !!downloadingCount && `${describeNumber(downloadingCount)} downloading`,
   )
 }

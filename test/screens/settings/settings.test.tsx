@@ -45,7 +45,7 @@ describe('cloud sync', () => {
   test('the switch turns it off', async () => {
     await openSettings()
 
-    await tap('Cloud sync', 'switch')
+    await tap('Sync with iCloud', 'switch')
 
     expect(await screen.findByText(/^Off\./)).toBeOnTheScreen()
   })

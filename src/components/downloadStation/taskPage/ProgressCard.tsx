@@ -4,13 +4,15 @@ import AppText from '@/components/common/AppText'
 import GroupCard from '@/components/common/GroupCard'
 import ProgressTrack from '@/components/common/ProgressTrack'
 import { STATUS_TONES } from '@/components/downloadStation/tones'
+import { useLocale } from '@/context/useLocale'
+import { describeDate } from '@/lib/dates'
 import {
   describeAmount,
   describePercent,
   describeRatio,
   fractionDone,
 } from '@/lib/downloadStation/describeTask'
-import { describeDate, describeSize, describeSpeed } from '@/lib/format'
+import { describeSize, describeSpeed } from '@/lib/format'
 import type { DetailedTask } from '@/types/downloadStation'
 
 interface Props {
@@ -18,8 +20,9 @@ interface Props {
 }
 
 export default function ProgressCard({ task }: Props) {
+  const locale = useLocale()
   const isTorrent = task.type === 'bt'
-  const dateOf = (time: number) => time > 0 && describeDate(time)
+  const dateOf = (time: number) => time > 0 && describeDate(time, locale)
   const figures = [
     { label: 'Download', value: task.status !== 'finished' && describeSpeed(task.speed) },
     {

@@ -5,6 +5,7 @@ import BottomSheet from '@/components/common/BottomSheet'
 import Button from '@/components/common/Button'
 import SettingSwitch from '@/components/common/SettingSwitch'
 import FactList from '@/components/files/details/FactList'
+import { useLocale } from '@/context/useLocale'
 import { describeEntry, quoteName } from '@/lib/files/describeEntry'
 import { parentOf } from '@/lib/files/paths'
 import { describeCount, describeNumber } from '@/lib/format'
@@ -24,6 +25,7 @@ const LABELS: Record<NameClashChoice, string> = {
 }
 
 export default function ClashSheet({ question, onClose }: Props) {
+  const locale = useLocale()
   const { existing, incoming, choices, othersLeft, isOneDecision } = question
   const [appliesToAll, setAppliesToAll] = useState(false)
 
@@ -46,8 +48,8 @@ export default function ClashSheet({ question, onClose }: Props) {
       {incoming && (
         <FactList
           facts={[
-            { label: 'Existing', value: describeEntry(existing) },
-            { label: 'New', value: describeEntry(incoming) },
+            { label: 'Existing', value: describeEntry(existing, locale) },
+            { label: 'New', value: describeEntry(incoming, locale) },
           ]}
         />
       )}

@@ -2,8 +2,10 @@ import BottomSheet from '@/components/common/BottomSheet'
 import Button from '@/components/common/Button'
 import ErrorText from '@/components/common/ErrorText'
 import { useCore } from '@/context/useCore'
+import { useLocale } from '@/context/useLocale'
+import { describeDate } from '@/lib/dates'
 import { describeError } from '@/lib/errors'
-import { describeCount, describeDate, describeSize } from '@/lib/format'
+import { describeCount, describeSize } from '@/lib/format'
 import { useEntryDetails, useFolderSize } from '@/queries/useEntryDetails'
 import type { FileEntry } from '@/types/files'
 import type { FolderSize } from '@/types/nasJobs'
@@ -17,6 +19,7 @@ interface Props {
 }
 
 export default function DetailsSheet({ serverId, entry, onClose }: Props) {
+  const locale = useLocale()
   const { services, toasts } = useCore()
   const details = useEntryDetails({ serverId, path: entry.path })
   const folderSize = useFolderSize({ serverId, path: entry.path })
@@ -49,8 +52,8 @@ export default function DetailsSheet({ serverId, entry, onClose }: Props) {
           { label: 'Path', value: entry.path },
           { label: 'Size', value: bytes !== undefined && describeExactSize(bytes) },
           { label: 'Contains', value: folderSize.data && describeContent(folderSize.data) },
-          { label: 'Modified', value: entry.mtime !== 0 && describeDate(entry.mtime) },
-          { label: 'Created', value: createdAt ? describeDate(createdAt) : pending },
+          { label: 'Modified', value: entry.mtime !== 0 && describeDate(entry.mtime, locale) },
+          { label: 'Created', value: createdAt ? describeDate(createdAt, locale) : pending },
           { label: 'Owner', value: details.data?.owner ?? pending },
         ]}
       />
