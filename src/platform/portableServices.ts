@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import * as Clipboard from 'expo-clipboard'
+import { getStringAsync, setStringAsync } from 'expo-clipboard'
 import { randomUUID } from 'expo-crypto'
 
 import { systemClock } from '@/lib/clock'
@@ -11,9 +11,9 @@ import { phoneForeground } from './phoneForeground'
 import { phoneLocale } from './phoneLocale'
 
 const phonePasteboard: Pasteboard = {
-  read: () => Clipboard.getStringAsync(),
+  read: () => getStringAsync(),
   async write(text) {
-    await Clipboard.setStringAsync(text)
+    await setStringAsync(text)
   },
 }
 
@@ -23,7 +23,7 @@ export const portableServices = {
   foreground: phoneForeground,
   clock: systemClock,
   locale: phoneLocale,
-  createId: randomUUID,
+  createId: () => randomUUID(),
   pasteboard: phonePasteboard,
   decodeText,
 } satisfies Partial<Services>

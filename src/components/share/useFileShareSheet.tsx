@@ -4,8 +4,6 @@ import { useStore } from 'zustand'
 import { useCore } from '@/context/useCore'
 import { useSheets } from '@/context/useSheets'
 
-import FileShareSheet from './FileShareSheet'
-
 /** Keeps a sheet open for as long as shared files wait to be sent or dismissed. */
 export function useFileShareSheet(): void {
   const sheets = useSheets()
@@ -24,5 +22,11 @@ export function useFileShareSheet(): void {
 
 function OldestShare() {
   const share = useStore(useCore().sharedFiles.store, ({ waiting }) => waiting.at(0))
+  const { default: FileShareSheet } = loadFileShareSheet()
   return share ? <FileShareSheet key={share.id} share={share} /> : null
+}
+
+function loadFileShareSheet(): typeof import('./FileShareSheet') {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would load its forms at launch.
+  return require('./FileShareSheet')
 }

@@ -4,8 +4,6 @@ import { useStore } from 'zustand'
 import { useCore } from '@/context/useCore'
 import { useSheets } from '@/context/useSheets'
 
-import ShareSheet from './ShareSheet'
-
 /** Keeps a sheet open for the oldest share, until that is sent or dismissed. */
 export function useShareSheet(): void {
   const sheets = useSheets()
@@ -14,6 +12,7 @@ export function useShareSheet(): void {
 
   useEffect(() => {
     if (!shareId) return
+    const { default: ShareSheet } = loadShareSheet()
     let closeSheet: () => void
     void sheets.open((close) => {
       closeSheet = close
@@ -21,4 +20,9 @@ export function useShareSheet(): void {
     })
     return () => closeSheet()
   }, [shareId, sheets, shares])
+}
+
+function loadShareSheet(): typeof import('./ShareSheet') {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would load its forms at launch.
+  return require('./ShareSheet')
 }
