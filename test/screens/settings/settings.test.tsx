@@ -140,6 +140,12 @@ describe('About', () => {
     },
   )
 
+  test('it shows the privacy policy', async () => {
+    await tap(/^Privacy policy/)
+
+    expect(await screen.findByRole('heading', { name: 'Where your data goes' })).toBeOnTheScreen()
+  })
+
   test("a tap on a library shows its licence's text", async () => {
     await tap('zustand')
 
