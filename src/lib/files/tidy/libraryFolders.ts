@@ -1,5 +1,5 @@
 import { addToGroup } from '@/lib/addToGroup'
-import { seriesIdOf } from '@/lib/files/episodeNames'
+import { SEASON_WORDS, seriesIdOf } from '@/lib/files/episodeNames'
 import { childPath, comparablePath, nameOf, parentOf } from '@/lib/files/paths'
 import type { PlanningTools } from '@/lib/files/planningTools'
 import { isRecycleBin } from '@/lib/files/recycleBin'
@@ -16,7 +16,7 @@ export interface SeriesFolders {
 const YEAR_AT_END = / \((19|20)\d\d\)$/
 // Media servers read tags such as '{tvdb-123}' and '[imdbid-tt123]' from a folder's name.
 const TAG_AT_END = / [[{]\w+-\w+[\]}]$/
-const SEASON_FOLDER = /^(?:s|season|series|staffel|saison|temporada|stagione|seizoen)[ ._-]*(\d+)$/i
+const SEASON_FOLDER = new RegExp(`^(?:s|${SEASON_WORDS})[ ._-]*(\\d+)$`, 'i')
 
 /** The folder may hold series, be that of a series itself, or be one of its seasons. */
 export async function readSeriesFolders(
