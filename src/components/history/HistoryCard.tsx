@@ -45,10 +45,7 @@ export default function HistoryCard({ entry }: Props) {
 
   function describePlace(place: ServerPath | null): string {
     if (!place) return 'this phone'
-    return joinDetails(
-      servers.find((server) => server.id === place.serverId)?.name,
-      place.path.slice(1),
-    )
+    return `${servers.find((server) => server.id === place.serverId)?.name}: ${place.path}`
   }
 
   const places =

@@ -56,7 +56,7 @@ export default function ClashSheet({ question, onClose }: Props) {
       {choices.includes('replace') && (
         <AppText variant="hint" tone="inkSoft">
           {existing.isDir || isOneDecision
-            ? 'Replace merges folders and overwrites files of the same name for good.'
+            ? 'Replace adds what is missing, and overwrites files of the same name for good.'
             : 'Replace overwrites the existing file for good.'}
         </AppText>
       )}
