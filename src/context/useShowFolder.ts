@@ -9,12 +9,20 @@ export function useShowFolder(): (folder: ServerPath) => void {
   const core = useCore()
   const navigation = useRootNavigation()
 
-  return ({ serverId, path }) => {
-    const routes = pathWithAncestors(path).map((step) => ({
-      name: 'Folder' as const,
-      params: { serverId, path: step },
-    }))
-    core.activateServer(serverId)
+  return (folder) => {
+    const routes = routesDownTo(folder)
+    core.activateServer(folder.serverId)
     navigation.navigate('Main', { screen: 'Files', params: { state: { routes } } }, { pop: true })
   }
+}
+
+/** The routes of the Files tab, from the shared folders to this one. */
+export function routesDownTo({
+  serverId,
+  path,
+}: ServerPath): { name: 'Folder'; params: ServerPath }[] {
+  return pathWithAncestors(path).map((step) => ({
+    name: 'Folder',
+    params: { serverId, path: step },
+  }))
 }

@@ -3,8 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import Screen from '@/components/common/Screen'
 import ServerBar from '@/components/shell/ServerBar'
 import ServerContent from '@/components/shell/ServerContent'
+import { useCore } from '@/context/useCore'
 import { useActiveServer } from '@/context/useServers'
-import { ROOT } from '@/lib/files/paths'
 import FolderScreen from '@/screens/FolderScreen'
 import type { FilesRoutes } from '@/types/navigation'
 
@@ -13,6 +13,7 @@ import { guardScreen } from './guardScreen'
 const Stack = createNativeStackNavigator<FilesRoutes>()
 
 export default function FilesStack() {
+  const { places } = useCore()
   const serverId = useActiveServer()?.id
   if (!serverId) {
     return (
@@ -31,7 +32,7 @@ export default function FilesStack() {
         getId={({ params }) => params.path}
         // A new key empties the stack, so no folder of one server stays open under another's name.
         navigationKey={serverId}
-        initialParams={{ serverId, path: ROOT }}
+        initialParams={places.lastFolderOn(serverId)}
       />
     </Stack.Navigator>
   )

@@ -3,7 +3,7 @@ import { throttle } from 'es-toolkit'
 import { useCallback } from 'react'
 
 import { useCore } from '@/context/useCore'
-import { usePrefs } from '@/context/usePrefs'
+import { useViewOptions } from '@/context/usePlaces'
 import { sortEntries } from '@/lib/files/sortEntries'
 import type { PhoneFiles, SpaceUsed } from '@/stores/phone/phoneFiles'
 import type { Unsubscribe } from '@/types/device'
@@ -15,7 +15,7 @@ const REREAD_MS = 1000
 
 export function usePhoneFolder(folder: LocalPath): UseQueryResult<FileEntry[]> {
   const { source } = useCore().phoneFiles
-  const order = usePrefs((prefs) => prefs.sortOrder)
+  const order = useViewOptions({ serverId: source.id, path: folder }).sortOrder
   return useQuery({
     queryKey: [source.id, 'entries', folder],
     queryFn: ({ signal }) => source.list(folder, signal),

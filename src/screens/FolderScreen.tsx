@@ -1,13 +1,17 @@
+import { CommonActions, useFocusEffect } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+import { useCallback, useEffect } from 'react'
 
 import GlyphButton from '@/components/common/GlyphButton'
 import Screen from '@/components/common/Screen'
 import FolderView from '@/components/files/FolderView'
-import OnThisPhoneRow from '@/components/phone/OnThisPhoneRow'
+import RootShortcuts from '@/components/files/root/RootShortcuts'
 import ServerBar from '@/components/shell/ServerBar'
+import { useCore } from '@/context/useCore'
 import { useRootNavigation } from '@/context/useRootNavigation'
-import { ROOT, segmentsOf } from '@/lib/files/paths'
-import type { ServerPath } from '@/types/files'
+import { routesDownTo } from '@/context/useShowFolder'
+import { quoteName } from '@/lib/files/describeEntry'
+import { parentOf, ROOT, segmentsOf } from '@/lib/files/paths'
 import type { FilesRoutes } from '@/types/navigation'
 
 type Props = NativeStackScreenProps<FilesRoutes, 'Folder'>
@@ -15,44 +19,47 @@ type Props = NativeStackScreenProps<FilesRoutes, 'Folder'>
 /** One folder. Its parents lie under it in the stack, each at its own scroll position. */
 export default function FolderScreen({ route, navigation }: Props) {
   const folder = route.params
+  const { places, folderChanges, toasts } = useCore()
+  const rootNavigation = useRootNavigation()
+  useFocusEffect(useCallback(() => places.rememberFolder(folder), [places, folder]))
+
+  // After a switch of server the stack holds only that server's last folder.
+  useEffect(() => {
+    const isAlone = navigation.getState().routes.length === 1
+    if (!isAlone || folder.path === ROOT) return
+    const parents = routesDownTo({ ...folder, path: parentOf(folder.path) })
+    navigation.dispatch(CommonActions.reset({ routes: [...parents, route] }))
+  }, [navigation, route, folder])
 
   function goUpTo(ancestor: string): void {
     navigation.pop(segmentsOf(folder.path).length - segmentsOf(ancestor).length)
   }
 
+  function leaveMissingFolder(): void {
+    toasts.show(`${quoteName(folder.path)} is no longer there.`)
+    navigation.pop()
+    folderChanges.emit({ ...folder, path: parentOf(folder.path) })
+  }
+
+  const isRoot = folder.path === ROOT
+  const search = () => rootNavigation.navigate('Search', folder)
   return (
     <Screen>
-      <ServerBar onBack={folder.path === ROOT ? undefined : navigation.goBack}>
-        <FolderButtons folder={folder} />
-      </ServerBar>
-      {folder.path === ROOT && <OnThisPhoneRow />}
       <FolderView
         folder={folder}
+        renderHeader={(toolbar) => (
+          <>
+            <ServerBar onBack={isRoot ? undefined : navigation.goBack}>
+              {toolbar}
+              <GlyphButton glyph="search" label="Search" onPress={search} />
+            </ServerBar>
+            {isRoot && <RootShortcuts serverId={folder.serverId} />}
+          </>
+        )}
         onOpenFolder={(path) => navigation.navigate('Folder', { ...folder, path })}
         onGoUp={goUpTo}
+        onMissing={isRoot ? undefined : leaveMissingFolder}
       />
     </Screen>
-  )
-}
-
-interface FolderButtonsProps {
-  folder: ServerPath
-}
-
-/** A folder's buttons in the header. Links belong to the whole server, so only its root has them. */
-function FolderButtons({ folder }: FolderButtonsProps) {
-  const navigation = useRootNavigation()
-  const showLinks = () => navigation.navigate('SharedLinks', { serverId: folder.serverId })
-  return (
-    <>
-      {folder.path === ROOT && (
-        <GlyphButton glyph="link" label="Shared links" onPress={showLinks} />
-      )}
-      <GlyphButton
-        glyph="search"
-        label="Search"
-        onPress={() => navigation.navigate('Search', folder)}
-      />
-    </>
   )
 }

@@ -9,9 +9,9 @@ import LoadingState from '@/components/common/LoadingState'
 import Screen from '@/components/common/Screen'
 import TopBar from '@/components/common/TopBar'
 import { usePullToRefresh } from '@/components/common/usePullToRefresh'
-import SortSheet from '@/components/files/SortSheet'
 import MiniPlayerLayout from '@/components/music/MiniPlayerLayout'
 import PhoneEntryList from '@/components/phone/PhoneEntryList'
+import SortSheet from '@/components/phone/SortSheet'
 import TransfersButton from '@/components/transfers/TransfersButton'
 import { useSheets } from '@/context/useSheets'
 import { describeError } from '@/lib/errors'
@@ -19,6 +19,7 @@ import { nameOf } from '@/lib/files/paths'
 import { describeCount, describeSize, joinDetails } from '@/lib/format'
 import { DOWNLOADS_FOLDER } from '@/lib/transfers/localPaths'
 import { usePhoneFolder, usePhoneSpace } from '@/queries/usePhoneFiles'
+import { PHONE_SOURCE_ID } from '@/stores/phone/phoneSource'
 import { GUTTER } from '@/theme/metrics'
 import type { LocalPath } from '@/types/localFiles'
 import type { RootRoutes } from '@/types/navigation'
@@ -28,6 +29,7 @@ type Props = NativeStackScreenProps<RootRoutes, 'PhoneFolder'>
 /** "On this phone", or one folder in it. It needs neither a server nor a network. */
 export default function PhoneFolderScreen({ route, navigation }: Props) {
   const { path } = route.params
+  const folder = { serverId: PHONE_SOURCE_ID, path: path ?? DOWNLOADS_FOLDER }
   const sheets = useSheets()
   return (
     <Screen>
@@ -35,12 +37,12 @@ export default function PhoneFolderScreen({ route, navigation }: Props) {
         <GlyphButton
           glyph="sort"
           label="Sort"
-          onPress={() => sheets.open((close) => <SortSheet onClose={close} />)}
+          onPress={() => sheets.open((close) => <SortSheet folder={folder} onClose={close} />)}
         />
         <TransfersButton />
       </TopBar>
       <MiniPlayerLayout>
-        <Content folder={path ?? DOWNLOADS_FOLDER} />
+        <Content folder={folder.path} />
       </MiniPlayerLayout>
     </Screen>
   )

@@ -17,7 +17,6 @@ import { useServerForm } from '@/components/servers/form/useServerForm'
 import { useCore } from '@/context/useCore'
 import { useShowFolder } from '@/context/useShowFolder'
 import { describeError } from '@/lib/errors'
-import { ROOT } from '@/lib/files/paths'
 import type { SetupOutcome } from '@/stores/servers/testAndSave'
 import { GUTTER, READABLE_COLUMN } from '@/theme/metrics'
 import type { RootRoutes } from '@/types/navigation'
@@ -28,7 +27,7 @@ type Props = NativeStackScreenProps<RootRoutes, 'ServerForm'>
 const KEYBOARD_CLEARANCE = 136
 
 export default function ServerFormScreen({ navigation, route }: Props) {
-  const { services, toasts } = useCore()
+  const { services, places, toasts } = useCore()
   const { confirm } = useDialogs()
   const showFolder = useShowFolder()
   const [serverId] = useState(() => route.params.serverId ?? services.createId())
@@ -52,7 +51,7 @@ export default function ServerFormScreen({ navigation, route }: Props) {
     navigation.goBack()
     if (saved.failure)
       toasts.showFailure(`Saved, although the test failed. ${describeError(saved.failure)}`)
-    else showFolder({ serverId: saved.serverId, path: ROOT })
+    else showFolder(places.lastFolderOn(saved.serverId))
   })
   // Leave only after the next render, when `usePreventRemove` no longer asks about discarding.
   useEffect(() => {

@@ -18,7 +18,7 @@ import { useServerNews } from '@/context/useServerNews'
 import { useServers } from '@/context/useServers'
 import { MAX_SERVERS } from '@/lib/servers/serverRecord'
 import { isSafeToAskAnywhere, useStatusChecks } from '@/queries/useStatusChecks'
-import { ADD_BUTTON_CLEARANCE, GUTTER, READABLE_COLUMN } from '@/theme/metrics'
+import { LIST_END_CLEARANCE, GUTTER, READABLE_COLUMN } from '@/theme/metrics'
 
 const STATUS_MAX_AGE_MS = 5 * 60_000
 
@@ -86,6 +86,6 @@ export default function ServerListScreen() {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: ADD_BUTTON_CLEARANCE },
+  list: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: LIST_END_CLEARANCE },
   row: { ...READABLE_COLUMN, paddingBottom: 8 },
 })

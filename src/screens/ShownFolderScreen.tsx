@@ -15,10 +15,13 @@ export default function ShownFolderScreen({ route, navigation }: Props) {
   const server = useServer(folder.serverId)
   return (
     <Screen>
-      <TopBar title={server?.name ?? 'No server'} onBack={navigation.goBack}>
-        <TransfersButton />
-      </TopBar>
       <FolderView
+        renderHeader={(toolbar) => (
+          <TopBar title={server?.name ?? 'No server'} onBack={navigation.goBack}>
+            {toolbar}
+            <TransfersButton />
+          </TopBar>
+        )}
         folder={folder}
         markedPath={markedPath}
         onOpenFolder={(path) => navigation.push('ShownFolder', { ...folder, path })}

@@ -10,6 +10,7 @@ import { createFavourites, type Favourites } from './favourites'
 import { createFiles, type Files } from './files/createFiles'
 import { createMusic, type Music } from './music/createMusic'
 import { createPhoneFiles, type PhoneFiles } from './phone/phoneFiles'
+import { createPlaces, type Places } from './places'
 import { createPlayerStore, type PlayerStore } from './player/playerStore'
 import { createDrafts, type Drafts } from './preview/drafts'
 import { createFileCache, type FileCache } from './preview/fileCache'
@@ -40,6 +41,7 @@ export interface Core extends CoreDeps {
   saveDraft: SaveDraft
   searches: Searches
   favourites: Favourites
+  places: Places
   statuses: ServerStatuses
   activateServer: (serverId: string) => void
 }
@@ -82,6 +84,7 @@ export function createCore(services: Services): Core {
     saveDraft,
     searches,
     favourites,
+    places: createPlaces(deps),
     statuses: createServerStatuses(deps),
     activateServer(serverId) {
       deps.prefs.set({ activeServerId: serverId })

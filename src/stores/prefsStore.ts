@@ -19,13 +19,15 @@ const DEFAULTS: AppPrefs = {
   appearance: 'system',
 }
 
+export const sortOrderSchema = v.object({
+  key: v.picklist(['name', 'date', 'size']),
+  direction: v.picklist(['asc', 'desc']),
+})
+
 const prefsSchema = v.object({
   activeServerId: v.nullable(v.string()),
   cloudSyncEnabled: v.boolean(),
-  sortOrder: v.object({
-    key: v.picklist(['name', 'date', 'size']),
-    direction: v.picklist(['asc', 'desc']),
-  }),
+  sortOrder: sortOrderSchema,
   viewMode: v.picklist(['list', 'grid']),
   appearance: v.picklist(['system', 'light', 'dark']),
 })

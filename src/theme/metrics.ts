@@ -8,9 +8,12 @@ export const TOUCH_TARGET = 48
 export const TAB_BAR_HEIGHT = 72
 export const MINI_PLAYER_HEIGHT = 60
 export const RAIL_WIDTH = 176
+export const SLIM_RAIL_WIDTH = 84
 
-/** The room that a list leaves at its end for the round add button. */
+/** The height that the round add button takes at the foot of a screen. */
 export const ADD_BUTTON_CLEARANCE = 96
+/** The room that lets a list's last row scroll clear of the add button and of a toast above it. */
+export const LIST_END_CLEARANCE = ADD_BUTTON_CLEARANCE + 72
 
 /** Keeps forms, cards and sheets to a readable width on a tablet. */
 export const READABLE_COLUMN = {

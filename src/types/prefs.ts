@@ -1,6 +1,12 @@
 import type { SortOrder } from './files'
 
-export type ViewMode = 'list' | 'grid'
+export type ViewMode = 'list' | 'grid' | 'photos'
+
+/** How a folder is shown. */
+export interface ViewOptions {
+  sortOrder: SortOrder
+  viewMode: ViewMode
+}
 
 export type AppearanceChoice = 'system' | 'light' | 'dark'
 
@@ -8,7 +14,8 @@ export type AppearanceChoice = 'system' | 'light' | 'dark'
 export interface AppPrefs {
   activeServerId: string | null
   cloudSyncEnabled: boolean
+  /** With `viewMode`, how a folder is shown until it is given options of its own. */
   sortOrder: SortOrder
-  viewMode: ViewMode
+  viewMode: Exclude<ViewMode, 'photos'>
   appearance: AppearanceChoice
 }

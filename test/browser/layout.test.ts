@@ -13,7 +13,7 @@ const SCREENS = {
   Servers: { taps: [], text: 'Office' },
   'Add server': { taps: ['Add server'], text: 'Test & Save' },
   'a list of files': { taps: ALBUM, text: 'IMG_2240.jpg' },
-  'a grid of files': { taps: [...ALBUM, 'Show as grid'], text: 'IMG_2240.jpg' },
+  'a grid of files': { taps: [...ALBUM, 'View and sort', 'Grid', 'Done'], text: 'IMG_2240.jpg' },
   "a file's menu": { taps: [...ALBUM, 'More for IMG_2240.jpg'], text: 'Rename' },
   'the photo viewer': { taps: [...ALBUM, 'IMG_2240.jpg'], text: '1 of 8' },
   Downloads: { taps: ['Home', 'Downloads'], text: 'Downloading' },
@@ -62,7 +62,7 @@ test.describe('on a tablet', () => {
   })
 
   test('a sheet keeps to a readable width', async ({ page }) => {
-    await tap(page, 'Home', 'Sort')
+    await tap(page, 'Home', 'View and sort')
 
     expect(await page.getByRole('dialog').boundingBox()).toMatchObject({ width: 640 })
   })

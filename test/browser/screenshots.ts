@@ -30,7 +30,8 @@ const SHOTS: Shot[] = [
   {
     name: 'photos',
     colorScheme: 'dark',
-    arrange: (page) => tap(page, 'Home', 'photo', 'Lakes and mountains', 'Show as grid'),
+    arrange: (page) =>
+      tap(page, 'Home', 'photo', 'Lakes and mountains', 'View and sort', 'Photos', 'Done'),
   },
   { name: 'downloads', colorScheme: 'light', arrange: (page) => tap(page, 'Home', 'Downloads') },
   { name: 'sync', colorScheme: 'dark', arrange: (page) => tap(page, 'Home', 'Sync') },

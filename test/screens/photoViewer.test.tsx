@@ -92,7 +92,7 @@ describe('the photo viewer', () => {
     const nas = await startWithPhotos(3)
     nas.files.write('/photo/0002.jpg', 'far more pixels')
     await openFolder(nas, '/photo')
-    await tap('Sort')
+    await tap('View and sort')
     await tap('Size', 'radio')
     await tap('Done')
 

@@ -13,7 +13,7 @@ test('the toast of a failed job stays when a sheet opens', async () => {
   await chooseFromMenu('a.txt', 'Compress')
   await screen.findByRole('status')
 
-  await tap('Sort')
+  await tap('View and sort')
 
   expect(screen.getByRole('status')).toHaveTextContent(/permission/i)
 })

@@ -5,7 +5,7 @@ import { usePullToRefresh } from '@/components/common/usePullToRefresh'
 import { keyOf } from '@/lib/downloadStation/taskRules'
 import type { TaskView } from '@/lib/downloadStation/taskView'
 import type { TaskListing } from '@/queries/useTaskLists'
-import { ADD_BUTTON_CLEARANCE, GUTTER, READABLE_COLUMN } from '@/theme/metrics'
+import { LIST_END_CLEARANCE, GUTTER, READABLE_COLUMN } from '@/theme/metrics'
 import type { ServerTask } from '@/types/downloadStation'
 
 import DownloadCard from './DownloadCard'
@@ -55,6 +55,6 @@ export default function TaskList({ tasks, listings, view, selection, onRefresh }
 
 const styles = StyleSheet.create({
   column: { ...READABLE_COLUMN, flex: 1 },
-  list: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: ADD_BUTTON_CLEARANCE },
+  list: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: LIST_END_CLEARANCE },
   empty: { paddingTop: 48 },
 })

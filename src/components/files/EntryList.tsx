@@ -8,22 +8,26 @@ import LoadingState from '@/components/common/LoadingState'
 import { useDialogs } from '@/components/common/useDialogs'
 import { useCore } from '@/context/useCore'
 import { useLocale } from '@/context/useLocale'
-import { usePrefs } from '@/context/usePrefs'
-import { describeEntry, shownNameOf } from '@/lib/files/describeEntry'
+import { describeEntry, describeTile, shortNameOf } from '@/lib/files/describeEntry'
 import type { Selection } from '@/stores/files/selectionStore'
-import { ADD_BUTTON_CLEARANCE } from '@/theme/metrics'
+import { LIST_END_CLEARANCE } from '@/theme/metrics'
 import { useContentWidth } from '@/theme/useWindowClass'
 import type { FileEntry } from '@/types/files'
+import type { ViewMode } from '@/types/prefs'
 
 import { useEntryActions } from './actions/useEntryActions'
+import EntryCells from './EntryCells'
 import FileRow from './FileRow'
 import FileTile from './FileTile'
+import PhotoSquare from './PhotoSquare'
 import { useCheckboxReveal } from './selection/useSelection'
+import { useColumnWidths } from './useColumnWidths'
 
 interface Props {
   serverId: string
   entries: FileEntry[]
   selection: Selection
+  viewMode?: ViewMode
   /** The line under a name, where it is not the size and date. */
   describe?: (entry: FileEntry) => string
   /** An extra action that comes first in a row's menu. */
@@ -37,21 +41,20 @@ interface Props {
   onOpen: (entry: FileEntry) => void
 }
 
-const TILE_WIDTH = 185
+const TILE_WIDTH = 105
+const SQUARE_WIDTH = 90
 // With a larger value, a phone would ask for the second page before anyone had scrolled.
 const SCREENS_AHEAD = 3
 
 export default function EntryList(props: Props) {
-  const { serverId, entries, selection, markedPath, describe } = props
+  const { serverId, entries, selection, viewMode = 'list', markedPath, describe } = props
   const { firstActionFor, header, isLoadingMore, refreshControl, onEndReached, onOpen } = props
   const locale = useLocale()
   const { showMenu } = useDialogs()
   const actionsFor = useEntryActions(serverId)
   const checkboxReveal = useCheckboxReveal(selection)
-  const isGrid = usePrefs((prefs) => prefs.viewMode === 'grid')
-  const gridColumns = useGridColumns()
-  const Item = isGrid ? FileTile : FileRow
-  const columns = isGrid ? gridColumns : 1
+  const columns = useItemsPerRow(viewMode)
+  const widths = useColumnWidths()
   const markedIndex = markedPath ? entries.findIndex(({ path }) => path === markedPath) : -1
   const { seeding } = useCore().downloadStation
   useEffect(() => selection.setRows(entries), [selection, entries])
@@ -59,26 +62,35 @@ export default function EntryList(props: Props) {
   function openMenu(entry: FileEntry): void {
     seeding.prepare(serverId)
     const actions = compact([firstActionFor?.(entry), ...actionsFor([entry], selection.clear)])
-    showMenu({ title: shownNameOf(entry.path), actions })
+    showMenu({ title: shortNameOf(entry.path), actions })
+  }
+
+  function renderEntry(entry: FileEntry): ReactElement {
+    const isMarked = entry.path === markedPath
+    const shared = {
+      serverId,
+      entry,
+      isMarked,
+      selection,
+      checkboxReveal,
+      onOpen,
+      onMore: openMenu,
+    }
+    if (viewMode === 'grid') return <FileTile {...shared} detail={describeTile(entry, locale)} />
+    if (describe) return <FileRow {...shared} detail={describe(entry)} />
+
+    const detail = describeEntry(entry, locale)
+    if (viewMode === 'photos') return <PhotoSquare {...shared} detail={detail} />
+    const cells = widths && <EntryCells entry={entry} widths={widths} locale={locale} />
+    return <FileRow {...shared} detail={detail} cells={cells} />
   }
 
   return (
     <FlashList
-      key={isGrid ? 'grid' : 'list'}
+      key={viewMode}
       data={entries}
       keyExtractor={(entry) => entry.path}
-      renderItem={({ item }) => (
-        <Item
-          serverId={serverId}
-          entry={item}
-          detail={describe?.(item) ?? describeEntry(item, locale)}
-          isMarked={item.path === markedPath}
-          selection={selection}
-          checkboxReveal={checkboxReveal}
-          onOpen={onOpen}
-          onMore={openMenu}
-        />
-      )}
+      renderItem={({ item }) => renderEntry(item)}
       numColumns={columns}
       // One row stays above the marked one, to show that the list does not begin there.
       initialScrollIndex={markedIndex > columns ? markedIndex - columns : undefined}
@@ -89,18 +101,21 @@ export default function EntryList(props: Props) {
       refreshControl={refreshControl}
       ListHeaderComponent={header}
       ListFooterComponent={isLoadingMore ? LoadingState : null}
-      contentContainerStyle={isGrid ? styles.grid : styles.list}
+      contentContainerStyle={styles[viewMode]}
     />
   )
 }
 
-function useGridColumns(): number {
+function useItemsPerRow(viewMode: ViewMode): number {
   const { fontScale } = useWindowDimensions()
   const listWidth = useContentWidth()
-  return clamp(Math.floor(listWidth / (TILE_WIDTH * fontScale)), 2, 8)
+  if (viewMode === 'photos') return clamp(Math.floor(listWidth / SQUARE_WIDTH), 4, 8)
+  if (viewMode === 'grid') return clamp(Math.floor(listWidth / (TILE_WIDTH * fontScale)), 2, 8)
+  return 1
 }
 
 const styles = StyleSheet.create({
-  list: { paddingBottom: ADD_BUTTON_CLEARANCE },
-  grid: { paddingBottom: ADD_BUTTON_CLEARANCE, paddingHorizontal: 9, paddingTop: 5 },
+  list: { paddingBottom: LIST_END_CLEARANCE },
+  grid: { paddingBottom: LIST_END_CLEARANCE, paddingHorizontal: 5, paddingTop: 3 },
+  photos: { paddingBottom: LIST_END_CLEARANCE },
 })

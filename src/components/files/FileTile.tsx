@@ -26,9 +26,9 @@ export default function FileTile(props: EntryProps) {
   return (
     <View style={[styles.tile, colors]}>
       <Touchable {...touchProps} style={styles.entry}>
-        <FilePicture serverId={serverId} entry={entry} glyphSize={44} style={styles.picture} />
+        <FilePicture serverId={serverId} entry={entry} glyphSize={36} style={styles.picture} />
         <View style={styles.text}>
-          <AppText testID="entry-name" variant="label" numberOfLines={1} ellipsizeMode="middle">
+          <AppText testID="entry-name" variant="badge" numberOfLines={1} ellipsizeMode="middle">
             {name}
           </AppText>
           <AppText variant="detail" tone="inkFaint">
@@ -51,16 +51,16 @@ export default function FileTile(props: EntryProps) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    margin: 5,
-    borderRadius: 14,
+    margin: 3,
+    borderRadius: 12,
     borderWidth: StyleSheet.hairlineWidth,
     overflow: 'hidden',
   },
   entry: { flexGrow: 1 },
   picture: { aspectRatio: 3 / 2 },
-  text: { gap: 2, padding: 10 },
-  checkbox: { position: 'absolute', top: 13, left: 10 },
-  more: { position: 'absolute', top: 0, right: 0 },
+  text: { paddingHorizontal: 7, paddingVertical: 6 },
+  checkbox: { position: 'absolute', top: 7, left: 7 },
+  more: { position: 'absolute', top: -4, right: -4 },
   // Keeps the dots readable over a thumbnail.
-  disc: { position: 'absolute', inset: 9, borderRadius: 15 },
+  disc: { position: 'absolute', inset: 11, borderRadius: 13 },
 })

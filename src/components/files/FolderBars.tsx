@@ -6,6 +6,7 @@ import { useCore } from '@/context/useCore'
 import { MAX_SELECTED_ITEMS } from '@/lib/files/guards'
 import { isRecycleBin } from '@/lib/files/recycleBin'
 import type { Selection } from '@/stores/files/selectionStore'
+import { useIsShortWindow } from '@/theme/useWindowClass'
 import type { FileEntry, ServerPath } from '@/types/files'
 
 import JobStrip from './jobs/JobStrip'
@@ -22,6 +23,7 @@ interface Props {
 export default function FolderBars({ folder, selection }: Props) {
   const { connections, hiddenFolders, toasts } = useCore()
   const isSelecting = useIsSelecting(selection)
+  const isShort = useIsShortWindow()
   const [height, setHeight] = useState(0)
   useFocusEffect(
     useCallback(() => {
@@ -39,7 +41,8 @@ export default function FolderBars({ folder, selection }: Props) {
 
   return (
     <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      <JobStrip serverId={folder.serverId} />
+      {/* Without the strip, the header's count still leads to the jobs. */}
+      {!isShort && <JobStrip serverId={folder.serverId} />}
       <EntrySelectionBar serverId={folder.serverId} selection={selection} loadAll={loadAll} />
       {!isSelecting && <PasteBar folder={folder} />}
     </View>

@@ -1,17 +1,18 @@
 import { useIsFocused } from '@react-navigation/native'
+import { useEffect, useEffectEvent } from 'react'
 import { StyleSheet } from 'react-native'
+import { useStore } from 'zustand'
 
 import Banner from '@/components/common/Banner'
 import Button from '@/components/common/Button'
 import EmptyState from '@/components/common/EmptyState'
 import LoadingState from '@/components/common/LoadingState'
 import { usePullToRefresh } from '@/components/common/usePullToRefresh'
-import FavouritesSection from '@/components/favourites/FavouritesSection'
 import RecycleBinBar from '@/components/recycleBin/RecycleBinBar'
 import RequestFailed from '@/components/shell/RequestFailed'
-import { usePrefs } from '@/context/usePrefs'
+import { useCore } from '@/context/useCore'
+import { useViewOptions } from '@/context/usePlaces'
 import { useRootNavigation } from '@/context/useRootNavigation'
-import { useShowFolder } from '@/context/useShowFolder'
 import { hasKind, isConnectionError } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
 import { quoteName } from '@/lib/files/describeEntry'
@@ -24,6 +25,7 @@ import { GUTTER } from '@/theme/metrics'
 import type { FileEntry, ServerPath } from '@/types/files'
 
 import EntryList from './EntryList'
+import RootHeader from './root/RootHeader'
 import { useMarkedEntry } from './useMarkedEntry'
 
 interface Props {
@@ -31,6 +33,7 @@ interface Props {
   markedPath?: string
   selection: Selection
   onOpen: (entry: FileEntry) => void
+  onMissing?: () => void
 }
 
 const NO_SHARES = {
@@ -41,26 +44,35 @@ const NO_ENTRIES = {
   title: 'This folder is empty',
   hint: 'Tap + to upload files or to make a folder.',
 }
+const READY_FOR_PASTE = { ...NO_ENTRIES, hint: 'Tap Paste to put what you chose here.' }
 const NOTHING_DELETED = {
   title: 'The recycle bin is empty',
   hint: 'Items that DSM keeps after a delete show here, and can be restored.',
 }
 
 /** A folder's rows, or its loading, empty or error state. */
-export default function FolderContent({ folder, markedPath, selection, onOpen }: Props) {
+export default function FolderContent({ folder, markedPath, selection, onOpen, onMissing }: Props) {
   const navigation = useRootNavigation()
-  const order = usePrefs((prefs) => prefs.sortOrder)
+  const { sortOrder: order, viewMode } = useViewOptions(folder)
+  const canPaste = useStore(useCore().files.clipboard.store, ({ content }) => content !== null)
   const isVisible = useIsFocused()
   const listing = useFolder(folder, { order, isVisible })
   const { entries, unreadableCount, error, hasMore, loadMore, refresh } = listing
   const mark = useMarkedEntry(listing, markedPath)
   const refreshControl = usePullToRefresh(refresh)
 
+  // An error that is left from an earlier visit does not count while the folder is read again.
+  const isMissing = isVisible && hasKind(error, 'notFound') && !listing.isFetching
+  const reportMissing = useEffectEvent(() => onMissing?.())
+  useEffect(() => {
+    if (isMissing) reportMissing()
+  }, [isMissing])
+
   const hasUsableRows = !!entries?.length && !hasKind(error, 'notFound', 'noPermission')
   if (error && (!hasUsableRows || mark === 'looking')) {
     return (
       <RequestFailed serverId={folder.serverId} title="Could not open this folder" error={error}>
-        {isConnectionError(error) && (
+        {isConnectionError(error) && folder.path !== ROOT && (
           <Button
             look="plain"
             label="See what is on this phone"
@@ -73,7 +85,7 @@ export default function FolderContent({ folder, markedPath, selection, onOpen }:
   if (!entries || mark === 'looking') return <LoadingState />
   const gap = describeUnreadable(unreadableCount, 'item')
   if (entries.length === 0 && !gap) {
-    const emptyText = emptyTextFor(folder.path)
+    const emptyText = emptyTextFor(folder.path, canPaste)
     return <EmptyState glyph="folderOpen" {...emptyText} refreshControl={refreshControl} />
   }
   return (
@@ -89,9 +101,10 @@ export default function FolderContent({ folder, markedPath, selection, onOpen }:
       <EntryList
         serverId={folder.serverId}
         entries={entries}
+        viewMode={viewMode}
         selection={selection}
         markedPath={markedPath}
-        header={folder.path === ROOT ? <RootFavourites serverId={folder.serverId} /> : null}
+        header={folder.path === ROOT ? <RootHeader serverId={folder.serverId} /> : null}
         isLoadingMore={hasMore && !error}
         refreshControl={refreshControl}
         onEndReached={loadMore}
@@ -101,26 +114,10 @@ export default function FolderContent({ folder, markedPath, selection, onOpen }:
   )
 }
 
-function emptyTextFor(path: string): { title: string; hint: string } {
+function emptyTextFor(path: string, canPaste: boolean): { title: string; hint: string } {
   if (path === ROOT) return NO_SHARES
-  return isShareRecycleBin(path) ? NOTHING_DELETED : NO_ENTRIES
-}
-
-interface RootFavouritesProps {
-  serverId: string
-}
-
-/** The favourites on the Files tab, where Back from a favourite leads to its parent folder. */
-function RootFavourites({ serverId }: RootFavouritesProps) {
-  const isFocused = useIsFocused()
-  const showFolder = useShowFolder()
-  return (
-    <FavouritesSection
-      serverId={serverId}
-      isVisible={isFocused}
-      onOpen={(path) => showFolder({ serverId, path })}
-    />
-  )
+  if (isShareRecycleBin(path)) return NOTHING_DELETED
+  return canPaste ? READY_FOR_PASTE : NO_ENTRIES
 }
 
 const styles = StyleSheet.create({

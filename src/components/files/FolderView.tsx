@@ -1,12 +1,16 @@
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import ServerContent from '@/components/shell/ServerContent'
+import { ROOT } from '@/lib/files/paths'
+import { useIsShortWindow } from '@/theme/useWindowClass'
 import type { FileEntry, ServerPath } from '@/types/files'
 
 import AddMenuButton from './actions/AddMenuButton'
 import { useOpenFile } from './actions/useOpenFile'
 import FolderBars from './FolderBars'
 import FolderContent from './FolderContent'
+import FolderHeading from './FolderHeading'
 import FolderToolbar from './FolderToolbar'
 import { useSelection } from './selection/useSelection'
 
@@ -14,12 +18,17 @@ interface Props {
   folder: ServerPath
   /** An entry to scroll to and mark. */
   markedPath?: string
+  /** Where height is scarce, the header is given the folder's toolbar to hold. */
+  renderHeader: (toolbar: ReactNode) => ReactNode
   onOpenFolder: (path: string) => void
   onGoUp: (ancestor: string) => void
+  /** The NAS says that there is no such folder. */
+  onMissing?: () => void
 }
 
-/** All of a folder's screen that lies below the header. */
-export default function FolderView({ folder, markedPath, onOpenFolder, onGoUp }: Props) {
+export default function FolderView(props: Props) {
+  const { folder, markedPath, renderHeader, onOpenFolder, onGoUp, onMissing } = props
+  const isShort = useIsShortWindow()
   const selection = useSelection(folder.serverId)
   const openFile = useOpenFile(folder.serverId)
 
@@ -32,23 +41,34 @@ export default function FolderView({ folder, markedPath, onOpenFolder, onGoUp }:
     if (step !== folder.path) onGoUp(step)
   }
 
+  // The shared folders have their heading in the list, under the favourites.
+  const hasToolbar = folder.path !== ROOT
   return (
-    <ServerContent serverId={folder.serverId}>
-      <FolderToolbar folder={folder} onChoose={chooseStep} />
-      <View style={styles.rows}>
-        <FolderContent
-          folder={folder}
-          markedPath={markedPath}
-          selection={selection}
-          onOpen={open}
-        />
-        <AddMenuButton folder={folder} selection={selection} />
-      </View>
-      <FolderBars folder={folder} selection={selection} />
-    </ServerContent>
+    <>
+      {renderHeader(
+        hasToolbar && isShort && (
+          <FolderToolbar folder={folder} onChoose={chooseStep} style={styles.inHeader} />
+        ),
+      )}
+      <ServerContent serverId={folder.serverId}>
+        {hasToolbar && !isShort && <FolderHeading folder={folder} onChoose={chooseStep} />}
+        <View style={styles.rows}>
+          <FolderContent
+            folder={folder}
+            markedPath={markedPath}
+            selection={selection}
+            onOpen={open}
+            onMissing={onMissing}
+          />
+          <AddMenuButton folder={folder} selection={selection} />
+        </View>
+        <FolderBars folder={folder} selection={selection} />
+      </ServerContent>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
+  inHeader: { flex: 2.5 },
   rows: { flex: 1 },
 })

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
-import type { ScrollViewProps } from 'react-native'
+import { type ScrollViewProps, StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 
 import SelectionBar from '@/components/common/SelectionBar'
@@ -10,9 +10,10 @@ import { useDialogs } from '@/components/common/useDialogs'
 import FileRow from '@/components/files/FileRow'
 import { useCheckboxReveal } from '@/components/files/selection/useSelection'
 import { useLocale } from '@/context/useLocale'
-import { describeEntry } from '@/lib/files/describeEntry'
+import { describeEntry, shortNameOf } from '@/lib/files/describeEntry'
 import { createSelection } from '@/stores/files/selectionStore'
 import { PHONE_SOURCE_ID } from '@/stores/phone/phoneSource'
+import { LIST_END_CLEARANCE } from '@/theme/metrics'
 import type { FileEntry } from '@/types/files'
 
 import PhonePicture from './PhonePicture'
@@ -49,12 +50,13 @@ export default function PhoneEntryList({ entries, refreshControl }: Props) {
             selection={selection}
             checkboxReveal={checkboxReveal}
             onOpen={open}
-            onMore={() => showMenu({ title: item.name, actions: actionsFor([item]) })}
+            onMore={() => showMenu({ title: shortNameOf(item.path), actions: actionsFor([item]) })}
           />
         )}
         // Keeping the scroll position would hide a download that arrives above the first row.
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
+        contentContainerStyle={styles.list}
       />
       {selected.size > 0 && (
         <SelectionBar
@@ -67,3 +69,7 @@ export default function PhoneEntryList({ entries, refreshControl }: Props) {
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: LIST_END_CLEARANCE },
+})

@@ -4,7 +4,7 @@ import { useDownloadActions } from '@/components/files/actions/useDownloadAction
 import { useOperationActions } from '@/components/files/actions/useOperationActions'
 import { useDetailsAction } from '@/components/files/details/useDetailsAction'
 import { useCore } from '@/context/useCore'
-import { usePrefs } from '@/context/usePrefs'
+import { useViewOptions } from '@/context/usePlaces'
 import { fileKindOf } from '@/lib/files/fileKinds'
 import { parentOf } from '@/lib/files/paths'
 import type { PhotoListing } from '@/lib/preview/gallery'
@@ -47,7 +47,7 @@ export default function NasPhotos({ serverId, opened }: Props) {
 
 /** In the folder's order. It pages on to the end, since only that gives the number of photos. */
 function usePhotoListing(folder: ServerPath): PhotoListing {
-  const order = usePrefs((prefs) => prefs.sortOrder)
+  const order = useViewOptions(folder).sortOrder
   const { entries, hasMore, loadMore } = useFolder(folder, { order })
   const photos = useMemo(
     () => entries?.filter((entry) => fileKindOf(entry) === 'image') ?? [],

@@ -7,17 +7,29 @@ import type { FileEntry } from '@/types/files'
 
 import { useDocumentSheet } from './useDocumentSheet'
 
-const play = (onPress: () => void): Action => ({ glyph: 'play', label: 'Play', onPress })
-const preview = (onPress: () => void): Action => ({ glyph: 'show', label: 'Preview', onPress })
-
-/** Gives the way to see a file inside the app, if its kind has one. */
+/** Gives the way to see a file inside the app, if its kind has one. That makes it a recent file. */
 export function useViewerAction(serverId: string): (entry: FileEntry) => Action | undefined {
-  const { previews } = useCore()
+  const { previews, places } = useCore()
   const navigation = useRootNavigation()
   const playMusic = usePlayMusic(previews.sourceFor(serverId))
   const openDocument = useDocumentSheet(serverId)
 
   return (entry) => {
+    const remembering = (open: () => void) => () => {
+      places.rememberFile(serverId, entry)
+      open()
+    }
+    const play = (open: () => void): Action => ({
+      glyph: 'play',
+      label: 'Play',
+      onPress: remembering(open),
+    })
+    const preview = (open: () => void): Action => ({
+      glyph: 'show',
+      label: 'Preview',
+      onPress: remembering(open),
+    })
+
     switch (fileKindOf(entry)) {
       case 'video':
         return play(() => navigation.navigate('Player', { serverId, entry }))

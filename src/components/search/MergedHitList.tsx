@@ -9,9 +9,11 @@ import FileRow from '@/components/files/FileRow'
 import { useCheckboxReveal } from '@/components/files/selection/useSelection'
 import { useLocale } from '@/context/useLocale'
 import { useServer } from '@/context/useServers'
+import { shortNameOf } from '@/lib/files/describeEntry'
 import { describeHit } from '@/lib/search/describeSearch'
 import type { Hit } from '@/stores/search/mergeResults'
 import type { Search } from '@/stores/search/openSearch'
+import { LIST_END_CLEARANCE } from '@/theme/metrics'
 
 import { useHitActions } from './useHitActions'
 
@@ -39,6 +41,7 @@ export default function MergedHitList({ hits, selecting, isLoadingMore }: Props)
         <HitRow hit={item} isDisabled={!!selecting && selecting !== item.search} />
       )}
       maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.list}
       ListFooterComponent={isLoadingMore ? LoadingState : null}
     />
   )
@@ -61,7 +64,7 @@ function HitRow({ hit: { entry, search }, isDisabled }: HitRowProps) {
 
   function openMenu(): void {
     const actions = [showActionFor(entry), ...actionsFor([entry], selection.clear)]
-    showMenu({ title: entry.name, message: detail, actions })
+    showMenu({ title: shortNameOf(entry.path), message: detail, actions })
   }
 
   return (
@@ -80,5 +83,6 @@ function HitRow({ hit: { entry, search }, isDisabled }: HitRowProps) {
 }
 
 const styles = StyleSheet.create({
+  list: { paddingBottom: LIST_END_CLEARANCE },
   disabled: { opacity: 0.45, pointerEvents: 'none' },
 })

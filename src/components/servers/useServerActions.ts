@@ -2,7 +2,6 @@ import { useDialogs } from '@/components/common/useDialogs'
 import { useCore } from '@/context/useCore'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import { useShowFolder } from '@/context/useShowFolder'
-import { ROOT } from '@/lib/files/paths'
 import { needsPassword } from '@/stores/servers/credentialsStore'
 import type { Server } from '@/types/server'
 
@@ -11,7 +10,7 @@ import { useAskForPassword } from './useAskForPassword'
 type ServerActions = Record<'open' | 'edit' | 'remove' | 'openMenu', (server: Server) => void>
 
 export function useServerActions(): ServerActions {
-  const { servers, credentials, toasts } = useCore()
+  const { servers, credentials, places, toasts } = useCore()
   const navigation = useRootNavigation()
   const { confirm, showMenu } = useDialogs()
   const askForPassword = useAskForPassword()
@@ -20,7 +19,7 @@ export function useServerActions(): ServerActions {
   async function open(server: Server): Promise<void> {
     const mustAsk = needsPassword(credentials.store.getState(), server)
     if (mustAsk && !(await askForPassword(server))) return
-    showFolder({ serverId: server.id, path: ROOT })
+    showFolder(places.lastFolderOn(server.id))
   }
 
   function edit(server: Server): void {

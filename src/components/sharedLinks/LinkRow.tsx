@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
 import Badge from '@/components/common/Badge'
+import FileName from '@/components/common/FileName'
 import GlyphButton from '@/components/common/GlyphButton'
 import Touchable from '@/components/common/Touchable'
 import FileGlyph from '@/components/files/FileGlyph'
@@ -29,9 +30,9 @@ export default function LinkRow({ link, onOpen, onMore }: Props) {
       <Touchable onPress={() => onOpen(link)} style={styles.link}>
         <FileGlyph kind={fileKindOf({ isDir: link.isDir, name })} size={28} />
         <View style={styles.text}>
-          <AppText variant="row" numberOfLines={2}>
+          <FileName variant="row" maxLines={2}>
             {name}
-          </AppText>
+          </FileName>
           <AppText variant="detail" tone="inkFaint" numberOfLines={1} ellipsizeMode="middle">
             {parentOf(link.path)}
           </AppText>

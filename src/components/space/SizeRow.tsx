@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
+import FileName from '@/components/common/FileName'
 import GlyphButton from '@/components/common/GlyphButton'
 import ProgressTrack from '@/components/common/ProgressTrack'
 import Touchable from '@/components/common/Touchable'
@@ -32,9 +33,9 @@ export default function SizeRow({ serverId, row, largestBytes, onOpen, onShow }:
         <FilePicture serverId={serverId} entry={entry} glyphSize={28} style={styles.picture} />
         <View style={styles.text}>
           <View style={styles.heading}>
-            <AppText testID="entry-name" variant="row" numberOfLines={2} style={styles.name}>
+            <FileName testID="entry-name" variant="row" maxLines={2} style={styles.name}>
               {name}
-            </AppText>
+            </FileName>
             {size.state === 'counted' && (
               <AppText variant="label">{describeSize(size.bytes)}</AppText>
             )}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
+import FileName from '@/components/common/FileName'
 import Glyph from '@/components/common/Glyph'
 import GroupCard from '@/components/common/GroupCard'
 import { useServer } from '@/context/useServers'
@@ -31,9 +32,9 @@ export default function TransferCard({ id }: Props) {
       <View style={styles.head}>
         <Glyph name={GLYPHS[transfer.direction]} size={22} tone="accent" />
         <View style={styles.names}>
-          <AppText variant="label" numberOfLines={2}>
+          <FileName variant="label" maxLines={2}>
             {nameOfTransfer(transfer)}
-          </AppText>
+          </FileName>
           <AppText variant="detail" tone="inkSoft" numberOfLines={1} ellipsizeMode="middle">
             {describeWay(transfer, server?.name, receiver?.name)}
           </AppText>

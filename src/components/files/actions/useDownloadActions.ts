@@ -1,6 +1,7 @@
 import type { Action } from '@/components/common/ActionSheet'
 import { useOtherApps } from '@/components/preview/useOtherApps'
 import { useFileDownloads } from '@/components/transfers/useFileDownloads'
+import { useCore } from '@/context/useCore'
 import type { FileEntry } from '@/types/files'
 
 type ActionsFor = (
@@ -9,6 +10,7 @@ type ActionsFor = (
 ) => Record<'download' | 'openIn' | 'share', Action>
 
 export function useDownloadActions(serverId: string): ActionsFor {
+  const { places } = useCore()
   const { download } = useFileDownloads(serverId)
   const { openIn, share } = useOtherApps(serverId)
   return (entries, onBegin) => ({
@@ -25,6 +27,7 @@ export function useDownloadActions(serverId: string): ActionsFor {
       label: 'Open in…',
       onPress() {
         onBegin?.()
+        places.rememberFile(serverId, entries[0])
         openIn(entries[0])
       },
     },

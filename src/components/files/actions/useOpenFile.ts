@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit'
 import { useDialogs } from '@/components/common/useDialogs'
 import { useViewerAction } from '@/components/preview/useViewerAction'
 import { useLocale } from '@/context/useLocale'
-import { describeEntry } from '@/lib/files/describeEntry'
+import { describeEntry, shortNameOf } from '@/lib/files/describeEntry'
 import { fileKindOf } from '@/lib/files/fileKinds'
 import type { FileEntry } from '@/types/files'
 
@@ -22,7 +22,7 @@ export function useOpenFile(serverId: string): (file: FileEntry) => void {
     const { download, openIn } = downloadsFor([file])
     const extract = fileKindOf(file) === 'archive' && operationsFor([file]).extract
     const actions = compact([download, openIn, extract])
-    showMenu({ title: file.name, message: describeEntry(file, locale), actions })
+    showMenu({ title: shortNameOf(file.path), message: describeEntry(file, locale), actions })
   }
 
   return (file) => {
