@@ -10,7 +10,7 @@ import { useCore } from '@/context/useCore'
 import { hasKind } from '@/lib/api/nasError'
 import { isActive } from '@/lib/downloadStation/taskRules'
 import type { DetailedTask, ServerTask } from '@/types/downloadStation'
-import type { TorrentFile } from '@/types/taskDetails'
+import type { TorrentFileList } from '@/types/taskDetails'
 
 import { POLL_INTERVAL_MS } from './useTaskLists'
 
@@ -52,7 +52,7 @@ export function useTaskDetails(
 export function useTorrentFiles(
   task: ServerTask,
   isVisible: boolean,
-): UseQueryResult<TorrentFile[]> {
+): UseQueryResult<TorrentFileList> {
   const { connections } = useCore()
   const { serverId, id, status } = task
   return useQuery({
@@ -62,7 +62,8 @@ export function useTorrentFiles(
     gcTime: 0,
     placeholderData: keepPreviousData,
     refetchInterval: ({ state }) =>
-      isActive(task) && POLL_INTERVAL_MS * Math.max((state.data?.length ?? 0) / FILES_PER_POLL, 1),
+      isActive(task) &&
+      POLL_INTERVAL_MS * Math.max((state.data?.files.length ?? 0) / FILES_PER_POLL, 1),
   })
 }
 

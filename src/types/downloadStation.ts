@@ -1,5 +1,5 @@
 import type { LocalPath } from './localFiles'
-import type { FilePriority, TaskDetails, TorrentFile } from './taskDetails'
+import type { FilePriority, TaskDetails, TorrentFileList } from './taskDetails'
 
 export type TaskStatus =
   'waiting' | 'downloading' | 'paused' | 'finishing' | 'finished' | 'seeding' | 'error'
@@ -67,6 +67,7 @@ export type FileDoubt =
   | 'otherTime'
   | 'otherContent'
   | 'filesUnknown'
+  | 'filesUnreadable'
 
 /** Where a task that has all its data should have left it. It may be removed only without a doubt. */
 export interface TaskFiles {
@@ -119,7 +120,7 @@ export interface DownloadStationCalls {
 
   readTask: (id: string, signal?: AbortSignal) => Promise<DetailedTask>
   /** Empty where Download Station does not say, as it may not for a torrent that is not running. */
-  listTorrentFiles: (id: string, signal?: AbortSignal) => Promise<TorrentFile[]>
+  listTorrentFiles: (id: string, signal?: AbortSignal) => Promise<TorrentFileList>
   /** Each of these three reads its change back, and rejects if the NAS did not keep it. */
   setTaskFolder: (id: string, folder: string) => Promise<void>
   setFilePriority: (id: string, indexes: number[], priority: FilePriority) => Promise<void>

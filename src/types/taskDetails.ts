@@ -13,7 +13,9 @@ export interface TaskDetails {
   seeders: number
   leechers: number
   trackers: Tracker[]
+  unreadableTrackerCount: number
   peers: Peer[]
+  unreadablePeerCount: number
 }
 
 export interface Tracker {
@@ -35,6 +37,11 @@ export interface Peer {
 }
 
 export type FilePriority = 'skip' | 'low' | 'normal' | 'high'
+
+export interface TorrentFileList {
+  files: TorrentFile[]
+  unreadableCount: number
+}
 
 export interface TorrentFile {
   /** Null where DSM gives none. Such a file's priority cannot be changed. */

@@ -22,6 +22,7 @@ const DOUBTS: Record<FileDoubt, string> = {
   otherTime: "What has the task's name was not made while the task ran.",
   otherContent: "What has the task's name is not just what the task downloaded.",
   filesUnknown: 'Download Station no longer says which files the torrent had.',
+  filesUnreadable: "Part of the torrent's list of files could not be read.",
 }
 
 export function describeDoubt(doubt: FileDoubt): string {

@@ -47,6 +47,11 @@ const TASKS_WITH_UNPROVEN_FILES = {
     nas.downloadStation.switches.forgetsIdleFiles = true
     return nas.downloadStation.addFinished(FOLDER)
   },
+  "an unreadable row in the torrent's list of files"(nas) {
+    const oddRow = { kind: 'oddField', field: `items.${FOLDER.files.length}`, value: {} }
+    nas.inject({ api: 'Task.BT.File' }, oddRow)
+    return nas.downloadStation.addFinished(FOLDER)
+  },
   'an unreadable task beside it'(nas) {
     nas.downloadStation.add({ title: null })
     return nas.downloadStation.addFinished(FILE)

@@ -43,7 +43,10 @@ describe.each(PROFILES)('on DSM %s', (profile) => {
 
     await client.setFilePriority(id, [1], priority)
 
-    expect(await client.listTorrentFiles(id)).toMatchObject([{ priority: 'normal' }, { priority }])
+    expect((await client.listTorrentFiles(id)).files).toMatchObject([
+      { priority: 'normal' },
+      { priority },
+    ])
   })
 
   test('a manager changes one speed limit and leaves the others', async () => {
@@ -98,10 +101,58 @@ test("the older API gives a torrent's files when the newer one refuses", async (
   const { nas, client, id } = await startWith()
   nas.inject({ api: 'Task.BT.File' }, { kind: 'error', code: 103 })
 
-  expect(await client.listTorrentFiles(id)).toMatchObject([
+  expect((await client.listTorrentFiles(id)).files).toMatchObject([
     { name: 'Sintel.mp4', size: 5000, downloaded: 2500 },
     { name: 'en.srt', size: 40, downloaded: 20 },
   ])
+})
+
+describe('an odd row', () => {
+  const FILE_LIST = { api: 'Task.BT.File', method: 'list' }
+  const ODD_FIRST_FILE = { kind: 'oddField', field: 'items.0.name' }
+  const ONLY_THE_SECOND = { files: [{ name: 'en.srt', index: 1 }], unreadableCount: 1 }
+
+  test("among a torrent's files is counted, and the others are read", async () => {
+    const { nas, client, id } = await startWith()
+    nas.inject(FILE_LIST, ODD_FIRST_FILE)
+
+    expect(await client.listTorrentFiles(id)).toMatchObject(ONLY_THE_SECOND)
+  })
+
+  test("among the older API's files is counted too", async () => {
+    const { nas, client, id } = await startWith()
+    nas.inject(FILE_LIST, { kind: 'error', code: 103 })
+    const field = 'tasks.0.additional.file.0.filename'
+    nas.inject({ api: 'DownloadStation.Task', method: 'getinfo' }, { kind: 'oddField', field })
+
+    expect(await client.listTorrentFiles(id)).toMatchObject(ONLY_THE_SECOND)
+  })
+
+  test('in a full page of files does not shift the next page', async () => {
+    const files = Array.from({ length: 2002 }, (_, index) => ({ name: `${index}.jpg`, size: 1 }))
+    const { nas, client, id } = await startWith({ files })
+    nas.inject(FILE_LIST, ODD_FIRST_FILE)
+
+    expect((await client.listTorrentFiles(id)).files).toHaveLength(2001)
+  })
+
+  test('does not confirm a file choice', async () => {
+    const { nas, client, id } = await startWith()
+    nas.inject(FILE_LIST, ODD_FIRST_FILE)
+
+    await expect(client.setFilePriority(id, [0, 1], 'high')).rejects.toThrow(/did not keep/)
+  })
+
+  test.each([
+    ['tracker', { trackers: [], unreadableTrackerCount: 1 }],
+    ['peer', { peers: [], unreadablePeerCount: 1 }],
+  ])('among the %ss is counted', async (list, details) => {
+    const { nas, client, id } = await startWith()
+    const fault = { kind: 'oddField', field: `tasks.0.additional.${list}`, value: [{}] }
+    nas.inject({ api: 'DownloadStation.Task', method: 'getinfo' }, fault)
+
+    expect(await client.readTask(id)).toMatchObject(details)
+  })
 })
 
 test('an ordinary account has no speed limits to read', async () => {

@@ -31,6 +31,12 @@ test("a tracker's key is hidden", async () => {
   expect(await screen.findByText('https://members.example/•••')).toBeOnTheScreen()
 })
 
+test('a file that cannot be read is counted', async () => {
+  await openTask({ ...TORRENT, files: [{ name: 'Sintel.mp4', size: 5000 }, { size: 40 }] })
+
+  expect(await screen.findByText('1 file could not be read')).toBeOnTheScreen()
+})
+
 test('unticking a file skips it on the NAS', async () => {
   const { task } = await openTask(TORRENT)
 

@@ -4,10 +4,12 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
+import Banner from '@/components/common/Banner'
 import TabStrip from '@/components/common/TabStrip'
 import { useCore } from '@/context/useCore'
 import { isComplete } from '@/lib/downloadStation/taskRules'
 import { describeError } from '@/lib/errors'
+import { describeUnreadable } from '@/lib/format'
 import { GUTTER, READABLE_COLUMN } from '@/theme/metrics'
 import type { DetailedServerTask } from '@/types/downloadStation'
 import type { Peer, TorrentFile, Tracker } from '@/types/taskDetails'
@@ -38,13 +40,21 @@ const EMPTY_NOTES: Record<Section, string> = {
 export default function TorrentPage({ task }: Props) {
   const { toasts } = useCore()
   const [section, setSection] = useState<Section>('Files')
-  const { files, error, setPriority } = useFileChoice(task, useIsFocused() && section === 'Files')
+  const { files, unreadableCount, error, setPriority } = useFileChoice(
+    task,
+    useIsFocused() && section === 'Files',
+  )
   const open = useOpenDownload(task)
   const rows: Record<Section, Row[] | undefined> = {
     Files: files,
     Trackers: task.trackers,
     Peers: task.peers,
   }
+  const gap = {
+    Files: describeUnreadable(unreadableCount, 'file'),
+    Trackers: describeUnreadable(task.unreadableTrackerCount, 'tracker'),
+    Peers: describeUnreadable(task.unreadablePeerCount, 'peer'),
+  }[section]
 
   function renderRow({ item }: { item: Row }) {
     if (!('priority' in item)) return <SourceRow source={item} />
@@ -69,6 +79,7 @@ export default function TorrentPage({ task }: Props) {
         value={section}
         onChange={setSection}
       />
+      {gap && <Banner message={gap} style={styles.gap} />}
     </>
   )
   const unreadNote = error ? describeError(error) : 'Reading the files…'
@@ -81,9 +92,11 @@ export default function TorrentPage({ task }: Props) {
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <AppText tone="inkSoft" style={styles.empty}>
-            {rows[section] ? EMPTY_NOTES[section] : unreadNote}
-          </AppText>
+          gap ? null : (
+            <AppText tone="inkSoft" style={styles.empty}>
+              {rows[section] ? EMPTY_NOTES[section] : unreadNote}
+            </AppText>
+          )
         }
         contentContainerStyle={styles.list}
       />
@@ -95,5 +108,6 @@ const styles = StyleSheet.create({
   column: { ...READABLE_COLUMN, flex: 1 },
   list: { paddingBottom: 24 },
   overview: { paddingHorizontal: GUTTER, paddingVertical: 4 },
+  gap: { marginHorizontal: GUTTER, marginVertical: 8 },
   empty: { padding: 24, textAlign: 'center' },
 })

@@ -11,6 +11,7 @@ type Change = { index: number; priority: FilePriority }
 interface FileChoice {
   /** As they will be once the NAS has made the changes under way. Undefined until they are read. */
   files?: TorrentFile[]
+  unreadableCount: number
   error: unknown
   setPriority: (file: TorrentFile, priority: FilePriority) => Promise<void>
 }
@@ -23,7 +24,10 @@ export function useFileChoice(task: ServerTask, isVisible: boolean): FileChoice 
 
   const files = useMemo(
     () =>
-      data?.map((file) => ({ ...file, ...changes.findLast(({ index }) => index === file.index) })),
+      data?.files.map((file) => ({
+        ...file,
+        ...changes.findLast(({ index }) => index === file.index),
+      })),
     [data, changes],
   )
 
@@ -42,5 +46,5 @@ export function useFileChoice(task: ServerTask, isVisible: boolean): FileChoice 
     setChanges((all) => all.filter((other) => other !== change))
   }
 
-  return { files, error, setPriority }
+  return { files, unreadableCount: data?.unreadableCount ?? 0, error, setPriority }
 }

@@ -103,7 +103,8 @@ async function doubtFromFolder(
   signal?: AbortSignal,
 ): Promise<FileDoubt | null> {
   if (!TYPES_WITH_FOLDERS.includes(task.type)) return 'otherContent'
-  const files = await listTorrentFiles(dsm, task.id, signal)
+  const { files, unreadableCount } = await listTorrentFiles(dsm, task.id, signal)
+  if (unreadableCount > 0) return 'filesUnreadable'
   if (files.length === 0) return 'filesUnknown'
 
   const wanted = files.filter(({ priority }) => priority !== 'skip')

@@ -76,7 +76,9 @@ export async function readTask(
     seeders: toNumber(detail.connected_seeders),
     leechers: toNumber(detail.connected_leechers),
     trackers: tracker?.rows.map(toTracker) ?? [],
+    unreadableTrackerCount: tracker?.unreadableCount ?? 0,
     peers: peer?.rows.map(toPeer) ?? [],
+    unreadablePeerCount: peer?.unreadableCount ?? 0,
   }
 }
 

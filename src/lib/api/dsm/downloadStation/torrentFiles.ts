@@ -1,8 +1,9 @@
 import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
+import { rowsOf } from '@/lib/api/dsm/core/rows'
 import { isTransient } from '@/lib/api/nasError'
-import type { FilePriority, TorrentFile } from '@/types/taskDetails'
+import type { FilePriority, TorrentFile, TorrentFileList } from '@/types/taskDetails'
 
 import { assertDownloadStation2 } from './addTask'
 import { numberOrText, TASK_API, toNumber } from './taskRow'
@@ -20,10 +21,10 @@ const fileSchema = v.object({
 })
 
 const pageSchema = v.object({
-  items: v.array(v.object({ ...fileSchema.entries, name: v.string() })),
+  items: rowsOf(v.object({ ...fileSchema.entries, name: v.string() })),
 })
 
-const legacyFilesSchema = v.array(v.object({ ...fileSchema.entries, filename: v.string() }))
+const legacyFilesSchema = rowsOf(v.object({ ...fileSchema.entries, filename: v.string() }))
 
 const legacySchema = v.object({
   tasks: v.tuple([
@@ -36,17 +37,18 @@ export async function listTorrentFiles(
   dsm: Dsm,
   id: string,
   signal?: AbortSignal,
-): Promise<TorrentFile[]> {
+): Promise<TorrentFileList> {
   try {
-    const files = await listWithDownloadStation2(dsm, id, signal)
-    if (files.length > 0) return files
+    const list = await listWithDownloadStation2(dsm, id, signal)
+    if (list.files.length + list.unreadableCount > 0) return list
   } catch (error) {
     if (isTransient(error)) throw error
   }
   const params = { id, additional: ['file'] }
   const call = { ...TASK_API, method: 'getinfo', params, schema: legacySchema, signal }
   const [{ additional }] = (await dsm.read(call)).tasks
-  return additional?.file?.map((file) => toTorrentFile(file.filename, file)) ?? []
+  const { rows = [], unreadableCount = 0 } = additional?.file ?? {}
+  return { files: rows.map((file) => toTorrentFile(file.filename, file)), unreadableCount }
 }
 
 export async function setFilePriority(
@@ -58,13 +60,13 @@ export async function setFilePriority(
   await assertDownloadStation2(dsm)
   const wanted = priority !== 'skip'
   const params = { task_id: id, index: indexes, wanted, priority: wanted ? priority : undefined }
-  const changed = new Set<number | null>(indexes)
   await writeAndReadBack(
     dsm.write({ api, method: 'set', params, schema: v.unknown() }),
     'Download Station did not keep that choice. The task may have to be running.',
     async () => {
-      const files = (await listTorrentFiles(dsm, id)).filter(({ index }) => changed.has(index))
-      return files.length > 0 && files.every((file) => file.priority === priority)
+      const { files } = await listTorrentFiles(dsm, id)
+      const priorities = new Map(files.map((file) => [file.index, file.priority]))
+      return indexes.every((index) => priorities.get(index) === priority)
     },
   )
 }
@@ -73,14 +75,16 @@ async function listWithDownloadStation2(
   dsm: Dsm,
   id: string,
   signal?: AbortSignal,
-): Promise<TorrentFile[]> {
+): Promise<TorrentFileList> {
   await assertDownloadStation2(dsm)
   const files: TorrentFile[] = []
+  let unreadableCount = 0
   while (true) {
-    const params = { task_id: id, offset: files.length, limit: PAGE_SIZE }
+    const params = { task_id: id, offset: files.length + unreadableCount, limit: PAGE_SIZE }
     const { items } = await dsm.read({ api, method: 'list', params, schema: pageSchema, signal })
-    files.push(...items.map((file) => toTorrentFile(file.name, file)))
-    if (items.length !== PAGE_SIZE) return files
+    files.push(...items.rows.map((file) => toTorrentFile(file.name, file)))
+    unreadableCount += items.unreadableCount
+    if (items.withGaps.length !== PAGE_SIZE) return { files, unreadableCount }
   }
 }
 
