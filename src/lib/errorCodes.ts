@@ -1,9 +1,9 @@
 import * as v from 'valibot'
 
-import type { AppErrorCode, DsmArea, ErrorCode } from '@/types/errors'
+import type { AppErrorCode, DsmArea, ErrorCode, NasErrorKind } from '@/types/errors'
 
 import { dsmErrorIn } from './api/dsm/core/dsmError'
-import { NasError, type NasErrorKind } from './api/nasError'
+import { NasError } from './api/nasError'
 import { UserFacingError } from './errors'
 
 const APP_ERRORS: Record<AppErrorCode, [kind: NasErrorKind, message: string]> = {
@@ -46,7 +46,7 @@ const APP_ERRORS: Record<AppErrorCode, [kind: NasErrorKind, message: string]> = 
     'invalidInput',
     'Another device has just changed this server. Check its changes, then save again.',
   ],
-  loginRationed: [
+  tooManyLogins: [
     'signInFailed',
     'Sign in failed several times. Farbay waits a few minutes before the next try, so that Auto Block does not ban this device.',
   ],

@@ -2,12 +2,9 @@ import { noop } from 'es-toolkit'
 import * as v from 'valibot'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-import type { StorageRegistry } from '@/lib/storage/storageRegistry'
 import type { LockAnswer } from '@/types/lock'
-import type { Services } from '@/types/services'
 
-import type { Lifecycle } from './lifecycle'
-import type { Toasts } from './toastStore'
+import type { CoreDeps } from './coreDeps'
 
 const LOCK_AFTER_MS = 60_000
 
@@ -27,14 +24,9 @@ export interface AppLock {
   whenUnlocked: (callback: () => void) => void
 }
 
-interface Options {
-  services: Services
-  storageRegistry: StorageRegistry
-  lifecycle: Lifecycle
-  toasts: Toasts
-}
+type Deps = Pick<CoreDeps, 'services' | 'storageRegistry' | 'lifecycle' | 'toasts'>
 
-export function createAppLock({ services, storageRegistry, lifecycle, toasts }: Options): AppLock {
+export function createAppLock({ services, storageRegistry, lifecycle, toasts }: Deps): AppLock {
   const { clock, foreground } = services
   const store = createStore<AppLockState>()(() => ({
     isOn: false,

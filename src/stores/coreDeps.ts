@@ -16,7 +16,7 @@ import { type CodePrompts, createCodePrompts } from './servers/codePromptsStore'
 import { type Connections, createConnections } from './servers/connectionsStore'
 import { createCredentials, type Credentials } from './servers/credentialsStore'
 import { createIdentities, type Identities } from './servers/identitiesStore'
-import { createLoginRations, type LoginRations } from './servers/loginRation'
+import { createLoginLimiters, type LoginLimiterFor } from './servers/loginLimiters'
 import { createServers, type Servers } from './servers/serversStore'
 import { createThumbnails, type Thumbnails } from './thumbnails'
 import { createToasts, type Toasts } from './toastStore'
@@ -34,7 +34,7 @@ export interface CoreDeps {
   identities: Identities
   credentials: Credentials
   codePrompts: CodePrompts
-  loginRations: LoginRations
+  loginLimiterFor: LoginLimiterFor
   connections: Connections
   thumbnails: Thumbnails
   pathGuard: PathGuard
@@ -76,7 +76,7 @@ export function createCoreDeps(services: Services): CoreDeps {
     identities,
     credentials,
     codePrompts,
-    loginRations: createLoginRations(storageRegistry, clock),
+    loginLimiterFor: createLoginLimiters(storageRegistry, clock),
   }
   const connections = createConnections(parts)
   const thumbnails = createThumbnails(services.thumbnailFolder, connections)

@@ -3,12 +3,9 @@ import * as v from 'valibot'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { ROOT } from '@/lib/files/paths'
-import type { StorageRegistry } from '@/lib/storage/storageRegistry'
 import type { ServerPath } from '@/types/files'
 
-import type { Identities } from './servers/identitiesStore'
-import type { Servers } from './servers/serversStore'
-import type { Toasts } from './toastStore'
+import type { CoreDeps } from './coreDeps'
 
 const MAX_FOR_A_SERVER = 4
 
@@ -22,19 +19,14 @@ export interface RecentFolders {
   add: (list: keyof RecentState, folder: ServerPath) => void
 }
 
-interface Parts {
-  storageRegistry: StorageRegistry
-  toasts: Toasts
-  servers: Servers
-  identities: Identities
-}
+type Deps = Pick<CoreDeps, 'storageRegistry' | 'toasts' | 'servers' | 'identities'>
 
 export function createRecentFolders({
   storageRegistry,
   toasts,
   servers,
   identities,
-}: Parts): RecentFolders {
+}: Deps): RecentFolders {
   const store = createStore<RecentState>()(() => ({ files: [], tasks: [] }))
   const stored = storageRegistry.register({
     key: 'recentFolders',

@@ -1,30 +1,39 @@
-/** A failure that the app words itself. The first ones stand for any error of their kind. */
-export type AppErrorCode =
+export type NasErrorKind =
+  // The request got no reply from DSM.
   | 'unreachable'
   | 'notDsm'
   | 'redirected'
   | 'certificateInvalid'
   | 'certificateChanged'
   | 'localNetworkDenied'
+  // DSM reported success, in a form that the app does not know.
   | 'unreadableReply'
+  // A write went out and no readable reply came back, so it may or may not have happened.
   | 'answerLost'
+  // There is no session.
   | 'passwordNeeded'
   | 'loginRefused'
   | 'codeNeeded'
   | 'signInFailed'
+  // DSM said no.
   | 'noPermission'
   | 'notFound'
   | 'alreadyExists'
   | 'unavailable'
   | 'refused'
+  // The app stopped it.
   | 'invalidInput'
   | 'cancelled'
+
+/** A failure that the app words itself. A kind stands for any error of that kind. */
+export type AppErrorCode =
+  | NasErrorKind
   // Any work.
   | 'unexpected'
   | 'serverDeleted'
   | 'serverChanged'
   | 'editedElsewhere'
-  | 'loginRationed'
+  | 'tooManyLogins'
   | 'pathTooLong'
   | 'pathInUse'
   | 'replyTooLarge'

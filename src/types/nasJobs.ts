@@ -68,10 +68,10 @@ export interface OperationCalls {
   /** The names at the top of an archive, or null if the NAS cannot list this one. */
   listArchive: (path: string, password?: string) => Promise<string[] | null>
   readDetails: (path: string) => Promise<EntryDetails>
-  /** `pause` runs between polls. If it rejects, the NAS is told to stop counting. */
-  measureFolder: (path: string, pause: () => Promise<void>) => Promise<FolderSize>
-  /** Has the NAS read a whole file. `pause` is as above. Resolves to lower-case hex. */
-  readMd5: (path: string, pause: () => Promise<void>) => Promise<string>
+  /** `betweenPolls` runs between polls. If it rejects, the NAS is told to stop counting. */
+  measureFolder: (path: string, betweenPolls: () => Promise<void>) => Promise<FolderSize>
+  /** Has the NAS read a whole file. `betweenPolls` is as above. Resolves to lower-case hex. */
+  readMd5: (path: string, betweenPolls: () => Promise<void>) => Promise<string>
   /** Deletes a file, or a folder that is empty, and resolves once it has gone. */
   deleteOne: (path: string) => Promise<void>
 }

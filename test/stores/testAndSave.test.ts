@@ -35,7 +35,7 @@ async function start() {
         shown.push(sha256)
         return true
       },
-      askAboutTwin: async () => undefined,
+      askAboutDuplicate: async () => undefined,
       ...change,
     }).then(
       ({ failure }) => (failure ? 'savedAnyway' : 'signedIn'),

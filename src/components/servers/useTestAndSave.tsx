@@ -7,7 +7,7 @@ import type { CertificateQuestion } from '@/stores/servers/connectionTest'
 import { createTestAndSave, type SetupOutcome } from '@/stores/servers/testAndSave'
 
 import CertificateSheet from './CertificateSheet'
-import { useAskAboutTwin } from './useAskAboutTwin'
+import { useAskAboutDuplicate } from './useAskAboutDuplicate'
 
 interface TestAndSaveControls {
   testAndSave: (submission: ServerSubmission) => Promise<SetupOutcome>
@@ -18,7 +18,7 @@ interface TestAndSaveControls {
 export function useTestAndSave(serverId: string, onTrusted?: () => void): TestAndSaveControls {
   const core = useCore()
   const sheets = useSheets()
-  const askAboutTwin = useAskAboutTwin()
+  const askAboutDuplicate = useAskAboutDuplicate()
   const [run] = useState(() => createTestAndSave(core, serverId))
   const controller = useRef<AbortController>(null)
 
@@ -36,7 +36,12 @@ export function useTestAndSave(serverId: string, onTrusted?: () => void): TestAn
     testAndSave(submission) {
       controller.current?.abort()
       controller.current = new AbortController()
-      return run({ ...submission, askToTrust, askAboutTwin, signal: controller.current.signal })
+      return run({
+        ...submission,
+        askToTrust,
+        askAboutDuplicate,
+        signal: controller.current.signal,
+      })
     },
     cancel: () => controller.current?.abort(),
   }

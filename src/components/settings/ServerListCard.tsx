@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 import GroupCard from '@/components/common/GroupCard'
 import SettingRow from '@/components/common/SettingRow'
 import { useDialogs } from '@/components/common/useDialogs'
-import { useAskAboutTwin } from '@/components/servers/useAskAboutTwin'
+import { useAskAboutDuplicate } from '@/components/servers/useAskAboutDuplicate'
 import { useCore } from '@/context/useCore'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import { useServers } from '@/context/useServers'
@@ -55,7 +55,7 @@ function useImportServerList(): UseMutationResult<void, Error, void> {
   const core = useCore()
   const sheets = useSheets()
   const { confirm } = useDialogs()
-  const askAboutTwin = useAskAboutTwin()
+  const askAboutDuplicate = useAskAboutDuplicate()
   const askToRestore = (names: string[]) =>
     confirm({
       title: `Bring back ${describeCount(names.length, 'deleted server')}?`,
@@ -66,7 +66,7 @@ function useImportServerList(): UseMutationResult<void, Error, void> {
   return useMutation({
     onError: (error) => core.toasts.showError(error),
     async mutationFn() {
-      const report = await importServerList(core, { askToRestore, askAboutTwin })
+      const report = await importServerList(core, { askToRestore, askAboutDuplicate })
       if (report) void sheets.open((close) => <ImportReportSheet report={report} onClose={close} />)
     },
   })

@@ -8,6 +8,7 @@ import GlyphButton from '@/components/common/GlyphButton'
 import { useCore } from '@/context/useCore'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import { useConnectionProblem } from '@/context/useServers'
+import { isCertificateError } from '@/lib/api/nasError'
 import { describeErrorCode } from '@/lib/errorCodes'
 import { GUTTER } from '@/theme/metrics'
 
@@ -27,7 +28,7 @@ export default function ConnectionBanner({ serverId }: Props) {
     if (!isSlow) return null
     return <Banner glyph="clock" message="The server is slow to answer…" style={styles.banner} />
   }
-  if (problem.kind === 'certificateChanged' || problem.kind === 'certificateInvalid') {
+  if (isCertificateError(problem)) {
     return (
       <Banner tone="error" message={describeErrorCode(problem.kind)} style={styles.banner}>
         <Button

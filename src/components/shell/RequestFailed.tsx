@@ -5,7 +5,7 @@ import EmptyState from '@/components/common/EmptyState'
 import { useAnnouncement } from '@/components/common/useAnnouncement'
 import { useCore } from '@/context/useCore'
 import { useRootNavigation } from '@/context/useRootNavigation'
-import { hasKind, isConnectionError } from '@/lib/api/nasError'
+import { hasKind, isCertificateError, isConnectionError } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
 
 interface Props {
@@ -29,7 +29,7 @@ export default function RequestFailed({ serverId, title, error, children }: Prop
       title={title}
       hint={reason}
     >
-      {hasKind(error, 'certificateChanged', 'certificateInvalid') && (
+      {isCertificateError(error) && (
         <Button
           label="Review certificate"
           onPress={() => navigation.navigate('ServerForm', { serverId })}

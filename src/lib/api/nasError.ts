@@ -1,32 +1,5 @@
 import { UserFacingError } from '@/lib/errors'
-import type { ErrorCode } from '@/types/errors'
-
-export type NasErrorKind =
-  // The request got no reply from DSM.
-  | 'unreachable'
-  | 'notDsm'
-  | 'redirected'
-  | 'certificateInvalid'
-  | 'certificateChanged'
-  | 'localNetworkDenied'
-  // DSM reported success, in a form that the app does not know.
-  | 'unreadableReply'
-  // A write went out and no readable reply came back, so it may or may not have happened.
-  | 'answerLost'
-  // There is no session.
-  | 'passwordNeeded'
-  | 'loginRefused'
-  | 'codeNeeded'
-  | 'signInFailed'
-  // DSM said no.
-  | 'noPermission'
-  | 'notFound'
-  | 'alreadyExists'
-  | 'unavailable'
-  | 'refused'
-  // The app stopped it.
-  | 'invalidInput'
-  | 'cancelled'
+import type { ErrorCode, NasErrorKind } from '@/types/errors'
 
 const BUSY_CODES = [109, 110, 111, 117, 118]
 
@@ -75,6 +48,11 @@ export function isConnectionError(error: unknown): boolean {
     'certificateChanged',
     'localNetworkDenied',
   )
+}
+
+/** The user has to review the certificate before anything is sent. */
+export function isCertificateError(error: unknown): boolean {
+  return hasKind(error, 'certificateInvalid', 'certificateChanged')
 }
 
 /** There is no session, and trying again unprompted would achieve nothing but more logins. */

@@ -1,4 +1,4 @@
-import { errorCodeOf } from '@/lib/errorCodes'
+import { appError, errorCodeOf } from '@/lib/errorCodes'
 import type { Http, HttpRequest, HttpResponse } from '@/types/http'
 
 import { cancelledError, NasError } from './nasError'
@@ -26,12 +26,12 @@ export function assertFromServer(response: HttpResponse, url = ''): void {
   const tunnelError = response.headers['x-tunnel-error']
   const isRedirect = response.status >= 300 && response.status < 400
   if (isRedirect || tunnelError === 'redirect') throw redirectError(response, url)
-  if (tunnelError) throw unreachableError()
+  if (tunnelError) throw appError('unreachable')
 }
 
 /** Replaces the transport's own error, which has no usable code and can quote the URL. */
 export function noReplyError(signal?: AbortSignal): NasError {
-  return signal?.aborted ? cancelledError() : unreachableError()
+  return signal?.aborted ? cancelledError() : appError('unreachable')
 }
 
 async function sendWithDeadline(http: Http, outgoing: OutgoingRequest): Promise<HttpResponse> {
@@ -53,10 +53,6 @@ async function sendWithDeadline(http: Http, outgoing: OutgoingRequest): Promise<
     clearTimeout(timer)
     signal?.removeEventListener('abort', abort)
   }
-}
-
-function unreachableError(): NasError {
-  return new NasError('unreachable', 'The server did not answer. Check your connection.')
 }
 
 /** Only the same host is offered as an address. Any other could be a hotel's, and get the password. */

@@ -2,6 +2,7 @@ import { dsmError } from '@/lib/api/dsm/core/dsmError'
 import type { NasError } from '@/lib/api/nasError'
 
 export const NO_SUCH_PATH = 408
+export const NO_SUCH_JOB = 599
 /** DSM gives the same code when no password was sent. */
 export const WRONG_ARCHIVE_PASSWORD = 1403
 

@@ -1,4 +1,4 @@
-import { hasKind, isConnectionError } from '@/lib/api/nasError'
+import { hasKind, isCertificateError, isConnectionError } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
 import type { FileEntry } from '@/types/files'
 import type { PlaybackFailure } from '@/types/player'
@@ -62,7 +62,7 @@ export function failureBeforeLoading(
 /** Words the reason why the NAS gave no stream. */
 export function failureOf(error: unknown): PlaybackFailure {
   const hint = describeError(error)
-  if (hasKind(error, 'certificateInvalid', 'certificateChanged')) {
+  if (isCertificateError(error)) {
     return { cause: 'certificate', title: "The server's certificate is not trusted", hint }
   }
   if (isConnectionError(error)) {

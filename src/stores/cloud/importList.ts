@@ -1,8 +1,8 @@
 import { badListFile, type ListFile, MAX_LIST_FILE_BYTES, readListFile } from '@/lib/cloud/listFile'
 import { UserFacingError } from '@/lib/errors'
-import { findTwin, joinAddresses, listNewAddresses } from '@/lib/servers/twins'
+import { findDuplicate, joinAddresses, listNewAddresses } from '@/lib/servers/duplicates'
 import type { CoreDeps } from '@/stores/coreDeps'
-import type { TwinAnswer, TwinQuestion } from '@/stores/servers/testAndSave'
+import type { DuplicateAnswer, DuplicateQuestion } from '@/stores/servers/testAndSave'
 import type { ImportReport, MergeReport, SyncedServer } from '@/types/cloud'
 import type { Services } from '@/types/services'
 
@@ -12,7 +12,7 @@ interface Questions {
   /** Asks whether to bring back the servers with these names, which were deleted. */
   askToRestore: (names: string[]) => Promise<boolean>
   /** Without an answer, the file's server is left out. */
-  askAboutTwin: (question: TwinQuestion) => Promise<TwinAnswer | undefined>
+  askAboutDuplicate: (question: DuplicateQuestion) => Promise<DuplicateAnswer | undefined>
 }
 
 /** Resolves to null if the user picks no file. */
@@ -25,10 +25,10 @@ export async function importServerList(
   const file = await offerToRestore(deps, picked, questions)
 
   const records: SyncedServer[] = []
-  const twins: MergeReport['servers'] = []
+  const duplicates: MergeReport['servers'] = []
   for (const record of file.records) {
-    const twin = await offerTwin(deps, record, questions)
-    if (twin) twins.push(twin)
+    const duplicate = await offerDuplicate(deps, record, questions)
+    if (duplicate) duplicates.push(duplicate)
     else records.push(record)
   }
 
@@ -37,7 +37,7 @@ export async function importServerList(
   const isDefaultLeftOut = file.records.some(isDefault) && !records.some(isDefault)
   const quickShare = isDefaultLeftOut ? null : file.quickShare
   const report = await mergeIn(deps.servers, { records, quickShare })
-  return { ...report, servers: [...report.servers, ...twins], problems: file.problems }
+  return { ...report, servers: [...report.servers, ...duplicates], problems: file.problems }
 }
 
 async function pickListFile({
@@ -67,7 +67,7 @@ async function offerToRestore(
   const gone = records.filter(
     (record) =>
       own.records.some(({ id, deleted }) => deleted && id === record.id) &&
-      !findTwin(record, own.servers, {}),
+      !findDuplicate(record, own.servers, {}),
   )
   if (gone.length === 0 || !(await askToRestore(gone.map(({ name }) => name)))) return file
 
@@ -83,19 +83,20 @@ async function offerToRestore(
 }
 
 /** Resolves to the report's line if a saved server stands in for this one. */
-async function offerTwin(
+async function offerDuplicate(
   { servers }: CoreDeps,
   record: SyncedServer,
-  { askAboutTwin }: Questions,
+  { askAboutDuplicate }: Questions,
 ): Promise<MergeReport['servers'][number] | null> {
-  const twin = !servers.find(record.id) && findTwin(record, servers.store.getState().servers, {})
-  if (!twin) return null
+  const duplicate =
+    !servers.find(record.id) && findDuplicate(record, servers.store.getState().servers, {})
+  if (!duplicate) return null
 
-  const joined = joinAddresses(twin, record)
-  const hasNewAddress = listNewAddresses(twin, record).length > 0
-  const answer = hasNewAddress ? await askAboutTwin({ twin, joined }) : undefined
+  const joined = joinAddresses(duplicate, record)
+  const hasNewAddress = listNewAddresses(duplicate, record).length > 0
+  const answer = hasNewAddress ? await askAboutDuplicate({ duplicate, joined }) : undefined
   if (answer === 'separate') return null
   if (!answer || !joined) return { name: record.name, outcome: 'alreadySaved' }
-  await servers.save(twin.id, joined)
-  return { name: twin.name, outcome: 'updated' }
+  await servers.save(duplicate.id, joined)
+  return { name: duplicate.name, outcome: 'updated' }
 }

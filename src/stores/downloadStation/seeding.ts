@@ -1,9 +1,9 @@
 import { attemptAsync } from 'es-toolkit'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-import { withDeadline } from '@/lib/api/route/withDeadline'
 import { outputPathOf } from '@/lib/downloadStation/taskOutput'
 import { comparablePath, pathsWithAncestors, pathWithAncestors } from '@/lib/files/paths'
+import { withDeadline } from '@/lib/waiting'
 import type { CoreDeps } from '@/stores/coreDeps'
 
 const FRESH_MS = 30_000

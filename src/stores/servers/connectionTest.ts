@@ -45,7 +45,7 @@ export function createConnectionTest(
   settings: ServerSettings,
   signal: AbortSignal,
 ): ConnectionTest {
-  const { services, connections, codePrompts, loginRations } = deps
+  const { services, connections, codePrompts, loginLimiterFor } = deps
   const routeCache = createCachedValue<CachedRoute>()
   const apiCache = createCachedValue<ApiList>()
   let trustedPins: Pins = {}
@@ -74,7 +74,7 @@ export function createConnectionTest(
       accountStore,
       apiCache,
       // The user has asked for every login of a test.
-      ration: loginRations(settings, () => Infinity),
+      loginLimiter: loginLimiterFor(settings, () => Infinity),
       askForCode: (question) => codePrompts.ask({ ...question, serverName: settings.name }),
     })
   }

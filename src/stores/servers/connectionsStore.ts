@@ -6,26 +6,16 @@ import { NasError } from '@/lib/api/nasError'
 import { createRouter } from '@/lib/api/route/createRouter'
 import { cachedRouteSchema } from '@/lib/api/route/routeCache'
 import { watchSlowness } from '@/lib/api/watchSlowness'
-import type { Diagnostics } from '@/lib/diagnostics'
 import { createEmitter, type Emitter } from '@/lib/emitter'
 import { appError } from '@/lib/errorCodes'
 import { accessKey } from '@/lib/servers/serverRecord'
-import type { StorageRegistry } from '@/lib/storage/storageRegistry'
-import type { Lifecycle } from '@/stores/lifecycle'
-import type { Prefs } from '@/stores/prefsStore'
-import type { Toasts } from '@/stores/toastStore'
+import type { CoreDeps } from '@/stores/coreDeps'
 import type { NasClient } from '@/types/nasClient'
 import type { CachedRoute, ServerRouter } from '@/types/router'
 import type { Server } from '@/types/server'
-import type { Services } from '@/types/services'
 
-import type { CodePrompts } from './codePromptsStore'
-import type { Credentials } from './credentialsStore'
-import type { Identities } from './identitiesStore'
 import { createIdentityCheck } from './identityCheck'
-import type { LoginRations } from './loginRation'
 import { createUnguardedCache, type ServerCache } from './serverCacheStore'
-import type { Servers } from './serversStore'
 
 // How long after Retry a login that needs a code still counts as the user's own.
 const RETRY_LASTS_MS = 30_000
@@ -55,19 +45,20 @@ export interface Connections {
   onAnswer: Emitter<string>['subscribe']
 }
 
-interface Parts {
-  services: Services
-  storageRegistry: StorageRegistry
-  lifecycle: Lifecycle
-  diagnostics: Diagnostics
-  toasts: Toasts
-  prefs: Prefs
-  servers: Servers
-  identities: Identities
-  credentials: Credentials
-  codePrompts: CodePrompts
-  loginRations: LoginRations
-}
+type Deps = Pick<
+  CoreDeps,
+  | 'services'
+  | 'storageRegistry'
+  | 'lifecycle'
+  | 'diagnostics'
+  | 'toasts'
+  | 'prefs'
+  | 'servers'
+  | 'identities'
+  | 'credentials'
+  | 'codePrompts'
+  | 'loginLimiterFor'
+>
 
 interface Connection {
   accessKey: string
@@ -75,7 +66,7 @@ interface Connection {
   client: NasClient
 }
 
-export function createConnections(parts: Parts): Connections {
+export function createConnections(deps: Deps): Connections {
   const {
     services,
     lifecycle,
@@ -85,12 +76,12 @@ export function createConnections(parts: Parts): Connections {
     credentials,
     codePrompts,
     prefs,
-    loginRations,
-  } = parts
+    loginLimiterFor,
+  } = deps
   const problems = createStore<Problems>()(() => ({}))
   const slowness: Connections['slowness'] = createStore(() => ({}))
-  const routes = createUnguardedCache(parts, 'routes', cachedRouteSchema)
-  const apis = createUnguardedCache(parts, 'apis', apiListSchema)
+  const routes = createUnguardedCache(deps, 'routes', cachedRouteSchema)
+  const apis = createUnguardedCache(deps, 'apis', apiListSchema)
   const retries = createEmitter<string>()
   const retryCounts = new Map<string, number>()
   const retryCountOf = (serverId: string) => retryCounts.get(serverId) ?? 0
@@ -131,8 +122,8 @@ export function createConnections(parts: Parts): Connections {
       ...createIdentityCheck(identities, server, () => client.readNasId()),
       services: { ...services, http },
       router,
-      diagnostics: parts.diagnostics,
-      ration: loginRations(server, () => retriedAt(server.id)),
+      diagnostics: deps.diagnostics,
+      loginLimiter: loginLimiterFor(server, () => retriedAt(server.id)),
       accountStore: credentials.accountStoreFor(server),
       apiCache: apis.valueFor(server.id),
       askForCode: ({ lastWasWrong }) => askForCode(server.id, lastWasWrong),

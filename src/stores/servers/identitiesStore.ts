@@ -13,12 +13,8 @@ import {
   type Sameness,
   type ServerChange,
 } from '@/lib/servers/identity'
-import type { StorageRegistry } from '@/lib/storage/storageRegistry'
-import type { Lifecycle } from '@/stores/lifecycle'
-import type { Toasts } from '@/stores/toastStore'
+import type { CoreDeps } from '@/stores/coreDeps'
 import type { ServerAccess } from '@/types/server'
-
-import type { Servers } from './serversStore'
 
 /** Both are by server id. */
 interface IdentitiesState {
@@ -44,12 +40,7 @@ export interface Identities {
   accept: (serverId: string) => void
 }
 
-interface Parts {
-  storageRegistry: StorageRegistry
-  lifecycle: Lifecycle
-  toasts: Toasts
-  servers: Servers
-}
+type Deps = Pick<CoreDeps, 'storageRegistry' | 'lifecycle' | 'toasts' | 'servers'>
 
 type Records = Record<string, IdentityRecord | undefined>
 
@@ -58,7 +49,7 @@ export function createIdentities({
   lifecycle,
   toasts,
   servers,
-}: Parts): Identities {
+}: Deps): Identities {
   const store = createStore<IdentitiesState>()(() => ({ nasIds: {}, changes: {} }))
   const changed = createEmitter<string>()
   const accepted = createEmitter<string>()

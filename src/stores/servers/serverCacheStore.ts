@@ -2,12 +2,8 @@ import { omit } from 'es-toolkit'
 import * as v from 'valibot'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-import type { StorageRegistry } from '@/lib/storage/storageRegistry'
-import type { Toasts } from '@/stores/toastStore'
+import type { CoreDeps } from '@/stores/coreDeps'
 import type { CachedValue } from '@/types/cachedValue'
-
-import type { Identities } from './identitiesStore'
-import type { Servers } from './serversStore'
 
 type ByServer<Value> = Record<string, Value | undefined>
 
@@ -17,21 +13,16 @@ export interface ServerCache<Value> {
   valueFor: (serverId: string) => CachedValue<Value>
 }
 
-interface Parts {
-  storageRegistry: StorageRegistry
-  servers: Servers
-  identities: Identities
-  toasts: Toasts
-}
+type Deps = Pick<CoreDeps, 'storageRegistry' | 'servers' | 'identities' | 'toasts'>
 
 /** Hides a server's value for as long as that server may be another NAS or account. */
 export function createServerCache<Value>(
-  parts: Parts,
+  deps: Deps,
   key: string,
   schema: v.GenericSchema<unknown, Value>,
 ): ServerCache<Value> {
-  const { identities } = parts
-  const all = createUnguardedCache(parts, key, schema)
+  const { identities } = deps
+  const all = createUnguardedCache(deps, key, schema)
   const store = createStore<ByServer<Value>>()(() => ({}))
 
   function show(): void {
@@ -56,7 +47,7 @@ export function createServerCache<Value>(
 
 /** Only for what it takes to reach a server and ask which NAS it is. */
 export function createUnguardedCache<Value>(
-  { storageRegistry, servers, toasts }: Parts,
+  { storageRegistry, servers, toasts }: Deps,
   key: string,
   schema: v.GenericSchema<unknown, Value>,
 ): ServerCache<Value> & { remove: (serverId: string) => Promise<void> } {

@@ -1,35 +1,35 @@
 import { cancelledError, hasKind, NasError } from '@/lib/api/nasError'
 import { appError } from '@/lib/errorCodes'
 import { newAccount, refusalOf } from '@/lib/servers/account'
+import { findDuplicate, joinAddresses } from '@/lib/servers/duplicates'
 import type { ServerSubmission } from '@/lib/servers/form'
 import { accessKey } from '@/lib/servers/serverRecord'
 import { isAboutPassword } from '@/lib/servers/signInProblems'
-import { findTwin, joinAddresses } from '@/lib/servers/twins'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { Account, Credential } from '@/types/credential'
 import type { Server, ServerSettings } from '@/types/server'
 
 import { type CertificateQuestion, createConnectionTest, type PassedTest } from './connectionTest'
 
-export interface TwinQuestion {
+export interface DuplicateQuestion {
   /** The saved server that is the same NAS and account. */
-  twin: Server
+  duplicate: Server
   /** Its settings with the new addresses, or null if it cannot hold them. */
   joined: ServerSettings | null
 }
 
-export type TwinAnswer = 'join' | 'separate'
+export type DuplicateAnswer = 'join' | 'separate'
 
 interface Request extends ServerSubmission {
   /** Shows the user a certificate, and resolves to whether they trust it. */
   askToTrust: (question: CertificateQuestion) => Promise<boolean>
   /** Without an answer, nothing is saved. */
-  askAboutTwin: (question: TwinQuestion) => Promise<TwinAnswer | undefined>
+  askAboutDuplicate: (question: DuplicateQuestion) => Promise<DuplicateAnswer | undefined>
   signal: AbortSignal
 }
 
 export interface SetupOutcome {
-  /** The twin's id, if the address was added to that. */
+  /** That of the duplicate, if the address was added to one. */
   serverId: string
   /** Why the test failed, for a server that was saved anyway. */
   failure: unknown
@@ -100,22 +100,25 @@ export function createTestAndSave(deps: CoreDeps, serverId: string): TestAndSave
     return refusal.result.credential.account.password === password ? refusal.result : null
   }
 
-  /** Resolves to the twin's id if the user chose to add this server's addresses to it. */
-  async function offerTwin(request: Request, result: TestResult): Promise<string | null> {
+  /** Resolves to the duplicate's id if the user chose to add this server's addresses to it. */
+  async function offerDuplicate(request: Request, result: TestResult): Promise<string | null> {
     const nasIds = { ...identities.store.getState().nasIds, [serverId]: result.nasId }
     const saved = servers.store.getState().servers
-    const twin = findTwin({ ...request.settings, id: serverId }, saved, nasIds)
-    if (!twin) return null
+    const duplicate = findDuplicate({ ...request.settings, id: serverId }, saved, nasIds)
+    if (!duplicate) return null
 
-    const joined = joinAddresses(twin, request.settings)
-    const answer = await request.askAboutTwin({ twin, joined })
+    const joined = joinAddresses(duplicate, request.settings)
+    const answer = await request.askAboutDuplicate({ duplicate, joined })
     if (!answer || request.signal.aborted) throw cancelledError()
     if (answer === 'separate' || !joined) return null
 
-    const pins = { ...(await credentials.read(twin))?.pins, ...result.credential.pins }
-    if (result.nasId) identities.learn(twin, result.nasId)
-    await save(deps, twin.id, joined, { ...result, credential: { ...result.credential, pins } })
-    return twin.id
+    const pins = { ...(await credentials.read(duplicate))?.pins, ...result.credential.pins }
+    if (result.nasId) identities.learn(duplicate, result.nasId)
+    await save(deps, duplicate.id, joined, {
+      ...result,
+      credential: { ...result.credential, pins },
+    })
+    return duplicate.id
   }
 
   return async (request) => {
@@ -129,8 +132,8 @@ export function createTestAndSave(deps: CoreDeps, serverId: string): TestAndSave
     if (failure && !saveAnyway) throw failure
 
     const isNew = !servers.find(serverId)
-    const twinId = isNew && !failure ? await offerTwin(request, result) : null
-    if (twinId) return { serverId: twinId, failure }
+    const duplicateId = isNew && !failure ? await offerDuplicate(request, result) : null
+    if (duplicateId) return { serverId: duplicateId, failure }
 
     assertNotEditedElsewhere()
     await save(deps, serverId, settings, result)

@@ -27,7 +27,7 @@ export async function typeNewPasswords({ app, servers, log }: Environment): Prom
       password: passwordOf(server),
       saveAnyway: false,
       askToTrust: async () => false,
-      askAboutTwin: async () => undefined,
+      askAboutDuplicate: async () => undefined,
       signal: core.lifecycle.signal,
     })
   }

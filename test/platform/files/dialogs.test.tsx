@@ -2,7 +2,7 @@ import fs from 'node:fs'
 
 import { Platform } from 'react-native'
 
-import { shareText } from '@/stores/cloud/exportList'
+import { shareAsFile } from '@/stores/cloud/exportList'
 
 import { adapters, libraries, pickDocument, startOnAdapters } from './startOnAdapters'
 import { answering } from '../../stores/transfers/startTransfers'
@@ -67,7 +67,7 @@ test('a document whose size the picker does not know is measured', async () => {
 })
 
 test('a text is shared as a local file with its name', async () => {
-  await shareText(adapters, 'my servers [1].json', '{}')
+  await shareAsFile(adapters, 'my servers [1].json', '{}')
   const [uri] = libraries.shareAsync.mock.lastCall
   expect([uri, readFile(uri).toString()]).toEqual([
     'file:///app/cache/scratch/my%20servers%20%5B1%5D.json',

@@ -23,7 +23,7 @@ beforeEach(async () => {
 const fileOf = (...records) => writeListFile(serverList(records))
 const edited = (changes) => ({ ...home, updatedAt: home.updatedAt + 1, ...changes })
 
-const DECLINING = { askToRestore: async () => false, askAboutTwin: async () => undefined }
+const DECLINING = { askToRestore: async () => false, askAboutDuplicate: async () => undefined }
 const RESTORING = { askToRestore: async () => true }
 const savedNames = () => core.servers.store.getState().servers.map(({ name }) => name)
 
@@ -99,7 +99,7 @@ test('their further address can be added to the saved server', async () => {
   const furtherAddresses = [{ host: 'nas.local', port: 5001 }]
 
   await importFile(fileOf({ ...home, id: idOf(1), furtherAddresses }), {
-    askAboutTwin: async () => 'join',
+    askAboutDuplicate: async () => 'join',
   })
 
   expect(core.servers.store.getState().servers).toMatchObject([{ id: home.id, furtherAddresses }])

@@ -40,7 +40,7 @@ function submit(id, settings, changes = {}) {
     password: ACCOUNTS.owner.password,
     saveAnyway: false,
     askToTrust: async () => false,
-    askAboutTwin: async () => 'separate',
+    askAboutDuplicate: async () => 'separate',
     signal: core.lifecycle.signal,
     ...changes,
   })
@@ -142,7 +142,7 @@ describe('a new address of the same NAS', () => {
   })
 
   test('that is typed as a new server can join the saved one', async () => {
-    await submit('new', MOVED, { askAboutTwin: async () => 'join' })
+    await submit('new', MOVED, { askAboutDuplicate: async () => 'join' })
     await internet.remove(HOME_ADDRESS)
 
     expect([core.servers.find('new'), await listDocs()]).toEqual([undefined, []])

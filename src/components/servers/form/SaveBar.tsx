@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import Banner from '@/components/common/Banner'
 import Button from '@/components/common/Button'
-import { hasKind } from '@/lib/api/nasError'
+import { hasKind, isCertificateError } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
 import { GUTTER, READABLE_COLUMN } from '@/theme/metrics'
 import { usePalette } from '@/theme/usePalette'
@@ -25,7 +25,7 @@ export default function SaveBar(props: Props) {
   const insets = useSafeAreaInsets()
   // On a small phone, the keyboard and a long failure would leave no room for the field.
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible)
-  const canReview = hasKind(failure, 'certificateInvalid', 'certificateChanged')
+  const canReview = isCertificateError(failure)
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}

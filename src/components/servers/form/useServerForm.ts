@@ -7,7 +7,7 @@ import type { GenericSchema } from 'valibot'
 
 import { useCore } from '@/context/useCore'
 import { useConnectionProblem, useNeedsPassword, useServer } from '@/context/useServers'
-import { hasKind } from '@/lib/api/nasError'
+import { hasKind, isCertificateError } from '@/lib/api/nasError'
 import { errorCodeOf } from '@/lib/errorCodes'
 import { describeError } from '@/lib/errors'
 import { serverFormSchema, type ServerSubmission } from '@/lib/servers/form'
@@ -35,7 +35,7 @@ export function useServerForm(serverId: string): ServerForm {
   const { foreground } = services
   const server = useServer(serverId)
   const problem = useConnectionProblem(serverId)
-  const hasNewCertificate = hasKind(problem, 'certificateChanged', 'certificateInvalid')
+  const hasNewCertificate = isCertificateError(problem)
   const hasStoredPassword = !useNeedsPassword(server) && server !== undefined && !hasNewCertificate
   const [failure, setFailure] = useState<unknown>(hasNewCertificate ? problem : null)
   const [outcome, setOutcome] = useState<SetupOutcome | null>(null)

@@ -1,4 +1,5 @@
 import { createDiagnostics, type Diagnostics } from '@/lib/diagnostics'
+import { waitForNextPoll } from '@/lib/waiting'
 import type { CachedValue } from '@/types/cachedValue'
 import type { AccountStore } from '@/types/credential'
 import type { NasClient } from '@/types/nasClient'
@@ -9,9 +10,18 @@ import { type ApiList, createCatalog } from './core/catalog'
 import { createDsm } from './core/dsm'
 import { type CallGuard, guardDsm, readNasId } from './core/identity'
 import { createSessions } from './core/sessions'
-import { type AskForCode, createSignIn, type LoginRation, signOut } from './core/signIn'
+import { type AskForCode, createSignIn, type LoginLimiter, signOut } from './core/signIn'
 import { type ConnectionListener, createTransport } from './core/transport'
-import { createDownloadStationCalls } from './downloadStation/downloadStationCalls'
+import { addTask } from './downloadStation/addTask'
+import { changeTask, changeTasks } from './downloadStation/changeTasks'
+import { deleteTask } from './downloadStation/deleteTask'
+import { readDefaultFolder, setDefaultFolder } from './downloadStation/destination'
+import { findTaskFiles } from './downloadStation/findTaskFiles'
+import { createTaskLister } from './downloadStation/listTasks'
+import { readSpeedLimits, setSpeedLimits } from './downloadStation/speedLimits'
+import { readTask, setTaskFolder } from './downloadStation/taskDetails'
+import { listTorrentFiles, setFilePriority } from './downloadStation/torrentFiles'
+import { discardTorrent, startTorrent, uploadTorrent } from './downloadStation/torrents'
 import { readMd5 } from './fileStation/checksum'
 import { deleteOne } from './fileStation/deleteOne'
 import { measureFolder, readDetails } from './fileStation/details'
@@ -39,7 +49,7 @@ interface Options {
   accountStore: AccountStore
   apiCache: CachedValue<ApiList>
   askForCode: AskForCode
-  ration?: LoginRation
+  loginLimiter?: LoginLimiter
   diagnostics?: Diagnostics
   onConnection?: ConnectionListener
   onSignIn?: () => void
@@ -53,7 +63,7 @@ export function createNasClient({
   accountStore,
   apiCache,
   askForCode,
-  ration,
+  loginLimiter,
   diagnostics = createDiagnostics(services.clock),
   onConnection,
   onSignIn,
@@ -65,11 +75,13 @@ export function createNasClient({
   const catalog = createCatalog(http, transport, apiCache)
   const sessions = createSessions(
     accountStore,
-    createSignIn({ http, transport, catalog, askForCode, ration }),
+    createSignIn({ http, transport, catalog, askForCode, loginLimiter }),
     onSignIn,
   )
   const unguardedDsm = createDsm({ http, transport, catalog, sessions, beforeWrite })
   const dsm = guardDsm(unguardedDsm, guardCall)
+  const lister = createTaskLister(dsm)
+  const nextPoll = () => waitForNextPoll(services, new AbortController().signal)
 
   return {
     login: async (username, password, code) => (await sessions.login(username, password, code)).id,
@@ -81,8 +93,8 @@ export function createNasClient({
     lookUp: (paths) => lookUp(dsm, paths),
     fetchThumbnail: (path, save) => fetchThumbnail(dsm, path, save),
     readDetails: (path) => readDetails(dsm, path),
-    measureFolder: (path, pause) => measureFolder(dsm, path, pause),
-    readMd5: (path, pause) => readMd5(dsm, path, pause),
+    measureFolder: (path, betweenPolls) => measureFolder(dsm, path, betweenPolls),
+    readMd5: (path, betweenPolls) => readMd5(dsm, path, betweenPolls),
     listArchive: (path, password) => listArchive(dsm, path, password),
 
     rename: (path, newName) => rename(dsm, path, newName),
@@ -113,7 +125,29 @@ export function createNasClient({
     createSharedLink: (path, options) => createLink(dsm, path, options),
     revokeSharedLink: (id) => revokeLink(dsm, id),
 
-    ...createDownloadStationCalls(dsm, services),
+    listTasks: async (signal) => (await lister.read({ signal })).tasks,
+    readTaskList: lister.read,
+    addTask: (uri, dest) => addTask(dsm, uri, dest),
+    pause: (id) => changeTask(dsm, lister, 'pause', id),
+    resume: (id) => changeTask(dsm, lister, 'resume', id),
+    changeTasks: (action, ids) => changeTasks(dsm, lister, action, ids),
+    findTaskFiles: (ids, signal) => findTaskFiles(dsm, lister, ids, signal),
+    deleteTask: (id, withFiles) => deleteTask(dsm, lister, { id, withFiles }, nextPoll),
+
+    readTask: (id, signal) => readTask(dsm, lister, id, signal),
+    setTaskFolder: (id, folder) => setTaskFolder(dsm, lister, id, folder),
+    listTorrentFiles: (id, signal) => listTorrentFiles(dsm, id, signal),
+    setFilePriority: (id, indexes, priority) => setFilePriority(dsm, id, indexes, priority),
+
+    defaultTaskFolder: () => readDefaultFolder(dsm),
+    setDefaultTaskFolder: (folder) => setDefaultFolder(dsm, folder),
+    readSpeedLimits: () => readSpeedLimits(dsm),
+    setSpeedLimits: (limits) => setSpeedLimits(dsm, limits),
+
+    uploadTorrent: (path, folder) => uploadTorrent(dsm, services.fileTransport, path, folder),
+    startTorrent: (draftId, folder, fileIndexes) =>
+      startTorrent(dsm, { draftId, folder, fileIndexes, betweenPolls: nextPoll }),
+    discardTorrent: (draftId) => discardTorrent(dsm, draftId),
 
     ...createStatusCalls(dsm),
   }

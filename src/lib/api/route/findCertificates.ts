@@ -57,10 +57,10 @@ export async function findCertificates(
 async function lookAtBestRoute(context: RouteContext, signal: AbortSignal): Promise<ProbedAddress> {
   const found: ProbedAddress[] = []
   const report = await searchServer(context, {
-    async check(candidate, open) {
+    async check(candidate, deadline) {
       const { shown } = await lookAt(context, candidate)
       const pin = shown?.outcome === 'untrusted' ? shown.sha256 : null
-      await ping(context, { ...candidate, pin }, open)
+      await ping(context, { ...candidate, pin }, deadline)
       return { candidate, shown }
     },
     onFound: (probed) => found.push(probed),

@@ -2,9 +2,10 @@ import { groupBy, uniq } from 'es-toolkit'
 
 import { describeError } from '@/lib/errors'
 import { describeRoute } from '@/lib/servers/describeServer'
+import type { NasErrorKind } from '@/types/errors'
 import type { Candidate } from '@/types/router'
 
-import { hasKind, NasError, type NasErrorKind } from '../nasError'
+import { hasKind, NasError } from '../nasError'
 
 /** Asks for a new relay tunnel. Resolves to its addresses, or to none if it is refused. */
 export type OpenRelay = (signal: AbortSignal) => Promise<Candidate[]>

@@ -1,5 +1,6 @@
 import { delay } from 'es-toolkit'
 
+import { withDeadline } from '@/lib/waiting'
 import type { Candidate, Tier } from '@/types/router'
 
 import { planRelaySearch } from './quickConnect/planRelaySearch'
@@ -7,7 +8,6 @@ import { answerMsFor, canWaitOnTimers, type RouteContext } from './routeContext'
 import type { Attempt, OpenRelay, SearchPlan, SearchReport } from './searchReport'
 import { hostAndPort } from './serverOrigin'
 import { typedCandidates } from './typedCandidates'
-import { withDeadline } from './withDeadline'
 import { cancelledError, hasKind } from '../nasError'
 
 interface Search<Found> {
@@ -70,8 +70,8 @@ export async function searchServer<Found>(
   ): Promise<Found> {
     return Promise.any(
       candidates.map((candidate) =>
-        withDeadline(answerMsFor(context, candidate), signal, (open) =>
-          tryAddress(candidate, open),
+        withDeadline(answerMsFor(context, candidate), signal, (deadline) =>
+          tryAddress(candidate, deadline),
         ),
       ),
     )

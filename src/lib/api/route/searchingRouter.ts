@@ -1,6 +1,7 @@
 import { omit } from 'es-toolkit'
 
 import { cancelledError, hasKind } from '@/lib/api/nasError'
+import { withDeadline } from '@/lib/waiting'
 import type { Endpoint, Route, ServerRouter } from '@/types/router'
 
 import { checkAddress } from './checkAddress'
@@ -8,7 +9,6 @@ import { openRoute } from './openRoute'
 import { canWaitOnTimers, type RouteContext } from './routeContext'
 import { explainFailure } from './searchReport'
 import { searchServer } from './searchServer'
-import { withDeadline } from './withDeadline'
 
 /** For a relay ID or several addresses. No address is used before it has been verified. */
 export function createSearchingRouter(context: RouteContext): ServerRouter {

@@ -1,7 +1,7 @@
 import * as v from 'valibot'
 
-import { NasError } from '@/lib/api/nasError'
 import { sendRequest } from '@/lib/api/sendRequest'
+import { appError } from '@/lib/errorCodes'
 import { singleFlight } from '@/lib/singleFlight'
 import type { CachedValue } from '@/types/cachedValue'
 import type { Http } from '@/types/http'
@@ -59,7 +59,7 @@ export function createCatalog(
 
   async function endpoint(api: ApiName): Promise<ApiEndpoint> {
     const advertised = cache.read()?.[api] ?? (await discover())[api]
-    if (!advertised) throw new NasError('unavailable', 'This server does not offer that.')
+    if (!advertised) throw appError('unavailable')
     return {
       api,
       path: advertised.path,

@@ -1,7 +1,8 @@
 import * as v from 'valibot'
 
-import { hasCode, NasError } from '@/lib/api/nasError'
+import { hasCode } from '@/lib/api/nasError'
 import { sendRequest } from '@/lib/api/sendRequest'
+import { appError } from '@/lib/errorCodes'
 import type { Session } from '@/types/credential'
 import type { Http } from '@/types/http'
 
@@ -109,9 +110,7 @@ export function createDsm({ http, transport, catalog, sessions, beforeWrite }: O
     } catch (error) {
       const cookieWasRefused = hasCode(error, SESSION_UNKNOWN) && session.carrier === 'cookie'
       if (!cookieWasRefused) {
-        throw hasCode(error, ...SESSION_ENDED)
-          ? new NasError('signInFailed', 'Sign in failed')
-          : error
+        throw hasCode(error, ...SESSION_ENDED) ? appError('signInFailed') : error
       }
     }
     const result = await withNewSession({ ...session, carrier: 'parameter' }, attempt)

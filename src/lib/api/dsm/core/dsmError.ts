@@ -1,5 +1,5 @@
-import { NasError, type NasErrorKind } from '@/lib/api/nasError'
-import type { DsmArea } from '@/types/errors'
+import { NasError } from '@/lib/api/nasError'
+import type { DsmArea, NasErrorKind } from '@/types/errors'
 
 /** Words for each code, and a kind where the app has to tell that code from other refusals. */
 type ErrorTable = Record<number, [message: string, kind?: NasErrorKind] | undefined>

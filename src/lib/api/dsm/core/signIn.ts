@@ -19,9 +19,10 @@ type SignedIn = Account & { session: Session }
 export type SignIn = (account: Account, code?: string) => Promise<SignedIn>
 
 /** Limits the logins that do not succeed. */
-export interface LoginRation {
+export interface LoginLimiter {
   assertAllowed: () => void
-  spendOn: <Reply>(login: () => Promise<Reply>) => Promise<Reply>
+  /** Runs the login if it is allowed, and counts it unless it succeeds. */
+  attempt: <Reply>(login: () => Promise<Reply>) => Promise<Reply>
 }
 
 interface Options {
@@ -29,7 +30,7 @@ interface Options {
   transport: Transport
   catalog: Catalog
   askForCode: AskForCode
-  ration?: LoginRation
+  loginLimiter?: LoginLimiter
 }
 
 // DSM ties a device token to this name, so changing it would ask every user for a new code.
@@ -45,7 +46,13 @@ const loginSchema = v.object({
   device_id: v.optional(v.string()),
 })
 
-export function createSignIn({ http, transport, catalog, askForCode, ration }: Options): SignIn {
+export function createSignIn({
+  http,
+  transport,
+  catalog,
+  askForCode,
+  loginLimiter,
+}: Options): SignIn {
   async function sendLogin(account: Account, code?: string): Promise<SignedIn> {
     const endpoint = await catalog.endpoint('SYNO.API.Auth')
     const params = loginParams(account, code)
@@ -54,7 +61,7 @@ export function createSignIn({ http, transport, catalog, askForCode, ration }: O
         const request = formPost({ route, session: null, endpoint, method: 'login', params })
         return readReply(endpoint.api, await sendRequest(http, request), loginSchema)
       })
-    const reply = await (ration ? ration.spendOn(login) : login())
+    const reply = await (loginLimiter ? loginLimiter.attempt(login) : login())
     const issuedToken = reply.device_id ?? reply.did ?? null
     const carrier = account.session?.carrier ?? 'cookie'
     return {
@@ -80,7 +87,7 @@ export function createSignIn({ http, transport, catalog, askForCode, ration }: O
   }
 
   return async (account, code) => {
-    ration?.assertAllowed()
+    loginLimiter?.assertAllowed()
     // A DSM update ends every session, so this is the moment when a stored list can be stale.
     assertSupported(await catalog.discover())
     return answerChallenges(account, code)

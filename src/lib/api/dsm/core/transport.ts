@@ -1,5 +1,6 @@
 import { hasKind, isConnectionError, NasError } from '@/lib/api/nasError'
 import type { Diagnostics, RequestName } from '@/lib/diagnostics'
+import { describeErrorCode } from '@/lib/errorCodes'
 import type { Route, Router } from '@/types/router'
 
 /** Sends a request along a route and reads its reply. */
@@ -26,7 +27,7 @@ export function createTransport(
   diagnostics: Diagnostics,
   onConnection?: ConnectionListener,
 ): Transport {
-  async function reported<Result>(work: () => Promise<Result>): Promise<Result> {
+  async function reportingConnection<Result>(work: () => Promise<Result>): Promise<Result> {
     try {
       const result = await work()
       onConnection?.(null)
@@ -43,33 +44,36 @@ export function createTransport(
     else if (wasAnswered) onConnection?.(null)
   }
 
-  function routed<Result>(name: RequestName, routing: Promise<Result>): Promise<Result> {
+  function recordingRouteError<Result>(
+    name: RequestName,
+    routing: Promise<Result>,
+  ): Promise<Result> {
     routing.catch((error: unknown) => diagnostics.recordRouteError(name, error))
     return routing
   }
 
   /** Lets the router drop a failed route, and resolves to its explanation if it has a better one. */
   function explain(name: RequestName, route: Route, error: NasError): Promise<NasError> {
-    return routed(name, router.recover(route, error)).then(
+    return recordingRouteError(name, router.recover(route, error)).then(
       () => error,
       (explanation: NasError) => explanation,
     )
   }
 
   async function read<Result>(name: RequestName, send: RouteRequest<Result>): Promise<Result> {
-    const route = await routed(name, router.route())
+    const route = await recordingRouteError(name, router.route())
     try {
       return await diagnostics.watch(name, route, send(route))
     } catch (error) {
       if (!gotNoReply(error)) throw error
-      await routed(name, router.recover(route, error))
-      const next = await routed(name, router.route())
+      await recordingRouteError(name, router.recover(route, error))
+      const next = await recordingRouteError(name, router.route())
       return diagnostics.watch(name, next, send(next))
     }
   }
 
   async function write<Result>(name: RequestName, send: RouteRequest<Result>): Promise<Result> {
-    const route = await routed(name, router.route())
+    const route = await recordingRouteError(name, router.route())
     try {
       return await diagnostics.watch(name, route, send(route))
     } catch (error) {
@@ -84,13 +88,13 @@ export function createTransport(
       }
       if (!gotNoReply(error)) throw error
       report(await explain(name, route, error))
-      const message = 'The server did not answer, so the outcome is unknown.'
+      const message = describeErrorCode('answerLost')
       throw new NasError('answerLost', message, { httpStatus: error.httpStatus })
     }
   }
 
   async function login<Result>(name: RequestName, send: RouteRequest<Result>): Promise<Result> {
-    const route = await routed(name, router.verifiedRoute())
+    const route = await recordingRouteError(name, router.verifiedRoute())
     try {
       return await diagnostics.watch(name, route, send(route))
     } catch (error) {
@@ -99,9 +103,9 @@ export function createTransport(
   }
 
   return {
-    read: (name, send) => reported(() => read(name, send)),
-    write: (name, send) => reported(() => write(name, send)),
-    login: (name, send) => reported(() => login(name, send)),
+    read: (name, send) => reportingConnection(() => read(name, send)),
+    write: (name, send) => reportingConnection(() => write(name, send)),
+    login: (name, send) => reportingConnection(() => login(name, send)),
   }
 }
 

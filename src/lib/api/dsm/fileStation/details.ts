@@ -48,26 +48,26 @@ export async function readDetails(dsm: Dsm, path: string): Promise<EntryDetails>
 export async function measureFolder(
   dsm: Dsm,
   path: string,
-  pause: () => Promise<void>,
+  betweenPolls: () => Promise<void>,
 ): Promise<FolderSize> {
   // DirSize would count a missing folder as an empty one.
   await readDetails(dsm, path)
 
   const api = 'SYNO.FileStation.DirSize'
-  const task = await dsm.read({
+  const job = await dsm.read({
     api,
     method: 'start',
     params: { path: [path] },
     schema: v.object({ taskid: v.string() }),
   })
-  const readStatus = () => dsm.read({ api, method: 'status', params: task, schema: sizeSchema })
+  const readStatus = () => dsm.read({ api, method: 'status', params: job, schema: sizeSchema })
 
   let status = await readStatus()
   while (!status.finished) {
     try {
-      await pause()
+      await betweenPolls()
     } catch (error) {
-      await dsm.read({ api, method: 'stop', params: task, schema: v.unknown() })
+      await dsm.read({ api, method: 'stop', params: job, schema: v.unknown() })
       throw error
     }
     status = await readStatus()

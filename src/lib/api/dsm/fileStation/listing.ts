@@ -4,6 +4,7 @@ import * as v from 'valibot'
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { rowsOf } from '@/lib/api/dsm/core/rows'
 import { NasError, throwInvalidInput } from '@/lib/api/nasError'
+import { appError } from '@/lib/errorCodes'
 import { assertValidPath, ROOT } from '@/lib/files/paths'
 import { describeNumber, describeUnreadable } from '@/lib/format'
 import type {
@@ -70,7 +71,7 @@ export async function listFolder(
     const entries = await readEveryPage(dsm, path, options)
     if (entries) return entries
   }
-  throw new NasError('refused', 'The folder keeps changing. Try again in a moment.')
+  throw appError('folderKeepsChanging')
 }
 
 /** Resolves to null if the folder changed between two pages. */

@@ -31,7 +31,7 @@ export async function startSearch(
   assertValidPath(folder)
   const isAnyName = wordsOf(text).length === 0 && Object.keys(criteria).length > 0
   const pattern = isAnyName ? '*' : toPattern(text)
-  const folders = folder === ROOT ? await listShares(dsm) : [folder]
+  const folders = folder === ROOT ? await listSharePaths(dsm) : [folder]
   const starting = dsm.write({
     api,
     method: 'start',
@@ -92,7 +92,7 @@ function fileTypeFor({ kind, minBytes, maxBytes }: SearchCriteria): 'dir' | 'fil
 }
 
 /** DSM cannot search the root itself. */
-async function listShares(dsm: Dsm): Promise<string[]> {
+async function listSharePaths(dsm: Dsm): Promise<string[]> {
   const { entries: shares } = await listPage(dsm, ROOT)
   if (shares.length === 0) throwInvalidInput('This account has no shared folders to search.')
   return shares.map(({ path }) => path)

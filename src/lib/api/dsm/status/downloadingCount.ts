@@ -2,15 +2,14 @@ import * as v from 'valibot'
 
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { rowsOf } from '@/lib/api/dsm/core/rows'
+import { numberOrText, TASK_API } from '@/lib/api/dsm/downloadStation/taskRow'
 import { readStatus } from '@/lib/api/dsm/downloadStation/taskStatus'
 import { NasError } from '@/lib/api/nasError'
 
 import type { PackageList } from './packageList'
 import { resultOrError } from './resultOrError'
 
-const api = 'SYNO.DownloadStation.Task'
-
-const taskSchema = v.object({ status: v.union([v.string(), v.number()]) })
+const taskSchema = v.object({ status: numberOrText })
 
 /** It asks for no details, so a task costs about a hundred bytes. */
 export async function countDownloading(
@@ -20,12 +19,11 @@ export async function countDownloading(
   const listed = packages instanceof NasError ? [] : packages.rows
   const state = listed.find(({ id }) => id === 'DownloadStation')?.additional?.status ?? 'running'
   // A stopped Download Station can answer with an error page, which looks like a lost connection.
-  if (!apis[api] || state !== 'running') return null
+  if (!apis[TASK_API.api] || state !== 'running') return null
 
   const reply = await resultOrError(
     dsm.read({
-      api,
-      version: 1,
+      ...TASK_API,
       method: 'list',
       schema: v.object({ tasks: rowsOf(taskSchema) }),
       refusalExpected: true,

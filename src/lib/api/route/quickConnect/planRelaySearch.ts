@@ -1,6 +1,6 @@
 import { askDirectory, isDirectoryHost } from './askDirectory'
+import { type DirectoryEntry, findDirectoryEntry } from './findDirectoryEntry'
 import { listedCandidates } from './listedCandidates'
-import { type DirectoryEntry, lookUp } from './lookUp'
 import { NasError } from '../../nasError'
 import type { RouteContext } from '../routeContext'
 import type { OpenRelay, SearchPlan } from '../searchReport'
@@ -10,7 +10,7 @@ export async function planRelaySearch(
   signal: AbortSignal,
 ): Promise<SearchPlan> {
   const { access, cache } = context
-  const listed = await lookUp(context, signal)
+  const listed = await findDirectoryEntry(context, signal)
   if (listed instanceof NasError) {
     // When the internet is down at home, the NAS is most likely where it was last time.
     const { home } = cache.read()

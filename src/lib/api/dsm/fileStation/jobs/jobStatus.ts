@@ -4,13 +4,12 @@ import * as v from 'valibot'
 import type { Dsm } from '@/lib/api/dsm/core/dsm'
 import { dsmError } from '@/lib/api/dsm/core/dsmError'
 import { hasCode, hasKind } from '@/lib/api/nasError'
-import { NO_SUCH_PATH } from '@/lib/files/fileErrors'
+import { NO_SUCH_JOB, NO_SUCH_PATH } from '@/lib/files/fileErrors'
 import type { BackgroundJob } from '@/types/nasJobs'
 
 import { JOB_APIS, parseJobId } from './jobId'
 
 const UNKNOWN_FAILURE = 401
-const NO_SUCH_TASK = 599
 
 const causeSchema = v.object({ code: v.number(), path: v.nullish(v.string(), '') })
 const statusSchema = v.object({
@@ -36,7 +35,7 @@ export async function jobStatus(dsm: Dsm, id: string): Promise<BackgroundJob> {
     const params = { taskid: taskId }
     status = await dsm.read({ api, method: 'status', params, schema: statusSchema })
   } catch (error) {
-    const isUnknown = hasCode(error, NO_SUCH_TASK) || hasKind(error, 'unreadableReply')
+    const isUnknown = hasCode(error, NO_SUCH_JOB) || hasKind(error, 'unreadableReply')
     if (isUnknown) return { ...job, state: 'unknown' }
     throw error
   }
@@ -56,7 +55,7 @@ export async function stopJob(dsm: Dsm, id: string): Promise<void> {
   try {
     await dsm.write({ api: JOB_APIS[kind], method: 'stop', params, schema: v.unknown() })
   } catch (error) {
-    const hadEnded = hasCode(error, UNKNOWN_FAILURE, NO_SUCH_TASK)
+    const hadEnded = hasCode(error, UNKNOWN_FAILURE, NO_SUCH_JOB)
     if (!hadEnded) throw error
   }
 }

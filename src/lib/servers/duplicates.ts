@@ -7,7 +7,7 @@ import { MAX_FURTHER_ADDRESSES } from './form'
 import { compareNasIds } from './identity'
 
 /** Another saved server that is the same NAS and account. `nasIds` is by server id. */
-export function findTwin(
+export function findDuplicate(
   server: ServerAccess & { id: string },
   saved: Server[],
   nasIds: Record<string, string | null | undefined>,
@@ -26,22 +26,25 @@ export function listAddresses(access: ServerAccess): string[] {
   return access.relayId ? [access.relayId] : addressesOf(access).map(hostAndPort)
 }
 
-export function listNewAddresses(twin: ServerAccess, arriving: ServerAccess): string[] {
-  return listAddresses(arriving).filter((address) => !listAddresses(twin).includes(address))
+export function listNewAddresses(duplicate: ServerAccess, arriving: ServerAccess): string[] {
+  return listAddresses(arriving).filter((address) => !listAddresses(duplicate).includes(address))
 }
 
 /** Null if one server cannot hold them all: a relay ID or a plain HTTP address stands alone. */
-export function joinAddresses(twin: ServerSettings, arriving: ServerAccess): ServerSettings | null {
-  const { name, connType, relayId, host, port, https, username } = twin
-  const all = uniqBy([...addressesOf(twin), ...addressesOf(arriving)], hostAndPort)
+export function joinAddresses(
+  duplicate: ServerSettings,
+  arriving: ServerAccess,
+): ServerSettings | null {
+  const { name, connType, relayId, host, port, https, username } = duplicate
+  const all = uniqBy([...addressesOf(duplicate), ...addressesOf(arriving)], hostAndPort)
   const furtherAddresses = all.slice(1)
   const canJoin =
-    listNewAddresses(twin, arriving).length === 0
+    listNewAddresses(duplicate, arriving).length === 0
       ? https === arriving.https
-      : [twin, arriving].every((each) => each.connType === 'address' && each.https)
+      : [duplicate, arriving].every((each) => each.connType === 'address' && each.https)
   if (!canJoin || furtherAddresses.length > MAX_FURTHER_ADDRESSES) return null
 
-  const allowSelfSigned = twin.allowSelfSigned || arriving.allowSelfSigned
+  const allowSelfSigned = duplicate.allowSelfSigned || arriving.allowSelfSigned
   return { name, connType, relayId, host, port, https, allowSelfSigned, furtherAddresses, username }
 }
 

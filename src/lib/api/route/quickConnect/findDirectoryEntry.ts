@@ -1,12 +1,12 @@
 import { compact, uniq } from 'es-toolkit'
 
+import { NasError } from '@/lib/api/nasError'
+import type { RouteContext } from '@/lib/api/route/routeContext'
+import { withDeadline } from '@/lib/waiting'
 import type { DirectoryLocation } from '@/types/router'
 
 import { askDirectory, isDirectoryHost } from './askDirectory'
 import type { ServerInfo } from './serverInfo'
-import { NasError } from '../../nasError'
-import type { RouteContext } from '../routeContext'
-import { withDeadline } from '../withDeadline'
 
 /** China has a directory of its own, and often cannot reach the other one. */
 const GLOBAL_HOSTS = ['global.quickconnect.to', 'global.quickconnect.cn']
@@ -26,16 +26,16 @@ interface Misses {
 }
 
 /** Finds the directory's entry for a relay ID, or the reason why there is none. */
-export async function lookUp(
+export async function findDirectoryEntry(
   context: RouteContext,
   signal: AbortSignal,
 ): Promise<DirectoryEntry | NasError> {
   const known = context.cache.read().listing
   const misses: Misses = { errorNumbers: [], silentHosts: [] }
 
-  async function tryServices(open: AbortSignal): Promise<DirectoryEntry | null> {
+  async function tryServices(deadline: AbortSignal): Promise<DirectoryEntry | null> {
     for (const service of uniq(compact([known?.service, ...SERVICES]))) {
-      const listed = await followReferrals(service, open)
+      const listed = await followReferrals(service, deadline)
       if (listed) return listed
     }
     return null
@@ -43,17 +43,21 @@ export async function lookUp(
 
   async function followReferrals(
     service: string,
-    open: AbortSignal,
+    deadline: AbortSignal,
   ): Promise<DirectoryEntry | null> {
     const hosts = startingHosts(known)
     const done = new Set(misses.silentHosts)
-    while (done.size < MAX_HOSTS && !open.aborted) {
+    while (done.size < MAX_HOSTS && !deadline.aborted) {
       const host = hosts.find((each) => !done.has(each))
       if (host === undefined) break
       done.add(host)
 
       const listing = { host, service }
-      const answer = await askDirectory(context, { ...listing, command: 'get_server_info' }, open)
+      const answer = await askDirectory(
+        context,
+        { ...listing, command: 'get_server_info' },
+        deadline,
+      )
       if (answer === null) {
         misses.silentHosts.push(host)
       } else if ('server' in answer) {

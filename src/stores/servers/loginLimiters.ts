@@ -1,7 +1,7 @@
 import { noop, pickBy } from 'es-toolkit'
 import * as v from 'valibot'
 
-import { isChallenge, type LoginRation } from '@/lib/api/dsm/core/signIn'
+import { isChallenge, type LoginLimiter } from '@/lib/api/dsm/core/signIn'
 import { appError } from '@/lib/errorCodes'
 import { md5Hex } from '@/lib/md5'
 import { describeAddress } from '@/lib/servers/describeServer'
@@ -21,12 +21,15 @@ const LIMITS_UNASKED = [
 ]
 
 /**
- * Gives the ration of one address, which its accounts and the server form share. `askedAt` tells
- * when the user last asked for a login, which is good for one.
+ * Gives the limiter of one address, which its accounts and the server form share. `askedAt` tells
+ * when the user last asked for a login. The first login after that has the higher limit.
  */
-export type LoginRations = (access: ServerAccess, askedAt: () => number) => LoginRation
+export type LoginLimiterFor = (access: ServerAccess, askedAt: () => number) => LoginLimiter
 
-export function createLoginRations(storageRegistry: StorageRegistry, clock: Clock): LoginRations {
+export function createLoginLimiters(
+  storageRegistry: StorageRegistry,
+  clock: Clock,
+): LoginLimiterFor {
   let failureTimes: Record<string, number[] | undefined> = {}
   const stored = storageRegistry.register<typeof failureTimes>({
     key: 'failedLogins',
@@ -56,13 +59,13 @@ export function createLoginRations(storageRegistry: StorageRegistry, clock: Cloc
       const times = recentFailures()
       const limits = times.every((time) => time < askedAt()) ? LIMITS_WHEN_ASKED : LIMITS_UNASKED
       if (limits.some(({ failures, withinMs }) => within(times, withinMs).length >= failures)) {
-        throw appError('loginRationed')
+        throw appError('tooManyLogins')
       }
     }
 
     return {
       assertAllowed,
-      async spendOn(login) {
+      async attempt(login) {
         assertAllowed()
         // It counts as failed until it is known to have succeeded, since its answer may never come.
         await save(key, [...recentFailures(), clock.now()])
