@@ -22,13 +22,13 @@ export default function PanelButton({ label, isOn, onPress }: Props) {
 
 const styles = StyleSheet.create({
   button: {
-    flexShrink: 1,
+    flex: 1,
     minWidth: 48,
     minHeight: 36,
     justifyContent: 'center',
-    paddingHorizontal: 8,
+    paddingHorizontal: 4,
     paddingVertical: 4,
   },
   lit: { backgroundColor: '#8f5300' },
-  label: { color: '#ffffff', fontSize: 12 },
+  label: { color: '#ffffff', fontSize: 12, textAlign: 'center' },
 })

@@ -7,7 +7,7 @@ import type { Replacement, Transfer } from './transfers'
 export interface TreeTarget extends ServerPath {
   isMove: boolean
   /** What the user chose for the item that had the name. Null if the name was free. */
-  clash: { choice: 'merge' | 'replace'; oldVersion: string } | null
+  clash: { choice: 'merge' | 'replace'; oldVersion: string; chosenAt: number } | null
 }
 
 /** Where a walk goes on. Everything before that path is settled. */

@@ -48,7 +48,7 @@ export default function UploadForm({ title, share, initialServerId, onDismiss }:
 
   function send(): void {
     recentFolders.add('files', folder)
-    upload(sharedFiles.take(share.id)).catch(toasts.showError)
+    sharedFiles.handOver(share.id, upload).catch(toasts.showError)
   }
 
   return (
@@ -66,7 +66,6 @@ export default function UploadForm({ title, share, initialServerId, onDismiss }:
       <GroupCard>
         <ServerChoiceRow
           serverId={folder.serverId}
-
           onChoose={(serverId) => setFolder(suggestedFolderOn(serverId))}
         />
         <SettingRow

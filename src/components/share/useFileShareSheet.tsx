@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit'
 import { useEffect } from 'react'
 import { useStore } from 'zustand'
 
@@ -7,17 +8,20 @@ import { useSheets } from '@/context/useSheets'
 /** Keeps a sheet open for as long as shared files wait to be sent or dismissed. */
 export function useFileShareSheet(): void {
   const sheets = useSheets()
-  const isWaiting = useStore(useCore().sharedFiles.store, ({ waiting }) => waiting.length > 0)
+  const { sharedFiles, appLock } = useCore()
+  const isWaiting = useStore(sharedFiles.store, ({ waiting }) => waiting.length > 0)
 
   useEffect(() => {
     if (!isWaiting) return
-    let closeSheet: () => void
-    void sheets.open((close) => {
-      closeSheet = close
-      return <OldestShare />
+    let closeSheet = noop
+    appLock.whenUnlocked(() => {
+      void sheets.open((close) => {
+        closeSheet = close
+        return <OldestShare />
+      })
     })
     return () => closeSheet()
-  }, [isWaiting, sheets])
+  }, [isWaiting, sheets, appLock])
 }
 
 function OldestShare() {

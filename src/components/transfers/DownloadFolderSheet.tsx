@@ -11,7 +11,10 @@ import type { FolderSizes } from '@/types/trees'
 
 import { describeTotalSize } from './describeTotalSize'
 
-export type FolderDownloadChoice = { form: 'tree'; sizes: FolderSizes } | { form: 'zip' }
+export interface FolderDownloadChoice {
+  form: 'tree' | 'zip'
+  sizes: FolderSizes
+}
 
 interface Props {
   serverId: string
@@ -26,11 +29,12 @@ export default function DownloadFolderSheet({ serverId, entries, freeBytes, onCl
   const paths = entries.map(({ path }) => path)
   // DSM makes no zip of a whole shared folder.
   const canZip = paths.every((path) => parentOf(path) !== ROOT)
+  const choose = (form: FolderDownloadChoice['form']) => onClose({ form, sizes: size.folderSizes })
 
   const buttons = (
     <>
-      <Button label="Download" onPress={() => onClose({ form: 'tree', sizes: size.folderSizes })} />
-      {canZip && <Button label="As a zip" look="tinted" onPress={() => onClose({ form: 'zip' })} />}
+      <Button label="Download" onPress={() => choose('tree')} />
+      {canZip && <Button label="As a zip" look="tinted" onPress={() => choose('zip')} />}
       <Button label="Cancel" look="plain" onPress={onClose} />
     </>
   )

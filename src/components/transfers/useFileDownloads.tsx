@@ -32,7 +32,11 @@ export function useFileDownloads(serverId: string): FileDownloads {
       />
     ))
     if (!choice) return []
-    if (choice.form === 'zip') return transfers.download(serverId, entries)
+    if (choice.form === 'zip') {
+      const sizeOf = ({ path, size }: FileEntry) => choice.sizes[path]?.bytes ?? size
+      const counted = entries.map((entry) => ({ ...entry, size: sizeOf(entry) }))
+      return transfers.download(serverId, counted)
+    }
     const trees = await transfers.downloadFolders(serverId, folders, choice.sizes)
     return [...trees, ...(await transfers.download(serverId, files))]
   }

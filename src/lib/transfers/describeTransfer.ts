@@ -45,10 +45,12 @@ export function describeStatus(transfer: Transfer): string {
   }
 }
 
-export function fractionDone({ state, direction, bytesDone, bytesTotal }: Transfer): number {
+export function fractionDone({ state, direction, bytesDone, bytesTotal, tree }: Transfer): number {
   // DSM cannot resume an upload, so one that is queued again shows no progress.
   if (state === 'queued' && direction === 'up') return 0
-  return bytesTotal > 0 ? bytesDone / bytesTotal : 0
+  // After a restart, only its cursor tells how far a folder has come.
+  const bytes = bytesDone || (tree?.cursor?.bytesBefore ?? 0)
+  return bytesTotal > 0 ? bytes / bytesTotal : 0
 }
 
 /** One by its name, and several by their number. */

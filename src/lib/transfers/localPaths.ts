@@ -3,6 +3,9 @@ import type { LocalPath, LocalUri } from '@/types/localFiles'
 /** For a file that is needed only for a moment. It is emptied at each launch. */
 export const SCRATCH_FOLDER = 'cache/scratch'
 
+/** Holds the files that other apps have shared, until the user has said where they go. */
+export const SHARED_FILES_FOLDER = 'cache/shared'
+
 /** Holds one working folder for each transfer that has not finished. */
 export const WORKING_FOLDERS = 'cache/transfers'
 

@@ -50,7 +50,7 @@ export function createPhoneFiles(deps: CoreDeps, transfers: Transfers, music: Mu
     const pending = transfers.all().filter(isPending)
     const busy = pending
       .flatMap(({ tree }) => tree?.localFolder ?? [])
-      .find((folder) => paths.some((path) => isWithin(path, folder)))
+      .find((folder) => paths.some((path) => isWithin(composed(path), composed(folder))))
     if (busy) {
       throw new UserFacingError(
         `${quoteName(busy)} is still downloading. Cancel that in Transfers first.`,
@@ -66,8 +66,8 @@ export function createPhoneFiles(deps: CoreDeps, transfers: Transfers, music: Mu
 
   /** A row that stayed would lead to the next download of the same name, and could delete it. */
   function removeRowsOf(paths: LocalPath[]): Promise<void> {
-    const removed = new Set<LocalPath | null>(paths)
-    const rows = transfers.all().filter((row) => removed.has(downloadedFileOf(row)))
+    const removed = new Set(paths.map(composed))
+    const rows = transfers.all().filter((row) => removed.has(composed(downloadedFileOf(row) ?? '')))
     return transfers.remove(rows.map(({ id }) => id))
   }
 
@@ -102,4 +102,9 @@ export function createPhoneFiles(deps: CoreDeps, transfers: Transfers, music: Mu
       await removeRowsOf(paths)
     },
   }
+}
+
+/** iOS lists a name with its accents decomposed, while a transfer has it as the NAS does. */
+function composed(path: LocalPath): LocalPath {
+  return path.normalize('NFC')
 }

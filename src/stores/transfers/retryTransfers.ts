@@ -29,7 +29,10 @@ export function createRetry(deps: CoreDeps, { list, paths, checkNames }: Parts):
   function requeued(row: Transfer): Transfer {
     const replacement =
       row.replacement && newReplacement(row.replacement.oldVersion, deps.services.createId())
-    const tree = row.tree && { ...row.tree, replacements: {} }
+    // What had arrived may have been deleted since, so a tree is walked from its start again. Only
+    // one that stopped at its limit of failures goes on, or it would never get past them.
+    const cursor = row.tree && row.error === 'tooManyFailures' ? row.tree.cursor : null
+    const tree = row.tree && { ...row.tree, cursor, replacements: {} }
     return { ...row, state: 'queued', error: null, bytesDone: 0, replacement, tree }
   }
 

@@ -1,8 +1,11 @@
+import { noop } from 'es-toolkit'
+
 import { cancelledError } from '@/lib/api/nasError'
 import { numberedName } from '@/lib/files/freeName'
 import { comparablePath } from '@/lib/files/paths'
 import { DOWNLOADS_FOLDER, workingFolderOf } from '@/lib/transfers/localPaths'
 import { nameOfTransfer } from '@/lib/transfers/transfer'
+import { createQuickPolls } from '@/lib/waiting'
 import type { LocalFiles, LocalPath } from '@/types/localFiles'
 import type { DownloadResult } from '@/types/transfers'
 
@@ -50,6 +53,31 @@ export function createDownloadRunner(
 function fetchTo(file: LocalPath, attempt: TransferAttempt): Promise<DownloadResult> {
   const { transfer, nas, signal, onProgress, releaseSlot } = attempt
   const { remotePath, isFolder, wasStarted, bytesTotal: size, mtime } = transfer
-  const listed = isFolder || wasStarted || !mtime ? undefined : { size, mtime }
+  if (isFolder) return fetchZipTo(file, attempt)
+  const listed = wasStarted || !mtime ? undefined : { size, mtime }
   return nas().download(remotePath, file, { signal, onProgress, listed, onFetched: releaseSlot })
+}
+
+/** A zip has no known size. That of its folder stands in, for the progress and for mobile data. */
+async function fetchZipTo(file: LocalPath, attempt: TransferAttempt): Promise<DownloadResult> {
+  const { deps, transfer, nas, signal } = attempt
+  const counting = new AbortController()
+  let folderBytes = transfer.bytesTotal
+
+  async function countSize(): Promise<void> {
+    const pause = createQuickPolls(deps.services.clock, counting.signal)
+    folderBytes = (await nas().measureFolder(transfer.remotePath, pause)).bytes
+    if (!counting.signal.aborted) await attempt.patch({ bytesTotal: folderBytes })
+  }
+
+  function onProgress(bytesDone: number): void {
+    attempt.onProgress(bytesDone, folderBytes > 0 ? Math.max(folderBytes, bytesDone) : 0)
+  }
+
+  if (folderBytes === 0) countSize().catch(noop)
+  try {
+    return await nas().download(transfer.remotePath, file, { signal, onProgress })
+  } finally {
+    counting.abort()
+  }
 }

@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import { createEmitter, type Emitter } from '@/lib/emitter'
 import { appError } from '@/lib/errorCodes'
 import { assertFitsInStorage } from '@/lib/transfers/limits'
+import { serverIdsOf } from '@/lib/transfers/trees/tree'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { Transfer, TransferState } from '@/types/transfers'
 
@@ -100,7 +101,7 @@ export function createTransferList(deps: CoreDeps): TransferList {
     onRemove: removals.subscribe,
 
     async add(transfers) {
-      if (transfers.some(({ serverId }) => !deps.servers.find(serverId))) {
+      if (transfers.flatMap(serverIdsOf).some((serverId) => !deps.servers.find(serverId))) {
         throw appError('serverDeleted')
       }
       assertFitsInStorage([...rows.values(), ...transfers])

@@ -1,7 +1,8 @@
-import { describeStatus } from '@/lib/transfers/describeTransfer'
+import { describeStatus, fractionDone } from '@/lib/transfers/describeTransfer'
 import { hasSlotFor } from '@/lib/transfers/scheduling'
 import { createSpeedMeter } from '@/lib/transfers/speedMeter'
 import { newTransfer } from '@/lib/transfers/transfer'
+import { newTree } from '@/lib/transfers/trees/tree'
 import { uploadName } from '@/lib/transfers/uploadName'
 import type { Transfer } from '@/types/transfers'
 
@@ -76,4 +77,9 @@ describe('the speed', () => {
   test('starts afresh with a transfer that does', () => {
     expect(speedAfter(9000, 9100, 0, 50)).toBe(50)
   })
+})
+
+test('a folder that waits after a restart shows how far it had come', () => {
+  const tree = { ...newTree(null), cursor: { path: '/docs/a/b', bytesBefore: 30 } }
+  expect(fractionDone(transfer({ direction: 'down', bytesTotal: 40, tree }))).toBe(0.75)
 })

@@ -81,6 +81,15 @@ describe('deleting', () => {
     expect(app.states()).toEqual([])
   })
 
+  test('finds that row though iOS lists the name decomposed', async () => {
+    const app = await startTransfers()
+    app.nas.files.write('/docs/caf\u00e9.txt', 'text')
+    await app.download('/docs/caf\u00e9.txt')
+    await app.settled()
+    await app.core.phoneFiles.remove([inDownloads('cafe\u0301.txt')])
+    expect(app.states()).toEqual([])
+  })
+
   test('stops music that plays from the folder', async () => {
     const { core, source, remove } = await startWith({ 'Album/1.mp3': 'sound' })
     core.music.playFolder(source, (await source.list(inDownloads('Album')))[0])

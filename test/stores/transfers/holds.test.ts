@@ -118,6 +118,19 @@ describe('on mobile data', () => {
     await eventually(() => expect(app.states()).toEqual(['queued', 'done']))
   })
 
+  test('a zip waits once its folder proves that large', async () => {
+    const app = await startTransfers()
+    app.phone.setNetworkKind('mobile')
+    app.nas.files.write('/docs/films/a.mkv', 'film')
+    const data = { finished: true, num_dir: 0, num_file: 1, total_size: MOBILE_LIMIT + 1 }
+    app.nas.inject({ api: 'DirSize', method: 'status' }, { kind: 'data', data })
+    app.nas.inject(DOWNLOAD, { kind: 'holdReply' })
+
+    await app.download('/docs/films')
+
+    await eventually(() => expect(holdsOf(app)).toEqual(['overMobileLimit']))
+  })
+
   test('it runs once the user agrees', async () => {
     const app = await downloadOnMobileData({ 'a.iso': MOBILE_LIMIT + 1 })
     app.transfers.gate.allowAnyNetwork(app.transfers.gate.takeUnasked())

@@ -13,6 +13,7 @@ interface Destination {
   client: Pick<BrowseCalls, 'lookUp'>
   /** Other work needs that path. */
   isReserved: (path: string) => boolean
+  now: () => number
 }
 
 type Clash = { incoming: FileEntry; existing: FileEntry }
@@ -20,7 +21,7 @@ type Clash = { incoming: FileEntry; existing: FileEntry }
 /** Gives each item its path on the other server, and leaves out those skipped. Null if the user cancels. */
 export async function planTargets(
   { entries, folder, isMove, mayBeOneNas }: BetweenServersQuestion,
-  { client, isReserved }: Destination,
+  { client, isReserved, now }: Destination,
   ask: AskAboutClash,
 ): Promise<Map<FileEntry, TreeTarget> | null> {
   const paths = entries.map(({ name }) => childPath(folder.path, name))
@@ -35,7 +36,7 @@ export async function planTargets(
 
   async function follow({ incoming, existing }: Clash, choice: NameClashChoice): Promise<void> {
     if (choice === 'merge' || choice === 'replace') {
-      assign(incoming, existing.path, { choice, oldVersion: versionOf(existing) })
+      assign(incoming, existing.path, { choice, oldVersion: versionOf(existing), chosenAt: now() })
     } else if (choice === 'keepBoth') {
       const freePath = await findFreePath(client, folder.path, incoming.name, {
         isDir: incoming.isDir,

@@ -20,7 +20,11 @@ export const treeSchema = v.object({
       path: v.string(),
       isMove: v.boolean(),
       clash: v.nullable(
-        v.object({ choice: v.picklist(['merge', 'replace']), oldVersion: v.string() }),
+        v.object({
+          choice: v.picklist(['merge', 'replace']),
+          oldVersion: v.string(),
+          chosenAt: v.number(),
+        }),
       ),
     }),
   ),

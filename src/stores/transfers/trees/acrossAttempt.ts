@@ -1,4 +1,5 @@
 import { TargetError } from '@/lib/transfers/trees/targetError'
+import type { CoreDeps } from '@/stores/coreDeps'
 import { clientUnlessStopped } from '@/stores/transfers/transferAttempt'
 import type { NasClient } from '@/types/nasClient'
 import type { TreeTarget } from '@/types/trees'
@@ -23,13 +24,18 @@ export function createAcrossAttempt(attempt: TreeAttempt, target: TreeTarget): A
     targetPathOf: (sourcePath) => target.path + pathBelowRoot(attempt, sourcePath),
     areTwoMachines: () =>
       deps.identities.compareNas(transfer.serverId, target.serverId) === 'different',
+    atTarget: (call) => callTarget(deps, target, call),
+  }
+}
 
-    async atTarget(call) {
-      try {
-        return await call(clientUnlessStopped(deps, target.serverId))
-      } catch (error) {
-        throw new TargetError(error)
-      }
-    },
+export async function callTarget<Result>(
+  deps: CoreDeps,
+  target: TreeTarget,
+  call: (client: NasClient) => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await call(clientUnlessStopped(deps, target.serverId))
+  } catch (error) {
+    throw new TargetError(error)
   }
 }

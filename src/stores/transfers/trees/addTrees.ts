@@ -112,7 +112,8 @@ export function createAddTrees(deps: CoreDeps, { list, paths, addRows }: Parts):
       // In a folder that is in use no name would be free. The guard refuses the row afterwards.
       const isReserved = (path: string) =>
         paths.holderOf({ ...folder, path }) !== undefined && !paths.isFolderInUse(folder)
-      const targets = (await planTargets(question, { client, isReserved }, ask)) ?? []
+      const destination = { client, isReserved, now: services.clock.now }
+      const targets = (await planTargets(question, destination, ask)) ?? []
       return addRows([...targets].map(([entry, target]) => toRow(sourceId, entry, sizes, target)))
     },
   }

@@ -26,11 +26,10 @@ export async function removeSourceFile(
   if (!copyNow || versionOf(copyNow) !== versionOf(copy)) throw appError('copyDiffers')
   if (!fileNow) return
   const hasChanged = versionOf(fileNow) !== versionOf(file)
-  if (verdict === 'different') {
+  if (hasChanged || verdict === 'different') {
     await removeBadCopy(attempt, file)
     throw appError(hasChanged ? 'sourceChanged' : 'copyDiffers')
   }
-  if (hasChanged) throw appError('sourceChanged')
   if (verdict === 'same') await deleteSource(attempt, file.path)
   else attempt.note('noChecksum')
 }

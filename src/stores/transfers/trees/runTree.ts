@@ -6,7 +6,7 @@ import type { TemporaryFolders } from '@/stores/transfers/temporaryFolders'
 import type { TransferAttempt } from '@/stores/transfers/transferAttempt'
 import type { Tree } from '@/types/trees'
 
-import { createAcrossAttempt } from './acrossAttempt'
+import { callTarget, createAcrossAttempt } from './acrossAttempt'
 import { createPhoneReceivers } from './phoneReceiver'
 import { createServerReceivers } from './serverReceiver'
 import { createTreeAttempt } from './treeAttempt'
@@ -28,10 +28,21 @@ export function createTreeRunner(
     if (!root) throw notFoundError()
     if (root.isDir !== isFolder) throw appError('sourceChanged')
 
-    const attempt = createTreeAttempt(rowAttempt, { ...tree, isRemovingRoot: false })
+    const cursor = tree.cursor && (await destinationExists(rowAttempt, tree)) ? tree.cursor : null
+    const attempt = createTreeAttempt(rowAttempt, { ...tree, cursor, isRemovingRoot: false })
     const receiver = tree.target
       ? toServer(createAcrossAttempt(attempt, tree.target))
       : await toPhone(attempt)
     await walkTree(attempt, root, receiver, retryBudget)
   }
+}
+
+/** If it was deleted while the tree waited, the files before the cursor have to be sent again. */
+async function destinationExists(
+  { deps }: TransferAttempt,
+  { target, localFolder }: Tree,
+): Promise<boolean> {
+  if (!target) return localFolder !== null && deps.services.localFiles.exists(localFolder)
+  const [folder] = await callTarget(deps, target, (client) => client.lookUp([target.path]))
+  return folder !== null
 }

@@ -20,6 +20,9 @@ import type { Receiver } from './treeAttempt'
 // Twice what the phone holds, so that files which are only being checked keep no others waiting.
 const FILES_AT_ONCE = 20
 
+// A server's clock may be this far ahead. A later date is a wrong one, such as a camera's.
+const MAX_CLOCK_LEAD_MS = 5 * 60_000
+
 export function createServerReceivers(
   deps: CoreDeps,
   temporaryFolders: TemporaryFolders,
@@ -99,15 +102,27 @@ export function createServerReceivers(
   }
 }
 
-/** Replace covers every file in a folder, but of a single file only the version that it showed. */
 function replacementFor(attempt: AcrossAttempt, existing: FileEntry): Replacement {
-  const { deps, transfer, target } = attempt
-  const oldVersion = versionOf(existing)
-  const isAgreed =
-    target.clash?.choice === 'replace' &&
-    (transfer.isFolder || target.clash.oldVersion === oldVersion)
-  if (!isAgreed || existing.isDir || !attempt.areTwoMachines()) throw appError('arrivedMeanwhile')
-  return newReplacement(oldVersion, deps.services.createId())
+  if (!isCoveredByReplace(attempt, existing) || !attempt.areTwoMachines()) {
+    throw appError('arrivedMeanwhile')
+  }
+  return newReplacement(versionOf(existing), attempt.deps.services.createId())
+}
+
+/**
+ * Of a single file, Replace covers only the version that it showed. In a folder it covers every
+ * file but one that was modified since, because a Retry can come days after the question.
+ */
+function isCoveredByReplace(
+  { deps, transfer, target }: AcrossAttempt,
+  existing: FileEntry,
+): boolean {
+  if (target.clash?.choice !== 'replace' || existing.isDir) return false
+  if (!transfer.isFolder) return versionOf(existing) === target.clash.oldVersion
+  const isModifiedSince =
+    existing.mtime > target.clash.chosenAt &&
+    existing.mtime <= deps.services.clock.now() + MAX_CLOCK_LEAD_MS
+  return !isModifiedSince
 }
 
 /**

@@ -59,7 +59,7 @@ test('a walk through 2,000 files writes no more to storage than one through 20',
   expect((await bytesWrittenFor(2000)) / (await bytesWrittenFor(20))).toBeCloseTo(1, 1)
 })
 
-test('a later try does not look again at the folders that are done', async () => {
+test('a resumed folder does not look again at the folders that are done', async () => {
   const app = await startTwoServers({ '/docs/box/1/a.txt': 'a', '/docs/box/2/b.txt': 'b' })
   const when = ({ params }: { params: Record<string, unknown> }) => params.path === '/video/box/2'
   app.home.inject({ ...UPLOAD, when }, { kind: 'holdRequest' })
@@ -70,12 +70,12 @@ test('a later try does not look again at the folders that are done', async () =>
   await app.paste('copy', ['/docs/box'])
   await firstFolderDone
   await eventually(() => expect(app.home.callsTo('Upload')).toHaveLength(2))
-  await app.transfers.cancel(app.ids())
+  app.transfers.gate.setPaused(true)
   await eventually(() => expect(textsWrittenTo(app.phone.storage).join()).toContain('bytesBefore'))
-  const { office, retry, settled } = await restart(app)
+  const { office, transfers, settled } = await restart(app)
   office.requests.length = 0
 
-  await retry()
+  transfers.gate.setPaused(false)
 
   expect(await settled()).toEqual(['Copied · 2 B'])
   const listed = office.callsTo('FileStation.List', 'list').map(({ params }) => params.folder_path)
