@@ -12,6 +12,15 @@ div:has(+ input[role='switch']) {
   background-color: #ffffff !important;
 }
 
+/*
+ * On a phone, the app knows that it starts below the status bar. In a browser it leaves that room
+ * again, so the strip overlaps it by as much.
+ */
+[data-testid='dev-panel'] {
+  z-index: 1 !important;
+  margin-bottom: calc(-1 * env(safe-area-inset-top)) !important;
+}
+
 /* A field marks its focus by itself. */
 input,
 textarea {

@@ -72,7 +72,7 @@ export interface Player extends Pick<
 }
 
 export interface PlaybackFailure {
-  cause: 'network' | 'certificate' | 'format' | 'empty' | 'noPermission' | 'other'
+  cause: 'network' | 'certificate' | 'format' | 'empty' | 'noPermission' | 'missing' | 'other'
   title: string
   hint: string
 }

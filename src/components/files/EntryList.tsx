@@ -30,8 +30,8 @@ interface Props {
   viewMode?: ViewMode
   /** The line under a name, where it is not the size and date. */
   describe?: (entry: FileEntry) => string
-  /** An extra action that comes first in a row's menu. */
-  firstActionFor?: (entry: FileEntry) => Action
+  /** One more action for a row's menu. */
+  extraActionFor?: (entry: FileEntry) => Action
   /** The entry at which the list opens. */
   markedPath?: string
   header?: ReactElement | null
@@ -48,7 +48,7 @@ const SCREENS_AHEAD = 3
 
 export default function EntryList(props: Props) {
   const { serverId, entries, selection, viewMode = 'list', markedPath, describe } = props
-  const { firstActionFor, header, isLoadingMore, refreshControl, onEndReached, onOpen } = props
+  const { extraActionFor, header, isLoadingMore, refreshControl, onEndReached, onOpen } = props
   const locale = useLocale()
   const { showMenu } = useDialogs()
   const actionsFor = useEntryActions(serverId)
@@ -61,7 +61,7 @@ export default function EntryList(props: Props) {
 
   function openMenu(entry: FileEntry): void {
     seeding.prepare(serverId)
-    const actions = compact([firstActionFor?.(entry), ...actionsFor([entry], selection.clear)])
+    const actions = compact([extraActionFor?.(entry), ...actionsFor([entry], selection.clear)])
     showMenu({ title: shortNameOf(entry.path), actions })
   }
 

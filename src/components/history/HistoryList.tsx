@@ -9,7 +9,7 @@ import EmptyState from '@/components/common/EmptyState'
 import LoadingState from '@/components/common/LoadingState'
 import { useDialogs } from '@/components/common/useDialogs'
 import { useCore } from '@/context/useCore'
-import { GUTTER } from '@/theme/metrics'
+import { LIST_END_CLEARANCE, GUTTER } from '@/theme/metrics'
 
 import HistoryCard from './HistoryCard'
 
@@ -59,5 +59,5 @@ export default function HistoryList() {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: GUTTER },
+  content: { padding: GUTTER, paddingBottom: LIST_END_CLEARANCE },
 })

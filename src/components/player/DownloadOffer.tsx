@@ -6,15 +6,16 @@ import type { FileEntry } from '@/types/files'
 interface Props {
   serverId: string
   entry: FileEntry
+  look?: 'filled' | 'tinted'
 }
 
 /** Download and Open in, for a file that the app cannot show by itself. */
-export default function DownloadOffer({ serverId, entry }: Props) {
+export default function DownloadOffer({ serverId, entry, look }: Props) {
   const { download } = useFileDownloads(serverId)
   const { openIn } = useOtherApps(serverId)
   return (
     <>
-      <Button glyph="download" label="Download" onPress={() => download([entry])} />
+      <Button glyph="download" label="Download" look={look} onPress={() => download([entry])} />
       <Button look="plain" label="Open in…" onPress={() => openIn(entry)} />
     </>
   )

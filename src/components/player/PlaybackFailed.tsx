@@ -4,7 +4,6 @@ import Screen from '@/components/common/Screen'
 import { useAnnouncement } from '@/components/common/useAnnouncement'
 import ViewerBar from '@/components/preview/ViewerBar'
 import { useDownloadedFiles } from '@/components/transfers/useDownloadedFiles'
-import { useFileDownloads } from '@/components/transfers/useFileDownloads'
 import type { GlyphName } from '@/icons/glyphs'
 import type { FileEntry } from '@/types/files'
 import type { FileSource } from '@/types/fileSource'
@@ -18,6 +17,7 @@ const GLYPHS: Record<PlaybackFailure['cause'], GlyphName> = {
   format: 'video',
   empty: 'file',
   noPermission: 'lock',
+  missing: 'alert',
   other: 'alert',
 }
 
@@ -33,35 +33,24 @@ export default function PlaybackFailed({ source, entry, failure, onTryOtherPlaye
   const { openIn } = useDownloadedFiles()
   const { cause, title, hint } = failure
   const isWorthRetrying = cause !== 'format' && cause !== 'empty'
+  const mayBeReadable = cause === 'format' || cause === 'network' || cause === 'other'
+  const look = isWorthRetrying ? 'tinted' : 'filled'
   useAnnouncement(`${title}. ${hint}`)
   return (
     <Screen>
       <ViewerBar entry={entry} />
       <EmptyState glyph={GLYPHS[cause]} title={title} hint={hint}>
-        {cause === 'format' && serverId !== null && (
-          <DownloadOffer serverId={serverId} entry={entry} />
+        {isWorthRetrying && <Button label="Try again" onPress={source.retry} />}
+        {mayBeReadable && serverId !== null && (
+          <DownloadOffer serverId={serverId} entry={entry} look={look} />
         )}
-        {cause === 'format' && serverId === null && (
-          <Button glyph="openIn" label="Open in…" onPress={() => openIn(entry.path)} />
+        {mayBeReadable && serverId === null && (
+          <Button glyph="openIn" label="Open in…" look={look} onPress={() => openIn(entry.path)} />
         )}
         {cause === 'format' && onTryOtherPlayer && (
           <Button look="plain" label="Try the other player" onPress={onTryOtherPlayer} />
         )}
-        {isWorthRetrying && <Button label="Try again" onPress={source.retry} />}
-        {cause === 'network' && serverId !== null && (
-          <DownloadButton serverId={serverId} entry={entry} />
-        )}
       </EmptyState>
     </Screen>
   )
-}
-
-interface DownloadButtonProps {
-  serverId: string
-  entry: FileEntry
-}
-
-function DownloadButton({ serverId, entry }: DownloadButtonProps) {
-  const { download } = useFileDownloads(serverId)
-  return <Button look="plain" label="Download" onPress={() => download([entry])} />
 }

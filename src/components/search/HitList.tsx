@@ -26,7 +26,7 @@ export default function HitList({ search, hits, isLoadingMore }: Props) {
       entries={entries}
       selection={search.selection}
       describe={(entry) => describeHit(entry, locale)}
-      firstActionFor={showActionFor}
+      extraActionFor={showActionFor}
       isLoadingMore={isLoadingMore}
       onEndReached={search.loadMore}
       onOpen={open}

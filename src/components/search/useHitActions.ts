@@ -22,6 +22,7 @@ export function useHitActions(serverId: string): HitActions {
     showActionFor: ({ path }) => ({
       glyph: 'folderOpen',
       label: 'Show in folder',
+      group: 'organise',
       onPress: () => showInFolder({ serverId, path }),
     }),
   }

@@ -38,10 +38,13 @@ export default function ToastHost({ isSheetOpen }: Props) {
   const { toasts, music } = useCore()
   const hasMusic = useStore(music.queue, (queue) => queue !== null)
   // Beside the rail, the mini player takes the room of the tab bar.
-  const miniPlayerHeight = useWindowClass() === 'narrow' && hasMusic ? MINI_PLAYER_HEIGHT : 0
+  const isNarrow = useWindowClass() === 'narrow'
+  const miniPlayerHeight = isNarrow && hasMusic ? MINI_PLAYER_HEIGHT : 0
+  // A wide window has room for the toast beside the add button.
+  const addButtonHeight = isNarrow ? ADD_BUTTON_CLEARANCE : 0
   const barsHeight = useStore(toasts.barsHeight)
   const bottom = Math.max(
-    insets.bottom + TAB_BAR_HEIGHT + miniPlayerHeight + barsHeight + ADD_BUTTON_CLEARANCE,
+    insets.bottom + TAB_BAR_HEIGHT + miniPlayerHeight + barsHeight + addButtonHeight,
     keyboardHeight + GUTTER,
   )
   const position = isSheetOpen ? [styles.aboveSheet, { top: insets.top + 4 }] : { bottom }
@@ -61,7 +64,7 @@ export default function ToastHost({ isSheetOpen }: Props) {
   }
 
   return (
-    <View style={[styles.container, position]}>
+    <View style={[styles.container, !isNarrow && styles.besideAddButton, position]}>
       {toast && (
         <Animated.View
           entering={FadeInDown.duration(160)}
@@ -69,7 +72,13 @@ export default function ToastHost({ isSheetOpen }: Props) {
           pointerEvents={toast.action ? 'auto' : 'none'}
           style={[styles.pill, { backgroundColor: palette.toast, borderColor: palette.outline }]}
         >
-          <AppText role="status" variant="label" tone="onToast" style={styles.message}>
+          <AppText
+            role="status"
+            variant="label"
+            tone="onToast"
+            onPress={toasts.dismiss}
+            style={styles.message}
+          >
             {toast.message}
           </AppText>
           {toast.action && (
@@ -98,6 +107,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  besideAddButton: { left: ADD_BUTTON_CLEARANCE, right: ADD_BUTTON_CLEARANCE },
   // The margins keep a long message off the Close button of a full-height sheet.
   aboveSheet: { left: TOUCH_TARGET + 4, right: TOUCH_TARGET + 4 },
   pill: {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import AppText from '@/components/common/AppText'
 import { describeNumber } from '@/lib/format'
 import { type ListItem, toSections } from '@/lib/transfers/sections'
-import { GUTTER, READABLE_COLUMN } from '@/theme/metrics'
+import { GUTTER, LIST_END_CLEARANCE, READABLE_COLUMN } from '@/theme/metrics'
 import type { Transfer } from '@/types/transfers'
 
 import TransferCard from './TransferCard'
@@ -58,7 +58,7 @@ function keyOf(item: ListItem): string {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  content: { paddingHorizontal: GUTTER, paddingBottom: LIST_END_CLEARANCE },
   header: { ...READABLE_COLUMN, gap: 10 },
   item: { ...READABLE_COLUMN, paddingBottom: 10 },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: 8, paddingTop: 12 },

@@ -12,6 +12,7 @@ export function useQueuedToast(): (verb: string, transfers: Transfer[]) => void 
     const hold = rows.map(transfers.gate.holdOn).find(Boolean)
     const reason = hold && (hold === 'paused' ? 'Transfers are paused.' : 'Waiting for Wi-Fi.')
     const items = describeTransfers(rows)
-    toasts.show(reason ? `Queued ${items}. ${reason}` : `${verb} ${items}`, view)
+    const place = rows[0].direction === 'down' ? ' to “On this phone” in Files' : ''
+    toasts.show(reason ? `Queued ${items}. ${reason}` : `${verb} ${items}${place}`, view)
   }
 }

@@ -2,12 +2,14 @@ import { useDialogs } from '@/components/common/useDialogs'
 import { useShowDestination } from '@/components/downloadStation/useShowDestination'
 import { useOpenFile } from '@/components/files/actions/useOpenFile'
 import { useCore } from '@/context/useCore'
+import { useRootNavigation } from '@/context/useRootNavigation'
 import { locateOutput } from '@/lib/downloadStation/taskOutput'
 import type { ServerTask } from '@/types/downloadStation'
 
 /** Opens what a finished task downloaded, or one named file of a torrent. */
 export function useOpenDownload(task: ServerTask): (fileName?: string) => Promise<void> {
-  const { connections } = useCore()
+  const { connections, folderChanges } = useCore()
+  const navigation = useRootNavigation()
   const { confirm } = useDialogs()
   const openFile = useOpenFile(task.serverId)
   const showDestination = useShowDestination()
@@ -28,7 +30,9 @@ export function useOpenDownload(task: ServerTask): (fileName?: string) => Promis
     if (typeof found === 'string') {
       if (await confirm({ ...notices[found], confirmLabel: 'Show in Files' })) showDestination(task)
     } else if (found.isDir) {
-      showDestination({ ...task, destination: found.path })
+      const folder = { serverId: task.serverId, path: found.path }
+      folderChanges.emit(folder)
+      navigation.navigate('ShownFolder', folder)
     } else {
       openFile(found)
     }

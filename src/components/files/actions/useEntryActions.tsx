@@ -1,7 +1,7 @@
 import { compact, noop } from 'es-toolkit'
 import { Platform } from 'react-native'
 
-import type { Action } from '@/components/common/ActionSheet'
+import type { Action, ActionGroup } from '@/components/common/ActionSheet'
 import { useFavouriteAction } from '@/components/favourites/useFavouriteAction'
 import { useDetailsAction } from '@/components/files/details/useDetailsAction'
 import { useViewerAction } from '@/components/preview/useViewerAction'
@@ -44,28 +44,53 @@ export function useEntryActions(serverId: string): ActionsFor {
     const only = entries.length === 1 ? entries[0] : undefined
     const areChangeable = !paths.some(isProtected)
 
-    return compact([
-      only?.isDir && isShareRecycleBin(only.path) && emptyActionFor(only.path),
-      paths.every(isInRecycleBin) && actions.restore,
-      areChangeable && actions.cut,
-      actions.copy,
-      areChangeable && only && actions.rename,
-      areChangeable && actions.delete,
-      paths.every((path) => parentOf(path) !== ROOT) && actions.download,
-      areChangeable && actions.moveTo,
-      actions.copyTo,
-      areChangeable && !only && actions.renameMany,
-      entries.some(isVideo) && !paths.some(isInRecycleBin) && actions.tidyUp,
-      entries.every((entry) => fileKindOf(entry) === 'archive') && actions.extract,
-      areChangeable && actions.compress,
-      only && viewerActionFor(only),
-      only && !only.isDir && actions.openIn,
-      // On iOS, Open in… is the share sheet.
-      only && !only.isDir && Platform.OS === 'android' && actions.share,
-      only && areChangeable && !isInRecycleBin(only.path) && shareLinkActionFor(only),
-      only?.isDir && favouriteActionFor(only.path),
-      only?.isDir && spaceActionFor(only.path),
-      only && detailsActionFor(only),
-    ])
+    const onlyFile = only?.isDir ? undefined : only
+    const restore = paths.every(isInRecycleBin) && actions.restore
+    const extract = entries.every((entry) => fileKindOf(entry) === 'archive') && actions.extract
+    const view = only && viewerActionFor(only)
+    const openIn = onlyFile && actions.openIn
+    const main = restore || extract || view || openIn
+    const inGroup = (group: ActionGroup, ...members: (Action | false | undefined)[]) =>
+      compact(members).map((action): Action => ({
+        ...action,
+        group: action === main ? 'main' : group,
+      }))
+
+    // This order is the selection bar's. A menu goes by the groups.
+    return [
+      ...inGroup('last', only?.isDir && isShareRecycleBin(only.path) && emptyActionFor(only.path)),
+      ...inGroup(
+        'common',
+        restore,
+        areChangeable && actions.cut,
+        actions.copy,
+        areChangeable && only && actions.rename,
+      ),
+      ...inGroup('last', areChangeable && actions.delete),
+      ...inGroup('common', paths.every((path) => parentOf(path) !== ROOT) && actions.download),
+      ...inGroup(
+        'organise',
+        areChangeable && actions.moveTo,
+        actions.copyTo,
+        areChangeable && !only && actions.renameMany,
+        entries.some(isVideo) && !paths.some(isInRecycleBin) && actions.tidyUp,
+        extract,
+        areChangeable && actions.compress,
+      ),
+      ...inGroup(
+        'send',
+        view,
+        openIn,
+        // On iOS, Open in… is the share sheet.
+        onlyFile && Platform.OS === 'android' && actions.share,
+        only && areChangeable && !isInRecycleBin(only.path) && shareLinkActionFor(only),
+      ),
+      ...inGroup(
+        'about',
+        only?.isDir && favouriteActionFor(only.path),
+        only?.isDir && spaceActionFor(only.path),
+        only && detailsActionFor(only),
+      ),
+    ]
   }
 }

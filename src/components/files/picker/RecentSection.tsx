@@ -34,7 +34,7 @@ export default function RecentSection({ origin, onOpen }: Props) {
   if (rows.length === 0) return null
   return (
     <View style={[styles.section, { borderColor: palette.divider }]}>
-      <AppText role="heading" variant="note" tone="inkSoft" style={styles.heading}>
+      <AppText role="heading" variant="label" style={styles.heading}>
         Recent
       </AppText>
       {rows.map((folder) => (

@@ -59,6 +59,9 @@ export default function SubfolderList({ folder, listing, shortcuts, onOpen }: Pr
           <>
             {shortcuts}
             <FavouritesSection serverId={folder.serverId} onOpen={onOpen} />
+            <AppText role="heading" variant="label" style={styles.heading}>
+              All shared folders
+            </AppText>
           </>
         ) : null
       }
@@ -77,6 +80,7 @@ const styles = StyleSheet.create({
     paddingRight: GUTTER,
     paddingVertical: 8,
   },
+  heading: { paddingHorizontal: GUTTER, paddingVertical: 10 },
   picture: { width: 44, alignItems: 'center' },
   name: { flex: 1 },
 })
