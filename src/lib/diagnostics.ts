@@ -82,12 +82,12 @@ export function createDiagnostics(clock: Pick<Clock, 'now'>): Diagnostics {
   }
 }
 
-export function describeEntryTime({ time }: DiagnosticEntry): string {
+export function describeDiagnosticTime({ time }: DiagnosticEntry): string {
   return format(time, 'HH:mm:ss')
 }
 
-export function describeEntry(entry: DiagnosticEntry): string {
-  return joinDetails(describeEntryTime(entry), entry.subject, entry.outcome)
+export function describeDiagnostic(entry: DiagnosticEntry): string {
+  return joinDetails(describeDiagnosticTime(entry), entry.subject, entry.outcome)
 }
 
 function describeRequest({ api, method, version }: RequestName): string {

@@ -7,7 +7,7 @@ import StatusDot from '@/components/common/StatusDot'
 import Touchable from '@/components/common/Touchable'
 import FinishedBadge from '@/components/downloadStation/FinishedBadge'
 import RailFavourites from '@/components/favourites/RailFavourites'
-import { useServerNews } from '@/context/useServerNews'
+import { useServerHeadlines } from '@/context/useServerHeadlines'
 import { useActiveServer } from '@/context/useServers'
 import type { GlyphName } from '@/icons/glyphs'
 import { isTrouble, toneOf, worstFirst } from '@/lib/status/severity'
@@ -32,7 +32,7 @@ export default function TabBar({ state, navigation, insets }: Props) {
   const isRail = railWidth > 0
   const isFullRail = useHasFullRail()
   const server = useActiveServer()
-  const worstTrouble = worstFirst(useServerNews()).find(isTrouble)?.severity
+  const worstTrouble = worstFirst(useServerHeadlines()).find(isTrouble)?.severity
   const colors = { backgroundColor: palette.bar, borderColor: palette.divider }
   const shape = isRail
     ? [

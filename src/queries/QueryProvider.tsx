@@ -24,8 +24,8 @@ export default function QueryProvider({ children }: Props) {
     connections,
     folderChanges,
     downloadStation,
+    phoneFiles,
   } = useCore()
-  const { phoneFiles } = useCore()
   const [client] = useState(() => createQueryClient(diagnostics.recordUnexpected))
 
   useEffect(() => {

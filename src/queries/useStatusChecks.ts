@@ -13,8 +13,8 @@ interface Options {
 const TICK_MS = 15_000
 
 /**
- * Keeps those servers' last known status fresh while a view is in sight. Returns the time of the
- * last tick, so that the view draws its ages anew.
+ * Keeps those servers' last known status fresh while a view is in sight. It returns the time of the
+ * last tick, so the view renders at each one and a text such as "5 minutes ago" stays true.
  */
 export function useStatusChecks(
   servers: Server[],

@@ -50,7 +50,7 @@ export function useTaskLists(serverIds: string[], isVisible: boolean): TaskListi
   useEffect(() => {
     if (!isVisible) return
     listings.forEach(
-      ({ serverId, tasks }) => tasks && downloadStation.history.markSeen(serverId, tasks),
+      ({ serverId, tasks }) => tasks && downloadStation.seenTasks.markSeen(serverId, tasks),
     )
   }, [downloadStation, isVisible, listings])
 
@@ -72,7 +72,7 @@ export function useTaskLists(serverIds: string[], isVisible: boolean): TaskListi
 export function useNewlyFinishedCount(serverId: string): number {
   const core = useCore()
   const { downloadStation } = core
-  const seenUpTo = useStore(downloadStation.history.store, (all) => all[serverId]?.seenUpTo)
+  const seenUpTo = useStore(downloadStation.seenTasks.store, (all) => all[serverId]?.seenUpTo)
   const { data: count = 0 } = useQuery({
     ...taskQuery(core, serverId),
     enabled: seenUpTo !== undefined,

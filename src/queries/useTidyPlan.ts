@@ -7,7 +7,7 @@ import type { TidyChoices, TidyPlan } from '@/types/tidy'
 import { type PlanState, usePlan } from './usePlan'
 
 // Tidy up asks no question about seeding, so it gives a slow Download Station time to answer.
-const SEEDING_PATIENCE_MS = 10_000
+const MAX_SEEDING_WAIT_MS = 10_000
 
 /** The names are read once. Only their places are planned again when a choice changes. */
 export function useTidyPlan(
@@ -17,7 +17,7 @@ export function useTidyPlan(
 ): PlanState<TidyPlan> {
   const { seeding } = useCore().downloadStation
   const { plan: episodes, error } = usePlan(serverId, null, async (tools) => {
-    await seeding.find(serverId, [], SEEDING_PATIENCE_MS)
+    await seeding.find(serverId, [], MAX_SEEDING_WAIT_MS)
     return findEpisodes(tools, entries, (paths) => seeding.known(serverId, paths))
   })
   const state = usePlan(

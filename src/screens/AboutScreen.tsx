@@ -9,7 +9,7 @@ import Screen from '@/components/common/Screen'
 import TopBar from '@/components/common/TopBar'
 import DiagnosticsCard from '@/components/settings/DiagnosticsCard'
 import LicenceList from '@/components/settings/LicenceList'
-import PrivacyCard from '@/components/settings/PrivacyCard'
+import PrivacyPolicyCard from '@/components/settings/PrivacyPolicyCard'
 import type { RootRoutes } from '@/types/navigation'
 
 type Props = NativeStackScreenProps<RootRoutes, 'About'>
@@ -26,7 +26,7 @@ export default function AboutScreen({ navigation }: Props) {
             Version {Constants.expoConfig?.version}
           </AppText>
         </View>
-        <PrivacyCard />
+        <PrivacyPolicyCard />
         <AppText variant="hint" tone="inkSoft">
           Farbay is not affiliated with Synology. Synology, DSM and QuickConnect are trademarks of
           Synology Inc.

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import AppText from '@/components/common/AppText'
@@ -11,13 +11,13 @@ import QueueList from '@/components/music/QueueList'
 import { useCore } from '@/context/useCore'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import { TOUCH_TARGET } from '@/theme/metrics'
+import { useIsLandscape } from '@/theme/useWindowClass'
 
 export default function MusicScreen() {
   const navigation = useRootNavigation()
   const queue = useStore(useCore().music.queue)
   const [isQueueShown, setQueueShown] = useState(false)
-  const { width, height } = useWindowDimensions()
-  const isSideways = width > height
+  const isLandscape = useIsLandscape()
 
   useEffect(() => {
     if (!queue) navigation.goBack()
@@ -32,13 +32,13 @@ export default function MusicScreen() {
         </AppText>
       </View>
       {queue && (
-        <View style={[styles.fill, isSideways && styles.row]}>
+        <View style={[styles.fill, isLandscape && styles.row]}>
           <View style={styles.fill}>
             {isQueueShown ? <QueueList queue={queue} /> : <NowPlaying queue={queue} />}
           </View>
           <ScrollView
             alwaysBounceVertical={false}
-            style={isSideways ? styles.fill : styles.below}
+            style={isLandscape ? styles.fill : styles.below}
             contentContainerStyle={styles.controls}
           >
             <MusicControls

@@ -12,9 +12,9 @@ import TopBar from '@/components/common/TopBar'
 import ServerCard from '@/components/servers/ServerCard'
 import SwipeActions from '@/components/servers/SwipeActions'
 import { useServerActions } from '@/components/servers/useServerActions'
-import ServerNewsLine from '@/components/status/ServerNewsLine'
+import ServerStatusLine from '@/components/status/ServerStatusLine'
 import { useRootNavigation } from '@/context/useRootNavigation'
-import { useServerNews } from '@/context/useServerNews'
+import { useServerHeadlines } from '@/context/useServerHeadlines'
 import { useServers } from '@/context/useServers'
 import { MAX_SERVERS } from '@/lib/servers/serverRecord'
 import { isSafeToAskAnywhere, useStatusChecks } from '@/queries/useStatusChecks'
@@ -26,7 +26,7 @@ export default function ServerListScreen() {
   const navigation = useRootNavigation()
   const servers = useServers()
   const { open, edit, remove, openMenu } = useServerActions()
-  const news = useServerNews()
+  const headlines = useServerHeadlines()
   const isVisible = useIsFocused()
   useStatusChecks(servers, { isVisible, maxAgeMs: STATUS_MAX_AGE_MS, mayAsk: isSafeToAskAnywhere })
 
@@ -57,7 +57,7 @@ export default function ServerListScreen() {
       ) : (
         <>
           <FlashList
-            data={news}
+            data={headlines}
             keyExtractor={({ server }) => server.id}
             renderItem={({ item, item: { server } }) => (
               // The key keeps a recycled row from showing another server swiped open.
@@ -68,7 +68,7 @@ export default function ServerListScreen() {
                     onOpen={() => open(server)}
                     onMore={() => openMenu(server)}
                   >
-                    <ServerNewsLine news={item} />
+                    <ServerStatusLine headline={item} />
                   </ServerCard>
                 </SwipeActions>
               </View>

@@ -13,7 +13,7 @@ import { createPhoneFiles, type PhoneFiles } from './phone/phoneFiles'
 import { createPlaces, type Places } from './places'
 import { createPlayerStore, type PlayerStore } from './player/playerStore'
 import { createDrafts, type Drafts } from './preview/drafts'
-import { createFileCache, type FileCache } from './preview/fileCache'
+import { createFileCache } from './preview/fileCache'
 import { createFolderEncodings, type FolderEncodings } from './preview/folderEncodings'
 import { createPreviews, type Previews } from './preview/previews'
 import { createSaveDraft, type SaveDraft } from './preview/saveDraft'
@@ -31,7 +31,6 @@ export interface Core extends CoreDeps {
   cloudSync: CloudSync
   transfers: Transfers
   sharedFiles: SharedFiles
-  fileCache: FileCache
   encodings: FolderEncodings
   player: PlayerStore
   music: Music
@@ -74,7 +73,6 @@ export function createCore(services: Services): Core {
     files,
     cloudSync,
     downloadStation,
-    fileCache,
     encodings,
     player,
     music,

@@ -1,4 +1,4 @@
-import type { TextStyle, ViewStyle } from 'react-native'
+import { Platform, type TextStyle, type ViewStyle } from 'react-native'
 
 export const GUTTER = 16
 
@@ -21,6 +21,8 @@ export const READABLE_COLUMN = {
   maxWidth: 640,
   alignSelf: 'center',
 } satisfies ViewStyle
+
+export const MONOSPACE = Platform.select({ ios: 'Menlo', default: 'monospace' })
 
 export const TYPE_SCALE = {
   pageTitle: { fontSize: 26, fontWeight: '800' },

@@ -37,3 +37,8 @@ export function useContentWidth(): number {
   const { width } = useWindowDimensions()
   return width - useRailWidth()
 }
+
+export function useIsLandscape(): boolean {
+  const { width, height } = useWindowDimensions()
+  return width > height
+}

@@ -1,6 +1,6 @@
 import { noop, range } from 'es-toolkit'
 
-import { describeEntry } from '@/lib/diagnostics'
+import { describeDiagnostic } from '@/lib/diagnostics'
 
 import { ACCOUNTS } from '../../dev/fakeNas'
 import { startNas } from '../support/nas'
@@ -15,7 +15,7 @@ beforeEach(async () => {
   ;({ core, client, serverId } = await startCoreWith(nas, { name: 'Private' }))
 })
 
-const report = () => core.diagnostics.latest().map(describeEntry).join('\n')
+const report = () => core.diagnostics.latest().map(describeDiagnostic).join('\n')
 
 test('a request is kept with its API, method, version, kind of route and time', async () => {
   await client.listPage('/docs')

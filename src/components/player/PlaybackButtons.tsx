@@ -8,12 +8,14 @@ import GlyphButton from '@/components/common/GlyphButton'
 import SeekSlider from '@/components/common/SeekSlider'
 import Touchable from '@/components/common/Touchable'
 import { useDialogs } from '@/components/common/useDialogs'
-import { SKIP_SECONDS, SPEEDS } from '@/lib/player/steps'
+import { SKIP_SECONDS } from '@/stores/player/playerSession'
 import { GUTTER, TOUCH_TARGET } from '@/theme/metrics'
 import { usePalette } from '@/theme/usePalette'
 
 import type { ControlsVisibility } from './useControlsVisibility'
 import type { ShownPlayback } from './usePlayback'
+
+const SPEEDS = [0.5, 0.75, 1, 1.25, 1.5, 1.75, 2]
 
 interface Props {
   playback: ShownPlayback

@@ -9,12 +9,12 @@ import SegmentedControl from '@/components/common/SegmentedControl'
 import SettingRow from '@/components/common/SettingRow'
 import { useFolderEncoding } from '@/components/preview/useFolderEncoding'
 import { useCore } from '@/context/useCore'
-import { DELAY_STEP_SECONDS } from '@/lib/player/steps'
 import { ENCODINGS } from '@/lib/preview/encodings'
 import type { SourcePath } from '@/types/fileSource'
 import type { PlaybackState } from '@/types/player'
 import type { SubtitleSize } from '@/types/subtitles'
 
+const DELAY_STEP_SECONDS = 0.25
 const SIZES: { value: SubtitleSize; label: string }[] = [
   { value: 'small', label: 'Small' },
   { value: 'medium', label: 'Medium' },

@@ -1,14 +1,16 @@
 import { pick } from 'es-toolkit'
 import { type ReactNode, useMemo } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 
+import LoadingNote from '@/components/preview/LoadingNote'
+import ViewerBackdrop from '@/components/preview/ViewerBackdrop'
 import { findNextEpisode } from '@/lib/player/nextEpisode'
 import { useNeighbours } from '@/queries/useVideoFiles'
+import { useIsLandscape } from '@/theme/useWindowClass'
 
 import ControlsLayer from './ControlsLayer'
-import LoadingNote from './LoadingNote'
 import NextEpisodeOffer from './NextEpisodeOffer'
 import PlaybackButtons from './PlaybackButtons'
 import PlaybackFailed from './PlaybackFailed'
@@ -20,7 +22,6 @@ import { useControlsVisibility } from './useControlsVisibility'
 import type { ShownPlayback, VideoProps } from './usePlayback'
 import { useSubtitles } from './useSubtitles'
 import { useTracksMenu } from './useTracksMenu'
-import ViewerBackdrop from './ViewerBackdrop'
 
 interface Props {
   video: VideoProps
@@ -50,8 +51,7 @@ export default function VideoPlayerView(props: Props) {
       ]),
     ),
   )
-  const { width, height } = useWindowDimensions()
-  const isLandscape = width > height
+  const isLandscape = useIsLandscape()
   const controls = useControlsVisibility({ isLandscape, isPlaying, isPaused })
   const neighbours = useNeighbours(source, entry)
   const subtitles = useSubtitles(video, playback, neighbours)

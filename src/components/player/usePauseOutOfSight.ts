@@ -1,7 +1,8 @@
-import { useEffect, useRef, useSyncExternalStore } from 'react'
+import { useEffect, useRef } from 'react'
 import { Platform } from 'react-native'
 
 import { useCore } from '@/context/useCore'
+import { useIsInForeground } from '@/context/useIsInForeground'
 import { useIsLocked } from '@/context/useIsLocked'
 import type { Player } from '@/types/player'
 
@@ -13,10 +14,10 @@ const HANDOVER_MS = 2000
  * phone is locked or the floating window is closed.
  */
 export function usePauseOutOfSight(player: Player, isFloating: boolean): void {
-  const { foreground, clock } = useCore().services
-  const isActive = useSyncExternalStore(foreground.onChange, foreground.isActive)
+  const { clock } = useCore().services
+  const isInForeground = useIsInForeground()
   const isLocked = useIsLocked()
-  const isInSight = (isActive || isFloating) && !isLocked
+  const isInSight = (isInForeground || isFloating) && !isLocked
   const interruptedAt = useRef(0)
 
   useEffect(() => {

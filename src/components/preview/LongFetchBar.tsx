@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { useHasElapsed } from '@/components/common/useHasElapsed'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import { GUTTER, READABLE_COLUMN } from '@/theme/metrics'
 import type { FileEntry } from '@/types/files'
@@ -18,12 +18,7 @@ interface Props {
 /** Appears once a viewer has waited a while for its file. Cancel closes the viewer. */
 export default function LongFetchBar({ source, entry }: Props) {
   const navigation = useRootNavigation()
-  const [isLong, setLong] = useState(false)
-
-  useEffect(() => {
-    const timer = setTimeout(() => setLong(true), LONG_FETCH_MS)
-    return () => clearTimeout(timer)
-  }, [])
+  const isLong = useHasElapsed(LONG_FETCH_MS)
 
   return (
     <View style={isLong ? styles.bar : styles.hidden}>

@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
 import { fitContainer } from 'react-native-zoom-toolkit'
 
-import LoadingNote from '@/components/player/LoadingNote'
+import EmptyState from '@/components/common/EmptyState'
 import { PreviewUnsupportedError } from '@/lib/preview/previewLimits'
 import { usePhoto, usePhotoThumbnail } from '@/queries/usePreviews'
 import type { FileEntry } from '@/types/files'
 import type { FileSource } from '@/types/fileSource'
 
-import PhotoFailed from './PhotoFailed'
+import LoadingNote from './LoadingNote'
+import PreviewFailed from './PreviewFailed'
 
 const CANNOT_DECODE = new PreviewUnsupportedError('This device cannot show this picture')
 
@@ -35,7 +36,15 @@ export default function PhotoPage({ source, entry, isWanted }: Props) {
   if (error || phase === 'undecodable') {
     return (
       <View style={{ width, height }}>
-        <PhotoFailed error={error ?? CANNOT_DECODE} isEmpty={entry.size === 0} />
+        {entry.size === 0 ? (
+          <EmptyState glyph="image" title="This file is empty" hint="There is nothing to show." />
+        ) : (
+          <PreviewFailed
+            title="Could not load this photo"
+            error={error ?? CANNOT_DECODE}
+            unsupportedGlyph="image"
+          />
+        )}
       </View>
     )
   }

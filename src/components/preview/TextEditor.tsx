@@ -96,7 +96,7 @@ export default function TextEditor({ file, initialDraft, savedText, onClose }: P
   }
   useAndroidBack(leave, useIsFocused())
 
-  const colours = {
+  const colors = {
     color: palette.ink,
     backgroundColor: palette.surface,
     borderColor: palette.divider,
@@ -140,7 +140,7 @@ export default function TextEditor({ file, initialDraft, savedText, onClose }: P
         disableFullscreenUI
         keyboardType={keyboard}
         keyboardAppearance={palette.scheme}
-        style={[textStyles.page, textStyles.text, styles.input, colours]}
+        style={[textStyles.page, textStyles.text, styles.input, colors]}
       />
       {!isKeyboardOpen && (
         <AppText variant="detail" tone="inkSoft" style={styles.note}>

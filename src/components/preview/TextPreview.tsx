@@ -7,11 +7,8 @@ import Banner from '@/components/common/Banner'
 import Button from '@/components/common/Button'
 import EmptyState from '@/components/common/EmptyState'
 import LoadingState from '@/components/common/LoadingState'
-import { hasKind } from '@/lib/api/nasError'
-import { describeError } from '@/lib/errors'
 import { parentOf } from '@/lib/files/paths'
 import { ENCODINGS, isGarbled } from '@/lib/preview/encodings'
-import { PreviewUnsupportedError, USE_ANOTHER_APP } from '@/lib/preview/previewLimits'
 import { splitIntoBlocks } from '@/lib/preview/textBlocks'
 import { useTextFile } from '@/queries/usePreviews'
 import { GUTTER, TYPE_SCALE } from '@/theme/metrics'
@@ -20,6 +17,7 @@ import type { FileEntry } from '@/types/files'
 import type { FileSource } from '@/types/fileSource'
 
 import LongFetchBar from './LongFetchBar'
+import PreviewFailed from './PreviewFailed'
 import { textStyles } from './textStyles'
 import { useFolderEncoding } from './useFolderEncoding'
 
@@ -33,7 +31,13 @@ export default function TextPreview({ source, entry }: Props) {
   const { encoding, askForEncoding } = useFolderEncoding(folder)
   const { data: file, error } = useTextFile(source, entry, encoding)
 
-  if (error) return <TextFailed error={error} onRetry={source.retry} />
+  if (error) {
+    return (
+      <PreviewFailed title="Could not open this file" error={error} unsupportedGlyph="file">
+        <Button look="tinted" label="Try again" onPress={source.retry} />
+      </PreviewFailed>
+    )
+  }
   if (!file) {
     return (
       <>
@@ -83,23 +87,6 @@ export default function TextPreview({ source, entry }: Props) {
   )
 }
 
-interface TextFailedProps {
-  error: Error
-  onRetry: () => void
-}
-
-function TextFailed({ error, onRetry }: TextFailedProps) {
-  if (error instanceof PreviewUnsupportedError) {
-    return <EmptyState glyph="file" title={error.message} hint={USE_ANOTHER_APP} />
-  }
-  const glyph = hasKind(error, 'noPermission') ? 'lock' : 'alert'
-  return (
-    <EmptyState glyph={glyph} title="Could not open this file" hint={describeError(error)}>
-      <Button look="tinted" label="Try again" onPress={onRetry} />
-    </EmptyState>
-  )
-}
-
 interface TextBlocksProps {
   text: string
 }
@@ -116,9 +103,9 @@ function TextBlocks({ text }: TextBlocksProps) {
   if (blocks.length === 0) {
     return <EmptyState glyph="text" title="This file is empty" hint="There is nothing to read." />
   }
-  const colours = { backgroundColor: palette.surface, borderColor: palette.divider }
+  const colors = { backgroundColor: palette.surface, borderColor: palette.divider }
   return (
-    <View style={[textStyles.page, colours]}>
+    <View style={[textStyles.page, colors]}>
       <FlashList data={blocks} renderItem={renderBlock} contentContainerStyle={styles.margins} />
     </View>
   )

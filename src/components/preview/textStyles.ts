@@ -1,6 +1,6 @@
-import { Platform, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 
-import { GUTTER, TYPE_SCALE } from '@/theme/metrics'
+import { GUTTER, MONOSPACE, TYPE_SCALE } from '@/theme/metrics'
 
 /** The preview and the editor share these, so that a text looks the same in both. */
 export const textStyles = StyleSheet.create({
@@ -9,6 +9,6 @@ export const textStyles = StyleSheet.create({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  text: { ...TYPE_SCALE.hint, fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace' },
+  text: { ...TYPE_SCALE.hint, fontFamily: MONOSPACE },
   banner: { marginHorizontal: GUTTER, marginBottom: 8 },
 })

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
 import Banner from '@/components/common/Banner'
@@ -10,6 +10,7 @@ import { describeDate } from '@/lib/dates'
 import { joinDetails } from '@/lib/format'
 import { describeFingerprint } from '@/lib/servers/describeServer'
 import type { CertificateQuestion } from '@/stores/servers/connectionTest'
+import { MONOSPACE } from '@/theme/metrics'
 
 interface Props {
   certificate: CertificateQuestion
@@ -81,5 +82,5 @@ function Fingerprint({ label, sha256 }: FingerprintProps) {
 
 const styles = StyleSheet.create({
   block: { gap: 6 },
-  digits: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
+  digits: { fontFamily: MONOSPACE },
 })

@@ -6,21 +6,23 @@ import BottomSheet from '@/components/common/BottomSheet'
 import Button from '@/components/common/Button'
 import GroupCard from '@/components/common/GroupCard'
 import SettingRow from '@/components/common/SettingRow'
+import { useCopyText } from '@/components/common/useCopyText'
 import { useCore } from '@/context/useCore'
 import { useSheets } from '@/context/useSheets'
-import { describeEntry, describeEntryTime, type DiagnosticEntry } from '@/lib/diagnostics'
+import { describeDiagnostic, describeDiagnosticTime, type DiagnosticEntry } from '@/lib/diagnostics'
 import { describeNumber } from '@/lib/format'
 
 const TITLE = 'Recent requests and errors'
 
 export default function DiagnosticsCard() {
-  const { services, diagnostics, toasts } = useCore()
+  const { diagnostics } = useCore()
+  const copyText = useCopyText()
   const sheets = useSheets()
 
   function copy(): void {
     const heading = `Farbay ${Constants.expoConfig?.version} on ${Platform.OS} ${Platform.Version}`
-    const text = [heading, ...diagnostics.latest().map(describeEntry)].join('\n')
-    services.pasteboard.write(text).then(() => toasts.show('Diagnostics copied'), toasts.showError)
+    const text = [heading, ...diagnostics.latest().map(describeDiagnostic)].join('\n')
+    copyText(text, 'Diagnostics copied')
   }
 
   function showEntries(): void {
@@ -32,7 +34,7 @@ export default function DiagnosticsCard() {
           <View key={index} accessible style={styles.entry}>
             <AppText variant="note">{entry.subject}</AppText>
             <AppText variant="detail" tone={entry.isFailure ? 'error' : 'inkSoft'}>
-              {describeEntryTime(entry)} · {entry.outcome}
+              {describeDiagnosticTime(entry)} · {entry.outcome}
             </AppText>
           </View>
         ))}

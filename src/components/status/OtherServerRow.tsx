@@ -7,20 +7,20 @@ import StatusDot from '@/components/common/StatusDot'
 import Touchable from '@/components/common/Touchable'
 import { useCore } from '@/context/useCore'
 import { useLocale } from '@/context/useLocale'
-import type { ServerNews } from '@/context/useServerNews'
+import type { ServerHeadline } from '@/context/useServerHeadlines'
 import { describeCheckTime } from '@/lib/status/describeStatus'
 import { toneOf } from '@/lib/status/severity'
 
 interface Props {
-  news: ServerNews
+  headline: ServerHeadline
   /** For a server that the app does not ask by itself. */
   offersCheck: boolean
 }
 
-export default function OtherServerRow({ news, offersCheck }: Props) {
+export default function OtherServerRow({ headline, offersCheck }: Props) {
   const locale = useLocale()
   const { statuses, activateServer } = useCore()
-  const { server, severity, text, lastKnown } = news
+  const { server, severity, text, lastKnown } = headline
   return (
     <View style={styles.row}>
       <Touchable

@@ -7,7 +7,7 @@ import CardPage from '@/components/common/CardPage'
 import GroupCard from '@/components/common/GroupCard'
 import { usePullToRefresh } from '@/components/common/usePullToRefresh'
 import { useCore } from '@/context/useCore'
-import { type ServerNews, useServerNews } from '@/context/useServerNews'
+import { type ServerHeadline, useServerHeadlines } from '@/context/useServerHeadlines'
 import { isTrouble, worstFirst } from '@/lib/status/severity'
 import { useStatus } from '@/queries/useStatus'
 import { isSafeToAskAnywhere, useStatusChecks } from '@/queries/useStatusChecks'
@@ -30,7 +30,7 @@ export default function StatusCards({ serverId }: Props) {
   const { statuses } = useCore()
   const isVisible = useIsFocused()
   const status = useStatus(serverId, isVisible)
-  const [[own], others] = partition(useServerNews(), ({ server }) => server.id === serverId)
+  const [[own], others] = partition(useServerHeadlines(), ({ server }) => server.id === serverId)
   const [troubled, calm] = partition(worstFirst(others), isTrouble)
 
   const mayAsk = (server: Server) =>
@@ -43,8 +43,12 @@ export default function StatusCards({ serverId }: Props) {
     return status.refresh()
   })
 
-  const toRow = (news: ServerNews) => (
-    <OtherServerRow key={news.server.id} news={news} offersCheck={!mayAsk(news.server)} />
+  const toRow = (headline: ServerHeadline) => (
+    <OtherServerRow
+      key={headline.server.id}
+      headline={headline}
+      offersCheck={!mayAsk(headline.server)}
+    />
   )
   return (
     <CardPage refreshControl={refreshControl}>

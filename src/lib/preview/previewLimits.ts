@@ -6,8 +6,6 @@ export const MAX_PHOTO_BYTES = 64 * 1024 * 1024
 /** A text field sends its whole text to JavaScript at every keystroke. */
 export const MAX_EDITED_BYTES = 64 * 1024
 
-export const USE_ANOTHER_APP = 'Download it, or open it in another app.'
-
 /** The file itself is the trouble, so another try would not help. */
 export class PreviewUnsupportedError extends UserFacingError {}
 

@@ -9,7 +9,7 @@ import { judgeBackup } from './judgeBackup'
 import { storageConcerns } from './judgeStorage'
 import { isTrouble, worstFirst } from './severity'
 
-// Good news that is older than this is still shown, but no longer in green.
+// A good status that is older than this is still shown, but no longer in green.
 const TRUSTED_FOR_MS = 15 * 60_000
 
 /** All that is wrong or unknown, the worst first. Every view of a server's health rests on this. */
@@ -29,7 +29,7 @@ export function serviceConcerns(summary: ServiceSummary, checkedAt: number): Fin
   ])
 }
 
-/** A server's worst news, or else its best. */
+/** A server's worst trouble, or else what it has been doing. */
 export function headlineOf(status: LastKnownStatus, now: number, locale: Locale): Finding {
   const concerns = concernsOf(status)
   const [worst, ...others] = concerns.filter(isTrouble)

@@ -1,9 +1,9 @@
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { Files } from '@/stores/files/createFiles'
 
-import { createDownloadHistory, type DownloadHistory } from './history'
 import { createOutbox, type Outbox } from './outbox'
 import { createSeeding, type Seeding } from './seeding'
+import { createSeenTasks, type SeenTasks } from './seenTasks'
 import { createShares, type Shares } from './sharesStore'
 import { createTaskActions, type TaskActions } from './taskActions'
 import { createTaskLists, type TaskLists } from './taskLists'
@@ -16,7 +16,7 @@ export interface DownloadStation {
   outbox: Outbox
   shares: Shares
   torrents: Torrents
-  history: DownloadHistory
+  seenTasks: SeenTasks
   seeding: Seeding
 }
 
@@ -26,7 +26,7 @@ export function createDownloadStation(deps: CoreDeps, files: Files): DownloadSta
   return {
     lists,
     outbox,
-    history: createDownloadHistory(deps),
+    seenTasks: createSeenTasks(deps),
     seeding: createSeeding(deps),
     tasks: createTaskActions(deps, lists, files),
     shares: createShares(deps, outbox),

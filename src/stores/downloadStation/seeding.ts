@@ -9,9 +9,9 @@ import type { CoreDeps } from '@/stores/coreDeps'
 const FRESH_MS = 30_000
 // It is given up before the request times out, which would mark the whole server as unreachable.
 const READ_LIMIT_MS = 10_000
-const DEFAULT_PATIENCE_MS = 3000
+const DEFAULT_MAX_WAIT_MS = 3000
 
-/** What Download Station is seeding. Where it is slow, absent or forbidden, nothing is. */
+/** What Download Station is seeding. If it is slow, absent or forbidden, nothing counts as seeded. */
 export interface Seeding {
   /** By server id, the files and folders of the tasks that were seeding at the last read. */
   store: StoreApi<Record<string, string[] | undefined>>
@@ -19,13 +19,13 @@ export interface Seeding {
   prepare: (serverId: string) => void
   /** Those of the paths that are seeded, or lie in or around what is, as far as is known now. */
   known: (serverId: string, paths: string[]) => string[]
-  /** The same once the read has ended, or `patienceMs` after it began. It never rejects. */
-  find: (serverId: string, paths: string[], patienceMs?: number) => Promise<string[]>
+  /** The same once the read has ended, or `maxWaitMs` after it began. It never rejects. */
+  find: (serverId: string, paths: string[], maxWaitMs?: number) => Promise<string[]>
 }
 
 interface Read {
   startedAt: number
-  ended: AbortSignal
+  ended: Promise<void>
 }
 
 export function createSeeding({
@@ -48,10 +48,8 @@ export function createSeeding({
   function prepare(serverId: string): Read {
     const last = reads.get(serverId)
     if (last && clock.now() - last.startedAt < FRESH_MS) return last
-    const reading = new AbortController()
-    const read = { startedAt: clock.now(), ended: reading.signal }
+    const read = { startedAt: clock.now(), ended: readTasks(serverId) }
     reads.set(serverId, read)
-    void readTasks(serverId).then(() => reading.abort())
     return read
   }
 
@@ -72,10 +70,10 @@ export function createSeeding({
     store,
     prepare,
     known,
-    async find(serverId, paths, patienceMs = DEFAULT_PATIENCE_MS) {
+    async find(serverId, paths, maxWaitMs = DEFAULT_MAX_WAIT_MS) {
       const { startedAt, ended } = prepare(serverId)
-      const waitMs = startedAt + patienceMs - clock.now()
-      if (waitMs > 0 && !ended.aborted) await clock.wait(waitMs, ended)
+      const waitMs = startedAt + maxWaitMs - clock.now()
+      if (waitMs > 0) await Promise.race([ended, clock.wait(waitMs, lifecycle.signal)])
       return known(serverId, paths)
     },
   }

@@ -50,7 +50,7 @@ export function createMusic(deps: CoreDeps): Music {
   }))
   let playback: TrackPlayback | null = null
   let folderRead = new AbortController()
-  let listed = Promise.resolve()
+  let folderQueued = Promise.resolve()
   let upcoming: { entry: FileEntry; stream?: HttpTarget } | null = null
   let failedAt = 0
 
@@ -96,7 +96,7 @@ export function createMusic(deps: CoreDeps): Music {
   }
 
   async function skip(entry: FileEntry): Promise<void> {
-    await listed
+    await folderQueued
     // The last track stays in the player, which shows why it cannot play.
     if (queue.getState()?.current !== entry || !beside(1)) return
     toasts.showFailure(`Skipped “${entry.name}”, which cannot be played`)
@@ -186,10 +186,15 @@ export function createMusic(deps: CoreDeps): Music {
   }
 
   const isFrom = (serverId: string) => queue.getState()?.source.id === serverId
-  const stopIfFrom = (serverId: string) => (isFrom(serverId) ? stop() : undefined)
+
+  function stopIfFrom(serverId: string): void {
+    if (isFrom(serverId)) stop()
+  }
 
   track.subscribe(prepareNext)
-  track.subscribe(({ failure }) => failure && (failedAt = clock.now()))
+  track.subscribe(({ failure }) => {
+    if (failure) failedAt = clock.now()
+  })
   deps.connections.onRetry((serverId) => {
     const hasJustFailed = track.getState().failure && clock.now() - failedAt < RESUME_WITHIN_MS
     if (hasJustFailed && isFrom(serverId)) playback?.play()
@@ -212,7 +217,7 @@ export function createMusic(deps: CoreDeps): Music {
       folderRead.abort()
       folderRead = new AbortController()
       queue.setState({ source, tracks: [entry], current: entry, isShuffled: false, coverUri: null })
-      listed = queueFolder(source, parentOf(entry.path), folderRead.signal)
+      folderQueued = queueFolder(source, parentOf(entry.path), folderRead.signal)
       playTrack(entry)
     },
 

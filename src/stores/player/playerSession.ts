@@ -6,6 +6,8 @@ import type { PlaybackState, Player, PlayerSupport, Stream, VideoChoices } from 
 
 import type { SavedPosition } from './savedPositions'
 
+export const SKIP_SECONDS = 10
+
 // Often enough for subtitles to come on time.
 const REPORT_EVERY_SECONDS = 0.25
 const SAVE_EVERY_SECONDS = 15

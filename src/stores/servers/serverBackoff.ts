@@ -75,7 +75,9 @@ export async function readWithRetry<Answer>(
   read: (client: NasClient) => Promise<Answer>,
 ): Promise<Answer> {
   let isDiscarded = false
-  const unsubscribe = deps.servers.onDiscardWork((id) => (isDiscarded ||= id === serverId))
+  const unsubscribe = deps.servers.onDiscardWork((id) => {
+    if (id === serverId) isDiscarded = true
+  })
   const clientUnlessDiscarded = () => {
     if (isDiscarded) throw appError('serverDeleted')
     return deps.connections.clientFor(serverId)

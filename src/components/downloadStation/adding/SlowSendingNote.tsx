@@ -1,17 +1,11 @@
-import { useEffect, useState } from 'react'
-
 import Banner from '@/components/common/Banner'
+import { useHasElapsed } from '@/components/common/useHasElapsed'
 
 const SLOW_AFTER_MS = 4000
 
 /** Render it while links are being sent. It shows once that has taken a few seconds. */
 export default function SlowSendingNote() {
-  const [isSlow, setSlow] = useState(false)
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), SLOW_AFTER_MS)
-    return () => clearTimeout(timer)
-  }, [])
+  const isSlow = useHasElapsed(SLOW_AFTER_MS)
 
   if (!isSlow) return null
   return (

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native'
 import AppText from '@/components/common/AppText'
 import GroupCard from '@/components/common/GroupCard'
 import SettingRow from '@/components/common/SettingRow'
+import { useCopyText } from '@/components/common/useCopyText'
 import { useDialogs } from '@/components/common/useDialogs'
 import { useShowDestination } from '@/components/downloadStation/useShowDestination'
-import { useCore } from '@/context/useCore'
 import { titleOf } from '@/lib/downloadStation/describeTask'
 import { isComplete } from '@/lib/downloadStation/taskRules'
 import type { DetailedServerTask } from '@/types/downloadStation'
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export default function TaskOverview({ task }: Props) {
-  const { services, toasts } = useCore()
+  const copyText = useCopyText()
   const { showMenu } = useDialogs()
   const remedies = useRemedies(task)
   const showDestination = useShowDestination()
@@ -28,8 +28,7 @@ export default function TaskOverview({ task }: Props) {
   const hasLink = /^\w+:\S/.test(task.uri)
 
   const showInFiles = () => showDestination(task)
-  const copyLink = () =>
-    services.pasteboard.write(task.uri).then(() => toasts.show('Link copied'), toasts.showError)
+  const copyLink = () => copyText(task.uri, 'Link copied')
 
   function openDestinationMenu(): void {
     showMenu({

@@ -5,7 +5,7 @@ import { describeSeeding } from '@/lib/downloadStation/describeSeeding'
 const CONFIRM_LABELS = { move: 'Move anyway', rename: 'Rename anyway' }
 
 // The tasks are read when a selection or a menu opens, so this has passed by the user's next tap.
-const PATIENCE_MS = 400
+const MAX_WAIT_MS = 400
 
 type ConfirmIfSeeding = (change: keyof typeof CONFIRM_LABELS, paths: string[]) => Promise<boolean>
 
@@ -14,7 +14,7 @@ export function useSeedingQuestion(serverId: string): ConfirmIfSeeding {
   const { seeding } = useCore().downloadStation
   const { confirm } = useDialogs()
   return async (change, paths) => {
-    const seeded = await seeding.find(serverId, paths, PATIENCE_MS)
+    const seeded = await seeding.find(serverId, paths, MAX_WAIT_MS)
     if (seeded.length === 0) return true
     return confirm({
       title: 'Still seeding',

@@ -1,7 +1,7 @@
 import BottomSheet from '@/components/common/BottomSheet'
 import Button from '@/components/common/Button'
 import ErrorText from '@/components/common/ErrorText'
-import { useCore } from '@/context/useCore'
+import { useCopyText } from '@/components/common/useCopyText'
 import { useLocale } from '@/context/useLocale'
 import { describeDate } from '@/lib/dates'
 import { describeError } from '@/lib/errors'
@@ -20,7 +20,7 @@ interface Props {
 
 export default function DetailsSheet({ serverId, entry, onClose }: Props) {
   const locale = useLocale()
-  const { services, toasts } = useCore()
+  const copyText = useCopyText()
   const details = useEntryDetails({ serverId, path: entry.path })
   const folderSize = useFolderSize({ serverId, path: entry.path })
   const bytes = entry.isDir ? folderSize.data?.bytes : entry.size
@@ -29,7 +29,7 @@ export default function DetailsSheet({ serverId, entry, onClose }: Props) {
   const error = folderSize.error ?? details.error
 
   function copyPath(): void {
-    services.pasteboard.write(entry.path).then(() => toasts.show('Path copied'), toasts.showError)
+    copyText(entry.path, 'Path copied')
   }
 
   const buttons = (

@@ -10,7 +10,7 @@ import { PRIVACY_POLICY } from './privacyPolicy'
 
 const TITLE = 'Privacy policy'
 
-export default function PrivacyCard() {
+export default function PrivacyPolicyCard() {
   const sheets = useSheets()
 
   function showPolicy(): void {

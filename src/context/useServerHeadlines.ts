@@ -10,8 +10,8 @@ import { useCore } from './useCore'
 import { useLocale } from './useLocale'
 import { useServers } from './useServers'
 
-/** One line on a server. */
-export interface ServerNews extends Finding {
+/** How a server is doing, in one line. */
+export interface ServerHeadline extends Finding {
   server: Server
   lastKnown: LastKnownStatus | undefined
   /** The last try to reach or check it failed. */
@@ -19,7 +19,7 @@ export interface ServerNews extends Finding {
 }
 
 /** What is known of every server. It asks none of them. */
-export function useServerNews(): ServerNews[] {
+export function useServerHeadlines(): ServerHeadline[] {
   const { services, connections, statuses } = useCore()
   const locale = useLocale()
   const known = useStore(statuses.lastKnown)
@@ -38,7 +38,7 @@ export function useServerNews(): ServerNews[] {
   })
 }
 
-/** Trouble that was seen earlier stays, while good news may no longer be true. */
+/** After a failed check, earlier trouble is still shown. An earlier all-clear is not. */
 function afterFailure(headline: Finding, failure: Finding): Finding {
   if (!isTrouble(headline)) return failure
   const [{ severity }] = worstFirst([failure, headline])

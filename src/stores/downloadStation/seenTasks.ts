@@ -6,39 +6,34 @@ import { latestCompletion } from '@/lib/downloadStation/taskRules'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { DownloadTask } from '@/types/downloadStation'
 
-const serverHistorySchema = v.object({
+const markSchema = v.object({
   /** When the last task that the user has seen finished did so, by the NAS's clock. */
   seenUpTo: v.optional(v.number()),
 })
 
-type ServerHistory = v.InferOutput<typeof serverHistorySchema>
+type SeenMark = v.InferOutput<typeof markSchema>
 
-/** What the user has seen of each server's downloads. */
-export interface DownloadHistory {
+/** Which of each server's finished tasks the user has seen. The tab's badge counts the others. */
+export interface SeenTasks {
   /** By server id. */
-  store: StoreApi<Record<string, ServerHistory | undefined>>
+  store: StoreApi<Record<string, SeenMark | undefined>>
   markSeen: (serverId: string, tasks: DownloadTask[]) => void
 }
 
-export function createDownloadHistory(deps: CoreDeps): DownloadHistory {
+export function createSeenTasks(deps: CoreDeps): SeenTasks {
   const { storageRegistry, toasts, servers, identities } = deps
-  const store: DownloadHistory['store'] = createStore(() => ({}))
+  const store: SeenTasks['store'] = createStore(() => ({}))
   const stored = storageRegistry.register({
     key: 'downloadHistory',
     label: 'record of seen downloads',
     version: 1,
-    schema: v.record(v.string(), v.optional(serverHistorySchema)),
-    onLoad: (histories) => store.setState(histories),
+    schema: v.record(v.string(), v.optional(markSchema)),
+    onLoad: (marks) => store.setState(marks),
   })
 
-  function save(histories: Record<string, ServerHistory | undefined>): void {
-    store.setState(histories, true)
-    stored.save(histories).catch(toasts.showError)
-  }
-
-  function change(serverId: string, changes: ServerHistory): void {
-    const histories = store.getState()
-    save({ ...histories, [serverId]: { ...histories[serverId], ...changes } })
+  function save(marks: Record<string, SeenMark | undefined>): void {
+    store.setState(marks, true)
+    stored.save(marks).catch(toasts.showError)
   }
 
   function forget(serverId: string): void {
@@ -53,7 +48,10 @@ export function createDownloadHistory(deps: CoreDeps): DownloadHistory {
 
     markSeen(serverId, tasks) {
       const seenUpTo = latestCompletion(tasks)
-      if (seenUpTo > (store.getState()[serverId]?.seenUpTo ?? -1)) change(serverId, { seenUpTo })
+      const before = store.getState()[serverId]?.seenUpTo
+      if (before === undefined || seenUpTo > before) {
+        save({ ...store.getState(), [serverId]: { seenUpTo } })
+      }
     },
   }
 }
