@@ -8,6 +8,8 @@ export interface Sheets {
   open: <Answer = never>(
     render: (close: (answer?: Answer) => void) => ReactNode,
   ) => Promise<Answer | undefined>
+  /** The same for a sheet that gives no answer. Returns the function that closes it. */
+  show: (render: (close: () => void) => ReactNode) => () => void
 }
 
 export const SheetsContext = createContext<Sheets | null>(null)

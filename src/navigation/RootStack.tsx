@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useFinishedJobToasts } from '@/components/files/jobs/useFinishedJobToasts'
 import { useCloudAccountQuestion } from '@/components/settings/useCloudAccountQuestion'
 import { useFileShareSheet } from '@/components/share/useFileShareSheet'
-import { useShareSheet } from '@/components/share/useShareSheet'
+import { useLinkShareSheet } from '@/components/share/useLinkShareSheet'
 import { useCodePrompts } from '@/components/shell/useCodePrompts'
 import { useMobileDataQuestion } from '@/components/transfers/useMobileDataQuestion'
 import ServerListScreen from '@/screens/ServerListScreen'
@@ -35,7 +35,7 @@ const loadTransfersScreen = () => require('@/screens/TransfersScreen').default
 /** No route is a native modal, which would cover the sheets and the toast. */
 export default function RootStack() {
   useCodePrompts()
-  useShareSheet()
+  useLinkShareSheet()
   useFileShareSheet()
   useFinishedJobToasts()
   useCloudAccountQuestion()

@@ -57,22 +57,25 @@ function createSheets(
   onOpen: () => void,
 ): Sheets {
   let lastId = 0
-  return {
-    open(render) {
-      lastId += 1
-      const id = lastId
-      Keyboard.dismiss()
-      onOpen()
-      return new Promise((resolve) => {
-        const close: Parameters<typeof render>[0] = (answer) => {
-          setStack((stack) => stack.filter((sheet) => sheet.id !== id))
-          resolve(answer)
-        }
-        const sheet = { id, content: render(close), dismiss: () => close() }
-        setStack((stack) => [...stack, sheet])
-      })
-    },
+
+  function push<Answer>(
+    render: (close: (answer?: Answer) => void) => ReactNode,
+    onClose?: (answer?: Answer) => void,
+  ): () => void {
+    lastId += 1
+    const id = lastId
+    Keyboard.dismiss()
+    onOpen()
+    function close(answer?: Answer): void {
+      setStack((stack) => stack.filter((sheet) => sheet.id !== id))
+      onClose?.(answer)
+    }
+    const sheet = { id, content: render(close), dismiss: () => close() }
+    setStack((stack) => [...stack, sheet])
+    return sheet.dismiss
   }
+
+  return { show: push, open: (render) => new Promise((resolve) => push(render, resolve)) }
 }
 
 const styles = StyleSheet.create({

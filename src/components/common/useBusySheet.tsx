@@ -1,5 +1,3 @@
-import { noop } from 'es-toolkit'
-
 import { useSheets } from '@/context/useSheets'
 
 import BottomSheet from './BottomSheet'
@@ -11,15 +9,11 @@ type ShowWhile = <Result>(title: string, work: Promise<Result>) => Promise<Resul
 export function useBusySheet(): ShowWhile {
   const sheets = useSheets()
   return (title, work) => {
-    let closeSheet: () => void = noop
-    void sheets.open((close) => {
-      closeSheet = close
-      return (
-        <BottomSheet title={title} onDismiss={close}>
-          <LoadingState />
-        </BottomSheet>
-      )
-    })
+    const closeSheet = sheets.show((close) => (
+      <BottomSheet title={title} onDismiss={close}>
+        <LoadingState />
+      </BottomSheet>
+    ))
     return work.finally(closeSheet)
   }
 }

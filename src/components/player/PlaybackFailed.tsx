@@ -2,14 +2,14 @@ import Button from '@/components/common/Button'
 import EmptyState from '@/components/common/EmptyState'
 import Screen from '@/components/common/Screen'
 import { useAnnouncement } from '@/components/common/useAnnouncement'
+import { useOtherApps } from '@/components/preview/useOtherApps'
 import ViewerBar from '@/components/preview/ViewerBar'
 import { useDownloadedFiles } from '@/components/transfers/useDownloadedFiles'
+import { useFileDownloads } from '@/components/transfers/useFileDownloads'
 import type { GlyphName } from '@/icons/glyphs'
 import type { FileEntry } from '@/types/files'
 import type { FileSource } from '@/types/fileSource'
 import type { PlaybackFailure } from '@/types/player'
-
-import DownloadOffer from './DownloadOffer'
 
 const GLYPHS: Record<PlaybackFailure['cause'], GlyphName> = {
   network: 'offline',
@@ -52,5 +52,23 @@ export default function PlaybackFailed({ source, entry, failure, onTryOtherPlaye
         )}
       </EmptyState>
     </Screen>
+  )
+}
+
+interface DownloadOfferProps {
+  serverId: string
+  entry: FileEntry
+  look?: 'filled' | 'tinted'
+}
+
+/** Download and Open in, for a file that the app cannot show by itself. */
+function DownloadOffer({ serverId, entry, look }: DownloadOfferProps) {
+  const { download } = useFileDownloads(serverId)
+  const { openIn } = useOtherApps(serverId)
+  return (
+    <>
+      <Button glyph="download" label="Download" look={look} onPress={() => download([entry])} />
+      <Button look="plain" label="Open in…" onPress={() => openIn(entry)} />
+    </>
   )
 }

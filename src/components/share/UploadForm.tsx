@@ -5,7 +5,7 @@ import BottomSheet from '@/components/common/BottomSheet'
 import Button from '@/components/common/Button'
 import GroupCard from '@/components/common/GroupCard'
 import SettingRow from '@/components/common/SettingRow'
-import RecentFolders from '@/components/downloadStation/adding/RecentFolders'
+import RecentFolderChips from '@/components/downloadStation/adding/RecentFolderChips'
 import { useDestinationPicker } from '@/components/files/picker/useDestinationPicker'
 import ServerChoiceRow from '@/components/shell/ServerChoiceRow'
 import { useUpload } from '@/components/transfers/useUpload'
@@ -75,7 +75,12 @@ export default function UploadForm({ title, share, initialServerId, onDismiss }:
           disabled={!server}
           onPress={browse}
         />
-        <RecentFolders list="files" destination={folder} disabled={!server} onChange={setFolder} />
+        <RecentFolderChips
+          list="files"
+          destination={folder}
+          disabled={!server}
+          onChange={setFolder}
+        />
       </GroupCard>
       {needsPassword && (
         <Banner

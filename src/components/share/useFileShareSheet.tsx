@@ -15,10 +15,7 @@ export function useFileShareSheet(): void {
     if (!isWaiting) return
     let closeSheet = noop
     appLock.whenUnlocked(() => {
-      void sheets.open((close) => {
-        closeSheet = close
-        return <OldestShare />
-      })
+      closeSheet = sheets.show(() => <OldestShare />)
     })
     return () => closeSheet()
   }, [isWaiting, sheets, appLock])

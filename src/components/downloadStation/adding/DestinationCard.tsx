@@ -7,7 +7,7 @@ import { defaultDestinationOn } from '@/lib/downloadStation/quickShare'
 import { describeSignInProblem } from '@/lib/servers/signInProblems'
 import type { ServerPath } from '@/types/files'
 
-import RecentFolders from './RecentFolders'
+import RecentFolderChips from './RecentFolderChips'
 import TaskFolderRow from './TaskFolderRow'
 
 interface Props {
@@ -37,7 +37,7 @@ export default function DestinationCard({ destination, disabled, onChange }: Pro
           disabled={disabled || !server}
           onChange={onChange}
         />
-        <RecentFolders destination={destination} disabled={disabled} onChange={onChange} />
+        <RecentFolderChips destination={destination} disabled={disabled} onChange={onChange} />
       </GroupCard>
       {signInProblem && (
         <Banner

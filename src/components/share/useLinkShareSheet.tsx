@@ -4,25 +4,22 @@ import { useStore } from 'zustand'
 import { useCore } from '@/context/useCore'
 import { useSheets } from '@/context/useSheets'
 
-/** Keeps a sheet open for the oldest share, until that is sent or dismissed. */
-export function useShareSheet(): void {
+/** Keeps a sheet open for the oldest shared link, until that is sent or dismissed. */
+export function useLinkShareSheet(): void {
   const sheets = useSheets()
   const { shares } = useCore().downloadStation
   const shareId = useStore(shares.store, (state) => state.waiting.at(0)?.id)
 
   useEffect(() => {
     if (!shareId) return
-    const { default: ShareSheet } = loadShareSheet()
-    let closeSheet: () => void
-    void sheets.open((close) => {
-      closeSheet = close
-      return <ShareSheet shareId={shareId} onDismiss={() => shares.dismiss(shareId)} />
-    })
-    return () => closeSheet()
+    const { default: LinkShareSheet } = loadLinkShareSheet()
+    return sheets.show(() => (
+      <LinkShareSheet shareId={shareId} onDismiss={() => shares.dismiss(shareId)} />
+    ))
   }, [shareId, sheets, shares])
 }
 
-function loadShareSheet(): typeof import('./ShareSheet') {
+function loadLinkShareSheet(): typeof import('./LinkShareSheet') {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would load its forms at launch.
-  return require('./ShareSheet')
+  return require('./LinkShareSheet')
 }

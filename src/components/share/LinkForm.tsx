@@ -26,7 +26,7 @@ interface Props {
 // Only a few lines are shown, and a phone is slow to lay out a whole article.
 const SHOWN_CHARACTERS = 500
 
-export default function ShareForm({ title, share, initialDestination, onDismiss }: Props) {
+export default function LinkForm({ title, share, initialDestination, onDismiss }: Props) {
   const { shares } = useCore().downloadStation
   const sending = useSending(initialDestination)
   const [problem, links] = useMemo(() => attempt(() => findLinks(share.text)), [share.text])

@@ -3,8 +3,8 @@ import { useStore } from 'zustand'
 
 import { useCore } from '@/context/useCore'
 
+import LinkForm from './LinkForm'
 import NoServerSheet from './NoServerSheet'
-import ShareForm from './ShareForm'
 
 interface Props {
   shareId: string
@@ -13,13 +13,13 @@ interface Props {
 
 const TITLE = 'Download on your NAS'
 
-export default function ShareSheet({ shareId, onDismiss }: Props) {
+export default function LinkShareSheet({ shareId, onDismiss }: Props) {
   const { shares } = useCore().downloadStation
   const share = useStore(shares.store, ({ waiting }) => waiting.find(({ id }) => id === shareId))
   const [destination] = useState(shares.defaultDestination)
   if (!share) return null
   if (!destination) return <NoServerSheet title={TITLE} shared="link" onDismiss={onDismiss} />
   return (
-    <ShareForm title={TITLE} share={share} initialDestination={destination} onDismiss={onDismiss} />
+    <LinkForm title={TITLE} share={share} initialDestination={destination} onDismiss={onDismiss} />
   )
 }
