@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 import { FlashList } from '@shopify/flash-list'
+import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
@@ -12,6 +13,7 @@ import ApplyBar from '@/components/files/ApplyBar'
 import RenameRow from '@/components/files/renameMany/RenameRow'
 import RuleFields from '@/components/files/renameMany/RuleFields'
 import { useDiscardQuestion } from '@/components/files/useDiscardQuestion'
+import { useRelocation } from '@/components/files/useRelocation'
 import RequestFailed from '@/components/shell/RequestFailed'
 import ServerContent from '@/components/shell/ServerContent'
 import { useCore } from '@/context/useCore'
@@ -26,23 +28,27 @@ type Props = NativeStackScreenProps<RootRoutes, 'RenameMany'>
 
 export default function RenameManyScreen({ route, navigation }: Props) {
   const { serverId, entries } = route.params
-  const { files, toasts } = useCore()
+  const { toasts } = useCore()
+  const relocate = useRelocation(serverId)
   const confirmIfSeeding = useSeedingQuestion(serverId)
   const [rule, setRule] = useState(EMPTY_RULE)
-  const [isApplying, setApplying] = useState(false)
   const leave = useDiscardQuestion(hasTypedText(rule))
   const { plan, isCurrent, error } = usePlan(serverId, rule, (tools) =>
     planRenames(tools, entries, rule),
   )
 
-  async function apply({ renames }: RenamePlan): Promise<void> {
+  async function askAndRename({ renames }: RenamePlan): Promise<void> {
     const placements = renames.filter(isChange)
     const sources = placements.map(({ source }) => source)
-    setApplying(true)
-    if (!(await confirmIfSeeding('rename', sources))) return setApplying(false)
-    files.relocate(serverId, { action: 'rename', placements }).catch(toasts.showError)
+    if (!(await confirmIfSeeding('rename', sources))) return
+    await relocate({ action: 'rename', placements })
     leave()
   }
+
+  const apply = useMutation({
+    mutationFn: askAndRename,
+    onError: (failure) => toasts.showError(failure),
+  })
 
   return (
     <Screen>
@@ -82,8 +88,9 @@ export default function RenameManyScreen({ route, navigation }: Props) {
                   ? `${describeCount(plan.problemCount, 'name')} cannot be used`
                   : null
               }
-              disabled={!isCurrent || isApplying || plan.changeCount === 0 || plan.problemCount > 0}
-              onApply={() => apply(plan)}
+              disabled={!isCurrent || plan.changeCount === 0 || plan.problemCount > 0}
+              isBusy={apply.isPending}
+              onApply={() => apply.mutate(plan)}
             />
           </KeyboardAvoidingView>
         )}

@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 
 import LoadingState from '@/components/common/LoadingState'
@@ -8,6 +9,7 @@ import ApplyBar from '@/components/files/ApplyBar'
 import TidyList from '@/components/files/tidy/TidyList'
 import TidyOptions from '@/components/files/tidy/TidyOptions'
 import { useDiscardQuestion } from '@/components/files/useDiscardQuestion'
+import { useRelocation } from '@/components/files/useRelocation'
 import RequestFailed from '@/components/shell/RequestFailed'
 import ServerContent from '@/components/shell/ServerContent'
 import { useCore } from '@/context/useCore'
@@ -26,7 +28,8 @@ const WHAT_IT_SORTS =
 
 export default function TidyUpScreen({ route, navigation }: Props) {
   const { serverId, entries } = route.params
-  const { files, toasts } = useCore()
+  const { toasts } = useCore()
+  const relocate = useRelocation(serverId)
   const [choices, setChoices] = useState<TidyChoices>({
     folder: parentOf(entries[0].path),
     keepsFileNames: false,
@@ -41,13 +44,12 @@ export default function TidyUpScreen({ route, navigation }: Props) {
     setChoices({ ...choices, seriesNames: [...choices.seriesNames, { id, name }] })
   }
 
-  function apply(): void {
-    const placements = placementsOf(ticked)
-    files
-      .relocate(serverId, { action: 'tidy', placements, destination: choices.folder })
-      .catch(toasts.showError)
-    leave()
-  }
+  const apply = useMutation({
+    mutationFn: () =>
+      relocate({ action: 'tidy', placements: placementsOf(ticked), destination: choices.folder }),
+    onSuccess: leave,
+    onError: (failure) => toasts.showError(failure),
+  })
 
   return (
     <Screen>
@@ -80,7 +82,8 @@ export default function TidyUpScreen({ route, navigation }: Props) {
             <ApplyBar
               summary={isCurrent ? describeFiles(ticked) : 'Checking the folders…'}
               disabled={!isCurrent || ticked.length === 0}
-              onApply={apply}
+              isBusy={apply.isPending}
+              onApply={() => apply.mutate()}
             />
           </>
         )}

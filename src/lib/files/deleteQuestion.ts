@@ -52,9 +52,14 @@ function describeFolders(entries: FileEntry[]): string | null {
 
 function describeOutlook(forecast?: DeleteForecast): string {
   if (!forecast) return 'You may not be able to undo this.'
-  const { coverage, mixedFolders } = forecast
-  if (mixedFolders.length === 0 || coverage !== 'all') return OUTLOOKS[coverage]
-  return `This goes to the recycle bin, which already holds files from ${describeItems(mixedFolders)}. Undo cannot tell them apart, so restore from the bin instead.`
+  const { coverage, mixedFolders, clashingFiles } = forecast
+  if (coverage === 'all' && mixedFolders.length > 0) {
+    return `This goes to the recycle bin, which already holds files from ${describeItems(mixedFolders)}. Undo cannot tell them apart, so restore from the bin instead.`
+  }
+  if (coverage === 'all' && clashingFiles.length > 0) {
+    return `This goes to the recycle bin, which already holds an earlier version of ${describeItems(clashingFiles)}. DSM may keep only one, so you may not be able to undo this.`
+  }
+  return OUTLOOKS[coverage]
 }
 
 function listNames(paths: string[]): string {

@@ -2,9 +2,11 @@ import { uniq } from 'es-toolkit'
 
 import { hasKind } from '@/lib/api/nasError'
 import type { FileEntry } from '@/types/files'
+import type { Move } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
 import { isEmptyFolder } from './jobs/folderSteps'
+import { lastingVersionOf } from './jobs/moves'
 import { parentOf } from './paths'
 import { recycleBinsFor } from './recycleBin'
 
@@ -18,35 +20,57 @@ interface BinReport {
 export interface DeleteForecast extends Pick<BinReport, 'coverage'> {
   /** Folders that will mix with what was deleted from them earlier, so that Undo cannot part them. */
   mixedFolders: string[]
+  /** Files whose place in the bin is taken. DSM does not document which of the two it keeps. */
+  clashingFiles: string[]
 }
 
 export async function forecastDelete(
   client: NasClient,
   entries: FileEntry[],
 ): Promise<DeleteForecast> {
-  const folders = entries.filter(({ isDir }) => isDir).map(({ path }) => path)
   const { coverage, held } = await lookInBins(
     client,
     entries.map(({ path }) => path),
-    folders,
   )
   const mixedFolders: string[] = []
-  for (const [path, inBin] of held) {
-    if (!inBin.isDir || !(await isEmptyFolder(client, inBin.path))) mixedFolders.push(path)
+  const clashingFiles: string[] = []
+  for (const { path, isDir } of entries) {
+    const inBin = held.get(path)
+    if (!inBin) continue
+    if (!isDir) clashingFiles.push(path)
+    else if (await hasContent(client, inBin)) mixedFolders.push(path)
   }
-  return { coverage, mixedFolders }
+  return { coverage, mixedFolders, clashingFiles }
 }
 
-/** `wanted` are those of the paths that are looked for in the bins. */
-export async function lookInBins(
-  client: NasClient,
-  paths: string[],
-  wanted = paths,
-): Promise<BinReport> {
+/** Those of the deleted items that a bin holds, each with its place there as the target. */
+export async function findInBins(client: NasClient, deleted: Move[]): Promise<Move[]> {
+  const { held } = await lookInBins(
+    client,
+    deleted.map(({ source }) => source),
+  )
+  const found = deleted.flatMap((move) => {
+    const inBin = held.get(move.source)
+    return inBin && lastingVersionOf(inBin) === move.version ? { move, inBin } : []
+  })
+  // A bin that is switched off can still hold empty folders. One item with content shows it is on.
+  for (const candidate of found) {
+    if (await hasContent(client, candidate.inBin)) {
+      return found.map(({ move, inBin }) => ({ ...move, target: inBin.path }))
+    }
+  }
+  return []
+}
+
+async function hasContent(client: NasClient, { isDir, path }: FileEntry): Promise<boolean> {
+  return !isDir || !(await isEmptyFolder(client, path))
+}
+
+async function lookInBins(client: NasClient, paths: string[]): Promise<BinReport> {
   try {
     const folders = uniq(paths.map(parentOf))
     const binOf = await findBins(client, folders)
-    const places = wanted.flatMap((path) => {
+    const places = paths.flatMap((path) => {
       const bin = binOf.get(parentOf(path))
       return bin ? { path, inBin: bin + path.slice(parentOf(bin).length) } : []
     })

@@ -6,7 +6,7 @@ import type { Placement } from '@/types/jobs'
 
 import { splitName } from './freeName'
 import { problemWithPlannedName } from './names'
-import { childPath, nameOf, parentOf } from './paths'
+import { childPath, nameOf, parentOf, pathWithAncestors } from './paths'
 import { listParents, type PlanningTools } from './planningTools'
 import { type RenameRule, stemChangeFor } from './renameRules'
 import { matchSubtitles, withSubtitles } from './subtitles'
@@ -99,6 +99,10 @@ async function markClashes(
 
   return mapInSteps(renames, (rename) => {
     if (rename.problem || !isChange(rename)) return rename
+    // Search results can hold both, and the folder's new name would take the item's path away.
+    if (pathWithAncestors(parentOf(rename.source)).some((folder) => leaving.has(folder))) {
+      return { ...rename, problem: 'Its folder is being renamed too. Rename one after the other.' }
+    }
     const place = rename.target.normalize('NFC')
     if (taken.has(place)) return { ...rename, problem: 'This name is already taken.' }
     if (arrivalCounts.get(place) === 1) return rename

@@ -28,7 +28,7 @@ import { createNaming, type Naming } from './naming'
  */
 type JobCompletion = Promise<FinishedJob | null>
 
-interface RelocationRequest {
+export interface RelocationRequest {
   action: 'rename' | 'tidy' | 'move'
   placements: Placement[]
   /** The folder that the job's description names. */
@@ -68,8 +68,11 @@ export interface Files extends Naming {
     folder?: string,
   ) => JobCompletion
   restore: (serverId: string, paths: string[], ask: AskAboutClash) => JobCompletion
-  /** Gives each item its new path and asks nothing. An item whose place is taken is skipped. */
-  relocate: (serverId: string, request: RelocationRequest) => JobCompletion
+  /**
+   * Gives each item its new path and asks nothing. An item whose place is taken fails. `onBegin`
+   * runs once the job is stored and holds its paths.
+   */
+  relocate: (serverId: string, request: RelocationRequest, onBegin?: () => void) => JobCompletion
   /** Takes back an operation of History. A job's operation has the job's id. */
   undo: (id: string) => JobCompletion
 }
@@ -180,7 +183,7 @@ export function createFiles(deps: CoreDeps, transfers: Pick<Transfers, 'sendToSe
       return run({ serverId, action: 'restore', paths, plan })
     },
 
-    async relocate(serverId, { action, placements, destination }) {
+    async relocate(serverId, { action, placements, destination }, onBegin) {
       const changing = placements.filter(({ source, target }) => source !== target)
       if (changing.length === 0) return null
       const plan: JobRequest['plan'] = async (client) => {
@@ -193,6 +196,10 @@ export function createFiles(deps: CoreDeps, transfers: Pick<Transfers, 'sendToSe
         paths: changing.map(({ source }) => source),
         destination,
         plan,
+        async beforeSending() {
+          onBegin?.()
+          return true
+        },
       })
     },
 

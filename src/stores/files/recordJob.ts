@@ -1,6 +1,6 @@
 import { countItems, resultsWith } from '@/lib/files/jobs/batches'
-import { lastingVersionOf, netMoves } from '@/lib/files/jobs/moves'
-import { lookInBins } from '@/lib/files/lookInBins'
+import { netMoves } from '@/lib/files/jobs/moves'
+import { findInBins } from '@/lib/files/lookInBins'
 import { operationOf } from '@/lib/history/jobOperation'
 import type { CoreDeps } from '@/stores/coreDeps'
 import { readWithRetry } from '@/stores/servers/serverBackoff'
@@ -35,12 +35,5 @@ async function findMovesToBin(
   { serverId, moves = [] }: FinishedJob,
 ): Promise<Move[]> {
   if (moves.length === 0) return []
-  const sources = moves.map(({ source }) => source)
-  const bins = await readWithRetry(deps, serverId, (client) => lookInBins(client, sources)).catch(
-    () => null,
-  )
-  return moves.flatMap((move) => {
-    const found = bins?.held.get(move.source)
-    return found && lastingVersionOf(found) === move.version ? { ...move, target: found.path } : []
-  })
+  return readWithRetry(deps, serverId, (client) => findInBins(client, moves)).catch(() => [])
 }

@@ -118,3 +118,10 @@ describe('subtitles', () => {
     expect(await newNames(['a.mkv'], rule, ['a.mp4', 'a.srt'])).toEqual(['Fog 01.mkv'])
   })
 })
+
+test('an item is refused if its folder is renamed with it', async () => {
+  expect(await problems(['old', 'old/old.txt'], { find: 'old', replacement: 'new' })).toEqual([
+    'Its folder is being renamed too. Rename one after the other.',
+    null,
+  ])
+})

@@ -86,3 +86,12 @@ test('the Delete question tells of folders and of the recycle bin', async () => 
 
   expect(await screen.findByText(/1 is a folder.*goes to the recycle bin/s)).toBeOnTheScreen()
 })
+
+test('the Delete question promises no Undo for a name that the bin already holds', async () => {
+  await openFiles({ '/home/#recycle/a.txt': 'earlier', '/home/a.txt': 'A' }, '/home')
+  await select('a.txt')
+
+  await tap('Delete')
+
+  expect(await screen.findByText(/earlier version of “a.txt”.*may not be able/)).toBeOnTheScreen()
+})

@@ -49,3 +49,15 @@ test('Back asks before typed text is lost', async () => {
 
   expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen()
 })
+
+test('what was typed stays if the job cannot begin', async () => {
+  const nas = await openRenameMany()
+  await type('Find', 'a')
+  await screen.findByText('2 names will change')
+  nas.inject({ api: 'List', method: 'getinfo' }, { kind: 'error', code: 407 })
+
+  await tap('Apply')
+  await screen.findByText(/permission/)
+
+  expect(screen.getByLabelText('Find')).toHaveDisplayValue('a')
+})

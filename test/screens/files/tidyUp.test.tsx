@@ -108,3 +108,15 @@ test('Apply ends the selection, also of what is left alone', async () => {
 
   expect(screen.queryByText(/selected$/)).not.toBeOnTheScreen()
 })
+
+test('the plan stays open if the job cannot begin', async () => {
+  const { nas } = await openFiles(UNTIDY, '/video')
+  await openPlan()
+  await screen.findByText('2 series, 2 seasons')
+  nas.inject({ api: 'List', method: 'getinfo' }, { kind: 'error', code: 407 })
+
+  await tap('Apply')
+  await screen.findByText(/permission/)
+
+  expect(screen.getByText('2 series, 2 seasons')).toBeOnTheScreen()
+})

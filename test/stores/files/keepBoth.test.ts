@@ -30,6 +30,20 @@ describe('Keep both', () => {
     expect(textsIn(manager.nas, '/video')).toEqual(BOTH_KEPT)
   })
 
+  test.each(['copy', 'move'])('numbers a video and its subtitles alike in a %s', async (action) => {
+    const arriving = { '/docs/a.mkv': 'video', '/docs/a.de.srt': 'de', '/docs/a.en.srt': 'en' }
+    const there = { '/video/a.mkv': '', '/video/a.de.srt': '', '/video/a (2).en.srt': '' }
+    const manager = await startFileManager({ ...arriving, ...there })
+
+    await manager[action](Object.keys(arriving), '/video', answer('keepBoth'))
+
+    expect(textsIn(manager.nas, '/video')).toMatchObject({
+      'a (3).mkv': 'video',
+      'a (3).de.srt': 'de',
+      'a (3).en.srt': 'en',
+    })
+  })
+
   test('restores an item beside the one that took its place', async () => {
     const { nas, files, serverId } = await startFileManager({
       '/home/#recycle/box/a.txt': 'new',

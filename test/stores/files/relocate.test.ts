@@ -28,8 +28,16 @@ test('a chain of names that ends at a taken one is not begun', async () => {
 
   const job = await relocate({ '/docs/a': '/docs/b', '/docs/b': '/docs/c' })
 
-  expect(job.results).toMatchObject([{ status: 'skipped', count: 2 }])
+  expect(job.results).toMatchObject([{ status: 'failed', count: 2 }])
   expect(textsIn(nas, '/docs')).toEqual({ a: 'A', b: 'B', c: 'C' })
+})
+
+test('an item whose place has been taken since the plan is named, with the reason', async () => {
+  const { relocate } = await start({ '/docs/a': 'A', '/docs/b': 'B', '/docs/c': 'C' })
+
+  const job = await relocate({ '/docs/a': '/docs/c', '/docs/b': '/docs/d' })
+
+  expect(describeFinishedJob(job)).toMatch('1 failed. “a”: Its name is already in use.')
 })
 
 test('an item gets a new name in folders that are made for it', async () => {

@@ -130,6 +130,20 @@ test('Undo removes the folders that were made, unless something else is in them'
   expect(nas.files.names('/docs/Two')).toEqual(['poster'])
 })
 
+test('Undo leaves an empty folder that was planned, but made by someone else', async () => {
+  const { nas, files, serverId, at } = await startFileManager(TWO)
+  const placements = [
+    { source: '/docs/a', target: '/docs/One/a' },
+    { source: '/docs/gone', target: '/docs/Two/gone' },
+  ]
+  const { id } = await files.relocate(serverId, { action: 'tidy', placements })
+  await files.createFolder(at('/docs'), 'Two')
+
+  await files.undo(id)
+
+  expect(nas.files.exists('/docs/Two')).toBe(true)
+})
+
 describe('a delete', () => {
   test('is undone from the recycle bin', async () => {
     const { nas, files, serverId } = await startFileManager({
@@ -157,6 +171,18 @@ describe('a delete', () => {
     })
 
     await files.delete(serverId, ['/docs/a'])
+
+    expect(core.history.store.getState().entries[0].undo).toBe('none')
+  })
+
+  test('does not take an empty folder in a bin that is switched off for its own', async () => {
+    const { nas, core, files, serverId } = await startFileManager({
+      '/docs/box/a': 'A',
+      '/docs/#recycle/box/restored': '',
+    })
+    nas.files.remove('/docs/#recycle/box/restored')
+
+    await files.delete(serverId, ['/docs/box'])
 
     expect(core.history.store.getState().entries[0].undo).toBe('none')
   })

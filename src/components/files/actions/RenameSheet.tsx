@@ -1,4 +1,5 @@
 import PromptSheet from '@/components/common/PromptSheet'
+import { useRelocation } from '@/components/files/useRelocation'
 import { useCore } from '@/context/useCore'
 import { throwInvalidInput } from '@/lib/api/nasError'
 import { findNamesakes } from '@/lib/files/clashes'
@@ -20,7 +21,8 @@ interface Props {
 
 export default function RenameSheet({ item, onClose }: Props) {
   const { serverId, path: source } = item
-  const { connections, files, toasts } = useCore()
+  const { connections, files } = useCore()
+  const relocate = useRelocation(serverId)
   const askAboutSubtitles = useSubtitleQuestion()
   const confirmIfSeeding = useSeedingQuestion(serverId)
 
@@ -38,13 +40,13 @@ export default function RenameSheet({ item, onClose }: Props) {
     onClose(target)
   }
 
-  /** A job would skip a taken name, and so part the video from its subtitles. */
+  /** A job would leave out a taken name, and so part the video from its subtitles. */
   async function renameTogether(placements: Placement[]): Promise<void> {
     const targets = placements.map(({ target }) => target)
     const namesakes = await findNamesakes(connections.clientFor(serverId), targets)
     const taken = namesakes.find((entry, index) => entry && entry.path !== placements[index].source)
     if (taken) throwInvalidInput(`${quoteName(taken.path)} already exists.`)
-    files.relocate(serverId, { action: 'rename', placements }).catch(toasts.showError)
+    await relocate({ action: 'rename', placements })
   }
 
   return (

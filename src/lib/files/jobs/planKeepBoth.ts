@@ -1,21 +1,27 @@
-import { chunk, range } from 'es-toolkit'
+import { range } from 'es-toolkit'
 
 import { findNamesakes } from '@/lib/files/clashes'
 import { numberedName } from '@/lib/files/freeName'
 import { childPath, comparablePath, nameOf, parentOf } from '@/lib/files/paths'
+import { withSubtitles } from '@/lib/files/subtitles'
+import type { FileEntry } from '@/types/files'
 import type { JobItems, Placement, Step } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
 import { stepOn } from './batches'
 import { batchesInTurn, type Leg, planRelocation, renameSteps, withPutBack } from './planRelocation'
 
-type Arrival = Placement & { incoming: { isDir: boolean } }
+interface KeptArrival extends Placement {
+  incoming: FileEntry
+  /** They get the video's number, or players would take them for those of its namesake. */
+  subtitles: FileEntry[]
+}
 
 /** Brings each item in under a numbered name. `reserved` are the paths that other items will take. */
 export async function planKeepBoth(
   { client, createId }: { client: NasClient; createId: () => string },
   kind: 'copy' | 'move',
-  arrivals: Arrival[],
+  arrivals: KeptArrival[],
   reserved: string[],
 ): Promise<JobItems> {
   if (arrivals.length === 0) return { steps: [], results: [] }
@@ -28,7 +34,7 @@ export async function planKeepBoth(
 /** All the items share each round of lookups, and each round tries twice as many numbers. */
 async function withFreeNames(
   client: NasClient,
-  arrivals: Arrival[],
+  arrivals: KeptArrival[],
   reserved: string[],
 ): Promise<Placement[]> {
   const taken = new Set(reserved.map((path) => comparablePath(path)))
@@ -36,25 +42,32 @@ async function withFreeNames(
   let waiting = arrivals
   for (let first = 2; waiting.length > 0; first *= 2) {
     const numbers = range(first, first * 2)
-    const candidates = waiting.map(({ target, incoming }) =>
-      numbers.map((number) =>
-        childPath(parentOf(target), numberedName(nameOf(target), number, incoming)),
-      ),
-    )
-    const found = chunk(await findNamesakes(client, candidates.flat()), numbers.length)
-    const unplaced: Arrival[] = []
+    const candidates = waiting.map((arrival) => numbers.map((number) => numbered(arrival, number)))
+    const targets = candidates.flat(2).map(({ target }) => target)
+    const found = await findNamesakes(client, targets)
+    targets.forEach((target, index) => found[index] && taken.add(comparablePath(target)))
+
+    const unplaced: KeptArrival[] = []
     waiting.forEach((arrival, index) => {
-      const target = candidates[index].find(
-        (path, at) => !found[index][at] && !taken.has(comparablePath(path)),
+      const free = candidates[index].find((placements) =>
+        placements.every(({ target }) => !taken.has(comparablePath(target))),
       )
-      if (target) {
-        taken.add(comparablePath(target))
-        placed.push({ source: arrival.source, target })
+      if (free) {
+        free.forEach(({ target }) => taken.add(comparablePath(target)))
+        placed.push(...free)
       } else unplaced.push(arrival)
     })
     waiting = unplaced
   }
   return placed
+}
+
+function numbered(
+  { source, target, incoming, subtitles }: KeptArrival,
+  number: number,
+): Placement[] {
+  const name = numberedName(nameOf(target), number, incoming)
+  return withSubtitles({ source, target: childPath(parentOf(target), name) }, subtitles)
 }
 
 /** DSM cannot rename while it copies, so the copies get their names in a temporary folder. */

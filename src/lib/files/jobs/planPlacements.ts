@@ -1,8 +1,9 @@
-import { partition } from 'es-toolkit'
+import { groupBy, partition, uniq } from 'es-toolkit'
 
 import { decideClashes, findNamesakes } from '@/lib/files/clashes'
 import { notFoundError } from '@/lib/files/fileErrors'
-import { comparablePath, pathsWithAncestors } from '@/lib/files/paths'
+import { comparablePath, parentOf, pathsWithAncestors } from '@/lib/files/paths'
+import { matchSubtitles, type SubtitlesByVideo } from '@/lib/files/subtitles'
 import { versionOf } from '@/lib/transfers/fileChecks'
 import type { AskAboutClash, NameClashChoice } from '@/types/clashes'
 import type { FileEntry } from '@/types/files'
@@ -33,7 +34,7 @@ type Arrival = Placement & { incoming: FileEntry }
 type Clash = Arrival & { existing: FileEntry }
 
 interface SortedPlacements {
-  free: Move[]
+  free: (Arrival & Move)[]
   /** Items that are copied into the folder where they lie. */
   duplicates: Arrival[]
   clashes: Clash[]
@@ -63,10 +64,16 @@ export async function planPlacements(
     clashes.filter((_, index) => choices[index] === choice)
   for (const { source } of chosenFor('skip')) ruledOut.push([source, NAME_TAKEN])
   const reserved = placements.map(({ target }) => target)
+  const toNumber = [...duplicates, ...chosenFor('keepBoth')]
+  const subtitlesByVideo = await subtitlesAmong([...toNumber, ...free], toNumber)
+  const subtitlePaths = new Set([...subtitlesByVideo.values()].flat().map(({ path }) => path))
+  const goesByItself = ({ source }: Placement) => !subtitlePaths.has(source)
   const kept = await planKeepBoth(
     context,
     kind,
-    [...duplicates, ...chosenFor('keepBoth')],
+    toNumber
+      .filter(goesByItself)
+      .map((arrival) => ({ ...arrival, subtitles: subtitlesByVideo.get(arrival.source) ?? [] })),
     reserved,
   )
   const merged = await planMerge(client, kind, chosenFor('merge'))
@@ -76,13 +83,22 @@ export async function planPlacements(
     steps: [
       // Only what the user chose to replace is sent with `overwrite`, since a new clash can still
       // appear.
-      ...placementBatches(kind, free, { overwrite: false }),
+      ...placementBatches(kind, free.filter(goesByItself), { overwrite: false }),
       ...placementBatches(kind, replacing, { overwrite: true }),
       ...merged.steps,
       ...kept.steps,
     ],
     results: [...toResults(ruledOut), ...merged.results, ...kept.results],
   }
+}
+
+/** The subtitles that arrive together with the videos among `chosen`. */
+function subtitlesAmong(arrivals: Arrival[], chosen: Arrival[]): Promise<SubtitlesByVideo> {
+  const paths = chosen.map(({ source }) => source)
+  const entries = arrivals.map(({ incoming }) => incoming)
+  const byFolder = groupBy(entries, ({ path }) => parentOf(path))
+  const listings = uniq(paths.map(parentOf)).map((folder) => byFolder[folder] ?? [])
+  return matchSubtitles(paths, listings, async (items, transform) => items.map(transform))
 }
 
 /** The NAS replaces neither a file with a folder, nor a name that only looks the same. */
@@ -138,7 +154,7 @@ async function sortPlacements(
     else if (isHere) duplicates.push({ source, target, incoming })
     else if (existing && needed.has(place)) ruledOut.push([source, REPLACES_A_SOURCE])
     else if (existing) clashes.push({ source, target, existing, incoming })
-    else free.push({ source, target, version: lastingVersionOf(incoming) })
+    else free.push({ source, target, incoming, version: lastingVersionOf(incoming) })
     if (incoming) claimed.add(place)
   })
   return { free, duplicates, clashes, ruledOut }

@@ -17,14 +17,7 @@ import type { FileEntry } from '@/types/files'
 import type { JobItems, Move, Placement, Step } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
-import {
-  batchOf,
-  type ItemOutcome,
-  NAME_TAKEN,
-  outcomeFromError,
-  stepOn,
-  toResults,
-} from './batches'
+import { batchOf, type ItemOutcome, outcomeFromError, stepOn, toResults } from './batches'
 import { FOLDER_VERSION, lastingVersionOf } from './moves'
 
 /** With a version, the item goes only if it is still of that version. */
@@ -36,6 +29,8 @@ export type Leg = Relocation & { item: string }
 type EntryAt = (path: string) => FileEntry | null
 
 const CHANGED: ItemOutcome = { status: 'failed', error: 'changedSince' }
+// The user chose to skip nothing, so a taken name needs their attention.
+const PLACE_TAKEN: ItemOutcome = { status: 'failed', error: 'nameInUse' }
 const ID_CHARACTERS = 8
 
 /**
@@ -50,16 +45,12 @@ export async function planRelocation(
   assertRemovable(relocations.map(({ source }) => source))
   relocations.forEach(({ source, target }) => assertDestination(parentOf(target), [source]))
 
-  const destinations = relocations.filter(changesFolder).map(({ target }) => parentOf(target))
-  const folders = [...pathsWithAncestors(destinations)].filter(
-    (path) => segmentsOf(path).length > 1,
-  )
   const entryAt = await lookUpOnce(client, [
-    ...folders,
+    ...foldersNeededBy(relocations),
     ...relocations.flatMap((each) => [each.source, arrivalOf(each), ...pathsLike(each.target)]),
   ])
   const { moves, ruledOut } = sortOut(relocations, entryAt)
-  const newFolders = folders.filter((folder) => !entryAt(folder))
+  const newFolders = foldersNeededBy(moves).filter((folder) => !entryAt(folder))
   const steps = stepsFor(moves, entryAt, createId().slice(-ID_CHARACTERS), new Set(newFolders))
   return { steps, results: toResults([...ruledOut]), newFolders }
 }
@@ -105,6 +96,12 @@ function stepFor(legs: Leg[]): Omit<Step, 'kind'> {
   }
 }
 
+/** The folders that the items go to and those around them, below the shared folders. */
+function foldersNeededBy(placements: Placement[]): string[] {
+  const destinations = placements.filter(changesFolder).map(({ target }) => parentOf(target))
+  return [...pathsWithAncestors(destinations)].filter((path) => segmentsOf(path).length > 1)
+}
+
 async function lookUpOnce(client: NasClient, paths: string[]): Promise<EntryAt> {
   const asked = uniq(paths)
   const answers = await client.lookUp(asked)
@@ -132,13 +129,13 @@ function sortOut(
     const item = entryAt(source)
     if (!item) ruledOut.set(source, missing)
     else if (version && version !== lastingVersionOf(item)) ruledOut.set(source, CHANGED)
-    else if (isTaken(target, item)) ruledOut.set(source, NAME_TAKEN)
+    else if (isTaken(target, item)) ruledOut.set(source, PLACE_TAKEN)
     else byTarget.set(target.normalize(), { source, target, version: lastingVersionOf(item) })
   }
   // An item that stays keeps out the one that was to take its place. The loop sees what it adds.
   for (const staying of ruledOut.keys()) {
     const keptOut = byTarget.get(staying.normalize())
-    if (keptOut) ruledOut.set(keptOut.source, NAME_TAKEN)
+    if (keptOut) ruledOut.set(keptOut.source, PLACE_TAKEN)
   }
   return { moves: [...byTarget.values()].filter(({ source }) => !ruledOut.has(source)), ruledOut }
 }

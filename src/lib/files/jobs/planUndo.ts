@@ -16,14 +16,11 @@ export async function planUndo(
   return {
     destination: null,
     steps: [...withPutBack(steps), ...removeIfEmptySteps(newFolders)],
-    results: results.map(asFailure),
+    results: results.map(wordedForUndo),
     notes: lostCount > 0 ? [{ kind: 'notUndone', count: lostCount }] : [],
   }
 }
 
-/** The user chose to skip nothing, so a taken name needs their attention. */
-function asFailure(result: ItemsResult): ItemsResult {
-  return result.status === 'skipped'
-    ? { ...result, status: 'failed', error: 'oldNameTaken' }
-    : result
+function wordedForUndo(result: ItemsResult): ItemsResult {
+  return result.error === 'nameInUse' ? { ...result, error: 'oldNameTaken' } : result
 }
