@@ -72,14 +72,14 @@ describe('a text preview', () => {
     expect(await screen.findByText(/not be allowed/)).toBeOnTheScreen()
   })
 
-  test('loads after Try again when the NAS is back', async () => {
+  test('loads after Retry when the NAS is back', async () => {
     const { nas } = await listFileHolding('[1, 2]')
     nas.setReachability('dropping')
     await tap('a.json')
     await screen.findByText('Could not open this file')
     nas.setReachability('up')
 
-    await tap('Try again')
+    await tap('Retry')
 
     expect(await screen.findByText('[1, 2]')).toBeOnTheScreen()
   })

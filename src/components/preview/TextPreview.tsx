@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list'
-import { useMemo } from 'react'
+import { useContext, useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
@@ -7,6 +7,8 @@ import Banner from '@/components/common/Banner'
 import Button from '@/components/common/Button'
 import EmptyState from '@/components/common/EmptyState'
 import LoadingState from '@/components/common/LoadingState'
+import { HasBannerContext } from '@/components/shell/ServerContent'
+import { isConnectionError } from '@/lib/api/nasError'
 import { parentOf } from '@/lib/files/paths'
 import { ENCODINGS, isGarbled } from '@/lib/preview/encodings'
 import { splitIntoBlocks } from '@/lib/preview/textBlocks'
@@ -30,10 +32,13 @@ export default function TextPreview({ source, entry }: Props) {
   const folder = { sourceId: source.id, path: parentOf(entry.path) }
   const { encoding, askForEncoding } = useFolderEncoding(folder)
   const { data: file, error } = useTextFile(source, entry, encoding)
+  const hasBanner = useContext(HasBannerContext)
 
   if (error) {
+    const title = 'Could not open this file'
+    if (hasBanner && isConnectionError(error)) return <EmptyState glyph="server" title={title} />
     return (
-      <PreviewFailed title="Could not open this file" error={error} unsupportedGlyph="file">
+      <PreviewFailed title={title} error={error} unsupportedGlyph="file">
         <Button look="tinted" label="Try again" onPress={source.retry} />
       </PreviewFailed>
     )

@@ -1,12 +1,17 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useContext } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import Button from '@/components/common/Button'
 import EmptyState from '@/components/common/EmptyState'
 import { useAnnouncement } from '@/components/common/useAnnouncement'
 import { useCore } from '@/context/useCore'
 import { useRootNavigation } from '@/context/useRootNavigation'
+import { useConnectionProblem } from '@/context/useServers'
 import { hasKind, isCertificateError, isConnectionError } from '@/lib/api/nasError'
 import { describeError } from '@/lib/errors'
+import { TOUCH_TARGET } from '@/theme/metrics'
+
+import { HasBannerContext } from './ServerContent'
 
 interface Props {
   serverId: string
@@ -21,8 +26,20 @@ interface Props {
 export default function RequestFailed({ serverId, title, error, children }: Props) {
   const { connections } = useCore()
   const navigation = useRootNavigation()
+  const hasBanner = useContext(HasBannerContext)
+  const problem = useConnectionProblem(serverId)
   const reason = describeError(error)
   useAnnouncement(isConnectionError(error) ? title : `${title}. ${reason}`)
+
+  // The banner gives the reason, and has the button that helps.
+  if (hasBanner && problem && isConnectionError(error)) {
+    return (
+      <EmptyState glyph="server" title={title}>
+        {children}
+        <View style={styles.clearOfAddButton} />
+      </EmptyState>
+    )
+  }
   return (
     <EmptyState
       glyph={hasKind(error, 'noPermission') ? 'lock' : 'alert'}
@@ -37,6 +54,11 @@ export default function RequestFailed({ serverId, title, error, children }: Prop
       )}
       <Button look="tinted" label="Try again" onPress={() => connections.retry(serverId)} />
       {children}
+      <View style={styles.clearOfAddButton} />
     </EmptyState>
   )
 }
+
+const styles = StyleSheet.create({
+  clearOfAddButton: { height: TOUCH_TARGET + 8 },
+})

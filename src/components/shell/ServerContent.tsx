@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { createContext, type ReactNode } from 'react'
 
 import Button from '@/components/common/Button'
 import EmptyState from '@/components/common/EmptyState'
@@ -13,6 +13,9 @@ interface Props {
   serverId: string | undefined
   children?: ReactNode
 }
+
+/** True under the offline banner, where nothing else need repeat it. */
+export const HasBannerContext = createContext(false)
 
 /** Shows its children under the offline banner, or what the user has to settle first. */
 export default function ServerContent({ serverId, children }: Props) {
@@ -35,9 +38,9 @@ export default function ServerContent({ serverId, children }: Props) {
   // An unchecked server has no caches to show, and the children's first request checks it.
   if (change && change !== 'unchecked') return <ServerChanged server={server} change={change} />
   return (
-    <>
+    <HasBannerContext value>
       <ConnectionBanner serverId={server.id} />
       {children}
-    </>
+    </HasBannerContext>
   )
 }

@@ -58,7 +58,7 @@ function keyOf(item: ListItem): string {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER, paddingBottom: LIST_END_CLEARANCE },
+  content: { padding: GUTTER, paddingBottom: LIST_END_CLEARANCE },
   header: { ...READABLE_COLUMN, gap: 10 },
   item: { ...READABLE_COLUMN, paddingBottom: 10 },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: 8, paddingTop: 12 },

@@ -68,8 +68,10 @@ export function failureOf(error: unknown): PlaybackFailure {
   if (isConnectionError(error)) {
     return { cause: 'network', title: 'The server cannot be reached', hint }
   }
+  const title = 'Could not play this video'
+  if (hasKind(error, 'notFound')) return { cause: 'missing', title, hint }
   const cause = hasKind(error, 'noPermission') ? 'noPermission' : 'other'
-  return { cause, title: 'Could not play this video', hint }
+  return { cause, title, hint }
 }
 
 /**

@@ -195,6 +195,16 @@ describe('a video that does not play', () => {
     expect(await screen.findByText(/not be allowed/)).toBeOnTheScreen()
   })
 
+  test.each(['Download', 'Open in…'])('offers %s when the stream has broken', async (name) => {
+    const { nas, player } = await playFilm()
+    nas.setReachability('dropping')
+
+    await player.seekTo(240)
+
+    await screen.findByText('The server cannot be reached')
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen()
+  })
+
   test('goes on from its place after Try again', async () => {
     const { nas, player } = await playFilm()
     nas.setReachability('dropping')

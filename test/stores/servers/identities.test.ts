@@ -74,6 +74,15 @@ test('another username hides the caches of the earlier account', async () => {
   expect(favourites()).toBeUndefined()
 })
 
+test('another username opens at the shared folders', async () => {
+  await useHome()
+  core.places.rememberFolder({ serverId, path: '/docs' })
+
+  await submit(serverId, { ...HOME, username: 'family' }, { password: ACCOUNTS.family.password })
+
+  expect(core.places.lastFolderOn(serverId).path).toBe('/')
+})
+
 describe('another NAS that takes over the address', () => {
   beforeEach(async () => {
     await useHome()
