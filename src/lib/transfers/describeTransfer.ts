@@ -9,6 +9,7 @@ import {
   describeTimeLeft,
   joinDetails,
 } from '@/lib/format'
+import type { ErrorCode } from '@/types/errors'
 import type { Transfer } from '@/types/transfers'
 import type { Tree } from '@/types/trees'
 
@@ -16,6 +17,7 @@ import { isCancelUnconfirmed, nameOfTransfer } from './transfer'
 import { failureCountOf } from './trees/tree'
 
 const DONE_LABELS = { up: 'Uploaded', down: 'Downloaded', across: 'Copied' }
+const NO_PROOF_NOTES: ErrorCode[] = ['mayBeOneNas', 'noChecksum', 'oneFolder']
 
 /** The line under a transfer's progress bar. */
 export function describeStatus(transfer: Transfer): string {
@@ -76,7 +78,7 @@ export function hasKeptOriginals({ state, tree }: Transfer): boolean {
 }
 
 function doneLabelOf({ direction, tree }: Transfer): string {
-  const lacksProof = tree?.notes.some((note) => note === 'mayBeOneNas' || note === 'noChecksum')
+  const lacksProof = tree?.notes.some((note) => NO_PROOF_NOTES.includes(note))
   return tree?.target?.isMove && !lacksProof ? 'Moved' : DONE_LABELS[direction]
 }
 

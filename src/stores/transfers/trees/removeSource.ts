@@ -34,9 +34,14 @@ export async function removeSourceFile(
   else attempt.note('noChecksum')
 }
 
-export async function removeSourceFolder(attempt: AcrossAttempt, folder: string): Promise<void> {
+export async function removeSourceFolder(
+  attempt: AcrossAttempt,
+  folder: string,
+  isOneFolder: () => Promise<boolean>,
+): Promise<void> {
   const { entries, unreadableCount } = await attempt.nas().listPage(folder, { size: 1 })
   if (entries.length + unreadableCount > 0) return attempt.note('sourceNotEmpty')
+  if (attempt.target.clash && (await isOneFolder())) return attempt.note('oneFolder')
   await noteIfRoot(attempt, folder)
   await deleteSource(attempt, folder)
 }

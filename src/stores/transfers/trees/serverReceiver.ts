@@ -95,7 +95,9 @@ export function createServerReceivers(
       async finishFolder(folder) {
         deps.folderChanges.emit({ serverId: target.serverId, path: targetPathOf(folder) })
         if (!target.isMove) return
-        await removeSourceFolder(attempt, folder)
+        await removeSourceFolder(attempt, folder, () =>
+          isMountedOnBoth(attempt, folder, temporaryFolders),
+        )
         deps.folderChanges.emit({ serverId: transfer.serverId, path: folder })
       },
     }
