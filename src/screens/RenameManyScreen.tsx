@@ -32,7 +32,6 @@ export default function RenameManyScreen({ route, navigation }: Props) {
   const relocate = useRelocation(serverId)
   const confirmIfSeeding = useSeedingQuestion(serverId)
   const [rule, setRule] = useState(EMPTY_RULE)
-  const leave = useDiscardQuestion(hasTypedText(rule))
   const { plan, isCurrent, error } = usePlan(serverId, rule, (tools) =>
     planRenames(tools, entries, rule),
   )
@@ -49,6 +48,7 @@ export default function RenameManyScreen({ route, navigation }: Props) {
     mutationFn: askAndRename,
     onError: (failure) => toasts.showError(failure),
   })
+  const leave = useDiscardQuestion(hasTypedText(rule) && !apply.isPending)
 
   return (
     <Screen>

@@ -37,7 +37,6 @@ export default function TidyUpScreen({ route, navigation }: Props) {
   })
   const [unticked, setUnticked] = useState(new Set<string>())
   const { plan, isCurrent, error } = useTidyPlan(serverId, entries, choices)
-  const leave = useDiscardQuestion(choices.seriesNames.length > 0)
   const ticked = withoutEpisodes(plan?.series ?? [], unticked)
 
   function renameSeries(id: string, name: string): void {
@@ -47,9 +46,9 @@ export default function TidyUpScreen({ route, navigation }: Props) {
   const apply = useMutation({
     mutationFn: () =>
       relocate({ action: 'tidy', placements: placementsOf(ticked), destination: choices.folder }),
-    onSuccess: leave,
     onError: (failure) => toasts.showError(failure),
   })
+  const leave = useDiscardQuestion(choices.seriesNames.length > 0 && !apply.isPending)
 
   return (
     <Screen>
@@ -83,7 +82,7 @@ export default function TidyUpScreen({ route, navigation }: Props) {
               summary={isCurrent ? describeFiles(ticked) : 'Checking the folders…'}
               disabled={!isCurrent || ticked.length === 0}
               isBusy={apply.isPending}
-              onApply={() => apply.mutate()}
+              onApply={() => apply.mutate(undefined, { onSuccess: leave })}
             />
           </>
         )}

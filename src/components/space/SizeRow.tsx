@@ -37,7 +37,9 @@ export default function SizeRow({ serverId, row, largestBytes, onOpen, onShow }:
               {name}
             </FileName>
             {size.state === 'counted' && (
-              <AppText variant="label">{describeSize(size.bytes)}</AppText>
+              <AppText variant="label" style={styles.size}>
+                {describeSize(size.bytes)}
+              </AppText>
             )}
             {size.state === 'counting' && <ActivityIndicator aria-hidden color={palette.accent} />}
           </View>
@@ -86,5 +88,6 @@ const styles = StyleSheet.create({
   picture: { width: 44, height: 44, borderRadius: 8 },
   text: { flex: 1, gap: 5, paddingVertical: 10, paddingRight: 4 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 20 },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
+  size: { flexShrink: 0 },
 })

@@ -26,5 +26,6 @@ export function describeSpace(
   )
   const bytes = sumBy(rows, bytesOf)
   if (!gaps) return { total: describeSize(bytes), detail: describeCount(rows.length, 'item') }
-  return { total: bytes > 0 ? `At least ${describeSize(bytes)}` : 'Size unknown', detail: gaps }
+  if (bytes > 0) return { total: `At least ${describeSize(bytes)}`, detail: gaps }
+  return { total: leftCount > 0 ? 'No size yet' : 'Size unknown', detail: gaps }
 }

@@ -61,3 +61,18 @@ test('what was typed stays if the job cannot begin', async () => {
 
   expect(screen.getByLabelText('Find')).toHaveDisplayValue('a')
 })
+
+test('Back after Apply offers no Discard, since the job goes on', async () => {
+  const nas = await openRenameMany()
+  await type('Find', 'a')
+  await screen.findByText('2 names will change')
+  const check = nas.inject({ api: 'List', method: 'getinfo' }, { kind: 'holdRequest' })
+  await tap('Apply')
+  await screen.findByText(/^Renaming/, { includeHiddenElements: true })
+
+  await tap('Back')
+  check.release()
+  await screen.findByText('Renamed 2 items')
+
+  expect(screen.queryByText('Discard what you typed?')).not.toBeOnTheScreen()
+})
