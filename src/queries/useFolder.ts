@@ -5,12 +5,15 @@ import {
   type QueryFilters,
   useInfiniteQuery,
 } from '@tanstack/react-query'
-import { sumBy, uniqBy } from 'es-toolkit'
+import { sumBy } from 'es-toolkit'
 import { useEffect, useMemo, useRef, useState } from 'react'
 
 import { useCore } from '@/context/useCore'
+import { createPageJoiner } from '@/lib/files/joinPages'
 import { isWithin } from '@/lib/files/paths'
-import type { FileEntry, FolderPage, PageCursor, ServerPath, SortOrder } from '@/types/files'
+import type { FileEntry, FolderPage, ServerPath, SortOrder } from '@/types/files'
+
+import { folderQuery } from './folderQuery'
 
 interface Options {
   order?: SortOrder
@@ -30,8 +33,6 @@ export interface FolderListing {
   refresh: () => Promise<unknown>
 }
 
-// Stepping into a folder and straight back out does not read every loaded page again.
-const FRESH_FOR_MS = 15_000
 // A folder that is being filled changes between any two pages, however often it is read.
 const MAX_REREADS = 3
 
@@ -61,25 +62,14 @@ export function trimClosedListings(client: QueryClient): () => void {
 
 export function useFolder(folder: ServerPath, options: Options = {}): FolderListing {
   const { order, foldersOnly, isVisible = true } = options
-  const { connections, hiddenFolders } = useCore()
-  const queryKey = [folder.serverId, 'folder', folder.path, { order, foldersOnly }]
+  const query = folderQuery(useCore(), folder, { order, foldersOnly })
   const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey,
-    async queryFn({ pageParam: cursor, signal }) {
-      const client = connections.clientFor(folder.serverId)
-      const page = await client.listPage(folder.path, { order, foldersOnly, cursor, signal })
-      return { ...page, entries: hiddenFolders.leaveOut(page.entries) }
-    },
-    initialPageParam: null as PageCursor | null,
-    getNextPageParam: (page) => page.next,
-    staleTime: FRESH_FOR_MS,
+    ...query,
     enabled: isVisible,
   })
 
-  const entries = useMemo(() => {
-    const loaded = data?.pages.flatMap((page) => page.entries)
-    return loaded && uniqBy(loaded, (entry) => entry.path)
-  }, [data])
+  const [joinPages] = useState(createPageJoiner)
+  const entries = useMemo(() => data && joinPages(data.pages), [data, joinPages])
 
   const rereads = useRef(0)
   useEffect(() => {
@@ -90,7 +80,7 @@ export function useFolder(folder: ServerPath, options: Options = {}): FolderList
 
   // The list reports only once that its end is near, so that is remembered until any refresh is
   // over. It is remembered by query and page count, so that it applies to no other listing.
-  const end = hashKey([queryKey, data?.pages.length])
+  const end = hashKey([query.queryKey, data?.pages.length])
   const [reachedEnd, setReachedEnd] = useState<string | null>(null)
   const shouldLoadMore = reachedEnd === end && hasNextPage && !isFetching && !error
   useEffect(() => {

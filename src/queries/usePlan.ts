@@ -3,7 +3,7 @@ import { useState } from 'react'
 
 import { useCore } from '@/context/useCore'
 import type { PlanningTools } from '@/lib/files/planningTools'
-import { createMapInSteps } from '@/lib/inSteps'
+import { createPacer } from '@/lib/inSteps'
 
 export interface PlanState<Plan> {
   /** The last one stays while the next is made. */
@@ -37,7 +37,8 @@ export function usePlan<Plan>(
   const { data, error, isSuccess, isPlaceholderData } = useQuery({
     queryKey: [serverId, 'plan', planId, choices],
     queryFn: makePlan
-      ? ({ signal }) => makePlan({ list, mapInSteps: createMapInSteps(services.clock, signal) })
+      ? ({ signal }) =>
+          makePlan({ list, mapInSteps: createPacer(services.clock, signal).mapInSteps })
       : skipToken,
     placeholderData: keepPreviousData,
     // Comparing two plans of thousands of names would hold up the screen.

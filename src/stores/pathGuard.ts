@@ -46,8 +46,11 @@ export function createPathGuard(servers: Servers, identities: Identities): PathG
     return index
   }
 
-  function findConflict(use: PathUse, workId?: string): PathConflict | null {
-    const wanted = toComparable(use)
+  function findConflict(
+    use: PathUse,
+    workId?: string,
+    wanted = toComparable(use),
+  ): PathConflict | null {
     const onSameNas = [...indexes.keys()]
       .filter((id) => id === use.serverId || identities.compareNas(id, use.serverId) === 'same')
       .map(indexOf)
@@ -55,10 +58,10 @@ export function createPathGuard(servers: Servers, identities: Identities): PathG
     const read = onSameNas.map(({ reads }) => reads)
 
     function findAmong(access: 'reads' | 'changes', rivals: PathIndex[]): PathConflict | null {
-      for (const [position, path] of wanted[access].entries()) {
-        const holder = rivals.map((index) => index.findHolder(path, workId)).find(Boolean)
-        const kind = holder && held.get(holder)?.kind
-        if (kind) return { workId: holder, kind, path: use[access][position] }
+      for (const index of rivals) {
+        const found = index.findHeld(wanted[access], workId)
+        const kind = found && held.get(found.holder)?.kind
+        if (kind) return { workId: found.holder, kind, path: use[access][found.position] }
       }
       return null
     }
@@ -66,9 +69,8 @@ export function createPathGuard(servers: Servers, identities: Identities): PathG
     return findAmong('changes', [...changed, ...read]) ?? findAmong('reads', changed)
   }
 
-  function hold(workId: string, use: PathUse): void {
+  function hold(workId: string, use: PathUse, comparable = toComparable(use)): void {
     release(workId)
-    const comparable = toComparable(use)
     held.set(workId, comparable)
     indexOf(use.serverId).reads.add(workId, comparable.reads)
     indexOf(use.serverId).changes.add(workId, comparable.changes)
@@ -83,12 +85,13 @@ export function createPathGuard(servers: Servers, identities: Identities): PathG
   }
 
   function claim(workId: string, use: PathUse): void {
-    const conflict = findConflict(use, workId)
+    const comparable = toComparable(use)
+    const conflict = findConflict(use, workId, comparable)
     if (conflict) {
       const message = REFUSALS[conflict.kind](quoteName(conflict.path))
       throw new NasError('invalidInput', message, { errorCode: 'pathInUse' })
     }
-    hold(workId, use)
+    hold(workId, use, comparable)
   }
 
   return { findConflict, claim, hold, release }

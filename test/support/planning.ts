@@ -5,14 +5,14 @@ import { parentOf, pathsWithAncestors } from '@/lib/files/paths'
 import type { PlanningTools } from '@/lib/files/planningTools'
 import { findEpisodes } from '@/lib/files/tidy/findEpisodes'
 import { planTidy } from '@/lib/files/tidy/planTidy'
-import { createMapInSteps } from '@/lib/inSteps'
+import { createPacer } from '@/lib/inSteps'
 import type { FileEntry } from '@/types/files'
 import type { TidyChoices } from '@/types/tidy'
 
 import { fileEntry } from './fileEntries'
 
 export function planningTools(list: PlanningTools['list'], clock = systemClock): PlanningTools {
-  return { list, mapInSteps: createMapInSteps(clock, new AbortController().signal) }
+  return { list, mapInSteps: createPacer(clock, new AbortController().signal).mapInSteps }
 }
 
 /** Lists the folders of a tree that holds just these files. */

@@ -1,8 +1,13 @@
+import { chunk } from 'es-toolkit'
+
 import type { AskAboutClash, ClashAnswer, NameClash, NameClashChoice } from '@/types/clashes'
 import type { BrowseCalls, FileEntry } from '@/types/files'
 
 import { spellingsOf } from './names'
 import { childPath, nameOf, parentOf } from './paths'
+
+// Spelling out more names than this in one go would hold the screen.
+const PATHS_PER_ROUND = 4000
 
 /**
  * For each path, what already has its name, or else a name that looks the same. An accent can be
@@ -12,11 +17,17 @@ export async function findNamesakes(
   client: Pick<BrowseCalls, 'lookUp'>,
   paths: string[],
 ): Promise<(FileEntry | null)[]> {
-  const spellings = paths.map(pathsLike)
-  const asked = spellings.flat()
-  const answers = await client.lookUp(asked)
-  const found = new Map(asked.map((path, index) => [path, answers[index]]))
-  return spellings.map((alike) => alike.map((path) => found.get(path)).find(Boolean) ?? null)
+  const namesakes: (FileEntry | null)[] = []
+  for (const part of chunk(paths, PATHS_PER_ROUND)) {
+    const spellings = part.map(pathsLike)
+    const asked = spellings.flat()
+    const answers = await client.lookUp(asked)
+    const found = new Map(asked.map((path, index) => [path, answers[index]]))
+    for (const alike of spellings) {
+      namesakes.push(alike.map((path) => found.get(path)).find(Boolean) ?? null)
+    }
+  }
+  return namesakes
 }
 
 /** The path itself, then those whose name looks the same. */

@@ -1,43 +1,60 @@
-import { pathsWithAncestors, pathWithAncestors } from './paths'
+import { memoize } from 'es-toolkit'
 
-/** Who holds which paths. A question costs the depth of its path, however many are held. */
+import { addToGroup } from '@/lib/addToGroup'
+
+import { ancestorsOf, parentOf, pathWithAncestors, ROOT } from './paths'
+
+/** Who holds which paths. A question costs no more when many are held. */
 export interface PathIndex {
   add: (holder: string, paths: string[]) => void
   remove: (holder: string, paths: string[]) => void
-  /** A holder of the path itself, of something inside it, or of a folder around it. */
-  findHolder: (path: string, except?: string) => string | undefined
+  /** The first of the paths that is held itself, has something held inside it or lies in a held folder. */
+  findHeld: (paths: string[], except?: string) => { position: number; holder: string } | null
 }
 
-type HoldersByPath = Map<string, Set<string>>
-
 export function createPathIndex(): PathIndex {
-  const at: HoldersByPath = new Map()
-  const atOrBelow: HoldersByPath = new Map()
+  // One path has few holders, while a folder can have thousands inside it.
+  const holdersAt = new Map<string, string[]>()
+  const holdersInside = new Map<string, Set<string>>()
 
   return {
     add(holder, paths) {
-      paths.forEach((path) => addHolder(at, path, holder))
-      pathsWithAncestors(paths).forEach((path) => addHolder(atOrBelow, path, holder))
-    },
-    remove(holder, paths) {
-      paths.forEach((path) => removeHolder(at, path, holder))
-      pathsWithAncestors(paths).forEach((path) => removeHolder(atOrBelow, path, holder))
-    },
-    findHolder(path, except) {
-      const around = pathWithAncestors(path).map((folder) => at.get(folder))
-      for (const holders of [atOrBelow.get(path), ...around]) {
-        for (const holder of holders ?? []) if (holder !== except) return holder
+      paths.forEach((path) => addToGroup(holdersAt, path, holder))
+      for (const folder of ancestorsOf(paths)) {
+        holdersInside.set(folder, (holdersInside.get(folder) ?? new Set<string>()).add(holder))
       }
-      return undefined
+    },
+
+    remove(holder, paths) {
+      for (const path of paths) {
+        const others = holdersAt.get(path)?.filter((other) => other !== holder)
+        if (others?.length) holdersAt.set(path, others)
+        else holdersAt.delete(path)
+      }
+      for (const folder of ancestorsOf(paths)) {
+        holdersInside.get(folder)?.delete(holder)
+        if (holdersInside.get(folder)?.size === 0) holdersInside.delete(folder)
+      }
+    },
+
+    findHeld(paths, except) {
+      function otherAmong(holders: Iterable<string> | undefined): string | undefined {
+        if (!holders) return undefined
+        for (const holder of holders) if (holder !== except) return holder
+        return undefined
+      }
+      const holderAround = memoize((folder: string) =>
+        otherAmong(pathWithAncestors(folder).flatMap((step) => holdersAt.get(step) ?? [])),
+      )
+      const holderOf = (path: string) =>
+        otherAmong(holdersAt.get(path)) ??
+        otherAmong(holdersInside.get(path)) ??
+        holderAround(parentOf(path))
+
+      if (!otherAmong(holdersInside.get(ROOT))) return null
+      const position = paths.findIndex(holderOf)
+      const holder = position >= 0 && holderOf(paths[position])
+      return holder ? { position, holder } : null
     },
   }
-}
-
-function addHolder(holders: HoldersByPath, path: string, holder: string): void {
-  holders.set(path, (holders.get(path) ?? new Set<string>()).add(holder))
-}
-
-function removeHolder(holders: HoldersByPath, path: string, holder: string): void {
-  holders.get(path)?.delete(holder)
-  if (holders.get(path)?.size === 0) holders.delete(path)
 }

@@ -34,10 +34,13 @@ export function pathWithAncestors(path: string): string[] {
   return path === ROOT ? [ROOT] : [...pathWithAncestors(parentOf(path)), path]
 }
 
-/** The paths themselves, and every folder that holds one of them. */
+/** Every folder that holds one of the paths. */
+export function ancestorsOf(paths: string[]): Set<string> {
+  return new Set(uniq(paths.map(parentOf)).flatMap(pathWithAncestors))
+}
+
 export function pathsWithAncestors(paths: string[]): Set<string> {
-  const parents = uniq(paths.map(parentOf))
-  return new Set([...paths, ...parents.flatMap(pathWithAncestors)])
+  return new Set([...paths, ...ancestorsOf(paths)])
 }
 
 /** The nearest folder that holds all of the paths. */

@@ -5,16 +5,19 @@ import { createEmitter, type Emitter } from '@/lib/emitter'
 import { createArchivePasswords } from '@/lib/files/jobs/archivePasswords'
 import { isRunning, problemsOf } from '@/lib/files/jobs/batches'
 import { planExtract } from '@/lib/files/jobs/planExtract'
+import type { PlanContext } from '@/lib/files/jobs/planPlacements'
 import { planRelocation, withPutBack } from '@/lib/files/jobs/planRelocation'
 import { planCompress, planDelete, planPaste, planRestore } from '@/lib/files/jobs/plans'
 import { planUndo } from '@/lib/files/jobs/planUndo'
 import { temporaryFolderNamesOf } from '@/lib/files/jobs/steps'
+import { createPacer } from '@/lib/inSteps'
 import type { CoreDeps } from '@/stores/coreDeps'
 import { isOneAccount } from '@/stores/servers/learnNasId'
 import type { Transfers } from '@/stores/transfers/createTransfers'
 import type { AskAboutClash } from '@/types/clashes'
 import type { ServerPath } from '@/types/files'
 import type { Clipboard, ExtractQuestions, FinishedJob, Placement } from '@/types/jobs'
+import type { NasClient } from '@/types/nasClient'
 import type { BetweenServersPrompts } from '@/types/trees'
 
 import { createClipboard, type FileClipboard, type OnPlanned, paste } from './clipboardStore'
@@ -84,7 +87,15 @@ export function createFiles(deps: CoreDeps, transfers: Pick<Transfers, 'sendToSe
   const jobs = createJobs(deps)
   const runner = createJobRunner(deps, jobs)
   const finishedJobs = createEmitter<FinishedJob>()
-  const usernameOn = (serverId: string) => servers.find(serverId)?.username
+
+  function contextFor(
+    serverId: string,
+    client: NasClient,
+    signal: AbortSignal,
+  ): Omit<PlanContext, 'ask'> {
+    const username = servers.find(serverId)?.username
+    return { client, username, createId, pacer: createPacer(services.clock, signal) }
+  }
 
   async function run(request: JobRequest): JobCompletion {
     const finishedJob = await runner.run(request)
@@ -114,12 +125,7 @@ export function createFiles(deps: CoreDeps, transfers: Pick<Transfers, 'sendToSe
       paths: items.paths,
       destination,
       async plan(client, signal) {
-        const context = {
-          client,
-          username: usernameOn(serverId),
-          ask: until(signal, ask),
-          createId,
-        }
+        const context = { ...contextFor(serverId, client, signal), ask: until(signal, ask) }
         const plan = await planPaste(context, items, destination)
         if (plan && !signal.aborted) onPlanned?.()
         return plan
@@ -132,12 +138,13 @@ export function createFiles(deps: CoreDeps, transfers: Pick<Transfers, 'sendToSe
     if (!entry?.from || !record) throwInvalidInput('That can no longer be undone.')
     const isUnderWay = jobs.store.getState().jobs.some((job) => job.undoes === id && isRunning(job))
     if (isUnderWay) return null
+    const { serverId } = entry.from
     return run({
-      serverId: entry.from.serverId,
+      serverId,
       action: 'undo',
       undoes: id,
       paths: record.moves.map(({ target }) => target),
-      plan: (client) => planUndo(client, record, createId),
+      plan: (client, signal) => planUndo(contextFor(serverId, client, signal), record),
     })
   }
 
@@ -176,18 +183,15 @@ export function createFiles(deps: CoreDeps, transfers: Pick<Transfers, 'sendToSe
 
     restore(serverId, paths, ask) {
       const plan: JobRequest['plan'] = (client, signal) =>
-        planRestore(
-          { client, username: usernameOn(serverId), ask: until(signal, ask), createId },
-          paths,
-        )
+        planRestore({ ...contextFor(serverId, client, signal), ask: until(signal, ask) }, paths)
       return run({ serverId, action: 'restore', paths, plan })
     },
 
     async relocate(serverId, { action, placements, destination }, onBegin) {
       const changing = placements.filter(({ source, target }) => source !== target)
       if (changing.length === 0) return null
-      const plan: JobRequest['plan'] = async (client) => {
-        const work = await planRelocation(client, changing, createId)
+      const plan: JobRequest['plan'] = async (client, signal) => {
+        const work = await planRelocation(contextFor(serverId, client, signal), changing)
         return { ...work, steps: withPutBack(work.steps), destination: destination ?? null }
       }
       return run({

@@ -3,6 +3,7 @@ import type { ArchivePasswords } from '@/lib/files/jobs/archivePasswords'
 import { batchOf, isIndependent, isRunning, problemsOf } from '@/lib/files/jobs/batches'
 import { foldersTouchedBy, isCleanup, newPathsAfter } from '@/lib/files/jobs/steps'
 import { outermost, ROOT } from '@/lib/files/paths'
+import { createPacer } from '@/lib/inSteps'
 import type { CoreDeps } from '@/stores/coreDeps'
 import { createServerBackoff } from '@/stores/servers/serverBackoff'
 import type { FinishedJob, Job, Plan, Step, StepEnd } from '@/types/jobs'
@@ -61,8 +62,15 @@ export function createJobRunner(deps: CoreDeps, jobs: Jobs): JobRunner {
     const cancelled = new Promise<null>((resolve) =>
       planning.signal.addEventListener('abort', () => resolve(null)),
     )
+    const { pause } = createPacer(services.clock, deps.lifecycle.signal)
     try {
-      return await Promise.race([cancelled, plan(connections.clientFor(serverId), planning.signal)])
+      const planned = await Promise.race([
+        cancelled,
+        plan(connections.clientFor(serverId), planning.signal),
+      ])
+      // The plan's paths are claimed next, all in one go.
+      await pause()
+      return planning.signal.aborted ? null : planned
     } finally {
       beingPlanned.delete(id)
     }

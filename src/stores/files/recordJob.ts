@@ -2,6 +2,7 @@ import { countItems, resultsWith } from '@/lib/files/jobs/batches'
 import { netMoves } from '@/lib/files/jobs/moves'
 import { findInBins } from '@/lib/files/lookInBins'
 import { operationOf } from '@/lib/history/jobOperation'
+import { createPacer } from '@/lib/inSteps'
 import type { CoreDeps } from '@/stores/coreDeps'
 import { readWithRetry } from '@/stores/servers/serverBackoff'
 import type { FinishedJob, JobAction, Move } from '@/types/jobs'
@@ -11,11 +12,13 @@ const UNDOABLE: JobAction[] = ['move', 'rename', 'tidy', 'delete']
 /** Adds a job that has ended to History, with the moves that its steps really made. */
 export async function recordJob(deps: CoreDeps, job: FinishedJob): Promise<void> {
   const { action, newFolders = [], undoes } = job
+  const { pause } = createPacer(deps.services.clock, deps.lifecycle.signal)
   const moves = action === 'delete' ? await findMovesToBin(deps, job) : netMoves(job.moves)
   const changedCount = countItems(resultsWith(job, 'done', 'partial', 'unknown'))
   const lostCount = Math.max(0, changedCount - moves.length)
   const canUndo = UNDOABLE.includes(action) && moves.length > 0
   if (undoes) await markUndone(deps, undoes, moves)
+  await pause()
   await deps.history.add(operationOf(job, moves), canUndo ? { moves, newFolders, lostCount } : null)
 }
 

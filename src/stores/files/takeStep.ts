@@ -4,6 +4,7 @@ import { isIndependent, type ItemOutcome, resultFor } from '@/lib/files/jobs/bat
 import { planMoveContent, planRemoveFolder, planRemoveIfEmpty } from '@/lib/files/jobs/folderSteps'
 import { reversed, unfinishedMovesOf } from '@/lib/files/jobs/moves'
 import { planRelocation } from '@/lib/files/jobs/planRelocation'
+import { createPacer } from '@/lib/inSteps'
 import { readWithRetry } from '@/stores/servers/serverBackoff'
 import type { Batch, ItemsResult, Step, StepEnd } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
@@ -68,7 +69,9 @@ async function planPutBack(
 ): Promise<Step[]> {
   const waysBack = unfinishedMovesOf(jobs.get(id)).map(reversed)
   if (waysBack.length === 0) return []
-  const { steps } = await planRelocation(client, waysBack, deps.services.createId)
+  const { clock, createId } = deps.services
+  const pacer = createPacer(clock, deps.lifecycle.signal)
+  const { steps } = await planRelocation({ client, createId, pacer }, waysBack)
   return steps.map((step) => ({ ...step, purpose }))
 }
 

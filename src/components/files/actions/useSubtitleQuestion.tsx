@@ -6,7 +6,7 @@ import { useSheets } from '@/context/useSheets'
 import { quoteName } from '@/lib/files/describeEntry'
 import { findSubtitlesLeftBehind } from '@/lib/files/subtitles'
 import { describeNumber } from '@/lib/format'
-import { createMapInSteps } from '@/lib/inSteps'
+import { createPacer } from '@/lib/inSteps'
 import type { FileEntry } from '@/types/files'
 
 /** Resolves to the subtitle files to take along, or to undefined when the user cancels. */
@@ -21,7 +21,7 @@ export function useSubtitleQuestion(): AskAboutSubtitles {
   const sheets = useSheets()
 
   return async (verb, { serverId, paths }) => {
-    const mapInSteps = createMapInSteps(services.clock, lifecycle.signal)
+    const { mapInSteps } = createPacer(services.clock, lifecycle.signal)
     const subtitles = await findSubtitlesLeftBehind(
       connections.clientFor(serverId),
       paths,

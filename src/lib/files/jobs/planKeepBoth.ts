@@ -9,7 +9,14 @@ import type { JobItems, Placement, Step } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
 import { stepOn } from './batches'
-import { batchesInTurn, type Leg, planRelocation, renameSteps, withPutBack } from './planRelocation'
+import {
+  batchesInTurn,
+  type Leg,
+  planRelocation,
+  type RelocationContext,
+  renameSteps,
+  withPutBack,
+} from './planRelocation'
 
 interface KeptArrival extends Placement {
   incoming: FileEntry
@@ -19,15 +26,15 @@ interface KeptArrival extends Placement {
 
 /** Brings each item in under a numbered name. `reserved` are the paths that other items will take. */
 export async function planKeepBoth(
-  { client, createId }: { client: NasClient; createId: () => string },
+  context: RelocationContext,
   kind: 'copy' | 'move',
   arrivals: KeptArrival[],
   reserved: string[],
 ): Promise<JobItems> {
   if (arrivals.length === 0) return { steps: [], results: [] }
-  const placements = await withFreeNames(client, arrivals, reserved)
-  if (kind === 'copy') return { steps: copySteps(placements, createId()), results: [] }
-  const { steps, results } = await planRelocation(client, placements, createId)
+  const placements = await withFreeNames(context.client, arrivals, reserved)
+  if (kind === 'copy') return { steps: copySteps(placements, context.createId()), results: [] }
+  const { steps, results } = await planRelocation(context, placements)
   return { steps: withPutBack(steps), results }
 }
 

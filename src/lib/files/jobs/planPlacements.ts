@@ -4,6 +4,7 @@ import { decideClashes, findNamesakes } from '@/lib/files/clashes'
 import { notFoundError } from '@/lib/files/fileErrors'
 import { comparablePath, parentOf, pathsWithAncestors } from '@/lib/files/paths'
 import { matchSubtitles, type SubtitlesByVideo } from '@/lib/files/subtitles'
+import type { Pacer } from '@/lib/inSteps'
 import { versionOf } from '@/lib/transfers/fileChecks'
 import type { AskAboutClash, NameClashChoice } from '@/types/clashes'
 import type { FileEntry } from '@/types/files'
@@ -28,6 +29,7 @@ export interface PlanContext {
   username: string | undefined
   ask: AskAboutClash
   createId: () => string
+  pacer: Pacer
 }
 
 type Arrival = Placement & { incoming: FileEntry }
@@ -65,7 +67,7 @@ export async function planPlacements(
   for (const { source } of chosenFor('skip')) ruledOut.push([source, NAME_TAKEN])
   const reserved = placements.map(({ target }) => target)
   const toNumber = [...duplicates, ...chosenFor('keepBoth')]
-  const subtitlesByVideo = await subtitlesAmong([...toNumber, ...free], toNumber)
+  const subtitlesByVideo = await subtitlesAmong([...toNumber, ...free], toNumber, context.pacer)
   const subtitlePaths = new Set([...subtitlesByVideo.values()].flat().map(({ path }) => path))
   const goesByItself = ({ source }: Placement) => !subtitlePaths.has(source)
   const kept = await planKeepBoth(
@@ -79,6 +81,7 @@ export async function planPlacements(
   const merged = await planMerge(client, kind, chosenFor('merge'))
   const [replacing, changed] = await splitByUnchanged(client, chosenFor('replace'))
   for (const { source } of changed) ruledOut.push([source, CHANGED_MEANWHILE])
+  await context.pacer.pause()
   return {
     steps: [
       // Only what the user chose to replace is sent with `overwrite`, since a new clash can still
@@ -93,12 +96,16 @@ export async function planPlacements(
 }
 
 /** The subtitles that arrive together with the videos among `chosen`. */
-function subtitlesAmong(arrivals: Arrival[], chosen: Arrival[]): Promise<SubtitlesByVideo> {
+function subtitlesAmong(
+  arrivals: Arrival[],
+  chosen: Arrival[],
+  { mapInSteps }: Pacer,
+): Promise<SubtitlesByVideo> {
   const paths = chosen.map(({ source }) => source)
   const entries = arrivals.map(({ incoming }) => incoming)
   const byFolder = groupBy(entries, ({ path }) => parentOf(path))
   const listings = uniq(paths.map(parentOf)).map((folder) => byFolder[folder] ?? [])
-  return matchSubtitles(paths, listings, async (items, transform) => items.map(transform))
+  return matchSubtitles(paths, listings, mapInSteps)
 }
 
 /** The NAS replaces neither a file with a folder, nor a name that only looks the same. */
@@ -121,7 +128,7 @@ async function splitByUnchanged(
 }
 
 async function sortPlacements(
-  { client, username }: PlanContext,
+  { client, username, pacer }: PlanContext,
   kind: 'copy' | 'move',
   placements: Placement[],
 ): Promise<SortedPlacements> {
@@ -132,7 +139,7 @@ async function sortPlacements(
     findNamesakes(client, targets),
   ])
   const comparable = (path: string) => comparablePath(path, username)
-  const needed = pathsWithAncestors(sources.map(comparable))
+  const needed = pathsWithAncestors(await pacer.mapInSteps(sources, comparable))
   const claimed = new Set<string>()
   const missing = outcomeFromError(notFoundError())
 
@@ -142,7 +149,7 @@ async function sortPlacements(
     clashes: [],
     ruledOut: [],
   }
-  placements.forEach(({ source, target }, index) => {
+  await pacer.mapInSteps(placements, ({ source, target }, index) => {
     const incoming = arrivals[index]
     const existing = namesakes[index]
     // Only a replacement can destroy a file, so only there does another spelling count as the same.

@@ -1,4 +1,4 @@
-import { chunk, groupBy, uniq } from 'es-toolkit'
+import { chunk, groupBy } from 'es-toolkit'
 
 import { PATHS_PER_REQUEST } from '@/lib/api/dsm/fileStation/lookUp'
 import { pathsLike } from '@/lib/files/clashes'
@@ -13,6 +13,7 @@ import {
   pathsWithAncestors,
   segmentsOf,
 } from '@/lib/files/paths'
+import type { Pacer } from '@/lib/inSteps'
 import type { FileEntry } from '@/types/files'
 import type { JobItems, Move, Placement, Step } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
@@ -26,6 +27,12 @@ export type Relocation = Placement & { version?: string }
 /** One request's share of an item's way. */
 export type Leg = Relocation & { item: string }
 
+export interface RelocationContext {
+  client: NasClient
+  createId: () => string
+  pacer: Pacer
+}
+
 type EntryAt = (path: string) => FileEntry | null
 
 const CHANGED: ItemOutcome = { status: 'failed', error: 'changedSince' }
@@ -38,20 +45,22 @@ const ID_CHARACTERS = 8
  * folders are made, and an item may take a place that another of them leaves.
  */
 export async function planRelocation(
-  client: NasClient,
+  context: RelocationContext,
   relocations: Relocation[],
-  createId: () => string,
 ): Promise<JobItems & { newFolders: string[] }> {
+  const { pacer } = context
+  await pacer.pause()
   assertRemovable(relocations.map(({ source }) => source))
-  relocations.forEach(({ source, target }) => assertDestination(parentOf(target), [source]))
+  const places = await pacer.mapInSteps(relocations, (each) => {
+    assertDestination(parentOf(each.target), [each.source])
+    return [each.source, arrivalOf(each), ...pathsLike(each.target)]
+  })
 
-  const entryAt = await lookUpOnce(client, [
-    ...foldersNeededBy(relocations),
-    ...relocations.flatMap((each) => [each.source, arrivalOf(each), ...pathsLike(each.target)]),
-  ])
-  const { moves, ruledOut } = sortOut(relocations, entryAt)
+  const entryAt = await lookUpOnce(context, [foldersNeededBy(relocations), ...places])
+  const { moves, ruledOut } = await sortOut(pacer, relocations, entryAt)
+  await pacer.pause()
   const newFolders = foldersNeededBy(moves).filter((folder) => !entryAt(folder))
-  const steps = stepsFor(moves, entryAt, createId().slice(-ID_CHARACTERS), new Set(newFolders))
+  const steps = await stepsFor(context, moves, entryAt, new Set(newFolders))
   return { steps, results: toResults([...ruledOut]), newFolders }
 }
 
@@ -102,17 +111,23 @@ function foldersNeededBy(placements: Placement[]): string[] {
   return [...pathsWithAncestors(destinations)].filter((path) => segmentsOf(path).length > 1)
 }
 
-async function lookUpOnce(client: NasClient, paths: string[]): Promise<EntryAt> {
-  const asked = uniq(paths)
+async function lookUpOnce(
+  { client, pacer }: RelocationContext,
+  groups: string[][],
+): Promise<EntryAt> {
+  const found = new Map<string, FileEntry | null>()
+  await pacer.mapInSteps(groups, (paths) => paths.forEach((path) => found.set(path, null)))
+  const asked = [...found.keys()]
   const answers = await client.lookUp(asked)
-  const found = new Map(asked.map((path, index) => [path, answers[index]]))
+  await pacer.mapInSteps(asked, (path, index) => found.set(path, answers[index]))
   return (path) => found.get(path) ?? null
 }
 
-function sortOut(
+async function sortOut(
+  pacer: Pacer,
   relocations: Relocation[],
   entryAt: EntryAt,
-): { moves: Move[]; ruledOut: Map<string, ItemOutcome> } {
+): Promise<{ moves: Move[]; ruledOut: Map<string, ItemOutcome> }> {
   const sources = new Set(relocations.map(({ source }) => source))
   const missing = outcomeFromError(notFoundError())
   const byTarget = new Map<string, Move>()
@@ -125,13 +140,13 @@ function sortOut(
     return byTarget.has(target.normalize()) || staying.some((entry) => !isSameItem(entry, item))
   }
 
-  for (const { source, target, version } of relocations) {
+  await pacer.mapInSteps(relocations, ({ source, target, version }) => {
     const item = entryAt(source)
     if (!item) ruledOut.set(source, missing)
     else if (version && version !== lastingVersionOf(item)) ruledOut.set(source, CHANGED)
     else if (isTaken(target, item)) ruledOut.set(source, PLACE_TAKEN)
     else byTarget.set(target.normalize(), { source, target, version: lastingVersionOf(item) })
-  }
+  })
   // An item that stays keeps out the one that was to take its place. The loop sees what it adds.
   for (const staying of ruledOut.keys()) {
     const keptOut = byTarget.get(staying.normalize())
@@ -148,13 +163,19 @@ function isSameItem(a: FileEntry, b: FileEntry): boolean {
 }
 
 /** First the renames that make room, then the moves, and then the renames that needed either. */
-function stepsFor(moves: Move[], entryAt: EntryAt, id: string, newFolders: Set<string>): Step[] {
-  const sources = new Set(moves.map(({ source }) => comparablePath(source)))
-  const targets = new Set(moves.map(({ target }) => comparablePath(target)))
+async function stepsFor(
+  { createId, pacer }: RelocationContext,
+  moves: Move[],
+  entryAt: EntryAt,
+  newFolders: Set<string>,
+): Promise<Step[]> {
+  const id = createId().slice(-ID_CHARACTERS)
+  const sources = new Set(await pacer.mapInSteps(moves, ({ source }) => comparablePath(source)))
+  const targets = new Set(await pacer.mapInSteps(moves, ({ target }) => comparablePath(target)))
   const reserved = new Set(targets)
   const [before, across, after]: Leg[][] = [[], [], []]
 
-  moves.forEach((move, index) => {
+  await pacer.mapInSteps(moves, (move, index) => {
     const { source, target, version } = move
     const arrival = arrivalOf(move)
     const isInTheWay = targets.has(comparablePath(source))

@@ -1,18 +1,16 @@
 import type { UndoRecord } from '@/types/history'
 import type { ItemsResult, Plan } from '@/types/jobs'
-import type { NasClient } from '@/types/nasClient'
 
 import { removeIfEmptySteps } from './folderSteps'
 import { reversed } from './moves'
-import { planRelocation, withPutBack } from './planRelocation'
+import { planRelocation, type RelocationContext, withPutBack } from './planRelocation'
 
 /** Every Undo is the operation's own moves, backwards, for the items that are unchanged. */
 export async function planUndo(
-  client: NasClient,
+  context: RelocationContext,
   { moves, newFolders, lostCount }: UndoRecord,
-  createId: () => string,
 ): Promise<Plan> {
-  const { steps, results } = await planRelocation(client, moves.map(reversed), createId)
+  const { steps, results } = await planRelocation(context, moves.map(reversed))
   return {
     destination: null,
     steps: [...withPutBack(steps), ...removeIfEmptySteps(newFolders)],

@@ -25,11 +25,13 @@ export async function planPaste(
 ): Promise<Plan | null> {
   if (mode === 'cut') assertRemovable(paths)
   else assertItems(paths)
+  await context.pacer.pause()
   const comparable = (path: string) => comparablePath(path, context.username)
   assertDestination(comparable(folder), paths.map(comparable))
   if (mode === 'cut' && paths.every((path) => parentOf(path) === folder)) return null
 
-  const placements = outermost(paths).map((source) => ({
+  await context.pacer.pause()
+  const placements = await context.pacer.mapInSteps(outermost(paths), (source) => ({
     source,
     target: childPath(folder, nameOf(source)),
   }))

@@ -17,13 +17,13 @@ const REQUESTS_AT_ONCE = 4
 const answerSchema = v.union([v.object({ code: v.number() }), entrySchema])
 
 export async function lookUp(dsm: Dsm, paths: string[]): Promise<(FileEntry | null)[]> {
-  paths.forEach(assertValidPath)
   const batches = chunk(paths, PATHS_PER_REQUEST)
   const found = await pLimit(REQUESTS_AT_ONCE).map(batches, (batch) => lookUpBatch(dsm, batch))
   return found.flat()
 }
 
 async function lookUpBatch(dsm: Dsm, paths: string[]): Promise<(FileEntry | null)[]> {
+  paths.forEach(assertValidPath)
   const api = 'SYNO.FileStation.List'
   const { files } = await dsm.read({
     api,
