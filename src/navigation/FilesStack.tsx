@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 
 import Screen from '@/components/common/Screen'
@@ -5,6 +6,7 @@ import ServerBar from '@/components/shell/ServerBar'
 import ServerContent from '@/components/shell/ServerContent'
 import { useCore } from '@/context/useCore'
 import { useActiveServer } from '@/context/useServers'
+import { routesDownTo } from '@/context/useShowFolder'
 import FolderScreen from '@/screens/FolderScreen'
 import type { FilesRoutes } from '@/types/navigation'
 
@@ -33,6 +35,14 @@ export default function FilesStack() {
         // A new key empties the stack, so no folder of one server stays open under another's name.
         navigationKey={serverId}
         initialParams={places.lastFolderOn(serverId)}
+        listeners={({ navigation, route }) => ({
+          // The stack then holds only that server's last folder, and Back needs its parents under it.
+          state({ data }) {
+            const parents = routesDownTo(route.params).slice(0, -1)
+            if (data.state.routes.length > 1 || parents.length === 0) return
+            navigation.dispatch(CommonActions.reset({ routes: [...parents, route] }))
+          },
+        })}
       />
     </Stack.Navigator>
   )

@@ -1,6 +1,6 @@
-import { CommonActions, useFocusEffect } from '@react-navigation/native'
+import { useFocusEffect } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
-import { useCallback, useEffect } from 'react'
+import { useCallback } from 'react'
 
 import GlyphButton from '@/components/common/GlyphButton'
 import Screen from '@/components/common/Screen'
@@ -9,7 +9,6 @@ import RootShortcuts from '@/components/files/root/RootShortcuts'
 import ServerBar from '@/components/shell/ServerBar'
 import { useCore } from '@/context/useCore'
 import { useRootNavigation } from '@/context/useRootNavigation'
-import { routesDownTo } from '@/context/useShowFolder'
 import { quoteName } from '@/lib/files/describeEntry'
 import { parentOf, ROOT, segmentsOf } from '@/lib/files/paths'
 import type { FilesRoutes } from '@/types/navigation'
@@ -22,14 +21,6 @@ export default function FolderScreen({ route, navigation }: Props) {
   const { places, folderChanges, toasts } = useCore()
   const rootNavigation = useRootNavigation()
   useFocusEffect(useCallback(() => places.rememberFolder(folder), [places, folder]))
-
-  // After a switch of server the stack holds only that server's last folder.
-  useEffect(() => {
-    const isAlone = navigation.getState().routes.length === 1
-    if (!isAlone || folder.path === ROOT) return
-    const parents = routesDownTo({ ...folder, path: parentOf(folder.path) })
-    navigation.dispatch(CommonActions.reset({ routes: [...parents, route] }))
-  }, [navigation, route, folder])
 
   function goUpTo(ancestor: string): void {
     navigation.pop(segmentsOf(folder.path).length - segmentsOf(ancestor).length)

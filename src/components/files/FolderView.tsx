@@ -69,6 +69,6 @@ export default function FolderView(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  inHeader: { flex: 2.5 },
+  inHeader: { flex: 1.8 },
   rows: { flex: 1 },
 })

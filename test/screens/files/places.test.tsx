@@ -50,6 +50,8 @@ test('after a switch of server and back, Back walks up from the last folder', as
   await saveServer(phone, office, { name: 'Office' })
   await openFolder(home, '/docs/Taxes/2025', { phone })
   await switchServer('Office')
+  await tap('video')
+  await screen.findByText('This folder is empty')
   await switchServer('Home')
   await untilShown('form.txt')
 

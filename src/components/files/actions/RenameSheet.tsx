@@ -1,9 +1,12 @@
+import { useState } from 'react'
+
 import PromptSheet from '@/components/common/PromptSheet'
 import { useRelocation } from '@/components/files/useRelocation'
 import { useCore } from '@/context/useCore'
 import { throwInvalidInput } from '@/lib/api/nasError'
 import { findNamesakes } from '@/lib/files/clashes'
 import { quoteName } from '@/lib/files/describeEntry'
+import { splitName } from '@/lib/files/freeName'
 import { nameOf } from '@/lib/files/paths'
 import { withSubtitles } from '@/lib/files/subtitles'
 import { pathAfterRename } from '@/lib/files/typedNames'
@@ -16,15 +19,19 @@ import { useSubtitleQuestion } from './useSubtitleQuestion'
 
 interface Props {
   item: ServerPath
+  isDir: boolean
   onClose: (newPath?: string) => void
 }
 
-export default function RenameSheet({ item, onClose }: Props) {
+export default function RenameSheet({ item, isDir, onClose }: Props) {
   const { serverId, path: source } = item
   const { connections, files } = useCore()
   const relocate = useRelocation(serverId)
   const askAboutSubtitles = useSubtitleQuestion()
   const confirmIfSeeding = useSeedingQuestion(serverId)
+  const [stem] = splitName(nameOf(source), { isDir })
+  // The stem is selected at first. A selection that stayed set would hold the cursor there.
+  const [isUntouched, setUntouched] = useState(true)
 
   async function rename(text: string): Promise<void> {
     const target = pathAfterRename(source, text)
@@ -52,7 +59,14 @@ export default function RenameSheet({ item, onClose }: Props) {
   return (
     <PromptSheet
       title="Rename"
-      field={{ label: 'Name' }}
+      field={{
+        label: 'Name',
+        multiline: true,
+        submitBehavior: 'submit',
+        selection: isUntouched ? { start: 0, end: stem.length } : undefined,
+        onSelectionChange: () => setUntouched(false),
+        onChange: () => setUntouched(false),
+      }}
       initialText={nameOf(source)}
       submitLabel="Rename"
       onSubmit={rename}

@@ -41,7 +41,7 @@ export function useOperationActions(serverId: string): ActionsFor {
 
     async function askAndRename(): Promise<void> {
       const newPath = await sheets.open<string>((close) => (
-        <RenameSheet item={{ serverId, path: paths[0] }} onClose={close} />
+        <RenameSheet item={{ serverId, path: paths[0] }} isDir={entries[0].isDir} onClose={close} />
       ))
       if (newPath) onBegin()
     }
