@@ -1,4 +1,9 @@
-import type { InfiniteData, QueryKey, UseInfiniteQueryOptions } from '@tanstack/react-query'
+import {
+  type InfiniteData,
+  type QueryKey,
+  replaceEqualDeep,
+  type UseInfiniteQueryOptions,
+} from '@tanstack/react-query'
 
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { FolderPage, PageCursor, PageOptions, ServerPath } from '@/types/files'
@@ -13,6 +18,8 @@ type FolderQuery = UseInfiniteQueryOptions<
 
 // Stepping into a folder and straight back out does not read every loaded page again.
 const FRESH_FOR_MS = 15_000
+// Finding the unchanged rows of a longer listing takes more time than drawing the list again.
+const MAX_COMPARED_PAGES = 10
 
 export function folderQuery(
   { connections, hiddenFolders }: CoreDeps,
@@ -29,5 +36,9 @@ export function folderQuery(
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
     staleTime: FRESH_FOR_MS,
+    structuralSharing(known, fresh) {
+      const { pages } = fresh as InfiniteData<FolderPage>
+      return pages.length > MAX_COMPARED_PAGES ? fresh : replaceEqualDeep(known, fresh)
+    },
   }
 }

@@ -1,7 +1,5 @@
 import { memoize } from 'es-toolkit'
 
-import { addToGroup } from '@/lib/addToGroup'
-
 import { ancestorsOf, parentOf, pathWithAncestors, ROOT } from './paths'
 
 /** Who holds which paths. A question costs no more when many are held. */
@@ -14,12 +12,14 @@ export interface PathIndex {
 
 export function createPathIndex(): PathIndex {
   // One path has few holders, while a folder can have thousands inside it.
-  const holdersAt = new Map<string, string[]>()
+  const holdersAt = new Map<string, readonly string[]>()
   const holdersInside = new Map<string, Set<string>>()
 
   return {
     add(holder, paths) {
-      paths.forEach((path) => addToGroup(holdersAt, path, holder))
+      const onlyHolder = [holder]
+      for (const path of paths)
+        holdersAt.set(path, holdersAt.get(path)?.concat(holder) ?? onlyHolder)
       for (const folder of ancestorsOf(paths)) {
         holdersInside.set(folder, (holdersInside.get(folder) ?? new Set<string>()).add(holder))
       }
@@ -43,6 +43,8 @@ export function createPathIndex(): PathIndex {
         for (const holder of holders) if (holder !== except) return holder
         return undefined
       }
+      if (!otherAmong(holdersInside.get(ROOT))) return null
+
       const holderAround = memoize((folder: string) =>
         otherAmong(pathWithAncestors(folder).flatMap((step) => holdersAt.get(step) ?? [])),
       )
@@ -51,7 +53,6 @@ export function createPathIndex(): PathIndex {
         otherAmong(holdersInside.get(path)) ??
         holderAround(parentOf(path))
 
-      if (!otherAmong(holdersInside.get(ROOT))) return null
       const position = paths.findIndex(holderOf)
       const holder = position >= 0 && holderOf(paths[position])
       return holder ? { position, holder } : null

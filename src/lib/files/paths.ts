@@ -7,6 +7,8 @@ import { appError } from '@/lib/errorCodes'
 export const ROOT = '/'
 
 const MAX_PATH_BYTES = 4095
+const MAX_BYTES_PER_CHARACTER = 3
+const ODD_SEGMENTS = ['//', '/./', '/../']
 
 /** With the u flag a whole surrogate pair is one character, so only a lone half matches. */
 export const HALF_CHARACTER = /[\ud800-\udfff]/u
@@ -79,12 +81,14 @@ export function byteLength(text: string): number {
 
 /** Refuses a path that DSM would read as another: it cuts one at a NUL, for instance. */
 export function assertValidPath(path: string): void {
-  const hasOddSegment = segmentsOf(path).some((segment) => ['', '.', '..'].includes(segment))
+  const withLastSlash = childPath(path, '')
+  const hasOddSegment = ODD_SEGMENTS.some((segment) => withLastSlash.includes(segment))
   const hasOddCharacter = path.includes('\0') || HALF_CHARACTER.test(path)
   if (!path.startsWith('/') || hasOddCharacter || hasOddSegment) {
     throwInvalidInput('That is not a valid path.')
   }
-  if (byteLength(path) > MAX_PATH_BYTES) {
+  const mayBeTooLong = path.length * MAX_BYTES_PER_CHARACTER > MAX_PATH_BYTES
+  if (mayBeTooLong && byteLength(path) > MAX_PATH_BYTES) {
     throw appError('pathTooLong')
   }
 }

@@ -3,7 +3,7 @@ import type { ArchivePasswords } from '@/lib/files/jobs/archivePasswords'
 import { batchOf, isIndependent, isRunning, problemsOf } from '@/lib/files/jobs/batches'
 import { foldersTouchedBy, isCleanup, newPathsAfter } from '@/lib/files/jobs/steps'
 import { outermost, ROOT } from '@/lib/files/paths'
-import { createPacer } from '@/lib/inSteps'
+import { createPacer, type Pacer } from '@/lib/inSteps'
 import type { CoreDeps } from '@/stores/coreDeps'
 import { createServerBackoff } from '@/stores/servers/serverBackoff'
 import type { FinishedJob, Job, Plan, Step, StepEnd } from '@/types/jobs'
@@ -39,10 +39,11 @@ export function createJobRunner(deps: CoreDeps, jobs: Jobs): JobRunner {
   async function run(request: JobRequest): Promise<FinishedJob | null> {
     const { serverId, passwords } = request
     const id = services.createId()
+    const pacer = createPacer(services.clock, deps.lifecycle.signal)
     jobs.show(unplannedJob(id, request))
     let hasBegun = false
     try {
-      const plan = await makePlan(id, request)
+      const plan = await makePlan(id, request, pacer)
       if (!plan) return null
       await jobs.begin({ ...jobs.get(id), ...plan })
       hasBegun = (await request.beforeSending?.()) ?? true
@@ -56,19 +57,23 @@ export function createJobRunner(deps: CoreDeps, jobs: Jobs): JobRunner {
     return takeSteps(jobRun)
   }
 
-  async function makePlan(id: string, { serverId, plan }: JobRequest): Promise<Plan | null> {
+  async function makePlan(
+    id: string,
+    { serverId, plan }: JobRequest,
+    { pause }: Pacer,
+  ): Promise<Plan | null> {
     const planning = new AbortController()
     beingPlanned.set(id, planning)
     const cancelled = new Promise<null>((resolve) =>
       planning.signal.addEventListener('abort', () => resolve(null)),
     )
-    const { pause } = createPacer(services.clock, deps.lifecycle.signal)
     try {
+      // Paths are claimed just before and just after, each time in one go.
+      await pause()
       const planned = await Promise.race([
         cancelled,
         plan(connections.clientFor(serverId), planning.signal),
       ])
-      // The plan's paths are claimed next, all in one go.
       await pause()
       return planning.signal.aborted ? null : planned
     } finally {

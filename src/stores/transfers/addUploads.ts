@@ -2,6 +2,7 @@ import pLimit from 'p-limit'
 
 import { assertDestination } from '@/lib/files/guards'
 import { childPath, isWithin, nameOf } from '@/lib/files/paths'
+import { createPacer } from '@/lib/inSteps'
 import { assertCountAllowed } from '@/lib/transfers/limits'
 import { isLocalPath, SCRATCH_FOLDER, workingFolderOf } from '@/lib/transfers/localPaths'
 import { keyOfPlace, numberedPlace, type WantedUpload } from '@/lib/transfers/planUploads'
@@ -54,7 +55,8 @@ export function createAddUploads(deps: CoreDeps, { list, paths, checkNames }: Pa
   }
 
   /** A file whose name another upload has is listed under a number, until its check has ended. */
-  function toUploads(folder: ServerPath, files: PickedFile[]): WantedUpload[] {
+  function toUploads(folder: ServerPath, files: PickedFile[]): Promise<WantedUpload[]> {
+    const { mapInSteps } = createPacer(clock, deps.lifecycle.signal)
     const rowsByPlace = new Map<string, Transfer>()
     const lastNumbers = new Map<string, number>()
 
@@ -64,7 +66,7 @@ export function createAddUploads(deps: CoreDeps, { list, paths, checkNames }: Pa
       return pending?.direction === 'up' ? pending : rowsByPlace.get(keyOfPlace(place))
     }
 
-    return files.map((file) => {
+    return mapInSteps(files, (file) => {
       const place = { ...folder, path: childPath(folder.path, uploadName(file.name)) }
       // This throws the guard's refusal, which names the file.
       if (paths.isFolderInUse(folder)) paths.claim(toRow(place, file))
@@ -83,7 +85,7 @@ export function createAddUploads(deps: CoreDeps, { list, paths, checkNames }: Pa
   async function addRows(folder: ServerPath, files: PickedFile[]): Promise<WantedUpload[]> {
     assertDestination(folder.path)
     assertCountAllowed(list.all().length + files.length)
-    const uploads = toUploads(folder, files)
+    const uploads = await toUploads(folder, files)
     const rows = uploads.map(({ row }) => row)
     try {
       for (const [index, row] of rows.entries()) {

@@ -1,4 +1,5 @@
 import { assertDownloadable } from '@/lib/api/dsm/fileStation/download'
+import { createPacer } from '@/lib/inSteps'
 import { assertCountAllowed } from '@/lib/transfers/limits'
 import { canRemove, downloadedFileOf, isPending, newTransfer } from '@/lib/transfers/transfer'
 import { serverIdsOf } from '@/lib/transfers/trees/tree'
@@ -48,7 +49,7 @@ export interface Transfers
 }
 
 export function createTransfers(deps: CoreDeps): Transfers {
-  const { localFiles, createId, backgroundWork } = deps.services
+  const { localFiles, clock, createId, backgroundWork } = deps.services
   const list = createTransferList(deps)
   const paths = createTransferPaths(deps, list)
   const rowsOf = (ids: string[]) => ids.flatMap((id) => list.find(id) ?? [])
@@ -83,7 +84,7 @@ export function createTransfers(deps: CoreDeps): Transfers {
 
   async function addRows(rows: Transfer[]): Promise<Transfer[]> {
     try {
-      rows.forEach(paths.claim)
+      await createPacer(clock, deps.lifecycle.signal).mapInSteps(rows, paths.claim)
       // The listing may be an old one, so a server has to answer before its rows take slots.
       rows.flatMap(serverIdsOf).forEach((serverId) => waitingServers.add(serverId, null))
       await list.add(rows)

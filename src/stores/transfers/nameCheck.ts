@@ -1,9 +1,10 @@
-import { attempt, groupBy } from 'es-toolkit'
+import { attempt, chunk, groupBy } from 'es-toolkit'
 
 import { isServerBusy, isTransient } from '@/lib/api/nasError'
 import { errorCodeOf } from '@/lib/errorCodes'
 import { findNamesakes } from '@/lib/files/clashes'
 import { parentOf } from '@/lib/files/paths'
+import { createPacer } from '@/lib/inSteps'
 import { versionOf } from '@/lib/transfers/fileChecks'
 import { type PlannedUpload, planUploads, type WantedUpload } from '@/lib/transfers/planUploads'
 import { newReplacement } from '@/lib/transfers/transfer'
@@ -33,6 +34,9 @@ interface Parts {
   paths: TransferPaths
   waitingServers: WaitingServers
 }
+
+// Starting more rows than this in one go would hold the screen.
+const ROWS_PER_START = 1000
 
 export function createNameCheck(
   deps: CoreDeps,
@@ -83,16 +87,24 @@ export function createNameCheck(
     return { ...decided, localUri: null }
   }
 
-  /** A row that the guard refuses fails, so that its file is still there for Retry. */
   async function start(rows: Transfer[]): Promise<void> {
-    const refusals = rows.map((row) => attempt(() => paths.claim(row))[0])
-    await list.update(
-      rows.map((row, index) =>
-        refusals[index] ? { ...row, state: 'failed', error: errorCodeOf(refusals[index]) } : row,
-      ),
-    )
-    const refusal = refusals.find(Boolean)
-    if (refusal) throw refusal
+    const { pause } = createPacer(deps.services.clock, deps.lifecycle.signal)
+    const errors: unknown[] = []
+
+    /** A row that the guard refuses fails, so that its file is still there for Retry. */
+    function claimOrFail(row: Transfer): Transfer {
+      const [refusal] = attempt(() => paths.claim(row))
+      if (!refusal) return row
+      errors.push(refusal)
+      return { ...row, state: 'failed', error: errorCodeOf(refusal) }
+    }
+
+    for (const part of chunk(rows, ROWS_PER_START)) {
+      await pause()
+      const started = part.filter(isStillChecking).map(claimOrFail)
+      await list.update(started).catch((error: unknown) => errors.push(error))
+    }
+    if (errors.length > 0) throw errors[0]
   }
 
   return async (uploads, ask, undo) => {
@@ -108,7 +120,7 @@ export function createNameCheck(
 
       const decided: Transfer[] = []
       for (const upload of planned) decided.push(await toRow(upload))
-      await start(decided.filter(isStillChecking))
+      await start(decided)
     } finally {
       const undecided = rows.filter(isStillChecking)
       if (undecided.length > 0) await undo(undecided)

@@ -29,10 +29,14 @@ test('no further batch is sent once storage has filled up', async () => {
 })
 
 test('storage that fails as a job ends is named as the cause', async () => {
-  const { core, phone, move } = await startFileManager({ '/docs/a': 'A' })
-  phone.storage.removeItem = () => Promise.reject(new Error('The store is not available'))
+  const { nas, core, phone, move } = await startFileManager({ '/docs/a': 'A' })
+  const poll = nas.inject(...FIRST_POLL)
+  const moving = move(['/docs/a'], '/video')
+  await poll.reached
 
-  await move(['/docs/a'], '/video')
+  phone.storage.failsToWrite = true
+  poll.release()
+  await moving
 
   expect(core.toasts.store.getState().current?.message).toMatch(/free space/)
 })

@@ -27,9 +27,9 @@ export function movesOf({ paths, targets, versions }: Step, results: ItemsResult
 export function netMoves(moves: Move[] = []): Move[] {
   const byTarget = new Map<string, Move>()
   for (const move of moves) {
-    const source = byTarget.get(move.source)?.source ?? move.source
-    byTarget.delete(move.source)
-    byTarget.set(move.target, { ...move, source })
+    const earlier = byTarget.get(move.source)
+    if (earlier) byTarget.delete(move.source)
+    byTarget.set(move.target, earlier ? { ...move, source: earlier.source } : move)
   }
   return [...byTarget.values()].filter(({ source, target }) => source !== target)
 }
