@@ -68,7 +68,7 @@ test('Back after Apply offers no Discard, since the job goes on', async () => {
   await screen.findByText('2 names will change')
   const check = nas.inject({ api: 'List', method: 'getinfo' }, { kind: 'holdRequest' })
   await tap('Apply')
-  await screen.findByText(/^Renaming/, { includeHiddenElements: true })
+  await screen.findByRole('button', { name: 'Apply', busy: true })
 
   await tap('Back')
   check.release()
