@@ -13,13 +13,15 @@ const LENGTH_FORMAT: Format<number> = { version: 1, schema: v.number() }
 export interface StoredLog<Entry> {
   /** A log of an earlier launch must be read first. It rejects unless all of it can be. */
   read: () => Promise<Entry[]>
+  /** The entries that can be read, in order. It is for a log that `read` has rejected. */
+  readIntact: () => Promise<Entry[]>
   /** An entry that could not be stored is stored before the next one. */
   add: (entry: Entry) => Promise<void>
   clear: () => Promise<void>
 }
 
 // For each entry, so that a long log is as likely to be read as a short one.
-const READ_RETRIES = 2
+const REREADS = 2
 
 export function createStoredLog<Entry>(
   storage: KeyValueStore,
@@ -27,25 +29,44 @@ export function createStoredLog<Entry>(
   format: Format<Entry>,
 ): StoredLog<Entry> {
   const oneAtATime = pLimit(1)
+  const oneRereadAtATime = pLimit(1)
   const keyAt = (index: number) => `${key}.${index}`
   const unsaved: Entry[] = []
   let length = 0
+
+  /** The entries are read all at once. Those that fail then take turns, to spare a busy storage. */
+  function readText(textKey: string): Promise<string | null> {
+    const get = () => storage.getItem(textKey)
+    return get().catch(() => oneRereadAtATime(() => retry(get, REREADS - 1)))
+  }
 
   async function readValue<Value>(
     valueKey: string,
     valueFormat: Format<Value>,
   ): Promise<Value | null> {
-    const text = await retry(() => storage.getItem(valueKey), READ_RETRIES)
+    const text = await readText(valueKey)
     const value = text === null ? null : readJson(valueFormat, text)
     if (text !== null && value === null) throw appError('storageFailed')
     return value
   }
 
-  async function read(): Promise<Entry[]> {
+  /** Null stands for an entry that cannot be read. It rejects if the length cannot. */
+  async function readEach(): Promise<(Entry | null)[]> {
     length = (await readValue(key, LENGTH_FORMAT)) ?? 0
-    const entries = await Promise.all(range(length).map((index) => readValue(keyAt(index), format)))
+    const keys = range(length).map(keyAt)
+    return Promise.all(keys.map((entryKey) => readValue(entryKey, format).catch(() => null)))
+  }
+
+  async function read(): Promise<Entry[]> {
+    const entries = await readEach()
     if (!entries.every(isNotNil)) throw appError('storageFailed')
     return entries
+  }
+
+  /** Without the length, nothing tells this log's entries from those that an older one left. */
+  async function readIntact(): Promise<Entry[]> {
+    const entries = await readEach().catch(() => [])
+    return entries.filter(isNotNil)
   }
 
   async function writeUnsaved(): Promise<void> {
@@ -76,6 +97,7 @@ export function createStoredLog<Entry>(
 
   return {
     read: () => oneAtATime(read),
+    readIntact: () => oneAtATime(readIntact),
     clear: () => write(clear),
     add(entry) {
       unsaved.push(entry)

@@ -5,6 +5,7 @@ import { cancelledError } from '@/lib/api/nasError'
 import { createStoredLog } from '@/lib/storage/storedLog'
 import {
   fromStored,
+  LIST_LABEL,
   type StoredTransfer,
   storedTransferSchema,
   toStored,
@@ -16,6 +17,8 @@ import { createStoredPages, type RowsDocument } from './storedPages'
 
 const REREAD_DELAY_MS = 1000
 const MAX_LOGGED_ROWS = 100
+const FIRST_LOG_KEY = 'transfers.changes'
+const LOG_FORMAT = { version: 1, schema: v.array(storedTransferSchema) }
 
 /**
  * The list in storage. A change to a row goes into a short log, so it costs the same however many
@@ -33,16 +36,23 @@ export interface StoredTransfers {
 export function createStoredTransfers(deps: CoreDeps): StoredTransfers {
   const { services, storageRegistry, lifecycle, toasts } = deps
   const pages = createStoredPages(storageRegistry)
-  const log = createStoredLog(services.storage, 'transfers.changes', {
-    version: 1,
-    schema: v.array(storedTransferSchema),
-  })
+  const logAt = (key: string) => createStoredLog(services.storage, key, LOG_FORMAT)
   const oneAtATime = pLimit(1)
   const unlogged: StoredTransfer[] = []
+  let log = logAt(FIRST_LOG_KEY)
+  let isLogDamaged = false
   let loggedCount = 0
   let arePagesDue = false
+  const storedLogKey = storageRegistry.register({
+    key: 'transfers.logKey',
+    label: LIST_LABEL,
+    version: 1,
+    schema: v.string(),
+    keepsCopy: true,
+    onLoad: (key) => (log = logAt(key)),
+  })
 
-  async function read(document: RowsDocument): Promise<void> {
+  async function readPage(document: RowsDocument): Promise<void> {
     await document.load()
     if (document.condition() !== 'unreadable') return
     await services.clock.wait(REREAD_DELAY_MS, lifecycle.signal)
@@ -59,21 +69,29 @@ export function createStoredTransfers(deps: CoreDeps): StoredTransfers {
     try {
       return (await log.read()).flat()
     } catch {
-      // Nothing may be added to a log that was not read, so the next write starts a new one.
-      arePagesDue = true
+      isLogDamaged = true
       toasts.showFailure('The progress of some transfers could not be read, so they may run again.')
-      return []
+      return (await log.readIntact()).flat()
     }
+  }
+
+  /** A damaged log is set aside: it stays as it is, and an empty one begins under another key. */
+  async function startNewLog(): Promise<void> {
+    if (!isLogDamaged) return log.clear()
+    const key = `${FIRST_LOG_KEY}-${services.createId()}`
+    await storedLogKey.save(key)
+    log = logAt(key)
+    isLogDamaged = false
   }
 
   async function write(): Promise<void> {
     if (lifecycle.signal.aborted) throw cancelledError()
     const rows = unlogged.splice(0)
-    const needsPages = arePagesDue || loggedCount + rows.length > MAX_LOGGED_ROWS
+    const needsPages = arePagesDue || isLogDamaged || loggedCount + rows.length > MAX_LOGGED_ROWS
     loggedCount = needsPages ? 0 : loggedCount + rows.length
     arePagesDue = false
     try {
-      if (needsPages) await pages.write().then(log.clear)
+      if (needsPages) await pages.write().then(startNewLog)
       else if (rows.length > 0) await log.add(rows)
     } catch (error) {
       // The pages hold every change, so writing them next time makes up for this failure.
@@ -89,7 +107,7 @@ export function createStoredTransfers(deps: CoreDeps): StoredTransfers {
 
   return {
     async load() {
-      const [changes] = await Promise.all([readChanges(), pages.load(read)])
+      const [changes] = await Promise.all([readChanges(), pages.load(readPage)])
       changes.forEach(pages.update)
       loggedCount = changes.length
       return pages.rows().map(fromStored)
