@@ -65,8 +65,8 @@ export function createStoredLog<Entry>(
 
   /** Without the length, nothing tells this log's entries from those that an older one left. */
   async function readIntact(): Promise<Entry[]> {
-    const entries = await readEach().catch(() => [])
-    return entries.filter(isNotNil)
+    const entries = await readEach().catch(() => null)
+    return entries?.filter(isNotNil) ?? []
   }
 
   async function writeUnsaved(): Promise<void> {
