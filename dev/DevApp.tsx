@@ -6,8 +6,8 @@ import App from '@/App'
 import { createDevServices } from './devServices'
 import { addDemoServers } from './panel/addDemoServers'
 import DevPanel from './panel/DevPanel'
+import { shareFile } from './panel/panelShares'
 import { showNotice } from './panel/panelStore'
-import { shareFile } from './panel/shareLink'
 
 const services = createDevServices()
 

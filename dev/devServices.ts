@@ -4,7 +4,7 @@ import type * as PhoneServices from '@/platform/phoneServices'
 import type { Services } from '@/types/services'
 
 import { withAirplaneMode } from './panel/airplaneMode'
-import { withPanelShares } from './panel/shareLink'
+import { withPanelShares } from './panel/panelShares'
 import { withholdDemoId } from './preview/demoRelayId'
 import { createBrowserServices } from './preview/standIns'
 

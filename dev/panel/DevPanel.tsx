@@ -5,8 +5,8 @@ import { useStore } from 'zustand'
 
 import { toggleAirplaneMode } from './airplaneMode'
 import PanelButton from './PanelButton'
+import { shareLink } from './panelShares'
 import { panelStore, showNotice } from './panelStore'
-import { shareLink } from './shareLink'
 
 interface Props {
   onAddDemoServers: () => void

@@ -5,10 +5,10 @@ export const RELAY_ID = 'farbay-demo'
 
 export type Domain = 'quickconnect.to' | 'quickconnect.cn'
 
-type ServerPath =
+type AddressName =
   'global' | 'control' | 'lanName' | 'lanIp' | 'wanName' | 'wanIp' | 'relayName' | 'portal'
 
-export type Addresses = Record<ServerPath, Address>
+export type Addresses = Record<AddressName, Address>
 
 export function addressesUnder(domain: Domain): Addresses {
   const direct = `${RELAY_ID}.direct.${domain}`

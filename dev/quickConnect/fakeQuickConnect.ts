@@ -30,8 +30,6 @@ export interface FakeQuickConnect {
   ownCertificate: Identity
   /** What the directory was asked, and at which host. */
   questions: (DirectoryQuery & { host: string })[]
-  /** Puts the phone on another network, where every address has to answer a ping again. */
-  moveTo: (whereabouts: Whereabouts) => Promise<void>
   /** Adds or replaces a host of the directory. */
   serveDirectory: (host: string, answer: DirectoryHandler) => Promise<void>
 }
@@ -69,17 +67,13 @@ export async function startFakeQuickConnect(
     ]
   }
 
-  async function moveTo(next: Whereabouts): Promise<void> {
-    await Promise.all([
-      ...placeNas(addresses.lanName, addresses.lanIp, next === 'home'),
-      ...placeNas(addresses.wanName, addresses.wanIp, next !== 'relayOnly'),
-      internet.serve(addresses.relayName, relayListener(nas, registration)),
-      internet.serve(addresses.portal, portalListener(nas, registration)),
-    ])
-  }
-
   await serveDirectory(addresses.global.host, (asked) => answerGlobally(registration, asked))
   await serveDirectory(addresses.control.host, (asked) => answerInRegion(registration, asked))
-  await moveTo(whereabouts)
-  return { addresses, registration, ownCertificate, questions, moveTo, serveDirectory }
+  await Promise.all([
+    ...placeNas(addresses.lanName, addresses.lanIp, whereabouts === 'home'),
+    ...placeNas(addresses.wanName, addresses.wanIp, whereabouts !== 'relayOnly'),
+    internet.serve(addresses.relayName, relayListener(nas, registration)),
+    internet.serve(addresses.portal, portalListener(nas, registration)),
+  ])
+  return { addresses, registration, ownCertificate, questions, serveDirectory }
 }

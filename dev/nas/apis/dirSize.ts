@@ -9,13 +9,14 @@ export const dirSizeApi = fileStationApi('DirSize', 2, { start, status, stop })
 
 function start(call: Call): object {
   const { nas } = call
-  const isReadable = (path: string) => nas.files.accessTo(path) !== 'none'
   const isShare = (path: string) => segmentsOf(path).length === 1
   // A missing or forbidden folder counts as an empty one. A forbidden shared folder gives an error.
   const paths = resolvePaths(call, 'path').filter(
-    (path) => nas.files.exists(path) && (isReadable(path) || isShare(path)),
+    (path) => nas.files.exists(path) && (nas.files.isReadable(path) || isShare(path)),
   )
-  const found = paths.flatMap((path) => nas.files.walk(path)).filter(({ path }) => isReadable(path))
+  const found = paths
+    .flatMap((path) => nas.files.walk(path))
+    .filter(({ path }) => nas.files.isReadable(path))
   const fileCount = found.filter(({ entry }) => entry.kind === 'file').length
   const askedFolderCount = paths.filter((path) => nas.files.isFolder(path)).length
 

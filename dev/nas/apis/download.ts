@@ -38,7 +38,7 @@ function requestedPaths(call: Call): string[] {
 }
 
 function isDownloadable({ files }: NasState, path: string): boolean {
-  return segmentsOf(path).length > 1 && files.exists(path) && files.accessTo(path) !== 'none'
+  return segmentsOf(path).length > 1 && files.exists(path) && files.isReadable(path)
 }
 
 function typeHeaders({ params }: Call, name: string): Record<string, string> {

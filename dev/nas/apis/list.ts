@@ -32,7 +32,7 @@ function list(call: Call): Answer {
     throw new DsmError(401)
   }
   if (!nas.files.isFolder(path)) throw new DsmError(408)
-  if (nas.files.accessTo(path) === 'none') throw new DsmError(407)
+  if (!nas.files.isReadable(path)) throw new DsmError(407)
 
   const entries = withPattern(sortedListing(nas.files.folder(path), params), params)
   const { offset, total, page } = pageOf(entries, params)
@@ -44,7 +44,7 @@ function getInfo(call: Call): Answer {
   const { nas } = call
   const files = resolvePaths(call, 'path').map((path) => {
     const parent = posix.dirname(path)
-    if (nas.files.accessTo(parent) === 'none') return { code: 407, path }
+    if (!nas.files.isReadable(parent)) return { code: 407, path }
     const entry = nas.files.find(path)
     if (entry) return describeEntry(call, { path, entry })
     return { code: nas.files.find(parent)?.kind === 'file' ? 401 : 408, path }

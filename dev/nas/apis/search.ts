@@ -89,8 +89,8 @@ function findHits(call: Call): Located[] | null {
   const pattern = params.text('pattern', '')
   if (/[, ]/.test(pattern)) nas.flag(`A comma or a space may split the pattern "${pattern}"`)
 
-  const isReadable = (path: string) => nas.files.accessTo(path) !== 'none'
-  const canOpen = (path: string) => path !== '/' && nas.files.isFolder(path) && isReadable(path)
+  const canOpen = (path: string) =>
+    path !== '/' && nas.files.isFolder(path) && nas.files.isReadable(path)
   if (!pattern || !folders.every(canOpen)) return null
 
   const isMatch = nameMatcher(pattern)
@@ -101,7 +101,7 @@ function findHits(call: Call): Located[] | null {
     .flatMap((folder) => [...nas.files.walk(folder)].filter(({ path }) => path !== folder))
     .filter(({ entry }) => entry.kind !== leftOut && isMatch(entry.name))
     .filter(({ entry }) => meetsCriteria(entry))
-    .filter(({ path }) => isReadable(path) && !segmentsOf(path).includes(RECYCLE_BIN))
+    .filter(({ path }) => nas.files.isReadable(path) && !segmentsOf(path).includes(RECYCLE_BIN))
 }
 
 /** Times are in seconds, and their end is not included. An extension leaves folders out. */

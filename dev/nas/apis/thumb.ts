@@ -22,7 +22,7 @@ function get({ nas, params }: Call): RawReply {
   const path = resolvePath(nas, params.text('path'))
   const size = params.text('size', 'small')
   const file = nas.files.find(path)
-  const isReadable = file?.kind === 'file' && nas.files.accessTo(path) !== 'none'
+  const isReadable = file?.kind === 'file' && nas.files.isReadable(path)
   if (!isReadable || !SIZES.includes(size)) return htmlReply(404)
 
   const type = lookup(path) || ''

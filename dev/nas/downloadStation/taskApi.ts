@@ -5,7 +5,7 @@ import type { Api, Call } from '../types'
 import { downloadStationApi } from './defineApi'
 import { describeTask } from './describeTask'
 import { sourceAt, startTask } from './startTask'
-import { checkDestination, findTask, isVisibleTo, type Station, type Task } from './station'
+import { checkDestination, findTask, isIdle, isVisibleTo, type Station, type Task } from './station'
 
 const DONE = 0
 const WRONG_STATE = 405
@@ -75,7 +75,7 @@ function create(station: Station, { params, account, request, version }: Call): 
 function pause(station: Station, call: Call): object {
   const nowMs = call.nas.clock.now()
   const answers = answerEach(station, call, 404, (task) => {
-    if (['paused', 'finished', 'error'].includes(task.status)) return WRONG_STATE
+    if (isIdle(task)) return WRONG_STATE
     if (!task.wasPaused && nowMs - task.createdMs < EARLY_PAUSE_MS) {
       task.autoResume = { atMs: nowMs + AUTO_RESUME_AFTER_MS, listingsLeft: 1 }
     }

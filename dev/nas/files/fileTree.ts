@@ -156,6 +156,10 @@ export class FileTree {
     return this.find(path)?.access ?? inherited
   }
 
+  isReadable(path: string): boolean {
+    return this.accessTo(path) !== 'none'
+  }
+
   private newFolder(): FolderEntry {
     const modifiedMs = this.now()
     return { kind: 'folder', name: '', modifiedMs, children: new Map(), listings: new Map() }

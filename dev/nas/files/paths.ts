@@ -41,6 +41,6 @@ function findShare(nas: NasState, sent: string): string {
 export function findReadable({ files }: NasState, path: string): Entry {
   const entry = files.find(path)
   if (!entry) throw new PathError(408, path)
-  if (files.accessTo(path) === 'none') throw new PathError(407, path)
+  if (!files.isReadable(path)) throw new PathError(407, path)
   return entry
 }
