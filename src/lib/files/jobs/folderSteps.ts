@@ -93,7 +93,8 @@ export async function planRemoveIfEmpty(
   return [batchOf('delete', paths, { purpose, onlyIfEmpty: true, repeatsLeft: CLEANUP_REPEATS })]
 }
 
+/** A row that cannot be read counts as content, since a delete may follow. */
 export async function isEmptyFolder(client: NasClient, path: string): Promise<boolean> {
-  const { entries } = await client.listPage(path, { size: 1 })
-  return entries.length === 0
+  const { entries, unreadableCount } = await client.listPage(path, { size: 1 })
+  return entries.length + unreadableCount === 0
 }

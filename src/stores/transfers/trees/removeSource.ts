@@ -1,5 +1,6 @@
 import { cancelledError } from '@/lib/api/nasError'
 import { appError } from '@/lib/errorCodes'
+import { isEmptyFolder } from '@/lib/files/jobs/folderSteps'
 import { versionOf } from '@/lib/transfers/fileChecks'
 import type { FileEntry } from '@/types/files'
 
@@ -16,8 +17,8 @@ export async function removeSourceFile(
   readChecksum: ReadChecksum,
 ): Promise<void> {
   const { nas, atTarget } = attempt
-  const verdict = await compareChecksums(attempt, file, copy.path, readChecksum)
-  if (verdict === 'same') await noteIfRoot(attempt, file.path)
+  const sameness = await compareChecksums(attempt, file, copy.path, readChecksum)
+  if (sameness === 'same') await noteIfRoot(attempt, file.path)
 
   const [[fileNow], [copyNow]] = await Promise.all([
     nas().lookUp([file.path]),
@@ -26,11 +27,11 @@ export async function removeSourceFile(
   if (!copyNow || versionOf(copyNow) !== versionOf(copy)) throw appError('copyDiffers')
   if (!fileNow) return
   const hasChanged = versionOf(fileNow) !== versionOf(file)
-  if (hasChanged || verdict === 'different') {
+  if (hasChanged || sameness === 'different') {
     await removeBadCopy(attempt, file)
     throw appError(hasChanged ? 'sourceChanged' : 'copyDiffers')
   }
-  if (verdict === 'same') await deleteSource(attempt, file.path)
+  if (sameness === 'same') await deleteSource(attempt, file.path)
   else attempt.note('noChecksum')
 }
 
@@ -39,14 +40,13 @@ export async function removeSourceFolder(
   folder: string,
   isOneFolder: () => Promise<boolean>,
 ): Promise<void> {
-  const { entries, unreadableCount } = await attempt.nas().listPage(folder, { size: 1 })
-  if (entries.length + unreadableCount > 0) return attempt.note('sourceNotEmpty')
+  if (!(await isEmptyFolder(attempt.nas(), folder))) return attempt.note('sourceNotEmpty')
   if (attempt.target.clash && (await isOneFolder())) return attempt.note('oneFolder')
   await noteIfRoot(attempt, folder)
   await deleteSource(attempt, folder)
 }
 
-/** It would pass for the file, and stand in the way of Retry. */
+/** A copy that differs is deleted, or it would be taken for the file and make Retry fail. */
 export async function removeBadCopy(attempt: AcrossAttempt, file: FileEntry): Promise<void> {
   if (!attempt.areTwoMachines() || !isOwnCopy(attempt, file)) return
   await attempt.atTarget((client) => client.deleteOne(attempt.targetPathOf(file.path)))
