@@ -54,7 +54,7 @@ export default function NoTasks({ listings, view }: Props) {
     <EmptyState
       glyph="download"
       title={EMPTY_TITLES[view.filter]}
-      hint="Tap + to have the server download a link. What you download to your phone is in Files, under “On this phone”."
+      hint="Tap + to add a link, or share one to Farbay from another app. What you download to your phone is in Files, under “On this phone”."
     />
   )
 }

@@ -31,8 +31,8 @@ export default function RequestFailed({ serverId, title, error, children }: Prop
   const reason = describeError(error)
   useAnnouncement(isConnectionError(error) ? title : `${title}. ${reason}`)
 
-  // The banner gives the reason, and has the button that helps.
-  if (hasBanner && problem && isConnectionError(error)) {
+  // The banner gives the reason, and has Retry. A certificate needs more words than it has room for.
+  if (hasBanner && problem && isConnectionError(error) && !isCertificateError(error)) {
     return (
       <EmptyState glyph="server" title={title}>
         {children}
