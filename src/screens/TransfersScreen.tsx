@@ -9,7 +9,7 @@ import { useDialogs } from '@/components/common/useDialogs'
 import JobList from '@/components/files/jobs/JobList'
 import HistoryList from '@/components/history/HistoryList'
 import BackgroundNote from '@/components/transfers/BackgroundNote'
-import HoldBanner from '@/components/transfers/HoldBanner'
+import PausedBanner from '@/components/transfers/PausedBanner'
 import TransferSections from '@/components/transfers/TransferSections'
 import { useListActions } from '@/components/transfers/useListActions'
 import WaitingBanner from '@/components/transfers/WaitingBanner'
@@ -37,7 +37,7 @@ export default function TransfersScreen() {
 
   const header = (
     <>
-      <HoldBanner transfers={transfers} />
+      <PausedBanner transfers={transfers} />
       {hasPending && servers.map((server) => <WaitingBanner key={server.id} server={server} />)}
       {hasPending && <BackgroundNote />}
       <JobList />

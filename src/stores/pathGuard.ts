@@ -17,7 +17,7 @@ export interface PathGuard {
   /** Holds the paths in place of the work's earlier ones. Throws `pathInUse` at a conflict. */
   claim: (workId: string, use: PathUse) => void
   /** The same without the check, for stored work that is taken up at launch. */
-  hold: (workId: string, use: PathUse) => void
+  claimUnchecked: (workId: string, use: PathUse) => void
   release: (workId: string) => void
 }
 
@@ -69,7 +69,7 @@ export function createPathGuard(servers: Servers, identities: Identities): PathG
     return findAmong('changes', [...changed, ...read]) ?? findAmong('reads', changed)
   }
 
-  function hold(workId: string, use: PathUse, comparable = toComparable(use)): void {
+  function claimUnchecked(workId: string, use: PathUse, comparable = toComparable(use)): void {
     release(workId)
     held.set(workId, comparable)
     indexOf(use.serverId).reads.add(workId, comparable.reads)
@@ -91,8 +91,8 @@ export function createPathGuard(servers: Servers, identities: Identities): PathG
       const message = REFUSALS[conflict.kind](quoteName(conflict.path))
       throw new NasError('invalidInput', message, { errorCode: 'pathInUse' })
     }
-    hold(workId, use, comparable)
+    claimUnchecked(workId, use, comparable)
   }
 
-  return { findConflict, claim, hold, release }
+  return { findConflict, claim, claimUnchecked, release }
 }

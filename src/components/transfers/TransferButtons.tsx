@@ -9,6 +9,7 @@ import { useRootNavigation } from '@/context/useRootNavigation'
 import { useShowFolder } from '@/context/useShowFolder'
 import { parentOf } from '@/lib/files/paths'
 import { canRetry, downloadedFileOf, isPending, nameOfTransfer } from '@/lib/transfers/transfer'
+import { receiverIdOf } from '@/lib/transfers/trees/tree'
 import type { Transfer } from '@/types/transfers'
 
 import { useDownloadedFiles } from './useDownloadedFiles'
@@ -51,18 +52,14 @@ export default function TransferButtons({ transfer }: Props) {
   )
 }
 
-interface FinishedButtonsProps {
-  transfer: Transfer
-}
-
-function FinishedButtons({ transfer }: FinishedButtonsProps) {
+function FinishedButtons({ transfer }: Props) {
   const { transfers, toasts } = useCore()
   const { showMenu } = useDialogs()
   const navigation = useRootNavigation()
   const showFolder = useShowFolder()
   const { areOnlyInApp, locationHint, openIn, share, saveToFolder } = useDownloadedFiles()
   const { id, tree } = transfer
-  const { serverId, path } = tree?.target ?? { ...transfer, path: transfer.remotePath }
+  const path = tree?.target?.path ?? transfer.remotePath
   const name = nameOfTransfer(transfer)
   const file = downloadedFileOf(transfer)
   const remove = (withFiles: boolean) =>
@@ -70,7 +67,7 @@ function FinishedButtons({ transfer }: FinishedButtonsProps) {
 
   function showWhereItWent(): void {
     if (tree?.localFolder) navigation.navigate('PhoneFolder', { path: tree.localFolder })
-    else showFolder({ serverId, path: parentOf(path) })
+    else showFolder({ serverId: receiverIdOf(transfer), path: parentOf(path) })
   }
 
   if (!file) {

@@ -9,8 +9,8 @@ export function useQueuedToast(): (verb: string, transfers: Transfer[]) => void 
   const navigation = useRootNavigation()
   const view = { label: 'View', onPress: () => navigation.navigate('Transfers') }
   return (verb, rows) => {
-    const hold = rows.map(transfers.gate.holdOn).find(Boolean)
-    const reason = hold && (hold === 'paused' ? 'Transfers are paused.' : 'Waiting for Wi-Fi.')
+    const pause = rows.map(transfers.gate.pauseReasonOf).find(Boolean)
+    const reason = pause && (pause === 'paused' ? 'Transfers are paused.' : 'Waiting for Wi-Fi.')
     const items = describeTransfers(rows)
     const place = rows[0].direction === 'down' ? ' to “On this phone” in Files' : ''
     toasts.show(reason ? `Queued ${items}. ${reason}` : `${verb} ${items}${place}`, view)

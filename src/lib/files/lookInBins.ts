@@ -6,9 +6,9 @@ import type { Move } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
 import { isEmptyFolder } from './jobs/folderSteps'
-import { lastingVersionOf } from './jobs/moves'
 import { parentOf } from './paths'
 import { recycleBinsFor } from './recycleBin'
+import { versionOf } from './versions'
 
 interface BinReport {
   /** Which of the paths have a recycle bin. A closed one is for administrators only. */
@@ -51,7 +51,7 @@ export async function findInBins(client: NasClient, deleted: Move[]): Promise<Mo
   )
   const found = deleted.flatMap((move) => {
     const inBin = held.get(move.source)
-    return inBin && lastingVersionOf(inBin) === move.version ? { move, inBin } : []
+    return inBin && versionOf(inBin) === move.version ? { move, inBin } : []
   })
   // A bin that is switched off can still hold empty folders. One item with content shows it is on.
   for (const candidate of found) {

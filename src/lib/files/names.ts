@@ -10,6 +10,17 @@ const CONTROL_CHARACTER = /\p{Cc}/u
 // DSM may empty these without asking.
 const DSM_FOLDER = /^(#recycle|@eaDir)$/i
 
+const TEMPORARY_PREFIX = '.farbay-'
+
+/** For a folder or file that unfinished work keeps on a NAS. */
+export function temporaryName(uniqueId: string): string {
+  return TEMPORARY_PREFIX + uniqueId
+}
+
+export function isTemporaryName(name: string): boolean {
+  return name.startsWith(TEMPORARY_PREFIX)
+}
+
 export function isValidName(name: string): boolean {
   return problemWith(name) === null
 }

@@ -3,9 +3,9 @@ import type { NasClient } from '@/types/nasClient'
 
 import { findNamesakes } from './clashes'
 import { alreadyExistsError, notFoundError } from './fileErrors'
-import { lastingVersionOf } from './jobs/moves'
 import { parseTypedName } from './names'
 import { childPath, nameOf, parentOf } from './paths'
+import { versionOf } from './versions'
 
 /** A name that was left as it is stays exactly so, even if typing it would have tidied it. */
 export function pathAfterRename(path: string, text: string): string {
@@ -26,7 +26,7 @@ export async function renameUnlessTaken(
   const changesOnlyCase = newPath.toLowerCase() === path.toLowerCase()
   if (namesake && namesake.path !== path && !changesOnlyCase) throw alreadyExistsError()
   await client.rename(path, nameOf(newPath))
-  return { source: path, target: newPath, version: lastingVersionOf(item) }
+  return { source: path, target: newPath, version: versionOf(item) }
 }
 
 export async function createFolderUnlessTaken(client: NasClient, path: string): Promise<string> {

@@ -1,5 +1,5 @@
+import { versionOf } from '@/lib/files/versions'
 import { describeSize } from '@/lib/format'
-import { versionOf } from '@/lib/transfers/fileChecks'
 import { uploadName } from '@/lib/transfers/uploadName'
 import type { FileEntry } from '@/types/files'
 import type { Draft } from '@/types/text'

@@ -9,11 +9,6 @@ const ZIP_END_SIGNATURE = 0x06054b50
 const ZIP_END_BYTES = 22
 const ZIP_MAX_COMMENT_BYTES = 0xffff
 
-/** DSM offers no checksum here, so a file is known by its size and its time in whole seconds. */
-export function versionOf(file: { isDir?: boolean; size: number; mtime: number }): string {
-  return file.isDir ? 'folder' : `${file.size}-${Math.floor(file.mtime / 1000)}`
-}
-
 export function readsLikeErrorPage(opening: string): boolean {
   return ERROR_PAGE.test(opening)
 }

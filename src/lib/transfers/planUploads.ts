@@ -55,7 +55,7 @@ export async function planUploads(
   for (const [index, upload] of uploads.entries()) {
     const { row, place, rival } = upload
     const existing = rival ? entryOf(rival) : found[index]
-    // Two different files that are both on their way were both asked for, which needs no question.
+    // The user picked both files and they differ in size, so both are kept without a question.
     if (rival && !row.mayBeRepeat) toNumber.push(upload)
     else if (existing) clashes.push({ ...upload, existing })
     else planned.push({ row, path: place.path })

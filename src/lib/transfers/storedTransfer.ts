@@ -5,13 +5,42 @@ import { byteLength, nameOf } from '@/lib/files/paths'
 import type { Transfer } from '@/types/transfers'
 
 import { newTransfer } from './transfer'
-import { replacementSchema, treeSchema } from './trees/tree'
 
 export const LIST_LABEL = 'list of transfers'
 
 // The room that a row's ids, numbers and error code take in storage.
 const FIXED_BYTES = 240
 const REPLACEMENT_BYTES = 120
+
+const replacementSchema = v.object({
+  oldVersion: v.string(),
+  folderName: v.string(),
+  isSwapping: v.boolean(),
+})
+
+const treeSchema = v.object({
+  target: v.nullable(
+    v.object({
+      serverId: v.string(),
+      path: v.string(),
+      isMove: v.boolean(),
+      clash: v.nullable(
+        v.object({
+          choice: v.picklist(['merge', 'replace']),
+          oldVersion: v.string(),
+          chosenAt: v.number(),
+        }),
+      ),
+    }),
+  ),
+  localFolder: v.nullable(v.string()),
+  cursor: v.nullable(v.object({ path: v.string(), bytesBefore: v.number() })),
+  failures: v.array(v.object({ path: v.string(), error: errorCodeSchema })),
+  unlistedFailureCount: v.number(),
+  notes: v.array(errorCodeSchema),
+  replacements: v.record(v.string(), replacementSchema),
+  isRemovingRoot: v.boolean(),
+})
 
 /** A row is stored without field names, which would take as much room as its values. */
 export const storedTransferSchema = v.tuple([

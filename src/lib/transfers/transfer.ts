@@ -1,3 +1,4 @@
+import { temporaryName } from '@/lib/files/names'
 import { nameOf } from '@/lib/files/paths'
 import type { LocalPath } from '@/types/localFiles'
 import type { Replacement, Transfer } from '@/types/transfers'
@@ -27,7 +28,7 @@ export function newTransfer(fields: Essentials & Partial<Transfer>): Transfer {
 }
 
 export function newReplacement(oldVersion: string, uniqueId: string): Replacement {
-  return { oldVersion, folderName: `.farbay-${uniqueId}`, isSwapping: false }
+  return { oldVersion, folderName: temporaryName(uniqueId), isSwapping: false }
 }
 
 export function isPending({ state }: Transfer): boolean {

@@ -96,7 +96,7 @@ export function createJobs(deps: CoreDeps): Jobs {
     },
 
     async catchUp(id) {
-      pathGuard.hold(id, pathUseOf(get(id).serverId, get(id).steps))
+      pathGuard.claimUnchecked(id, pathUseOf(get(id).serverId, get(id).steps))
       const changes = await storage.readChanges(id).catch(() => null)
       const job = get(id)
       if (isRunning(job)) put(changes ? changes.reduce(applyChange, job) : asUnconfirmed(job))

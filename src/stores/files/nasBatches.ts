@@ -7,11 +7,11 @@ import {
   type ItemOutcome,
   outcomeFromError,
   resultFor,
-  contentVersionOf,
 } from '@/lib/files/jobs/batches'
 import { isEmptyFolder } from '@/lib/files/jobs/folderSteps'
 import { isCleanup } from '@/lib/files/jobs/steps'
 import { type FinalStatus, verifyBatch } from '@/lib/files/jobs/verifyBatch'
+import { contentVersionOf } from '@/lib/files/versions'
 import { JOB_POLL_MS } from '@/lib/waiting'
 import type { CoreDeps } from '@/stores/coreDeps'
 import { readWithRetry } from '@/stores/servers/serverBackoff'

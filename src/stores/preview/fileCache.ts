@@ -1,7 +1,7 @@
 import { noop, sumBy } from 'es-toolkit'
 
 import { createEmitter, type Emitter } from '@/lib/emitter'
-import { versionOf } from '@/lib/transfers/fileChecks'
+import { versionOf } from '@/lib/files/versions'
 import { SCRATCH_FOLDER } from '@/lib/transfers/localPaths'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { FileEntry, ServerPath } from '@/types/files'

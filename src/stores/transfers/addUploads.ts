@@ -109,7 +109,7 @@ export function createAddUploads(deps: CoreDeps, { list, paths, checkNames }: Pa
     try {
       const uploads = await oneAtATime(addRows, folder, files)
       await checkNames(uploads, ask, list.remove)
-      const rows = uploads.flatMap(({ row }) => list.find(row.id) ?? [])
+      const rows = list.findAll(uploads.map(({ row }) => row.id))
       return rows.filter(({ state }) => state !== 'cancelled')
     } finally {
       removePickersCopies(files)

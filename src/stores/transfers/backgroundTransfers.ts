@@ -29,8 +29,7 @@ export function startBackgroundTransfers(deps: CoreDeps, { list, gate, service }
   let isServing = false
 
   function hasWork(): boolean {
-    const { queued, running } = counts()
-    return queued + running > 0 && !gate.store.getState().isPaused && !lifecycle.signal.aborted
+    return list.hasPending() && !gate.store.getState().isPaused && !lifecycle.signal.aborted
   }
 
   async function serve(): Promise<void> {

@@ -52,7 +52,6 @@ export function createTransfers(deps: CoreDeps): Transfers {
   const { localFiles, clock, createId, backgroundWork } = deps.services
   const list = createTransferList(deps)
   const paths = createTransferPaths(deps, list)
-  const rowsOf = (ids: string[]) => ids.flatMap((id) => list.find(id) ?? [])
   const waitingServers = createWaitingServers(deps, (serverId) =>
     list.all().some((row) => serverIdsOf(row).includes(serverId) && isPending(row)),
   )
@@ -134,7 +133,7 @@ export function createTransfers(deps: CoreDeps): Transfers {
     },
 
     async cancel(ids) {
-      const rows = rowsOf(ids).filter(isPending)
+      const rows = list.findAll(ids).filter(isPending)
       const cancelled = rows.map((row): Transfer => ({
         ...row,
         state: 'cancelled',
@@ -144,7 +143,7 @@ export function createTransfers(deps: CoreDeps): Transfers {
     },
 
     async remove(ids, options) {
-      const rows = rowsOf(ids).filter(canRemove)
+      const rows = list.findAll(ids).filter(canRemove)
       const files = options?.withFiles ? rows.flatMap((row) => downloadedFileOf(row) ?? []) : []
       files.forEach((path) => localFiles.remove(path))
       await list.remove(rows)

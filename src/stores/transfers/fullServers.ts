@@ -16,7 +16,7 @@ import type { TransferList } from './transferList'
 export interface FullServers {
   /** By server id, why some of its uploads wait. */
   reasons: StoreApi<Record<string, NasError | undefined>>
-  holds: (transfer: Transfer) => boolean
+  blocks: (transfer: Transfer) => boolean
   add: (upload: Transfer, reason: NasError) => void
 }
 
@@ -58,7 +58,7 @@ export function createFullServers(deps: CoreDeps, list: TransferList): FullServe
 
   return {
     reasons,
-    holds: (transfer) => refusalsByLane.has(laneOf(transfer)),
+    blocks: (transfer) => refusalsByLane.has(laneOf(transfer)),
     add(upload, reason) {
       if (refusalsByLane.has(laneOf(upload))) return
       refusalsByLane.set(laneOf(upload), { upload, reason })

@@ -57,25 +57,23 @@ export function createQueue(
 
   function mayStart(transfer: Transfer): boolean {
     if (lifecycle.signal.aborted || serverIdsOf(transfer).some(waitingServers.has)) return false
-    if (gate.holdOn(transfer) || fullServers.holds(transfer)) return false
+    if (gate.pauseReasonOf(transfer) || fullServers.blocks(transfer)) return false
     if (!transfer.tree) return hasSlot(transfer)
     const runningTrees = runningRows().filter(({ tree }) => tree)
     return mayStartTree(transfer, runningTrees)
   }
 
   function runningRows(): Transfer[] {
-    return [...idsWithSlot]
-      .flatMap((id) => list.find(id) ?? [])
-      .filter(({ state }) => state === 'running')
+    return list.findAll([...idsWithSlot]).filter(({ state }) => state === 'running')
   }
 
   function hasSlot(transfer: Transfer): boolean {
     const { serverId } = transfer
     const others = [...runningRows().filter(({ tree }) => !tree), ...fileSlots.holders()]
     // A server that was busy gets one file at a time, until it has taken one.
-    const isOnTrial =
+    const isLimitedToOne =
       waitingServers.wasBusy(serverId) && others.some((other) => other.serverId === serverId)
-    return !isOnTrial && hasSlotFor(transfer, others, services.fileTransport)
+    return !isLimitedToOne && hasSlotFor(transfer, others, services.fileTransport)
   }
 
   function fillSlots(): void {
@@ -164,8 +162,8 @@ export function createQueue(
       waitingServers.add(serverId, appError('storageFailed'))
       return { state: 'queued' }
     }
-    // With nothing behind it there is nothing to hold back, and the row itself gives the reason.
-    if (isServerFull(error) && (fullServers.holds(transfer) || lanes.hasOthersWaiting(transfer))) {
+    // It waits only if others wait behind it. A single upload fails, and its row gives the reason.
+    if (isServerFull(error) && (fullServers.blocks(transfer) || lanes.hasOthersWaiting(transfer))) {
       fullServers.add(transfer, error)
       return { state: 'queued' }
     }
@@ -182,15 +180,15 @@ export function createQueue(
   function stopUnwanted(): void {
     for (const [id, controller] of running) {
       const transfer = list.find(id)
-      if (lifecycle.signal.aborted || !transfer || !needsItsRequest(transfer)) controller.abort()
+      if (lifecycle.signal.aborted || !transfer || !keepsRequestOpen(transfer)) controller.abort()
     }
   }
 
   /** A file whose bytes have all been moved is left to finish. */
-  function requeueHeld(): void {
+  function requeuePaused(): void {
     for (const id of running.keys()) {
       const transfer = list.find(id)
-      if (transfer?.state !== 'running' || !gate.holdOn(transfer)) continue
+      if (transfer?.state !== 'running' || !gate.pauseReasonOf(transfer)) continue
       const { tree, bytesDone, bytesTotal } = transfer
       if (!tree && bytesDone > 0 && bytesDone === bytesTotal) continue
       services.fileTransport.pauseDownloadsIn(workingFolderOf(id))
@@ -199,13 +197,13 @@ export function createQueue(
   }
 
   gate.store.subscribe(() => {
-    requeueHeld()
+    requeuePaused()
     fillSlots()
   })
   list.onChange((transfers) => {
     transfers.filter(({ state }) => state === 'queued').forEach(lanes.add)
     // A folder may prove too large for mobile data only once it has been counted.
-    requeueHeld()
+    requeuePaused()
     stopUnwanted()
     fillSlots()
   })
@@ -219,7 +217,7 @@ export function createQueue(
 }
 
 /** After its last byte an upload cannot be taken back, so a cancel still waits for DSM's answer. */
-function needsItsRequest(transfer: Transfer): boolean {
+function keepsRequestOpen(transfer: Transfer): boolean {
   const { state, direction, replacement, bytesDone, bytesTotal } = transfer
   const isSentWhole =
     direction === 'up' && !replacement && bytesDone > 0 && bytesDone === bytesTotal

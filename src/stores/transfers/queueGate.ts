@@ -13,7 +13,7 @@ const settingsSchema = v.object({ isPaused: v.boolean(), isWifiOnly: v.boolean()
 type Settings = v.InferOutput<typeof settingsSchema>
 
 /** Why a transfer may not run, whatever state its server is in. */
-export type Hold = 'paused' | 'noWifi' | 'overMobileLimit'
+export type PauseReason = 'paused' | 'noWifi' | 'overMobileLimit'
 
 interface GateState extends Settings {
   networkKind: NetworkKind
@@ -27,12 +27,12 @@ interface GateState extends Settings {
 /** Says whether the queue may run a transfer. The queue stops one that may not, and keeps it queued. */
 export interface QueueGate {
   store: StoreApi<GateState>
-  holdOn: (transfer: Transfer) => Hold | null
+  pauseReasonOf: (transfer: Transfer) => PauseReason | null
   /** A pause outlasts a restart, and ends by itself when nothing is left to resume. */
   setPaused: (isPaused: boolean) => void
   setWifiOnly: (isWifiOnly: boolean) => void
   allowAnyNetwork: (transfers: Transfer[]) => void
-  /** Nothing holds this transfer. It is for a small one that the user is waiting on. */
+  /** Nothing pauses this transfer. It is for a small one that the user is waiting on. */
   exempt: (id: string) => void
   /** Gives each transfer only once. */
   takeUnasked: () => Transfer[]
@@ -48,7 +48,7 @@ export function createQueueGate(deps: CoreDeps, list: TransferList): QueueGate {
     exemptIds: new Set(),
     unasked: [],
   }))
-  const notedIds = new Set<string>()
+  const seenLargeIds = new Set<string>()
   const stored = storageRegistry.register({
     key: 'transferSettings',
     label: 'transfer settings',
@@ -67,10 +67,10 @@ export function createQueueGate(deps: CoreDeps, list: TransferList): QueueGate {
     const { isPaused, isWifiOnly } = { ...store.getState(), ...changes }
     apply({ isPaused, isWifiOnly })
     stored.save({ isPaused, isWifiOnly }).catch(toasts.showError)
-    noteLarge(list.all())
+    addUnasked(list.all())
   }
 
-  function holdOn(transfer: Transfer): Hold | null {
+  function pauseReasonOf(transfer: Transfer): PauseReason | null {
     const { isPaused, isWifiOnly, networkKind, allowedIds, exemptIds } = store.getState()
     if (!isPending(transfer) || exemptIds.has(transfer.id)) return null
     if (isPaused) return 'paused'
@@ -79,29 +79,31 @@ export function createQueueGate(deps: CoreDeps, list: TransferList): QueueGate {
     return networkKind === 'mobile' && isOverMobileLimit(transfer) ? 'overMobileLimit' : null
   }
 
-  function noteLarge(transfers: Transfer[]): void {
+  function addUnasked(transfers: Transfer[]): void {
     const large = transfers.filter(
-      (row) => holdOn(row) === 'overMobileLimit' && !row.isCheckingName && !notedIds.has(row.id),
+      (row) =>
+        pauseReasonOf(row) === 'overMobileLimit' &&
+        !row.isCheckingName &&
+        !seenLargeIds.has(row.id),
     )
-    large.forEach(({ id }) => notedIds.add(id))
+    large.forEach(({ id }) => seenLargeIds.add(id))
     if (large.length > 0) store.setState(({ unasked }) => ({ unasked: [...unasked, ...large] }))
   }
 
   function followNetwork(networkKind: NetworkKind): void {
     store.setState({ networkKind })
-    noteLarge(list.all())
+    addUnasked(list.all())
   }
 
   list.onChange((transfers) => {
-    const { queued, running } = list.store.getState().counts
-    if (queued + running === 0 && store.getState().isPaused) change({ isPaused: false })
-    noteLarge(transfers)
+    if (!list.hasPending() && store.getState().isPaused) change({ isPaused: false })
+    addUnasked(transfers)
   })
   lifecycle.whenReady(() => lifecycle.whenStopped(services.network.watchKind(followNetwork)))
 
   return {
     store,
-    holdOn,
+    pauseReasonOf,
     setPaused: (isPaused) => change({ isPaused }),
     setWifiOnly: (isWifiOnly) => change({ isWifiOnly }),
     exempt: (id) => store.setState(({ exemptIds }) => ({ exemptIds: new Set(exemptIds).add(id) })),

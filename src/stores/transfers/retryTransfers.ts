@@ -61,7 +61,7 @@ export function createRetry(deps: CoreDeps, { list, paths, checkNames }: Parts):
   }
 
   return async (ids, ask) => {
-    const rows = ids.flatMap((id) => list.find(id) ?? []).filter(canRetry)
+    const rows = list.findAll(ids).filter(canRetry)
     const [misnamed, others] = partition(
       rows,
       ({ direction, error }) => direction === 'up' && NAME_ERRORS.includes(error),

@@ -1,7 +1,7 @@
 import { cancelledError, hasKind, isTransient } from '@/lib/api/nasError'
 import { appError } from '@/lib/errorCodes'
 import { childPath, nameOf, parentOf } from '@/lib/files/paths'
-import { versionOf } from '@/lib/transfers/fileChecks'
+import { versionOf } from '@/lib/files/versions'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { Replacement, Transfer } from '@/types/transfers'
 

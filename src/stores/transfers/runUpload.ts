@@ -1,7 +1,7 @@
 import { hasKind } from '@/lib/api/nasError'
 import { appError } from '@/lib/errorCodes'
 import { nameOf, parentOf } from '@/lib/files/paths'
-import { versionOf } from '@/lib/transfers/fileChecks'
+import { versionOf } from '@/lib/files/versions'
 import { isLarge } from '@/lib/transfers/transfer'
 import type { FileEntry } from '@/types/files'
 import type { Transfer } from '@/types/transfers'

@@ -3,6 +3,7 @@ import * as v from 'valibot'
 import { appError } from '@/lib/errorCodes'
 import { describeError } from '@/lib/errors'
 import { nameOf, parentOf } from '@/lib/files/paths'
+import { LIST_LABEL } from '@/lib/transfers/storedTransfer'
 import type { CoreDeps } from '@/stores/coreDeps'
 import { readWithRetry } from '@/stores/servers/serverBackoff'
 import type { ServerPath } from '@/types/files'
@@ -36,7 +37,7 @@ export function createTemporaryFolders(
   const failedToDelete = new Set<string>()
   const stored = storageRegistry.register({
     key: 'transfers.temporaryFolders',
-    label: 'list of transfers',
+    label: LIST_LABEL,
     version: 1,
     schema: v.array(folderSchema),
     isCache: true,

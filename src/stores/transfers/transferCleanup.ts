@@ -66,7 +66,7 @@ export function startTransferCleanup(
   /**
    * Cleaning up after each small file would slow the queue, so that waits until nothing is running.
    */
-  function afterTry(transfer: Transfer): void {
+  function afterAttempt(transfer: Transfer): void {
     const isBusy = list.store.getState().counts.running > 0
     if (isBusy && !isLarge(transfer) && !transfer.replacement && !transfer.tree)
       idsToClean.add(transfer.id)
@@ -74,7 +74,7 @@ export function startTransferCleanup(
   }
 
   /** A finished download stays, since its file needs no server. */
-  async function purge(isGone: (serverId: string) => boolean): Promise<void> {
+  async function removeRowsOfServers(isGone: (serverId: string) => boolean): Promise<void> {
     const orphans = list
       .all()
       .filter((row) => serverIdsOf(row).some(isGone) && !downloadedFileOf(row))
@@ -104,12 +104,12 @@ export function startTransferCleanup(
     const folderIds = list.hasUnreadRows() ? [] : localFiles.namesIn(WORKING_FOLDERS)
     cleanUpAfter(folderIds.map((id) => ({ id })))
     list.onRemove(cleanUpAfter)
-    queue.onAttemptEnded(afterTry)
+    queue.onAttemptEnded(afterAttempt)
     connections.onRetry(temporaryFolders.deleteUnused)
     servers.onDiscardWork((discardedId) =>
-      purge((id) => id === discardedId).catch(toasts.showError),
+      removeRowsOfServers((id) => id === discardedId).catch(toasts.showError),
     )
-    await Promise.all([updated, purge((id) => !servers.find(id))])
+    await Promise.all([updated, removeRowsOfServers((id) => !servers.find(id))])
   }
 
   async function emptyScratch(): Promise<void> {

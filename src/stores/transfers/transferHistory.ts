@@ -9,18 +9,18 @@ import type { Transfer } from '@/types/transfers'
 import type { TransferList } from './transferList'
 
 /** Rows that were queued together. One that has ended counts even if it leaves the list. */
-interface Batch {
+interface Group {
   firstId: string
   lastId: string
   pendingIds: Set<string>
   ended: Map<string, Transfer>
 }
 
-/** Adds one entry to History for each batch, when its last row has ended, unless all were cancelled. */
+/** Adds one entry to History for each group, when its last row has ended, unless all were cancelled. */
 export function startTransferHistory(deps: CoreDeps, list: TransferList): void {
   const { services, storageRegistry, lifecycle, diagnostics, history } = deps
-  const batches = new Set<Batch>()
-  const batchOfRow = new Map<string, Batch>()
+  const groups = new Set<Group>()
+  const groupOfRow = new Map<string, Group>()
   let earlierRanges: [firstId: string, lastId: string][] = []
   const stored = storageRegistry.register({
     key: 'transfers.batches',
@@ -34,55 +34,55 @@ export function startTransferHistory(deps: CoreDeps, list: TransferList): void {
   function save(): void {
     if (lifecycle.signal.aborted) return
     stored
-      .save([...batches].map(({ firstId, lastId }) => [firstId, lastId]))
+      .save([...groups].map(({ firstId, lastId }) => [firstId, lastId]))
       .catch(diagnostics.recordUnexpected)
   }
 
   function open(rows: Transfer[]): void {
     const ids = rows.map(({ id }) => id)
-    const batch: Batch = {
+    const group: Group = {
       firstId: ids[0],
       lastId: ids[ids.length - 1],
       pendingIds: new Set(ids),
       ended: new Map(),
     }
-    batches.add(batch)
-    ids.forEach((id) => batchOfRow.set(id, batch))
+    groups.add(group)
+    ids.forEach((id) => groupOfRow.set(id, group))
     save()
   }
 
-  function close(batch: Batch): void {
-    const rows = [...batch.ended.values()]
-    batches.delete(batch)
-    rows.forEach(({ id }) => batchOfRow.delete(id))
+  function close(group: Group): void {
+    const rows = [...group.ended.values()]
+    groups.delete(group)
+    rows.forEach(({ id }) => groupOfRow.delete(id))
     save()
     if (rows.some(({ state }) => state !== 'cancelled'))
       void history.add(operationOfTransfers(services.createId(), rows))
   }
 
   function follow(rows: Transfer[]): void {
-    const fresh = rows.filter((row) => isPending(row) && !batchOfRow.has(row.id))
+    const fresh = rows.filter((row) => isPending(row) && !groupOfRow.has(row.id))
     Object.values(groupBy(fresh, kindOf)).forEach(open)
     for (const row of rows) {
-      const batch = batchOfRow.get(row.id)
-      if (!batch) continue
+      const group = groupOfRow.get(row.id)
+      if (!group) continue
       if (isPending(row)) {
-        batch.ended.delete(row.id)
-        batch.pendingIds.add(row.id)
+        group.ended.delete(row.id)
+        group.pendingIds.add(row.id)
       } else {
-        batch.ended.set(row.id, row)
-        batch.pendingIds.delete(row.id)
+        group.ended.set(row.id, row)
+        group.pendingIds.delete(row.id)
       }
-      if (batch.pendingIds.size === 0) close(batch)
+      if (group.pendingIds.size === 0) close(group)
     }
   }
 
   /** A row that is removed before it has ended never took place. */
   function forget({ id }: Transfer): void {
-    const batch = batchOfRow.get(id)
-    if (!batch?.pendingIds.delete(id)) return
-    batchOfRow.delete(id)
-    if (batch.pendingIds.size === 0) close(batch)
+    const group = groupOfRow.get(id)
+    if (!group?.pendingIds.delete(id)) return
+    groupOfRow.delete(id)
+    if (group.pendingIds.size === 0) close(group)
   }
 
   lifecycle.whenReady(() => {
@@ -93,7 +93,7 @@ export function startTransferHistory(deps: CoreDeps, list: TransferList): void {
       if (first === undefined || last === undefined) continue
       const rows = all
         .slice(first, last + 1)
-        .filter((row) => kindOf(row) === kindOf(all[first]) && !batchOfRow.has(row.id))
+        .filter((row) => kindOf(row) === kindOf(all[first]) && !groupOfRow.has(row.id))
       if (rows.length > 0) open(rows)
     }
     follow(all)

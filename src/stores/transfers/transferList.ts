@@ -23,6 +23,10 @@ interface TransferListState {
 export interface TransferList extends Pick<StoredTransfers, 'hasUnreadRows'> {
   store: StoreApi<TransferListState>
   find: (id: string) => Transfer | undefined
+  /** Leaves out the rows that have been removed. */
+  findAll: (ids: string[]) => Transfer[]
+  /** Some row is queued or running. */
+  hasPending: () => boolean
   /** Oldest first. */
   all: () => Transfer[]
   /** Resolves once the app is ready, by when the stored rows are in the list. */
@@ -94,6 +98,8 @@ export function createTransferList(deps: CoreDeps): TransferList {
     store,
     update,
     find,
+    findAll: (ids) => ids.flatMap((id) => find(id) ?? []),
+    hasPending: () => counts.queued + counts.running > 0,
     restored,
     all: () => [...rows.values()].map(withProgress),
     hasUnreadRows: storage.hasUnreadRows,

@@ -28,7 +28,7 @@ export function startTransferNotices(deps: CoreDeps, list: TransferList): void {
 
   function note(transfer: Transfer): void {
     const { id, state } = transfer
-    // A row that fails without having run was refused at a tap, which has had its own answer.
+    // A row that fails without having run was refused at the tap, and that showed its own error.
     const hasRun = !isPending(transfer) && runningIds.delete(id)
     if (state === 'running') runningIds.add(id)
     if (state === 'done' || (state === 'failed' && hasRun)) ended.set(id, transfer)
@@ -40,8 +40,7 @@ export function startTransferNotices(deps: CoreDeps, list: TransferList): void {
 
   list.onChange((transfers) => {
     transfers.forEach(note)
-    const { queued, running } = list.store.getState().counts
-    if (queued + running > 0 || ended.size === 0) return
+    if (list.hasPending() || ended.size === 0) return
     const rows = [...ended.values()]
     const show = rows.some(({ state }) => state === 'failed') ? toasts.showFailure : toasts.show
     show(describeEndedTransfers(rows))

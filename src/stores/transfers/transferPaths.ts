@@ -10,7 +10,7 @@ import type { TransferList } from './transferList'
 // No file can have this name, so only work on a folder around it can be in its way.
 const IMPOSSIBLE_NAME = '\0'
 
-/** Keeps the guard for paths in use in step with the list. */
+/** Keeps the path guard in step with the list. */
 export interface TransferPaths {
   /** Call it before a row is queued. Throws if other work needs its path. */
   claim: (transfer: Transfer) => void
@@ -25,8 +25,8 @@ export function createTransferPaths(
   { lifecycle, pathGuard }: CoreDeps,
   list: TransferList,
 ): TransferPaths {
-  const hold = (row: Transfer) =>
-    pathUsesOf(row).forEach((use, workId) => pathGuard.hold(workId, use))
+  const claimUnchecked = (row: Transfer) =>
+    pathUsesOf(row).forEach((use, workId) => pathGuard.claimUnchecked(workId, use))
   const release = (row: Transfer) =>
     pathUsesOf(row).forEach((_use, workId) => pathGuard.release(workId))
   const holderOf = ({ serverId, path }: ServerPath) =>
@@ -34,7 +34,7 @@ export function createTransferPaths(
 
   function follow(transfers: Transfer[]): void {
     for (const row of transfers) {
-      if (isPending(row) || isStoppingSwap(row)) hold(row)
+      if (isPending(row) || isStoppingSwap(row)) claimUnchecked(row)
       else release(row)
     }
   }
@@ -70,5 +70,10 @@ function pathUsesOf({ id, serverId, direction, remotePath, tree }: Transfer): Ma
 }
 
 function pathUseOf({ serverId, path }: ServerPath, access: 'reads' | 'changes'): PathUse {
-  return { serverId, kind: 'transfer', reads: [], changes: [], [access]: [path] }
+  return {
+    serverId,
+    kind: 'transfer',
+    reads: access === 'reads' ? [path] : [],
+    changes: access === 'changes' ? [path] : [],
+  }
 }

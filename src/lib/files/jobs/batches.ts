@@ -3,8 +3,6 @@ import { chunk, groupBy, sumBy } from 'es-toolkit'
 import { PATHS_PER_REQUEST } from '@/lib/api/dsm/fileStation/lookUp'
 import { errorCodeOf } from '@/lib/errorCodes'
 import { parentOf } from '@/lib/files/paths'
-import { versionOf } from '@/lib/transfers/fileChecks'
-import type { FileEntry } from '@/types/files'
 import type {
   Batch,
   Items,
@@ -40,11 +38,6 @@ export function isBatch(step: Step): step is Batch {
 /** It waits for no other step, and none waits for it. */
 export function isIndependent({ purpose, items }: Step): boolean {
   return !purpose && !items
-}
-
-/** A folder's time counts too, since it changes when something arrives in the folder. */
-export function contentVersionOf({ size, mtime }: FileEntry): string {
-  return versionOf({ size, mtime })
 }
 
 /** One request takes one destination and a limited number of paths. */

@@ -1,10 +1,11 @@
 import { findFreePath } from '@/lib/files/freeName'
 import { childPath, parentOf } from '@/lib/files/paths'
+import { contentVersionOf } from '@/lib/files/versions'
 import type { FileEntry } from '@/types/files'
 import type { ItemStatus, MoveContentStep, Placement, RemoveFolderStep, Step } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
-import { batchOf, placementBatches, stepOn, contentVersionOf } from './batches'
+import { batchOf, placementBatches, stepOn } from './batches'
 
 // These steps depend on what a folder holds by the time they are reached. They only read the NAS.
 

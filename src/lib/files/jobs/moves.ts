@@ -1,17 +1,8 @@
 import { parentOf } from '@/lib/files/paths'
 import { recycleBinsFor } from '@/lib/files/recycleBin'
-import { versionOf } from '@/lib/transfers/fileChecks'
-import type { FileEntry } from '@/types/files'
 import type { FinishedJob, ItemsResult, Move, Step } from '@/types/jobs'
 
 import { resultsWith } from './batches'
-
-export const FOLDER_VERSION = 'folder'
-
-/** What a move leaves as it is. A folder gets a new time when it moves to another volume. */
-export function lastingVersionOf({ isDir, size, mtime }: FileEntry): string {
-  return isDir ? FOLDER_VERSION : versionOf({ size, mtime })
-}
 
 /** What a step moved, going by the results for its own paths. A delete may move to the recycle bin. */
 export function movesOf({ paths, targets, versions }: Step, results: ItemsResult[]): Move[] {

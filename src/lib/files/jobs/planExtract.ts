@@ -5,13 +5,15 @@ import { type ArchivePreview, previewArchive, stemOf } from '@/lib/files/archive
 import { WRONG_ARCHIVE_PASSWORD } from '@/lib/files/fileErrors'
 import { findFreePath } from '@/lib/files/freeName'
 import { assertDestination, assertItems } from '@/lib/files/guards'
+import { temporaryName } from '@/lib/files/names'
 import { childPath, comparablePath, parentOf } from '@/lib/files/paths'
+import { contentVersionOf } from '@/lib/files/versions'
 import type { AskAboutClash, NameClashChoice } from '@/types/clashes'
 import type { JobNote, Plan, Step } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
 import type { ArchivePasswords } from './archivePasswords'
-import { batchOf, stepOn, contentVersionOf } from './batches'
+import { batchOf, stepOn } from './batches'
 import { fewPathsAround } from './storedJobs'
 
 interface Options {
@@ -48,7 +50,7 @@ export async function planExtract(
     const choice = meetsEarlierArchive ? 'newFolder' : await choose(content, askAboutClash)
     if (!choice) return null
 
-    const temporary = childPath(folder, `.farbay-${createId()}`)
+    const temporary = childPath(folder, temporaryName(createId()))
     if (choice === 'newFolder') {
       const own = await findFreePath(client, folder, stemOf(archive), { isDir: true, isReserved })
       reserve(own)

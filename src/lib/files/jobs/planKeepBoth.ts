@@ -2,6 +2,7 @@ import { range } from 'es-toolkit'
 
 import { findNamesakes } from '@/lib/files/clashes'
 import { numberedName } from '@/lib/files/freeName'
+import { temporaryName } from '@/lib/files/names'
 import { childPath, comparablePath, nameOf, parentOf } from '@/lib/files/paths'
 import { withSubtitles } from '@/lib/files/subtitles'
 import type { FileEntry } from '@/types/files'
@@ -80,7 +81,7 @@ function numbered(
 /** DSM cannot rename while it copies, so the copies get their names in a temporary folder. */
 function copySteps(placements: Placement[], id: string): Step[] {
   const [{ source: firstItem, target: firstTarget }] = placements
-  const temporary = childPath(parentOf(firstTarget), `.farbay-${id}`)
+  const temporary = childPath(parentOf(firstTarget), temporaryName(id))
   const inTemporary = (path: string) => childPath(temporary, nameOf(path))
   const ways = placements.map(({ source, target }) => [
     source,

@@ -1,11 +1,11 @@
 import { findNamesakes } from '@/lib/files/clashes'
 import { childPath, pathsWithAncestors } from '@/lib/files/paths'
+import { versionOf } from '@/lib/files/versions'
 import type { JobItems, Placement } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
 import { NAME_TAKEN, toResults } from './batches'
 import { removeIfEmptySteps } from './folderSteps'
-import { lastingVersionOf } from './moves'
 import { batchesInTurn, type Leg } from './planRelocation'
 
 /**
@@ -35,7 +35,7 @@ export async function planMerge(
           item: source,
           source,
           target: targets[index],
-          version: lastingVersionOf(entry),
+          version: versionOf(entry),
         })
       else if (entry.isDir && existing.isDir) pairs.push({ source, target: existing.path })
       else skipped.push(source)

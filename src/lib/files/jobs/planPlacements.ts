@@ -4,8 +4,8 @@ import { decideClashes, findNamesakes } from '@/lib/files/clashes'
 import { notFoundError } from '@/lib/files/fileErrors'
 import { comparablePath, parentOf, pathsWithAncestors } from '@/lib/files/paths'
 import { matchSubtitles, type SubtitlesByVideo } from '@/lib/files/subtitles'
+import { versionOf } from '@/lib/files/versions'
 import type { Pacer } from '@/lib/inSteps'
-import { versionOf } from '@/lib/transfers/fileChecks'
 import type { AskAboutClash, NameClashChoice } from '@/types/clashes'
 import type { FileEntry } from '@/types/files'
 import type { JobItems, Move, Placement } from '@/types/jobs'
@@ -13,12 +13,11 @@ import type { NasClient } from '@/types/nasClient'
 
 import {
   type ItemOutcome,
-  outcomeFromError,
   NAME_TAKEN,
+  outcomeFromError,
   placementBatches,
   toResults,
 } from './batches'
-import { lastingVersionOf } from './moves'
 import { planKeepBoth } from './planKeepBoth'
 import { planMerge } from './planMerge'
 
@@ -161,7 +160,7 @@ async function sortPlacements(
     else if (isHere) duplicates.push({ source, target, incoming })
     else if (existing && needed.has(place)) ruledOut.push([source, REPLACES_A_SOURCE])
     else if (existing) clashes.push({ source, target, existing, incoming })
-    else free.push({ source, target, incoming, version: lastingVersionOf(incoming) })
+    else free.push({ source, target, incoming, version: versionOf(incoming) })
     if (incoming) claimed.add(place)
   })
   return { free, duplicates, clashes, ruledOut }

@@ -13,13 +13,13 @@ import {
   pathsWithAncestors,
   segmentsOf,
 } from '@/lib/files/paths'
+import { FOLDER_VERSION, versionOf } from '@/lib/files/versions'
 import type { Pacer } from '@/lib/inSteps'
 import type { FileEntry } from '@/types/files'
 import type { JobItems, Move, Placement, Step } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
 import { batchOf, type ItemOutcome, outcomeFromError, stepOn, toResults } from './batches'
-import { FOLDER_VERSION, lastingVersionOf } from './moves'
 
 /** With a version, the item goes only if it is still of that version. */
 export type Relocation = Placement & { version?: string }
@@ -143,9 +143,9 @@ async function sortOut(
   await pacer.mapInSteps(relocations, ({ source, target, version }) => {
     const item = entryAt(source)
     if (!item) ruledOut.set(source, missing)
-    else if (version && version !== lastingVersionOf(item)) ruledOut.set(source, CHANGED)
+    else if (version && version !== versionOf(item)) ruledOut.set(source, CHANGED)
     else if (isTaken(target, item)) ruledOut.set(source, PLACE_TAKEN)
-    else byTarget.set(target.normalize(), { source, target, version: lastingVersionOf(item) })
+    else byTarget.set(target.normalize(), { source, target, version: versionOf(item) })
   })
   // An item that stays keeps out the one that was to take its place. The loop sees what it adds.
   for (const staying of ruledOut.keys()) {

@@ -8,12 +8,12 @@ import { assertDestination, assertItems, assertRemovable } from '@/lib/files/gua
 import { forecastDelete } from '@/lib/files/lookInBins'
 import { childPath, comparablePath, nameOf, outermost, parentOf } from '@/lib/files/paths'
 import { isInRecycleBin, originalPathOf } from '@/lib/files/recycleBin'
+import { versionOf } from '@/lib/files/versions'
 import type { FileEntry } from '@/types/files'
 import type { Clipboard, Plan } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 
 import { batchOf, isBatch, outcomeFromError, toResults } from './batches'
-import { lastingVersionOf } from './moves'
 import { type PlanContext, planPlacements } from './planPlacements'
 
 // A plan is null if there is nothing to do, or if the user cancelled.
@@ -49,15 +49,15 @@ export async function planDelete(client: NasClient, selected: string[]): Promise
   const gone = outcomeFromError(notFoundError())
   const folders = present.filter(({ isDir, path }) => isDir && !isInRecycleBin(path))
   const mixed = new Set((await forecastDelete(client, folders)).mixedFolders)
-  const versionOf = (entry: FileEntry) =>
-    isInRecycleBin(entry.path) || mixed.has(entry.path) ? null : lastingVersionOf(entry)
+  const undoVersionOf = (entry: FileEntry) =>
+    isInRecycleBin(entry.path) || mixed.has(entry.path) ? null : versionOf(entry)
   return {
     destination: null,
     steps: chunk(present, PATHS_PER_REQUEST).map((entries) =>
       batchOf(
         'delete',
         entries.map(({ path }) => path),
-        { versions: entries.map(versionOf) },
+        { versions: entries.map(undoVersionOf) },
       ),
     ),
     results: toResults(missing.map((path) => [path, gone])),

@@ -1,5 +1,6 @@
 import { partition, takeWhile, uniq, zip } from 'es-toolkit'
 
+import { isTemporaryName } from '@/lib/files/names'
 import { nameOf, parentOf, pathWithAncestors, ROOT } from '@/lib/files/paths'
 import { recycleBinsFor } from '@/lib/files/recycleBin'
 import type { Items, ItemsResult, Job, JobChange, JobItems, Step, StepEnd } from '@/types/jobs'
@@ -9,7 +10,6 @@ import { countItems, isIndependent, type ItemOutcome, toResults } from './batche
 import { donePathsOf, movesOf } from './moves'
 
 const KINDS_THAT_ONLY_READ: Step['kind'][] = ['copy', 'compress', 'extract']
-const TEMPORARY_PREFIX = '.farbay-'
 
 export function applyChange(job: Job, change: JobChange): Job {
   const steps = [...job.steps]
@@ -125,7 +125,7 @@ export function isCleanup({ purpose }: Step): boolean {
 
 export function temporaryFolderNamesOf({ steps }: JobItems): string[] {
   const names = steps.filter(isCleanup).flatMap(({ paths }) => paths.map(nameOf))
-  return names.filter((name) => name.startsWith(TEMPORARY_PREFIX))
+  return names.filter(isTemporaryName)
 }
 
 /** The user's items that have no result yet. */

@@ -1,5 +1,5 @@
+import { versionOf } from '@/lib/files/versions'
 import { md5Hex } from '@/lib/md5'
-import { versionOf } from '@/lib/transfers/fileChecks'
 import { workingFolderOf } from '@/lib/transfers/localPaths'
 import { newTransfer } from '@/lib/transfers/transfer'
 import type { FileEntry } from '@/types/files'

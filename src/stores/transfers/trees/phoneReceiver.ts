@@ -16,7 +16,7 @@ const FILES_AT_ONCE = 64
 
 export function createPhoneReceivers(deps: CoreDeps): (attempt: TreeAttempt) => Promise<Receiver> {
   const { localFiles } = deps.services
-  // A name is chosen and taken in one go, since the phone may take two names of the NAS for one.
+  // Two names on the NAS can be one name on the phone, so files are put in place one at a time.
   const oneAtATime = pLimit(1)
 
   return async (attempt) => {

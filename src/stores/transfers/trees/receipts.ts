@@ -1,7 +1,7 @@
 import { freeName } from '@/lib/files/freeName'
 import { nameOf } from '@/lib/files/paths'
+import { versionOf } from '@/lib/files/versions'
 import { md5Hex } from '@/lib/md5'
-import { versionOf } from '@/lib/transfers/fileChecks'
 import { DOWNLOADS_FOLDER, RECEIPTS_FOLDER } from '@/lib/transfers/localPaths'
 import type { FileEntry } from '@/types/files'
 import type { LocalFiles, LocalPath } from '@/types/localFiles'
@@ -32,7 +32,7 @@ export interface Receipts {
 
 /** Call it for one origin at a time, so that two cannot be given the same folder. */
 export async function openReceipts(localFiles: LocalFiles, origin: Origin): Promise<Receipts> {
-  await removeThoseOfDeletedFolders(localFiles)
+  await removeReceiptsOfDeletedFolders(localFiles)
   const receipts = `${RECEIPTS_FOLDER}/${md5Hex(`${origin.account} ${origin.path}`)}`
   const localFolder = (await findLocalFolder(localFiles, receipts)) ?? makeLocalFolder()
 
@@ -73,8 +73,8 @@ async function findLocalFolder(
   return folder && localFiles.exists(folder) ? folder : null
 }
 
-/** A deleted folder's name is free again, and its receipts must not claim the next to have it. */
-async function removeThoseOfDeletedFolders(localFiles: LocalFiles): Promise<void> {
+/** A deleted folder's name is free again, and a new folder of that name must not inherit its receipts. */
+async function removeReceiptsOfDeletedFolders(localFiles: LocalFiles): Promise<void> {
   for (const name of localFiles.namesIn(RECEIPTS_FOLDER)) {
     const receipts = `${RECEIPTS_FOLDER}/${name}`
     if (!(await findLocalFolder(localFiles, receipts))) localFiles.remove(receipts)

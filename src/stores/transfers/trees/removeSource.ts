@@ -1,7 +1,7 @@
 import { cancelledError } from '@/lib/api/nasError'
 import { appError } from '@/lib/errorCodes'
 import { isEmptyFolder } from '@/lib/files/jobs/folderSteps'
-import { versionOf } from '@/lib/transfers/fileChecks'
+import { versionOf } from '@/lib/files/versions'
 import type { FileEntry } from '@/types/files'
 
 import type { AcrossAttempt } from './acrossAttempt'

@@ -2,7 +2,7 @@ import { noop, omit } from 'es-toolkit'
 
 import { isTransient } from '@/lib/api/nasError'
 import { appError } from '@/lib/errorCodes'
-import { isValidName } from '@/lib/files/names'
+import { isValidName, temporaryName } from '@/lib/files/names'
 import { childPath, nameOf, parentOf } from '@/lib/files/paths'
 import { assertFreeSpace } from '@/lib/transfers/limits'
 import { workingFolderOf } from '@/lib/transfers/localPaths'
@@ -69,9 +69,9 @@ export function createFileSender(
     if (!hasBegun) await assertFreeSpace(localFiles, roomFor(file))
     const fetched = await fetchInTurn(
       { serverId: attempt.transfer.serverId, size: file.size },
-      (tellTurns) =>
+      (onTurnProgress) =>
         fetchTreeFile(attempt, file, (bytes) => {
-          tellTurns(bytes)
+          onTurnProgress(bytes)
           onProgress(bytes)
         }),
     )
@@ -80,8 +80,9 @@ export function createFileSender(
   }
 
   async function assertNotDamaged(file: FileEntry, copyPath: string): Promise<void> {
-    const verdict = target.isMove && (await compareChecksums(attempt, file, copyPath, readChecksum))
-    if (verdict === 'different') throw appError('copyDiffers')
+    const sameness =
+      target.isMove && (await compareChecksums(attempt, file, copyPath, readChecksum))
+    if (sameness === 'different') throw appError('copyDiffers')
   }
 
   /** The replacement is stored until it has ended, so that a restart looks before it swaps again. */
@@ -125,7 +126,7 @@ export function createFileSender(
   /** For a name that the upload's header cannot carry. A rename never replaces anything. */
   async function uploadAndRename(upload: TransferAttempt): Promise<void> {
     const { serverId, remotePath } = upload.transfer
-    const path = childPath(parentOf(remotePath), `.farbay-${deps.services.createId()}`)
+    const path = childPath(parentOf(remotePath), temporaryName(deps.services.createId()))
     await temporaryFolders.keepDuring({ serverId, path }, async () => {
       await runUpload({ ...upload, transfer: { ...upload.transfer, remotePath: path } }, path)
       await upload.nas().rename(path, nameOf(remotePath))

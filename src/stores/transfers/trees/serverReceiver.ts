@@ -1,8 +1,9 @@
 import { once } from 'es-toolkit'
 
 import { appError } from '@/lib/errorCodes'
+import { temporaryName } from '@/lib/files/names'
 import { childPath, parentOf } from '@/lib/files/paths'
-import { versionOf } from '@/lib/transfers/fileChecks'
+import { versionOf } from '@/lib/files/versions'
 import { newReplacement } from '@/lib/transfers/transfer'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { TemporaryFolders } from '@/stores/transfers/temporaryFolders'
@@ -136,7 +137,7 @@ function isMountedOnBoth(
   sourceFolder: string,
   temporaryFolders: TemporaryFolders,
 ): Promise<boolean> {
-  const name = `.farbay-${deps.services.createId()}`
+  const name = temporaryName(deps.services.createId())
   const folder = transfer.isFolder ? targetPathOf(sourceFolder) : parentOf(target.path)
   const place = { serverId: target.serverId, path: childPath(folder, name) }
   return temporaryFolders.keepDuring(place, async () => {

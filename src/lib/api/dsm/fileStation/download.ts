@@ -7,12 +7,12 @@ import { fetchFile } from '@/lib/api/sendFileRequest'
 import { sendRequest } from '@/lib/api/sendRequest'
 import { appError } from '@/lib/errorCodes'
 import { parentOf, segmentsOf } from '@/lib/files/paths'
+import { versionOf } from '@/lib/files/versions'
 import {
   hasZipEnd,
   OPENING_BYTES,
   opensLikeErrorPage,
   readsLikeErrorPage,
-  versionOf,
 } from '@/lib/transfers/fileChecks'
 import { assertFreeSpace } from '@/lib/transfers/limits'
 import { LARGE_BYTES } from '@/lib/transfers/transfer'

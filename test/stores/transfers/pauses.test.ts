@@ -7,7 +7,7 @@ const CONTENT = '0123456789'.repeat(100)
 
 type App = Awaited<ReturnType<typeof startTransfers>>
 
-const holdsOf = ({ transfers }: App) => transfers.all().map(transfers.gate.holdOn)
+const pauseReasonsOf = ({ transfers }: App) => transfers.all().map(transfers.gate.pauseReasonOf)
 
 async function downloadHalf() {
   const app = await startTransfers()
@@ -69,7 +69,7 @@ describe('Pause all', () => {
     app.transfers.gate.setPaused(true)
     await eventually(() => expect(app.phone.files.state.isKeptAwake).toBe(false))
     const restarted = await restart(app)
-    expect(holdsOf(restarted)).toEqual(['paused'])
+    expect(pauseReasonsOf(restarted)).toEqual(['paused'])
   })
 
   test('does not hold a new transfer once the paused ones are cancelled', async () => {
@@ -88,7 +88,7 @@ describe('Wi-Fi only', () => {
   })
 
   test('still holds it after a restart', async () => {
-    expect(holdsOf(await restart(await uploadWithWifiOnly()))).toEqual(['noWifi'])
+    expect(pauseReasonsOf(await restart(await uploadWithWifiOnly()))).toEqual(['noWifi'])
   })
 
   test('lets it go once there is Wi-Fi', async () => {
@@ -128,7 +128,7 @@ describe('on mobile data', () => {
 
     await app.download('/docs/films')
 
-    await eventually(() => expect(holdsOf(app)).toEqual(['overMobileLimit']))
+    await eventually(() => expect(pauseReasonsOf(app)).toEqual(['overMobileLimit']))
   })
 
   test('it runs once the user agrees', async () => {

@@ -11,14 +11,14 @@ interface Props {
 }
 
 /** Says that transfers are paused or wait for Wi-Fi, and offers to go on. */
-export default function HoldBanner({ transfers }: Props) {
+export default function PausedBanner({ transfers }: Props) {
   const { gate } = useCore().transfers
   const { isPaused, isWifiOnly } = useStore(gate.store)
-  const held = useStore(
+  const paused = useStore(
     gate.store,
-    useShallow(() => transfers.filter(gate.holdOn)),
+    useShallow(() => transfers.filter(gate.pauseReasonOf)),
   )
-  if (held.length === 0) return null
+  if (paused.length === 0) return null
 
   if (isPaused) {
     return (
@@ -30,7 +30,7 @@ export default function HoldBanner({ transfers }: Props) {
   const message = isWifiOnly ? 'Waiting for Wi-Fi.' : 'Large transfers are waiting for Wi-Fi.'
   return (
     <Banner glyph="offline" message={message}>
-      <Button look="plain" label="Transfer anyway" onPress={() => gate.allowAnyNetwork(held)} />
+      <Button look="plain" label="Transfer anyway" onPress={() => gate.allowAnyNetwork(paused)} />
     </Banner>
   )
 }
