@@ -30,6 +30,11 @@ export function describeSize(bytes: number): string {
   return `${toOneDecimal(value)} ${SIZE_UNITS[unit]}`
 }
 
+/** '1.2 GiB in 340 files'. */
+export function describeFolderSize({ bytes, files }: { bytes: number; files: number }): string {
+  return `${describeSize(bytes)} in ${describeCount(files, 'file')}`
+}
+
 export function describeSpeed(bytesPerSecond: number): string {
   return `${describeSize(bytesPerSecond)}/s`
 }

@@ -21,16 +21,13 @@ export default function HistoryList() {
   useEffect(() => load(), [load])
 
   async function askAndClear(): Promise<void> {
-    const message = 'No file is touched, but none of these operations can be undone afterwards.'
-    if (
-      await confirm({
-        title: 'Clear the history?',
-        message,
-        confirmLabel: 'Clear',
-        isDestructive: true,
-      })
-    )
-      await history.clear()
+    const isAgreed = await confirm({
+      title: 'Clear the history?',
+      message: 'No file is touched, but none of these operations can be undone afterwards.',
+      confirmLabel: 'Clear',
+      isDestructive: true,
+    })
+    if (isAgreed) await history.clear()
   }
 
   if (isError) {

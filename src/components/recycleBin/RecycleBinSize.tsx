@@ -1,5 +1,5 @@
 import AppText from '@/components/common/AppText'
-import { describeCount, describeSize } from '@/lib/format'
+import { describeFolderSize } from '@/lib/format'
 import { useRecycleBinSize } from '@/queries/useRecycleBinSize'
 import type { ServerPath } from '@/types/files'
 
@@ -16,9 +16,5 @@ export default function RecycleBinSize({ bin }: Props) {
       </AppText>
     )
   }
-  return (
-    <AppText variant="label">
-      {`${describeSize(data.bytes)} in ${describeCount(data.files, 'file')}`}
-    </AppText>
-  )
+  return <AppText variant="label">{describeFolderSize(data)}</AppText>
 }

@@ -1,8 +1,7 @@
-import { describeCount, describeSize } from '@/lib/format'
+import { describeFolderSize } from '@/lib/format'
 import type { TotalSize } from '@/queries/useTotalSize'
 
-/** '1.2 GiB in 340 files'. */
 export function describeTotalSize({ total, hasFailed }: TotalSize): string {
-  if (total) return `${describeSize(total.bytes)} in ${describeCount(total.files, 'file')}`
+  if (total) return describeFolderSize(total)
   return hasFailed ? 'The server could not count it' : 'Counting…'
 }

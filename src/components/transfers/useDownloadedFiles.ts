@@ -1,5 +1,6 @@
 import { useCore } from '@/context/useCore'
 import { describeItems } from '@/lib/files/describeEntry'
+import { FILE_IS_GONE } from '@/stores/phone/phoneSource'
 import type { LocalPath } from '@/types/localFiles'
 
 interface DownloadedFiles {
@@ -23,7 +24,7 @@ export function useDownloadedFiles(): DownloadedFiles {
 
   function handOver(file: LocalPath, how: 'openIn' | 'share'): void {
     if (localFiles.exists(file)) fileDialogs[how](file).catch(toasts.showError)
-    else toasts.showFailure('That file has been moved or deleted. Download it again.')
+    else toasts.showFailure(FILE_IS_GONE)
   }
 
   return {

@@ -35,7 +35,7 @@ export async function previewArchive(
   return { targets, clashes: compact(await client.lookUp(targets ?? [])) }
 }
 
-export function stemOf(archive: string): string {
+export function folderNameFor(archive: string): string {
   const [stem] = splitName(nameOf(archive))
   return stem
 }
@@ -58,5 +58,5 @@ export async function findExtractFolder(
 ): Promise<string> {
   const folder = parentOf(archive)
   const { clashes } = await previewArchive(client, archive, folder, password)
-  return clashes.length === 0 ? folder : createFreeFolder(client, folder, stemOf(archive))
+  return clashes.length === 0 ? folder : createFreeFolder(client, folder, folderNameFor(archive))
 }

@@ -50,10 +50,10 @@ export async function decideClashes<Clash extends NameClash>(
     const { existing, incoming } = clash
     const choices = Array.isArray(offered) ? offered : offered(clash)
     const othersLeft = clashes.length - decided.length - 1
-    const standing = forAll.find(({ choice }) => choices.includes(choice))
-    const answer = standing ?? (await ask({ existing, incoming, choices, othersLeft }))
+    const earlier = forAll.find(({ choice }) => choices.includes(choice))
+    const answer = earlier ?? (await ask({ existing, incoming, choices, othersLeft }))
     if (!answer) return null
-    if (!standing && answer.appliesToAll) forAll.push(answer)
+    if (!earlier && answer.appliesToAll) forAll.push(answer)
     decided.push(choices.includes(answer.choice) ? answer.choice : 'skip')
   }
   return decided

@@ -11,7 +11,7 @@ import { isInRecycleBin } from './recycleBin'
 const NAMES_SHOWN = 3
 
 // Only an administrator can read whether a bin is switched on, so its folder is all there is to go by.
-const OUTLOOKS: Record<DeleteForecast['coverage'], string> = {
+const BY_COVERAGE: Record<DeleteForecast['coverage'], string> = {
   all: 'This goes to the recycle bin and can be undone, unless the bin was switched off in DSM.',
   some: 'Only some of these folders have a recycle bin. You may not be able to undo this.',
   none: 'No recycle bin was found here. You may not be able to undo this.',
@@ -34,7 +34,7 @@ export function deleteQuestion(
   const paragraphs = [
     compact([listNames(paths), describeFolders(entries)]).join('\n'),
     seeded.length > 0 && describeSeeding(seeded),
-    isPermanent ? 'Deleting from the recycle bin is permanent.' : describeOutlook(forecast),
+    isPermanent ? 'Deleting from the recycle bin is permanent.' : describeForecast(forecast),
   ]
   return {
     title: `Delete ${describeCount(paths.length, 'item')} from ${serverName}?`,
@@ -50,7 +50,7 @@ function describeFolders(entries: FileEntry[]): string | null {
   return `${entries.length === 1 ? 'It' : '1'} is a folder, and goes with all that is in it.`
 }
 
-function describeOutlook(forecast?: DeleteForecast): string {
+function describeForecast(forecast?: DeleteForecast): string {
   if (!forecast) return 'You may not be able to undo this.'
   const { coverage, mixedFolders, clashingFiles } = forecast
   if (coverage === 'all' && mixedFolders.length > 0) {
@@ -59,7 +59,7 @@ function describeOutlook(forecast?: DeleteForecast): string {
   if (coverage === 'all' && clashingFiles.length > 0) {
     return `This goes to the recycle bin, which already holds an earlier version of ${describeItems(clashingFiles)}. DSM may keep only one, so you may not be able to undo this.`
   }
-  return OUTLOOKS[coverage]
+  return BY_COVERAGE[coverage]
 }
 
 function listNames(paths: string[]): string {

@@ -7,7 +7,7 @@ import { parseTypedName } from './names'
 import { childPath, nameOf, parentOf } from './paths'
 import { versionOf } from './versions'
 
-/** A name that was left as it is stays exactly so, even if typing it would have tidied it. */
+/** A name that was left as it is stays exactly so, even if it has stray spaces or decomposed accents. */
 export function pathAfterRename(path: string, text: string): string {
   return text === nameOf(path) ? path : childPath(parentOf(path), parseTypedName(text))
 }

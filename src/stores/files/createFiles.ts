@@ -49,7 +49,7 @@ export interface Files extends Naming {
    * Copies or moves items into a folder on any server. Between two servers that is done by
    * transfers instead of a job, and it resolves to null once they are queued.
    */
-  place: (
+  copyOrMove: (
     items: Clipboard,
     folder: ServerPath,
     ask: AskAboutClash,
@@ -103,7 +103,7 @@ export function createFiles(deps: CoreDeps, transfers: Pick<Transfers, 'sendToSe
     return finishedJob
   }
 
-  async function place(
+  async function copyOrMove(
     items: Clipboard,
     folder: ServerPath,
     ask: AskAboutClash,
@@ -111,8 +111,8 @@ export function createFiles(deps: CoreDeps, transfers: Pick<Transfers, 'sendToSe
     onPlanned?: OnPlanned,
   ): JobCompletion {
     const { serverId, path: destination } = folder
-    const isOtherEntry = items.serverId !== serverId
-    if (isOtherEntry && !(await isOneAccount(deps, items.serverId, serverId))) {
+    const isOtherServer = items.serverId !== serverId
+    if (isOtherServer && !(await isOneAccount(deps, items.serverId, serverId))) {
       const rows = await transfers.sendToServer(items, folder, ask, prompts?.confirm)
       if (rows.length === 0) return null
       onPlanned?.(rows.map(({ remotePath }) => remotePath))
@@ -125,7 +125,10 @@ export function createFiles(deps: CoreDeps, transfers: Pick<Transfers, 'sendToSe
       paths: items.paths,
       destination,
       async plan(client, signal) {
-        const context = { ...contextFor(serverId, client, signal), ask: until(signal, ask) }
+        const context = {
+          ...contextFor(serverId, client, signal),
+          ask: unlessCancelled(signal, ask),
+        }
         const plan = await planPaste(context, items, destination)
         if (plan && !signal.aborted) onPlanned?.()
         return plan
@@ -165,9 +168,9 @@ export function createFiles(deps: CoreDeps, transfers: Pick<Transfers, 'sendToSe
     dismissJob: jobs.remove,
     ...createNaming(deps, undo),
     undo,
-    place,
+    copyOrMove,
     paste: (folder, ask, prompts) =>
-      paste(clipboard, (items, onPlanned) => place(items, folder, ask, prompts, onPlanned)),
+      paste(clipboard, (items, onPlanned) => copyOrMove(items, folder, ask, prompts, onPlanned)),
 
     extract(serverId, paths, { askAboutClash, askForPassword }, folder) {
       const passwords = createArchivePasswords(askForPassword)
@@ -176,14 +179,17 @@ export function createFiles(deps: CoreDeps, transfers: Pick<Transfers, 'sendToSe
           folder,
           passwords,
           createId,
-          askAboutClash: until(signal, askAboutClash),
+          askAboutClash: unlessCancelled(signal, askAboutClash),
         })
       return run({ serverId, action: 'extract', paths, destination: folder, passwords, plan })
     },
 
     restore(serverId, paths, ask) {
       const plan: JobRequest['plan'] = (client, signal) =>
-        planRestore({ ...contextFor(serverId, client, signal), ask: until(signal, ask) }, paths)
+        planRestore(
+          { ...contextFor(serverId, client, signal), ask: unlessCancelled(signal, ask) },
+          paths,
+        )
       return run({ serverId, action: 'restore', paths, plan })
     },
 
@@ -221,6 +227,6 @@ export function createFiles(deps: CoreDeps, transfers: Pick<Transfers, 'sendToSe
 }
 
 /** A job that was cancelled asks nothing more. */
-function until(signal: AbortSignal, ask: AskAboutClash): AskAboutClash {
+function unlessCancelled(signal: AbortSignal, ask: AskAboutClash): AskAboutClash {
   return async (question) => (signal.aborted ? undefined : ask(question))
 }

@@ -101,7 +101,10 @@ export function createJobRunner(deps: CoreDeps, jobs: Jobs): JobRunner {
     return finishedJob
   }
 
-  /** A step that cannot be stored is not sent. One of several waits, or its item would stay half done. */
+  /**
+   * A step that cannot be stored is not sent. If its item takes several steps, it waits for room,
+   * since failing would leave the item half done.
+   */
   async function takeOnceStored(jobRun: JobRun, step: Step): Promise<StepEnd> {
     const backoff = createServerBackoff(deps, jobRun.serverId)
     while (true) {
@@ -122,7 +125,7 @@ export function createJobRunner(deps: CoreDeps, jobs: Jobs): JobRunner {
 
   async function resume(job: Job): Promise<FinishedJob> {
     const { id, serverId } = job
-    await jobs.catchUp(id)
+    await jobs.replayChanges(id)
     return takeSteps({ deps, jobs, id, serverId }, { wasRecorded: !isRunning(job) })
   }
 
@@ -143,7 +146,7 @@ export function createJobRunner(deps: CoreDeps, jobs: Jobs): JobRunner {
   return { run, resume, cancel }
 }
 
-/** Stands in the list from the tap on, while the NAS and the user are still being asked. Its step only names the items. */
+/** The job as it is listed while it is being planned. Its step names the items, and is never sent. */
 function unplannedJob(
   id: string,
   { serverId, action, undoes, paths, destination }: JobRequest,

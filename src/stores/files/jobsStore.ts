@@ -3,9 +3,15 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import { NasError } from '@/lib/api/nasError'
 import { isRunning, resultFor, UNCONFIRMED } from '@/lib/files/jobs/batches'
 import { unfinishedMovesOf } from '@/lib/files/jobs/moves'
-import { applyChange, changeAtEnd, pathUseOf, pendingItemsOf } from '@/lib/files/jobs/steps'
+import {
+  applyChange,
+  changeAtEnd,
+  onlyReadsItsPaths,
+  pathUseOf,
+  pendingItemsOf,
+} from '@/lib/files/jobs/steps'
 import type { CoreDeps } from '@/stores/coreDeps'
-import type { Job, JobAction, JobChange, Step, StepEnd } from '@/types/jobs'
+import type { Job, JobChange, Step, StepEnd } from '@/types/jobs'
 
 import { createJobStorage } from './jobStorage'
 
@@ -25,7 +31,7 @@ export interface Jobs {
   /** Puts the planned job in its place. It holds its paths from now until it ends. */
   begin: (job: Job) => Promise<void>
   /** Brings a job of an earlier launch to where it had got. */
-  catchUp: (id: string) => Promise<void>
+  replayChanges: (id: string) => Promise<void>
   setProgress: (id: string, stepProgress: number) => void
   markCancelled: (id: string) => Promise<void>
   markSent: (id: string, index: number) => Promise<void>
@@ -36,8 +42,6 @@ export interface Jobs {
   end: (id: string) => Promise<Job>
   remove: (id: string) => Promise<void>
 }
-
-const ACTIONS_THAT_ONLY_READ: JobAction[] = ['copy', 'compress', 'extract']
 
 export function createJobs(deps: CoreDeps): Jobs {
   const { lifecycle, servers, toasts, pathGuard } = deps
@@ -84,7 +88,7 @@ export function createJobs(deps: CoreDeps): Jobs {
     show(job) {
       const { id, serverId, action, steps } = job
       const items = steps.flatMap(({ paths }) => paths)
-      const [reads, changes] = ACTIONS_THAT_ONLY_READ.includes(action) ? [items, []] : [[], items]
+      const [reads, changes] = onlyReadsItsPaths(action) ? [items, []] : [[], items]
       pathGuard.claim(id, { serverId, kind: 'job', reads, changes })
       store.setState(({ jobs }) => ({ jobs: [...jobs, job] }))
     },
@@ -95,7 +99,7 @@ export function createJobs(deps: CoreDeps): Jobs {
       await storage.begin(job)
     },
 
-    async catchUp(id) {
+    async replayChanges(id) {
       pathGuard.claimUnchecked(id, pathUseOf(get(id).serverId, get(id).steps))
       const changes = await storage.readChanges(id).catch(() => null)
       const job = get(id)

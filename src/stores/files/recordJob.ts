@@ -1,7 +1,7 @@
 import { countItems, resultsWith } from '@/lib/files/jobs/batches'
 import { netMoves } from '@/lib/files/jobs/moves'
 import { findInBins } from '@/lib/files/lookInBins'
-import { operationOf } from '@/lib/history/jobOperation'
+import { operationOfJob } from '@/lib/history/operations'
 import { createPacer } from '@/lib/inSteps'
 import type { CoreDeps } from '@/stores/coreDeps'
 import { readWithRetry } from '@/stores/servers/serverBackoff'
@@ -19,7 +19,10 @@ export async function recordJob(deps: CoreDeps, job: FinishedJob): Promise<void>
   const canUndo = UNDOABLE.includes(action) && moves.length > 0
   if (undoes) await markUndone(deps, undoes, moves)
   await pause()
-  await deps.history.add(operationOf(job, moves), canUndo ? { moves, newFolders, lostCount } : null)
+  await deps.history.add(
+    operationOfJob(job, moves),
+    canUndo ? { moves, newFolders, lostCount } : null,
+  )
 }
 
 async function markUndone({ history }: CoreDeps, id: string, movesBack: Move[]): Promise<void> {

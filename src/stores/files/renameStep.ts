@@ -2,7 +2,7 @@ import { chunk } from 'es-toolkit'
 
 import { isTransient } from '@/lib/api/nasError'
 import { alreadyExistsError, notFoundError } from '@/lib/files/fileErrors'
-import { type ItemOutcome, outcomeFromError, toResults } from '@/lib/files/jobs/batches'
+import { DONE, type ItemOutcome, outcomeFromError, toResults } from '@/lib/files/jobs/batches'
 import { nameOf } from '@/lib/files/paths'
 import { readWithRetry } from '@/stores/servers/serverBackoff'
 import type { ItemsResult, Placement, RenameStep } from '@/types/jobs'
@@ -10,12 +10,11 @@ import type { NasClient } from '@/types/nasClient'
 
 import { type JobRun, recordError } from './nasBatches'
 
-const DONE: ItemOutcome = { status: 'done' }
 const REFUSALS_IN_A_ROW_TO_GIVE_UP = 5
 
 /**
  * Sends a step's renames in one request, which DSM may carry out in part. A rename never replaces
- * anything, so those that a look shows undone are sent again.
+ * anything, so those that the files show were not made are sent again.
  */
 export async function renameAll(run: JobRun, step: RenameStep): Promise<ItemsResult[]> {
   const { deps, jobs, id, serverId } = run

@@ -20,7 +20,7 @@ import {
 import { renameAll } from './renameStep'
 
 const NOT_STARTED: ItemOutcome = { status: 'cancelled', error: 'notStarted' }
-const LOCKED: ItemOutcome = { status: 'failed', error: 'archiveLocked' }
+const PASSWORD_MISSING: ItemOutcome = { status: 'failed', error: 'archiveLocked' }
 const INTERRUPTED: ItemOutcome = { status: 'failed', error: 'interrupted' }
 
 /** Takes a job's first step to its end from whatever stage it is at, and waits out an absent NAS. */
@@ -77,7 +77,8 @@ async function planPutBack(
 
 async function runBatch(run: JobRun, batch: Batch): Promise<StepEnd> {
   const mustAsk = batch.needsPassword && batch.stage === 'unsent'
-  if (mustAsk && !(await run.passwords?.ask(batch.paths[0]))) return endWith(batch, LOCKED)
+  if (mustAsk && !(await run.passwords?.ask(batch.paths[0])))
+    return endWith(batch, PASSWORD_MISSING)
 
   const results =
     batch.stage === 'unsent' ? await sendInTurn(run, batch) : await followBatch(run, batch)
@@ -87,13 +88,13 @@ async function runBatch(run: JobRun, batch: Batch): Promise<StepEnd> {
   })
 
   // The failed try left empty files in the temporary folder, which the next would skip.
-  if (results.some(isLocked)) return again({ overwrite: true, needsPassword: true })
+  if (results.some(lacksPassword)) return again({ overwrite: true, needsPassword: true })
   const hadNoEffect = results.every(({ error }) => error === 'notFinished')
   if (hadNoEffect && batch.repeatsLeft) return again({ repeatsLeft: batch.repeatsLeft - 1 })
   return { results }
 }
 
-function isLocked({ error }: ItemsResult): boolean {
+function lacksPassword({ error }: ItemsResult): boolean {
   return error === 'archiveLocked' || error === `file:${WRONG_ARCHIVE_PASSWORD}`
 }
 

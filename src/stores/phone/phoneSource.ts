@@ -10,6 +10,7 @@ import type { FileSource } from '@/types/fileSource'
 import type { LocalPath } from '@/types/localFiles'
 
 export const PHONE_SOURCE_ID = 'this phone'
+export const FILE_IS_GONE = 'That file has been moved or deleted. Download it again.'
 
 // Reading the disk blocks JavaScript, so the screens get a turn after so many entries.
 const ENTRIES_AT_ONCE = 200
@@ -31,7 +32,7 @@ export function createPhoneSource({ services, lifecycle, connections }: CoreDeps
   function entryAt(path: LocalPath): FileEntry {
     const entry = findEntry(path)
     if (entry) return entry
-    throw new UserFacingError('That file has been moved or deleted. Download it again.')
+    throw new UserFacingError(FILE_IS_GONE)
   }
 
   return {

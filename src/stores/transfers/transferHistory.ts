@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit'
 import * as v from 'valibot'
 
-import { operationOfTransfers } from '@/lib/history/transferOperation'
+import { operationOfTransfers } from '@/lib/history/operations'
 import { isPending } from '@/lib/transfers/transfer'
 import type { CoreDeps } from '@/stores/coreDeps'
 import type { Transfer } from '@/types/transfers'

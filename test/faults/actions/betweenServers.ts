@@ -41,7 +41,7 @@ export const moveBetweenServers: Action = async (context) => {
   recordMoves(context, receiver)
 
   const paste = () =>
-    core.files.place(
+    core.files.copyOrMove(
       { serverId: server.id, paths: [box, looseFile], mode: 'cut' },
       { serverId: receiver.id, path: destination },
       context.answering(choice),

@@ -12,11 +12,11 @@ import RenameSheet from './RenameSheet'
 import { useExtract } from './useExtract'
 import { useSendTo } from './useSendTo'
 
-type Operation =
+type ActionName =
   'cut' | 'copy' | 'moveTo' | 'copyTo' | 'rename' | 'delete' | 'compress' | 'extract' | 'restore'
 
 /** `onBegin` waits for the first question to be answered, so that Cancel keeps a selection. */
-type ActionsFor = (entries: FileEntry[], onBegin?: () => void) => Record<Operation, Action>
+type ActionsFor = (entries: FileEntry[], onBegin?: () => void) => Record<ActionName, Action>
 
 /** The file operations, each with the questions that come before it. */
 export function useOperationActions(serverId: string): ActionsFor {

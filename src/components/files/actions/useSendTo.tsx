@@ -50,6 +50,6 @@ export function useSendTo(serverId: string): SendTo {
     if (!paths) return
     onBegin()
     recentFolders.add('files', folder)
-    await files.place({ serverId, paths, mode }, folder, askAboutClash, prompts)
+    await files.copyOrMove({ serverId, paths, mode }, folder, askAboutClash, prompts)
   }
 }

@@ -19,6 +19,7 @@ export type ItemOutcome = Pick<ItemsResult, 'status' | 'error'>
 
 type Results = Pick<JobItems, 'results'>
 
+export const DONE: ItemOutcome = { status: 'done' }
 export const NAME_TAKEN: ItemOutcome = { status: 'skipped', error: 'nameInUse' }
 export const UNCONFIRMED: ItemOutcome = { status: 'unknown', error: 'notReported' }
 

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit'
 
 import { hasCode } from '@/lib/api/nasError'
-import { type ArchivePreview, previewArchive, stemOf } from '@/lib/files/archives'
+import { type ArchivePreview, previewArchive, folderNameFor } from '@/lib/files/archives'
 import { WRONG_ARCHIVE_PASSWORD } from '@/lib/files/fileErrors'
 import { findFreePath } from '@/lib/files/freeName'
 import { assertDestination, assertItems } from '@/lib/files/guards'
@@ -52,7 +52,10 @@ export async function planExtract(
 
     const temporary = childPath(folder, temporaryName(createId()))
     if (choice === 'newFolder') {
-      const own = await findFreePath(client, folder, stemOf(archive), { isDir: true, isReserved })
+      const own = await findFreePath(client, folder, folderNameFor(archive), {
+        isDir: true,
+        isReserved,
+      })
       reserve(own)
       steps.push(...stepsFor(archive, { ...stepOn([temporary], [own]), kind: 'rename' }))
       if (meetsEarlierArchive) notes.push({ kind: 'ownFolder', folder: own })
@@ -124,7 +127,7 @@ function stepsFor(item: string, putInPlace: Step): Step[] {
     {
       ...stepOn([temporary]),
       kind: 'removeFolder',
-      nameIfKept: `${stemOf(item)} (extracted)`,
+      nameIfKept: `${folderNameFor(item)} (extracted)`,
       holdsSkipped: putInPlace.kind === 'moveContent' && putInPlace.merges,
       purpose: { item, role: 'cleanup' },
     },

@@ -83,14 +83,14 @@ function copySteps(placements: Placement[], id: string): Step[] {
   const [{ source: firstItem, target: firstTarget }] = placements
   const temporary = childPath(parentOf(firstTarget), temporaryName(id))
   const inTemporary = (path: string) => childPath(temporary, nameOf(path))
-  const ways = placements.map(({ source, target }) => [
+  const itemPaths = placements.map(({ source, target }) => [
     source,
     inTemporary(source),
     inTemporary(target),
     target,
   ])
-  const legsFrom = (stop: number): Leg[] =>
-    ways.map((way) => ({ item: way[0], source: way[stop], target: way[stop + 1] }))
+  const legsFrom = (index: number): Leg[] =>
+    itemPaths.map((paths) => ({ item: paths[0], source: paths[index], target: paths[index + 1] }))
   return [
     ...batchesInTurn('copy', legsFrom(0), new Set([temporary])),
     ...renameSteps(legsFrom(1)),

@@ -24,7 +24,7 @@ import { batchOf, type ItemOutcome, outcomeFromError, stepOn, toResults } from '
 /** With a version, the item goes only if it is still of that version. */
 export type Relocation = Placement & { version?: string }
 
-/** One request's share of an item's way. */
+/** One of the renames and moves that take an item to its new path. `item` is its first path. */
 export type Leg = Relocation & { item: string }
 
 export interface RelocationContext {
@@ -57,7 +57,7 @@ export async function planRelocation(
   })
 
   const entryAt = await lookUpOnce(context, [foldersNeededBy(relocations), ...places])
-  const { moves, ruledOut } = await sortOut(pacer, relocations, entryAt)
+  const { moves, ruledOut } = await checkRelocations(pacer, relocations, entryAt)
   await pacer.pause()
   const newFolders = foldersNeededBy(moves).filter((folder) => !entryAt(folder))
   const steps = await stepsFor(context, moves, entryAt, new Set(newFolders))
@@ -123,7 +123,7 @@ async function lookUpOnce(
   return (path) => found.get(path) ?? null
 }
 
-async function sortOut(
+async function checkRelocations(
   pacer: Pacer,
   relocations: Relocation[],
   entryAt: EntryAt,

@@ -41,7 +41,7 @@ export async function planPaste(
 
 export async function planDelete(client: NasClient, selected: string[]): Promise<Plan | null> {
   assertRemovable(selected)
-  // DSM deletes a path that does not exist without a word.
+  // DSM reports no error for a path that does not exist, so each is looked up first.
   const paths = outermost(selected)
   const found = await client.lookUp(paths)
   const present = compact(found)

@@ -3,13 +3,20 @@ import { partition, takeWhile, uniq, zip } from 'es-toolkit'
 import { isTemporaryName } from '@/lib/files/names'
 import { nameOf, parentOf, pathWithAncestors, ROOT } from '@/lib/files/paths'
 import { recycleBinsFor } from '@/lib/files/recycleBin'
-import type { Items, ItemsResult, Job, JobChange, JobItems, Step, StepEnd } from '@/types/jobs'
+import type {
+  Items,
+  ItemsResult,
+  Job,
+  JobAction,
+  JobChange,
+  JobItems,
+  Step,
+  StepEnd,
+} from '@/types/jobs'
 import type { PathUse } from '@/types/pathGuard'
 
 import { countItems, isIndependent, type ItemOutcome, toResults } from './batches'
 import { donePathsOf, movesOf } from './moves'
-
-const KINDS_THAT_ONLY_READ: Step['kind'][] = ['copy', 'compress', 'extract']
 
 export function applyChange(job: Job, change: JobChange): Job {
   const steps = [...job.steps]
@@ -152,11 +159,15 @@ export function progressOf(job: Job): number {
   return Math.min(1, behind / (ended + countItems(pendingItemsOf(job))))
 }
 
+export function onlyReadsItsPaths(kind: Step['kind'] | JobAction): boolean {
+  return kind === 'copy' || kind === 'compress' || kind === 'extract'
+}
+
 export function pathUseOf(serverId: string, steps: Step[]): PathUse {
   const uses = steps.map((step) => {
     const { paths, targets } = step.folders ?? step
     const item = step.purpose ? [step.purpose.item] : []
-    return KINDS_THAT_ONLY_READ.includes(step.kind)
+    return onlyReadsItsPaths(step.kind)
       ? { reads: paths, changes: targets }
       : { reads: item, changes: [...paths, ...targets] }
   })
@@ -180,7 +191,7 @@ export function foldersTouchedBy(step: Step): string[] {
 
 /** Where each path that the step took away is now. Null stands for deleted. */
 export function newPathsAfter(step: Step, results: ItemsResult[]): Map<string, string | null> {
-  if (KINDS_THAT_ONLY_READ.includes(step.kind)) return new Map()
+  if (onlyReadsItsPaths(step.kind)) return new Map()
   const done = donePathsOf({ results })
   const pairs = step.paths.map((path, index) => [path, step.targets.at(index) ?? null] as const)
   return new Map(pairs.filter(([path]) => done.has(path)))

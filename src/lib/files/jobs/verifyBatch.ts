@@ -5,10 +5,9 @@ import type { Batch, ItemsResult } from '@/types/jobs'
 import type { NasClient } from '@/types/nasClient'
 import type { BackgroundJob, JobFailure } from '@/types/nasJobs'
 
-import { type ItemOutcome, NAME_TAKEN, resultFor, toResults, UNCONFIRMED } from './batches'
+import { DONE, type ItemOutcome, NAME_TAKEN, resultFor, toResults, UNCONFIRMED } from './batches'
 import { isEmptyFolder } from './folderSteps'
 
-const DONE: ItemOutcome = { status: 'done' }
 const CANCELLED: ItemOutcome = { status: 'cancelled', error: 'mayBePartlyDone' }
 const UNFINISHED: ItemOutcome = { status: 'failed', error: 'notFinished' }
 const MOVED_IN_PART: ItemOutcome = { status: 'partial', error: 'cancelledHalfWay' }
@@ -31,7 +30,7 @@ export async function verifyBatch(
   finalStatus: FinalStatus,
   { isCancelled }: { isCancelled: boolean },
 ): Promise<ItemsResult[]> {
-  // A job that was found in DSM's list, for want of an answer, could be an older one just like it.
+  // After a lost answer the job was found in DSM's list, and could be an older one just like it.
   const isTrusted =
     batch.stage === 'answered' && finalStatus.state === 'done' && !finalStatus.skippedSome
   if (isTrusted) return [resultFor(batch, DONE)]
@@ -75,7 +74,7 @@ function failuresByItem(
   { kind, failures }: Pick<BackgroundJob, 'kind' | 'failures'>,
 ): (JobFailure | undefined)[] {
   const failsAsOne = kind === 'compress' || kind === 'extract'
-  if (failsAsOne) return paths.map(() => failures.find(isLocked) ?? failures[0])
+  if (failsAsOne) return paths.map(() => failures.find(isWrongPassword) ?? failures[0])
 
   const named = failures.filter(({ path }) => path.startsWith('/'))
   const within = new Map(
@@ -87,11 +86,11 @@ function failuresByItem(
 function failedWith(failure: JobFailure): ItemOutcome {
   return {
     status: 'failed',
-    error: isLocked(failure) ? 'archiveLocked' : `file:${failure.code}`,
+    error: isWrongPassword(failure) ? 'archiveLocked' : `file:${failure.code}`,
   }
 }
 
-function isLocked({ code }: JobFailure): boolean {
+function isWrongPassword({ code }: JobFailure): boolean {
   return code === WRONG_ARCHIVE_PASSWORD
 }
 
