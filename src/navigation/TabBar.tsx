@@ -11,7 +11,7 @@ import { useServerHeadlines } from '@/context/useServerHeadlines'
 import { useActiveServer } from '@/context/useServers'
 import type { GlyphName } from '@/icons/glyphs'
 import { isTrouble, toneOf, worstFirst } from '@/lib/status/severity'
-import { TAB_BAR_HEIGHT } from '@/theme/metrics'
+import { MAX_BAR_TEXT_SCALE, TAB_BAR_HEIGHT } from '@/theme/metrics'
 import { usePalette } from '@/theme/usePalette'
 import { useHasFullRail, useRailWidth } from '@/theme/useWindowClass'
 import type { Severity } from '@/types/status'
@@ -115,6 +115,7 @@ function TabButton({ label, glyph, isActive, isPill, trouble, onPress }: TabButt
         tone={tone}
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
         style={styles.label}
       >
         {label}

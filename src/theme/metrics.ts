@@ -22,6 +22,9 @@ export const READABLE_COLUMN = {
   alignSelf: 'center',
 } satisfies ViewStyle
 
+/** How far the text of a bar grows with the system's text size. It has one line to fit in. */
+export const MAX_BAR_TEXT_SCALE = 1.4
+
 export const MONOSPACE = Platform.select({ ios: 'Menlo', default: 'monospace' })
 
 export const TYPE_SCALE = {

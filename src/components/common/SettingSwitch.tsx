@@ -37,6 +37,6 @@ export default function SettingSwitch({ label, hint, value, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 4 },
   drawing: { pointerEvents: 'none' },
 })

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { GUTTER } from '@/theme/metrics'
+import { MAX_BAR_TEXT_SCALE, GUTTER } from '@/theme/metrics'
 
 import AppText from './AppText'
 import GlyphButton from './GlyphButton'
@@ -20,7 +20,12 @@ export default function TopBar({ title, onBack, children }: Props) {
       {onBack && <GlyphButton glyph="back" label="Back" tone="ink" onPress={onBack} />}
       <View style={[styles.title, !onBack && styles.firstTitle]}>
         {typeof title === 'string' ? (
-          <AppText role="heading" variant={onBack ? 'header' : 'pageTitle'} numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant={onBack ? 'header' : 'pageTitle'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+          >
             {title}
           </AppText>
         ) : (

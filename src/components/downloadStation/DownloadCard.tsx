@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
 import CheckMark from '@/components/common/CheckMark'
+import FileName from '@/components/common/FileName'
 import GlyphButton from '@/components/common/GlyphButton'
 import ProgressTrack from '@/components/common/ProgressTrack'
 import Touchable from '@/components/common/Touchable'
@@ -17,6 +18,7 @@ import {
   titleOf,
 } from '@/lib/downloadStation/describeTask'
 import { describeSize, joinDetails } from '@/lib/format'
+import { TOUCH_TARGET } from '@/theme/metrics'
 import { usePalette } from '@/theme/usePalette'
 import type { ServerTask } from '@/types/downloadStation'
 
@@ -36,6 +38,7 @@ function DownloadCard({ task, showsServerName, isSelected, onToggle }: Props) {
   const { actionsFor } = useTaskCommands()
   const navigation = useRootNavigation()
   const isSelecting = isSelected !== undefined
+  const actions = isSelecting ? [] : actionsFor([task])
   const toggle = () => onToggle(task)
   const open = () => navigation.navigate('Task', { serverId: task.serverId, id: task.id })
   const colors = isSelected
@@ -52,21 +55,23 @@ function DownloadCard({ task, showsServerName, isSelected, onToggle }: Props) {
         style={styles.body}
       >
         {isSelecting && <CheckMark isChecked={isSelected} />}
-        <TaskSummary task={task} showsServerName={showsServerName} />
+        <TaskSummary
+          task={task}
+          showsServerName={showsServerName}
+          buttonsWidth={actions.length * TOUCH_TARGET}
+        />
       </Touchable>
-      {!isSelecting && (
-        <View style={styles.buttons}>
-          {actionsFor([task]).map(({ glyph, label, isDestructive, onPress }) => (
-            <GlyphButton
-              key={label}
-              glyph={glyph}
-              label={`${label} ${titleOf(task)}`}
-              tone={isDestructive ? 'inkFaint' : 'accent'}
-              onPress={onPress}
-            />
-          ))}
-        </View>
-      )}
+      <View style={styles.buttons}>
+        {actions.map(({ glyph, label, isDestructive, onPress }) => (
+          <GlyphButton
+            key={label}
+            glyph={glyph}
+            label={`${label} ${titleOf(task)}`}
+            tone={isDestructive ? 'inkFaint' : 'accent'}
+            onPress={onPress}
+          />
+        ))}
+      </View>
     </View>
   )
 }
@@ -77,33 +82,39 @@ export default memo(DownloadCard)
 interface TaskSummaryProps {
   task: ServerTask
   showsServerName: boolean
+  /** The buttons lie over the lower corner, so that the title has the card's whole width. */
+  buttonsWidth: number
 }
 
-function TaskSummary({ task, showsServerName }: TaskSummaryProps) {
+function TaskSummary({ task, showsServerName, buttonsWidth }: TaskSummaryProps) {
   const server = useServer(showsServerName ? task.serverId : null)
   const tone = STATUS_TONES[task.status]
   const activity = joinDetails(server?.name, describeActivity(task))
 
   return (
     <View style={styles.summary}>
-      <AppText testID="task-title" variant="label" numberOfLines={1} ellipsizeMode="middle">
-        {titleOf(task)}
-      </AppText>
-      <ProgressTrack label="Downloaded" fraction={fractionDone(task)} tone={tone} height={4} />
-      <View style={styles.figures}>
-        <AppText variant="badge" tone={tone}>
-          {STATUS_LABELS[task.status]}
-        </AppText>
-        <AppText variant="detail" tone="inkSoft" style={styles.amount}>
-          {task.size > 0 ? describeSize(task.size) : describeAmount(task)}
-        </AppText>
+      <View style={styles.heading}>
+        <FileName testID="task-title" variant="label" style={styles.title}>
+          {titleOf(task)}
+        </FileName>
         <AppText variant="badge">{describePercent(task)}</AppText>
       </View>
-      {!!activity && (
-        <AppText variant="detail" tone={task.status === 'error' ? 'error' : 'inkSoft'}>
-          {activity}
-        </AppText>
-      )}
+      <ProgressTrack label="Downloaded" fraction={fractionDone(task)} tone={tone} height={4} />
+      <View style={[styles.facts, { paddingRight: buttonsWidth }]}>
+        <View style={styles.figures}>
+          <AppText variant="badge" tone={tone}>
+            {STATUS_LABELS[task.status]}
+          </AppText>
+          <AppText variant="detail" tone="inkSoft">
+            {task.size > 0 ? describeSize(task.size) : describeAmount(task)}
+          </AppText>
+        </View>
+        {!!activity && (
+          <AppText variant="detail" tone={task.status === 'error' ? 'error' : 'inkSoft'}>
+            {activity}
+          </AppText>
+        )}
+      </View>
     </View>
   )
 }
@@ -123,8 +134,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 8,
   },
-  buttons: { flexDirection: 'row', alignItems: 'center', marginLeft: -12 },
+  buttons: { position: 'absolute', right: 0, bottom: 0, flexDirection: 'row' },
   summary: { flex: 1, gap: 4 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  title: { flex: 1 },
+  facts: { justifyContent: 'center', gap: 2, minHeight: 34 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  amount: { flexGrow: 1, flexBasis: 90 },
 })

@@ -1,7 +1,7 @@
 import { Fragment, useRef } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
-import AppText from '@/components/common/AppText'
+import FileName from '@/components/common/FileName'
 import Glyph from '@/components/common/Glyph'
 import Touchable from '@/components/common/Touchable'
 import { shownNameOf } from '@/lib/files/describeEntry'
@@ -14,12 +14,14 @@ interface Props {
 
 export default function PathBar({ path, onChoose }: Props) {
   const scroller = useRef<ScrollView>(null)
+  const showLastStep = () => scroller.current?.scrollToEnd({ animated: false })
   return (
     <ScrollView
       ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+      onLayout={showLastStep}
+      onContentSizeChange={showLastStep}
       contentContainerStyle={styles.trail}
     >
       {pathWithAncestors(path).map((step) => (
@@ -29,14 +31,14 @@ export default function PathBar({ path, onChoose }: Props) {
             role="link"
             aria-label={labelOf(step)}
             onPress={() => onChoose(step)}
-            style={styles.step}
+            style={[styles.step, step !== ROOT && styles.folder]}
           >
             {step === ROOT && path !== ROOT ? (
               <Glyph name="disk" size={20} tone="accent" />
             ) : (
-              <AppText variant="label" tone={step === path ? 'ink' : 'accent'} numberOfLines={1}>
+              <FileName variant="label" tone={step === path ? 'ink' : 'accent'}>
                 {labelOf(step)}
-              </AppText>
+              </FileName>
             )}
           </Touchable>
         </Fragment>
@@ -51,5 +53,6 @@ function labelOf(step: string): string {
 
 const styles = StyleSheet.create({
   trail: { alignItems: 'center', paddingHorizontal: 10 },
-  step: { alignItems: 'center', justifyContent: 'center', maxWidth: 200, paddingHorizontal: 6 },
+  step: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 6 },
+  folder: { maxWidth: 200 },
 })

@@ -6,6 +6,7 @@ import GlyphButton from '@/components/common/GlyphButton'
 import { useLocale } from '@/context/useLocale'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import { describeEntry } from '@/lib/files/describeEntry'
+import { MAX_BAR_TEXT_SCALE } from '@/theme/metrics'
 import type { FileEntry } from '@/types/files'
 
 interface Props {
@@ -22,10 +23,21 @@ export default function ViewerBar({ entry, children }: Props) {
     <View style={styles.bar}>
       <GlyphButton glyph="close" label="Close" tone="ink" onPress={() => navigation.goBack()} />
       <View style={styles.title}>
-        <AppText role="heading" variant="action" numberOfLines={1} ellipsizeMode="middle">
+        <AppText
+          role="heading"
+          variant="action"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+          ellipsizeMode="middle"
+        >
           {entry.name}
         </AppText>
-        <AppText variant="detail" tone="inkSoft" numberOfLines={1}>
+        <AppText
+          variant="detail"
+          tone="inkSoft"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+        >
           {describeEntry(entry, locale)}
         </AppText>
       </View>

@@ -32,7 +32,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 4,
-    minWidth: 64,
+    minWidth: 56,
     minHeight: 56,
+    padding: 4,
   },
 })

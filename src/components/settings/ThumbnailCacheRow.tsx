@@ -26,6 +26,7 @@ export default function ThumbnailCacheRow() {
       glyph="photos"
       label="Clear thumbnail cache"
       hint={bytes > 0 ? `${describeSize(bytes)} in use` : 'Empty'}
+      isImmediate
       onPress={clear}
     />
   )

@@ -23,8 +23,8 @@ export default function TransfersCard() {
       />
       <SettingRow
         glyph="phone"
-        label="Downloaded files"
-        hint="See what is on this phone, and free up space"
+        label="On this phone"
+        hint="See your downloads, and free up space"
         onPress={() => navigation.navigate('PhoneFolder', {})}
       />
     </GroupCard>

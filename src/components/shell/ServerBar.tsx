@@ -11,6 +11,7 @@ import TransfersButton from '@/components/transfers/TransfersButton'
 import { useCore } from '@/context/useCore'
 import { useRootNavigation } from '@/context/useRootNavigation'
 import { useActiveServer } from '@/context/useServers'
+import { MAX_BAR_TEXT_SCALE } from '@/theme/metrics'
 
 import { useServerChoices } from './useServerChoices'
 
@@ -50,7 +51,12 @@ function ServerSwitcher() {
   return (
     <Touchable aria-label={`Switch server, now ${name}`} onPress={openMenu} style={styles.switcher}>
       <Glyph name="server" size={20} tone="accent" />
-      <AppText variant="header" numberOfLines={1} style={styles.name}>
+      <AppText
+        variant="header"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+        style={styles.name}
+      >
         {name}
       </AppText>
       <Glyph name="chevronDown" size={18} tone="inkSoft" />

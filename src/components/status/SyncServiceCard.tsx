@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
 import Badge from '@/components/common/Badge'
@@ -31,6 +31,9 @@ const BACKUP_BADGES: Record<Severity, string> = {
   ok: 'Up to date',
 }
 
+// With less room than this for the name, the badge goes under it.
+const NAME_WIDTH = 130
+
 interface Props {
   service: SyncService
   reading: Reading<SyncServiceStatus>
@@ -38,6 +41,7 @@ interface Props {
 
 export default function SyncServiceCard({ service, reading }: Props) {
   const locale = useLocale()
+  const { fontScale } = useWindowDimensions()
   const { data: status, error, checkedAt } = reading
   const isChecking = checkedAt === 0
   const badge = badgeFor(reading)
@@ -46,7 +50,7 @@ export default function SyncServiceCard({ service, reading }: Props) {
   return (
     <GroupCard>
       <View accessible testID={`${service}-state`} style={styles.heading}>
-        <View style={styles.name}>
+        <View style={[styles.name, { flexBasis: NAME_WIDTH * fontScale }]}>
           <StatusDot tone={tone} />
           <LabelWithHint
             variant="action"
@@ -115,7 +119,7 @@ function BackupRow({ task, checkedAt }: BackupRowProps) {
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },
-  name: { flexDirection: 'row', flexGrow: 1, flexBasis: 160, alignItems: 'center', gap: 12 },
+  name: { flexDirection: 'row', flexGrow: 1, alignItems: 'center', gap: 12 },
   backup: { gap: 2 },
   runs: { paddingLeft: 26 },
 })

@@ -31,16 +31,14 @@ export default function TransferCard({ id }: Props) {
     <GroupCard style={styles.card}>
       <View style={styles.head}>
         <Glyph name={GLYPHS[transfer.direction]} size={22} tone="accent" />
-        <View style={styles.names}>
-          <FileName variant="label" maxLines={2}>
-            {nameOfTransfer(transfer)}
-          </FileName>
-          <AppText variant="detail" tone="inkSoft" numberOfLines={1} ellipsizeMode="middle">
-            {describeWay(transfer, server?.name, receiver?.name)}
-          </AppText>
-        </View>
+        <FileName variant="label" maxLines={2} style={styles.name}>
+          {nameOfTransfer(transfer)}
+        </FileName>
         <TransferButtons transfer={transfer} />
       </View>
+      <AppText variant="detail" tone="inkSoft" numberOfLines={1} ellipsizeMode="middle">
+        {describeWay(transfer, server?.name, receiver?.name)}
+      </AppText>
       <TransferProgress transfer={transfer} />
     </GroupCard>
   )
@@ -56,7 +54,7 @@ function describeWay(
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 4, padding: 12, paddingTop: 6 },
+  card: { gap: 4, padding: 12, paddingTop: 2 },
   head: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
-  names: { flex: 1, gap: 2, paddingLeft: 12, paddingVertical: 4 },
+  name: { flex: 1, paddingLeft: 10, paddingVertical: 4 },
 })

@@ -27,7 +27,7 @@ test('an empty list says how to add a task', async () => {
 test('a card shows the title, status, size and percentage', async () => {
   await openWith({ title: 'a.iso', status: 'paused', size: 4096, downloaded: 1024 })
 
-  expect(screen.getByRole('button', { name: /^a\.iso/ })).toHaveTextContent('a.isoPaused4 KiB25%')
+  expect(screen.getByRole('button', { name: /^a\.iso/ })).toHaveTextContent('a.iso25%Paused4 KiB')
 })
 
 test('a task that is being checked is under Active', async () => {

@@ -37,6 +37,7 @@ export default function SpeedSheet({ serverIds, tasks, onClose }: Props) {
       <SettingRow
         glyph="pause"
         label="Pause all"
+        isImmediate
         hint={describeCount(running.length, 'running task')}
         disabled={running.length === 0}
         onPress={() => changeAll('pause', running)}
@@ -44,6 +45,7 @@ export default function SpeedSheet({ serverIds, tasks, onClose }: Props) {
       <SettingRow
         glyph="play"
         label="Resume all"
+        isImmediate
         hint={describeCount(paused.length, 'paused task')}
         disabled={paused.length === 0}
         onPress={() => changeAll('resume', paused)}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
 import GroupCard from '@/components/common/GroupCard'
@@ -19,8 +19,11 @@ interface Props {
   task: DetailedTask
 }
 
+const FIGURE_WIDTH = 120
+
 export default function ProgressCard({ task }: Props) {
   const locale = useLocale()
+  const { fontScale } = useWindowDimensions()
   const isTorrent = task.type === 'bt'
   const dateOf = (time: number) => time > 0 && describeDate(time, locale)
   const figures = [
@@ -50,7 +53,11 @@ export default function ProgressCard({ task }: Props) {
       />
       <View style={styles.figures}>
         {figures.map(({ label, value }) => (
-          <View key={label} accessible style={styles.figure}>
+          <View
+            key={label}
+            accessible
+            style={[styles.figure, { minWidth: FIGURE_WIDTH * fontScale }]}
+          >
             <AppText variant="detail" tone="inkSoft">
               {label}
             </AppText>
@@ -68,7 +75,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
+    columnGap: 12,
   },
   figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10 },
-  figure: { width: '50%', gap: 1, paddingRight: 8 },
+  figure: { flexGrow: 1, width: '50%', gap: 1, paddingRight: 8 },
 })

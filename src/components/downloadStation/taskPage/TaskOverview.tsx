@@ -58,7 +58,7 @@ export default function TaskOverview({ task }: Props) {
           hint={task.destination}
           onPress={isSaved ? showInFiles : openDestinationMenu}
         />
-        {hasLink && <SettingRow glyph="link" label="Copy link" onPress={copyLink} />}
+        {hasLink && <SettingRow glyph="link" label="Copy link" isImmediate onPress={copyLink} />}
       </GroupCard>
     </View>
   )

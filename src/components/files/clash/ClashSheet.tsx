@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
 import BottomSheet from '@/components/common/BottomSheet'
@@ -30,17 +31,18 @@ export default function ClashSheet({ question, onClose }: Props) {
   const [appliesToAll, setAppliesToAll] = useState(false)
 
   const buttons = (
-    <>
+    <View style={styles.buttons}>
       {choices.map((choice, index) => (
         <Button
           key={choice}
           label={LABELS[choice]}
           look={index === 0 ? 'filled' : 'tinted'}
           onPress={() => onClose({ choice, appliesToAll })}
+          style={styles.button}
         />
       ))}
-      <Button label="Cancel" look="plain" onPress={onClose} />
-    </>
+      <Button label="Cancel" look="plain" onPress={onClose} style={styles.button} />
+    </View>
   )
   return (
     <BottomSheet title="Name already in use" onDismiss={onClose} footer={buttons}>
@@ -85,3 +87,9 @@ function describeClash({ existing, othersLeft, isOneDecision, isOnItsWay }: Clas
     ? `${clash} and ${describeNumber(othersLeft)} more of these items.`
     : `${clash}.`
 }
+
+const styles = StyleSheet.create({
+  // In one column, the buttons would push Apply to all out of sight on a small phone.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { flexGrow: 1, minWidth: 136 },
+})

@@ -66,16 +66,18 @@ export default function DestinationPicker({
           onChange={(id) => setFolder({ serverId: id, path: ROOT })}
         />
       )}
-      <View style={[styles.toolbar, { borderColor: palette.divider }]}>
-        <PathBar path={path} onChoose={setPath} />
-        <GlyphButton
-          glyph="newFolder"
-          label="New folder"
-          tone="accent"
-          disabled={!isUsable}
-          onPress={addFolder}
-        />
-      </View>
+      {path !== ROOT && (
+        <View style={[styles.toolbar, { borderColor: palette.divider }]}>
+          <PathBar path={path} onChoose={setPath} />
+          <GlyphButton
+            glyph="newFolder"
+            label="New folder"
+            tone="accent"
+            disabled={!isUsable}
+            onPress={addFolder}
+          />
+        </View>
+      )}
       <SubfolderList
         key={folder.serverId + path}
         folder={folder}

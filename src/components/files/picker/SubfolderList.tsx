@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
 import EmptyState from '@/components/common/EmptyState'
+import FileName from '@/components/common/FileName'
 import Glyph from '@/components/common/Glyph'
 import LoadingState from '@/components/common/LoadingState'
 import Touchable from '@/components/common/Touchable'
@@ -47,9 +48,9 @@ export default function SubfolderList({ folder, listing, shortcuts, onOpen }: Pr
           <View style={styles.picture}>
             <FileGlyph kind="folder" size={26} />
           </View>
-          <AppText variant="row" numberOfLines={2} style={styles.name}>
+          <FileName variant="row" maxLines={2} style={styles.name}>
             {item.name}
-          </AppText>
+          </FileName>
           <Glyph name="chevronRight" size={18} tone="inkFaint" />
         </Touchable>
       )}
@@ -60,7 +61,7 @@ export default function SubfolderList({ folder, listing, shortcuts, onOpen }: Pr
             {shortcuts}
             <FavouritesSection serverId={folder.serverId} onOpen={onOpen} />
             <AppText role="heading" variant="label" style={styles.heading}>
-              All shared folders
+              Shared folders
             </AppText>
           </>
         ) : null

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
 import SegmentedControl from '@/components/common/SegmentedControl'
@@ -22,6 +22,8 @@ const MODES: { value: RenameRule['mode']; label: string }[] = [
   { value: 'number', label: 'Number' },
 ]
 
+const FIELD_WIDTH = 110
+
 const HINTS = {
   replace: 'Letter case does not matter. Extensions stay.',
   add: 'Extensions stay.',
@@ -30,8 +32,10 @@ const HINTS = {
 
 /** The two fields stand side by side, so that some new names still show above the keyboard. */
 export default function RuleFields({ rule, subtitleCount, onChange }: Props) {
+  const { fontScale } = useWindowDimensions()
+  const minWidth = FIELD_WIDTH * fontScale
   const field = (key: TextKey, label: string) => (
-    <View key={key} style={key === 'start' ? styles.narrow : styles.wide}>
+    <View key={key} style={[key === 'start' ? styles.narrow : styles.wide, { minWidth }]}>
       <TextField
         label={label}
         value={rule[key]}
@@ -78,7 +82,7 @@ export default function RuleFields({ rule, subtitleCount, onChange }: Props) {
 
 const styles = StyleSheet.create({
   form: { gap: 10, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 10 },
-  fields: { flexDirection: 'row', gap: 10 },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   wide: { flex: 2 },
   narrow: { flex: 1 },
 })

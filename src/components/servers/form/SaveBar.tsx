@@ -32,7 +32,7 @@ export default function SaveBar(props: Props) {
       style={[styles.bar, { backgroundColor: palette.page, borderColor: palette.divider }]}
     >
       {failure !== null && !isTyping && (
-        <ScrollView alwaysBounceVertical={false} style={READABLE_COLUMN}>
+        <ScrollView alwaysBounceVertical={false} style={styles.column}>
           <Banner glyph="alert" tone="error" message={describeError(failure)}>
             {hasKind(failure, 'localNetworkDenied') && (
               <Button look="plain" label="Settings" onPress={() => Linking.openSettings()} />
@@ -40,7 +40,7 @@ export default function SaveBar(props: Props) {
           </Banner>
         </ScrollView>
       )}
-      <View style={styles.buttons}>
+      <View style={[styles.column, styles.buttons]}>
         <Button
           label="Test & Save"
           look={canReview ? 'tinted' : 'filled'}
@@ -61,10 +61,10 @@ const styles = StyleSheet.create({
   bar: {
     maxHeight: '45%',
     gap: 10,
-    paddingHorizontal: GUTTER,
     paddingVertical: 10,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  buttons: { ...READABLE_COLUMN, flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  column: { ...READABLE_COLUMN, paddingHorizontal: GUTTER },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   wide: { flexGrow: 1 },
 })
