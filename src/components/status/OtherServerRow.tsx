@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit'
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import AppText from '@/components/common/AppText'
@@ -17,7 +19,10 @@ interface Props {
   offersCheck: boolean
 }
 
-export default function OtherServerRow({ headline, offersCheck }: Props) {
+// Each server's answer makes new headlines for all, and only its own row has changed.
+export default memo(OtherServerRow, isEqual)
+
+function OtherServerRow({ headline, offersCheck }: Props) {
   const locale = useLocale()
   const { statuses, activateServer } = useCore()
   const { server, severity, text, lastKnown } = headline
