@@ -30,7 +30,7 @@ describe('a server that cannot be reached', () => {
     act(() => phone.setOnline(true))
     await screen.findByText('docs')
 
-    expect(screen.queryByRole('alert', OFFLINE)).toBeNull()
+    expect(screen.queryByRole('alert', OFFLINE)).not.toBeOnTheScreen()
   })
 })
 

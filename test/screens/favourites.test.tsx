@@ -41,7 +41,7 @@ test('a favourite marked "Missing" can be removed', async () => {
   await tap('Missing')
   await tap('Remove from favourites')
 
-  await waitFor(() => expect(screen.queryByText('Favourites')).toBeNull())
+  await waitFor(() => expect(screen.queryByText('Favourites')).not.toBeOnTheScreen())
 })
 
 test('the shared folders do not wait for the favourites', async () => {

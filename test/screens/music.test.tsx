@@ -24,7 +24,7 @@ test('the mini player is on every tab, and stops the music', async () => {
   await tap('Stop music')
 
   await hears(null)
-  expect(screen.queryByRole('button', { name: /^Now playing/ })).toBeNull()
+  expect(screen.queryByRole('button', { name: /^Now playing/ })).not.toBeOnTheScreen()
 })
 
 test("the full player's queue plays the track that is tapped", async () => {

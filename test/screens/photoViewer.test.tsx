@@ -119,7 +119,9 @@ describe('the photo viewer', () => {
 
     await tap('Cancel')
 
-    await waitFor(() => expect(screen.queryByRole('heading', { name: '0001.jpg' })).toBeNull())
+    await waitFor(() =>
+      expect(screen.queryByRole('heading', { name: '0001.jpg' })).not.toBeOnTheScreen(),
+    )
   })
 
   test('shares the photo that shows', async () => {

@@ -64,7 +64,7 @@ test('changing the filter ends the selection', async () => {
 
   await tap('Videos', 'tab')
 
-  await waitFor(() => expect(screen.queryByText('1 selected')).toBeNull())
+  await waitFor(() => expect(screen.queryByText('1 selected')).not.toBeOnTheScreen())
 })
 
 test('a result opens its folder', async () => {

@@ -103,7 +103,7 @@ test('an unconfirmed link cannot be sent again', async () => {
   await tap('Create link')
   await screen.findByRole('button', { name: 'Check shared links' })
 
-  expect(screen.queryByRole('button', { name: 'Create link' })).toBeNull()
+  expect(screen.queryByRole('button', { name: 'Create link' })).not.toBeOnTheScreen()
 })
 
 test.each([

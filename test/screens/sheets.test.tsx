@@ -16,7 +16,7 @@ const scrollingPart = () => within(screen.UNSAFE_getByType(ScrollView))
 test("a sheet's buttons stay in place above the keyboard", () => {
   renderSheetAboveKeyboard(400)
 
-  expect(scrollingPart().queryByRole('button', { name: 'Save' })).toBeNull()
+  expect(scrollingPart().queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen()
 })
 
 test("a sheet's buttons scroll with its fields where the keyboard leaves little room", () => {

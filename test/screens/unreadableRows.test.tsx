@@ -36,7 +36,7 @@ test('Downloads says how many tasks could not be read', async () => {
   await openDownloads(nas)
 
   expect(await screen.findByText('Home: 1 task could not be read')).toBeOnTheScreen()
-  expect(screen.queryByText('No downloads yet')).toBeNull()
+  expect(screen.queryByText('No downloads yet')).not.toBeOnTheScreen()
 })
 
 test('Shared links says how many could not be read', async () => {

@@ -68,7 +68,7 @@ test('a toast is neither drawn nor spoken until the app is unlocked', async () =
   const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear()
   renderApp(phone)
   await screen.findByText('Farbay is locked')
-  expect(screen.queryByRole('status', { includeHiddenElements: true })).toBeNull()
+  expect(screen.queryByRole('status', { includeHiddenElements: true })).not.toBeOnTheScreen()
   expect(announce).not.toHaveBeenCalled()
 
   await unlock(phone)

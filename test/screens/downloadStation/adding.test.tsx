@@ -108,7 +108,7 @@ describe('closing the sheet while the NAS is slow', () => {
   test('offers no Discard, and shows that the link is being sent', async () => {
     await closeWhileSending()
 
-    expect(screen.queryByText('Discard')).toBeNull()
+    expect(screen.queryByText('Discard')).not.toBeOnTheScreen()
     expect(await screen.findByText('Sending')).toBeOnTheScreen()
   })
 

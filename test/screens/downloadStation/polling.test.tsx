@@ -110,6 +110,6 @@ describe('a task that finishes while another tab is open', () => {
 
     await tap(/Downloads/, 'tab')
 
-    await waitFor(() => expect(screen.queryByLabelText('1 newly finished')).toBeNull())
+    await waitFor(() => expect(screen.queryByLabelText('1 newly finished')).not.toBeOnTheScreen())
   })
 })

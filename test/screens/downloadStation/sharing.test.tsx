@@ -71,7 +71,7 @@ test('"Added" waits until the NAS has agreed', async () => {
   await tap('Send')
   await held.reached
 
-  expect(screen.queryByText('Added')).toBeNull()
+  expect(screen.queryByText('Added')).not.toBeOnTheScreen()
 })
 
 async function sendRefusedLink() {
@@ -175,7 +175,7 @@ describe('in airplane mode', () => {
 
     await tap('Remove from the outbox')
 
-    await waitFor(() => expect(screen.queryByText(LINK)).toBeNull())
+    await waitFor(() => expect(screen.queryByText(LINK)).not.toBeOnTheScreen())
   })
 })
 

@@ -54,5 +54,5 @@ test('an ordinary account is told who can set a limit', async () => {
   await openSpeedSheet([], ACCOUNTS.family)
 
   await screen.findByText('Only an administrator can set a speed limit on Home.')
-  expect(screen.queryByRole('button', { name: /^Speed limit/ })).toBeNull()
+  expect(screen.queryByRole('button', { name: /^Speed limit/ })).not.toBeOnTheScreen()
 })

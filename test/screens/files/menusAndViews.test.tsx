@@ -99,7 +99,7 @@ describe('the wall of photos', () => {
   test('names only what is not a photo', async () => {
     await screen.findByText('Trip')
 
-    expect(screen.queryByText('a.jpg')).toBeNull()
+    expect(screen.queryByText('a.jpg')).not.toBeOnTheScreen()
   })
 
   test('selects like the list', async () => {

@@ -108,6 +108,6 @@ describe('a file that was opened', () => {
     await tap('More for recent file a.txt')
     await tap('Remove from this list')
 
-    await waitFor(() => expect(screen.queryByText('Recent files')).toBeNull())
+    await waitFor(() => expect(screen.queryByText('Recent files')).not.toBeOnTheScreen())
   })
 })

@@ -113,7 +113,7 @@ describe('the player', () => {
   test('hides its controls on its side until the picture is tapped', async () => {
     await playFilm()
     rotateToLandscape()
-    await waitFor(() => expect(screen.queryByLabelText('Pause')).toBeNull())
+    await waitFor(() => expect(screen.queryByLabelText('Pause')).not.toBeOnTheScreen())
 
     act(() => fireGestureHandler(getByGestureTestId('video-tap')))
 
@@ -124,7 +124,7 @@ describe('the player', () => {
     await playFilm()
     const upright = Dimensions.get('window')
     rotateToLandscape()
-    await waitFor(() => expect(screen.queryByLabelText('Close')).toBeNull())
+    await waitFor(() => expect(screen.queryByLabelText('Close')).not.toBeOnTheScreen())
 
     act(() => Dimensions.set({ window: upright }))
 
@@ -134,7 +134,7 @@ describe('the player', () => {
   test('shows its faded controls again when the system pauses it', async () => {
     const { player } = await playFilm()
     rotateToLandscape()
-    await waitFor(() => expect(screen.queryByLabelText('Pause')).toBeNull())
+    await waitFor(() => expect(screen.queryByLabelText('Pause')).not.toBeOnTheScreen())
 
     act(() => player.pause())
 

@@ -48,7 +48,7 @@ describe('subtitles beside a video', () => {
     await tap('Audio and subtitles')
     await tap(choice)
 
-    expect(screen.queryByText('Good day')).toBeNull()
+    expect(screen.queryByText('Good day')).not.toBeOnTheScreen()
   })
 
   test('can be delayed', async () => {

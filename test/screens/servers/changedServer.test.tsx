@@ -33,14 +33,14 @@ describe('an edit that leads to another NAS', () => {
   test('does not ask about waiting work if there is none', async () => {
     await editAddress()
 
-    expect(screen.queryByText('Discard waiting work')).toBeNull()
+    expect(screen.queryByText('Discard waiting work')).not.toBeOnTheScreen()
   })
 
   test('says what is waiting', async () => {
     nas.setReachability('dropping')
     share(phone, LINK)
     await tap('Send')
-    await waitFor(() => expect(screen.queryByText('Send')).toBeNull())
+    await waitFor(() => expect(screen.queryByText('Send')).not.toBeOnTheScreen())
 
     await editAddress()
 
@@ -54,7 +54,7 @@ describe('an edit that leads to another NAS', () => {
     await tap('Continue')
     await waitFor(() => expect(otherNas.callsTo('FileStation.List')).not.toEqual([]))
 
-    expect(screen.queryByText('earlier')).toBeNull()
+    expect(screen.queryByText('earlier')).not.toBeOnTheScreen()
     listing.release()
   })
 })

@@ -107,7 +107,7 @@ test('Cancel ends a test that gets no answer', async () => {
   await tap('Cancel')
 
   await screen.findByRole('button', { name: 'Test & Save', busy: false })
-  expect(screen.queryByText(/did not answer/)).toBeNull()
+  expect(screen.queryByText(/did not answer/)).not.toBeOnTheScreen()
 })
 
 test('Test & Save asks for a one-time code when DSM wants one', async () => {

@@ -69,7 +69,7 @@ describe('the service cards', () => {
     await openSync(nas)
     await expectCard('drive', /Running/)
 
-    expect(screen.queryByText('Synology Cloud Sync')).toBeNull()
+    expect(screen.queryByText('Synology Cloud Sync')).not.toBeOnTheScreen()
   })
 
   test('Cloud Sync lists its connections where it is installed', async () => {

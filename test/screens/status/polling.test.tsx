@@ -61,5 +61,5 @@ test('"Running" and "Healthy" go as soon as the server stops answering', async (
   await passPollInterval(5000)
 
   await expectCard('drive', /Unknown$/)
-  expect(screen.queryByText('Healthy')).toBeNull()
+  expect(screen.queryByText('Healthy')).not.toBeOnTheScreen()
 })

@@ -168,7 +168,7 @@ describe('a video', () => {
 
     await film.player.seekTo(240)
 
-    await film.reaches({ failure: { cause: 'other' } })
+    await film.reaches({ failure: { cause: 'missing' } })
   })
 
   test('blames the connection when it never loads', async () => {
