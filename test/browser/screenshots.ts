@@ -14,17 +14,27 @@ const SETTLE_MS = 1500
 interface Shot {
   name: string
   colorScheme: 'light' | 'dark'
-  arrange: (page: Page) => Promise<void>
+  arrange?: (page: Page) => Promise<void>
 }
 
 const SHOTS: Shot[] = [
+  { name: 'servers', colorScheme: 'light' },
   {
     name: 'files',
-    colorScheme: 'light',
+    colorScheme: 'dark',
     async arrange(page) {
       await tap(page, 'Home', 'docs')
       await longPress(page, 'House')
       await tap(page, 'Budget.csv')
+    },
+  },
+  {
+    name: 'tidy-up',
+    colorScheme: 'light',
+    async arrange(page) {
+      await tap(page, 'Home', 'video', 'Unsorted')
+      await longPress(page, 'North Pier')
+      await tap(page, 'Select all', 'More', 'Tidy up')
     },
   },
   {
@@ -33,8 +43,11 @@ const SHOTS: Shot[] = [
     arrange: (page) =>
       tap(page, 'Home', 'photo', 'Lakes and mountains', 'View and sort', 'Photos', 'Done'),
   },
-  { name: 'downloads', colorScheme: 'light', arrange: (page) => tap(page, 'Home', 'Downloads') },
-  { name: 'sync', colorScheme: 'dark', arrange: (page) => tap(page, 'Home', 'Sync') },
+  {
+    name: 'task',
+    colorScheme: 'light',
+    arrange: (page) => tap(page, 'Home', /^Downloads/, 'Sintel (2010) production files'),
+  },
 ]
 
 async function take(browser: Browser, url: string, { name, colorScheme, arrange }: Shot) {
@@ -42,7 +55,7 @@ async function take(browser: Browser, url: string, { name, colorScheme, arrange 
   await page.goto(url)
   await addDemoServers(page)
   await tap(page, 'Hide')
-  await arrange(page)
+  await arrange?.(page)
   await page.waitForTimeout(SETTLE_MS)
   await page.screenshot({ path: path.join(FOLDER, `${name}.png`) })
   await page.close()
