@@ -134,6 +134,7 @@ const APP_ERRORS: Record<AppErrorCode, [kind: NasErrorKind, message: string]> = 
   notReported: ['answerLost', 'The server did not report the result. Check the destination.'],
   changedSince: ['refused', 'It has changed since, and was left where it is.'],
   oldNameTaken: ['alreadyExists', 'Another item has its old name now.'],
+  videoStayed: ['refused', 'It stays with its video, which was left as it is.'],
   archiveLocked: ['refused', 'The archive needs its password.'],
 
   linkNotConfirmed: [

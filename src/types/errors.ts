@@ -80,6 +80,7 @@ export type AppErrorCode =
   | 'archiveLocked'
   | 'changedSince'
   | 'oldNameTaken'
+  | 'videoStayed'
   // The outbox.
   | 'linkNotConfirmed'
   | 'linkNotListed'

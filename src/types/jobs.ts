@@ -14,6 +14,8 @@ export type JobAction = JobKind | 'restore' | 'rename' | 'tidy' | 'undo'
 export interface Placement {
   source: string
   target: string
+  /** For a subtitle file, the source of the video without which it does not go. */
+  videoSource?: string
 }
 
 /** A change of path, with the version by which the item is known again. */

@@ -181,6 +181,22 @@ describe('on all servers', () => {
     await waitFor(() => expect(office.files.exists('/docs/Lake project.txt')).toBe(false))
   })
 
+  test('the Delete question says that a hit is seeding', async () => {
+    await searchHomeAndOffice(({ downloadStation }) =>
+      downloadStation.add({
+        title: 'Lake project.txt',
+        destination: 'docs',
+        type: 'bt',
+        status: 'seeding',
+      }),
+    )
+    await screen.findByText('2 results on all servers')
+
+    await chooseFromMenu('Lake project.txt', 'Delete')
+
+    expect(await screen.findByText(/seeding/)).toBeOnTheScreen()
+  })
+
   test("a range passes over another server's hits", async () => {
     await searchHomeAndOffice((office) => {
       office.files.write('/docs/Lake boat.txt', 'C')

@@ -31,10 +31,13 @@ export function deleteQuestion(
 ): { title: string; message: string; confirmLabel: string } {
   const paths = entries.map(({ path }) => path)
   const isPermanent = paths.some(isInRecycleBin)
+  const losesEmptyFolders =
+    !isPermanent && forecast?.coverage === 'all' && entries.some(({ isDir }) => isDir)
   const paragraphs = [
     compact([listNames(paths), describeFolders(entries)]).join('\n'),
     seeded.length > 0 && describeSeeding(seeded),
     isPermanent ? 'Deleting from the recycle bin is permanent.' : describeForecast(forecast),
+    losesEmptyFolders && 'The bin keeps no empty folders, so those cannot be put back.',
   ]
   return {
     title: `Delete ${describeCount(paths.length, 'item')} from ${serverName}?`,

@@ -10,7 +10,8 @@ export interface EpisodeName {
 }
 
 export const SEASON_WORDS = 'season|series|staffel|saison|temporada|stagione|seizoen|sezon|сезон'
-const EPISODE_WORDS = '[eé]pisode|epis[oó]dio|cap[ií]tulo|folge|aflevering|odcinek|серия|эпизод|ep?'
+const EPISODE_WORDS =
+  '[eé]pisodes?|epis[oó]dio|cap[ií]tulo|folge|aflevering|odcinek|серия|эпизод|ep?'
 
 // Each captures a season and an episode. The first that fits a name counts.
 const MARKERS = [
@@ -24,11 +25,13 @@ const MARKERS = [
   // 'T01E02', whose T is for 'temporada'.
   /\bt(\d{1,2})[ .]?ep?(\d{2,3})/i,
   // 'TideS01E02', with nothing between the title and the numbers.
-  /S(\d\d)E(\d{2,3})/,
+  /s(\d\d)e(\d{2,3})/i,
   // Chinese for 'season 1, episode 2'.
   /第(\d{1,2})季[ .-]{0,3}第(\d{1,4})[集话話]/,
   // '1x02', but not the '5.1x264' of a film's sound and codec.
   /\bs?(\d{1,2})x(?!26[456])(\d{2,3})/i,
+  // 'Tide1x02', with nothing between the title and the numbers.
+  /(?<=[a-z]{3})(\d{1,2})x(\d\d)\b/,
   // A season that is a year, but not the '1920x800' of a picture.
   /\b((?:19[3-9]|20\d)\d)x(\d\d)\b/i,
   // '1x2' only between dashes, since '4x4' and '16x9' mean other things.
@@ -48,6 +51,9 @@ const REVISION_OR_SIZE = /v\d|\b\d{3,4}x\d{3,4}\b/gi
 const MARKER_AT_END = /\dx\d+-$/i
 const YEAR_FIRST = /^\W*(19|20)\d\d\b/
 const GROUP_OR_SITE = /^(?:\s*(?:\[[^\]]*\]|【[^】]*】|www\.\S+(?= - )|www\.[\w-]+\.[a-z]+))+/i
+// The ends of 'Low Tide 2019-02-25 S02E05' and 'Low Tide Season 2 S02E05' would split one series.
+const DATE_OR_SEASON_AT_END =
+  /[ .([-]+(?:(?:19|20)\d\d(?:[ .-]\d\d){2}|season[ .]?\d+|\d+(?:st|nd|rd|th)[ .]season)[)\]]?$/i
 const MAX_EPISODES_IN_A_FILE = 10
 
 /** Null for a film, and for any name whose season or episode is in doubt. */
@@ -83,7 +89,7 @@ export function seriesIdOf(series: string): string {
 /** The parser alone takes most films for episodes, so it only checks what a marker says. */
 function parserDisagrees(name: string, season: number, episode: number): boolean {
   try {
-    const parsed = parseSeason(name.replace(/[[(]/g, ' '))
+    const parsed = parseSeason(name.replace(GROUP_OR_SITE, '').replace(/[[(]/g, ' '))
     if (!parsed?.seasons.length || parsed.episodeNumbers.length === 0) return false
     return parsed.seasons[0] !== season || parsed.episodeNumbers[0] !== episode
   } catch {
@@ -110,7 +116,10 @@ function readLastEpisode(rest: string, season: number, episode: number): number 
 
 /** The parser's own title lacks words that can also describe a release, as in 'Body Cam'. */
 function toSeriesName(text: string): string {
-  const title = text.replace(GROUP_OR_SITE, '').replace(/^[\s.-]+|[\s.,([-]+$/g, '')
+  const title = text
+    .replace(GROUP_OR_SITE, '')
+    .replace(/^[\s.-]+|[\s.,([-]+$/g, '')
+    .replace(DATE_OR_SEASON_AT_END, '')
   const words = (title.includes(' ') ? title : title.replaceAll('.', ' ')).replace(/\s+/g, ' ')
   const isLowerCase = words === words.toLowerCase()
   return isLowerCase ? words.replace(/(^| )\S/g, (first) => first.toUpperCase()) : words

@@ -44,9 +44,10 @@ export async function planRenames(
     const rename = renameOf(item, (stem) => changeStem(stem, index))
     const itsSubtitles = rule.includesSubtitles ? subtitlesByVideo.get(item.path) : undefined
     if (!itsSubtitles || rename.problem || !isChange(rename)) return [rename]
-    return withSubtitles(rename, itsSubtitles).map(({ source, target }) =>
-      renameTo(source, nameOf(target)),
-    )
+    return withSubtitles(rename, itsSubtitles).map(({ source, target, videoSource }) => ({
+      ...renameTo(source, nameOf(target)),
+      videoSource,
+    }))
   })
 
   const renames = await markClashes(planned.flat(), listings.flat(), mapInSteps)

@@ -81,6 +81,7 @@ export function withSubtitles(video: Placement, subtitles: FileEntry[]): Placeme
     ...subtitles.map(({ path, name }) => ({
       source: path,
       target: [stemOf(video.target), ...name.split('.').slice(partsInStem)].join('.'),
+      videoSource: video.source,
     })),
   ]
 }

@@ -17,7 +17,7 @@ export interface Selection {
   toggle: (entry: FileEntry) => void
   /** The list tells of its rows, in order, so that a range can be selected. */
   setRows: (entries: FileEntry[]) => void
-  /** Adds the entry, and every row between it and the one that was chosen last. */
+  /** Adds each row in turn, from the one that was chosen last to this entry. */
   extendTo: (entry: FileEntry) => void
   selectAll: (entries: FileEntry[]) => void
   clear: () => void
@@ -46,10 +46,11 @@ export function createSelection(): Selection {
     setRows: (entries) => void (rows = entries),
     extendTo(entry) {
       const chosen = [...store.getState().entries.values()]
-      const ends = [chosen.at(-1), entry].map((end) =>
+      const [from, to] = [chosen.at(-1), entry].map((end) =>
         rows.findIndex(({ path }) => path === end?.path),
       )
-      const range = ends.includes(-1) ? [] : rows.slice(Math.min(...ends), Math.max(...ends))
+      const between = from < to ? rows.slice(from, to) : rows.slice(to, from).reverse()
+      const range = from === -1 || to === -1 ? [] : between
       // A recycle bin would rule out Cut and Delete for all the rest.
       const others = [...chosen, ...range.filter(({ path }) => !isRecycleBin(path))]
       select([...others.filter(({ path }) => path !== entry.path), entry])

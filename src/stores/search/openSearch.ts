@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit'
+import { compact, uniqBy } from 'es-toolkit'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { appError } from '@/lib/errorCodes'
@@ -61,6 +61,7 @@ export function openSearch(deps: CoreDeps, runSearch: RunSearch, request: Search
   const signal = AbortSignal.any([lifecycle.signal, closing.signal])
   const isMatch = matcherFor(text)
   const changedFolders = new Set<string>()
+  const removedPaths = new Set<string>()
   const client = () => connections.clientFor(folder.serverId)
 
   async function findGone(hits: FileEntry[], folders: string[]): Promise<Set<string>> {
@@ -83,14 +84,27 @@ export function openSearch(deps: CoreDeps, runSearch: RunSearch, request: Search
     store.setState(({ hits }) => ({ hits: hits.filter(({ path }) => !gone.has(path)) }))
   }
 
+  /** Undo can bring back a hit that was deleted, or moved out of the searched folder. */
+  async function addReturnedTo(changed: string): Promise<void> {
+    const paths = [...removedPaths].filter((path) => isWithin(path, changed))
+    const returned = compact(await client().lookUp(paths))
+    if (returned.length === 0) return
+    store.setState(({ hits }) => ({ hits: uniqBy([...hits, ...returned], ({ path }) => path) }))
+  }
+
   const stopWatching = folderChanges.subscribe(({ serverId, path }) => {
-    if (serverId === folder.serverId) dropGoneFrom(path).catch(toasts.showError)
+    if (serverId !== folder.serverId) return
+    Promise.all([dropGoneFrom(path), addReturnedTo(path)]).catch(toasts.showError)
   })
 
   const stopFollowing = pathChanges.subscribe((change) => {
     if (change.serverId !== folder.serverId) return
-    const followed = store.getState().hits.flatMap((hit) => followEntry(change, hit) ?? [])
-    const inFolder = followed.filter(({ path }) => isWithin(path, folder.path))
+    const inFolder: FileEntry[] = []
+    for (const hit of store.getState().hits) {
+      const followed = followEntry(change, hit)
+      if (followed && isWithin(followed.path, folder.path)) inFolder.push(followed)
+      else removedPaths.add(hit.path)
+    }
     store.setState({ hits: uniqBy(inFolder, ({ path }) => path) })
     selection.follow(change)
   })

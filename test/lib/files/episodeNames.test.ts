@@ -25,6 +25,12 @@ test.each([
   'Low Tide 第2季第05集.mkv',
   'Low Tide T02E05.mkv',
   'Low.TideS02E05.mkv',
+  'low.tides02e05.mkv',
+  'Low.Tide2x05.avi',
+  'Low.Tide.2019.02.25.S02E05.mkv',
+  'Low Tide - Season 2 - S02E05.mkv',
+  'Low Tide 2nd Season S02E05.mkv',
+  '[0x317] Low Tide - S02E05.mkv',
   'Low.Tide.S02\u041505.mkv',
   '[Group] Low Tide S2 - 05 [1080p].mkv',
 ])('%s is the fifth episode of the second season', (name) => {
@@ -47,6 +53,7 @@ test.each([
   'S01E01–02',
   'S01E01,E02',
   'Season 1 Episode 1 and 2',
+  'Season 1 Episodes 1-2',
 ])('the double episode %s keeps both numbers', (marker) => {
   expect(readEpisodeName(`Low.Tide.${marker}.mkv`)).toMatchObject({ episode: 1, lastEpisode: 2 })
 })

@@ -41,6 +41,18 @@ test('the picker offers the last destination', async () => {
   expect(await screen.findByText('/video')).toBeOnTheScreen()
 })
 
+test('a folder that was to move into itself stays selected', async () => {
+  await openFiles({ '/docs/box/a.txt': 'A' })
+  await select('box')
+
+  for (const name of ['More', 'Move to…', /^This folder/, 'box']) await tap(name)
+  await screen.findByText('No folders in here')
+  await tap('Move here')
+
+  await screen.findByText(/into itself/)
+  expect(screen.getByText('1 selected')).toBeOnTheScreen()
+})
+
 test('the toast after a move undoes it', async () => {
   const { nas } = await openFiles(THREE)
   await moveToVideo('a.txt')
@@ -85,6 +97,15 @@ test('the Delete question tells of folders and of the recycle bin', async () => 
   await tap('Delete')
 
   expect(await screen.findByText(/1 is a folder.*goes to the recycle bin/s)).toBeOnTheScreen()
+})
+
+test('the Delete question says that an empty folder cannot be put back', async () => {
+  const { nas } = await openFiles({ '/home/#recycle/old': '', '/home/box/a': 'A' }, '/home')
+  nas.files.remove('/home/box/a')
+
+  await chooseFromMenu('box', 'Delete')
+
+  expect(await screen.findByText(/empty folders, so those cannot be put back/)).toBeOnTheScreen()
 })
 
 test('the Delete question promises no Undo for a name that the bin already holds', async () => {

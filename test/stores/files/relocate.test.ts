@@ -1,7 +1,9 @@
 import { describeFinishedJob } from '@/lib/files/jobs/describeJob'
+import { placementsOf } from '@/lib/files/tidy/planTidy'
 
 import { abandon, startFileManager } from './fileManager'
 import { textsIn } from '../../support/nasFiles'
+import { planningTools, planTidyOf } from '../../support/planning'
 
 const RENAME = { api: 'Rename', method: 'rename' }
 const SWAP = { '/docs/a': '/docs/b', '/docs/b': '/docs/a' }
@@ -38,6 +40,21 @@ test('an item whose place has been taken since the plan is named, with the reaso
   const job = await relocate({ '/docs/a': '/docs/c', '/docs/b': '/docs/d' })
 
   expect(describeFinishedJob(job)).toMatch('1 failed. “a”: Its name is already in use.')
+})
+
+test('subtitles stay with a video whose place has been taken since the plan', async () => {
+  const { nas, core, files, serverId } = await start({
+    '/video/fog.1x01.mkv': 'video',
+    '/video/fog.1x01.de.srt': 'subtitles',
+  })
+  const tools = planningTools((folder) => core.connections.clientFor(serverId).list(folder))
+  const { series } = await planTidyOf(tools, await tools.list('/video'))
+  nas.files.write('/video/Fog/Season 01/Fog - S01E01.mkv', 'other')
+  const before = textsIn(nas, '/video')
+
+  await files.relocate(serverId, { action: 'tidy', placements: placementsOf(series) })
+
+  expect(textsIn(nas, '/video')).toEqual(before)
 })
 
 test('an item gets a new name in folders that are made for it', async () => {

@@ -135,6 +135,19 @@ test('a renamed hit stays in its place, under its new name', async () => {
   expect(search.store.getState().hits[1]).toMatchObject({ name: 'clip.mp4', ext: 'mp4' })
 })
 
+test('a deleted hit is listed again after Undo', async () => {
+  const { nas, core, serverId, searcher } = await startSearcher(0, { path: '/home' })
+  nas.files.write('/home/file.txt', 'A')
+  const [search] = searcher.start('file')
+  await untilHitCount(search, 1)
+  const job = await core.files.delete(serverId, ['/home/file.txt'])
+  await untilHitCount(search, 0)
+
+  await core.files.undo(job.id)
+
+  await eventually(() => expect(pathsOf(search)).toEqual(['/home/file.txt']))
+})
+
 test('a search that the NAS has dropped fails rather than reading as finished', async () => {
   const { nas, search } = await startPausedSearch()
 

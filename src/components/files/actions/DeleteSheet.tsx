@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query'
-import { useId } from 'react'
+import { useEffect, useId } from 'react'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 
@@ -28,6 +28,9 @@ export default function DeleteSheet({ serverId, entries, onClose }: Props) {
     seeding.store,
     useShallow(() => seeding.known(serverId, paths)),
   )
+  useEffect(() => {
+    seeding.prepare(serverId)
+  }, [seeding, serverId])
   const { data: forecast } = useQuery({
     queryKey: [serverId, 'deleteForecast', useId()],
     queryFn: () => forecastDelete(connections.clientFor(serverId), entries),

@@ -4,6 +4,7 @@ import { useBetweenServersPrompts } from '@/components/transfers/useBetweenServe
 import { useCore } from '@/context/useCore'
 import { useSheets } from '@/context/useSheets'
 import { describeItems } from '@/lib/files/describeEntry'
+import { assertDestination } from '@/lib/files/guards'
 import { commonFolderOf, parentOf } from '@/lib/files/paths'
 import type { ServerPath } from '@/types/files'
 import type { Clipboard } from '@/types/jobs'
@@ -46,6 +47,8 @@ export function useSendTo(serverId: string): SendTo {
       />
     ))
     if (!folder) return
+    // A folder that is refused must neither end the selection nor become a recent one.
+    if (folder.serverId === serverId) assertDestination(folder.path, selected)
     const paths = mode === 'cut' ? await askBeforeMove(selected, folder) : selected
     if (!paths) return
     onBegin()

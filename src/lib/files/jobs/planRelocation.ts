@@ -38,6 +38,7 @@ type EntryAt = (path: string) => FileEntry | null
 const CHANGED: ItemOutcome = { status: 'failed', error: 'changedSince' }
 // The user chose to skip nothing, so a taken name needs their attention.
 const PLACE_TAKEN: ItemOutcome = { status: 'failed', error: 'nameInUse' }
+const VIDEO_STAYED: ItemOutcome = { status: 'skipped', error: 'videoStayed' }
 const ID_CHARACTERS = 8
 
 /**
@@ -147,10 +148,13 @@ async function checkRelocations(
     else if (isTaken(target, item)) ruledOut.set(source, PLACE_TAKEN)
     else byTarget.set(target.normalize(), { source, target, version: versionOf(item) })
   })
-  // An item that stays keeps out the one that was to take its place. The loop sees what it adds.
+  const subtitlesByVideo = groupBy(relocations, ({ videoSource }) => videoSource ?? '')
+  // An item that stays keeps its subtitles, and keeps out the one that was to take its place.
+  // The loop sees what it adds.
   for (const staying of ruledOut.keys()) {
     const keptOut = byTarget.get(staying.normalize())
     if (keptOut) ruledOut.set(keptOut.source, PLACE_TAKEN)
+    subtitlesByVideo[staying]?.forEach(({ source }) => ruledOut.set(source, VIDEO_STAYED))
   }
   return { moves: [...byTarget.values()].filter(({ source }) => !ruledOut.has(source)), ruledOut }
 }
