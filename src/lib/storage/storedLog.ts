@@ -17,6 +17,8 @@ export interface StoredLog<Entry> {
   readIntact: () => Promise<Entry[]>
   /** An entry that could not be stored is stored before the next one. */
   add: (entry: Entry) => Promise<void>
+  /** Stores the entries that could not be stored when they were added. */
+  flush: () => Promise<void>
   clear: () => Promise<void>
 }
 
@@ -98,6 +100,7 @@ export function createStoredLog<Entry>(
   return {
     read: () => oneAtATime(read),
     readIntact: () => oneAtATime(readIntact),
+    flush: () => write(writeUnsaved),
     clear: () => write(clear),
     add(entry) {
       unsaved.push(entry)

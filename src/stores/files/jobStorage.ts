@@ -16,6 +16,8 @@ import type { Job, JobChange } from '@/types/jobs'
 export interface JobStorage {
   begin: (job: Job) => Promise<void>
   addChange: (id: string, change: JobChange) => Promise<void>
+  /** Stores the changes that could not be stored when they were added. */
+  flush: (id: string) => Promise<void>
   readChanges: (id: string) => Promise<JobChange[]>
   end: (job: Job) => Promise<void>
   remove: (id: string) => Promise<void>
@@ -72,6 +74,7 @@ export function createJobStorage(
     },
 
     addChange: (id, change) => logOf(id).add(toStoredChange(change)),
+    flush: async (id) => logs.get(id)?.flush(),
     readChanges: (id) => logOf(id).read(),
 
     // The changes go last. Without them, the job as it began would look as if nothing was sent.

@@ -11,6 +11,7 @@ import {
   pendingItemsOf,
 } from '@/lib/files/jobs/steps'
 import type { CoreDeps } from '@/stores/coreDeps'
+import { saveWhenThereIsRoom } from '@/stores/saveWhenThereIsRoom'
 import type { Job, JobChange, Step, StepEnd } from '@/types/jobs'
 
 import { createJobStorage } from './jobStorage'
@@ -106,8 +107,14 @@ export function createJobs(deps: CoreDeps): Jobs {
       if (isRunning(job)) put(changes ? changes.reduce(applyChange, job) : asUnconfirmed(job))
     },
 
+    async markCancelled(id) {
+      await record(id, { kind: 'cancelled' }).catch((error) => {
+        report(error)
+        void saveWhenThereIsRoom(deps, () => storage.flush(id))
+      })
+    },
+
     setProgress: (id, stepProgress) => put({ ...get(id), stepProgress }),
-    markCancelled: (id) => record(id, { kind: 'cancelled' }).catch(report),
     markSent: (id, index) => record(id, { kind: 'sent', index, nasJobId: null }),
     markAnswered: (id, index, nasJobId) =>
       record(id, { kind: 'sent', index, nasJobId }).catch(report),

@@ -4,6 +4,7 @@ import { assertCountAllowed } from '@/lib/transfers/limits'
 import { canRemove, downloadedFileOf, isPending, newTransfer } from '@/lib/transfers/transfer'
 import { serverIdsOf } from '@/lib/transfers/trees/tree'
 import type { CoreDeps } from '@/stores/coreDeps'
+import { saveWhenThereIsRoom } from '@/stores/saveWhenThereIsRoom'
 import type { FileEntry } from '@/types/files'
 import type { Transfer } from '@/types/transfers'
 
@@ -139,7 +140,14 @@ export function createTransfers(deps: CoreDeps): Transfers {
         state: 'cancelled',
         isCheckingName: false,
       }))
-      await list.update(cancelled).finally(() => cleanUpAfter(rows))
+      try {
+        await list.update(cancelled)
+      } catch (error) {
+        void saveWhenThereIsRoom(deps, list.flush)
+        throw error
+      } finally {
+        cleanUpAfter(rows)
+      }
     },
 
     async remove(ids, options) {

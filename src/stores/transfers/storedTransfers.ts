@@ -31,6 +31,8 @@ export interface StoredTransfers {
   add: (transfers: Transfer[]) => Promise<void>
   update: (transfers: Transfer[]) => Promise<void>
   remove: (transfers: Transfer[]) => Promise<void>
+  /** Stores the changes that could not be stored when they were made. */
+  flush: () => Promise<void>
 }
 
 export function createStoredTransfers(deps: CoreDeps): StoredTransfers {
@@ -114,6 +116,7 @@ export function createStoredTransfers(deps: CoreDeps): StoredTransfers {
     },
 
     hasUnreadRows: pages.hasUnread,
+    flush: () => oneAtATime(write),
 
     add(transfers) {
       transfers.map(toStored).forEach(pages.add)

@@ -20,7 +20,7 @@ interface TransferListState {
 }
 
 /** The rows are kept in a Map beside the store, since copying 10,000 for each change is slow. */
-export interface TransferList extends Pick<StoredTransfers, 'hasUnreadRows'> {
+export interface TransferList extends Pick<StoredTransfers, 'hasUnreadRows' | 'flush'> {
   store: StoreApi<TransferListState>
   find: (id: string) => Transfer | undefined
   /** Leaves out the rows that have been removed. */
@@ -103,6 +103,7 @@ export function createTransferList(deps: CoreDeps): TransferList {
     restored,
     all: () => [...rows.values()].map(withProgress),
     hasUnreadRows: storage.hasUnreadRows,
+    flush: storage.flush,
     onChange: changes.subscribe,
     onRemove: removals.subscribe,
 

@@ -62,6 +62,19 @@ describe('three archives', () => {
     expect(nas.files.names('/docs')).toEqual(['1.zip', '2.zip', '3.zip'])
   })
 
+  test('stay cancelled after a restart, though storage was full at the Cancel', async () => {
+    const { nas, phone, files, outcome, restart } = await startOnTheFirst()
+    abandon(outcome)
+    phone.storage.failsToWrite = true
+    await files.cancelJob(files.jobs.getState().jobs[0].id)
+
+    phone.storage.failsToWrite = false
+    await eventually(() => expect([...phone.storage.items.values()].join()).toContain('cancelled'))
+
+    expect(await restart()).toBe('Extracting 3 items to “docs”: cancelled')
+    expect(nas.files.names('/docs')).toEqual(['1.zip', '2.zip', '3.zip'])
+  })
+
   test('go on past one that is damaged', async () => {
     const { nas, extract } = await startWithArchives(THREE)
     nas.files.write('/docs/2.zip', 'plain text')

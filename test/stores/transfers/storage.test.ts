@@ -76,6 +76,19 @@ describe('the stored list', () => {
     expect(await app.settled()).toEqual(['done'])
   })
 
+  test('keeps a Cancel made while storage was full, once there is room', async () => {
+    const before = await queueOffline(1)
+    const { storage } = before.phone
+    storage.failsToWrite = true
+    await expect(before.transfers.cancel(before.ids)).rejects.toThrow('free space')
+    const pageBefore = storage.items.get('transfers.0')
+
+    storage.failsToWrite = false
+    await eventually(() => expect(storage.items.get('transfers.0')).not.toBe(pageBefore))
+
+    expect((await restart(before)).states()).toEqual(['cancelled'])
+  })
+
   test('loses only the page that is damaged', async () => {
     const before = await queueOffline(150)
     before.phone.storage.items.set('transfers.0', '{"version":1,"da')
