@@ -22,7 +22,7 @@ export const READABLE_COLUMN = {
   alignSelf: 'center',
 } satisfies ViewStyle
 
-/** How far the text of a bar grows with the system's text size. It has one line to fit in. */
+/** Bars and toasts do not scroll, so their text follows the system's text size only this far. */
 export const MAX_BAR_TEXT_SCALE = 1.4
 
 export const MONOSPACE = Platform.select({ ios: 'Menlo', default: 'monospace' })

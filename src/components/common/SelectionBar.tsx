@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, { FadeInDown, FadeOutDown } from 'react-native-reanimated'
 
 import { describeNumber } from '@/lib/format'
-import { READABLE_COLUMN } from '@/theme/metrics'
+import { MAX_BAR_TEXT_SCALE, READABLE_COLUMN } from '@/theme/metrics'
 import { usePalette } from '@/theme/usePalette'
 import { useContentWidth, useIsShortWindow } from '@/theme/useWindowClass'
 
@@ -54,10 +54,16 @@ export default function SelectionBar({
     >
       <View style={[styles.row, isShort && styles.half]}>
         <GlyphButton glyph="close" label="Clear selection" onPress={onClose} />
-        <AppText variant="section" style={styles.count}>
+        <AppText variant="section" maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE} style={styles.count}>
           {title}
         </AppText>
-        <Button look="plain" label="Select all" isBusy={isSelectingAll} onPress={onSelectAll} />
+        <Button
+          look="plain"
+          label="Select all"
+          maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+          isBusy={isSelectingAll}
+          onPress={onSelectAll}
+        />
       </View>
       <View role="toolbar" style={[styles.row, isShort && styles.half]}>
         {shownActions.map(({ glyph, label, isDestructive, onPress }) => (

@@ -14,6 +14,7 @@ import type { Toast } from '@/stores/toastStore'
 import {
   ADD_BUTTON_CLEARANCE,
   GUTTER,
+  MAX_BAR_TEXT_SCALE,
   MINI_PLAYER_HEIGHT,
   TAB_BAR_HEIGHT,
   TOUCH_TARGET,
@@ -76,6 +77,7 @@ export default function ToastHost({ isSheetOpen }: Props) {
             role="status"
             variant="label"
             tone="onToast"
+            maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
             onPress={toasts.dismiss}
             style={styles.message}
           >
@@ -83,7 +85,11 @@ export default function ToastHost({ isSheetOpen }: Props) {
           </AppText>
           {toast.action && (
             <Touchable onPress={runAction} style={styles.action}>
-              <AppText variant="button" tone="toastAction">
+              <AppText
+                variant="button"
+                tone="toastAction"
+                maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+              >
                 {toast.action.label}
               </AppText>
             </Touchable>

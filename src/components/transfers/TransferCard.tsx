@@ -56,5 +56,5 @@ function describeWay(
 const styles = StyleSheet.create({
   card: { gap: 4, padding: 12, paddingTop: 2 },
   head: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
-  name: { flex: 1, paddingLeft: 10, paddingVertical: 4 },
+  name: { flex: 1, marginLeft: 10, marginVertical: 4 },
 })

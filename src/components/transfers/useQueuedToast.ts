@@ -1,6 +1,6 @@
 import { useCore } from '@/context/useCore'
 import { useRootNavigation } from '@/context/useRootNavigation'
-import { describeTransfers } from '@/lib/transfers/describeTransfer'
+import { describeTransfers, describeTransfersWithPlace } from '@/lib/transfers/describeTransfer'
 import type { Transfer } from '@/types/transfers'
 
 /** Shows which transfers were queued, with a button that opens the Transfers screen. */
@@ -11,8 +11,9 @@ export function useQueuedToast(): (verb: string, transfers: Transfer[]) => void 
   return (verb, rows) => {
     const pause = rows.map(transfers.gate.pauseReasonOf).find(Boolean)
     const reason = pause && (pause === 'paused' ? 'Transfers are paused.' : 'Waiting for Wi-Fi.')
-    const items = describeTransfers(rows)
-    const place = rows[0].direction === 'down' ? ' to “On this phone” in Files' : ''
-    toasts.show(reason ? `Queued ${items}. ${reason}` : `${verb} ${items}${place}`, view)
+    const message = reason
+      ? `Queued ${describeTransfers(rows)}. ${reason}`
+      : `${verb} ${describeTransfersWithPlace(rows)}`
+    toasts.show(message, view)
   }
 }

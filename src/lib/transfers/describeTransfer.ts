@@ -60,13 +60,19 @@ export function describeTransfers(transfers: Transfer[]): string {
   return describeItems(transfers.slice(0, 1).map(nameOfTransfer), transfers.length)
 }
 
+/** Also says where downloads go, since people look for them in the Downloads tab. */
+export function describeTransfersWithPlace(transfers: Transfer[]): string {
+  const items = describeTransfers(transfers)
+  return transfers[0].direction === 'down' ? `${items} to “On this phone” in Files` : items
+}
+
 /** 'Uploaded 3 items · “a.txt” failed'. */
 export function describeEndedTransfers(transfers: Transfer[]): string {
   const [done, failed] = partition(transfers, ({ state }) => state === 'done')
   const part = failed.every(({ error }) => error === 'someItemsFailed') ? 'Part of ' : ''
   const byLabel = Object.entries(groupBy(done, doneLabelOf))
   return joinDetails(
-    ...byLabel.map(([label, rows]) => `${label} ${describeTransfers(rows)}`),
+    ...byLabel.map(([label, rows]) => `${label} ${describeTransfersWithPlace(rows)}`),
     done.some(hasKeptOriginals) && 'Some originals were kept',
     failed.length > 0 && `${part}${describeTransfers(failed)} failed. See Transfers.`,
   )

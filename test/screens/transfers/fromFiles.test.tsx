@@ -75,7 +75,7 @@ describe('downloading a folder', () => {
 
     await tap(choice)
 
-    await screen.findByText(`Downloaded “${name}”`)
+    await screen.findByText(`Downloaded “${name}” to “On this phone” in Files`)
     expect(phone.files.downloadedNames()).toEqual([name])
   })
 })

@@ -15,7 +15,7 @@ import { useServer } from '@/context/useServers'
 import { describeItems } from '@/lib/files/describeEntry'
 import { parentOf, ROOT } from '@/lib/files/paths'
 import { joinDetails } from '@/lib/format'
-import { GUTTER } from '@/theme/metrics'
+import { MAX_BAR_TEXT_SCALE, GUTTER } from '@/theme/metrics'
 import { usePalette } from '@/theme/usePalette'
 import type { ServerPath } from '@/types/files'
 import type { Clipboard } from '@/types/jobs'
@@ -59,10 +59,10 @@ export default function PasteBar({ folder }: Props) {
     >
       <GlyphButton glyph="close" label="Clear clipboard" onPress={files.clipboard.clear} />
       <View style={styles.text}>
-        <AppText variant="label" numberOfLines={2}>
+        <AppText variant="label" numberOfLines={2} maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
           {`${content.mode === 'cut' ? 'Move' : 'Copy'} ${describeItems(content.paths)}`}
         </AppText>
-        <AppText variant="detail" tone="inkSoft">
+        <AppText variant="detail" tone="inkSoft" maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}>
           {joinDetails(otherServer && `From ${otherServer.name}`, hintFor(content, folder))}
         </AppText>
       </View>
@@ -70,6 +70,7 @@ export default function PasteBar({ folder }: Props) {
         <Button
           glyph="paste"
           label="Paste"
+          maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
           isBusy={isPasting || paste.isPending}
           onPress={() => paste.mutate(content)}
         />
