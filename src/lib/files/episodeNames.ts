@@ -52,8 +52,8 @@ const MARKER_AT_END = /\dx\d+-$/i
 const YEAR_FIRST = /^\W*(19|20)\d\d\b/
 const GROUP_OR_SITE = /^(?:\s*(?:\[[^\]]*\]|【[^】]*】|www\.\S+(?= - )|www\.[\w-]+\.[a-z]+))+/i
 // The ends of 'Low Tide 2019-02-25 S02E05' and 'Low Tide Season 2 S02E05' would split one series.
-const DATE_OR_SEASON_AT_END =
-  /[ .([-]+(?:(?:19|20)\d\d(?:[ .-]\d\d){2}|season[ .]?\d+|\d+(?:st|nd|rd|th)[ .]season)[)\]]?$/i
+const DATE_AT_END = /[ .([-]+(?:19|20)\d\d(?:[ .-]\d\d){2}[)\]]?$/
+const SEASON_AT_END = /[ .([-]+(?:season[ .]?(\d+)|(\d+)(?:st|nd|rd|th)[ .]season)[)\]]?$/i
 const MAX_EPISODES_IN_A_FILE = 10
 
 /** Null for a film, and for any name whose season or episode is in doubt. */
@@ -70,7 +70,7 @@ export function readEpisodeName(fileName: string): EpisodeName | null {
 
   const [season, episode] = [Number(marker[1]), Number(marker[2])]
   const end = marker.index + marker[0].length
-  const series = toSeriesName(name.slice(0, marker.index))
+  const series = toSeriesName(name.slice(0, marker.index), season)
   const rest = name.slice(end).replace(REVISION_OR_SIZE, '')
   const lastEpisode = readLastEpisode(rest, season, episode)
   if (lastEpisode === null || lastEpisode - episode >= MAX_EPISODES_IN_A_FILE) return null
@@ -115,11 +115,14 @@ function readLastEpisode(rest: string, season: number, episode: number): number 
 }
 
 /** The parser's own title lacks words that can also describe a release, as in 'Body Cam'. */
-function toSeriesName(text: string): string {
+function toSeriesName(text: string, season: number): string {
   const title = text
     .replace(GROUP_OR_SITE, '')
     .replace(/^[\s.-]+|[\s.,([-]+$/g, '')
-    .replace(DATE_OR_SEASON_AT_END, '')
+    .replace(DATE_AT_END, '')
+    .replace(SEASON_AT_END, (end, number, ordinal) =>
+      Number(number ?? ordinal) === season ? '' : end,
+    )
   const words = (title.includes(' ') ? title : title.replaceAll('.', ' ')).replace(/\s+/g, ' ')
   const isLowerCase = words === words.toLowerCase()
   return isLowerCase ? words.replace(/(^| )\S/g, (first) => first.toUpperCase()) : words

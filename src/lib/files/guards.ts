@@ -33,7 +33,7 @@ export function assertDestination(folder: string, arrivals: string[] = []): void
   assertValidPath(folder)
   const destination = withLowerCaseShare(folder)
   if (arrivals.some((path) => isWithin(destination, withLowerCaseShare(path)))) {
-    throwInvalidInput('A folder cannot be pasted into itself or into one of its own folders.')
+    throwInvalidInput('A folder cannot be put into itself or into one of its own folders.')
   }
 }
 

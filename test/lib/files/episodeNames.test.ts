@@ -62,6 +62,7 @@ test.each([
   ['Harbour.Cam.S01E01.mkv', 'Harbour Cam'],
   ['Dr. Fog - S01E01.mkv', 'Dr. Fog'],
   ['Low Tide (2019) - S01E01.mkv', 'Low Tide (2019)'],
+  ['Low Tide 2nd Season S01E01.mkv', 'Low Tide 2nd Season'],
   ['Pier.39.S01E01.mkv', 'Pier 39'],
   ['引き潮 S01E01.mkv', '引き潮'],
   ['S01E01.mkv', ''],

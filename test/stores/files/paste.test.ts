@@ -164,7 +164,7 @@ test('a copy into its own folder gets a numbered name, without a question', asyn
 test.each(['/docs/box', '/docs/box/inner'])('a folder cannot be pasted into %s', async (folder) => {
   const { move } = await startFileManager({ '/docs/box/inner/a': 'A' })
 
-  await expect(move(['/docs/box'], folder)).rejects.toThrow('cannot be pasted into itself')
+  await expect(move(['/docs/box'], folder)).rejects.toThrow('cannot be put into itself')
 })
 
 test('an item does not replace the folder that contains it', async () => {

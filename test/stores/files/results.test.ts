@@ -86,6 +86,6 @@ describe('the home folder under its other name', () => {
   test('is not a way to paste a folder into itself', async () => {
     const { move } = await startFileManager({ '/home/box/a': 'A' })
 
-    await expect(move(['/home/box'], `${OWN_HOME}/box`)).rejects.toThrow('pasted into itself')
+    await expect(move(['/home/box'], `${OWN_HOME}/box`)).rejects.toThrow('put into itself')
   })
 })
