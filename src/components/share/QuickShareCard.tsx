@@ -30,7 +30,7 @@ export default function QuickShareCard() {
 
   const serverChoices = useServerChoices(defaultServer?.id, save)
   const noDefault: Action = {
-    glyph: 'transfers',
+    glyph: 'server',
     label: NO_DEFAULT,
     isChosen: !defaultServer,
     onPress: () => save(null),

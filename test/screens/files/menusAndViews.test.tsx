@@ -90,10 +90,19 @@ test('a folder that cannot be reached has one button to try again', async () => 
 
 describe('the wall of photos', () => {
   beforeEach(async () => {
-    await openFiles({ '/docs/a.jpg': 'x', '/docs/b.jpg': 'x', '/docs/Trip/c.jpg': 'x' })
+    await openFiles({
+      '/docs/a.jpg': 'x',
+      '/docs/b.jpg': 'x',
+      '/docs/clip.mp4': 'x',
+      '/docs/Trip/c.jpg': 'x',
+    })
     await tap('View and sort')
     await tap('Photos', 'radio')
     await tap('Done')
+  })
+
+  test('names a video that has no thumbnail', async () => {
+    expect(await screen.findByText('clip.mp4')).toBeOnTheScreen()
   })
 
   test('names only what is not a photo', async () => {
