@@ -20,14 +20,17 @@ async function doubleTap(page: Page, target: Locator, moved: Locator) {
   const session = await page.context().newCDPSession(page)
   const startMs = Date.now()
 
+  // The lift is sent without waiting for the app, which would otherwise see a long press when busy.
   async function touch(timeMs: number) {
     const timestamp = timeMs / 1000
-    await session.send('Input.dispatchTouchEvent', {
-      type: 'touchStart',
-      touchPoints: [spot],
-      timestamp,
-    })
-    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp })
+    await Promise.all([
+      session.send('Input.dispatchTouchEvent', {
+        type: 'touchStart',
+        touchPoints: [spot],
+        timestamp,
+      }),
+      session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp }),
+    ])
   }
 
   await touch(startMs)

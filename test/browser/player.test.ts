@@ -2,20 +2,12 @@ import { expect, type Page } from '@playwright/test'
 
 import { addDemoServers, tap } from './support/actions'
 import { test } from './support/test'
+import { pauseOnFirstSubtitle, positionOf, seekTo, waitUntilPlaying } from './support/video'
 import { readMedia } from '../../dev/demo/sampleMedia'
 import type { FakeNas } from '../../dev/fakeNas'
 
 const FILM = readMedia('alpine-lake.mp4')
 const NEAR_THE_END = 18
-
-const positionOf = (page: Page) =>
-  page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime)
-
-function seekTo(page: Page, position: number) {
-  return page
-    .locator('video')
-    .evaluate((video: HTMLVideoElement, second) => void (video.currentTime = second), position)
-}
 
 /** Serves only the film's start, so that a seek needs a request. Returns the requested ranges. */
 async function playStartOfFilm(page: Page, nas: FakeNas) {
@@ -29,7 +21,7 @@ async function playStartOfFilm(page: Page, nas: FakeNas) {
   nas.inject({ when: isWholeFilm }, { kind: 'holdReply', afterBytes: 40_000 })
   await addDemoServers(page)
   await tap(page, 'Home', 'docs', '2026', 'Film.mp4')
-  await expect.poll(() => positionOf(page)).toBeGreaterThan(0)
+  await waitUntilPlaying(page)
   return ranges
 }
 
@@ -60,6 +52,8 @@ test('the demo series goes on from an MP4 to an MKV with its subtitles', async (
   await tap(page, 'Home', 'video', 'The Crossing', 'The Crossing S01E02 Evening.mp4')
 
   await tap(page, 'Next episode')
+  await page.getByRole('heading', { name: /S01E03/ }).waitFor()
+  await pauseOnFirstSubtitle(page)
 
   await expect(page.getByText('The moon is up.')).toBeVisible()
 })

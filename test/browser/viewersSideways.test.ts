@@ -2,6 +2,7 @@ import { expect, type Locator } from '@playwright/test'
 
 import { addDemoServers, control, shown, tap } from './support/actions'
 import { test } from './support/test'
+import { pauseOnFirstSubtitle } from './support/video'
 
 async function gapBetween(upper: Locator, lower: Locator) {
   const [above, below] = await Promise.all([upper.boundingBox(), lower.boundingBox()])
@@ -14,9 +15,9 @@ test.beforeEach(({ page }) => addDemoServers(page))
 
 test('subtitles stay in view while their delay and size are set', async ({ page }) => {
   await tap(page, 'Hide', 'Home', 'video', 'The Crossing', 'The Crossing S01E02 Evening.mp4')
+  await pauseOnFirstSubtitle(page)
   const cue = shown(page, 'The sun is low.')
   await cue.waitFor()
-  await tap(page, 'Pause')
   await page.setViewportSize(SIDEWAYS)
 
   await tap(page, 'Audio and subtitles', 'Delay, size and encoding…')

@@ -4,8 +4,6 @@ import type { Locator, Page } from '@playwright/test'
 
 import { DOUBLE_TAP_MS, SAME_SPOT_DISTANCE } from '@/lib/doubleTap'
 
-const LONG_PRESS_MS = 900
-
 let lastClick = { x: NaN, y: NaN, timeMs: 0 }
 
 /** Earlier screens of a stack stay in the page, hidden, so only what shows is matched. */
@@ -45,8 +43,12 @@ export async function centreOf(target: Locator): Promise<{ x: number; y: number 
   })
 }
 
+/** Holds a row until it is selected, however long the computer takes. */
 export async function longPress(page: Page, text: string): Promise<void> {
-  await shown(page, text).click({ delay: LONG_PRESS_MS })
+  await shown(page, text).hover()
+  await page.mouse.down()
+  await shown(page, '1 selected').waitFor()
+  await page.mouse.up()
 }
 
 export async function addDemoServers(page: Page): Promise<void> {
