@@ -37,7 +37,7 @@ export default function Banner({
           {message}
         </AppText>
       </View>
-      {children}
+      <View style={styles.buttons}>{children}</View>
     </View>
   )
 }
@@ -50,7 +50,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     borderRadius: 12,
   },
-  notice: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingLeft: 12 },
+  notice: { flex: 1, flexDirection: 'row', alignItems: 'center', minWidth: 150, paddingLeft: 12 },
   wholeRow: { minWidth: '100%' },
+  buttons: { flexDirection: 'row', alignItems: 'center' },
   message: { flex: 1, padding: 12 },
 })

@@ -91,5 +91,5 @@ function describeClash({ existing, othersLeft, isOneDecision, isOnItsWay }: Clas
 const styles = StyleSheet.create({
   // In one column, the buttons would push Apply to all out of sight on a small phone.
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1, minWidth: 136 },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: 136 },
 })

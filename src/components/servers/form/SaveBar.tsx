@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
   },
   column: { ...READABLE_COLUMN, paddingHorizontal: GUTTER },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  wide: { flexGrow: 1 },
+  wide: { flexGrow: 1, flexShrink: 1 },
 })
