@@ -8,7 +8,7 @@ import { tap } from '../../support/gestures'
 import { startNas } from '../../support/nas'
 import { UNHURRIED } from '../../support/player'
 import { findPlayingVideo } from '../../support/playerScreen'
-import { renderApp } from '../../support/renderApp'
+import { openFolder, renderApp } from '../../support/renderApp'
 import { saveServer } from '../../support/saveServer'
 import { createTestPhone } from '../../support/testPhone'
 
@@ -33,9 +33,20 @@ async function openDownloads(downloads: object) {
   return phone
 }
 
-test('the offline state leads to the downloads and the space that they use', async () => {
-  await openFilesOffline({ 'a.txt': '12', 'trip/b.txt': '345' })
+test('a folder that cannot be opened offline leads to the downloads', async () => {
+  const nas = await startNas()
+  const { phone } = await openFolder(nas)
+  await screen.findByText('docs')
+  phone.setOnline(false)
+
+  await tap('docs')
   await tap('See what is on this phone')
+
+  expect(await screen.findByText('Nothing downloaded yet')).toBeOnTheScreen()
+})
+
+test('it shows the space that the downloads use', async () => {
+  await openDownloads({ 'a.txt': '12', 'trip/b.txt': '345' })
 
   expect(await screen.findByText('2 files · 5 B used · 1 GiB free')).toBeOnTheScreen()
 })

@@ -52,7 +52,7 @@ describe('a server with a pinned certificate', () => {
     nas.files.write('/photo/a.jpg', 'pixels')
     const [photo] = await core.connections.clientFor(serverId).list('/photo')
 
-    const copy = await core.previews.loadPhoto(serverId, photo)
+    const copy = await core.previews.loadPhoto(core.previews.sourceFor(serverId), photo)
 
     expect(phone.files.read(copy).toString()).toBe('pixels')
   })
