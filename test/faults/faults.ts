@@ -1,7 +1,8 @@
 import type { Environment } from './environment/createEnvironment'
 import { passwordOf, type Server } from './environment/servers'
 import type { Random } from './random'
-import type { Fault } from '../../dev/nas/faults'
+import type { Fault, RequestMatch } from '../../dev/nas/faults'
+import type { NasRequest } from '../../dev/nas/http/request'
 
 type InjectFault = (env: Environment, server: Server, random: Random) => void
 
@@ -47,6 +48,20 @@ export function injectReadErrors({ log, phone: { storage } }: Environment, rando
     log.addEvent('Fault', 'storage read error', key)
     throw new Error('The store is not available')
   }
+}
+
+/** Acts once, between the arrival of a request and the server's work on it. */
+export function justBefore(
+  { nas }: Server,
+  match: RequestMatch,
+  act: (request: NasRequest) => void,
+): void {
+  const { reached, release } = nas.inject(match, { kind: 'holdRequest' })
+  void reached.then(act).then(release)
+}
+
+export function namesPath(path: string): RequestMatch['when'] {
+  return ({ params }) => Object.values(params).flat().includes(path)
 }
 
 export function endOutages({ phone, servers }: Environment): void {

@@ -10,6 +10,7 @@ import { settle } from './settle'
 
 const STEPS = 14
 const LONGEST_PAUSE_TICKS = 16
+const CHECKS_WITH_REQUEST_FAULTS = [0, 20, 100]
 
 export interface RunResult {
   seed: number
@@ -29,7 +30,7 @@ export async function runSeed(seed: number, log: RunLog): Promise<RunResult> {
     )
     injectReadErrors(env, createRandom(seed, 'storage'))
     for (let step = 1; step <= STEPS; step += 1) await runStep(env, seed, step)
-    await settle(env)
+    await settle(env, createRandom(seed, 'settle').pick(CHECKS_WITH_REQUEST_FAULTS))
     return { seed, events: log.events, violations: await findViolations(env) }
   } finally {
     await env.close()

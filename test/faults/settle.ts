@@ -10,21 +10,30 @@ import { endOutages } from './faults'
 const CHECK_INTERVAL_MS = 5000
 const MAX_CHECKS = 1000
 
-/** Ends the faults and waits for the app to finish. The user acts only where it asks them to. */
-export async function settle(env: Environment): Promise<void> {
-  env.servers.forEach(({ nas }) => nas.decideFaultsWith(undefined))
+/**
+ * Ends the faults and waits for the app to finish. The user acts only where it asks them to. Long
+ * work outlasts the user's actions, so requests can go on failing for the first checks.
+ */
+export async function settle(env: Environment, checksWithRequestFaults = 0): Promise<void> {
   endOutages(env)
   env.app.appProcess.killAfter(Infinity)
   await env.relaunchIfKilled()
 
-  for (let checks = 0; checks < MAX_CHECKS && unfinishedWork(env).length > 0; checks += 1) {
+  await waitForWork(env, checksWithRequestFaults)
+  env.servers.forEach(({ nas }) => nas.decideFaultsWith(undefined))
+  await waitForWork(env, MAX_CHECKS)
+
+  env.log.violations.push(...unfinishedWork(env).map((work) => `Never ended: ${work}`))
+  env.servers.forEach(({ nas }) => nas.jobs.finishAll())
+}
+
+async function waitForWork(env: Environment, maxChecks: number): Promise<void> {
+  for (let checks = 0; checks < maxChecks && unfinishedWork(env).length > 0; checks += 1) {
     signInIfAsked(env)
     retryIfAsked(env)
     await env.phone.services.clock.wait(CHECK_INTERVAL_MS, env.app.appProcess.signal)
     await env.relaunchIfKilled()
   }
-  env.log.violations.push(...unfinishedWork(env).map((work) => `Never ended: ${work}`))
-  env.servers.forEach(({ nas }) => nas.jobs.finishAll())
 }
 
 function unfinishedWork({ app, servers }: Environment): string[] {

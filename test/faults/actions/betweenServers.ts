@@ -1,20 +1,26 @@
 import { retry } from 'es-toolkit'
 
-import { isConnectionError } from '@/lib/api/nasError'
+import { isTransient } from '@/lib/api/nasError'
 import { isPending } from '@/lib/transfers/transfer'
 import type { Transfer } from '@/types/transfers'
 
-import type { Action, ActionContext } from './context'
+import type { ActionContext } from './context'
 import type { RequestMatch } from '../../../dev/nas/faults'
-import type { NasRequest } from '../../../dev/nas/http/request'
 import { DOWNLOAD, UPLOAD } from '../../support/transferFaults'
 import type { Change } from '../environment/changes'
 import type { Server } from '../environment/servers'
+import { justBefore, namesPath } from '../faults'
+
+type MoveFault = 'damaged bytes' | 'changed source'
 
 const MAX_KILL_POINTS = 300
+const MAX_PASTE_RETRIES = 30
 
 /** A folder and a file go to the other server, where the folder's name may be taken. */
-export const moveBetweenServers: Action = async (context) => {
+export async function moveBetweenServers(
+  context: ActionContext,
+  faults: MoveFault[],
+): Promise<void> {
   const { env, core, server, folder, random, seedFile, log } = context
   const receiver = env.servers.find((other) => other !== server)!
   const choice = random.pick([undefined, undefined, 'keepBoth', 'merge', 'replace'] as const)
@@ -33,25 +39,28 @@ export const moveBetweenServers: Action = async (context) => {
   allowArrivals()
   context.allow([...context.removalOf(box), ...context.removalOf(looseFile)])
   if (choice === 'replace') log.allowedLosses.add(`${receiver.name}${newBox}/a.txt`)
-  if (random.oneIn(2)) {
+  if (faults.includes('damaged bytes')) {
     context.allow([[`${receiver.name}${newBox}/a.txt`, damageOnce(context, damagedFile, receiver)]])
   }
-  if (random.oneIn(2)) changeMeanwhile(context, changingFile, receiver, allowArrivals)
-  if (random.oneIn(2)) env.app.appProcess.killAfter(random.below(MAX_KILL_POINTS))
+  if (faults.includes('changed source')) {
+    changeMeanwhile(context, changingFile, receiver, allowArrivals)
+  }
   recordMoves(context, receiver)
+
+  function onQueued(rows: Transfer[]): void {
+    rows.forEach(({ id }) => log.accepted.transfers.add(id))
+    if (random.oneIn(2)) env.app.appProcess.killAfter(random.below(MAX_KILL_POINTS))
+  }
 
   const paste = () =>
     core.files.copyOrMove(
       { serverId: server.id, paths: [box, looseFile], mode: 'cut' },
       { serverId: receiver.id, path: destination },
       context.answering(choice),
-      {
-        confirm: async () => ({}),
-        onQueued: (rows) => rows.forEach(({ id }) => log.accepted.transfers.add(id)),
-      },
+      { confirm: async () => ({}), onQueued },
     )
   // A paste needs both servers to answer, so the user taps again after a lost connection.
-  await retry(paste, { retries: 5, delay: 20, shouldRetry: isConnectionError })
+  await retry(paste, { retries: MAX_PASTE_RETRIES, delay: 20, shouldRetry: isTransient })
 }
 
 /** The item and all that it holds now, as they would be on the other server. */
@@ -64,15 +73,6 @@ function arrivalOf(
   return context
     .copyOf(path, newPath)
     .map(([location, content]) => [location.replace(context.server.name, receiver.name), content])
-}
-
-function justBefore(
-  { nas }: Server,
-  match: RequestMatch,
-  act: (request: NasRequest) => void,
-): void {
-  const { reached, release } = nas.inject(match, { kind: 'holdRequest' })
-  void reached.then(act).then(release)
 }
 
 function uploadOf(text: string): RequestMatch {
@@ -100,7 +100,7 @@ function changeMeanwhile(
   const { files } = server.nas
   const text = files.readText(path)
   const details = random.oneIn(2) ? { modifiedMs: files.find(path)?.modifiedMs } : {}
-  const when = ({ params }: NasRequest) => Object.values(params).flat().includes(path)
+  const when = namesPath(path)
   const [watched, request] = random.pick<[Server, RequestMatch]>([
     [server, { api: DOWNLOAD.api, when }],
     [receiver, uploadOf(text)],

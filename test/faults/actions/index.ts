@@ -8,6 +8,7 @@ import { cancelJob, deleteItems, paste, restore } from './jobs'
 import { addLinks, resendLink, shareLink } from './links'
 import { createFolder, rename } from './naming'
 import { keepAndDelete, keepAndReplace } from './samePath'
+import { keepBoth, merge } from './takenNames'
 import { deleteTask } from './taskRemoval'
 import { pauseOrResumeTask } from './tasks'
 import { renameMany, tidyUp } from './tidying'
@@ -24,6 +25,8 @@ export const ACTIONS: Record<string, Action> = {
   'new folder': createFolder,
   cut: (context) => paste(context, 'cut'),
   copy: (context) => paste(context, 'copy'),
+  'keep both': keepBoth,
+  merge,
   delete: deleteItems,
   restore,
   compress,
@@ -36,7 +39,11 @@ export const ACTIONS: Record<string, Action> = {
   upload,
   download,
   'download a folder': downloadFolder,
-  'move between servers': moveBetweenServers,
+  'move between servers': (context) => moveBetweenServers(context, []),
+  'move with damaged bytes': (context) => moveBetweenServers(context, ['damaged bytes']),
+  'move a changing source': (context) => moveBetweenServers(context, ['changed source']),
+  'move with both faults': (context) =>
+    moveBetweenServers(context, ['damaged bytes', 'changed source']),
   'cancel a transfer': cancelTransfer,
   'retry transfers': retryTransfers,
   'add links': addLinks,
