@@ -55,7 +55,7 @@ test('a request for headers only hangs up once they have come', async () => {
 })
 
 test('an abort ends a request whose body never settles', async () => {
-  const sending = send({ text: () => new Promise(() => {}), signal: AbortSignal.timeout(10) })
+  const sending = send({ read: () => new Promise(() => {}), signal: AbortSignal.timeout(10) })
 
   await expect(sending).rejects.toMatchObject({ kind: 'cancelled' })
 })
