@@ -19,6 +19,8 @@ export interface NodeHttpOptions {
   trustedRoots?: string[]
   /** The loopback port that stands for an address. An address with none is never dialled. */
   loopbackPortOf?: (host: string, port: number) => number | undefined
+  /** Lifts the app's limit on a reply's size, for a benchmark that plays another app. */
+  readsAnySize?: boolean
 }
 
 interface OpenedRequest {
@@ -44,7 +46,7 @@ export function createNodeHttp(options: NodeHttpOptions = {}): Http {
     return {
       status: message.statusCode ?? 0,
       headers: mapValues(message.headers, (value) => value?.toString()),
-      body: headersOnly ? '' : await readText(message),
+      body: headersOnly ? '' : await readText(message, options),
     }
   }
 }
@@ -93,12 +95,15 @@ function destroyOnAbort(request: ClientRequest, signal: AbortSignal): void {
 }
 
 /** Leaving the loop early destroys the connection. */
-async function readText(message: IncomingMessage): Promise<string> {
+async function readText(
+  message: IncomingMessage,
+  { readsAnySize }: NodeHttpOptions,
+): Promise<string> {
   const chunks: Buffer[] = []
   let receivedBytes = 0
   for await (const chunk of message) {
     receivedBytes += chunk.length
-    assertReplyFits(receivedBytes)
+    if (!readsAnySize) assertReplyFits(receivedBytes)
     chunks.push(chunk)
   }
   return Buffer.concat(chunks).toString()

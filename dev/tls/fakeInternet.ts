@@ -12,7 +12,7 @@ import type { NodeHttpOptions } from '../node/nodeHttp'
 /** Real-looking addresses that all lead to loopback. Each call replaces what was at its address. */
 export interface FakeInternet {
   /** For `createNodeHttp` and `createNodeTunnel`. An empty address fails without being dialled. */
-  transport: Required<NodeHttpOptions>
+  transport: Required<Pick<NodeHttpOptions, 'trustedRoots' | 'loopbackPortOf'>>
   /** Every `host:port` that was asked for. */
   dialled: Set<string>
   /** Serves HTTPS, by default with a valid certificate for the host. */
